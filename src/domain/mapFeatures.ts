@@ -1,0 +1,39 @@
+import type { BoundingBox } from './boundingBox';
+import type { Coordinates } from './geodesy';
+
+export type Position = readonly [longitude: number, latitude: number];
+
+export type BoundaryType = 'convergent' | 'divergent' | 'transform';
+
+/** A polyline of one boundary type. It never crosses the 180° meridian. */
+export interface PlateBoundary {
+  id: string;
+  /** A proper name ("Tonga Trench"), or the plate pair ("Nazca–Pacific boundary"). */
+  name: string;
+  type: BoundaryType;
+  /** Plates on either side, facing along `coordinates`. */
+  leftPlateName: string;
+  rightPlateName: string;
+  coordinates: readonly Position[];
+}
+
+export interface Region {
+  id: string;
+  name: string;
+  /** Other names and spellings that search matches. */
+  aliases: readonly string[];
+  kind: 'country' | 'province' | 'zone';
+  /** The country of a province; otherwise null. */
+  countryName: string | null;
+  bbox: BoundingBox;
+}
+
+export interface City extends Coordinates {
+  /** GeoNames id. */
+  id: number;
+  name: string;
+  /** State or province, where known. */
+  provinceName: string | null;
+  countryName: string;
+  population: number;
+}

@@ -1,0 +1,12 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}

@@ -1,0 +1,70 @@
+import type { Coordinates } from './geodesy';
+
+export const SOURCES = ['US', 'EU'] as const;
+export type Source = (typeof SOURCES)[number];
+
+export type EventKind = 'earthquake' | 'explosion' | 'landslide' | 'other';
+
+/** USGS PAGER level. */
+export type ImpactLevel = 'green' | 'yellow' | 'orange' | 'red';
+
+export type ReviewStatus = 'automatic' | 'reviewed';
+
+/** One agency's record of an event. */
+export interface Report extends Coordinates {
+  /** Source-prefixed: "us:us7000abcd" or "eu:20261010_0000417". */
+  id: string;
+  /** Other source-prefixed ids of the same report (USGS `ids`); excludes `id`. */
+  aliasIds: readonly string[];
+  source: Source;
+  kind: EventKind;
+  /** Rounded to one decimal at parsing. */
+  magnitude: number;
+  magType: string | null;
+  place: string | null;
+  depthKm: number | null;
+  timeUtc: number;
+  updatedUtc: number;
+  url: string | null;
+  feltReportCount: number | null;
+  /** Highest intensity reported by the public (USGS `cdi`). */
+  reportedIntensity: number | null;
+  /** Highest modelled intensity (USGS `mmi`). */
+  modelledIntensity: number | null;
+  impactLevel: ImpactLevel | null;
+  reviewStatus: ReviewStatus | null;
+}
+
+/** The primary report's fields, and the other agency's report when the two were merged. */
+export interface QuakeEvent extends Report {
+  mergedWith: string | null;
+  mergedReport: Report | null;
+}
+
+export function getEventReports(event: QuakeEvent): Report[] {
+  return event.mergedReport ? [event, event.mergedReport] : [event];
+}
+
+export function hasReportId(report: Report, reportId: string): boolean {
+  return report.id === reportId || report.aliasIds.includes(reportId);
+}
+
+/** Finds the event by the id or an alias of either of its reports. */
+export function findEventById(
+  events: readonly QuakeEvent[],
+  reportId: string,
+): QuakeEvent | undefined {
+  return events.find(
+    event =>
+      hasReportId(event, reportId) ||
+      (event.mergedReport !== null && hasReportId(event.mergedReport, reportId)),
+  );
+}
+
+/** The first event in `events` with the highest magnitude. */
+export function findStrongestEvent(events: readonly QuakeEvent[]): QuakeEvent | null {
+  return events.reduce<QuakeEvent | null>(
+    (strongest, event) => (strongest && strongest.magnitude >= event.magnitude ? strongest : event),
+    null,
+  );
+}

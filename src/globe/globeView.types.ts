@@ -1,0 +1,86 @@
+import type { Ref } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { BoundingBox } from '@/domain/boundingBox';
+import type { DepthSlice } from '@/domain/depthSlice';
+import type { Coordinates } from '@/domain/geodesy';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+
+export interface CameraPose {
+  /** The point at the centre of the unobscured area. */
+  target: Coordinates;
+  /** Depth of the point that the camera orbits; 0 except in the depth view. */
+  targetDepthKm: number;
+  /** From the camera to the target. */
+  distanceKm: number;
+  /** Bearing of screen-up, clockwise from north. */
+  headingDegrees: number;
+  /** 0 looks straight down; 90 looks along the surface. */
+  tiltDegrees: number;
+}
+
+export interface GlobeController {
+  getCameraPose(): CameraPose;
+  /** Animates along the shorter arc; omitted fields keep their value. A gesture interrupts it. */
+  flyTo(pose: Partial<CameraPose>): void;
+  fitBox(box: BoundingBox): void;
+  /** Fits the whole Earth, north up and untilted, centred on `target` when given. */
+  fitEarth(target?: Coordinates): void;
+  /** `factor` above 1 zooms in. */
+  zoomBy(factor: number): void;
+}
+
+/** Points of the view that panels cover on each side. The globe is centred in the rest. */
+export interface GlobeInsets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface LiveScene {
+  kind: 'live';
+  events: readonly QuakeEvent[];
+  /** When this value changes, events after it pulse for a few seconds. */
+  pulseSinceUtc: number | null;
+}
+
+export interface PlaybackScene {
+  kind: 'playback';
+  events: readonly QuakeEvent[];
+  /** Only events at or before the playhead are drawn. */
+  playheadUtc: SharedValue<number>;
+  /** Timeline milliseconds for which an event's rings expand. */
+  ringDurationMs: number;
+}
+
+export interface DepthScene {
+  kind: 'depth';
+  /** Events inside `slice`, each with a known depth. */
+  events: readonly QuakeEvent[];
+  slice: DepthSlice;
+}
+
+export type GlobeScene = LiveScene | PlaybackScene | DepthScene;
+
+/** `unsupported`: the device has no WebGPU adapter. */
+export type GlobeStatus = 'loading' | 'ready' | 'unsupported';
+
+export interface GlobeViewProps {
+  ref?: Ref<GlobeController>;
+  scene: GlobeScene;
+  /** Drawn solid with its magnitude and a white ring, and joined to `userPosition` by an arc. */
+  selectedEvent: QuakeEvent | null;
+  /** Drawn solid with its magnitude. */
+  featuredEvent: QuakeEvent | null;
+  userPosition: Coordinates | null;
+  outlinedBox: BoundingBox | null;
+  platesVisible: boolean;
+  isTiltEnabled: boolean;
+  insets: GlobeInsets;
+  /** `events` are the markers under the tap, best match first; never empty. */
+  onEventsPress: (events: QuakeEvent[]) => void;
+  /** Called when the camera comes to rest, not per frame. */
+  onCameraIdle: (pose: CameraPose) => void;
+  onStatusChange: (status: GlobeStatus) => void;
+}

@@ -1,0 +1,39 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ProFeature } from '@/domain/tiers';
+
+export type RootStackParamList = {
+  Globe: undefined;
+  /** `eventId` is any id of the event's reports. `nearbyEventIds` are other markers under the tap. */
+  Event: { eventId: string; nearbyEventIds?: string[] };
+  List: undefined;
+  Filters: undefined;
+  Search: undefined;
+  Legend: undefined;
+  DataStatus: undefined;
+  Alerts: undefined;
+  /** Without `ruleId`, creates a rule. */
+  RuleEditor: { ruleId?: string };
+  AlertsHelp: undefined;
+  SavedLocations: undefined;
+  AddLocation: undefined;
+  Safety: undefined;
+  Settings: undefined;
+  /** `feature` is the locked feature that opened it. Shows the subscription status on Pro. */
+  Paywall: { feature?: ProFeature };
+  Privacy: undefined;
+  Terms: undefined;
+  Credits: undefined;
+  Licences: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

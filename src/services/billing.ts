@@ -1,0 +1,6 @@
+import type { Entitlement } from '@/domain/entitlement';
+
+export interface Billing {
+  /** Rejects when the store is unreachable. */
+  getCurrentEntitlement(): Promise<Omit<Entitlement, 'lastVerifiedAt'>>;
+}

@@ -1,0 +1,5 @@
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface Notifier {
+  getPermissionStatus(): Promise<NotificationPermission>;
+}

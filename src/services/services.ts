@@ -1,0 +1,49 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import type { Source } from '@/domain/quakeEvent';
+import type { GlobeViewProps } from '@/globe/globeView.types';
+import type { KeyValueStorage } from '@/storage/keyValueStorage';
+
+import type { BackgroundScheduler } from './backgroundScheduler';
+import type { Billing } from './billing';
+import type { Clock, DeviceLocale, Haptics, InAppBrowser, Sharing, SystemSettings } from './device';
+import type { HttpClient } from './httpClient';
+import type { LocationProvider } from './locationProvider';
+import type { Notifier } from './notifier';
+
+export interface AdSlotProps {
+  /** Opens the Paywall. */
+  onUpgradePress: () => void;
+}
+
+export interface GlassBackdropProps {
+  borderRadius: number;
+  colorScheme: 'light' | 'dark';
+}
+
+/** Everything that `App` needs from the platform. The entry point supplies the implementations. */
+export interface Services {
+  /** FDSN query endpoint of each agency. */
+  agencyUrls: Record<Source, string>;
+  httpClient: HttpClient;
+  clock: Clock;
+  deviceLocale: DeviceLocale;
+  /** Settings, presets, rules, saved locations, alert history and the entitlement. */
+  userStorage: KeyValueStorage;
+  /** Agency reports, which can be downloaded again. */
+  cacheStorage: KeyValueStorage;
+  locationProvider: LocationProvider;
+  notifier: Notifier;
+  backgroundScheduler: BackgroundScheduler;
+  billing: Billing;
+  haptics: Haptics;
+  inAppBrowser: InAppBrowser;
+  sharing: Sharing;
+  systemSettings: SystemSettings;
+  GlobeView: ComponentType<GlobeViewProps>;
+  AdSlot: ComponentType<AdSlotProps>;
+  /** Fills its parent and wraps the content that `GlassBackdrop` samples. */
+  BlurTarget: ComponentType<PropsWithChildren>;
+  /** Fills its parent with a blur of the `BlurTarget` content behind it. */
+  GlassBackdrop: ComponentType<GlassBackdropProps>;
+}
