@@ -1,8 +1,51 @@
-export type PlanId = 'monthly' | 'yearly';
+import type { Tier } from './tiers';
+import { DAY_MS } from './time';
 
-export interface Entitlement {
+export const PLAN_IDS = ['yearly', 'monthly'] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
+/** A definite answer from the app store. */
+export interface StoreEntitlement {
   isPro: boolean;
   plan: PlanId | null;
+  /** End of the paid period. Google Play does not report one. */
   expiresAt: number | null;
+}
+
+/** The cached answer. `plan` outlives `isPro`, which marks an expired subscription. */
+export interface Entitlement extends StoreEntitlement {
   lastVerifiedAt: number;
+}
+
+/** `unverified`: the last answer was Pro, but it is older than the grace period. */
+export type SubscriptionStatus = 'none' | 'active' | 'expired' | 'unverified';
+
+export const NO_SUBSCRIPTION: StoreEntitlement = { isPro: false, plan: null, expiresAt: null };
+export const INITIAL_ENTITLEMENT: Entitlement = { ...NO_SUBSCRIPTION, lastVerifiedAt: 0 };
+
+export const OFFLINE_GRACE_PERIOD_MS = 7 * DAY_MS;
+
+/** The absolute difference keeps a clock that was set back from extending the period forever. */
+function isWithinGracePeriod(entitlement: Entitlement, nowMs: number): boolean {
+  return Math.abs(nowMs - entitlement.lastVerifiedAt) <= OFFLINE_GRACE_PERIOD_MS;
+}
+
+/** Ignores `expiresAt`: a subscription renews while the device is offline. */
+export function getSubscriptionStatus(entitlement: Entitlement, nowMs: number): SubscriptionStatus {
+  if (entitlement.isPro) {
+    return isWithinGracePeriod(entitlement, nowMs) ? 'active' : 'unverified';
+  }
+  return entitlement.plan === null ? 'none' : 'expired';
+}
+
+export function getTier(entitlement: Entitlement, nowMs: number): Tier {
+  return getSubscriptionStatus(entitlement, nowMs) === 'active' ? 'pro' : 'free';
+}
+
+export function applyStoreEntitlement(
+  cached: Entitlement,
+  answer: StoreEntitlement,
+  nowMs: number,
+): Entitlement {
+  return { ...answer, plan: answer.plan ?? cached.plan, lastVerifiedAt: nowMs };
 }
