@@ -66,16 +66,22 @@ export type GlobeScene = LiveScene | PlaybackScene | DepthScene;
 /** `unsupported`: the device has no WebGPU adapter. */
 export type GlobeStatus = 'loading' | 'ready' | 'unsupported';
 
-export interface GlobeViewProps {
-  ref?: Ref<GlobeController>;
+/** What the layers draw. */
+export interface GlobeContent {
   scene: GlobeScene;
   /** Drawn solid with its magnitude and a white ring, and joined to `userPosition` by an arc. */
   selectedEvent: QuakeEvent | null;
   /** Drawn solid with its magnitude. */
   featuredEvent: QuakeEvent | null;
   userPosition: Coordinates | null;
+  /** Drawn beside the arc, such as "629 km". */
+  distanceLabel: string | null;
   outlinedBox: BoundingBox | null;
   platesVisible: boolean;
+}
+
+export interface GlobeViewProps extends GlobeContent {
+  ref?: Ref<GlobeController>;
   isTiltEnabled: boolean;
   insets: GlobeInsets;
   /** `events` are the markers under the tap, best match first; never empty. */

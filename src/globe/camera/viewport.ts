@@ -1,0 +1,40 @@
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
+
+import type { GlobeInsets } from '../globeView.types';
+
+/** Gives a field of view of 35° along the longer side. */
+const FOCAL_LENGTH_RATIO = 1.6;
+
+/** Points from the view's top left corner. */
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+/** In points. */
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
+export interface Viewport extends ViewSize {
+  insets: GlobeInsets;
+}
+
+/** In points: a length L at distance D from the camera spans `focalLength * L / D` points. */
+export function getFocalLength({ width, height }: ViewSize): number {
+  return FOCAL_LENGTH_RATIO * Math.max(width, height);
+}
+
+/** Screen points that one Earth radius spans at `distanceKm` from the camera. */
+export function getPointsPerUnit(distanceKm: number, size: ViewSize): number {
+  return (getFocalLength(size) * EARTH_RADIUS_KM) / distanceKm;
+}
+
+/** The centre of the area that the insets leave, where the camera's target is drawn. */
+export function getViewCenter({ width, height, insets }: Viewport): ScreenPoint {
+  return {
+    x: (insets.left + width - insets.right) / 2,
+    y: (insets.top + height - insets.bottom) / 2,
+  };
+}

@@ -1,0 +1,37 @@
+import { DoubleSide, Mesh, NodeMaterial, type BufferGeometry, type Node } from 'three/webgpu';
+
+export type OverlayMesh = Mesh<BufferGeometry, NodeMaterial>;
+
+export interface OverlayShader {
+  /** Clip-space position. */
+  vertexNode: Node<'vec4'>;
+  /** sRGB colour with straight alpha. */
+  fragmentNode: Node<'vec4'>;
+}
+
+/** A blended mesh that ignores the depth buffer, so its shader hides what is past the horizon. */
+export function createOverlayMesh(
+  geometry: BufferGeometry,
+  { vertexNode, fragmentNode }: OverlayShader,
+  renderOrder: number,
+): OverlayMesh {
+  const material = new NodeMaterial();
+  material.vertexNode = vertexNode;
+  material.fragmentNode = fragmentNode;
+  material.transparent = true;
+  material.depthTest = false;
+  material.depthWrite = false;
+  material.side = DoubleSide;
+  material.forceSinglePass = true;
+
+  const mesh = new Mesh(geometry, material);
+  mesh.renderOrder = renderOrder;
+  mesh.frustumCulled = false;
+  mesh.matrixAutoUpdate = false;
+  return mesh;
+}
+
+export function disposeMesh(mesh: OverlayMesh): void {
+  mesh.geometry.dispose();
+  mesh.material.dispose();
+}
