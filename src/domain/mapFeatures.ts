@@ -14,6 +14,8 @@ export interface PlateBoundary {
   /** Plates on either side, facing along `coordinates`. */
   leftPlateName: string;
   rightPlateName: string;
+  /** The side whose plate sinks, at a named subduction zone; otherwise null. */
+  subductingSide: 'left' | 'right' | null;
   coordinates: readonly Position[];
 }
 

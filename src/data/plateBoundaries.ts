@@ -1,0 +1,8 @@
+import type { PlateBoundary } from '@/domain/mapFeatures';
+
+import { plateBoundaries } from './plateBoundaries.json';
+
+export function loadPlateBoundaries(): readonly PlateBoundary[] {
+  // TypeScript widens the tuples and string unions of a JSON module.
+  return plateBoundaries as unknown as PlateBoundary[];
+}
