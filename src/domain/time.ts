@@ -2,9 +2,26 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const YEAR_MS = 365 * DAY_MS;
 
 /** Epoch milliseconds; both bounds are inclusive. */
 export interface TimeRange {
   fromUtc: number;
   toUtc: number;
+}
+
+export function getDurationMs(range: TimeRange): number {
+  'worklet';
+  return range.toUtc - range.fromUtc;
+}
+
+/** 0 at the start of `range` and 1 at its end; not clamped. */
+export function getRangeFraction(range: TimeRange, timeUtc: number): number {
+  'worklet';
+  return (timeUtc - range.fromUtc) / getDurationMs(range);
+}
+
+export function getTimeAtFraction(range: TimeRange, fraction: number): number {
+  'worklet';
+  return range.fromUtc + fraction * getDurationMs(range);
 }
