@@ -1,0 +1,130 @@
+import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from './geodesy';
+import { toRadians } from './math';
+import type { QuakeEvent } from './quakeEvent';
+import { DAY_MS } from './time';
+
+export interface Sequence {
+  mainshock: QuakeEvent;
+  /** Strongest first, beginning with `mainshock`. */
+  events: QuakeEvent[];
+  radiusKm: number;
+  /** Applies both before and after the mainshock. */
+  windowMs: number;
+}
+
+export type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
+
+const LONG_WINDOW_MAGNITUDE = 6.5;
+const LONG_RUPTURE_MAGNITUDE = 7.5;
+
+/** The spatial index has cells of one degree. */
+const GRID_COLUMN_COUNT = 360;
+
+/** Gardner and Knopoff (1974), or the rupture length of Wells and Coppersmith (1994) if longer. */
+export function getSequenceRadiusKm(magnitude: number): number {
+  const radiusKm = 10 ** (0.1238 * magnitude + 0.983);
+  return magnitude < LONG_RUPTURE_MAGNITUDE
+    ? radiusKm
+    : Math.max(radiusKm, 10 ** (0.59 * magnitude - 2.44));
+}
+
+/** Gardner and Knopoff (1974). */
+export function getSequenceWindowDays(magnitude: number): number {
+  return magnitude < LONG_WINDOW_MAGNITUDE
+    ? 10 ** (0.5409 * magnitude - 0.547)
+    : 10 ** (0.032 * magnitude + 2.7389);
+}
+
+function getCellKey(latitude: number, longitude: number): number {
+  const column = (Math.floor(longitude) + GRID_COLUMN_COUNT) % GRID_COLUMN_COUNT;
+  return Math.floor(latitude) * GRID_COLUMN_COUNT + column;
+}
+
+/** Keys of the cells under the bounding box of a circle. */
+function getCoveredCellKeys({ latitude, longitude }: Coordinates, radiusKm: number): number[] {
+  const latitudeRadius = radiusKm / KM_PER_DEGREE;
+  const polewardLatitude = Math.min(90, Math.abs(latitude) + latitudeRadius);
+  const longitudeRadius = Math.min(180, latitudeRadius / Math.cos(toRadians(polewardLatitude)));
+  const firstColumn = Math.floor(longitude - longitudeRadius);
+  const cellKeys: number[] = [];
+  for (let row = Math.floor(latitude - latitudeRadius); row <= latitude + latitudeRadius; row++) {
+    for (let column = firstColumn; column <= longitude + longitudeRadius; column++) {
+      cellKeys.push(getCellKey(row, column));
+    }
+  }
+  return cellKeys;
+}
+
+function createSequence(mainshock: QuakeEvent): Sequence {
+  return {
+    mainshock,
+    events: [mainshock],
+    radiusKm: getSequenceRadiusKm(mainshock.magnitude),
+    windowMs: getSequenceWindowDays(mainshock.magnitude) * DAY_MS,
+  };
+}
+
+function isInsideWindow({ mainshock, radiusKm, windowMs }: Sequence, event: QuakeEvent): boolean {
+  return (
+    Math.abs(event.timeUtc - mainshock.timeUtc) <= windowMs &&
+    getDistanceKm(mainshock, event) <= radiusKm
+  );
+}
+
+/**
+ * Assigns each earthquake to the strongest mainshock whose window contains it.
+ * An earthquake outside every window is a mainshock, possibly alone in its sequence.
+ */
+export function groupSequences(events: readonly QuakeEvent[]): Sequence[] {
+  const earthquakes = events
+    .filter(event => event.kind === 'earthquake')
+    .sort((first, second) => second.magnitude - first.magnitude || first.timeUtc - second.timeUtc);
+  const sequences: Sequence[] = [];
+  const sequencesByCell = new Map<number, Sequence[]>();
+
+  function addSequence(sequence: Sequence): void {
+    sequences.push(sequence);
+    getCoveredCellKeys(sequence.mainshock, sequence.radiusKm).forEach(cellKey => {
+      const cellSequences = sequencesByCell.get(cellKey);
+      if (cellSequences) {
+        cellSequences.push(sequence);
+      } else {
+        sequencesByCell.set(cellKey, [sequence]);
+      }
+    });
+  }
+
+  earthquakes.forEach(event => {
+    const cellSequences = sequencesByCell.get(getCellKey(event.latitude, event.longitude));
+    const sequence = cellSequences?.find(candidate => isInsideWindow(candidate, event));
+    if (sequence) {
+      sequence.events.push(event);
+    } else {
+      addSequence(createSequence(event));
+    }
+  });
+  return sequences;
+}
+
+/** Null when no other earthquake is grouped with `event`. */
+export function findSequence(sequences: readonly Sequence[], event: QuakeEvent): Sequence | null {
+  return (
+    sequences.find(
+      sequence =>
+        sequence.events.length > 1 &&
+        isInsideWindow(sequence, event) &&
+        sequence.events.some(member => member.id === event.id),
+    ) ?? null
+  );
+}
+
+export function getSequenceRole({ mainshock }: Sequence, event: QuakeEvent): SequenceRole {
+  if (event.id === mainshock.id) {
+    return 'mainshock';
+  }
+  return event.timeUtc < mainshock.timeUtc ? 'foreshock' : 'aftershock';
+}
+
+export function countEventsInRole(sequence: Sequence, role: SequenceRole): number {
+  return sequence.events.filter(event => getSequenceRole(sequence, event) === role).length;
+}

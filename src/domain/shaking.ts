@@ -1,0 +1,80 @@
+import { getDistanceKm, type Coordinates } from './geodesy';
+import { clamp } from './math';
+import type { Report } from './quakeEvent';
+
+/** Modified Mercalli levels that people notice, from intensity 2 upward. */
+const INTENSITY_LEVELS = ['II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'] as const;
+const FIRST_LEVEL_INTENSITY = 2;
+
+export type IntensityLevel = (typeof INTENSITY_LEVELS)[number];
+
+/** `modelled` and `reported` come from USGS. `rough` is an estimate outside the fitted range. */
+export type ShakingBasis = 'modelled' | 'reported' | 'estimated' | 'rough';
+
+export interface Shaking {
+  /** Modified Mercalli intensity, for comparisons only; the UI shows `level`. */
+  intensity: number;
+  level: IntensityLevel;
+  basis: ShakingBasis;
+}
+
+/** The equation diverges near zero distance, where M2.5 gives intensity 10. */
+const MIN_DISTANCE_KM = 5;
+const MAX_DISTANCE_KM = 1000;
+const MAX_DEPTH_KM = 300;
+const FAR_FIELD_DISTANCE_KM = 50;
+const FITTED_RANGE = { minMagnitude: 5, maxMagnitude: 7.9, maxDistanceKm: 300, maxDepthKm: 70 };
+
+/** Allen, Wald and Worden (2012), hypocentral form: shallow crust, no site effects. */
+export function predictIntensity(magnitude: number, hypocentralDistanceKm: number): number {
+  const distanceKm = Math.max(MIN_DISTANCE_KM, hypocentralDistanceKm);
+  const saturationKm = -0.209 + 2.042 * Math.exp(magnitude - 5);
+  const attenuation = 1.402 * Math.log(Math.hypot(distanceKm, saturationKm));
+  const farFieldTerm = 0.078 * Math.log(Math.max(1, distanceKm / FAR_FIELD_DISTANCE_KM));
+  return 2.085 + 1.428 * magnitude - attenuation + farFieldTerm;
+}
+
+function createShaking(intensity: number | null, basis: ShakingBasis): Shaking | null {
+  if (intensity === null || Math.round(intensity) < FIRST_LEVEL_INTENSITY) {
+    return null;
+  }
+  const levelIndex = Math.round(intensity) - FIRST_LEVEL_INTENSITY;
+  const level = INTENSITY_LEVELS[clamp(levelIndex, 0, INTENSITY_LEVELS.length - 1)];
+  return { intensity, level, basis };
+}
+
+/**
+ * Null where the equation does not apply or predicts less than level II.
+ * Null never means "not felt": the equation's standard deviation is about one level.
+ */
+export function estimateShaking(report: Report, site: Coordinates): Shaking | null {
+  const { kind, magnitude, depthKm } = report;
+  if (kind !== 'earthquake' || depthKm === null || depthKm > MAX_DEPTH_KM) {
+    return null;
+  }
+  const distanceKm = Math.hypot(getDistanceKm(site, report), depthKm);
+  if (distanceKm > MAX_DISTANCE_KM) {
+    return null;
+  }
+  const isInFittedRange =
+    magnitude >= FITTED_RANGE.minMagnitude &&
+    magnitude <= FITTED_RANGE.maxMagnitude &&
+    distanceKm <= FITTED_RANGE.maxDistanceKm &&
+    depthKm <= FITTED_RANGE.maxDepthKm;
+  const intensity = predictIntensity(magnitude, distanceKm);
+  return createShaking(intensity, isInFittedRange ? 'estimated' : 'rough');
+}
+
+/** The highest intensity that USGS gives; without one, the estimate at the epicenter. */
+export function getPeakShaking(report: Report): Shaking | null {
+  return (
+    createShaking(report.modelledIntensity, 'modelled') ??
+    getReportedShaking(report) ??
+    estimateShaking(report, report)
+  );
+}
+
+/** The highest intensity in the public's felt reports. */
+export function getReportedShaking(report: Report): Shaking | null {
+  return createShaking(report.reportedIntensity, 'reported');
+}
