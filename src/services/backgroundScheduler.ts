@@ -1,5 +1,10 @@
+export const BACKGROUND_CHECK_INTERVAL_MINUTES = 15;
+
 export interface BackgroundScheduler {
-  /** Asks the OS for periodic background checks, at least 15 minutes apart. */
-  startChecks(): Promise<void>;
+  /**
+   * Asks the OS to call `runCheck` periodically, also while the app is closed. Must be called on
+   * every launch, background launches included. Rejects when the OS forbids background work.
+   */
+  startChecks(runCheck: () => Promise<void>): Promise<void>;
   stopChecks(): Promise<void>;
 }
