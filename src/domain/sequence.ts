@@ -1,15 +1,15 @@
 import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from './geodesy';
 import { toRadians } from './math';
 import type { QuakeEvent } from './quakeEvent';
-import { DAY_MS } from './time';
+import { DAY_MS, type TimeRange } from './time';
 
 export interface Sequence {
   mainshock: QuakeEvent;
   /** Strongest first, beginning with `mainshock`. */
   events: QuakeEvent[];
   radiusKm: number;
-  /** Applies both before and after the mainshock. */
-  windowMs: number;
+  /** Extends equally before and after the mainshock. */
+  window: TimeRange;
 }
 
 export type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
@@ -56,18 +56,21 @@ function getCoveredCellKeys({ latitude, longitude }: Coordinates, radiusKm: numb
 }
 
 function createSequence(mainshock: QuakeEvent): Sequence {
+  const { magnitude, timeUtc } = mainshock;
+  const windowMs = getSequenceWindowDays(magnitude) * DAY_MS;
   return {
     mainshock,
     events: [mainshock],
-    radiusKm: getSequenceRadiusKm(mainshock.magnitude),
-    windowMs: getSequenceWindowDays(mainshock.magnitude) * DAY_MS,
+    radiusKm: getSequenceRadiusKm(magnitude),
+    window: { fromUtc: timeUtc - windowMs, toUtc: timeUtc + windowMs },
   };
 }
 
-function isInsideWindow({ mainshock, radiusKm, windowMs }: Sequence, event: QuakeEvent): boolean {
+function isInsideWindow(sequence: Sequence, event: QuakeEvent): boolean {
   return (
-    Math.abs(event.timeUtc - mainshock.timeUtc) <= windowMs &&
-    getDistanceKm(mainshock, event) <= radiusKm
+    event.timeUtc >= sequence.window.fromUtc &&
+    event.timeUtc <= sequence.window.toUtc &&
+    getDistanceKm(sequence.mainshock, event) <= sequence.radiusKm
   );
 }
 
