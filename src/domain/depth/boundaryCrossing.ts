@@ -1,0 +1,128 @@
+import { getBearingDegrees, getDistanceKm, type Coordinates } from '../geodesy';
+import type { PlateBoundary, Position } from '../mapFeatures';
+import { toDegrees, toRadians } from '../math';
+
+/** The strike is averaged over this distance on either side, which smooths ridge offsets. */
+const STRIKE_RADIUS_KM = 250;
+
+/** A subduction zone extends this far from its trench, past the volcanic arc. */
+const SUBDUCTION_ZONE_WIDTH_KM = 500;
+const MAX_DIP_DEVIATION_DEGREES = 30;
+
+export interface Subduction {
+  sinkingPlateName: string;
+  /** Bearing towards which the plate sinks; perpendicular to the strike. */
+  dipDirectionDegrees: number;
+}
+
+/** A point on a plate boundary, through which a slice is cut. */
+export interface BoundaryCrossing {
+  boundaryName: string;
+  point: Coordinates;
+  /** The boundary's trend, in (-90, 90], so a view along it has west on the left. */
+  strikeDegrees: number;
+  /** Null except at a trench. */
+  subduction: Subduction | null;
+}
+
+interface BoundaryVertex {
+  boundary: PlateBoundary;
+  index: number;
+}
+
+function toCoordinates(position: Position): Coordinates {
+  return { longitude: position[0], latitude: position[1] };
+}
+
+function findNearestVertex(
+  boundaries: readonly PlateBoundary[],
+  target: Coordinates,
+): BoundaryVertex {
+  let nearestVertex = { boundary: boundaries[0], index: 0 };
+  let nearestDistanceKm = Infinity;
+  for (const boundary of boundaries) {
+    boundary.coordinates.forEach((position, index) => {
+      const distanceKm = getDistanceKm(target, toCoordinates(position));
+      if (distanceKm < nearestDistanceKm) {
+        nearestVertex = { boundary, index };
+        nearestDistanceKm = distanceKm;
+      }
+    });
+  }
+  return nearestVertex;
+}
+
+/** The principal axis of `positions` around `point`. Doubling each bearing makes opposites add up. */
+function getStrikeDegrees(positions: readonly Position[], point: Coordinates): number {
+  let sineSum = 0;
+  let cosineSum = 0;
+  for (const vertex of positions.map(toCoordinates)) {
+    const distanceKm = getDistanceKm(point, vertex);
+    if (distanceKm <= STRIKE_RADIUS_KM) {
+      const doubledBearing = 2 * toRadians(getBearingDegrees(point, vertex));
+      sineSum += distanceKm * Math.sin(doubledBearing);
+      cosineSum += distanceKm * Math.cos(doubledBearing);
+    }
+  }
+  return toDegrees(Math.atan2(sineSum, cosineSum)) / 2;
+}
+
+function getSubduction(
+  { boundary, index }: BoundaryVertex,
+  strikeDegrees: number,
+): Subduction | null {
+  const { coordinates, subductingSide } = boundary;
+  if (subductingSide === null) {
+    return null;
+  }
+  const segmentIndex = Math.min(index, coordinates.length - 2);
+  const segmentBearingDegrees = getBearingDegrees(
+    toCoordinates(coordinates[segmentIndex]),
+    toCoordinates(coordinates[segmentIndex + 1]),
+  );
+  const isSegmentAlongStrike = Math.cos(toRadians(segmentBearingDegrees - strikeDegrees)) > 0;
+  const isLeftPlateSinking = subductingSide === 'left';
+  const isDipRightOfStrike = isLeftPlateSinking === isSegmentAlongStrike;
+  return {
+    sinkingPlateName: isLeftPlateSinking ? boundary.leftPlateName : boundary.rightPlateName,
+    dipDirectionDegrees: (strikeDegrees + (isDipRightOfStrike ? 90 : 270)) % 360,
+  };
+}
+
+function findNearestCrossing(
+  boundaries: readonly PlateBoundary[],
+  target: Coordinates,
+): BoundaryCrossing {
+  const vertex = findNearestVertex(boundaries, target);
+  const boundaryName = vertex.boundary.name;
+  const point = toCoordinates(vertex.boundary.coordinates[vertex.index]);
+  // One boundary is many polylines, since each has a single type.
+  const positions = boundaries
+    .filter(boundary => boundary.name === boundaryName)
+    .flatMap(boundary => boundary.coordinates);
+  const strikeDegrees = getStrikeDegrees(positions, point);
+  return { boundaryName, point, strikeDegrees, subduction: getSubduction(vertex, strikeDegrees) };
+}
+
+function isAboveSlab(target: Coordinates, { point, subduction }: BoundaryCrossing): boolean {
+  if (subduction === null || getDistanceKm(point, target) > SUBDUCTION_ZONE_WIDTH_KM) {
+    return false;
+  }
+  const deviationDegrees = getBearingDegrees(point, target) - subduction.dipDirectionDegrees;
+  return Math.cos(toRadians(deviationDegrees)) >= Math.cos(toRadians(MAX_DIP_DEVIATION_DEGREES));
+}
+
+/**
+ * The crossing nearest to `target`. A subduction zone counts with its full width, so central Japan
+ * gives the Japan Trench and not the minor boundary that runs above the slab.
+ */
+export function findBoundaryCrossing(
+  boundaries: readonly PlateBoundary[],
+  target: Coordinates,
+): BoundaryCrossing {
+  const trenches = boundaries.filter(boundary => boundary.subductingSide !== null);
+  const trenchCrossing = findNearestCrossing(trenches, target);
+  return isAboveSlab(target, trenchCrossing)
+    ? trenchCrossing
+    : findNearestCrossing(boundaries, target);
+}

@@ -1,0 +1,97 @@
+import { isInsideBox } from '../boundingBox';
+import { getSliceBox, getSliceOffset, translateSlice, type DepthSlice } from '../depthSlice';
+import type { QuakeEvent } from '../quakeEvent';
+
+import type { BoundaryCrossing } from './boundaryCrossing';
+
+export const MAX_SHALLOW_DEPTH_KM = 70;
+
+const SLICE_THICKNESS_KM = 440;
+/** The slab under Japan, the longest, is 600 km deep at 1,200 km from its trench. */
+const MAX_SLAB_REACH_KM = 1300;
+/** Deep events beyond a wider horizontal gap belong to another slab. */
+const MAX_SLAB_GAP_KM = 350;
+const SLAB_MARGIN_KM = 70;
+const MIN_REACH_KM = 160;
+const DEPTH_STEP_KM = 100;
+
+/** An event of known depth, at its distance to the right of the boundary. */
+export interface Hypocenter {
+  event: QuakeEvent;
+  acrossKm: number;
+  depthKm: number;
+}
+
+export interface DepthSection {
+  crossing: BoundaryCrossing;
+  slice: DepthSlice;
+  hypocenters: readonly Hypocenter[];
+}
+
+/** The widest slice through `crossing`; it holds a slab that dips to either side. */
+export function getSearchSlice({ point, strikeDegrees }: BoundaryCrossing): DepthSlice {
+  return {
+    center: point,
+    strikeDegrees,
+    widthKm: 2 * (MAX_SLAB_REACH_KM + SLAB_MARGIN_KM),
+    thicknessKm: SLICE_THICKNESS_KM,
+    maxDepthKm: Infinity,
+  };
+}
+
+export function isShallow(hypocenter: Hypocenter): boolean {
+  return hypocenter.depthKm <= MAX_SHALLOW_DEPTH_KM;
+}
+
+export function getMaxDepthKm(hypocenters: readonly Hypocenter[]): number {
+  return hypocenters.reduce((maximum, { depthKm }) => Math.max(maximum, depthKm), 0);
+}
+
+function findHypocenters(events: readonly QuakeEvent[], slice: DepthSlice): Hypocenter[] {
+  const box = getSliceBox(slice);
+  return events
+    .filter(event => isInsideBox(event, box))
+    .flatMap(event => {
+      const { acrossKm, alongKm } = getSliceOffset(slice, event);
+      const isInside = Math.abs(alongKm) <= slice.thicknessKm / 2;
+      return isInside && event.depthKm !== null ? { event, acrossKm, depthKm: event.depthKm } : [];
+    });
+}
+
+/** How far the slice must extend on one side of the boundary to hold the deep events there. */
+function getReachKm(hypocenters: readonly Hypocenter[], side: 'left' | 'right'): number {
+  const distancesKm = hypocenters
+    .filter(hypocenter => !isShallow(hypocenter))
+    .map(({ acrossKm }) => (side === 'right' ? acrossKm : -acrossKm))
+    .filter(distanceKm => distanceKm > 0 && distanceKm <= MAX_SLAB_REACH_KM)
+    .sort((first, second) => first - second);
+  let slabReachKm = 0;
+  for (const distanceKm of distancesKm) {
+    if (distanceKm - slabReachKm > MAX_SLAB_GAP_KM) {
+      break;
+    }
+    slabReachKm = distanceKm;
+  }
+  return Math.max(MIN_REACH_KM, slabReachKm + SLAB_MARGIN_KM);
+}
+
+/** Fits a slice through `crossing` around the slab in `events`. Unknown depths are left out. */
+export function buildDepthSection(
+  crossing: BoundaryCrossing,
+  events: readonly QuakeEvent[],
+): DepthSection {
+  const searchSlice = getSearchSlice(crossing);
+  const candidates = findHypocenters(events, searchSlice);
+  const leftKm = -getReachKm(candidates, 'left');
+  const rightKm = getReachKm(candidates, 'right');
+  const hypocenters = candidates.filter(
+    ({ acrossKm }) => acrossKm >= leftKm && acrossKm <= rightKm,
+  );
+  const depthStepCount = Math.max(1, Math.ceil(getMaxDepthKm(hypocenters) / DEPTH_STEP_KM));
+  const slice = {
+    ...translateSlice(searchSlice, (leftKm + rightKm) / 2),
+    widthKm: rightKm - leftKm,
+    maxDepthKm: depthStepCount * DEPTH_STEP_KM,
+  };
+  return { crossing, slice, hypocenters };
+}

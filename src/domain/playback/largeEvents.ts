@@ -1,0 +1,58 @@
+import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
+import { getDurationMs, type TimeRange } from '../time';
+
+const MIN_LARGE_MAGNITUDE = 5;
+const MAX_LARGE_EVENT_COUNT = 16;
+
+const MAX_PIN_COUNT = 4;
+/** A pin's width as a fraction of the narrowest scrubber. */
+const MIN_PIN_SEPARATION_RATIO = 0.16;
+
+/**
+ * The strongest few events of M5.0 or more, strongest first. When there is none of that size, the
+ * single strongest event.
+ */
+export function findLargeEvents(events: readonly QuakeEvent[]): QuakeEvent[] {
+  const largeEvents = events
+    .filter(event => event.magnitude >= MIN_LARGE_MAGNITUDE)
+    .sort((first, second) => second.magnitude - first.magnitude)
+    .slice(0, MAX_LARGE_EVENT_COUNT);
+  if (largeEvents.length > 0) {
+    return largeEvents;
+  }
+  const strongestEvent = findStrongestEvent(events);
+  return strongestEvent ? [strongestEvent] : [];
+}
+
+/** The strongest of `largeEvents` whose pins do not overlap on `range`, oldest first. */
+export function selectPinnedEvents(
+  largeEvents: readonly QuakeEvent[],
+  range: TimeRange,
+): QuakeEvent[] {
+  const minSeparationMs = getDurationMs(range) * MIN_PIN_SEPARATION_RATIO;
+  const pinnedEvents: QuakeEvent[] = [];
+  for (const event of largeEvents) {
+    const isSeparated = pinnedEvents.every(
+      pinnedEvent => Math.abs(pinnedEvent.timeUtc - event.timeUtc) >= minSeparationMs,
+    );
+    if (isSeparated && pinnedEvents.length < MAX_PIN_COUNT) {
+      pinnedEvents.push(event);
+    }
+  }
+  return pinnedEvents.sort((first, second) => first.timeUtc - second.timeUtc);
+}
+
+/**
+ * Index of the strongest large event that occurred within `captionDurationMs` up to `playheadUtc`,
+ * or -1. `largeEventTimesUtc` is in the order of `findLargeEvents`.
+ */
+export function findCaptionIndex(
+  largeEventTimesUtc: readonly number[],
+  playheadUtc: number,
+  captionDurationMs: number,
+): number {
+  'worklet';
+  return largeEventTimesUtc.findIndex(
+    timeUtc => timeUtc <= playheadUtc && playheadUtc - timeUtc < captionDurationMs,
+  );
+}

@@ -1,0 +1,41 @@
+import type { QuakeEvent } from '../quakeEvent';
+import { DAY_MS, MINUTE_MS, YEAR_MS, type TimeRange } from '../time';
+
+/** Windows that the 30-day cache covers. */
+export const CACHED_WINDOWS = ['day', 'week', 'month'] as const;
+export type CachedWindow = (typeof CACHED_WINDOWS)[number];
+
+/** Windows that are downloaded on demand. */
+export const LONG_WINDOWS = ['year', 'since1900'] as const;
+export type LongWindow = (typeof LONG_WINDOWS)[number];
+
+/** `custom` is the active filter's date range. */
+export type PlaybackWindow = CachedWindow | LongWindow | 'custom' | 'sequence';
+
+export const LONG_WINDOW_MIN_MAGNITUDES: Record<LongWindow, number> = { year: 4.5, since1900: 7 };
+
+const WINDOW_DURATIONS_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS, year: YEAR_MS };
+const START_OF_1900_UTC = Date.UTC(1900, 0, 1);
+
+const SEQUENCE_PADDING_RATIO = 0.04;
+const MIN_SEQUENCE_PADDING_MS = 5 * MINUTE_MS;
+
+export function isLongWindow(window: PlaybackWindow): window is LongWindow {
+  return window in LONG_WINDOW_MIN_MAGNITUDES;
+}
+
+export function getWindowRange(window: CachedWindow | LongWindow, toUtc: number): TimeRange {
+  const fromUtc = window === 'since1900' ? START_OF_1900_UTC : toUtc - WINDOW_DURATIONS_MS[window];
+  return { fromUtc, toUtc };
+}
+
+/** Spans the non-empty `events`, padded so that the first and last rings play in full. */
+export function getSequenceRange(events: readonly QuakeEvent[]): TimeRange {
+  const firstUtc = events.reduce((time, event) => Math.min(time, event.timeUtc), Infinity);
+  const lastUtc = events.reduce((time, event) => Math.max(time, event.timeUtc), -Infinity);
+  const paddingMs = Math.max(
+    MIN_SEQUENCE_PADDING_MS,
+    Math.round((lastUtc - firstUtc) * SEQUENCE_PADDING_RATIO),
+  );
+  return { fromUtc: firstUtc - paddingMs, toUtc: lastUtc + paddingMs };
+}
