@@ -27,6 +27,8 @@ export interface Region {
   kind: 'country' | 'province' | 'zone';
   /** The country of a province; otherwise null. */
   countryName: string | null;
+  /** Its major cities, largest first; a search for one finds the region. */
+  cityNames: readonly string[];
   bbox: BoundingBox;
 }
 

@@ -1,3 +1,4 @@
+import { DEFAULT_CRITERIA, type FilterCriteria, type Period } from './filter';
 import { MIN_MAGNITUDE } from './magnitude';
 import { MINUTE_MS } from './time';
 
@@ -42,4 +43,35 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
 
 export function hasProFeatures(tier: Tier): boolean {
   return tier === 'pro';
+}
+
+/** The free tier's minimum magnitude is the default, or this value and above. */
+export const FREE_MIN_FILTER_MAGNITUDE = 4.5;
+
+const PERIOD_FEATURES: Record<Period, ProFeature | null> = {
+  '1h': null,
+  '24h': null,
+  '7d': 'longPeriod',
+  '30d': 'longPeriod',
+  custom: 'customRange',
+};
+
+/** The first feature that `criteria` needs and `tier` lacks, or null when `tier` allows it. */
+export function getLockedFilterFeature(
+  tier: Tier,
+  criteria: Partial<FilterCriteria>,
+): ProFeature | null {
+  if (hasProFeatures(tier)) {
+    return null;
+  }
+  const { period, magMin, regionId } = { ...DEFAULT_CRITERIA, ...criteria };
+  if (magMin > MIN_MAGNITUDE && magMin < FREE_MIN_FILTER_MAGNITUDE) {
+    return 'lowMagnitude';
+  }
+  return regionId === null ? PERIOD_FEATURES[period] : 'regionFilter';
+}
+
+/** The criteria in force: the default while `tier` does not allow the stored ones. */
+export function getEffectiveCriteria(tier: Tier, criteria: FilterCriteria): FilterCriteria {
+  return getLockedFilterFeature(tier, criteria) === null ? criteria : DEFAULT_CRITERIA;
 }

@@ -1,0 +1,98 @@
+import { MIN_MAGNITUDE } from './magnitude';
+import { SOURCES, type Source } from './quakeEvent';
+import { DAY_MS, HOUR_MS, type TimeRange } from './time';
+
+export const PERIODS = ['1h', '24h', '7d', '30d', 'custom'] as const;
+export type Period = (typeof PERIODS)[number];
+export type RelativePeriod = Exclude<Period, 'custom'>;
+
+const PERIOD_DURATIONS_MS: Record<RelativePeriod, number> = {
+  '1h': HOUR_MS,
+  '24h': DAY_MS,
+  '7d': 7 * DAY_MS,
+  '30d': 30 * DAY_MS,
+};
+
+/** Both ends of the depth scale are open: 0 admits negative depths, and 700 deeper ones. */
+export const MIN_FILTER_DEPTH_KM = 0;
+export const MAX_FILTER_DEPTH_KM = 700;
+
+/** All bounds are inclusive. */
+export interface FilterCriteria {
+  magMin: number;
+  /** null has no upper bound ("9.0+"). */
+  magMax: number | null;
+  period: Period;
+  /** `fromUtc` and `toUtc` are null unless `period` is `custom`. */
+  fromUtc: number | null;
+  toUtc: number | null;
+  sources: readonly Source[];
+  depthMinKm: number;
+  depthMaxKm: number;
+  regionId: string | null;
+}
+
+/** A stored filter: the active one, which has no name, or a named preset. */
+export interface Filter extends FilterCriteria {
+  id: string;
+  name: string | null;
+  isActive: boolean;
+}
+
+export interface FilterPreset extends Filter {
+  name: string;
+}
+
+export const DEFAULT_CRITERIA: FilterCriteria = {
+  magMin: MIN_MAGNITUDE,
+  magMax: null,
+  period: '24h',
+  fromUtc: null,
+  toUtc: null,
+  sources: SOURCES,
+  depthMinKm: MIN_FILTER_DEPTH_KM,
+  depthMaxKm: MAX_FILTER_DEPTH_KM,
+  regionId: null,
+};
+
+/** The one agency that `criteria` is limited to, or null when it admits both. */
+export function getSingleSource({ sources }: FilterCriteria): Source | null {
+  return sources.length === 1 ? sources[0] : null;
+}
+
+export function hasDepthLimit({ depthMinKm, depthMaxKm }: FilterCriteria): boolean {
+  return depthMinKm > MIN_FILTER_DEPTH_KM || depthMaxKm < MAX_FILTER_DEPTH_KM;
+}
+
+export function getCustomRange({ period, fromUtc, toUtc }: FilterCriteria): TimeRange | null {
+  return period === 'custom' && fromUtc !== null && toUtc !== null ? { fromUtc, toUtc } : null;
+}
+
+/**
+ * A relative period counts back from `referenceTimeUtc`. It has no upper bound, so that a slow
+ * device clock does not hide the newest events.
+ */
+export function getFilterTimeRange(criteria: FilterCriteria, referenceTimeUtc: number): TimeRange {
+  if (criteria.period === 'custom') {
+    return { fromUtc: criteria.fromUtc ?? -Infinity, toUtc: criteria.toUtc ?? Infinity };
+  }
+  return { fromUtc: referenceTimeUtc - PERIOD_DURATIONS_MS[criteria.period], toUtc: Infinity };
+}
+
+export function hasSameCriteria(first: FilterCriteria, second: FilterCriteria): boolean {
+  return (
+    first.magMin === second.magMin &&
+    first.magMax === second.magMax &&
+    first.period === second.period &&
+    first.fromUtc === second.fromUtc &&
+    first.toUtc === second.toUtc &&
+    getSingleSource(first) === getSingleSource(second) &&
+    first.depthMinKm === second.depthMinKm &&
+    first.depthMaxKm === second.depthMaxKm &&
+    first.regionId === second.regionId
+  );
+}
+
+export function isDefaultFilter(criteria: FilterCriteria): boolean {
+  return hasSameCriteria(criteria, DEFAULT_CRITERIA);
+}
