@@ -16,5 +16,5 @@ export interface Billing {
   /** Calls `listener` on each completed purchase, approvals and renewals included. */
   subscribeToPurchases(listener: () => void): () => void;
   /** Opens the store's page for changing or canceling the subscription. */
-  openSubscriptionManagement(): Promise<void>;
+  openSubscriptionManagement(planId: PlanId): Promise<void>;
 }
