@@ -10,3 +10,8 @@ export function toRadians(degrees: number): number {
 export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
+
+/** Linear interpolation: `from` at `ratio` 0 and `to` at 1. */
+export function lerp(from: number, to: number, ratio: number): number {
+  return from + (to - from) * ratio;
+}

@@ -21,6 +21,8 @@ export interface CameraPose {
 
 export interface GlobeController {
   getCameraPose(): CameraPose;
+  /** The distance at which a rectangle that faces the camera fills the unobscured area. */
+  getDistanceToFitKm(widthKm: number, heightKm: number): number;
   /** Animates along the shorter arc; omitted fields keep their value. A gesture interrupts it. */
   flyTo(pose: Partial<CameraPose>): void;
   fitBox(box: BoundingBox): void;
@@ -66,6 +68,16 @@ export type GlobeScene = LiveScene | PlaybackScene | DepthScene;
 /** `unsupported`: the device has no WebGPU adapter. */
 export type GlobeStatus = 'loading' | 'ready' | 'unsupported';
 
+export type GlobeActionName =
+  'zoomIn' | 'zoomOut' | 'panNorth' | 'panSouth' | 'panEast' | 'panWest';
+
+/** Translated text for screen readers. */
+export interface GlobeAccessibility {
+  label: string;
+  hint: string;
+  actionLabels: Record<GlobeActionName, string>;
+}
+
 /** What the layers draw. */
 export interface GlobeContent {
   scene: GlobeScene;
@@ -82,6 +94,7 @@ export interface GlobeContent {
 
 export interface GlobeViewProps extends GlobeContent {
   ref?: Ref<GlobeController>;
+  accessibility: GlobeAccessibility;
   isTiltEnabled: boolean;
   insets: GlobeInsets;
   /** `events` are the markers under the tap, best match first; never empty. */

@@ -1,9 +1,12 @@
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
+import { lerp } from '@/domain/math';
 
 import type { GlobeInsets } from '../globeView.types';
 
 /** Gives a field of view of 35° along the longer side. */
 const FOCAL_LENGTH_RATIO = 1.6;
+
+const MIN_UNOBSCURED_POINTS = 120;
 
 /** Points from the view's top left corner. */
 export interface ScreenPoint {
@@ -36,5 +39,22 @@ export function getViewCenter({ width, height, insets }: Viewport): ScreenPoint 
   return {
     x: (insets.left + width - insets.right) / 2,
     y: (insets.top + height - insets.bottom) / 2,
+  };
+}
+
+/** The size of the area that the insets leave. */
+export function getUnobscuredSize({ width, height, insets }: Viewport): ViewSize {
+  return {
+    width: Math.max(MIN_UNOBSCURED_POINTS, width - insets.left - insets.right),
+    height: Math.max(MIN_UNOBSCURED_POINTS, height - insets.top - insets.bottom),
+  };
+}
+
+export function interpolateInsets(from: GlobeInsets, to: GlobeInsets, ratio: number): GlobeInsets {
+  return {
+    top: lerp(from.top, to.top, ratio),
+    right: lerp(from.right, to.right, ratio),
+    bottom: lerp(from.bottom, to.bottom, ratio),
+    left: lerp(from.left, to.left, ratio),
   };
 }

@@ -1,0 +1,102 @@
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
+
+import { getAccessibilityProps } from './accessibilityProps';
+import { CameraState } from './camera/CameraState';
+import { createGlobeController } from './camera/createGlobeController';
+import type { ScreenPoint } from './camera/viewport';
+import { useGlobeGesture } from './gestures/useGlobeGesture';
+import type { GlobePlatform } from './globePlatform';
+import type { GlobeViewProps } from './globeView.types';
+import { useGlobeContent } from './useGlobeContent';
+import { useGlobeRenderer } from './useGlobeRenderer';
+
+const FADE_IN_DURATION_MS = 600;
+
+export function createGlobeView({
+  Surface,
+  assetReader,
+}: GlobePlatform): ComponentType<GlobeViewProps> {
+  return function GlobeView({
+    ref,
+    accessibility,
+    insets: { top, right, bottom, left },
+    isTiltEnabled,
+    onEventsPress,
+    onCameraIdle,
+    onStatusChange,
+    ...content
+  }: GlobeViewProps): ReactElement {
+    const [camera] = useState(() => new CameraState());
+    const [hasLayout, setHasLayout] = useState(false);
+    const controller = useMemo(() => createGlobeController(camera), [camera]);
+    const isMotionReduced = useReducedMotion();
+    const { renderer, status, surfaceProps } = useGlobeRenderer(camera, assetReader);
+    useGlobeContent(renderer, content);
+    useImperativeHandle(ref, () => controller, [controller]);
+
+    useEffect(() => {
+      camera.isMotionReduced = isMotionReduced;
+      camera.onIdle = onCameraIdle;
+    }, [camera, isMotionReduced, onCameraIdle]);
+
+    useEffect(() => {
+      camera.setInsets({ top, right, bottom, left });
+    }, [camera, top, right, bottom, left]);
+
+    useEffect(() => {
+      onStatusChange(status);
+    }, [onStatusChange, status]);
+
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+      // A screen that is covered by another can be laid out with no size.
+      if (layout.width > 0 && layout.height > 0) {
+        camera.setSize(layout);
+        setHasLayout(true);
+      }
+    }
+
+    const handleTap = useCallback(
+      (point: ScreenPoint) => {
+        const events = renderer?.pickEvents(point) ?? [];
+        if (events.length > 0) {
+          onEventsPress(events);
+        }
+      },
+      [renderer, onEventsPress],
+    );
+    const gesture = useGlobeGesture({ camera, isTiltEnabled, onTap: handleTap });
+
+    const coverStyle = useAnimatedStyle(() => ({
+      opacity: status === 'ready' ? withTiming(0, { duration: FADE_IN_DURATION_MS }) : 1,
+    }));
+
+    return (
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="globe"
+          style={styles.space}
+          onLayout={handleLayout}
+          {...getAccessibilityProps(accessibility, controller)}
+        >
+          {hasLayout && surfaceProps && <Surface {...surfaceProps} />}
+          <Animated.View style={[styles.space, coverStyle]} />
+        </View>
+      </GestureDetector>
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  space: { position: 'absolute', inset: 0, backgroundColor: 'black' },
+});

@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState, PixelRatio } from 'react-native';
+
+import type { CameraState } from './camera/CameraState';
+import type { AssetReader, DrawingSurface, SurfaceProps } from './globePlatform';
+import type { GlobeStatus } from './globeView.types';
+import type { GlobeRenderer } from './renderer/createGlobeRenderer';
+
+/** Denser screens look no sharper, and cost fill rate. */
+const MAX_PIXEL_RATIO = 3;
+
+/** Keeps a device that is lost at once from being requested again in a tight loop. */
+const DEVICE_RETRY_DELAY_MS = 250;
+
+interface GlobeRendererState {
+  renderer: GlobeRenderer | null;
+  status: GlobeStatus;
+  /** Null while no surface should be mounted. */
+  surfaceProps: SurfaceProps | null;
+}
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+function isAppVisible(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+/** Owns the renderer: pauses it in the background, and replaces it after a device loss. */
+export function useGlobeRenderer(
+  cameraState: CameraState,
+  assetReader: AssetReader,
+): GlobeRendererState {
+  const [surface, setSurface] = useState<DrawingSurface | null>(null);
+  const [renderer, setRenderer] = useState<GlobeRenderer | null>(null);
+  const [failure, setFailure] = useState<'deviceLost' | 'unsupported' | null>(null);
+  const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible);
+  const handleUnsupported = useCallback(() => setFailure('unsupported'), []);
+
+  useEffect(() => {
+    if (!surface) {
+      return;
+    }
+    let isCurrent = true;
+    let createdRenderer: GlobeRenderer | null = null;
+
+    function handleDeviceLost(): void {
+      if (isCurrent) {
+        isCurrent = false;
+        createdRenderer?.pause();
+        setSurface(null);
+        setFailure('deviceLost');
+      }
+    }
+
+    // Imported on demand, so that neither the first screen nor a background launch waits for three.
+    import('./renderer/createGlobeRenderer')
+      .then(async ({ createGlobeRenderer }) => {
+        createdRenderer = await createGlobeRenderer({
+          surface,
+          assetReader,
+          cameraState,
+          pixelRatio: Math.min(PixelRatio.get(), MAX_PIXEL_RATIO),
+          onDeviceLost: handleDeviceLost,
+        });
+        if (isCurrent) {
+          setRenderer(createdRenderer);
+        } else {
+          createdRenderer.dispose();
+        }
+      })
+      .catch((error: unknown) => {
+        if (isCurrent) {
+          console.error('The globe renderer failed to start', error);
+          setFailure('unsupported');
+        }
+      });
+
+    return () => {
+      isCurrent = false;
+      createdRenderer?.dispose();
+      setRenderer(null);
+    };
+  }, [surface, assetReader, cameraState]);
+
+  useEffect(() => {
+    if (renderer && isVisible) {
+      renderer.resume();
+      return renderer.pause;
+    }
+  }, [renderer, isVisible]);
+
+  useEffect(() => {
+    if (failure === 'deviceLost' && isVisible) {
+      const timeoutId = setTimeout(() => setFailure(null), DEVICE_RETRY_DELAY_MS);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [failure, isVisible]);
+
+  const runningStatus = renderer ? 'ready' : 'loading';
+  return {
+    renderer,
+    status: failure === 'unsupported' ? failure : runningStatus,
+    surfaceProps: failure ? null : { onReady: setSurface, onUnsupported: handleUnsupported },
+  };
+}

@@ -1,0 +1,40 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Canvas, type CanvasRef } from 'react-native-webgpu';
+
+import type { SurfaceProps } from '@/globe/globePlatform';
+
+// A blur view cannot sample the default SurfaceView.
+const ANDROID_OPTIONS = { surfaceType: 'TextureView' } as const;
+
+async function requestDevice(): Promise<GPUDevice> {
+  const adapter = await navigator.gpu.requestAdapter();
+  if (!adapter) {
+    throw new Error('navigator.gpu.requestAdapter() returned null');
+  }
+  return adapter.requestDevice();
+}
+
+export function WebGpuSurface({ onReady, onUnsupported }: SurfaceProps): ReactElement {
+  const canvasRef = useRef<CanvasRef>(null);
+
+  useEffect(() => {
+    requestDevice()
+      .then(device => {
+        const context = canvasRef.current?.getContext('webgpu');
+        if (context) {
+          onReady({
+            rendererParameters: { canvas: context.canvas, context, device },
+            presentFrame: () => context.present(),
+          });
+        }
+      })
+      .catch(onUnsupported);
+  }, [onReady, onUnsupported]);
+
+  return <Canvas ref={canvasRef} android={ANDROID_OPTIONS} style={styles.canvas} />;
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});
