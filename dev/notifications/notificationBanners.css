@@ -22,7 +22,10 @@
   border: 0;
   background: none;
   color: #fff;
-  font: 14px/1.35 Inter, system-ui, sans-serif;
+  font:
+    14px/1.35 Inter,
+    system-ui,
+    sans-serif;
   cursor: pointer;
 }
 

@@ -1,0 +1,117 @@
+import { getEventReports, type QuakeEvent } from '../quakeEvent';
+import { DAY_MS } from '../time';
+import type { AlertLog, HistoryEntry } from './alertLog';
+import { getReportIds, type AlertReport } from './alertReport';
+import type { AlertRule } from './alertRule';
+import { isInQuietHours } from './quietHours';
+import type { RuleArea } from './ruleArea';
+import { isEarthquake, isMatchingReport } from './ruleMatching';
+import type { ActiveRule } from './ruleStatus';
+
+const MAX_ALERT_AGE_MS = DAY_MS;
+
+interface RuleMatch {
+  rule: AlertRule;
+  area: RuleArea;
+  /** The report that satisfies `rule`; the primary one when both do. */
+  report: AlertReport;
+}
+
+/** An event that has yet to be notified, and the match that its notification describes. */
+export interface PendingAlert extends RuleMatch {
+  /** Every matching rule that has not notified the event, those in quiet hours included. */
+  ruleIds: string[];
+  /** False while every matching rule is in quiet hours. */
+  isDue: boolean;
+  /** True if an earlier check deferred it. */
+  wasDeferred: boolean;
+}
+
+export interface AlertQuery {
+  /** Newest first. */
+  events: readonly QuakeEvent[];
+  activeRules: readonly ActiveRule[];
+  log: AlertLog;
+  nowUtc: number;
+  /** "HH:mm" on the device. */
+  timeOfDay: string;
+}
+
+interface Candidate {
+  reports: AlertReport[];
+  deferredRuleIds: string[];
+}
+
+/** The events that are recent enough to alert, and the deferred ones of any age. */
+function findCandidates({ events, log, nowUtc }: AlertQuery): Candidate[] {
+  const deferredEntries = log.history.filter(entry => entry.status === 'deferred');
+  const unseenEntries = new Map(deferredEntries.map(entry => [entry.report.id, entry]));
+  const deferredTimes = deferredEntries.map(entry => entry.report.timeUtc);
+  const fromUtc = Math.min(nowUtc - MAX_ALERT_AGE_MS, ...deferredTimes);
+
+  function takeDeferredRuleIds(reportId: string): HistoryEntry['ruleIds'] {
+    const ruleIds = unseenEntries.get(reportId)?.ruleIds ?? [];
+    unseenEntries.delete(reportId);
+    return ruleIds;
+  }
+
+  const candidates: Candidate[] = [];
+  for (const event of events) {
+    if (event.timeUtc < fromUtc) {
+      break;
+    }
+    const reports = getEventReports(event);
+    const deferredRuleIds = reports.flatMap(getReportIds).flatMap(takeDeferredRuleIds);
+    if (isEarthquake(event)) {
+      candidates.push({ reports, deferredRuleIds });
+    }
+  }
+  // A background launch loads only recent days, so an older deferred event is not in `events`.
+  for (const { report, ruleIds } of unseenEntries.values()) {
+    candidates.push({ reports: [report], deferredRuleIds: ruleIds });
+  }
+  return candidates;
+}
+
+export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
+  const { activeRules, log, nowUtc, timeOfDay } = query;
+  const notifiedKeys = new Set(
+    log.notifiedEvents.map(({ ruleId, eventId }) => `${ruleId} ${eventId}`),
+  );
+
+  function isNotified(rule: AlertRule, { reports }: Candidate): boolean {
+    return reports.flatMap(getReportIds).some(id => notifiedKeys.has(`${rule.id} ${id}`));
+  }
+
+  function findMatches(candidate: Candidate): RuleMatch[] {
+    return activeRules.flatMap(({ rule, area }) => {
+      const fromUtc = candidate.deferredRuleIds.includes(rule.id)
+        ? rule.activeSinceUtc
+        : Math.max(rule.activeSinceUtc, nowUtc - MAX_ALERT_AGE_MS);
+      const report = candidate.reports.find(
+        other => other.timeUtc >= fromUtc && isMatchingReport(other, rule.magMin, area),
+      );
+      return report && !isNotified(rule, candidate) ? { rule, area, report } : [];
+    });
+  }
+
+  return findCandidates(query).flatMap(candidate => {
+    const matches = findMatches(candidate);
+    if (matches.length === 0) {
+      return [];
+    }
+    const dueMatches = matches.filter(({ rule }) => !isInQuietHours(rule, timeOfDay));
+    const isDue = dueMatches.length > 0;
+    return {
+      ...selectLeadMatch(isDue ? dueMatches : matches),
+      ruleIds: matches.map(({ rule }) => rule.id),
+      isDue,
+      wasDeferred: candidate.deferredRuleIds.length > 0,
+    };
+  });
+}
+
+/** A rule with a radius takes precedence, since it makes the event a nearby one. */
+function selectLeadMatch(matches: readonly RuleMatch[]): RuleMatch {
+  return matches.find(({ area }) => area.kind === 'circle') ?? matches[0];
+}

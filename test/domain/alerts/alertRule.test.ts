@@ -1,0 +1,36 @@
+import { applyRuleChanges, findRulesUsingLocation } from '@/domain/alerts/alertRule';
+
+import { createAlertRule, createRuleInput } from '../../support/alertFactories';
+import { NOW_UTC } from '../../support/factories';
+
+describe('applyRuleChanges', () => {
+  it.each([{ magMin: 4 }, { areaType: 'region', regionId: 'japan' }, { radiusKm: 500 }] as const)(
+    'restarts the rule after the change %j',
+    changes => {
+      const rule = applyRuleChanges(createAlertRule(), createRuleInput(changes), NOW_UTC);
+
+      expect(rule.activeSinceUtc).toBe(NOW_UTC);
+    },
+  );
+
+  it('restarts a rule that is switched on', () => {
+    const rule = applyRuleChanges(createAlertRule({ enabled: false }), { enabled: true }, NOW_UTC);
+
+    expect(rule.activeSinceUtc).toBe(NOW_UTC);
+  });
+
+  it('does not restart a rule whose name and quiet hours change', () => {
+    const rule = createAlertRule();
+    const input = createRuleInput({ name: 'Renamed', quietStart: '22:00', quietEnd: '07:00' });
+
+    expect(applyRuleChanges(rule, input, NOW_UTC).activeSinceUtc).toBe(rule.activeSinceUtc);
+  });
+});
+
+describe('findRulesUsingLocation', () => {
+  it('includes a rule that is switched off', () => {
+    const rule = createAlertRule({ savedLocationId: 'city:1', enabled: false });
+
+    expect(findRulesUsingLocation([createAlertRule(), rule], 'city:1')).toEqual([rule]);
+  });
+});

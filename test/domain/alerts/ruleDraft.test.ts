@@ -1,0 +1,73 @@
+import {
+  createDraft,
+  parseRadiusKm,
+  toRuleInput,
+  validateDraft,
+  type RuleDraft,
+} from '@/domain/alerts/ruleDraft';
+
+import { createRuleInput } from '../../support/alertFactories';
+
+const VALID_DRAFT = createDraft({ name: 'Home', areaType: 'nearMe' }, 'km');
+
+describe('parseRadiusKm', () => {
+  it.each([
+    ['50', 50],
+    [' 300 KM ', 300],
+    ['1,000', 1000],
+    ['1.500', 1500],
+    ['2 000', 2000],
+    ['150,5', 150.5],
+    ['100 mi', 160.9344],
+  ])('reads "%s" as %d km', (text, expected) => {
+    expect(parseRadiusKm(text, 'km')).toBeCloseTo(expected);
+  });
+
+  it.each(['', 'far', '49', '2001', '-300', '1e3', '3,00,0'])('rejects "%s"', text => {
+    expect(parseRadiusKm(text, 'km')).toBeNull();
+  });
+
+  it.each([
+    ['30', null],
+    ['31', 50],
+    ['1243', 2000],
+    ['1244', null],
+  ])('reads "%s" miles as %s km', (text, expected) => {
+    expect(parseRadiusKm(text, 'mi')).toBe(expected);
+  });
+});
+
+describe('validateDraft', () => {
+  it.each<[Partial<RuleDraft>, object]>([
+    [{}, {}],
+    [{ name: '   ' }, { name: 'nameEmpty' }],
+    [{ name: '🏠'.repeat(40) }, {}],
+    [{ name: 'x'.repeat(41) }, { name: 'nameTooLong' }],
+    [{ radiusKm: null }, { radius: 'radiusInvalid' }],
+    [{ areaType: 'region' }, { area: 'regionMissing' }],
+    [{ areaType: 'savedLocation' }, { area: 'savedLocationMissing' }],
+    [{ hasQuietHours: true, quietStartText: '25' }, { quietStart: 'timeInvalid' }],
+    [{ hasQuietHours: true, quietEndText: '' }, { quietEnd: 'timeInvalid' }],
+    [{ hasQuietHours: true, quietEndText: '10 pm' }, { quietEnd: 'timesEqual' }],
+  ])('for %j gives %j', (changes, expected) => {
+    expect(validateDraft({ ...VALID_DRAFT, ...changes })).toEqual(expected);
+  });
+
+  it('ignores invalid text in hidden fields', () => {
+    const draft = { ...VALID_DRAFT, areaType: 'anywhere', radiusKm: null, quietEndText: 'x' };
+
+    expect(validateDraft(draft as RuleDraft)).toEqual({});
+  });
+});
+
+describe('toRuleInput', () => {
+  it('trims and collapses the spaces in the name', () => {
+    expect(toRuleInput({ ...VALID_DRAFT, name: '  My   home ' }).name).toBe('My home');
+  });
+
+  it('returns an untouched rule unchanged when its radius is shown in miles', () => {
+    const input = createRuleInput({ areaType: 'nearMe', radiusKm: 300 });
+
+    expect(toRuleInput(createDraft(input, 'mi'))).toEqual(input);
+  });
+});
