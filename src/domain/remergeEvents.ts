@@ -1,0 +1,85 @@
+import { MAX_PAIR_INTERVAL_MS, mergeReports } from './mergeReports';
+import type { QuakeEvent, Report } from './quakeEvent';
+import { isSameReport } from './reportEquality';
+import type { TimeRange } from './time';
+
+/**
+ * An event's second report is at most one pair interval from the event's time. Events further
+ * apart than three intervals therefore have no two reports that could pair.
+ */
+const INDEPENDENT_GAP_MS = 3 * MAX_PAIR_INTERVAL_MS;
+
+/** Binary search in `events`, which are sorted newest first. */
+function countEventsAfter(events: readonly QuakeEvent[], timeUtc: number): number {
+  let low = 0;
+  let high = events.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (events[middle].timeUtc > timeUtc) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** The report that `report` is merged with in `events`, which are sorted newest first. */
+export function findPartner(events: readonly QuakeEvent[], report: Report): Report | null {
+  const event = events
+    .slice(
+      countEventsAfter(events, report.timeUtc + MAX_PAIR_INTERVAL_MS),
+      countEventsAfter(events, report.timeUtc - MAX_PAIR_INTERVAL_MS - 1),
+    )
+    .find(candidate => candidate.id === report.id || candidate.mergedWith === report.id);
+  if (!event) {
+    return null;
+  }
+  return event.id === report.id ? event.mergedReport : event;
+}
+
+/**
+ * Brings `events` up to date after reports changed within `changedRange`, with the same result as
+ * merging every report again. Unchanged events keep their identity, and so does `events` when none
+ * changed.
+ */
+export function remergeEvents(
+  events: readonly QuakeEvent[],
+  changedRange: TimeRange,
+  getReports: (range: TimeRange) => Report[],
+): readonly QuakeEvent[] {
+  let { fromUtc, toUtc } = changedRange;
+  let startIndex = countEventsAfter(events, toUtc);
+  while (startIndex > 0 && events[startIndex - 1].timeUtc - toUtc <= INDEPENDENT_GAP_MS) {
+    startIndex -= 1;
+    toUtc = events[startIndex].timeUtc;
+  }
+  let endIndex = countEventsAfter(events, fromUtc);
+  while (endIndex < events.length && fromUtc - events[endIndex].timeUtc <= INDEPENDENT_GAP_MS) {
+    fromUtc = events[endIndex].timeUtc;
+    endIndex += 1;
+  }
+
+  const previousEvents = events.slice(startIndex, endIndex);
+  const reports = getReports({
+    fromUtc: fromUtc - MAX_PAIR_INTERVAL_MS,
+    toUtc: toUtc + MAX_PAIR_INTERVAL_MS,
+  });
+  const nextEvents = reuseUnchangedEvents(mergeReports(reports), previousEvents);
+  const isUnchanged =
+    nextEvents.length === previousEvents.length &&
+    nextEvents.every((event, index) => event === previousEvents[index]);
+  return isUnchanged
+    ? events
+    : events.slice(0, startIndex).concat(nextEvents, events.slice(endIndex));
+}
+
+function reuseUnchangedEvents(events: QuakeEvent[], previousEvents: QuakeEvent[]): QuakeEvent[] {
+  const previousEventsById = new Map(previousEvents.map(event => [event.id, event]));
+  return events.map(event => {
+    const previous = previousEventsById.get(event.id);
+    const isUnchanged =
+      previous?.mergedReport === event.mergedReport && isSameReport(previous, event);
+    return isUnchanged ? previous : event;
+  });
+}

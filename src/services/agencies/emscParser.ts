@@ -1,0 +1,109 @@
+import * as v from 'valibot';
+
+import { roundMagnitude } from '@/domain/magnitude';
+import type { EventKind } from '@/domain/quakeEvent';
+
+import { formatEmscRegionName } from './emscRegionName';
+import {
+  depthKmSchema,
+  epochMsSchema,
+  latitudeSchema,
+  longitudeSchema,
+  magnitudeSchema,
+  orNull,
+  textSchema,
+  type ParsedFeature,
+} from './featureParser';
+
+const EVENT_PAGE_URL = 'https://www.seismicportal.eu/eventdetails.html';
+
+const TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d)(?:\.(\d+))?(Z|[+-]\d\d:\d\d)?$/;
+
+/** By the second letter of `evtype`. An induced event (`i`) shakes the ground like any other. */
+const EVENT_KINDS: Partial<Record<string, EventKind>> = {
+  e: 'earthquake',
+  i: 'earthquake',
+  m: 'explosion',
+  n: 'explosion',
+  x: 'explosion',
+  l: 'landslide',
+};
+
+/** EMSC writes 1 to 6 fraction digits, and `Date.parse` is specified for exactly 3. */
+function parseTimestamp(timestamp: string): number {
+  const match = TIMESTAMP_PATTERN.exec(timestamp);
+  if (!match) {
+    return NaN;
+  }
+  const [, dateTime, fraction = '', zone = 'Z'] = match;
+  return Date.parse(`${dateTime}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
+}
+
+const timestampSchema = v.pipe(v.string(), v.transform(parseTimestamp), epochMsSchema);
+
+// The id becomes part of a URL.
+const idSchema = v.pipe(v.string(), v.regex(/^[\w.-]+$/));
+
+const identitySchema = v.union([
+  v.object({ id: idSchema }),
+  v.pipe(
+    v.object({ properties: v.object({ unid: idSchema }) }),
+    v.transform(({ properties }) => ({ id: properties.unid })),
+  ),
+]);
+
+const featureSchema = v.object({
+  properties: v.object({
+    mag: magnitudeSchema,
+    lat: latitudeSchema,
+    lon: longitudeSchema,
+    time: timestampSchema,
+    lastupdate: orNull(timestampSchema),
+    // geometry.coordinates negates the depth; properties.depth is positive down.
+    depth: orNull(depthKmSchema),
+    magtype: orNull(textSchema),
+    flynn_region: orNull(textSchema),
+    evtype: orNull(v.string()),
+  }),
+});
+
+function getEventKind(eventType: string | null): EventKind {
+  return eventType ? (EVENT_KINDS[eventType.charAt(1)] ?? 'other') : 'earthquake';
+}
+
+export function parseEmscFeature(feature: unknown): ParsedFeature {
+  const identity = v.safeParse(identitySchema, feature);
+  if (!identity.success) {
+    return { status: 'skipped', ids: [] };
+  }
+  const id = `eu:${identity.output.id}`;
+
+  const result = v.safeParse(featureSchema, feature);
+  if (!result.success) {
+    return { status: 'skipped', ids: [id] };
+  }
+  const { properties } = result.output;
+  return {
+    status: 'valid',
+    report: {
+      id,
+      aliasIds: [],
+      source: 'EU',
+      kind: getEventKind(properties.evtype),
+      magnitude: roundMagnitude(properties.mag),
+      magType: properties.magtype,
+      place: properties.flynn_region && formatEmscRegionName(properties.flynn_region),
+      latitude: properties.lat,
+      longitude: properties.lon,
+      depthKm: properties.depth,
+      timeUtc: properties.time,
+      updatedUtc: properties.lastupdate ?? properties.time,
+      url: `${EVENT_PAGE_URL}?unid=${identity.output.id}`,
+      feltReportCount: null,
+      reportedIntensity: null,
+      modelledIntensity: null,
+      impactLevel: null,
+      reviewStatus: null,
+    },
+  };
+}

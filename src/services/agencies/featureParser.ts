@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+
+import type { Report } from '@/domain/quakeEvent';
+
+/** A skipped record keeps whatever ids are readable, so that it does not count as withdrawn. */
+export type ParsedFeature =
+  | { status: 'valid'; report: Report }
+  | { status: 'deleted' | 'skipped'; ids: string[] };
+
+export type FeatureParser = (feature: unknown) => ParsedFeature;
+
+/** The range of `Date`. */
+const MAX_EPOCH_MS = 8.64e15;
+
+/** One check in place of a three-stage pipe, which is several times slower without a JIT. */
+export function numberBetween(minimum: number, maximum: number): v.GenericSchema<number> {
+  return v.custom<number>(
+    input => typeof input === 'number' && input >= minimum && input <= maximum,
+  );
+}
+
+/** An optional field: a missing or invalid value becomes null and the record is kept. */
+export function orNull<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+): v.GenericSchema<unknown, Output | null> {
+  return v.fallback(v.nullable(schema), null);
+}
+
+export const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
+export const epochMsSchema = numberBetween(-MAX_EPOCH_MS, MAX_EPOCH_MS);
+export const latitudeSchema = numberBetween(-90, 90);
+export const longitudeSchema = numberBetween(-180, 180);
+export const magnitudeSchema = numberBetween(-3, 10);
+/** Negative above sea level. */
+export const depthKmSchema = numberBetween(-10, 1000);

@@ -1,0 +1,7 @@
+import { DAY_MS } from '@/domain/time';
+
+export const CACHE_DURATION_MS = 30 * DAY_MS;
+export const MAX_CACHED_EVENT_COUNT = 20_000;
+
+/** The newest part of the cache, which loads first from storage and from the network. */
+export const RECENT_DURATION_MS = DAY_MS;

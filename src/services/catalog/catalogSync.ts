@@ -1,0 +1,180 @@
+import type { FetchStates } from '@/domain/catalogStatus';
+import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
+import { runToCompletion, type Steps } from '@/domain/steps';
+import type { AgencyServices, RequestContext } from '@/services/agencies/agencyClient';
+import type { Services } from '@/services/services';
+import { runInTimeSlices } from '@/services/timeSlicing';
+
+import { AgencySync } from './agencySync';
+import { getLoadedFraction } from './backfillPlan';
+import { EventCache, type Withdrawal } from './eventCache';
+
+export type CatalogServices = AgencyServices & Pick<Services, 'cacheStorage'>;
+
+export interface CatalogSnapshot {
+  /** Merged, newest first. The array and each event keep their identity until they change. */
+  events: readonly QuakeEvent[];
+  fetchStates: FetchStates;
+  isRefreshing: boolean;
+  /** From 0 to 1 while older days load for the first time; otherwise null. */
+  backfillProgress: number | null;
+}
+
+export interface SyncResult {
+  withdrawals: readonly Withdrawal[];
+}
+
+interface CatalogSyncListener {
+  onSnapshot(snapshot: CatalogSnapshot): void;
+  /** Follows the `onSnapshot` call whose events reflect `result`. */
+  onSync(result: SyncResult): void;
+}
+
+const BACKGROUND_CONTEXT: RequestContext = { runSteps: async steps => runToCompletion(steps) };
+
+/** Runs each agency's loads independently of the other's, and publishes their results. */
+export class CatalogSync {
+  private readonly cache: EventCache;
+  private readonly agencySyncs: Record<Source, AgencySync>;
+  private readonly runningRefreshes = new Map<Source, Promise<void>>();
+  private readonly backfillingSources = new Set<Source>();
+  private abortController = new AbortController();
+  private publishedEvents: readonly QuakeEvent[];
+
+  constructor(
+    services: CatalogServices,
+    private readonly listener: CatalogSyncListener,
+  ) {
+    const cache = new EventCache(services.cacheStorage, services.clock);
+    const options = { services, cache, commitChanges: () => this.commitChanges() };
+    this.cache = cache;
+    this.publishedEvents = cache.events;
+    this.agencySyncs = {
+      US: new AgencySync({ ...options, source: 'US' }),
+      EU: new AgencySync({ ...options, source: 'EU' }),
+    };
+  }
+
+  getNowMs(): number {
+    return this.cache.clock.getNowMs();
+  }
+
+  getSnapshot(): CatalogSnapshot {
+    const { US, EU } = this.agencySyncs;
+    return {
+      events: this.publishedEvents,
+      fetchStates: { US: US.getFetchState(), EU: EU.getFetchState() },
+      isRefreshing: this.runningRefreshes.size > 0,
+      backfillProgress: this.getBackfillProgress(),
+    };
+  }
+
+  /** Joins an agency's running refresh. Older days continue to load after this resolves. */
+  async refresh({ isManual }: { isManual: boolean }): Promise<void> {
+    for (const source of SOURCES) {
+      if (!this.runningRefreshes.has(source)) {
+        this.runningRefreshes.set(source, this.refreshAgency(source, isManual));
+      }
+    }
+    this.publishSnapshot();
+    await Promise.all(Array.from(this.runningRefreshes.values()));
+  }
+
+  /** Never joins a foreground refresh, which can be waiting on a suspended timer. */
+  async refreshInBackground(): Promise<void> {
+    await Promise.all(
+      Object.values(this.agencySyncs).map(agencySync =>
+        agencySync.reloadRecent(BACKGROUND_CONTEXT).catch(error => agencySync.recordFailure(error)),
+      ),
+    );
+    this.publishSnapshot();
+  }
+
+  /** Abandons the running refreshes and backfills without recording a failure. */
+  abortForegroundLoads(): void {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    this.runningRefreshes.clear();
+    this.backfillingSources.clear();
+    this.publishSnapshot();
+  }
+
+  *loadCachedDays(): Steps {
+    yield* this.cache.readStoredDays();
+    yield* this.publishEvents({ isResponseApplied: false });
+  }
+
+  private refreshAgency(source: Source, isManual: boolean): Promise<void> {
+    const agencySync = this.agencySyncs[source];
+    const load = async (context: RequestContext): Promise<void> => {
+      const cursorUtc = agencySync.getUsableCursorUtc();
+      if (isManual || cursorUtc === null || agencySync.isRecentReloadDue()) {
+        await agencySync.reloadRecent(context);
+      }
+      await context.runSteps(this.loadCachedDays());
+      if (cursorUtc !== null) {
+        await agencySync.loadChanges(cursorUtc, context);
+      }
+      context.signal?.throwIfAborted();
+      this.startBackfill(source);
+    };
+    return this.runInForeground(source, load, () => this.runningRefreshes.delete(source));
+  }
+
+  private startBackfill(source: Source): void {
+    if (!this.backfillingSources.has(source)) {
+      this.backfillingSources.add(source);
+      this.runInForeground(
+        source,
+        context => this.agencySyncs[source].loadOlderDays(context),
+        () => this.backfillingSources.delete(source),
+      );
+    }
+  }
+
+  /** Never rejects: a failure of `load` becomes the fetch state of `source`. */
+  private async runInForeground(
+    source: Source,
+    load: (context: RequestContext) => Promise<void>,
+    onSettled: () => void,
+  ): Promise<void> {
+    const { signal } = this.abortController;
+    await load({ signal, runSteps: steps => runInTimeSlices(steps, signal) }).catch(error => {
+      if (!signal.aborted) {
+        this.agencySyncs[source].recordFailure(error);
+      }
+    });
+    if (!signal.aborted) {
+      onSettled();
+      this.publishSnapshot();
+    }
+  }
+
+  private *commitChanges(): Steps {
+    yield* this.cache.evictOldEvents();
+    yield* this.publishEvents({ isResponseApplied: true });
+    yield* this.cache.saveChanges();
+  }
+
+  private *publishEvents({ isResponseApplied }: { isResponseApplied: boolean }): Steps {
+    yield* this.cache.mergeChanges();
+    const withdrawals = this.cache.takeWithdrawals();
+    this.publishedEvents = this.cache.events;
+    this.publishSnapshot();
+    // Steps interleave, so any caller can be the first to publish a response's withdrawals.
+    if (isResponseApplied || withdrawals.length > 0) {
+      this.listener.onSync({ withdrawals });
+    }
+  }
+
+  private publishSnapshot(): void {
+    this.listener.onSnapshot(this.getSnapshot());
+  }
+
+  private getBackfillProgress(): number | null {
+    const getFraction = (source: Source): number =>
+      getLoadedFraction(this.cache.syncStates[source], this.getNowMs());
+    const isLoading = Array.from(this.backfillingSources).some(source => getFraction(source) < 1);
+    return isLoading ? (getFraction('US') + getFraction('EU')) / SOURCES.length : null;
+  }
+}
