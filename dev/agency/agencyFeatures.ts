@@ -6,7 +6,12 @@ export interface AgencyRecord extends Report {
 }
 
 const EVENT_TYPES: Record<Source, Record<EventKind, string>> = {
-  US: { earthquake: 'earthquake', explosion: 'mining explosion', landslide: 'landslide', other: 'other event' },
+  US: {
+    earthquake: 'earthquake',
+    explosion: 'mining explosion',
+    landslide: 'landslide',
+    other: 'other event',
+  },
   EU: { earthquake: 'ke', explosion: 'km', landslide: 'kl', other: 'kr' },
 };
 

@@ -24,7 +24,13 @@ export interface FdsnQuery extends TimeRange {
 }
 
 function createNumberSchema(minimum: number, maximum: number): v.GenericSchema<string, number> {
-  return v.pipe(v.string(), v.decimal(), v.transform(Number), v.minValue(minimum), v.maxValue(maximum));
+  return v.pipe(
+    v.string(),
+    v.decimal(),
+    v.transform(Number),
+    v.minValue(minimum),
+    v.maxValue(maximum),
+  );
 }
 
 // Timestamps are UTC, and their fractions are discarded.

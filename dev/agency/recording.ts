@@ -31,6 +31,7 @@ export function readShiftedRecording(directory: string, endUtc: number): Report[
     ...report,
     timeUtc: report.timeUtc + shiftMs,
     // A revision from after the recording's last event would lie in the future.
-    updatedUtc: (report.updatedUtc + shiftMs <= endUtc ? report.updatedUtc : report.timeUtc) + shiftMs,
+    updatedUtc:
+      (report.updatedUtc + shiftMs <= endUtc ? report.updatedUtc : report.timeUtc) + shiftMs,
   }));
 }

@@ -52,7 +52,10 @@ export class CatalogStorage {
   }
 
   writeManifest(manifest: CacheManifest): void {
-    this.tryWrite(MANIFEST_KEY, JSON.stringify({ formatVersion: CACHE_FORMAT_VERSION, ...manifest }));
+    this.tryWrite(
+      MANIFEST_KEY,
+      JSON.stringify({ formatVersion: CACHE_FORMAT_VERSION, ...manifest }),
+    );
   }
 
   /** Newest first. */

@@ -22,27 +22,25 @@ type ReportRow = [
 ];
 
 export function encodeReports(reports: readonly Report[]): string {
-  const rows = reports.map(
-    (report): ReportRow => [
-      report.id,
-      report.aliasIds,
-      report.kind,
-      report.magnitude,
-      report.magType,
-      report.place,
-      report.latitude,
-      report.longitude,
-      report.depthKm,
-      report.timeUtc,
-      report.updatedUtc,
-      report.url,
-      report.feltReportCount,
-      report.reportedIntensity,
-      report.modelledIntensity,
-      report.impactLevel,
-      report.reviewStatus,
-    ],
-  );
+  const rows = reports.map((report): ReportRow => [
+    report.id,
+    report.aliasIds,
+    report.kind,
+    report.magnitude,
+    report.magType,
+    report.place,
+    report.latitude,
+    report.longitude,
+    report.depthKm,
+    report.timeUtc,
+    report.updatedUtc,
+    report.url,
+    report.feltReportCount,
+    report.reportedIntensity,
+    report.modelledIntensity,
+    report.impactLevel,
+    report.reviewStatus,
+  ]);
   return JSON.stringify(rows);
 }
 

@@ -47,7 +47,9 @@ export class AgencySync {
 
   constructor(private readonly options: AgencySyncOptions) {
     const { source, services, cache } = options;
-    this.client = new AgencyClient(source, services, offsetMs => cache.clock.updateOffset(offsetMs));
+    this.client = new AgencyClient(source, services, offsetMs =>
+      cache.clock.updateOffset(offsetMs),
+    );
     this.cache = cache;
     this.syncState = cache.syncStates[source];
   }

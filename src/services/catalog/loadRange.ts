@@ -62,7 +62,11 @@ function* selectEvents(request: RangeRequest, batches: Report[][]): Steps<QuakeE
   const reportsById = new Map<string, Report>();
   for (const reports of batches) {
     for (const report of reports) {
-      if (report.timeUtc >= fromUtc && report.timeUtc <= toUtc && (!box || isInsideBox(report, box))) {
+      if (
+        report.timeUtc >= fromUtc &&
+        report.timeUtc <= toUtc &&
+        (!box || isInsideBox(report, box))
+      ) {
         reportsById.set(report.id, report);
       }
       yield;
