@@ -15,8 +15,8 @@ export function getMonthlyPrice(plan: Plan): number {
   return plan.price / MONTHS_PER_PERIOD[plan.id];
 }
 
-/** Against the dearest of `plans` per month, rounded down so that it never overstates. */
+/** Against the highest monthly price in `plans`, rounded down so that it never overstates. */
 export function getSavingPercent(plan: Plan, plans: readonly Plan[]): number {
   const highestMonthlyPrice = Math.max(...plans.map(getMonthlyPrice));
-  return Math.floor(100 - (100 * getMonthlyPrice(plan)) / highestMonthlyPrice);
+  return Math.floor(100 * (1 - getMonthlyPrice(plan) / highestMonthlyPrice));
 }
