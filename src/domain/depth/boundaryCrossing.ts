@@ -28,28 +28,19 @@ export interface BoundaryCrossing {
 interface BoundaryVertex {
   boundary: PlateBoundary;
   index: number;
+  distanceKm: number;
 }
 
 function toCoordinates(position: Position): Coordinates {
   return { longitude: position[0], latitude: position[1] };
 }
 
-function findNearestVertex(
-  boundaries: readonly PlateBoundary[],
-  target: Coordinates,
-): BoundaryVertex {
-  let nearestVertex = { boundary: boundaries[0], index: 0 };
-  let nearestDistanceKm = Infinity;
-  for (const boundary of boundaries) {
-    boundary.coordinates.forEach((position, index) => {
-      const distanceKm = getDistanceKm(target, toCoordinates(position));
-      if (distanceKm < nearestDistanceKm) {
-        nearestVertex = { boundary, index };
-        nearestDistanceKm = distanceKm;
-      }
-    });
-  }
-  return nearestVertex;
+function findNearestVertex(boundary: PlateBoundary, target: Coordinates): BoundaryVertex {
+  const distancesKm = boundary.coordinates.map(position =>
+    getDistanceKm(target, toCoordinates(position)),
+  );
+  const distanceKm = Math.min(...distancesKm);
+  return { boundary, index: distancesKm.indexOf(distanceKm), distanceKm };
 }
 
 /** The principal axis of `positions` around `point`. Doubling each bearing makes opposites add up. */
@@ -89,11 +80,10 @@ function getSubduction(
   };
 }
 
-function findNearestCrossing(
+function createCrossing(
   boundaries: readonly PlateBoundary[],
-  target: Coordinates,
+  vertex: BoundaryVertex,
 ): BoundaryCrossing {
-  const vertex = findNearestVertex(boundaries, target);
   const boundaryName = vertex.boundary.name;
   const point = toCoordinates(vertex.boundary.coordinates[vertex.index]);
   // One boundary is many polylines, since each has a single type.
@@ -104,8 +94,8 @@ function findNearestCrossing(
   return { boundaryName, point, strikeDegrees, subduction: getSubduction(vertex, strikeDegrees) };
 }
 
-function isAboveSlab(target: Coordinates, { point, subduction }: BoundaryCrossing): boolean {
-  if (subduction === null || getDistanceKm(point, target) > SUBDUCTION_ZONE_WIDTH_KM) {
+function isDownDip(target: Coordinates, { point, subduction }: BoundaryCrossing): boolean {
+  if (subduction === null) {
     return false;
   }
   const deviationDegrees = getBearingDegrees(point, target) - subduction.dipDirectionDegrees;
@@ -120,9 +110,19 @@ export function findBoundaryCrossing(
   boundaries: readonly PlateBoundary[],
   target: Coordinates,
 ): BoundaryCrossing {
-  const trenches = boundaries.filter(boundary => boundary.subductingSide !== null);
-  const trenchCrossing = findNearestCrossing(trenches, target);
-  return isAboveSlab(target, trenchCrossing)
-    ? trenchCrossing
-    : findNearestCrossing(boundaries, target);
+  const vertices = boundaries
+    .map(boundary => findNearestVertex(boundary, target))
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+  const nearestCrossing = createCrossing(boundaries, vertices[0]);
+  if (nearestCrossing.subduction) {
+    return nearestCrossing;
+  }
+  const trenchCrossing = vertices
+    .filter(
+      ({ boundary, distanceKm }) =>
+        boundary.subductingSide && distanceKm <= SUBDUCTION_ZONE_WIDTH_KM,
+    )
+    .map(vertex => createCrossing(boundaries, vertex))
+    .find(crossing => isDownDip(target, crossing));
+  return trenchCrossing ?? nearestCrossing;
 }

@@ -1,0 +1,16 @@
+import { getRulerTicks } from '@/domain/depth/depthRuler';
+
+describe('getRulerTicks', () => {
+  it.each([
+    [700, 'km', [0, 100, 200, 300, 400, 500, 600, 700]],
+    [100, 'km', [0, 20, 40, 60, 80, 100]],
+    [600, 'mi', [0, 100, 200, 300, 400]],
+    [300, 'mi', [0, 50, 100, 150, 200]],
+  ] as const)('covers %d km with round depths in %s', (maxDepthKm, unit, expectedDepths) => {
+    expect(getRulerTicks(maxDepthKm, unit).map(tick => tick.depth)).toEqual(expectedDepths);
+  });
+
+  it('positions a tick in miles at its true depth', () => {
+    expect(getRulerTicks(600, 'mi')[1]).toEqual({ depth: 100, depthKm: expect.closeTo(160.93) });
+  });
+});
