@@ -1,0 +1,24 @@
+// Bundles index.js for release on both platforms and compiles each bundle to Hermes bytecode.
+import { statSync } from 'node:fs';
+
+import { PLATFORMS, runCommand } from './native/projectFiles';
+import { buildReleaseBundle } from './native/releaseBundle';
+
+const HERMESC_HOST = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_HOST}/hermesc`;
+const FORBIDDEN_MODULE_PATTERN = /^(dev|test|bench|scripts|node_modules\/react-native-web)\//;
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+for (const platform of PLATFORMS) {
+  const { bundlePath, modulePaths } = buildReleaseBundle(platform);
+
+  const forbiddenPaths = modulePaths.filter(path => FORBIDDEN_MODULE_PATTERN.test(path));
+  if (forbiddenPaths.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${forbiddenPaths.join(', ')}`);
+  }
+
+  const bytecodePath = `${bundlePath}.hbc`;
+  runCommand(HERMESC_PATH, ['-O', '-w', '-emit-binary', `-out=${bytecodePath}`, bundlePath]);
+  const sizeMegabytes = statSync(bytecodePath).size / BYTES_PER_MEGABYTE;
+  console.log(`${platform}: ${sizeMegabytes.toFixed(1)} MB of Hermes bytecode`);
+}
