@@ -1,0 +1,16 @@
+/** A whole-world equirectangular raster, `width / 2` high, with interleaved channels. */
+export interface Raster<Samples = Uint8Array | Int16Array> {
+  samples: Samples;
+  width: number;
+  channelCount: number;
+}
+
+/** The index of a texel's first sample. Columns wrap at 180° and rows stop at the poles. */
+export function getSampleIndex(
+  { width, channelCount }: Raster,
+  column: number,
+  row: number,
+): number {
+  const clampedRow = Math.max(0, Math.min(width / 2 - 1, row));
+  return (clampedRow * width + ((column + width) % width)) * channelCount;
+}

@@ -1,0 +1,3 @@
+export function roundTo(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}

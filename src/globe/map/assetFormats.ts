@@ -1,0 +1,35 @@
+// The contract between the asset build (scripts/map) and the layers that read its output.
+
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
+
+/** Relative to assets/map. Tile paths come from `getTilePath`. */
+export const ASSET_PATHS = {
+  baseImage: 'base.webp',
+  terrainImage: 'terrain.webp',
+  terrainGrid: 'terrain.bin',
+  glyphAtlas: 'glyphs.webp',
+  tectonicLines: 'lines/tectonic.bin',
+  coarseBorders: 'lines/borders-coarse.bin',
+  fineBorders: 'lines/borders-fine.bin',
+} as const;
+
+// Widths of equirectangular rasters, which are half as high.
+export const BASE_IMAGE_WIDTH = 4096;
+export const TERRAIN_IMAGE_WIDTH = 2048;
+export const TERRAIN_GRID_WIDTH = 720;
+
+/** Terrain samples are bytes: 0 is sea level and 255 is this elevation. */
+export const MAX_TERRAIN_ELEVATION_M = 6500;
+const TERRAIN_EXAGGERATION = 9;
+/** The displacement of the highest terrain sample, in Earth radii. */
+export const MAX_TERRAIN_HEIGHT =
+  (TERRAIN_EXAGGERATION * MAX_TERRAIN_ELEVATION_M) / 1000 / EARTH_RADIUS_KM;
+
+/**
+ * A tile's alpha byte holds the signed distance to the coastline, positive on land. It stays near
+ * 255 because phones premultiply while decoding, which would lose the color under a low alpha.
+ */
+export const COAST_FIELD = { zeroAlpha: 223, alphaPerTexel: 16, rangeTexels: 2 } as const;
+
+/** A glyph atlas value of 0 is this far outside the outline, and 1 is this far inside. */
+export const GLYPH_FIELD_RANGE_EM = 0.2;

@@ -1,0 +1,74 @@
+import {
+  attribute,
+  float,
+  instanceIndex,
+  mix,
+  select,
+  smoothstep,
+  varying,
+  vec2,
+  vec3,
+  vec4,
+} from 'three/tsl';
+
+import type { GlobeUniforms } from '../../shaders/globeUniforms';
+import type { OverlayShader } from '../../shaders/overlayMesh';
+import {
+  getCoverage,
+  getHorizonOpacity,
+  offsetClipPosition,
+  projectToClip,
+} from '../../shaders/screenSpace';
+import { GLYPH_FIELD_RANGE_EM } from '../assetFormats';
+import { projectTangent, rotateLeft } from '../projectTangent';
+import type { GlyphAtlas } from './glyphAtlas';
+
+/** Item sizes of the vertex attributes, in their interleaved order. */
+export const TEXT_ATTRIBUTE_SIZES = {
+  position: 3,
+  baselineDirection: 3,
+  labelOffset: 2,
+  textColor: 3,
+  fontSize: 1,
+  cornerOffset: 2,
+  atlasUv: 2,
+} as const;
+
+/** Instance 0 draws every halo and instance 1 every fill, so no halo covers a neighboring glyph. */
+export const TEXT_INSTANCE_COUNT = 2;
+
+const HALO_COLOR = vec3(0.016, 0.04, 0.086);
+const HALO_OPACITY = 0.62;
+
+export function createTextShader(
+  atlas: GlyphAtlas,
+  uniforms: GlobeUniforms,
+  isOnSurface: boolean,
+): OverlayShader {
+  const position = attribute('position', 'vec3');
+  const anchor = projectToClip(position);
+  const worldBaseline = attribute('baselineDirection', 'vec3');
+  const labelOffset = attribute('labelOffset', 'vec2');
+  const cornerOffset = attribute('cornerOffset', 'vec2');
+
+  // A label without a direction has a zero `worldBaseline`, which leaves the horizontal term.
+  const horizontal = vec2(worldBaseline.length().oneMinus(), 0);
+  const baseline = projectTangent(anchor, worldBaseline, uniforms).add(horizontal).normalize();
+  const labelOrigin = baseline.mul(labelOffset.x).add(rotateLeft(baseline).mul(labelOffset.y));
+  const corner = baseline.mul(cornerOffset.x).add(rotateLeft(baseline).mul(cornerOffset.y));
+  const uprightSign = select(baseline.x.lessThan(0), -1, 1);
+
+  const distanceEm = atlas.getDistanceEm(attribute('atlasUv', 'vec2'));
+  const fillAlpha = getCoverage(distanceEm.mul(attribute('fontSize', 'float')), uniforms);
+  const haloAlpha = smoothstep(0, GLYPH_FIELD_RANGE_EM, distanceEm).oneMinus().mul(HALO_OPACITY);
+  const halo = vec4(HALO_COLOR, haloAlpha);
+  const fill = vec4(attribute('textColor', 'vec3'), fillAlpha);
+  const color = mix(halo, fill, varying(float(instanceIndex)));
+  const labelOpacity = attribute('labelOpacity', 'float');
+  const opacity = isOnSurface ? labelOpacity.mul(getHorizonOpacity(position)) : labelOpacity;
+
+  return {
+    vertexNode: offsetClipPosition(anchor, labelOrigin.add(corner.mul(uprightSign)), uniforms),
+    fragmentNode: vec4(color.rgb, color.a.mul(varying(opacity))),
+  };
+}
