@@ -8,6 +8,8 @@ const STRIKE_RADIUS_KM = 250;
 /** A subduction zone extends this far from its trench, past the volcanic arc. */
 const SUBDUCTION_ZONE_WIDTH_KM = 500;
 const MAX_DIP_DEVIATION_DEGREES = 30;
+/** A point this near a trench is in its zone on either side. */
+const TRENCH_HALF_WIDTH_KM = 100;
 
 export interface Subduction {
   sinkingPlateName: string;
@@ -94,35 +96,34 @@ function createCrossing(
   return { boundaryName, point, strikeDegrees, subduction: getSubduction(vertex, strikeDegrees) };
 }
 
-function isDownDip(target: Coordinates, { point, subduction }: BoundaryCrossing): boolean {
+function isInSubductionZone(target: Coordinates, { point, subduction }: BoundaryCrossing): boolean {
   if (subduction === null) {
     return false;
   }
-  const deviationDegrees = getBearingDegrees(point, target) - subduction.dipDirectionDegrees;
-  return Math.cos(toRadians(deviationDegrees)) >= Math.cos(toRadians(MAX_DIP_DEVIATION_DEGREES));
+  const deviation = toRadians(getBearingDegrees(point, target) - subduction.dipDirectionDegrees);
+  const isDownDip = Math.cos(deviation) >= Math.cos(toRadians(MAX_DIP_DEVIATION_DEGREES));
+  return isDownDip || getDistanceKm(point, target) <= TRENCH_HALF_WIDTH_KM;
 }
 
 /**
- * The crossing nearest to `target`. A subduction zone counts with its full width, so central Japan
- * gives the Japan Trench and not the minor boundary that runs above the slab.
+ * The crossing nearest to `target`. A subduction zone counts with its full width, and the longer of
+ * two wins, so central Japan gives the Japan Trench and not a minor boundary above its slab.
  */
 export function findBoundaryCrossing(
   boundaries: readonly PlateBoundary[],
   target: Coordinates,
 ): BoundaryCrossing {
-  const vertices = boundaries
-    .map(boundary => findNearestVertex(boundary, target))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-  const nearestCrossing = createCrossing(boundaries, vertices[0]);
-  if (nearestCrossing.subduction) {
-    return nearestCrossing;
-  }
+  const vertices = boundaries.map(boundary => findNearestVertex(boundary, target));
   const trenchCrossing = vertices
     .filter(
       ({ boundary, distanceKm }) =>
         boundary.subductingSide && distanceKm <= SUBDUCTION_ZONE_WIDTH_KM,
     )
+    .sort((first, second) => second.boundary.coordinates.length - first.boundary.coordinates.length)
     .map(vertex => createCrossing(boundaries, vertex))
-    .find(crossing => isDownDip(target, crossing));
-  return trenchCrossing ?? nearestCrossing;
+    .find(crossing => isInSubductionZone(target, crossing));
+  const nearestVertex = vertices.reduce((nearest, vertex) =>
+    vertex.distanceKm < nearest.distanceKm ? vertex : nearest,
+  );
+  return trenchCrossing ?? createCrossing(boundaries, nearestVertex);
 }

@@ -20,6 +20,10 @@ describe('findBoundaryCrossing', () => {
     expect(findCrossing(37.5, 138.5).boundaryName).toBe('Japan Trench');
   });
 
+  it('prefers the longer of the two trenches whose slabs lie under Tokyo', () => {
+    expect(findCrossing(35.7, 139.7).boundaryName).toBe('Japan Trench');
+  });
+
   it.each([
     ['Pacific', 'WNW', -22, -174],
     ['Pacific', 'WNW', 37, 143],
