@@ -2,36 +2,97 @@ import type { IncomingMessage, RequestListener } from 'node:http';
 import { json } from 'node:stream/consumers';
 import * as v from 'valibot';
 
-import { SOURCES } from '@/domain/quakeEvent';
+import { SOURCES, type Report } from '@/domain/quakeEvent';
+import {
+  depthKmSchema,
+  latitudeSchema,
+  longitudeSchema,
+  magnitudeSchema,
+} from '@/services/agencies/featureParser';
 
 import { AGENCY_FAULTS } from './agencyFaults';
-import { FakeAgencyServer } from './FakeAgencyServer';
+import { FakeAgencyServer, type BaseCatalog } from './FakeAgencyServer';
 import { readShiftedRecording } from './recording';
+import { createFeaturedReports } from './sample/featuredSequences';
+import { createOriginReports } from './sample/originReports';
+import { createSampleReports } from './sample/sampleCatalog';
+import { SeededRandom } from './sample/SeededRandom';
+
+interface PreviewAgencyOptions {
+  /** A recording to serve in place of the sample catalog. */
+  recordingDirectory?: string;
+}
 
 const faultRequestSchema = v.object({
   source: v.picklist(SOURCES),
   fault: v.nullable(v.picklist(AGENCY_FAULTS)),
 });
 
+const eventRequestSchema = v.object({
+  magnitude: magnitudeSchema,
+  latitude: latitudeSchema,
+  longitude: longitudeSchema,
+  depthKm: v.optional(depthKmSchema, 12),
+});
+
+function createSampleCatalog(): BaseCatalog {
+  const featuredReports = createFeaturedReports(Date.now());
+  return ({ fromUtc, toUtc, minMagnitude }) => {
+    const nowMs = Date.now();
+    return createSampleReports({ fromUtc, toUtc: Math.min(toUtc, nowMs), minMagnitude })
+      .concat(featuredReports)
+      .filter(report => report.updatedUtc <= nowMs);
+  };
+}
+
+function createRecordedCatalog(directory: string): BaseCatalog {
+  const reports = readShiftedRecording(directory, Date.now());
+  return () => reports;
+}
+
+function createInjectedReports(request: v.InferOutput<typeof eventRequestSchema>): Report[] {
+  const nowMs = Date.now();
+  const origin = { ...request, serialNumber: nowMs, timeUtc: nowMs, regionName: 'remote region' };
+  return createOriginReports(new SeededRandom(nowMs), origin);
+}
+
+/**
+ * Serves both agencies' endpoints, and two controls that take JSON:
+ * POST /control/fault `{source, fault}` and
+ * POST /control/event `{magnitude, latitude, longitude, depthKm?}`, which happens now.
+ */
 export function createPreviewAgencyListener({
   recordingDirectory,
-}: {
-  recordingDirectory?: string;
-}): RequestListener {
-  const reports = recordingDirectory ? readShiftedRecording(recordingDirectory, Date.now()) : [];
+}: PreviewAgencyOptions): RequestListener {
   const server = new FakeAgencyServer({
     clock: { getNowMs: Date.now },
-    baseCatalog: () => reports,
+    baseCatalog: recordingDirectory
+      ? createRecordedCatalog(recordingDirectory)
+      : createSampleCatalog(),
   });
-  async function setFault(request: IncomingMessage): Promise<void> {
-    const { source, fault } = v.parse(faultRequestSchema, await json(request));
-    server.setFault(source, fault);
+
+  async function applyControl(request: IncomingMessage): Promise<void> {
+    const body = await json(request);
+    if (request.url === '/control/fault') {
+      const { source, fault } = v.parse(faultRequestSchema, body);
+      server.setFault(source, fault);
+    } else if (request.url === '/control/event') {
+      server.publishReports(createInjectedReports(v.parse(eventRequestSchema, body)));
+    } else {
+      throw new RangeError(
+        `path must be /control/fault or /control/event, received ${request.url}`,
+      );
+    }
   }
-  return (request, response) =>
-    request.method === 'POST'
-      ? setFault(request).then(
-          () => response.writeHead(204).end(),
-          error => response.writeHead(400).end(String(error)),
-        )
-      : server.requestListener(request, response);
+
+  return (request, response) => {
+    if (request.method !== 'POST') {
+      server.requestListener(request, response);
+      return;
+    }
+    applyControl(request).then(
+      () => response.writeHead(204).end(),
+      error => response.writeHead(400, { 'content-type': 'text/plain' }).end(String(error)),
+    );
+  };
 }

@@ -16,16 +16,20 @@ export function readRecordedBody(directory: string, source: Source): string {
   return gunzipSync(readFileSync(path.join(directory, FILE_NAMES[source]))).toString('utf8');
 }
 
-/** Reads the reports of a recording, shifted in time so that the newest is at `endUtc`. */
-export function readShiftedRecording(directory: string, endUtc: number): Report[] {
+export function readRecording(directory: string): Report[] {
   const sources = listRecordedSources(directory);
   if (sources.length === 0) {
     const fileNames = Object.values(FILE_NAMES).join(' or ');
     throw new Error(`directory must contain ${fileNames}, received ${directory}`);
   }
-  const reports = sources.flatMap(
+  return sources.flatMap(
     source => runToCompletion(parseResponse(source, readRecordedBody(directory, source))).reports,
   );
+}
+
+/** Reads the reports of a recording, shifted in time so that the newest is at `endUtc`. */
+export function readShiftedRecording(directory: string, endUtc: number): Report[] {
+  const reports = readRecording(directory);
   const shiftMs = endUtc - reports.reduce((newest, { timeUtc }) => Math.max(newest, timeUtc), 0);
   return reports.map(report => ({
     ...report,
