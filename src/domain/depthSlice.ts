@@ -29,8 +29,8 @@ export interface SliceOffset {
   alongKm: number;
 }
 
-/** The box is sent to an agency, so it is too coarse to reveal where the user was looking. */
-const BOX_GRID_DEGREES = 5;
+/** Covers the curvature of a slice's outline between the sampled points. */
+const BOX_MARGIN_DEGREES = 0.5;
 
 /** A box that reaches this latitude spans all longitudes, since its slice may contain a pole. */
 const POLAR_LATITUDE = 80;
@@ -64,14 +64,11 @@ export function getSliceCoordinates(slice: DepthSlice, offset: SliceOffset): Coo
   return getDestination(center, strikeDegrees, offset.alongKm);
 }
 
-function getGridExtent(degrees: readonly number[]): [minimum: number, maximum: number] {
-  return [
-    Math.floor(Math.min(...degrees) / BOX_GRID_DEGREES) * BOX_GRID_DEGREES,
-    Math.ceil(Math.max(...degrees) / BOX_GRID_DEGREES) * BOX_GRID_DEGREES,
-  ];
+function getPaddedExtent(degrees: readonly number[]): [minimum: number, maximum: number] {
+  return [Math.min(...degrees) - BOX_MARGIN_DEGREES, Math.max(...degrees) + BOX_MARGIN_DEGREES];
 }
 
-/** A box that contains `slice`, with its edges on a grid of `BOX_GRID_DEGREES`. */
+/** A box that contains `slice`. */
 export function getSliceBox(slice: DepthSlice): BoundingBox {
   const { center, widthKm, thicknessKm } = slice;
   const points = OUTLINE_FRACTIONS.flatMap(across =>
@@ -79,11 +76,11 @@ export function getSliceBox(slice: DepthSlice): BoundingBox {
       getSliceCoordinates(slice, { acrossKm: across * widthKm, alongKm: along * thicknessKm }),
     ),
   );
-  const [minLatitude, maxLatitude] = getGridExtent(points.map(point => point.latitude));
+  const [minLatitude, maxLatitude] = getPaddedExtent(points.map(point => point.latitude));
   if (maxLatitude > POLAR_LATITUDE || minLatitude < -POLAR_LATITUDE) {
     return center.latitude > 0 ? [-180, minLatitude, 180, 90] : [-180, -90, 180, maxLatitude];
   }
-  const [west, east] = getGridExtent(
+  const [west, east] = getPaddedExtent(
     points.map(point => center.longitude + wrapLongitude(point.longitude - center.longitude)),
   );
   return [wrapLongitude(west), minLatitude, wrapLongitude(east), maxLatitude];

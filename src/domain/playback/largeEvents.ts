@@ -43,16 +43,27 @@ export function selectPinnedEvents(
 }
 
 /**
- * Index of the strongest large event that occurred within `captionDurationMs` up to `playheadUtc`,
- * or -1. `largeEventTimesUtc` is in the order of `findLargeEvents`.
+ * Index of the strongest event that occurred within `captionDurationMs` up to `playheadUtc`, or -1.
+ * `eventTimesUtc` has the strongest event's time first.
  */
 export function findCaptionIndex(
-  largeEventTimesUtc: readonly number[],
+  eventTimesUtc: readonly number[],
   playheadUtc: number,
   captionDurationMs: number,
 ): number {
   'worklet';
-  return largeEventTimesUtc.findIndex(
+  return eventTimesUtc.findIndex(
     timeUtc => timeUtc <= playheadUtc && playheadUtc - timeUtc < captionDurationMs,
+  );
+}
+
+/** Leaves out each of `largeEvents` that occurs while a stronger one's caption shows. */
+export function selectCaptionedEvents(
+  largeEvents: readonly QuakeEvent[],
+  captionDurationMs: number,
+): QuakeEvent[] {
+  const timesUtc = largeEvents.map(event => event.timeUtc);
+  return largeEvents.filter(
+    (event, index) => findCaptionIndex(timesUtc, event.timeUtc, captionDurationMs) === index,
   );
 }

@@ -80,3 +80,9 @@ export function findNextEvent({ events }: Timeline, playheadUtc: number): QuakeE
 export function findPreviousEvent({ events }: Timeline, playheadUtc: number): QuakeEvent | null {
   return events[countEventsUntil(events, Math.ceil(playheadUtc) - 1) - 1] ?? null;
 }
+
+/** The event on which a step has left the playhead, if any. */
+export function findEventAtTime({ events }: Timeline, playheadUtc: number): QuakeEvent | null {
+  const latestEvent = events[countEventsUntil(events, playheadUtc) - 1];
+  return latestEvent?.timeUtc === playheadUtc ? latestEvent : null;
+}
