@@ -10,7 +10,7 @@ import {
   type SyncResult,
 } from '@/services/catalog/catalogSync';
 import { loadRange, type RangeLoadOptions, type RangeRequest } from '@/services/catalog/loadRange';
-import { runInTimeSlices } from '@/services/timeSlicing';
+import { runInTimeSlices } from '@/domain/timeSlicing';
 
 export interface CatalogState extends CatalogSnapshot {
   /** The device's time, corrected by the agencies' when the two differ by minutes or more. */

@@ -2,7 +2,7 @@ import { getDestination, type Coordinates } from '@/domain/geodesy';
 import type { PlateBoundary } from '@/domain/mapFeatures';
 import { toRadians } from '@/domain/math';
 
-import { listBoundarySegments } from './boundarySegments';
+import { listBoundarySegments, type BoundarySegment } from './boundarySegments';
 import type { SeededRandom } from './SeededRandom';
 import { SEISMIC_ZONES, type SeismicZone, type Slab, type ZoneGeometry } from './seismicZones';
 
@@ -17,6 +17,7 @@ const SLAB_BEND_RADIUS_KM = 330;
 const SLAB_SPREAD_KM = 16;
 const MAX_SHALLOW_DEPTH_KM = 70;
 const BOUNDARY_SPREAD_KM = 28;
+const CHILE_ACTIVITY_MIN_LATITUDE = -39;
 
 /** A slab that reaches the mantle's transition zone has a second peak of activity there. */
 const DEEP_PEAK = { minDepthKm: 480, fraction: 0.35 };
@@ -35,10 +36,14 @@ function isInZone(boundary: PlateBoundary, geometry: ZoneGeometry): boolean {
   }
 }
 
+function isActiveSegment({ boundaryName, start }: BoundarySegment): boolean {
+  return boundaryName !== 'Peru–Chile Trench' || start.latitude > CHILE_ACTIVITY_MIN_LATITUDE;
+}
+
 const SEGMENTS_BY_ZONE = new Map(
   SEISMIC_ZONES.map(zone => [
     zone,
-    listBoundarySegments(boundary => isInZone(boundary, zone.geometry)),
+    listBoundarySegments(boundary => isInZone(boundary, zone.geometry)).filter(isActiveSegment),
   ]),
 );
 

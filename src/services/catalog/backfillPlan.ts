@@ -1,6 +1,6 @@
 import { DAY_MS, type TimeRange } from '@/domain/time';
 import { getDayRange, listDayIndices } from '@/domain/utcDay';
-import type { SyncState } from '@/storage/catalogStorage';
+import type { SyncState } from '@/storage/CatalogStorage';
 
 import { CACHE_DURATION_MS, RECENT_DURATION_MS } from './cacheLimits';
 

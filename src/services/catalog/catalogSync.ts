@@ -1,11 +1,11 @@
 import type { FetchStates } from '@/domain/catalogStatus';
 import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
 import { runToCompletion, type Steps } from '@/domain/steps';
-import type { AgencyServices, RequestContext } from '@/services/agencies/agencyClient';
+import { runInTimeSlices } from '@/domain/timeSlicing';
+import type { AgencyServices, RequestContext } from '@/services/agencies/AgencyClient';
 import type { Services } from '@/services/services';
-import { runInTimeSlices } from '@/services/timeSlicing';
 
-import { AgencySync } from './agencySync';
+import { AgencySync } from './AgencySync';
 import { getLoadedFraction } from './backfillPlan';
 import { EventCache, type Withdrawal } from './eventCache';
 

@@ -11,12 +11,12 @@ import { runToCompletion, type Steps } from '@/domain/steps';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex } from '@/domain/utcDay';
 import type { Clock } from '@/services/device';
-import { CatalogStorage, type SyncState } from '@/storage/catalogStorage';
+import { CatalogStorage, type SyncState } from '@/storage/CatalogStorage';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 import { CACHE_DURATION_MS, MAX_CACHED_EVENT_COUNT, RECENT_DURATION_MS } from './cacheLimits';
-import { CorrectedClock } from './correctedClock';
-import { ReportCache } from './reportCache';
+import { CorrectedClock } from './CorrectedClock';
+import { ReportCache } from './ReportCache';
 
 export interface Withdrawal {
   report: Report;

@@ -3,13 +3,13 @@ import { mergeReportsInSteps } from '@/domain/mergeReports';
 import type { QuakeEvent, Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 import { DAY_MS, type TimeRange } from '@/domain/time';
+import { runInTimeSlices } from '@/domain/timeSlicing';
 import {
   AgencyClient,
   type AgencyServices,
   type RequestContext,
-} from '@/services/agencies/agencyClient';
+} from '@/services/agencies/AgencyClient';
 import type { AgencyQuery } from '@/services/agencies/agencyQuery';
-import { runInTimeSlices } from '@/services/timeSlicing';
 
 export interface RangeRequest extends TimeRange {
   minMagnitude: number;

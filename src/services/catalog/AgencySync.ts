@@ -7,8 +7,8 @@ import {
   AgencyClient,
   type AgencyServices,
   type RequestContext,
-} from '@/services/agencies/agencyClient';
-import type { SyncState } from '@/storage/catalogStorage';
+} from '@/services/agencies/AgencyClient';
+import type { SyncState } from '@/storage/CatalogStorage';
 
 import { applyResponse } from './applyResponse';
 import { getNextBackfillSlice, markSliceLoaded } from './backfillPlan';

@@ -3,7 +3,7 @@ import { isSameReport } from '@/domain/reportEquality';
 import type { Steps } from '@/domain/steps';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex, getDayRange, listDayIndices } from '@/domain/utcDay';
-import type { CatalogStorage } from '@/storage/catalogStorage';
+import type { CatalogStorage } from '@/storage/CatalogStorage';
 
 interface ReportCacheListener {
   onReportsChanged(range: TimeRange): void;

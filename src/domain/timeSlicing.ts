@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from './steps';
 
 /** Leaves most of a 16 ms frame to the globe, which draws on the JS thread. */
 const TIME_SLICE_MS = 5;
