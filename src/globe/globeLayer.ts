@@ -13,15 +13,16 @@ export const RENDER_ORDER = {
   labels: 30,
   depthSection: 40,
   rings: 50,
-  userArc: 60,
-  markers: 70,
-  highlights: 80,
+  markers: 60,
+  user: 70,
+  solidMarkers: 80,
 } as const;
 
 export interface LayerContext {
   renderer: WebGPURenderer;
   uniforms: GlobeUniforms;
   assetReader: AssetReader;
+  isMotionReduced: boolean;
   /** Schedules one frame. A layer that animates calls it again from `updateFrame`. */
   requestFrame(): void;
 }

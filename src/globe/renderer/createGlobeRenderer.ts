@@ -3,7 +3,7 @@ import { PerspectiveCamera, Scene } from 'three/webgpu';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import type { CameraState } from '../camera/CameraState';
-import { getPointsPerUnit, type ScreenPoint } from '../camera/viewport';
+import { getFocalLength, getPointsPerUnit, type ScreenPoint } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import type { AssetReader, DrawingSurface } from '../globePlatform';
 import type { GlobeContent } from '../globeView.types';
@@ -44,10 +44,7 @@ export async function createGlobeRenderer({
   const { requestFrame } = scheduler;
   const uniforms = createGlobeUniforms();
   uniforms.pixelRatio.value = pixelRatio;
-  const { layers, pickEvents } = await createLayers(
-    { renderer, uniforms, assetReader, requestFrame },
-    cameraState.isMotionReduced,
-  );
+  const { layers, pickEvents } = await createLayers({ renderer, uniforms, assetReader, isMotionReduced: cameraState.isMotionReduced, requestFrame });
   const scene = new Scene().add(...layers.map(layer => layer.object));
   const camera = new PerspectiveCamera();
   camera.coordinateSystem = renderer.coordinateSystem;
@@ -75,6 +72,7 @@ export async function createGlobeRenderer({
     const size = uniforms.viewportSize.value;
     if (size.x !== width || size.y !== height) {
       size.set(width, height);
+      uniforms.focalLength.value = getFocalLength(frame.viewport);
       renderer.setDrawingBufferSize(width, height, pixelRatio);
     }
     uniforms.pointsPerUnit.value = frame.pointsPerUnit;

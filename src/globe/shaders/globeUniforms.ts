@@ -7,6 +7,8 @@ export interface GlobeUniforms {
   viewportSize: UniformNode<'vec2', Vector2>;
   /** Pixels per point. */
   pixelRatio: UniformNode<'float', number>;
+  /** In points. */
+  focalLength: UniformNode<'float', number>;
   /** Screen points that one Earth radius spans at the camera's target. */
   pointsPerUnit: UniformNode<'float', number>;
 }
@@ -15,6 +17,7 @@ export function createGlobeUniforms(): GlobeUniforms {
   return {
     viewportSize: uniform(new Vector2(1, 1)).setGroup(renderGroup),
     pixelRatio: uniform(1).setGroup(renderGroup),
+    focalLength: uniform(1).setGroup(renderGroup),
     pointsPerUnit: uniform(1).setGroup(renderGroup),
   };
 }

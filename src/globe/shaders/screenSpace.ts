@@ -9,7 +9,7 @@ import type { Node } from 'three/webgpu';
 
 import type { GlobeUniforms } from './globeUniforms';
 
-/** Cosine between the surface normal and the line of sight below which overlays fade out. */
+/** The facing cosine below which overlays fade out. */
 export const HORIZON_FADE_COSINE = 0.12;
 
 export function projectToClip(worldPosition: Node<'vec3'>): Node<'vec4'> {
@@ -26,10 +26,14 @@ export function offsetClipPosition(
   return clipPosition.add(vec4(clipOffset, 0, 0));
 }
 
+/** Cosine between the surface normal and the line of sight: 1 from overhead, 0 at the horizon. */
+export function getFacingCosine(worldPosition: Node<'vec3'>): Node<'float'> {
+  return worldPosition.normalize().dot(cameraPosition.sub(worldPosition).normalize());
+}
+
 /** 1 on the side of the Earth that faces the camera, fading to 0 at the horizon. */
 export function getHorizonOpacity(worldPosition: Node<'vec3'>): Node<'float'> {
-  const lineOfSight = cameraPosition.sub(worldPosition).normalize();
-  return smoothstep(0, HORIZON_FADE_COSINE, worldPosition.normalize().dot(lineOfSight));
+  return smoothstep(0, HORIZON_FADE_COSINE, getFacingCosine(worldPosition));
 }
 
 /** Antialiased coverage of a shape whose `signedDistancePoints` is negative inside it. */

@@ -1,0 +1,74 @@
+import { uniform } from 'three/tsl';
+
+import { runToCompletion } from '@/domain/steps';
+
+import { easeOut } from '../camera/cameraAnimations';
+import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
+import type { GlobeContent } from '../globeView.types';
+import type { Terrain } from '../map/terrain';
+import type { GlyphAtlas } from '../map/text/glyphAtlas';
+import { disposeMesh } from '../shaders/overlayMesh';
+import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
+import { packMarkers } from './markerSet';
+import { MarkerTexture } from './MarkerTexture';
+import { createSolidMarkerShader } from './solidMarkerShader';
+
+const SELECTION_DURATION_MS = 280;
+
+/** The selected and featured events, and each large event of a playback as it passes. */
+export function createSolidMarkerLayer(
+  { uniforms, requestFrame, isMotionReduced }: LayerContext,
+  terrain: Terrain,
+  glyphAtlas: GlyphAtlas,
+): GlobeLayer {
+  const markerTexture = new MarkerTexture();
+  const nodes = {
+    permanentCount: uniform(0),
+    selectionProgress: uniform(0),
+    minHorizonOpacity: uniform(0),
+  };
+  const mesh = createSpriteMesh(
+    createSolidMarkerShader(markerTexture.getMarkerNodes(), nodes, glyphAtlas, uniforms),
+    RENDER_ORDER.solidMarkers,
+  );
+  let content: GlobeContent | null = null;
+  let selectionStartMs = -Infinity;
+
+  return {
+    object: mesh,
+
+    setContent(nextContent) {
+      const { scene, selectedEvent, featuredEvent } = nextContent;
+      if (selectedEvent && selectedEvent.id !== content?.selectedEvent?.id && !isMotionReduced) {
+        selectionStartMs = performance.now();
+      }
+      content = nextContent;
+
+      const permanentEvents = new Set([selectedEvent, featuredEvent].filter(event => event !== null));
+      const passingEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
+      passingEvents.sort((a, b) => b.magnitude - a.magnitude);
+      const events = [...new Set([...permanentEvents, ...passingEvents])];
+      markerTexture.setMarkers(runToCompletion(packMarkers(events, scene.kind, terrain)));
+      setSpriteCount(mesh, events.length);
+      nodes.permanentCount.value = permanentEvents.size;
+      nodes.minHorizonOpacity.value = scene.kind === 'depth' ? 1 : 0;
+    },
+
+    updateFrame({ timeMs }) {
+      if (!content) {
+        return;
+      }
+      markerTexture.updatePlayhead(content.scene);
+      const progress = Math.min(1, (timeMs - selectionStartMs) / SELECTION_DURATION_MS);
+      nodes.selectionProgress.value = content.selectedEvent ? easeOut(progress) : 0;
+      if (progress < 1) {
+        requestFrame();
+      }
+    },
+
+    dispose() {
+      disposeMesh(mesh);
+      markerTexture.dispose();
+    },
+  };
+}

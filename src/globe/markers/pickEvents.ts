@@ -1,0 +1,104 @@
+import { Matrix4, Vector3, type PerspectiveCamera } from 'three/webgpu';
+
+import type { QuakeEvent } from '@/domain/quakeEvent';
+
+import { getFocalLength, type ScreenPoint, type ViewSize } from '../camera/viewport';
+import type { GlobeScene } from '../globeView.types';
+import {
+  COLLAPSE_SCALE_OFFSET,
+  FLOATS_PER_MARKER,
+  MAGNITUDE_OFFSET,
+  RADIUS_OFFSET,
+  TIME_OFFSET,
+} from './markerLayout';
+import type { MarkerSet } from './markerSet';
+import { CORE_RADIUS_RATIO, RING_DURATION_BASE_RADIUS } from './markerStyle';
+
+const FINGER_RADIUS_POINTS = 24;
+export const MAX_PICKED_EVENT_COUNT = 12;
+
+/** Each unit of magnitude counts as being this much nearer to the tap. */
+const POINTS_PER_MAGNITUDE = 1.5;
+
+export interface PickRequest {
+  point: ScreenPoint;
+  scene: GlobeScene;
+  camera: PerspectiveCamera;
+  viewport: ViewSize;
+}
+
+interface Match {
+  index: number;
+  /** Lower is better. */
+  cost: number;
+}
+
+/** Inserts `match` in order of cost, and returns the cost that a further match must beat. */
+function insertMatch(matches: Match[], match: Match): number {
+  const nextIndex = matches.findIndex(other => other.cost > match.cost);
+  matches.splice(nextIndex === -1 ? matches.length : nextIndex, 0, match);
+  matches.splice(MAX_PICKED_EVENT_COUNT);
+  return matches[MAX_PICKED_EVENT_COUNT - 1]?.cost ?? Infinity;
+}
+
+/** Projects a world position to its offset from `point`, in points. */
+function getPickMatrix({ point, camera, viewport: { width, height } }: PickRequest): Matrix4 {
+  return new Matrix4()
+    .makeTranslation(width / 2 - point.x, height / 2 - point.y, 0)
+    .scale(new Vector3(width / 2, -height / 2, 1))
+    .multiply(camera.projectionMatrix)
+    .multiply(camera.matrixWorldInverse);
+}
+
+/** The visible markers within a finger's width of the tap: nearest first, favouring the stronger. */
+export function pickEvents(
+  { events, data, originUtc }: MarkerSet,
+  request: PickRequest,
+): QuakeEvent[] {
+  const { scene, camera, viewport } = request;
+  // Scalars, not Vector3: without a JIT, a method call for each marker would triple the time.
+  const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xw, yw, , ww] = getPickMatrix(request).elements;
+  const { x: cameraX, y: cameraY, z: cameraZ } = camera.position;
+  const focalLength = getFocalLength(viewport);
+  const isSubsurface = scene.kind === 'depth';
+  const isPlayback = scene.kind === 'playback';
+  const playheadMs = isPlayback ? Math.fround(scene.playheadUtc.get() - originUtc) : Infinity;
+  const ringMsPerPoint = isPlayback ? scene.ringDurationMs / RING_DURATION_BASE_RADIUS : Infinity;
+  const matches: Match[] = [];
+  let maxCost = Infinity;
+
+  for (let index = 0, offset = 0; index < events.length; index++, offset += FLOATS_PER_MARKER) {
+    const x = data[offset];
+    const y = data[offset + 1];
+    const z = data[offset + 2];
+    const viewDepth = wx * x + wy * y + wz * z + ww;
+    const deltaX = (xx * x + xy * y + xz * z + xw) / viewDepth;
+    if (deltaX > FINGER_RADIUS_POINTS || deltaX < -FINGER_RADIUS_POINTS) {
+      continue;
+    }
+    const deltaY = (yx * x + yy * y + yz * z + yw) / viewDepth;
+    const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+    const ageMs = playheadMs - data[offset + TIME_OFFSET];
+    if (distance > FINGER_RADIUS_POINTS || viewDepth <= 0 || ageMs < 0) {
+      continue;
+    }
+    const radius = data[offset + RADIUS_OFFSET];
+    const centerCost = distance - POINTS_PER_MAGNITUDE * data[offset + MAGNITUDE_OFFSET];
+    if (centerCost - radius >= maxCost) {
+      continue;
+    }
+    const facing = (x * (cameraX - x) + y * (cameraY - y) + z * (cameraZ - z)) / viewDepth;
+    if (facing <= 0 && !isSubsurface) {
+      continue;
+    }
+    const isCore =
+      isSubsurface ||
+      ageMs > ringMsPerPoint * radius ||
+      (focalLength / viewDepth) * Math.sqrt(facing) < data[offset + COLLAPSE_SCALE_OFFSET];
+    const cost = centerCost - (isCore ? CORE_RADIUS_RATIO * radius : radius);
+    if (cost < maxCost) {
+      maxCost = insertMatch(matches, { index, cost });
+    }
+  }
+  return matches.map(match => events[match.index]);
+}

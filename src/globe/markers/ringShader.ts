@@ -1,0 +1,99 @@
+import {
+  cameraPosition,
+  cameraWorldMatrix,
+  exp2,
+  fwidth,
+  select,
+  smoothstep,
+  step,
+  varying,
+  vec4,
+} from 'three/tsl';
+import type { Node } from 'three/webgpu';
+
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
+
+import type { GlobeUniforms } from '../shaders/globeUniforms';
+import type { OverlayShader } from '../shaders/overlayMesh';
+import { getCoverage, getHorizonOpacity, projectToClip } from '../shaders/screenSpace';
+import { getSpriteCorner } from '../shaders/sprites';
+import type { MarkerNodes } from './MarkerTexture';
+
+const REFERENCE_MAGNITUDE = 8.8;
+const REFERENCE_RADIUS_KM = 520;
+const MAGNITUDES_PER_DOUBLING = 1.5;
+
+/** From far away, rings still reach this many marker radii. */
+const MIN_MARKER_RADIUS_RATIO = 4;
+
+const RINGS = [
+  { radiusRatio: 1, opacity: 0.9, widthPoints: 1.5 },
+  { radiusRatio: 0.77, opacity: 0.55, widthPoints: 1.1 },
+  { radiusRatio: 0.54, opacity: 0.3, widthPoints: 1 },
+];
+const WASH_OPACITY = 0.12;
+const FADE_START_PROGRESS = 0.55;
+
+export interface PulseNodes {
+  /** Markers from this time on pulse; relative to the set's `originUtc`. */
+  sinceMs: Node<'float'>;
+  progress: Node<'float'>;
+}
+
+/** A corner of a triangle that faces the camera and hides a ball of `radius` around `center`. */
+function getBillboardCorner(center: Node<'vec3'>, radius: Node<'float'>): Node<'vec3'> {
+  const lineOfSight = center.sub(cameraPosition);
+  const cameraUp = cameraWorldMatrix.mul(vec4(0, 1, 0, 0)).xyz;
+  const right = lineOfSight.cross(cameraUp).normalize();
+  const up = right.cross(lineOfSight).normalize();
+  const perspectiveGain = radius.div(lineOfSight.length()).pow2().oneMinus().max(0.1).inverseSqrt();
+  const corner = getSpriteCorner().mul(radius).mul(perspectiveGain);
+  return center.add(right.mul(corner.x)).add(up.mul(corner.y));
+}
+
+/**
+ * Three rings that expand from an epicentre, in playback and when a recent event pulses. Each
+ * fragment is traced to the sphere, so the rings follow it with no geometry of their own.
+ */
+export function createRingShader(
+  marker: MarkerNodes,
+  pulse: PulseNodes,
+  uniforms: GlobeUniforms,
+): OverlayShader {
+  const pulseProgress = pulse.progress.mul(step(pulse.sinceMs, marker.timeMs));
+  const progress = select(marker.isPlayback, marker.playbackProgress, pulseProgress).saturate();
+  const doublings = marker.magnitude.sub(REFERENCE_MAGNITUDE).div(MAGNITUDES_PER_DOUBLING);
+  const unitsPerPoint = marker.position.distance(cameraPosition).div(uniforms.focalLength);
+  const finalRadius = exp2(doublings)
+    .mul(REFERENCE_RADIUS_KM / EARTH_RADIUS_KM)
+    .max(marker.radius.mul(MIN_MARKER_RADIUS_RATIO).mul(unitsPerPoint));
+  const opacity = smoothstep(FADE_START_PROGRESS, 1, progress)
+    .oneMinus()
+    .mul(getHorizonOpacity(marker.position));
+  const currentRadius = finalRadius.mul(progress.oneMinus().pow3().oneMinus()).mul(opacity.sign());
+  const corner = getBillboardCorner(marker.position, currentRadius.add(unitsPerPoint.mul(2)).mul(currentRadius.sign()));
+
+  const epicenter = varying(marker.position);
+  const outerRadius = varying(currentRadius);
+  const ray = varying(corner).sub(cameraPosition).normalize();
+  const nearestToOrigin = cameraPosition.sub(ray.mul(cameraPosition.dot(ray)));
+  const squaredHalfChord = epicenter.lengthSq().sub(nearestToOrigin.lengthSq());
+  const surfacePosition = nearestToOrigin.sub(ray.mul(squaredHalfChord.max(0).sqrt()));
+  const distance = surfacePosition.distance(epicenter);
+  const distancePerPoint = fwidth(distance).mul(uniforms.pixelRatio);
+
+  const wash = distance.div(outerRadius).pow4().mul(step(distance, outerRadius)).mul(WASH_OPACITY);
+  const ringsOpacity = RINGS.reduce((total: Node<'float'>, ring) => {
+    const offsetPoints = distance.sub(outerRadius.mul(ring.radiusRatio)).div(distancePerPoint);
+    const coverage = getCoverage(offsetPoints.abs().sub(ring.widthPoints / 2), uniforms);
+    return total.max(coverage.mul(ring.opacity));
+  }, wash);
+
+  return {
+    vertexNode: projectToClip(corner),
+    fragmentNode: vec4(
+      varying(marker.color),
+      ringsOpacity.mul(varying(opacity)).mul(step(0, squaredHalfChord)),
+    ),
+  };
+}

@@ -1,0 +1,129 @@
+import {
+  color,
+  float,
+  int,
+  mix,
+  select,
+  smoothstep,
+  uniformArray,
+  unpremultiplyAlpha,
+  varying,
+  vec2,
+  vec3,
+} from 'three/tsl';
+import { Vector4, type Node } from 'three/webgpu';
+
+import { loadGlyphMetrics, type Rectangle } from '@/data/glyphMetrics';
+import { ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
+
+import type { GlyphAtlas } from '../map/text/glyphAtlas';
+import { getGlyph } from '../map/text/layoutText';
+import type { GlobeUniforms } from '../shaders/globeUniforms';
+import type { OverlayShader } from '../shaders/overlayMesh';
+import {
+  getCoverage,
+  getHorizonOpacity,
+  offsetClipPosition,
+  projectToClip,
+} from '../shaders/screenSpace';
+import { getSpriteCorner, paintOver } from '../shaders/sprites';
+import { BACKING_COLOR, getArrivalScale, getGlow, GLOW_RADIUS_RATIO } from './markerEffects';
+import type { MarkerNodes } from './MarkerTexture';
+
+/** The smallest disc that holds legible figures. */
+const MIN_RADIUS_POINTS = 11.5;
+const OUTLINE_WIDTH_POINTS = 0.9;
+const OUTLINE_OPACITY = 0.75;
+const SELECTION_RING_OFFSET_POINTS = 4;
+const SELECTION_RING_WIDTH_POINTS = 2;
+/** A new selection's ring closes in from this much further out. */
+const SELECTION_RING_TRAVEL_POINTS = 10;
+const PLAYBACK_FADE_PROGRESS = { start: 0.8, end: 0.95 };
+
+const FIGURES = '0123456789.';
+const FONT_SIZE_RATIO = 0.88;
+/** Thickens the atlas's semibold figures to bold. */
+const EMBOLDEN_EM = 0.014;
+
+export interface SolidMarkerNodes {
+  /** Markers before this index are always drawn; the others only while their rings expand. */
+  permanentCount: Node<'float'>;
+  /** How far the ring around marker 0 has appeared; 0 with no selection. */
+  selectionProgress: Node<'float'>;
+  /** 1 in the depth view, where markers show through the Earth. */
+  minHorizonOpacity: Node<'float'>;
+}
+
+function toVector({ left, top, right, bottom }: Rectangle): Vector4 {
+  return new Vector4(left, top, right, bottom);
+}
+
+/** Distance in ems from `positionEm` to the outline of `magnitude`, centred, to one decimal. */
+function getFiguresDistanceEm(
+  magnitude: Node<'float'>,
+  positionEm: Node<'vec2'>,
+  atlas: GlyphAtlas,
+): Node<'float'> {
+  const glyphs = [...FIGURES].map(getGlyph);
+  const advances = uniformArray<'float'>(glyphs.map(glyph => glyph.advanceEm), 'float');
+  const quads = uniformArray<'vec4'>(glyphs.map(glyph => toVector(glyph.quadEm)), 'vec4');
+  const uvs = uniformArray<'vec4'>(glyphs.map(glyph => toVector(glyph.uv)), 'vec4');
+
+  const tenths = int(magnitude.min(9.9).mul(10).round());
+  const glyphIndices = [tenths.div(10), int(FIGURES.indexOf('.')), tenths.mod(10)];
+  const [unitsAdvance, pointAdvance, tenthsAdvance] = glyphIndices.map(index => advances.element(index));
+  const startX = unitsAdvance.add(pointAdvance).add(tenthsAdvance).div(-2);
+  const penXs = [startX, startX.add(unitsAdvance), startX.add(unitsAdvance).add(pointAdvance)];
+  const baselineY = -loadGlyphMetrics().capHeightEm / 2;
+
+  return glyphIndices
+    .map((glyphIndex, order) => {
+      const quad = quads.element(glyphIndex);
+      const uv = uvs.element(glyphIndex);
+      const fromPen = positionEm.sub(vec2(penXs[order], baselineY));
+      const quadRatio = fromPen.sub(quad.xy).div(quad.zw.sub(quad.xy)).saturate();
+      return atlas.getDistanceEm(uv.xy.add(uv.zw.sub(uv.xy).mul(quadRatio)));
+    })
+    .reduce((nearest, distance) => nearest.min(distance));
+}
+
+/** An opaque disc with the magnitude on it, and a white ring around the selected one. */
+export function createSolidMarkerShader(
+  marker: MarkerNodes,
+  { permanentCount, selectionProgress, minHorizonOpacity }: SolidMarkerNodes,
+  atlas: GlyphAtlas,
+  uniforms: GlobeUniforms,
+): OverlayShader {
+  const isPermanent = float(marker.index).lessThan(permanentCount);
+  const { start, end } = PLAYBACK_FADE_PROGRESS;
+  const presence = select(isPermanent, 1, smoothstep(start, end, marker.playbackProgress).oneMinus());
+  const scale = select(isPermanent, 1, getArrivalScale(marker)).mul(mix(0.5, 1, presence));
+  const discRadius = marker.radius.max(MIN_RADIUS_POINTS).mul(scale);
+  const opacity = getHorizonOpacity(marker.position).max(minHorizonOpacity).mul(presence);
+  const corner = getSpriteCorner().mul(discRadius.mul(GLOW_RADIUS_RATIO)).mul(opacity.sign());
+
+  const markerColor = varying(marker.color);
+  const radius = varying(discRadius);
+  const selection = varying(select(marker.index.equal(0), selectionProgress, 0));
+  const offset = varying(corner);
+  const edgeDistance = offset.length().sub(radius);
+  const ringOffset = selection.oneMinus().mul(SELECTION_RING_TRAVEL_POINTS).add(SELECTION_RING_OFFSET_POINTS);
+  const ringDistance = edgeDistance.sub(ringOffset).abs().sub(SELECTION_RING_WIDTH_POINTS / 2);
+  const outlineWidth = mix(OUTLINE_WIDTH_POINTS, SELECTION_RING_OFFSET_POINTS, selection);
+  const outlineOpacity = getCoverage(edgeDistance.sub(outlineWidth), uniforms).mul(OUTLINE_OPACITY);
+  const fontSize = radius.mul(FONT_SIZE_RATIO);
+  const figuresDistance = getFiguresDistanceEm(varying(marker.magnitude), offset.div(fontSize), atlas)
+    .sub(EMBOLDEN_EM)
+    .mul(fontSize);
+
+  const glow = getGlow(markerColor, offset.length(), radius);
+  const outline = paintOver(glow, color(BACKING_COLOR).rgb, outlineOpacity);
+  const disc = paintOver(outline, markerColor, getCoverage(edgeDistance, uniforms));
+  const figures = paintOver(disc, color(ON_MAGNITUDE_COLOR).rgb, getCoverage(figuresDistance, uniforms));
+  const ring = paintOver(figures, vec3(1), getCoverage(ringDistance, uniforms).mul(selection));
+
+  return {
+    vertexNode: offsetClipPosition(projectToClip(marker.position), corner, uniforms),
+    fragmentNode: unpremultiplyAlpha(ring.mul(varying(opacity))),
+  };
+}
