@@ -1,0 +1,81 @@
+import { uniform } from 'three/tsl';
+import { Group, Vector3 } from 'three/webgpu';
+
+import {
+  EARTH_RADIUS_KM,
+  getBearingDegrees,
+  getDistanceKm,
+  type Coordinates,
+} from '@/domain/geodesy';
+
+import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
+import type { Terrain } from '../map/terrain';
+import { createTextBatch } from '../map/text/createTextBatch';
+import type { GlyphAtlas } from '../map/text/glyphAtlas';
+import { disposeMesh } from '../shaders/overlayMesh';
+import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
+import { getSurfaceTangent, toWorldPosition } from '../worldSpace';
+import { getDistanceLabels, MAX_LABEL_LENGTH, type UserArc } from './distanceLabel';
+import { ARC_DOT_SPACING_POINTS, createUserShader } from './userShader';
+
+const USER_DOT_CLEARANCE_POINTS = 8;
+
+function createUserArc(event: Coordinates, user: Coordinates, label: string | null): UserArc {
+  return {
+    start: event,
+    bearingDegrees: getBearingDegrees(event, user),
+    lengthKm: getDistanceKm(event, user),
+    label,
+  };
+}
+
+/** The user's dot, and the dotted great circle that joins it to the selected event. */
+export function createUserLayer(
+  { uniforms }: LayerContext,
+  terrain: Terrain,
+  glyphAtlas: GlyphAtlas,
+): GlobeLayer {
+  const nodes = {
+    userDirection: uniform(new Vector3()),
+    eventDirection: uniform(new Vector3()),
+    arcTangent: uniform(new Vector3()),
+  };
+  const mesh = createSpriteMesh(createUserShader(nodes, terrain, uniforms), RENDER_ORDER.user);
+  const textBatch = createTextBatch({
+    glyphAtlas,
+    uniforms,
+    renderOrder: RENDER_ORDER.user,
+    maxGlyphCount: MAX_LABEL_LENGTH,
+    isOnSurface: true,
+  });
+  const group = new Group().add(mesh, textBatch.mesh);
+  let arc: UserArc | null = null;
+
+  return {
+    object: group,
+
+    setContent({ scene, userPosition, selectedEvent, distanceLabel }) {
+      group.visible = userPosition !== null && scene.kind !== 'depth';
+      arc = userPosition && selectedEvent && createUserArc(selectedEvent, userPosition, distanceLabel);
+      if (userPosition) {
+        nodes.userDirection.value = toWorldPosition(userPosition);
+      }
+      if (arc) {
+        nodes.eventDirection.value = toWorldPosition(arc.start);
+        nodes.arcTangent.value = getSurfaceTangent(arc.start, arc.bearingDegrees);
+      }
+    },
+
+    updateFrame(frame) {
+      const arcPoints = arc ? (arc.lengthKm / EARTH_RADIUS_KM) * frame.pointsPerUnit : 0;
+      const dottedPoints = Math.max(0, arcPoints - USER_DOT_CLEARANCE_POINTS);
+      setSpriteCount(mesh, 1 + Math.floor(dottedPoints / ARC_DOT_SPACING_POINTS));
+      textBatch.setLabels(arc ? getDistanceLabels(arc, frame, terrain) : []);
+    },
+
+    dispose() {
+      disposeMesh(mesh);
+      disposeMesh(textBatch.mesh);
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { Vector2 } from 'three/webgpu';
+
+import { EARTH_RADIUS_KM, getDestination, type Coordinates } from '@/domain/geodesy';
+import { toRadians } from '@/domain/math';
+
+import { getUnobscuredSize } from '../camera/viewport';
+import type { GlobeFrame } from '../globeLayer';
+import type { Terrain } from '../map/terrain';
+import type { TextLabel } from '../map/text/createTextBatch';
+import { layoutText } from '../map/text/layoutText';
+import { toWorldPosition } from '../worldSpace';
+
+export const MAX_LABEL_LENGTH = 32;
+
+const FONT_SIZE_POINTS = 11.5;
+const GAP_POINTS = 7;
+
+/** A shorter arc has no room for the label between its two ends. */
+const MIN_ARC_POINTS = 56;
+
+/** The label of a long arc stays within this share of the view from the event. */
+const MAX_VIEW_RATIO = 0.28;
+
+/** The great circle from the selected event to the user. */
+export interface UserArc {
+  start: Coordinates;
+  bearingDegrees: number;
+  lengthKm: number;
+  label: string | null;
+}
+
+/** The label beside the middle of `arc`, or none. */
+export function getDistanceLabels(
+  { start, bearingDegrees, lengthKm, label }: UserArc,
+  { camera, viewport, pointsPerUnit }: GlobeFrame,
+  terrain: Terrain,
+): TextLabel[] {
+  const kmPerPoint = EARTH_RADIUS_KM / pointsPerUnit;
+  if (label === null || lengthKm < MIN_ARC_POINTS * kmPerPoint) {
+    return [];
+  }
+  const { width, height } = getUnobscuredSize(viewport);
+  const anchorKm = Math.min(lengthKm / 2, MAX_VIEW_RATIO * Math.min(width, height) * kmPerPoint);
+  const anchor = getDestination(start, bearingDegrees, anchorKm);
+  const position = toWorldPosition(anchor, terrain.getRadius(anchor));
+
+  const nextPoint = getDestination(start, bearingDegrees, anchorKm + kmPerPoint);
+  const tangent = toWorldPosition(nextPoint, position.length())
+    .project(camera)
+    .sub(position.clone().project(camera));
+  // The side follows the bearing, not the screen, so the label does not jump as the globe turns.
+  const eastSideSign = Math.cos(toRadians(bearingDegrees)) > 0 ? 1 : -1;
+  const normal = new Vector2(tangent.y * viewport.height, -tangent.x * viewport.width).setLength(eastSideSign);
+
+  const { widthEm, heightEm } = layoutText(label, 'center', 0);
+  const halfExtentEm = (Math.abs(normal.x) * widthEm + Math.abs(normal.y) * heightEm) / 2;
+  const offset = normal.multiplyScalar(GAP_POINTS + halfExtentEm * FONT_SIZE_POINTS);
+  return [
+    {
+      text: label,
+      position,
+      sizePoints: FONT_SIZE_POINTS,
+      color: 'white',
+      offsetPoints: [offset.x, offset.y],
+    },
+  ];
+}

@@ -1,0 +1,71 @@
+import { color, cos, float, select, sin, unpremultiplyAlpha, varying, vec4 } from 'three/tsl';
+import type { Node } from 'three/webgpu';
+
+import { USER_POSITION_COLOR } from '@/theme/dataColors';
+
+import type { Terrain } from '../map/terrain';
+import { BACKING_COLOR } from '../markers/markerEffects';
+import type { GlobeUniforms } from '../shaders/globeUniforms';
+import type { OverlayShader } from '../shaders/overlayMesh';
+import {
+  getCoverage,
+  getHorizonOpacity,
+  offsetClipPosition,
+  projectToClip,
+} from '../shaders/screenSpace';
+import { getSpriteCorner, getSpriteIndex, paintOver } from '../shaders/sprites';
+
+export const ARC_DOT_SPACING_POINTS = 5;
+
+interface Disc {
+  radiusPoints: number;
+  color: string;
+  opacity: number;
+}
+
+// Bottom disc first.
+const USER_DISCS: Disc[] = [
+  { radiusPoints: 12, color: USER_POSITION_COLOR, opacity: 0.28 },
+  { radiusPoints: 6.25, color: 'white', opacity: 1 },
+  { radiusPoints: 4.25, color: USER_POSITION_COLOR, opacity: 1 },
+];
+const ARC_DOT_DISCS: Disc[] = [
+  { radiusPoints: 1.6, color: BACKING_COLOR, opacity: 0.35 },
+  { radiusPoints: 0.95, color: 'white', opacity: 0.95 },
+];
+
+export interface UserNodes {
+  userDirection: Node<'vec3'>;
+  eventDirection: Node<'vec3'>;
+  /** The unit vector along the surface from the event towards the user. */
+  arcTangent: Node<'vec3'>;
+}
+
+/** Sprite 0 is the user's dot. The others are the dots of the arc, starting at the event. */
+export function createUserShader(
+  { userDirection, eventDirection, arcTangent }: UserNodes,
+  terrain: Terrain,
+  uniforms: GlobeUniforms,
+): OverlayShader {
+  const spriteIndex = float(getSpriteIndex());
+  const arcAngle = spriteIndex.mul(ARC_DOT_SPACING_POINTS).div(uniforms.pointsPerUnit);
+  const arcDirection = eventDirection.mul(cos(arcAngle)).add(arcTangent.mul(sin(arcAngle)));
+  const isUserDot = spriteIndex.equal(0);
+  const direction = select(isUserDot, userDirection, arcDirection);
+  const position = direction.mul(terrain.getRadiusNode(direction));
+  const radius = select(isUserDot, USER_DISCS[0].radiusPoints, ARC_DOT_DISCS[0].radiusPoints);
+  const corner = getSpriteCorner().mul(radius.add(1));
+
+  const distance = varying(corner).length();
+  const paintDiscs = (discs: Disc[]): Node<'vec4'> =>
+    discs.reduce((backdrop: Node<'vec4'>, disc) => {
+      const coverage = getCoverage(distance.sub(disc.radiusPoints), uniforms);
+      return paintOver(backdrop, color(disc.color).rgb, coverage.mul(disc.opacity));
+    }, vec4(0));
+  const dot = select(varying(spriteIndex).lessThan(0.5), paintDiscs(USER_DISCS), paintDiscs(ARC_DOT_DISCS));
+
+  return {
+    vertexNode: offsetClipPosition(projectToClip(position), corner, uniforms),
+    fragmentNode: unpremultiplyAlpha(dot.mul(varying(getHorizonOpacity(position)))),
+  };
+}
