@@ -11,9 +11,12 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
+import { SPACE_COLOR } from '@/theme/themes';
+
 import { getAccessibilityProps } from './accessibilityProps';
 import { CameraState } from './camera/CameraState';
 import { createGlobeController } from './camera/createGlobeController';
+import { revealPoint } from './camera/revealPoint';
 import type { ScreenPoint } from './camera/viewport';
 import { useGlobeGesture } from './gestures/useGlobeGesture';
 import type { GlobePlatform } from './globePlatform';
@@ -31,6 +34,7 @@ export function createGlobeView({
     ref,
     accessibility,
     insets: { top, right, bottom, left },
+    isCovered,
     isTiltEnabled,
     onEventsPress,
     onCameraIdle,
@@ -41,7 +45,7 @@ export function createGlobeView({
     const [hasLayout, setHasLayout] = useState(false);
     const controller = useMemo(() => createGlobeController(camera), [camera]);
     const isMotionReduced = useReducedMotion();
-    const { renderer, status, surfaceProps } = useGlobeRenderer(camera, assetReader);
+    const { renderer, status, surfaceProps } = useGlobeRenderer(camera, assetReader, isCovered);
     useGlobeContent(renderer, content);
     useImperativeHandle(ref, () => controller, [controller]);
 
@@ -53,6 +57,14 @@ export function createGlobeView({
     useEffect(() => {
       camera.setInsets({ top, right, bottom, left });
     }, [camera, top, right, bottom, left]);
+
+    // Keeps the selected event clear of the panels, also when they change size.
+    const { latitude, longitude } = content.selectedEvent ?? {};
+    useEffect(() => {
+      if (latitude !== undefined && longitude !== undefined) {
+        revealPoint(camera, controller, { latitude, longitude });
+      }
+    }, [camera, controller, latitude, longitude, hasLayout, top, right, bottom, left]);
 
     useEffect(() => {
       onStatusChange(status);
@@ -98,5 +110,5 @@ export function createGlobeView({
 }
 
 const styles = StyleSheet.create({
-  space: { position: 'absolute', inset: 0, backgroundColor: 'black' },
+  space: { position: 'absolute', inset: 0, backgroundColor: SPACE_COLOR },
 });

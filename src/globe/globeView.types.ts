@@ -52,8 +52,10 @@ export interface PlaybackScene {
   events: readonly QuakeEvent[];
   /** Only events at or before the playhead are drawn. */
   playheadUtc: SharedValue<number>;
-  /** Timeline milliseconds for which an event's rings expand. */
+  /** Timeline milliseconds for which an M4's rings expand. Stronger events' last longer. */
   ringDurationMs: number;
+  /** Each is drawn solid, with its magnitude, while its rings expand. */
+  largeEvents: readonly QuakeEvent[];
 }
 
 export interface DepthScene {
@@ -95,6 +97,11 @@ export interface GlobeContent {
 export interface GlobeViewProps extends GlobeContent {
   ref?: Ref<GlobeController>;
   accessibility: GlobeAccessibility;
+  /**
+   * True while an opaque screen covers the view. Nothing is drawn and camera moves wait. Android
+   * discards the picture of a covered screen, so uncovering the view draws it again.
+   */
+  isCovered: boolean;
   isTiltEnabled: boolean;
   insets: GlobeInsets;
   /** `events` are the markers under the tap, best match first; never empty. */

@@ -28,15 +28,16 @@ function isAppVisible(): boolean {
   return AppState.currentState !== 'background';
 }
 
-/** Owns the renderer: pauses it in the background, and replaces it after a device loss. */
+/** Owns the renderer: pauses it while unseen, and replaces it after a device loss. */
 export function useGlobeRenderer(
   cameraState: CameraState,
   assetReader: AssetReader,
+  isCovered: boolean,
 ): GlobeRendererState {
   const [surface, setSurface] = useState<DrawingSurface | null>(null);
   const [renderer, setRenderer] = useState<GlobeRenderer | null>(null);
   const [failure, setFailure] = useState<'deviceLost' | 'unsupported' | null>(null);
-  const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible);
+  const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible) && !isCovered;
   const handleUnsupported = useCallback(() => setFailure('unsupported'), []);
 
   useEffect(() => {
@@ -84,6 +85,10 @@ export function useGlobeRenderer(
       setRenderer(null);
     };
   }, [surface, assetReader, cameraState]);
+
+  useEffect(() => {
+    cameraState.requestFrame = renderer?.requestFrame ?? null;
+  }, [cameraState, renderer]);
 
   useEffect(() => {
     if (renderer && isVisible) {

@@ -4,31 +4,38 @@ import { constrainPose, INITIAL_POSE } from './cameraPose';
 import { getEarthFitDistanceKm } from './fitDistance';
 import { interpolateInsets, type Viewport, type ViewSize } from './viewport';
 
+const FRAME_DURATION_MS = 16;
 const INSETS_DURATION_MS = 380;
 const NO_INSETS: GlobeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Gives the camera distance, in kilometres, that frames something in `viewport`. */
 export type DistanceFit = (viewport: Viewport) => number;
 
-function getProgress(startMs: number, durationMs: number, nowMs: number): number {
-  return Math.min(1, (nowMs - startMs) / durationMs);
+interface Timing {
+  durationMs: number;
+  /** Set by the first frame, so that a slow render or a covered view skips none of the motion. */
+  startMs?: number;
+}
+
+function advanceTiming(timing: Timing, nowMs: number): number {
+  timing.startMs ??= nowMs - FRAME_DURATION_MS;
+  return Math.min(1, (nowMs - timing.startMs) / timing.durationMs);
 }
 
 /** The camera's pose and viewport over time. It outlives the renderer, which advances it. */
 export class CameraState {
   pose = INITIAL_POSE;
   viewport: Viewport = { width: 1, height: 1, insets: NO_INSETS };
-  /** The insets that `viewport` has or is animating to. */
-  finalInsets = NO_INSETS;
   /** While set, the distance follows the viewport. */
   distanceFit: DistanceFit | null = getEarthFitDistanceKm;
   isMotionReduced = false;
-  /** Set while a renderer draws. Without one, every animation completes at once. */
+  /** Set while there is a renderer. Without one, every animation completes at once. */
   requestFrame: (() => void) | null = null;
   onIdle: ((pose: CameraPose) => void) | null = null;
 
-  private animation: (CameraAnimation & { startMs: number }) | null = null;
-  private insetsAnimation: { from: GlobeInsets; startMs: number } | null = null;
+  private animation: (CameraAnimation & Timing) | null = null;
+  private insetsAnimation: ({ from: GlobeInsets } & Timing) | null = null;
+  private finalInsets = NO_INSETS;
   private isGestureActive = false;
   private lastIdlePose: CameraPose | null = null;
 
@@ -45,6 +52,11 @@ export class CameraState {
     return this.animation?.getPose(1) ?? this.pose;
   }
 
+  /** The viewport that the camera has or is animating to. */
+  get finalViewport(): Viewport {
+    return { ...this.viewport, insets: this.finalInsets };
+  }
+
   setSize({ width, height }: ViewSize): void {
     this.viewport = { ...this.viewport, width, height };
     this.pose = this.applyDistanceFit(this.pose);
@@ -53,7 +65,7 @@ export class CameraState {
 
   setInsets(insets: GlobeInsets): void {
     this.finalInsets = insets;
-    this.insetsAnimation = { from: this.viewport.insets, startMs: performance.now() };
+    this.insetsAnimation = { from: this.viewport.insets, durationMs: INSETS_DURATION_MS };
     this.handleChange();
   }
 
@@ -64,7 +76,7 @@ export class CameraState {
   }
 
   startAnimation(animation: CameraAnimation): void {
-    this.animation = { ...animation, startMs: performance.now() };
+    this.animation = { ...animation };
     this.handleChange();
   }
 
@@ -83,51 +95,42 @@ export class CameraState {
   }
 
   /** Returns `pose` itself when its distance needs no change. */
-  applyDistanceFit(pose: CameraPose): CameraPose {
+  applyDistanceFit(pose: CameraPose, viewport = this.viewport): CameraPose {
     if (!this.distanceFit) {
       return pose;
     }
-    const fittedPose = constrainPose({ ...pose, distanceKm: this.distanceFit(this.viewport) });
+    const fittedPose = constrainPose({ ...pose, distanceKm: this.distanceFit(viewport) });
     return fittedPose.distanceKm === pose.distanceKm ? pose : fittedPose;
   }
 
   advanceTo(nowMs: number): void {
-    this.advanceInsets(nowMs);
-    this.advancePose(nowMs);
+    this.advanceAnimations(timing => advanceTiming(timing, nowMs));
+  }
+
+  private advanceAnimations(getProgress: (timing: Timing) => number): void {
+    const { insetsAnimation, animation } = this;
+    if (insetsAnimation) {
+      const progress = getProgress(insetsAnimation);
+      const insets = interpolateInsets(insetsAnimation.from, this.finalInsets, easeOut(progress));
+      this.viewport = { ...this.viewport, insets };
+      this.insetsAnimation = progress < 1 ? insetsAnimation : null;
+    }
+    if (animation) {
+      const progress = getProgress(animation);
+      this.pose = animation.getPose(progress);
+      this.animation = progress < 1 ? animation : null;
+    } else {
+      this.pose = this.applyDistanceFit(this.pose);
+    }
     if (!this.isMoving && this.pose !== this.lastIdlePose) {
       this.lastIdlePose = this.pose;
       this.onIdle?.(this.pose);
     }
   }
 
-  private advanceInsets(nowMs: number): void {
-    if (!this.insetsAnimation) {
-      return;
-    }
-    const { from, startMs } = this.insetsAnimation;
-    const progress = getProgress(startMs, INSETS_DURATION_MS, nowMs);
-    const insets = interpolateInsets(from, this.finalInsets, easeOut(progress));
-    this.viewport = { ...this.viewport, insets };
-    if (progress === 1) {
-      this.insetsAnimation = null;
-    }
-  }
-
-  private advancePose(nowMs: number): void {
-    if (!this.animation) {
-      this.pose = this.applyDistanceFit(this.pose);
-      return;
-    }
-    const progress = getProgress(this.animation.startMs, this.animation.durationMs, nowMs);
-    this.pose = this.animation.getPose(progress);
-    if (progress === 1) {
-      this.animation = null;
-    }
-  }
-
   private handleChange(): void {
     if (this.isMotionReduced || !this.requestFrame) {
-      this.advanceTo(Infinity);
+      this.advanceAnimations(() => 1);
     }
     this.requestFrame?.();
   }

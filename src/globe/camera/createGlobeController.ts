@@ -26,7 +26,7 @@ export function createGlobeController(camera: CameraState): GlobeController {
     getCameraPose: () => camera.pose,
 
     getDistanceToFitKm: (widthKm, heightKm) =>
-      getExtentFitDistanceKm(widthKm, heightKm, { ...camera.viewport, insets: camera.finalInsets }),
+      getExtentFitDistanceKm(widthKm, heightKm, camera.finalViewport),
 
     flyTo: changes =>
       startFlight(changes, changes.distanceKm === undefined ? camera.distanceFit : null),

@@ -3,7 +3,7 @@ import { toDegrees, toRadians } from '@/domain/math';
 
 import type { CameraPose } from '../globeView.types';
 import { isSubsurfacePose, offsetTarget, orbitPose } from './cameraPose';
-import { anchorPose, unprojectPoint } from './surfaceAnchor';
+import { anchorPose, unprojectPoint } from './projection';
 import { getPointsPerUnit, type ScreenPoint, type Viewport } from './viewport';
 
 export const ORBIT_DEGREES_PER_POINT = 0.3;

@@ -30,14 +30,20 @@ export interface MarkerNodes {
 
 function createDataTexture(data: Float32Array): DataTexture {
   const width = MARKERS_PER_TEXTURE_ROW * TEXELS_PER_MARKER;
-  const dataTexture = new DataTexture(data, width, data.length / FLOATS_PER_ROW, RGBAFormat, FloatType);
+  const dataTexture = new DataTexture(
+    data,
+    width,
+    data.length / FLOATS_PER_ROW,
+    RGBAFormat,
+    FloatType,
+  );
   dataTexture.needsUpdate = true;
   return dataTexture;
 }
 
 function getClassColor(colorIndex: Node<'float'>): Node<'vec3'> {
-  return MAGNITUDE_COLORS.map((hex): Node<'vec3'> => color(hex).rgb).reduce((weaker, classColor, index) =>
-    select(colorIndex.greaterThanEqual(index), classColor, weaker),
+  return MAGNITUDE_COLORS.map((hex): Node<'vec3'> => color(hex).rgb).reduce(
+    (weaker, classColor, index) => select(colorIndex.greaterThanEqual(index), classColor, weaker),
   );
 }
 

@@ -44,7 +44,9 @@ export function createSolidMarkerLayer(
       }
       content = nextContent;
 
-      const permanentEvents = new Set([selectedEvent, featuredEvent].filter(event => event !== null));
+      const permanentEvents = new Set(
+        [selectedEvent, featuredEvent].filter(event => event !== null),
+      );
       const passingEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
       passingEvents.sort((a, b) => b.magnitude - a.magnitude);
       const events = [...new Set([...permanentEvents, ...passingEvents])];

@@ -42,7 +42,9 @@ export function createMarkerShader(marker: MarkerNodes, uniforms: GlobeUniforms)
   const discRadius = mix(coreRadius, fullRadius, expansion);
   const glowAmount = step(MIN_GLOW_MAGNITUDE, marker.magnitude).mul(expansion);
   const opacity = getHorizonOpacity(marker.position);
-  const spriteRadius = discRadius.mul(mix(1, GLOW_RADIUS_RATIO, glowAmount.sign())).add(MARGIN_POINTS);
+  const spriteRadius = discRadius
+    .mul(mix(1, GLOW_RADIUS_RATIO, glowAmount.sign()))
+    .add(MARGIN_POINTS);
   const corner = getSpriteCorner().mul(spriteRadius).mul(opacity.mul(fullRadius).sign());
 
   const markerColor = varying(marker.color);

@@ -71,7 +71,10 @@ export function createRingShader(
     .oneMinus()
     .mul(getHorizonOpacity(marker.position));
   const currentRadius = finalRadius.mul(progress.oneMinus().pow3().oneMinus()).mul(opacity.sign());
-  const corner = getBillboardCorner(marker.position, currentRadius.add(unitsPerPoint.mul(2)).mul(currentRadius.sign()));
+  const corner = getBillboardCorner(
+    marker.position,
+    currentRadius.add(unitsPerPoint.mul(2)).mul(currentRadius.sign()),
+  );
 
   const epicenter = varying(marker.position);
   const outerRadius = varying(currentRadius);

@@ -65,13 +65,24 @@ function getFiguresDistanceEm(
   atlas: GlyphAtlas,
 ): Node<'float'> {
   const glyphs = [...FIGURES].map(getGlyph);
-  const advances = uniformArray<'float'>(glyphs.map(glyph => glyph.advanceEm), 'float');
-  const quads = uniformArray<'vec4'>(glyphs.map(glyph => toVector(glyph.quadEm)), 'vec4');
-  const uvs = uniformArray<'vec4'>(glyphs.map(glyph => toVector(glyph.uv)), 'vec4');
+  const advances = uniformArray<'float'>(
+    glyphs.map(glyph => glyph.advanceEm),
+    'float',
+  );
+  const quads = uniformArray<'vec4'>(
+    glyphs.map(glyph => toVector(glyph.quadEm)),
+    'vec4',
+  );
+  const uvs = uniformArray<'vec4'>(
+    glyphs.map(glyph => toVector(glyph.uv)),
+    'vec4',
+  );
 
   const tenths = int(magnitude.min(9.9).mul(10).round());
   const glyphIndices = [tenths.div(10), int(FIGURES.indexOf('.')), tenths.mod(10)];
-  const [unitsAdvance, pointAdvance, tenthsAdvance] = glyphIndices.map(index => advances.element(index));
+  const [unitsAdvance, pointAdvance, tenthsAdvance] = glyphIndices.map(index =>
+    advances.element(index),
+  );
   const startX = unitsAdvance.add(pointAdvance).add(tenthsAdvance).div(-2);
   const penXs = [startX, startX.add(unitsAdvance), startX.add(unitsAdvance).add(pointAdvance)];
   const baselineY = -loadGlyphMetrics().capHeightEm / 2;
@@ -96,7 +107,11 @@ export function createSolidMarkerShader(
 ): OverlayShader {
   const isPermanent = float(marker.index).lessThan(permanentCount);
   const { start, end } = PLAYBACK_FADE_PROGRESS;
-  const presence = select(isPermanent, 1, smoothstep(start, end, marker.playbackProgress).oneMinus());
+  const presence = select(
+    isPermanent,
+    1,
+    smoothstep(start, end, marker.playbackProgress).oneMinus(),
+  );
   const scale = select(isPermanent, 1, getArrivalScale(marker)).mul(mix(0.5, 1, presence));
   const discRadius = marker.radius.max(MIN_RADIUS_POINTS).mul(scale);
   const opacity = getHorizonOpacity(marker.position).max(minHorizonOpacity).mul(presence);
@@ -107,19 +122,33 @@ export function createSolidMarkerShader(
   const selection = varying(select(marker.index.equal(0), selectionProgress, 0));
   const offset = varying(corner);
   const edgeDistance = offset.length().sub(radius);
-  const ringOffset = selection.oneMinus().mul(SELECTION_RING_TRAVEL_POINTS).add(SELECTION_RING_OFFSET_POINTS);
-  const ringDistance = edgeDistance.sub(ringOffset).abs().sub(SELECTION_RING_WIDTH_POINTS / 2);
+  const ringOffset = selection
+    .oneMinus()
+    .mul(SELECTION_RING_TRAVEL_POINTS)
+    .add(SELECTION_RING_OFFSET_POINTS);
+  const ringDistance = edgeDistance
+    .sub(ringOffset)
+    .abs()
+    .sub(SELECTION_RING_WIDTH_POINTS / 2);
   const outlineWidth = mix(OUTLINE_WIDTH_POINTS, SELECTION_RING_OFFSET_POINTS, selection);
   const outlineOpacity = getCoverage(edgeDistance.sub(outlineWidth), uniforms).mul(OUTLINE_OPACITY);
   const fontSize = radius.mul(FONT_SIZE_RATIO);
-  const figuresDistance = getFiguresDistanceEm(varying(marker.magnitude), offset.div(fontSize), atlas)
+  const figuresDistance = getFiguresDistanceEm(
+    varying(marker.magnitude),
+    offset.div(fontSize),
+    atlas,
+  )
     .sub(EMBOLDEN_EM)
     .mul(fontSize);
 
   const glow = getGlow(markerColor, offset.length(), radius);
   const outline = paintOver(glow, color(BACKING_COLOR).rgb, outlineOpacity);
   const disc = paintOver(outline, markerColor, getCoverage(edgeDistance, uniforms));
-  const figures = paintOver(disc, color(ON_MAGNITUDE_COLOR).rgb, getCoverage(figuresDistance, uniforms));
+  const figures = paintOver(
+    disc,
+    color(ON_MAGNITUDE_COLOR).rgb,
+    getCoverage(figuresDistance, uniforms),
+  );
   const ring = paintOver(figures, vec3(1), getCoverage(ringDistance, uniforms).mul(selection));
 
   return {

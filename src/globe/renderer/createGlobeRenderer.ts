@@ -44,7 +44,13 @@ export async function createGlobeRenderer({
   const { requestFrame } = scheduler;
   const uniforms = createGlobeUniforms();
   uniforms.pixelRatio.value = pixelRatio;
-  const { layers, pickEvents } = await createLayers({ renderer, uniforms, assetReader, isMotionReduced: cameraState.isMotionReduced, requestFrame });
+  const { layers, pickEvents } = await createLayers({
+    renderer,
+    uniforms,
+    assetReader,
+    isMotionReduced: cameraState.isMotionReduced,
+    requestFrame,
+  });
   const scene = new Scene().add(...layers.map(layer => layer.object));
   const camera = new PerspectiveCamera();
   camera.coordinateSystem = renderer.coordinateSystem;
@@ -81,27 +87,17 @@ export async function createGlobeRenderer({
     surface.presentFrame();
   }
 
-  function pause(): void {
-    scheduler.pause();
-    if (cameraState.requestFrame === requestFrame) {
-      cameraState.requestFrame = null;
-    }
-  }
-
   return {
     requestFrame,
-    pause,
-    resume: () => {
-      cameraState.requestFrame = requestFrame;
-      scheduler.resume();
-    },
+    pause: () => scheduler.pause(),
+    resume: () => scheduler.resume(),
     setContent: content => {
       layers.forEach(layer => layer.setContent?.(content));
       requestFrame();
     },
     pickEvents: point => pickEvents(point, getFrame()),
     dispose: () => {
-      pause();
+      scheduler.pause();
       layers.forEach(layer => layer.dispose());
       renderer.dispose();
     },

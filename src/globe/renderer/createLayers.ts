@@ -1,21 +1,23 @@
-import type { QuakeEvent } from '@/domain/quakeEvent';
-
-import type { ScreenPoint } from '../camera/viewport';
-import type { GlobeFrame, GlobeLayer, LayerContext } from '../globeLayer';
+import type { GlobeLayer, LayerContext } from '../globeLayer';
 import { createMapLayers } from '../map/createMapLayers';
+import { createMarkerLayer, type MarkerLayer } from '../markers/createMarkerLayer';
+import { createSolidMarkerLayer } from '../markers/createSolidMarkerLayer';
+import { createUserLayer } from '../user/createUserLayer';
 
-interface GlobeLayers {
+interface GlobeLayers extends Pick<MarkerLayer, 'pickEvents'> {
   layers: GlobeLayer[];
-  pickEvents(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
 }
 
-export async function createLayers(
-  context: LayerContext,
-  _isMotionReduced: boolean,
-): Promise<GlobeLayers> {
-  const map = await createMapLayers(context);
+export async function createLayers(context: LayerContext): Promise<GlobeLayers> {
+  const { layers: mapLayers, terrain, glyphAtlas } = await createMapLayers(context);
+  const markerLayer = createMarkerLayer(context, terrain);
   return {
-    layers: [...map.layers],
-    pickEvents: () => [],
+    layers: [
+      ...mapLayers,
+      markerLayer,
+      createUserLayer(context, terrain, glyphAtlas),
+      createSolidMarkerLayer(context, terrain, glyphAtlas),
+    ],
+    pickEvents: markerLayer.pickEvents,
   };
 }

@@ -18,7 +18,11 @@ export async function createThreeRenderer(
 ): Promise<WebGPURenderer> {
   // Shaders work on sRGB values throughout. Converting the output would add a full-screen pass.
   ColorManagement.enabled = false;
-  const renderer = new WebGPURenderer({ ...surface.rendererParameters, alpha: false });
+  const renderer = new WebGPURenderer({
+    ...surface.rendererParameters,
+    alpha: false,
+    depth: false,
+  });
   renderer.outputColorSpace = LinearSRGBColorSpace;
   renderer.onDeviceLost = onDeviceLost;
   await renderer.init();

@@ -56,7 +56,8 @@ export function createUserLayer(
 
     setContent({ scene, userPosition, selectedEvent, distanceLabel }) {
       group.visible = userPosition !== null && scene.kind !== 'depth';
-      arc = userPosition && selectedEvent && createUserArc(selectedEvent, userPosition, distanceLabel);
+      arc =
+        userPosition && selectedEvent && createUserArc(selectedEvent, userPosition, distanceLabel);
       if (userPosition) {
         nodes.userDirection.value = toWorldPosition(userPosition);
       }

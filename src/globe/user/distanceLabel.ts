@@ -50,7 +50,9 @@ export function getDistanceLabels(
     .sub(position.clone().project(camera));
   // The side follows the bearing, not the screen, so the label does not jump as the globe turns.
   const eastSideSign = Math.cos(toRadians(bearingDegrees)) > 0 ? 1 : -1;
-  const normal = new Vector2(tangent.y * viewport.height, -tangent.x * viewport.width).setLength(eastSideSign);
+  const normal = new Vector2(tangent.y * viewport.height, -tangent.x * viewport.width).setLength(
+    eastSideSign,
+  );
 
   const { widthEm, heightEm } = layoutText(label, 'center', 0);
   const halfExtentEm = (Math.abs(normal.x) * widthEm + Math.abs(normal.y) * heightEm) / 2;

@@ -62,7 +62,11 @@ export function createUserShader(
       const coverage = getCoverage(distance.sub(disc.radiusPoints), uniforms);
       return paintOver(backdrop, color(disc.color).rgb, coverage.mul(disc.opacity));
     }, vec4(0));
-  const dot = select(varying(spriteIndex).lessThan(0.5), paintDiscs(USER_DISCS), paintDiscs(ARC_DOT_DISCS));
+  const dot = select(
+    varying(spriteIndex).lessThan(0.5),
+    paintDiscs(USER_DISCS),
+    paintDiscs(ARC_DOT_DISCS),
+  );
 
   return {
     vertexNode: offsetClipPosition(projectToClip(position), corner, uniforms),

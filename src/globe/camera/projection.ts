@@ -1,4 +1,10 @@
-import { EARTH_RADIUS_KM, wrapLongitude, type Coordinates } from '@/domain/geodesy';
+import {
+  EARTH_RADIUS_KM,
+  getBearingDegrees,
+  getDistanceKm,
+  wrapLongitude,
+  type Coordinates,
+} from '@/domain/geodesy';
 import { clamp, toDegrees, toRadians } from '@/domain/math';
 
 import type { CameraPose } from '../globeView.types';
@@ -13,6 +19,16 @@ interface LocalPosition {
   east: number;
   north: number;
   up: number;
+}
+
+/** The camera's position in Earth radii: along its heading, and up through its target. */
+function getCameraOrigin(pose: CameraPose): { forward: number; up: number } {
+  const distance = pose.distanceKm / EARTH_RADIUS_KM;
+  const tilt = toRadians(pose.tiltDegrees);
+  return {
+    forward: -distance * Math.sin(tilt),
+    up: 1 - pose.targetDepthKm / EARTH_RADIUS_KM + distance * Math.cos(tilt),
+  };
 }
 
 function intersectSurface(
@@ -30,23 +46,21 @@ function intersectSurface(
   const rayForward = (screenUp * Math.cos(tilt) + focalLength * Math.sin(tilt)) / rayLength;
   const rayUp = (screenUp * Math.sin(tilt) - focalLength * Math.cos(tilt)) / rayLength;
 
-  const distance = pose.distanceKm / EARTH_RADIUS_KM;
-  const originForward = -distance * Math.sin(tilt);
-  const originUp = 1 - pose.targetDepthKm / EARTH_RADIUS_KM + distance * Math.cos(tilt);
-  const closestApproach = -(originForward * rayForward + originUp * rayUp);
-  const discriminant = closestApproach ** 2 - originForward ** 2 - originUp ** 2 + 1;
+  const origin = getCameraOrigin(pose);
+  const closestApproach = -(origin.forward * rayForward + origin.up * rayUp);
+  const discriminant = closestApproach ** 2 - origin.forward ** 2 - origin.up ** 2 + 1;
   if (discriminant < MIN_INCIDENCE_COSINE ** 2) {
     return null;
   }
 
   const hitDistance = closestApproach - Math.sqrt(discriminant);
   const right = rayRight * hitDistance;
-  const forward = originForward + rayForward * hitDistance;
+  const forward = origin.forward + rayForward * hitDistance;
   const heading = toRadians(pose.headingDegrees);
   return {
     east: right * Math.cos(heading) + forward * Math.sin(heading),
     north: forward * Math.cos(heading) - right * Math.sin(heading),
-    up: originUp + rayUp * hitDistance,
+    up: origin.up + rayUp * hitDistance,
   };
 }
 
@@ -55,6 +69,37 @@ function getLongitudeOffset({ east, north, up }: LocalPosition, targetLatitude: 
   return toDegrees(
     Math.atan2(east, up * Math.cos(targetLatitude) - north * Math.sin(targetLatitude)),
   );
+}
+
+/** Where sea level at `coordinates` is drawn, or null when it is at or past the horizon. */
+export function projectCoordinates(
+  pose: CameraPose,
+  viewport: Viewport,
+  coordinates: Coordinates,
+): ScreenPoint | null {
+  const arc = getDistanceKm(pose.target, coordinates) / EARTH_RADIUS_KM;
+  const bearing = toRadians(getBearingDegrees(pose.target, coordinates) - pose.headingDegrees);
+  const right = Math.sin(arc) * Math.sin(bearing);
+  const forward = Math.sin(arc) * Math.cos(bearing);
+  const up = Math.cos(arc);
+
+  const origin = getCameraOrigin(pose);
+  const rayForward = forward - origin.forward;
+  const rayUp = up - origin.up;
+  const incidenceCosine =
+    (forward * origin.forward + up * origin.up - 1) / Math.hypot(right, rayForward, rayUp);
+  const tilt = toRadians(pose.tiltDegrees);
+  const viewDepth = rayForward * Math.sin(tilt) - rayUp * Math.cos(tilt);
+  if (incidenceCosine < MIN_INCIDENCE_COSINE || viewDepth <= 0) {
+    return null;
+  }
+
+  const center = getViewCenter(viewport);
+  const pointsPerUnit = getFocalLength(viewport) / viewDepth;
+  return {
+    x: center.x + right * pointsPerUnit,
+    y: center.y - (rayForward * Math.cos(tilt) + rayUp * Math.sin(tilt)) * pointsPerUnit,
+  };
 }
 
 /** The sea-level coordinates drawn at `point`, or null where it shows space. */
