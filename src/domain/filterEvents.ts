@@ -6,6 +6,7 @@ import {
   MIN_FILTER_DEPTH_KM,
   type FilterCriteria,
 } from './filter';
+import { MAX_PAIR_INTERVAL_MS } from './mergeReports';
 import type { QuakeEvent, Source } from './quakeEvent';
 import type { TimeRange } from './time';
 
@@ -19,7 +20,7 @@ export interface FilterBounds {
 const swappedEvents = new WeakMap<QuakeEvent, QuakeEvent>();
 
 /** `event` with the report of `source` as its primary, or null when `source` has no report. */
-function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent | null {
+export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent | null {
   if (event.source === source) {
     return event;
   }
@@ -69,4 +70,14 @@ export function filterEvents(
     }
   }
   return matches;
+}
+
+/** Cuts off the end of `eventsNewestFirst` in which no report can be at or after `fromUtc`. */
+export function dropEventsBefore(
+  eventsNewestFirst: readonly QuakeEvent[],
+  fromUtc: number,
+): readonly QuakeEvent[] {
+  const cutoffUtc = fromUtc - MAX_PAIR_INTERVAL_MS;
+  const endIndex = eventsNewestFirst.findIndex(event => event.timeUtc < cutoffUtc);
+  return endIndex < 0 ? eventsNewestFirst : eventsNewestFirst.slice(0, endIndex);
 }
