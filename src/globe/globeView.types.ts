@@ -58,11 +58,27 @@ export interface PlaybackScene {
   largeEvents: readonly QuakeEvent[];
 }
 
+/** Translated text on the middle plane of a slice. */
+export interface SliceLabel {
+  text: string;
+  /** To the right of the slice's centre. */
+  acrossKm: number;
+  depthKm: number;
+}
+
+export interface DepthLabels {
+  /** One for each grid line, shallowest first. */
+  rulerTicks: readonly SliceLabel[];
+  boundary: SliceLabel;
+  slab: SliceLabel | null;
+}
+
 export interface DepthScene {
   kind: 'depth';
   /** Events inside `slice`, each with a known depth. */
   events: readonly QuakeEvent[];
   slice: DepthSlice;
+  labels: DepthLabels;
 }
 
 export type GlobeScene = LiveScene | PlaybackScene | DepthScene;

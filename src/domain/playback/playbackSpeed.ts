@@ -20,27 +20,32 @@ function createSpeed(count: number, unit: PlaybackSpeed['unit']): PlaybackSpeed 
   return { count, unit, timelineMsPerSecond: count * UNIT_DURATIONS_MS[unit] };
 }
 
-const SPEEDS_FOR_HOURS = [
-  createSpeed(1, 'minute'),
-  createSpeed(10, 'minute'),
-  createSpeed(1, 'hour'),
-];
-const SPEEDS_FOR_DAYS = [createSpeed(1, 'hour'), createSpeed(6, 'hour'), createSpeed(1, 'day')];
-const SPEEDS_FOR_MONTHS = [createSpeed(1, 'day'), createSpeed(1, 'week'), createSpeed(1, 'month')];
-const SPEEDS_FOR_YEARS = [createSpeed(1, 'year'), createSpeed(3, 'year'), createSpeed(10, 'year')];
+/** The unit in which a timeline's duration is best given. */
+type TimeScale = 'hours' | 'days' | 'months' | 'years';
+
+const SPEEDS_BY_SCALE: Record<TimeScale, readonly PlaybackSpeed[]> = {
+  hours: [createSpeed(1, 'minute'), createSpeed(10, 'minute'), createSpeed(1, 'hour')],
+  days: [createSpeed(1, 'hour'), createSpeed(6, 'hour'), createSpeed(1, 'day')],
+  months: [createSpeed(1, 'day'), createSpeed(1, 'week'), createSpeed(1, 'month')],
+  years: [createSpeed(1, 'year'), createSpeed(3, 'year'), createSpeed(10, 'year')],
+};
 
 const PREFERRED_PLAY_TIME_SECONDS = 30;
 
-/** The speeds offered for `range`, slowest first. */
-export function getPlaybackSpeeds(range: TimeRange): readonly PlaybackSpeed[] {
+export function getTimeScale(range: TimeRange): TimeScale {
   const durationMs = getDurationMs(range);
   if (durationMs < 12 * HOUR_MS) {
-    return SPEEDS_FOR_HOURS;
+    return 'hours';
   }
   if (durationMs < 60 * DAY_MS) {
-    return SPEEDS_FOR_DAYS;
+    return 'days';
   }
-  return durationMs < 5 * YEAR_MS ? SPEEDS_FOR_MONTHS : SPEEDS_FOR_YEARS;
+  return durationMs < 5 * YEAR_MS ? 'months' : 'years';
+}
+
+/** The speeds offered for `range`, slowest first. */
+export function getPlaybackSpeeds(range: TimeRange): readonly PlaybackSpeed[] {
+  return SPEEDS_BY_SCALE[getTimeScale(range)];
 }
 
 /** The speed that plays `range` in the time closest, by ratio, to half a minute. */

@@ -1,3 +1,4 @@
+import { createDepthLayer } from '../depth/createDepthLayer';
 import type { GlobeLayer, LayerContext } from '../globeLayer';
 import { createMapLayers } from '../map/createMapLayers';
 import { createMarkerLayer, type MarkerLayer } from '../markers/createMarkerLayer';
@@ -14,6 +15,7 @@ export async function createLayers(context: LayerContext): Promise<GlobeLayers> 
   return {
     layers: [
       ...mapLayers,
+      createDepthLayer(context, glyphAtlas),
       markerLayer,
       createUserLayer(context, terrain, glyphAtlas),
       createSolidMarkerLayer(context, terrain, glyphAtlas),

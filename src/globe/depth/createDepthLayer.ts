@@ -1,0 +1,71 @@
+import { BufferGeometry, Group } from 'three/webgpu';
+
+import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
+import type { DepthScene } from '../globeView.types';
+import { createTextBatch } from '../map/text/createTextBatch';
+import type { GlyphAtlas } from '../map/text/glyphAtlas';
+import { createOverlayMesh, disposeMesh, type OverlayMesh } from '../shaders/overlayMesh';
+import { createDotGeometry } from './dotGeometry';
+import { createDotShader } from './dotShader';
+import { createGridGeometry } from './gridGeometry';
+import { createGridShader } from './gridShader';
+import { createTextLabels, getSubsurfaceTextOpacity } from './sliceText';
+
+const MAX_GLYPH_COUNT = 256;
+
+function replaceGeometry(mesh: OverlayMesh, geometry: BufferGeometry): void {
+  mesh.geometry.dispose();
+  mesh.geometry = geometry;
+}
+
+/** The hypocenters, grid and labels of a depth scene. Hidden in every other scene. */
+export function createDepthLayer({ uniforms }: LayerContext, glyphAtlas: GlyphAtlas): GlobeLayer {
+  const renderOrder = RENDER_ORDER.depthSection;
+  const gridMesh = createOverlayMesh(new BufferGeometry(), createGridShader(uniforms), renderOrder);
+  const dotMesh = createOverlayMesh(
+    new BufferGeometry(),
+    createDotShader(uniforms),
+    renderOrder + 1,
+  );
+  const textBatch = createTextBatch({
+    glyphAtlas,
+    uniforms,
+    renderOrder: renderOrder + 2,
+    maxGlyphCount: MAX_GLYPH_COUNT,
+    isOnSurface: false,
+  });
+  const meshes = [gridMesh, dotMesh, textBatch.mesh];
+  const group = new Group().add(...meshes);
+  let depthScene: DepthScene | null = null;
+  let labelCount = 0;
+
+  return {
+    object: group,
+
+    setContent({ scene }) {
+      group.visible = scene.kind === 'depth';
+      if (scene.kind !== 'depth') {
+        depthScene = null;
+      } else if (scene !== depthScene) {
+        depthScene = scene;
+        replaceGeometry(gridMesh, createGridGeometry(scene));
+        replaceGeometry(dotMesh, createDotGeometry(scene));
+        const textLabels = createTextLabels(scene);
+        textBatch.setLabels(textLabels);
+        labelCount = textLabels.length;
+      }
+    },
+
+    updateFrame(frame) {
+      if (depthScene) {
+        const opacity = getSubsurfaceTextOpacity(depthScene.labels, frame);
+        // Label 0 is the boundary's, which stays visible.
+        for (let labelIndex = 1; labelIndex < labelCount; labelIndex += 1) {
+          textBatch.setLabelOpacity(labelIndex, opacity);
+        }
+      }
+    },
+
+    dispose: () => meshes.forEach(disposeMesh),
+  };
+}

@@ -1,0 +1,63 @@
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
+import { clamp, toRadians } from '@/domain/math';
+
+import type { GlobeFrame } from '../globeLayer';
+import type { DepthLabels, DepthScene, SliceLabel } from '../globeView.types';
+import type { TextLabel } from '../map/text/createTextBatch';
+import { getSlicePosition, LEADER_HEIGHT_KM } from './slicePosition';
+
+type TextStyle = Omit<TextLabel, 'text' | 'position'>;
+
+const BOUNDARY_STYLE: TextStyle = { sizePoints: 11.5, color: '#FFFFFF' };
+const RULER_STYLE: TextStyle = {
+  sizePoints: 10.5,
+  color: '#C9DCF5',
+  align: 'right',
+  offsetPoints: [-6, 0],
+};
+const SLAB_STYLE: TextStyle = { sizePoints: 9, color: '#A9BBD6', trackingEm: 0.17 };
+
+const BOUNDARY_LIFT_POINTS = 10;
+/** How far the boundary's label extends past its leader on the side of the nearer edge. */
+const BOUNDARY_OVERHANG_POINTS = 22;
+/** Within this fraction of the width from the middle, the boundary's label is centred. */
+const CENTERED_LABEL_FRACTION = 0.15;
+
+const RULER_FADE_POINTS = 3;
+
+/** Aligns the label inwards, so that a long name stays on screen. */
+function getBoundaryStyle({ slice, labels: { boundary } }: DepthScene): TextStyle {
+  if (Math.abs(boundary.acrossKm) < slice.widthKm * CENTERED_LABEL_FRACTION) {
+    return { ...BOUNDARY_STYLE, offsetPoints: [0, BOUNDARY_LIFT_POINTS] };
+  }
+  return {
+    ...BOUNDARY_STYLE,
+    align: boundary.acrossKm > 0 ? 'right' : 'left',
+    offsetPoints: [Math.sign(boundary.acrossKm) * BOUNDARY_OVERHANG_POINTS, BOUNDARY_LIFT_POINTS],
+  };
+}
+
+/** The boundary's label first, then those below the surface. */
+export function createTextLabels(scene: DepthScene): TextLabel[] {
+  const { boundary, rulerTicks, slab } = scene.labels;
+  const createLabel = (label: SliceLabel, style: TextStyle): TextLabel => ({
+    ...style,
+    text: label.text,
+    position: getSlicePosition(scene.slice, label),
+  });
+  return [
+    createLabel({ ...boundary, depthKm: -LEADER_HEIGHT_KM }, getBoundaryStyle(scene)),
+    ...rulerTicks.map(tick => createLabel(tick, RULER_STYLE)),
+    ...(slab ? [createLabel(slab, SLAB_STYLE)] : []),
+  ];
+}
+
+/** Falls to 0 as the ruler's labels come to overlap, from above or far away. */
+export function getSubsurfaceTextOpacity(
+  { rulerTicks }: DepthLabels,
+  { pose, pointsPerUnit }: GlobeFrame,
+): number {
+  const stepUnits = rulerTicks[1].depthKm / EARTH_RADIUS_KM;
+  const spacingPoints = stepUnits * pointsPerUnit * Math.sin(toRadians(pose.tiltDegrees));
+  return clamp((spacingPoints - RULER_STYLE.sizePoints) / RULER_FADE_POINTS, 0, 1);
+}
