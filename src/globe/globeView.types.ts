@@ -42,6 +42,7 @@ export interface GlobeInsets {
 
 export interface LiveScene {
   kind: 'live';
+  /** Newest first. */
   events: readonly QuakeEvent[];
   /** When this value changes, events after it pulse for a few seconds. */
   pulseSinceUtc: number | null;

@@ -2,11 +2,10 @@ import type { CameraPose, GlobeInsets } from '../globeView.types';
 import { easeOut, type CameraAnimation } from './cameraAnimations';
 import { constrainPose, INITIAL_POSE } from './cameraPose';
 import { getEarthFitDistanceKm } from './fitDistance';
-import { interpolateInsets, type Viewport, type ViewSize } from './viewport';
+import { interpolateInsets, NO_INSETS, type Viewport, type ViewSize } from './viewport';
 
 const FRAME_DURATION_MS = 16;
 const INSETS_DURATION_MS = 380;
-const NO_INSETS: GlobeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Gives the camera distance, in kilometres, that frames something in `viewport`. */
 export type DistanceFit = (viewport: Viewport) => number;

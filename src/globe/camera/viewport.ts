@@ -8,6 +8,8 @@ const FOCAL_LENGTH_RATIO = 1.6;
 
 const MIN_UNOBSCURED_POINTS = 120;
 
+export const NO_INSETS: GlobeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
+
 /** Points from the view's top left corner. */
 export interface ScreenPoint {
   x: number;

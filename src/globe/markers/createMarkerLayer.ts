@@ -10,7 +10,7 @@ import type { GlobeScene } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
-import { buildMarkerSet, type MarkerSet } from './markerSet';
+import { buildMarkerSet, type BuiltScene } from './buildMarkerSet';
 import { createMarkerShader } from './markerShader';
 import { MarkerTexture } from './MarkerTexture';
 import { pickEvents } from './pickEvents';
@@ -21,15 +21,6 @@ const PULSE_COUNT = 3;
 
 export interface MarkerLayer extends GlobeLayer {
   pickEvents(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
-}
-
-interface BuiltScene {
-  scene: GlobeScene;
-  markers: MarkerSet;
-}
-
-function hasSameMarkers(a: GlobeScene, b: GlobeScene): boolean {
-  return a.kind === b.kind && a.events === b.events;
 }
 
 /** The markers and rings of the scene's events. A depth scene's are picked here but not drawn. */
@@ -53,7 +44,8 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
 
   function updatePulse({ scene, markers }: BuiltScene): void {
     const sinceUtc = scene.kind === 'live' ? scene.pulseSinceUtc : null;
-    if (sinceUtc === null || markers.latestUtc < sinceUtc || isMotionReduced) {
+    const latestUtc = scene.events[0]?.timeUtc ?? -Infinity;
+    if (sinceUtc === null || latestUtc < sinceUtc || isMotionReduced) {
       pulseStartMs = -Infinity;
       return;
     }
@@ -74,13 +66,11 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
     while (pendingScene) {
       const scene = pendingScene;
       pendingScene = null;
-      if (displayed && hasSameMarkers(displayed.scene, scene)) {
-        displayed = { ...displayed, scene };
-      } else {
-        const markers = await runInTimeSlices(buildMarkerSet(scene.events, scene.kind, terrain));
+      const markers = await runInTimeSlices(buildMarkerSet(scene, terrain, displayed));
+      if (markers !== displayed?.markers) {
         markerTexture.setMarkers(markers);
-        displayed = { scene, markers };
       }
+      displayed = { scene, markers };
       updatePulse(displayed);
       requestFrame();
     }

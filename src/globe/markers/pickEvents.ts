@@ -59,6 +59,9 @@ export function pickEvents(
   // Scalars, not Vector3: without a JIT, a method call for each marker would triple the time.
   const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xw, yw, , ww] = getPickMatrix(request).elements;
   const { x: cameraX, y: cameraY, z: cameraZ } = camera.position;
+  // No visible marker is further away than the Earth's centre.
+  const maxClipX = FINGER_RADIUS_POINTS * camera.position.length();
+  const minClipX = -maxClipX;
   const focalLength = getFocalLength(viewport);
   const isSubsurface = scene.kind === 'depth';
   const isPlayback = scene.kind === 'playback';
@@ -71,11 +74,12 @@ export function pickEvents(
     const x = data[offset];
     const y = data[offset + 1];
     const z = data[offset + 2];
-    const viewDepth = wx * x + wy * y + wz * z + ww;
-    const deltaX = (xx * x + xy * y + xz * z + xw) / viewDepth;
-    if (deltaX > FINGER_RADIUS_POINTS || deltaX < -FINGER_RADIUS_POINTS) {
+    const clipX = xx * x + xy * y + xz * z + xw;
+    if (clipX > maxClipX || clipX < minClipX) {
       continue;
     }
+    const viewDepth = wx * x + wy * y + wz * z + ww;
+    const deltaX = clipX / viewDepth;
     const deltaY = (yx * x + yy * y + yz * z + yw) / viewDepth;
     const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     const ageMs = playheadMs - data[offset + TIME_OFFSET];

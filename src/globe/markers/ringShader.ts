@@ -3,6 +3,7 @@ import {
   cameraWorldMatrix,
   exp2,
   fwidth,
+  mix,
   select,
   smoothstep,
   step,
@@ -17,6 +18,7 @@ import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import { getCoverage, getHorizonOpacity, projectToClip } from '../shaders/screenSpace';
 import { getSpriteCorner } from '../shaders/sprites';
+import { getClearanceRatio, getExpansion } from './markerEffects';
 import type { MarkerNodes } from './MarkerTexture';
 
 const REFERENCE_MAGNITUDE = 8.8;
@@ -25,6 +27,10 @@ const MAGNITUDES_PER_DOUBLING = 1.5;
 
 /** From far away, rings still reach this many marker radii. */
 const MIN_MARKER_RADIUS_RATIO = 4;
+
+// The rings of a collapsed marker are small and faint, so that a swarm does not hide the map.
+const COLLAPSED_MARKER_RADIUS_RATIO = 0.9;
+const COLLAPSED_OPACITY = 0.22;
 
 const RINGS = [
   { radiusRatio: 1, opacity: 0.9, widthPoints: 1.5 },
@@ -64,11 +70,16 @@ export function createRingShader(
   const progress = select(marker.isPlayback, marker.playbackProgress, pulseProgress).saturate();
   const doublings = marker.magnitude.sub(REFERENCE_MAGNITUDE).div(MAGNITUDES_PER_DOUBLING);
   const unitsPerPoint = marker.position.distance(cameraPosition).div(uniforms.focalLength);
-  const finalRadius = exp2(doublings)
+  const fullRadius = exp2(doublings)
     .mul(REFERENCE_RADIUS_KM / EARTH_RADIUS_KM)
     .max(marker.radius.mul(MIN_MARKER_RADIUS_RATIO).mul(unitsPerPoint));
+  const collapsedRadius = marker.radius.mul(COLLAPSED_MARKER_RADIUS_RATIO).mul(unitsPerPoint);
+  const expansion = getExpansion(getClearanceRatio(marker, uniforms));
+  const finalRadius = mix(collapsedRadius, fullRadius, expansion);
+  const fullOpacity = marker.magnitude.div(REFERENCE_MAGNITUDE).saturate();
   const opacity = smoothstep(FADE_START_PROGRESS, 1, progress)
     .oneMinus()
+    .mul(mix(COLLAPSED_OPACITY, fullOpacity, expansion))
     .mul(getHorizonOpacity(marker.position));
   const currentRadius = finalRadius.mul(progress.oneMinus().pow3().oneMinus()).mul(opacity.sign());
   const corner = getBillboardCorner(

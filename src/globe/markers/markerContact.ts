@@ -1,0 +1,38 @@
+import { COLLAPSE_SCALE_OFFSET, RADIUS_OFFSET } from './markerLayout';
+
+// The range of zoom that the camera can reach on any screen, in points per Earth radius.
+export const MIN_SCALE = 50;
+export const MAX_SCALE = 16_000;
+
+/** The zoom at which two markers' discs just touch. A marker is an offset into its data. */
+export function getContactScale(
+  data: Float32Array,
+  marker: number,
+  otherData: Float32Array,
+  other: number,
+): number {
+  const deltaX = otherData[other] - data[marker];
+  const deltaY = otherData[other + 1] - data[marker + 1];
+  const deltaZ = otherData[other + 2] - data[marker + 2];
+  const distance = (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ) ** 0.5;
+  return (data[marker + RADIUS_OFFSET] + otherData[other + RADIUS_OFFSET]) / distance;
+}
+
+/** The least zoom, from `minScale` up, at which `marker` overlaps no full disc among `others`. */
+export function getClearanceScale(
+  data: Float32Array,
+  marker: number,
+  others: readonly number[],
+  minScale: number,
+): number {
+  let scale = minScale;
+  for (let index = 0; index < others.length; index++) {
+    const other = others[index];
+    const contactScale = getContactScale(data, marker, data, other);
+    if (contactScale > scale) {
+      const cappedScale = Math.min(contactScale, MAX_SCALE);
+      scale = cappedScale > data[other + COLLAPSE_SCALE_OFFSET] ? cappedScale : scale;
+    }
+  }
+  return scale;
+}
