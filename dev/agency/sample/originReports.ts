@@ -4,6 +4,7 @@ import { clamp } from '@/domain/math';
 import type { ImpactLevel, Report } from '@/domain/quakeEvent';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
+import { roundTo } from '../../../scripts/map/roundTo';
 import type { Hypocenter } from './hypocenters';
 import { describePlace, type PlaceDescription } from './placeTexts';
 import type { SeededRandom } from './SeededRandom';
@@ -35,10 +36,6 @@ export const MAX_REPORT_LEAD_MS = 2 * SECOND_MS;
 const MIN_GLOBAL_MAGNITUDE = 4;
 const MIN_MOMENT_MAGNITUDE = 5.3;
 const REMOTE_DISTANCE_KM = 500;
-
-function roundTo(value: number, digitCount: number): number {
-  return Number(value.toFixed(digitCount));
-}
 
 function getMagnitudeType(magnitude: number, momentType: string): string {
   if (magnitude >= MIN_MOMENT_MAGNITUDE) {

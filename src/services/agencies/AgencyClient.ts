@@ -1,5 +1,4 @@
 import type { Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
 import { SECOND_MS } from '@/domain/time';
 import type { HttpResponse } from '@/services/httpClient';
 import type { Services } from '@/services/services';
@@ -12,6 +11,7 @@ import {
   parseResponse,
   type ParsedResponse,
 } from './parseResponse';
+import type { RequestContext } from './requestContext';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -26,12 +26,6 @@ const HTTP_NO_CONTENT = 204;
 const HTTP_TOO_MANY_REQUESTS = 429;
 
 export type AgencyServices = Pick<Services, 'agencyUrls' | 'httpClient' | 'clock'>;
-
-export interface RequestContext {
-  signal?: AbortSignal;
-  /** In time slices in the foreground; to completion in the background. */
-  runSteps<Result>(steps: Steps<Result>): Promise<Result>;
-}
 
 export class AgencyClient {
   constructor(

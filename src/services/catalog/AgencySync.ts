@@ -3,11 +3,8 @@ import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import type { Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 import { DAY_MS, MINUTE_MS, type TimeRange } from '@/domain/time';
-import {
-  AgencyClient,
-  type AgencyServices,
-  type RequestContext,
-} from '@/services/agencies/AgencyClient';
+import { AgencyClient, type AgencyServices } from '@/services/agencies/AgencyClient';
+import type { RequestContext } from '@/services/agencies/requestContext';
 import type { SyncState } from '@/storage/CatalogStorage';
 
 import { applyResponse } from './applyResponse';

@@ -41,7 +41,7 @@ export function markSliceLoaded(syncState: SyncState, slice: TimeRange, nowMs: n
 }
 
 /** The fraction of the older days that has been loaded at least once. */
-export function getLoadedFraction({ dayLoadedAt }: SyncState, nowMs: number): number {
+export function getLoadedDayFraction({ dayLoadedAt }: SyncState, nowMs: number): number {
   const days = listBackfillDays(nowMs);
   return days.filter(dayIndex => dayLoadedAt[dayIndex] !== undefined).length / days.length;
 }

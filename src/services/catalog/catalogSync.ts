@@ -1,12 +1,16 @@
 import type { FetchStates } from '@/domain/catalogStatus';
 import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
-import { runToCompletion, type Steps } from '@/domain/steps';
-import { runInTimeSlices } from '@/domain/timeSlicing';
-import type { AgencyServices, RequestContext } from '@/services/agencies/AgencyClient';
+import type { Steps } from '@/domain/steps';
+import type { AgencyServices } from '@/services/agencies/AgencyClient';
+import {
+  BACKGROUND_CONTEXT,
+  createForegroundContext,
+  type RequestContext,
+} from '@/services/agencies/requestContext';
 import type { Services } from '@/services/services';
 
 import { AgencySync } from './AgencySync';
-import { getLoadedFraction } from './backfillPlan';
+import { getLoadedDayFraction } from './backfillPlan';
 import { EventCache, type Withdrawal } from './eventCache';
 
 export type CatalogServices = AgencyServices & Pick<Services, 'cacheStorage'>;
@@ -30,14 +34,12 @@ interface CatalogSyncListener {
   onSync(result: SyncResult): void;
 }
 
-const BACKGROUND_CONTEXT: RequestContext = { runSteps: async steps => runToCompletion(steps) };
-
 /** Runs each agency's loads independently of the other's, and publishes their results. */
 export class CatalogSync {
   private readonly cache: EventCache;
   private readonly agencySyncs: Record<Source, AgencySync>;
   private readonly runningRefreshes = new Map<Source, Promise<void>>();
-  private readonly backfillingSources = new Set<Source>();
+  private readonly runningBackfills = new Map<Source, { hasMissingDays: boolean }>();
   private abortController = new AbortController();
   private publishedEvents: readonly QuakeEvent[];
 
@@ -95,7 +97,7 @@ export class CatalogSync {
     this.abortController.abort();
     this.abortController = new AbortController();
     this.runningRefreshes.clear();
-    this.backfillingSources.clear();
+    this.runningBackfills.clear();
     this.publishSnapshot();
   }
 
@@ -122,12 +124,12 @@ export class CatalogSync {
   }
 
   private startBackfill(source: Source): void {
-    if (!this.backfillingSources.has(source)) {
-      this.backfillingSources.add(source);
+    if (!this.runningBackfills.has(source)) {
+      this.runningBackfills.set(source, { hasMissingDays: this.getLoadedFraction(source) < 1 });
       this.runInForeground(
         source,
         context => this.agencySyncs[source].loadOlderDays(context),
-        () => this.backfillingSources.delete(source),
+        () => this.runningBackfills.delete(source),
       );
     }
   }
@@ -139,7 +141,7 @@ export class CatalogSync {
     onSettled: () => void,
   ): Promise<void> {
     const { signal } = this.abortController;
-    await load({ signal, runSteps: steps => runInTimeSlices(steps, signal) }).catch(error => {
+    await load(createForegroundContext(signal)).catch(error => {
       if (!signal.aborted) {
         this.agencySyncs[source].recordFailure(error);
       }
@@ -172,9 +174,13 @@ export class CatalogSync {
   }
 
   private getBackfillProgress(): number | null {
-    const getFraction = (source: Source): number =>
-      getLoadedFraction(this.cache.syncStates[source], this.getNowMs());
-    const isLoading = Array.from(this.backfillingSources).some(source => getFraction(source) < 1);
-    return isLoading ? (getFraction('US') + getFraction('EU')) / SOURCES.length : null;
+    const backfills = Array.from(this.runningBackfills.values());
+    return backfills.some(({ hasMissingDays }) => hasMissingDays)
+      ? (this.getLoadedFraction('US') + this.getLoadedFraction('EU')) / SOURCES.length
+      : null;
+  }
+
+  private getLoadedFraction(source: Source): number {
+    return getLoadedDayFraction(this.cache.syncStates[source], this.getNowMs());
   }
 }

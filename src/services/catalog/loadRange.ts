@@ -3,13 +3,9 @@ import { mergeReportsInSteps } from '@/domain/mergeReports';
 import type { QuakeEvent, Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 import { DAY_MS, type TimeRange } from '@/domain/time';
-import { runInTimeSlices } from '@/domain/timeSlicing';
-import {
-  AgencyClient,
-  type AgencyServices,
-  type RequestContext,
-} from '@/services/agencies/AgencyClient';
+import { AgencyClient, type AgencyServices } from '@/services/agencies/AgencyClient';
 import type { AgencyQuery } from '@/services/agencies/agencyQuery';
+import { createForegroundContext } from '@/services/agencies/requestContext';
 
 export interface RangeRequest extends TimeRange {
   minMagnitude: number;
@@ -95,11 +91,8 @@ export async function loadRange(
 
   // Stops the other agency's requests once one agency has failed.
   const failureController = new AbortController();
-  const loadSignal = AbortSignal.any([failureController.signal, ...(signal ? [signal] : [])]);
-  const context: RequestContext = {
-    signal: loadSignal,
-    runSteps: steps => runInTimeSlices(steps, loadSignal),
-  };
+  const signals = signal ? [signal, failureController.signal] : [failureController.signal];
+  const context = createForegroundContext(AbortSignal.any(signals));
 
   async function loadSource(source: Source, sourceIndex: number): Promise<void> {
     const client = new AgencyClient(source, services);
