@@ -1,0 +1,17 @@
+import type { DistanceUnit } from './units';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export interface Settings {
+  units: DistanceUnit;
+  theme: ThemePreference;
+  haptics: boolean;
+  platesVisible: boolean;
+  /** The position is used only when this is on and the permission is granted. */
+  locationEnabled: boolean;
+}
+
+export function createDefaultSettings(units: DistanceUnit): Settings {
+  return { units, theme: 'system', haptics: true, platesVisible: true, locationEnabled: true };
+}

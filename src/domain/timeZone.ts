@@ -1,0 +1,45 @@
+import { MINUTE_MS } from './time';
+
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getWallClockFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formattersByZone.set(timeZone, formatter);
+  return formatter;
+}
+
+/**
+ * Minutes by which `timeZone` is ahead of UTC at `timeUtc`. Throws RangeError for a zone that the
+ * OS does not know.
+ *
+ * Reads numeric output because dayjs.tz() depends on `formatToParts` with `timeZoneName`, which
+ * Hermes on iOS splits wrongly for zones such as GMT+9.
+ */
+export function getUtcOffsetMinutes(timeUtc: number, timeZone: string): number {
+  const wallClockText = getWallClockFormatter(timeZone).format(timeUtc);
+  const [month, day, year, hour, minute] = wallClockText.split(/\D+/).map(Number);
+  // `hour12: false` prints midnight as 24 on some engines.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs / MINUTE_MS - Math.floor(timeUtc / MINUTE_MS);
+}
+
+/** A timestamp whose UTC fields are the wall clock of `timeZone` at `timeUtc`. */
+export function getWallClockMs(timeUtc: number, timeZone: string): number {
+  return timeUtc + getUtcOffsetMinutes(timeUtc, timeZone) * MINUTE_MS;
+}
+
+/** The inverse of `getWallClockMs`. */
+export function getUtcFromWallClock(wallClockMs: number, timeZone: string): number {
+  const estimateUtc = wallClockMs - getUtcOffsetMinutes(wallClockMs, timeZone) * MINUTE_MS;
+  return wallClockMs - getUtcOffsetMinutes(estimateUtc, timeZone) * MINUTE_MS;
+}
