@@ -1,0 +1,18 @@
+export const app = {
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your alerts, places and settings are safe.',
+    action: 'Back to the globe',
+  },
+  storageIssue: {
+    writeFailed: 'Your changes aren’t saved yet. Free up some storage on your phone.',
+    unreadable: 'Some saved items couldn’t be read. Please check your alerts and places.',
+    newerFormat:
+      'Some items were saved by a newer Quakeglass. Update the app to see or change them.',
+  },
+  locationIssue: {
+    denied: 'Distances need your approximate location. It never leaves your phone.',
+    blocked: 'Location is off for Quakeglass in your phone’s settings.',
+    unavailable: 'Couldn’t find your location. Check that location services are on.',
+  },
+} as const;

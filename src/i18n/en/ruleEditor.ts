@@ -1,0 +1,1 @@
+export const ruleEditor = {} as const;
