@@ -1,0 +1,49 @@
+import type { Services } from '@/services/services';
+
+import { createAlertsStore, type AlertsStore } from './alertsStore';
+import { createCatalogStore, type CatalogStore } from './catalogStore';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createFilterStore, type FilterStore } from './filterStore';
+import { createGlobeStore, type GlobeStore } from './globeStore';
+import { createLocationStore, type LocationStore } from './locationStore';
+import { createSavedLocationsStore, type SavedLocationsStore } from './savedLocationsStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createStorageStore, type StorageStore } from './storageStore';
+import { createTimeStore, type TimeStore } from './timeStore';
+import { createToastStore, type ToastStore } from './toastStore';
+
+export interface Stores {
+  alerts: AlertsStore;
+  catalog: CatalogStore;
+  entitlement: EntitlementStore;
+  filter: FilterStore;
+  globe: GlobeStore;
+  location: LocationStore;
+  savedLocations: SavedLocationsStore;
+  settings: SettingsStore;
+  storage: StorageStore;
+  time: TimeStore;
+  toast: ToastStore;
+}
+
+/** Called once per launch. The UI and the background check share the result. */
+export function createStores(services: Services): Stores {
+  const storage = createStorageStore(services.userStorage);
+  const dependencies = { services, records: storage.getState().records };
+
+  const settings = createSettingsStore(dependencies);
+  const entitlement = createEntitlementStore(dependencies);
+  const savedLocations = createSavedLocationsStore(dependencies);
+  const location = createLocationStore({ ...dependencies, settings });
+  const catalog = createCatalogStore({ services, entitlement });
+  const time = createTimeStore({ ...dependencies, catalog });
+  const baseStores = { catalog, entitlement, location, savedLocations, settings, storage, time };
+
+  return {
+    ...baseStores,
+    alerts: createAlertsStore({ ...dependencies, ...baseStores }),
+    filter: createFilterStore({ ...dependencies, ...baseStores }),
+    globe: createGlobeStore(),
+    toast: createToastStore(),
+  };
+}

@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { MINUTE_MS } from '@/domain/time';
+
+import type { CatalogStore } from './catalogStore';
+import type { StoreDependencies } from './storeDependencies';
+
+interface TimeState {
+  /** The time that screens display. It advances each minute and with each catalog change. */
+  nowMs: number;
+  timeZone: string;
+  /** Returns the function that stops it. */
+  startTicking: () => () => void;
+}
+
+export type TimeStore = StoreApi<TimeState>;
+
+export function createTimeStore({
+  services: { deviceLocale },
+  catalog,
+}: StoreDependencies & { catalog: CatalogStore }): TimeStore {
+  function readTime(): Pick<TimeState, 'nowMs' | 'timeZone'> {
+    return { nowMs: catalog.getState().getNowMs(), timeZone: deviceLocale.getTimeZone() };
+  }
+
+  const store = createStore<TimeState>(set => ({
+    ...readTime(),
+    startTicking: () => {
+      set(readTime());
+      const intervalId = setInterval(() => set(readTime()), MINUTE_MS);
+      return () => clearInterval(intervalId);
+    },
+  }));
+  catalog.subscribe(() => store.setState(readTime()));
+  return store;
+}

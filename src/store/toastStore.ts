@@ -1,0 +1,22 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface ToastState {
+  toast: Toast | null;
+  showToast: (toast: Toast) => void;
+  dismissToast: () => void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  return createStore<ToastState>(set => ({
+    toast: null,
+    showToast: toast => set({ toast }),
+    dismissToast: () => set({ toast: null }),
+  }));
+}
