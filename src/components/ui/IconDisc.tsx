@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/theme/ThemeContext';
+import { radii } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+
+const ICON_TO_DISC_RATIO = 0.45;
+
+interface IconDiscProps {
+  icon: IconName;
+  size?: number;
+}
+
+/** A decorative icon on a tonal circle. */
+export function IconDisc({ icon, size = 40 }: IconDiscProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor: colors.tonalFill }]}>
+      <Icon name={icon} size={Math.round(size * ICON_TO_DISC_RATIO)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+
+import { opacities, PRESSED_SCALE, springs } from '@/theme/tokens';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+interface ScalePressableProps extends Omit<PressableProps, 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The pressable under every control. */
+export function ScalePressable({
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}: ScalePressableProps): ReactElement {
+  const pressProgress = useSharedValue(0);
+  const restOpacity = disabled ? opacities.disabled : 1;
+  const pressStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(pressProgress.get(), [0, 1], [restOpacity, opacities.pressed]),
+    transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
+  }));
+
+  return (
+    <AnimatedPressable
+      role={role}
+      disabled={disabled}
+      onPressIn={() => pressProgress.set(withSpring(1, springs.press))}
+      onPressOut={() => pressProgress.set(withSpring(0, springs.press))}
+      style={[style, pressStyle]}
+      {...pressableProps}
+    />
+  );
+}

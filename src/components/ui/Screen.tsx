@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/theme/ThemeContext';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface ScreenFrameProps {
+  /** Shown in the top bar, once the large title has scrolled away. */
+  barTitle?: string;
+  /** Fills the top bar beside the back button, in place of `barTitle`. */
+  barContent?: ReactNode;
+  /** Icon buttons at the end of the top bar. */
+  actions?: ReactNode;
+  /** Stays above the home indicator and the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A full screen with a back button. `children` scroll themselves; see also `ScrollScreen`. */
+export function Screen({
+  barTitle,
+  barContent,
+  actions,
+  footer,
+  children,
+}: PropsWithChildren<ScreenFrameProps>): ReactElement {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const navigation = useNavigation();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <SafeAreaView
+        edges={footer ? ['top', 'left', 'right', 'bottom'] : ['top', 'left', 'right']}
+        style={styles.fill}
+      >
+        <View style={styles.column}>
+          <View style={styles.bar}>
+            <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+            <View style={styles.fill}>
+              {barContent ?? (
+                <AppText variant="section" isCompact numberOfLines={1} aria-hidden>
+                  {barTitle}
+                </AppText>
+              )}
+            </View>
+            {actions}
+          </View>
+          <View style={styles.fill}>{children}</View>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

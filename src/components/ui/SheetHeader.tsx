@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetHeaderProps {
+  title?: string;
+  /** Controls before the close button. */
+  actions?: ReactNode;
+}
+
+/** A sheet's `title`, or custom `children`, and its close button. */
+export function SheetHeader({
+  title,
+  actions,
+  children,
+}: PropsWithChildren<SheetHeaderProps>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.content}>
+        {children ?? (
+          <AppText role="heading" variant="title" isCompact>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {actions}
+      <IconButton icon="x" variant="small" label={t('common.close')} onPress={navigation.goBack} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  content: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

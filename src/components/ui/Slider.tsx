@@ -1,0 +1,117 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+import {
+  findNearestThumbIndex,
+  getScaleFraction,
+  getScaleValue,
+  moveThumb,
+  type SliderScale,
+} from '@/domain/sliderScale';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
+import { SliderThumb, THUMB_SIZE } from './SliderThumb';
+
+/** Distance from each side of a `Slider` to the end of its scale, for aligning a chart with it. */
+export const SLIDER_INSET = THUMB_SIZE / 2;
+
+const ACTIVATION_DISTANCE = 4;
+
+interface SliderProps extends SliderScale {
+  /** One value, or an ascending pair that stays at least one `step` apart. */
+  values: readonly number[];
+  /** The accessible name of each thumb. */
+  thumbLabels: readonly string[];
+  /** The text that a screen reader announces for a value. */
+  formatValue: (value: number) => string;
+  /** Called at each step of a drag. */
+  onChange: (values: number[]) => void;
+  /** Called after `onChange` on release, on a tap and on a screen-reader adjustment. */
+  onCommit?: (values: number[]) => void;
+}
+
+export function Slider({
+  values,
+  thumbLabels,
+  formatValue,
+  onChange,
+  onCommit,
+  ...scale
+}: SliderProps): ReactElement {
+  const { colors } = useTheme();
+  const [trackWidth, setTrackWidth] = useState(1);
+  const activeThumbIndex = useRef(0);
+
+  function getValueAt(x: number): number {
+    return getScaleValue((x - SLIDER_INSET) / trackWidth, scale);
+  }
+
+  function commitValue(thumbIndex: number, value: number): void {
+    const nextValues = moveThumb(values, thumbIndex, value, scale);
+    onChange(nextValues);
+    onCommit?.(nextValues);
+  }
+
+  const panGesture = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: ({ x }) => {
+      activeThumbIndex.current = findNearestThumbIndex(values, getValueAt(x));
+    },
+    onUpdate: ({ x }) => {
+      const thumbIndex = activeThumbIndex.current;
+      const nextValues = moveThumb(values, thumbIndex, getValueAt(x), scale);
+      if (nextValues[thumbIndex] !== values[thumbIndex]) {
+        onChange(nextValues);
+      }
+    },
+    onDeactivate: ({ x }) => commitValue(activeThumbIndex.current, getValueAt(x)),
+  });
+  const tapGesture = useTapGesture({
+    disableReanimated: true,
+    maxDistance: 2 * ACTIVATION_DISTANCE,
+    onActivate: ({ x }) => commitValue(findNearestThumbIndex(values, getValueAt(x)), getValueAt(x)),
+  });
+  const gesture = useCompetingGestures(panGesture, tapGesture);
+
+  const offsets = values.map(value => getScaleFraction(value, scale) * trackWidth);
+  const fillStart = offsets.length > 1 ? offsets[0] : 0;
+  const fillStyle = { left: fillStart, width: offsets[offsets.length - 1] - fillStart };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.slider}>
+        <View
+          style={styles.scale}
+          onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
+        >
+          <View style={[styles.track, { backgroundColor: colors.strongFill }]}>
+            <View style={[styles.track, fillStyle, { backgroundColor: colors.accent }]} />
+          </View>
+          {values.map((value, thumbIndex) => (
+            <SliderThumb
+              key={thumbLabels[thumbIndex]}
+              label={thumbLabels[thumbIndex]}
+              valueText={formatValue(value)}
+              offset={offsets[thumbIndex]}
+              onAdjust={stepCount => commitValue(thumbIndex, value + stepCount * scale.step)}
+            />
+          ))}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { paddingHorizontal: SLIDER_INSET },
+  scale: { height: sizes.touchTarget, justifyContent: 'center' },
+  track: { height: spacing.xs, borderRadius: radii.round },
+});

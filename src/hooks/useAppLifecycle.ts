@@ -1,0 +1,14 @@
+import { useStores } from './useAppContext';
+import { useForegroundEffect } from './useForegroundEffect';
+
+/** The work that runs only while the app is in the foreground. */
+export function useAppLifecycle(): void {
+  const { catalog, entitlement, location, storage, time } = useStores();
+  useForegroundEffect(() => catalog.getState().startPolling());
+  useForegroundEffect(() => time.getState().startTicking());
+  useForegroundEffect(() => {
+    entitlement.getState().verifyEntitlement();
+    location.getState().refreshPosition();
+    storage.getState().records.flushPendingWrites();
+  });
+}

@@ -1,0 +1,9 @@
+import { getCatalogStatus, type CatalogStatus } from '@/domain/catalogStatus';
+
+import { useAppStore } from './useAppContext';
+import { useNowMs } from './useNowMs';
+
+export function useCatalogStatus(): CatalogStatus {
+  const fetchStates = useAppStore('catalog', state => state.fetchStates);
+  return getCatalogStatus(fetchStates, useNowMs());
+}
