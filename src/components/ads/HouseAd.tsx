@@ -1,0 +1,3 @@
+export function HouseAd(): null {
+  return null;
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
+import { Icon } from '@/components/ui/Icon';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+
+import { PanelCard } from './PanelCard';
+
+interface EventCardProps {
+  event: QuakeEvent;
+  title: string;
+  detail: string;
+  testID?: string;
+}
+
+/** A `PanelCard` that opens the sheet of `event`. */
+export function EventCard({ event, title, detail, testID }: EventCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const magnitudeLabel = t('common.magnitudeLabel', {
+    magnitude: formatMagnitude(event.magnitude),
+  });
+  return (
+    <ScalePressable
+      aria-label={joinDetails(magnitudeLabel, title, detail)}
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+      testID={testID}
+    >
+      <PanelCard
+        leading={<MagnitudeBadge magnitude={event.magnitude} />}
+        title={title}
+        detail={detail}
+        trailing={<Icon name="chevron-right" size={18} color="secondaryText" />}
+      />
+    </ScalePressable>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppStore } from '@/hooks/useAppContext';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { sizes, spacing } from '@/theme/tokens';
+
+/** The part of the control row's height that the globe avoids; its limb fits between the ends. */
+const CONTROLS_INSET = 36;
+
+interface GlobeOverlayProps {
+  /** One row, spread to both ends. */
+  topBar: ReactNode;
+  /** Floats below the top bar without moving the globe. */
+  notices?: ReactNode;
+  /** One row, spread to both ends, above the panel or beside it. */
+  controls?: ReactNode;
+}
+
+/**
+ * Lays out a mode's controls over the globe and reports the area that they cover. `children` form
+ * the panel: at the bottom when upright, at the left in landscape.
+ */
+export function GlobeOverlay({
+  topBar,
+  notices,
+  controls,
+  children,
+}: PropsWithChildren<GlobeOverlayProps>): ReactElement {
+  const safeArea = useSafeAreaInsets();
+  const { isLandscape, panelWidth } = usePanelLayout();
+  const setInsets = useAppStore('globe', state => state.setInsets);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const top = safeArea.top + spacing.sm;
+  const right = safeArea.right + spacing.lg;
+  const bottom = Math.max(safeArea.bottom, spacing.md);
+  const left = safeArea.left + spacing.lg;
+  const controlsInset = controls && panelWidth === null ? CONTROLS_INSET : 0;
+
+  useEffect(() => {
+    // The height is 0 before the first layout and while the overlay is hidden.
+    if (panelHeight === 0) {
+      return;
+    }
+    setInsets(
+      isLandscape
+        ? { top, right, bottom, left: left + (panelWidth ?? 0) }
+        : {
+            top: top + sizes.touchTarget,
+            right: 0,
+            bottom: bottom + panelHeight + controlsInset,
+            left: 0,
+          },
+    );
+  }, [setInsets, isLandscape, top, right, bottom, left, panelWidth, panelHeight, controlsInset]);
+
+  return (
+    <View style={[styles.overlay, { top, right, bottom, left }]}>
+      <View style={styles.row}>{topBar}</View>
+      <View style={[styles.notices, isLandscape && { left: (panelWidth ?? 0) + spacing.sm }]}>
+        {notices}
+      </View>
+      <View style={panelWidth === null ? styles.stackedFooter : styles.wideFooter}>
+        <View style={[styles.row, panelWidth !== null && styles.wideControls]}>{controls}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          showsVerticalScrollIndicator={false}
+          onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
+          style={[styles.panel, { width: panelWidth ?? undefined }]}
+          contentContainerStyle={styles.panelContent}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  notices: {
+    position: 'absolute',
+    top: sizes.touchTarget + spacing.sm,
+    right: 0,
+    left: 0,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  stackedFooter: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  wideFooter: {
+    flex: 1,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  wideControls: { flex: 1, flexWrap: 'wrap' },
+  panel: { flexGrow: 0, maxHeight: '100%' },
+  panelContent: { gap: spacing.sm },
+});

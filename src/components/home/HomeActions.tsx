@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { LockIcon } from '@/components/ui/LockIcon';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useProAccess } from '@/hooks/useProAccess';
+import { formatLockedLabel } from '@/i18n/lockedLabel';
+import { sizes, spacing } from '@/theme/tokens';
+
+interface ActionProps {
+  name: 'list' | 'search' | 'filters' | 'playback';
+  icon: IconName;
+  isLocked?: boolean;
+  onPress: () => void;
+}
+
+function Action({ name, icon, isLocked = false, onPress }: ActionProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`globe.controls.${name}`);
+  return (
+    <ScalePressable
+      aria-label={formatLockedLabel(label, isLocked)}
+      onPress={onPress}
+      style={styles.action}
+      testID={`open-${name}`}
+    >
+      <Icon name={icon} />
+      <View style={styles.caption}>
+        <AppText variant="caption" style={styles.label}>
+          {label}
+        </AppText>
+        {isLocked && <LockIcon />}
+      </View>
+    </ScalePressable>
+  );
+}
+
+export function HomeActions(): ReactElement {
+  const navigation = useNavigation();
+  const { isPro, runWithPro } = useProAccess();
+  const setMode = useAppStore('globe', state => state.setMode);
+  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  return (
+    <View style={styles.actions}>
+      <Action name="list" icon="list" onPress={() => navigation.navigate('List')} />
+      <Action
+        name="search"
+        icon="search"
+        isLocked={!isPro}
+        onPress={() => runWithPro('search', () => navigation.navigate('Search'))}
+      />
+      <Action name="filters" icon="sliders" onPress={() => navigation.navigate('Filters')} />
+      {hasGlobe && (
+        <Action
+          name="playback"
+          icon="play-circle"
+          isLocked={!isPro}
+          onPress={() => runWithPro('playback', () => setMode({ kind: 'playback' }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  action: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget + spacing.sm,
+    minHeight: sizes.touchTarget + spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { fontWeight: '500' },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlassCapsule } from '@/components/ui/GlassCapsule';
+import { IconButton } from '@/components/ui/IconButton';
+
+import { StatusPill } from './StatusPill';
+
+export function HomeTopBar(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <StatusPill />
+      <GlassCapsule>
+        <IconButton
+          icon="bell"
+          variant="plain"
+          label={t('globe.controls.alerts')}
+          onPress={() => navigation.navigate('Alerts')}
+          testID="open-alerts"
+        />
+        <IconButton
+          icon="settings"
+          variant="plain"
+          label={t('globe.controls.settings')}
+          onPress={() => navigation.navigate('Settings')}
+          testID="open-settings"
+        />
+      </GlassCapsule>
+    </>
+  );
+}

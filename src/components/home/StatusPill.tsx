@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeCatalogStatus } from '@/components/events/describeCatalogStatus';
+import { AppText } from '@/components/ui/AppText';
+import { GlassCapsule } from '@/components/ui/GlassCapsule';
+import { Icon } from '@/components/ui/Icon';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useCatalogStatus } from '@/hooks/useCatalogStatus';
+import { spacing } from '@/theme/tokens';
+
+export function StatusPill(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, title, message } = describeCatalogStatus(useCatalogStatus(), t);
+  return (
+    <ScalePressable
+      onPress={() => navigation.navigate('DataStatus')}
+      style={styles.shrink}
+      testID="status-pill"
+    >
+      <GlassCapsule style={styles.capsule}>
+        <Icon name={icon} size={16} />
+        <View style={styles.shrink}>
+          <AppText variant="label">{title}</AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+              {message}
+            </AppText>
+          )}
+        </View>
+      </GlassCapsule>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  capsule: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,72 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useAlertLifecycle } from '@/hooks/useAlertLifecycle';
+import { AddLocationScreen } from '@/screens/AddLocationScreen';
+import { AlertsHelpScreen } from '@/screens/AlertsHelpScreen';
+import { AlertsScreen } from '@/screens/AlertsScreen';
+import { CreditsScreen } from '@/screens/CreditsScreen';
+import { DataStatusScreen } from '@/screens/DataStatusScreen';
+import { EventScreen } from '@/screens/EventScreen';
+import { FiltersScreen } from '@/screens/FiltersScreen';
+import { GlobeScreen } from '@/screens/GlobeScreen';
+import { LegendScreen } from '@/screens/LegendScreen';
+import { LicencesScreen } from '@/screens/LicencesScreen';
+import { ListScreen } from '@/screens/ListScreen';
+import { PaywallScreen } from '@/screens/PaywallScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { RuleEditorScreen } from '@/screens/RuleEditorScreen';
+import { SafetyScreen } from '@/screens/SafetyScreen';
+import { SavedLocationsScreen } from '@/screens/SavedLocationsScreen';
+import { SearchScreen } from '@/screens/SearchScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { TermsScreen } from '@/screens/TermsScreen';
+import { FADE_DURATION_MS } from '@/theme/tokens';
+
+import { RouteLayout } from './RouteLayout';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: FADE_DURATION_MS,
+};
+
+function renderRouteLayout({ children }: { children: ReactElement }): ReactElement {
+  return <RouteLayout>{children}</RouteLayout>;
+}
+
+export function RootStack(): ReactElement {
+  useAlertLifecycle();
+  // With Metro's inline requires, `getComponent` defers a screen's module until it first opens.
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderRouteLayout}>
+      <Stack.Screen name="Globe" component={GlobeScreen} />
+      <Stack.Screen name="List" getComponent={() => ListScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+      <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
+      <Stack.Screen name="AlertsHelp" getComponent={() => AlertsHelpScreen} />
+      <Stack.Screen name="SavedLocations" getComponent={() => SavedLocationsScreen} />
+      <Stack.Screen name="AddLocation" getComponent={() => AddLocationScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+      <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+      <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="Event" getComponent={() => EventScreen} />
+        <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />
+        <Stack.Screen name="Legend" getComponent={() => LegendScreen} />
+        <Stack.Screen name="DataStatus" getComponent={() => DataStatusScreen} />
+        <Stack.Screen name="Safety" getComponent={() => SafetyScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

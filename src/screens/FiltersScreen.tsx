@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetHeader } from '@/components/ui/SheetHeader';
+
+export function FiltersScreen(): ReactElement {
+  return <Sheet size="half" header={<SheetHeader title="Filters" />} />;
+}

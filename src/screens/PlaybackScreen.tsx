@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
+
+export function PlaybackScreen(): ReactElement {
+  return <GlobeOverlay topBar={null} />;
+}
