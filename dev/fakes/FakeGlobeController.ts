@@ -1,0 +1,43 @@
+import { getBoxCenter, type BoundingBox } from '@/domain/boundingBox';
+import type { Coordinates } from '@/domain/geodesy';
+import type { CameraPose, GlobeController } from '@/globe/globeView.types';
+
+const WHOLE_EARTH_POSE: CameraPose = {
+  target: { latitude: 0, longitude: 0 },
+  targetDepthKm: 0,
+  distanceKm: 20_000,
+  headingDegrees: 0,
+  tiltDegrees: 0,
+};
+
+/** A camera that moves without animation. */
+export class FakeGlobeController implements GlobeController {
+  private pose = WHOLE_EARTH_POSE;
+
+  constructor(private readonly onCameraIdle: (pose: CameraPose) => void) {}
+
+  getCameraPose(): CameraPose {
+    return this.pose;
+  }
+
+  getDistanceToFitKm(widthKm: number, heightKm: number): number {
+    return Math.max(widthKm, heightKm);
+  }
+
+  flyTo(pose: Partial<CameraPose>): void {
+    this.pose = { ...this.pose, ...pose };
+    this.onCameraIdle(this.pose);
+  }
+
+  fitBox(box: BoundingBox): void {
+    this.flyTo({ target: getBoxCenter(box) });
+  }
+
+  fitEarth(target: Coordinates = this.pose.target): void {
+    this.flyTo({ ...WHOLE_EARTH_POSE, target });
+  }
+
+  zoomBy(factor: number): void {
+    this.flyTo({ distanceKm: this.pose.distanceKm / factor });
+  }
+}

@@ -1,0 +1,72 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { HouseAd } from '@/components/ads/HouseAd';
+import { AGENCY_URLS } from '@/services/agencies/agencyUrls';
+import type { GlassBackdropProps, Services } from '@/services/services';
+
+import { FakeBackgroundScheduler } from '../../test/fakes/FakeBackgroundScheduler';
+import { getAgencyUrls } from '../agency/agencyUrls';
+import { FakeBilling } from '../fakes/FakeBilling';
+import { FakeDevice } from '../fakes/FakeDevice';
+import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
+import { fetchHttpClient } from '../fakes/fetchHttpClient';
+import { ListGlobeView } from '../fakes/ListGlobeView';
+import { UnsupportedGlobeView } from '../fakes/UnsupportedGlobeView';
+import { PreviewGlobeView } from '../globe/PreviewGlobeView';
+import { PreviewNotifier } from '../notifications/PreviewNotifier';
+import { createBrowserStorage } from './browserStorage';
+import type { PreviewOptions } from './previewOptions';
+
+const GLOBE_VIEWS = {
+  '3d': PreviewGlobeView,
+  list: ListGlobeView,
+  unsupported: UnsupportedGlobeView,
+};
+
+export interface PreviewServices extends Services {
+  backgroundScheduler: FakeBackgroundScheduler;
+  billing: FakeBilling;
+  device: FakeDevice;
+  locationProvider: FakeLocationProvider;
+  notifier: PreviewNotifier;
+}
+
+function CssGlassBackdrop({ borderRadius }: GlassBackdropProps): ReactElement {
+  return <div className="glass-backdrop" style={{ borderRadius }} />;
+}
+
+function showDeviceCall(description: string): void {
+  document.querySelector('output')?.replaceChildren(description);
+}
+
+export function createPreviewServices(options: PreviewOptions): PreviewServices {
+  const { agencyUrl = `${window.location.origin}/agency`, tier } = options;
+  const isLive = agencyUrl === 'live';
+  const clock = { getNowMs: () => Date.now() };
+  const device = new FakeDevice(showDeviceCall);
+  return {
+    agencyUrls: isLive ? AGENCY_URLS : getAgencyUrls(agencyUrl),
+    httpClient: fetchHttpClient,
+    clock,
+    deviceLocale: {
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      getDistanceUnit: () => 'km',
+    },
+    userStorage: createBrowserStorage('user:'),
+    // Separate caches keep sample events out of the live view.
+    cacheStorage: createBrowserStorage(isLive ? 'live-cache:' : 'cache:'),
+    locationProvider: new FakeLocationProvider(options.location),
+    notifier: new PreviewNotifier(options.notifications),
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    billing: new FakeBilling({ clock, tier, storage: createBrowserStorage('store:') }),
+    device,
+    haptics: device,
+    inAppBrowser: device,
+    sharing: device,
+    systemSettings: device,
+    GlobeView: GLOBE_VIEWS[options.globe],
+    AdSlot: HouseAd,
+    BlurTarget: Fragment,
+    GlassBackdrop: CssGlassBackdrop,
+  };
+}

@@ -1,0 +1,65 @@
+import { Fragment } from 'react';
+
+import type { Report } from '@/domain/quakeEvent';
+import type { Tier } from '@/domain/tiers';
+import type { NotificationPermission } from '@/services/notifier';
+import type { Services } from '@/services/services';
+
+import { FakeAgencyServer } from '../../dev/agency/FakeAgencyServer';
+import { FakeBilling } from '../../dev/fakes/FakeBilling';
+import { FakeDevice } from '../../dev/fakes/FakeDevice';
+import { FakeLocationProvider, type LocationSetup } from '../../dev/fakes/FakeLocationProvider';
+import { FakeBackgroundScheduler } from '../fakes/FakeBackgroundScheduler';
+import { FakeClock } from '../fakes/FakeClock';
+import { FakeNotifier } from '../fakes/FakeNotifier';
+import { MemoryStorage } from '../fakes/MemoryStorage';
+
+export interface TestServicesOptions {
+  /** Published by the agencies before launch. */
+  reports?: Report[];
+  tier?: Tier;
+  location?: LocationSetup;
+  notifications?: NotificationPermission;
+  nowMs?: number;
+  timeZone?: string;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** Imports nothing from react-native, so Node scripts can use it too. `renderApp` adds the views. */
+export function createTestServices({
+  reports = [],
+  tier = 'free',
+  location,
+  notifications = 'granted',
+  nowMs,
+  timeZone = 'UTC',
+}: TestServicesOptions = {}) {
+  const clock = new FakeClock(nowMs);
+  clock.timeZone = timeZone;
+  const agency = new FakeAgencyServer({ clock });
+  agency.publishReports(reports);
+  const device = new FakeDevice();
+
+  const services = {
+    agencyUrls: agency.agencyUrls,
+    httpClient: agency.httpClient,
+    clock,
+    deviceLocale: clock,
+    userStorage: new MemoryStorage(),
+    cacheStorage: new MemoryStorage(),
+    locationProvider: new FakeLocationProvider(location),
+    notifier: new FakeNotifier(notifications),
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    billing: new FakeBilling({ clock, tier }),
+    haptics: device,
+    inAppBrowser: device,
+    sharing: device,
+    systemSettings: device,
+    GlobeView: () => null,
+    AdSlot: () => null,
+    BlurTarget: Fragment,
+    GlassBackdrop: () => null,
+  } satisfies Services;
+  return { ...services, agency, device };
+}
