@@ -78,6 +78,35 @@ function findCandidatePairs(sortedReports: readonly Report[]): CandidatePair[] {
 }
 
 /**
+ * Lists each field, so that all events share one hidden class. With a spread, creating events and
+ * every later pass over them is several times slower without a JIT.
+ */
+function createEvent(report: Report, partner: Report | null): QuakeEvent {
+  return {
+    id: report.id,
+    aliasIds: report.aliasIds,
+    source: report.source,
+    kind: report.kind,
+    magnitude: report.magnitude,
+    magType: report.magType,
+    place: report.place,
+    latitude: report.latitude,
+    longitude: report.longitude,
+    depthKm: report.depthKm,
+    timeUtc: report.timeUtc,
+    updatedUtc: report.updatedUtc,
+    url: report.url,
+    feltReportCount: report.feltReportCount,
+    reportedIntensity: report.reportedIntensity,
+    modelledIntensity: report.modelledIntensity,
+    impactLevel: report.impactLevel,
+    reviewStatus: report.reviewStatus,
+    mergedWith: partner?.id ?? null,
+    mergedReport: partner,
+  };
+}
+
+/**
  * Pairs USGS and EMSC reports one to one, lowest cost first, and returns the events newest first.
  * The result does not depend on the order of `reports`.
  */
@@ -91,10 +120,7 @@ export function mergeReports(reports: readonly Report[]): QuakeEvent[] {
   }
   return sortedReports
     .filter(report => report.source === 'US' || !partners.has(report))
-    .map(report => {
-      const partner = partners.get(report) ?? null;
-      return { ...report, mergedWith: partner?.id ?? null, mergedReport: partner };
-    });
+    .map(report => createEvent(report, partners.get(report) ?? null));
 }
 
 /** `mergeReports` in batches, split at time gaps that no pair can span. */

@@ -12,8 +12,14 @@ import { getNextBackfillSlice, markSliceLoaded } from './backfillPlan';
 import { CACHE_DURATION_MS, RECENT_DURATION_MS } from './cacheLimits';
 import type { EventCache } from './eventCache';
 
-/** Only a full reload shows an EMSC deletion, or a revision to below `MIN_MAGNITUDE`. */
-const RECENT_RELOAD_INTERVAL_MS = 15 * MINUTE_MS;
+/**
+ * Only a full reload shows an EMSC deletion, or a revision to below `MIN_MAGNITUDE`. USGS lists
+ * its deletions among the changes, so it needs one less often.
+ */
+const RECENT_RELOAD_INTERVALS_MS: Record<Source, number> = {
+  US: 30 * MINUTE_MS,
+  EU: 15 * MINUTE_MS,
+};
 
 const MAX_CURSOR_AGE_MS = DAY_MS;
 
@@ -61,7 +67,8 @@ export class AgencySync {
   }
 
   isRecentReloadDue(): boolean {
-    return Math.abs(this.getNowMs() - this.recentLoadedAt) >= RECENT_RELOAD_INTERVAL_MS;
+    const elapsedMs = Math.abs(this.getNowMs() - this.recentLoadedAt);
+    return elapsedMs >= RECENT_RELOAD_INTERVALS_MS[this.options.source];
   }
 
   /** Null when there is no cursor, or when so much has changed that a reload is cheaper. */
