@@ -11,7 +11,10 @@ export function applyLargestText(): void {
   const elements = document.querySelectorAll<HTMLElement>('.phone *, [aria-modal] *');
   const scaledSizes = [...elements].map(element => {
     const [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-    const scale = (fiber as Fiber | undefined)?.return?.memoizedProps?.maxFontSizeMultiplier;
+    const parent = (fiber as Fiber | undefined)?.return;
+    // A context provider lies between a top-level Text and its element.
+    const owner = element.dir === 'auto' && element.tagName !== 'INPUT' ? parent?.return : parent;
+    const scale = owner?.memoizedProps?.maxFontSizeMultiplier;
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, scale, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });

@@ -27,7 +27,7 @@ import { TermsScreen } from '@/screens/TermsScreen';
 import { FADE_DURATION_MS } from '@/theme/tokens';
 
 import { RouteLayout } from './RouteLayout';
-import type { RootStackParamList } from './routes';
+import { SHEET_ROUTE_NAMES, type RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -37,6 +37,10 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: FADE_DURATION_MS,
 };
 
+function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  return { headerShown: false, ...(SHEET_ROUTE_NAMES.includes(route.name) && SHEET_OPTIONS) };
+}
+
 function renderRouteLayout({ children }: { children: ReactElement }): ReactElement {
   return <RouteLayout>{children}</RouteLayout>;
 }
@@ -45,7 +49,7 @@ export function RootStack(): ReactElement {
   useAlertLifecycle();
   // With Metro's inline requires, `getComponent` defers a screen's module until it first opens.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderRouteLayout}>
+    <Stack.Navigator screenOptions={getScreenOptions} screenLayout={renderRouteLayout}>
       <Stack.Screen name="Globe" component={GlobeScreen} />
       <Stack.Screen name="List" getComponent={() => ListScreen} />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
@@ -60,13 +64,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
       <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
       <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
-      <Stack.Group screenOptions={SHEET_OPTIONS}>
-        <Stack.Screen name="Event" getComponent={() => EventScreen} />
-        <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />
-        <Stack.Screen name="Legend" getComponent={() => LegendScreen} />
-        <Stack.Screen name="DataStatus" getComponent={() => DataStatusScreen} />
-        <Stack.Screen name="Safety" getComponent={() => SafetyScreen} />
-      </Stack.Group>
+
+      <Stack.Screen name="Event" getComponent={() => EventScreen} />
+      <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />
+      <Stack.Screen name="Legend" getComponent={() => LegendScreen} />
+      <Stack.Screen name="DataStatus" getComponent={() => DataStatusScreen} />
+      <Stack.Screen name="Safety" getComponent={() => SafetyScreen} />
     </Stack.Navigator>
   );
 }

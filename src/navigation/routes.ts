@@ -27,6 +27,15 @@ export type RootStackParamList = {
   Licences: undefined;
 };
 
+/** Routes that leave the screen beneath them visible. */
+export const SHEET_ROUTE_NAMES: readonly string[] = [
+  'Event',
+  'Filters',
+  'Legend',
+  'DataStatus',
+  'Safety',
+] satisfies (keyof RootStackParamList)[];
+
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Name

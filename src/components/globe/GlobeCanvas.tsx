@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +13,7 @@ import { useProAccess } from '@/hooks/useProAccess';
 import { useSetting } from '@/hooks/useSetting';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { useUserPosition } from '@/hooks/useUserPosition';
+import { SHEET_ROUTE_NAMES } from '@/navigation/routes';
 
 /** Connects `GlobeView` to the stores. */
 export function GlobeCanvas(): ReactElement {
@@ -25,6 +26,9 @@ export function GlobeCanvas(): ReactElement {
   const platesVisible = useSetting('platesVisible');
   const userPosition = useUserPosition();
   const sheetInsets = useSheetLayout().globeInsets;
+  const isCovered = useNavigationState(({ routes }) =>
+    routes.slice(1).some(route => !SHEET_ROUTE_NAMES.includes(route.name)),
+  );
   const events = useFilteredEvents();
   const globe = useAppStore('globe', state => state);
   const { modeScene, selectedEvent } = globe;
@@ -54,6 +58,7 @@ export function GlobeCanvas(): ReactElement {
       }
       outlinedBox={null}
       platesVisible={platesVisible}
+      isCovered={isCovered}
       isTiltEnabled={isPro}
       insets={selectedEvent ? sheetInsets : globe.insets}
       onEventsPress={openEventSheet}

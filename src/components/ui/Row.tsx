@@ -10,7 +10,10 @@ import { Icon, type IconName } from './Icon';
 import { LockIcon } from './LockIcon';
 import { ScalePressable } from './ScalePressable';
 
-export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface RowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
+> {
   title: string;
   subtitle?: string;
   /** Secondary text at the end of the row. */

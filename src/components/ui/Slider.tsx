@@ -24,6 +24,8 @@ export const SLIDER_INSET = THUMB_SIZE / 2;
 
 const ACTIVATION_DISTANCE = 4;
 
+export type CommitCause = 'gesture' | 'screenReader';
+
 interface SliderProps extends SliderScale {
   /** One value, or an ascending pair that stays at least one `step` apart. */
   values: readonly number[];
@@ -34,7 +36,8 @@ interface SliderProps extends SliderScale {
   /** Called at each step of a drag. */
   onChange: (values: number[]) => void;
   /** Called after `onChange` on release, on a tap and on a screen-reader adjustment. */
-  onCommit?: (values: number[]) => void;
+  onCommit?: (values: number[], cause: CommitCause) => void;
+  testID?: string;
 }
 
 export function Slider({
@@ -43,6 +46,7 @@ export function Slider({
   formatValue,
   onChange,
   onCommit,
+  testID,
   ...scale
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
@@ -53,13 +57,14 @@ export function Slider({
     return getScaleValue((x - SLIDER_INSET) / trackWidth, scale);
   }
 
-  function commitValue(thumbIndex: number, value: number): void {
+  function commitValue(thumbIndex: number, value: number, cause: CommitCause = 'gesture'): void {
     const nextValues = moveThumb(values, thumbIndex, value, scale);
     onChange(nextValues);
-    onCommit?.(nextValues);
+    onCommit?.(nextValues, cause);
   }
 
   const panGesture = usePanGesture({
+    testID,
     disableReanimated: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onBegin: ({ x }) => {
@@ -90,6 +95,7 @@ export function Slider({
       <View collapsable={false} style={styles.slider}>
         <View
           style={styles.scale}
+          testID={testID}
           onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
         >
           <View style={[styles.track, { backgroundColor: colors.strongFill }]}>
@@ -101,7 +107,9 @@ export function Slider({
               label={thumbLabels[thumbIndex]}
               valueText={formatValue(value)}
               offset={offsets[thumbIndex]}
-              onAdjust={stepCount => commitValue(thumbIndex, value + stepCount * scale.step)}
+              onAdjust={stepCount =>
+                commitValue(thumbIndex, value + stepCount * scale.step, 'screenReader')
+              }
             />
           ))}
         </View>
