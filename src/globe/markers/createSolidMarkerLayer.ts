@@ -9,6 +9,7 @@ import type { Terrain } from '../map/terrain';
 import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
+import { writeCollapseScales } from './collapseScales';
 import { packMarkers } from './markerSet';
 import { MarkerTexture } from './MarkerTexture';
 import { createSolidMarkerShader } from './solidMarkerShader';
@@ -50,7 +51,11 @@ export function createSolidMarkerLayer(
       const passingEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
       passingEvents.sort((a, b) => b.magnitude - a.magnitude);
       const events = [...new Set([...permanentEvents, ...passingEvents])];
-      markerTexture.setMarkers(runToCompletion(packMarkers(events, scene.kind, terrain)));
+      const markers = runToCompletion(packMarkers(events, scene.kind, terrain));
+      if (scene.kind === 'playback') {
+        runToCompletion(writeCollapseScales(markers, scene.ringDurationMs));
+      }
+      markerTexture.setMarkers(markers);
       setSpriteCount(mesh, events.length);
       nodes.permanentCount.value = permanentEvents.size;
       nodes.minHorizonOpacity.value = scene.kind === 'depth' ? 1 : 0;

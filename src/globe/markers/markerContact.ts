@@ -15,23 +15,35 @@ export function getContactScale(
   const deltaY = otherData[other + 1] - data[marker + 1];
   const deltaZ = otherData[other + 2] - data[marker + 2];
   const distance = (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ) ** 0.5;
-  return (data[marker + RADIUS_OFFSET] + otherData[other + RADIUS_OFFSET]) / distance;
+  const scale = (data[marker + RADIUS_OFFSET] + otherData[other + RADIUS_OFFSET]) / distance;
+  return scale < MAX_SCALE ? scale : MAX_SCALE;
 }
 
-/** The least zoom, from `minScale` up, at which `marker` overlaps no full disc among `others`. */
+/**
+ * The least zoom, from `minScale` up, at which `marker` overlaps no full disc among `others`, which
+ * are strongest first.
+ */
 export function getClearanceScale(
   data: Float32Array,
   marker: number,
   others: readonly number[],
   minScale: number,
 ): number {
+  const y = data[marker + 1];
+  const maxRadiusSum = data[marker + RADIUS_OFFSET] + data[others[0] + RADIUS_OFFSET];
   let scale = minScale;
+  let minY = y - maxRadiusSum / scale;
+  let maxY = y + maxRadiusSum / scale;
   for (let index = 0; index < others.length; index++) {
     const other = others[index];
-    const contactScale = getContactScale(data, marker, data, other);
-    if (contactScale > scale) {
-      const cappedScale = Math.min(contactScale, MAX_SCALE);
-      scale = cappedScale > data[other + COLLAPSE_SCALE_OFFSET] ? cappedScale : scale;
+    const otherY = data[other + 1];
+    if (otherY > minY && otherY < maxY) {
+      const contactScale = getContactScale(data, marker, data, other);
+      if (contactScale > scale && contactScale > data[other + COLLAPSE_SCALE_OFFSET]) {
+        scale = contactScale;
+        minY = y - maxRadiusSum / scale;
+        maxY = y + maxRadiusSum / scale;
+      }
     }
   }
   return scale;

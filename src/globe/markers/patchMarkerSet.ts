@@ -1,8 +1,8 @@
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 
-import { getClearanceScale, getContactScale, MIN_SCALE } from './markerContact';
-import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER } from './markerLayout';
+import { getClearanceScale, getContactScale, MAX_SCALE, MIN_SCALE } from './markerContact';
+import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER, RADIUS_OFFSET } from './markerLayout';
 import {
   allocateMarkerSet,
   EVENTS_PER_STEP,
@@ -12,35 +12,46 @@ import {
 } from './markerSet';
 
 /** Each change costs about one pass over the markers. Past this many, a full build is quicker. */
-const MAX_CHANGE_COUNT = 24;
-const COMPARISONS_PER_STEP = 2000;
+const MAX_CHANGE_COUNT = 48;
 
-/** A marker that was added or removed, or whose collapse scale was computed again. */
+/** A marker that switched between disc and core at the zooms from `minScale` to `maxScale`. */
 interface Change {
   data: Float32Array;
   marker: number;
+  y: number;
+  minScale: number;
+  maxScale: number;
+}
+
+/** An absent marker counts as having `MAX_SCALE`: neither is a disc at any zoom. */
+function createChange(data: Float32Array, marker: number, otherScale: number): Change {
+  const scale = data[marker + COLLAPSE_SCALE_OFFSET];
+  const y = data[marker + 1];
+  return {
+    data,
+    marker,
+    y,
+    minScale: Math.min(scale, otherScale),
+    maxScale: Math.max(scale, otherScale),
+  };
 }
 
 function isAffected(data: Float32Array, marker: number, changes: readonly Change[]): boolean {
   const collapseScale = data[marker + COLLAPSE_SCALE_OFFSET];
-  return changes.some(
-    change =>
-      Math.fround(getContactScale(data, marker, change.data, change.marker)) >= collapseScale,
-  );
-}
-
-function* computeCollapseScale(
-  data: Float32Array,
-  marker: number,
-  strongerMarkers: readonly number[],
-): Steps<number> {
-  let scale = MIN_SCALE;
-  for (let start = 0; start < strongerMarkers.length; start += COMPARISONS_PER_STEP) {
-    const others = strongerMarkers.slice(start, start + COMPARISONS_PER_STEP);
-    scale = getClearanceScale(data, marker, others, scale);
-    yield;
+  // The first change is the strongest, so no marker here is larger.
+  const reach = (2 * changes[0].data[changes[0].marker + RADIUS_OFFSET]) / collapseScale;
+  const minY = data[marker + 1] - reach;
+  const maxY = data[marker + 1] + reach;
+  for (let index = 0; index < changes.length; index++) {
+    const change = changes[index];
+    if (change.y >= minY && change.y <= maxY) {
+      const scale = Math.fround(getContactScale(data, marker, change.data, change.marker));
+      if (scale >= collapseScale && scale > change.minScale && scale <= change.maxScale) {
+        return true;
+      }
+    }
   }
-  return scale;
+  return false;
 }
 
 /**
@@ -52,42 +63,52 @@ export function* patchMarkerSet(
   events: readonly QuakeEvent[],
   terrain: TerrainHeights,
 ): Steps<MarkerSet | null> {
+  if (Math.abs(events.length - previous.events.length) > MAX_CHANGE_COUNT) {
+    return null;
+  }
   const markers = allocateMarkerSet(events, previous.originUtc);
   const { data } = markers;
   const changes: Change[] = [];
   const strongerMarkers: number[] = [];
   let previousIndex = 0;
+  let isTailCopied = false;
 
   for (let index = 0; index < events.length; index++) {
     const marker = index * FLOATS_PER_MARKER;
     const matchIndex = previous.events.indexOf(events[index], previousIndex);
     const isAdded = matchIndex === -1;
-    if (isAdded) {
-      writeMarker(markers, index, terrain.getRadius(events[index]));
-    } else {
-      // Both sets are in the same order, so the markers that the match skips were removed.
-      for (; previousIndex < matchIndex; previousIndex++) {
-        changes.push({ data: previous.data, marker: previousIndex * FLOATS_PER_MARKER });
-      }
-      previousIndex = matchIndex + 1;
-      const match = matchIndex * FLOATS_PER_MARKER;
-      data.set(previous.data.subarray(match, match + FLOATS_PER_MARKER), marker);
-    }
-    if (changes.length > MAX_CHANGE_COUNT) {
+    // Both sets are in the same order, so the markers that a match skips were removed.
+    const removedCount = isAdded ? 0 : matchIndex - previousIndex;
+    if (changes.length + removedCount > MAX_CHANGE_COUNT) {
       return null;
     }
-    if (isAdded || isAffected(data, marker, changes)) {
-      data[marker + COLLAPSE_SCALE_OFFSET] = yield* computeCollapseScale(
+    for (; previousIndex < matchIndex; previousIndex++) {
+      changes.push(createChange(previous.data, previousIndex * FLOATS_PER_MARKER, MAX_SCALE));
+    }
+
+    if (isAdded) {
+      writeMarker(markers, index, terrain.getRadius(events[index]));
+    } else if (removedCount > 0 || !isTailCopied) {
+      const tail = previous.data.subarray(matchIndex * FLOATS_PER_MARKER);
+      data.set(tail.subarray(0, data.length - marker), marker);
+    }
+    isTailCopied = !isAdded;
+    previousIndex = isAdded ? previousIndex : matchIndex + 1;
+
+    if (isAdded || (changes.length > 0 && isAffected(data, marker, changes))) {
+      const previousScale = isAdded ? MAX_SCALE : data[marker + COLLAPSE_SCALE_OFFSET];
+      data[marker + COLLAPSE_SCALE_OFFSET] = getClearanceScale(
         data,
         marker,
         strongerMarkers,
+        MIN_SCALE,
       );
-      changes.push({ data, marker });
-    }
-    strongerMarkers.push(marker);
-    if (index % EVENTS_PER_STEP === 0) {
+      changes.push(createChange(data, marker, previousScale));
+      yield;
+    } else if (index % EVENTS_PER_STEP === 0) {
       yield;
     }
+    strongerMarkers.push(marker);
   }
   return markers;
 }

@@ -27,7 +27,14 @@ import {
   projectToClip,
 } from '../shaders/screenSpace';
 import { getSpriteCorner, paintOver } from '../shaders/sprites';
-import { BACKING_COLOR, getArrivalScale, getGlow, GLOW_RADIUS_RATIO } from './markerEffects';
+import {
+  BACKING_COLOR,
+  getArrivalScale,
+  getClearanceRatio,
+  getExpansion,
+  getGlow,
+  GLOW_RADIUS_RATIO,
+} from './markerEffects';
 import type { MarkerNodes } from './MarkerTexture';
 
 /** The smallest disc that holds legible figures. */
@@ -107,10 +114,11 @@ export function createSolidMarkerShader(
 ): OverlayShader {
   const isPermanent = float(marker.index).lessThan(permanentCount);
   const { start, end } = PLAYBACK_FADE_PROGRESS;
+  const expansion = getExpansion(getClearanceRatio(marker, uniforms));
   const presence = select(
     isPermanent,
     1,
-    smoothstep(start, end, marker.playbackProgress).oneMinus(),
+    smoothstep(start, end, marker.playbackProgress).oneMinus().mul(expansion),
   );
   const scale = select(isPermanent, 1, getArrivalScale(marker)).mul(mix(0.5, 1, presence));
   const discRadius = marker.radius.max(MIN_RADIUS_POINTS).mul(scale);
