@@ -1,6 +1,9 @@
 import type { Region } from '@/domain/mapFeatures';
+import { createRegionIndex, type RegionIndex } from '@/domain/search/regionIndex';
 
 import { regions } from './regions.json';
+
+let cachedIndex: RegionIndex | undefined;
 
 /** Every bundled region, sorted by name. */
 export function loadRegions(): readonly Region[] {
@@ -10,4 +13,9 @@ export function loadRegions(): readonly Region[] {
 
 export function findRegion(regionId: string | null): Region | undefined {
   return regionId === null ? undefined : loadRegions().find(region => region.id === regionId);
+}
+
+export function loadRegionIndex(): RegionIndex {
+  cachedIndex ??= createRegionIndex(loadRegions());
+  return cachedIndex;
 }

@@ -1,5 +1,6 @@
-import { MIN_MAGNITUDE } from './magnitude';
+import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE, roundMagnitude } from './magnitude';
 import { SOURCES, type Source } from './quakeEvent';
+import type { SliderScale } from './sliderScale';
 import { DAY_MS, HOUR_MS, type TimeRange } from './time';
 
 export const PERIODS = ['1h', '24h', '7d', '30d', 'custom'] as const;
@@ -17,18 +18,30 @@ const PERIOD_DURATIONS_MS: Record<RelativePeriod, number> = {
 export const MIN_FILTER_DEPTH_KM = 0;
 export const MAX_FILTER_DEPTH_KM = 700;
 
-/** All bounds are inclusive. */
-export interface FilterCriteria {
+export const MAGNITUDE_SCALE: SliderScale = {
+  minimum: MIN_MAGNITUDE,
+  maximum: MAX_SCALE_MAGNITUDE,
+  step: 0.1,
+};
+
+export interface MagnitudeRange {
   magMin: number;
   /** null has no upper bound ("9.0+"). */
   magMax: number | null;
+}
+
+export interface DepthRange {
+  depthMinKm: number;
+  depthMaxKm: number;
+}
+
+/** All bounds are inclusive. */
+export interface FilterCriteria extends MagnitudeRange, DepthRange {
   period: Period;
   /** `fromUtc` and `toUtc` are null unless `period` is `custom`. */
   fromUtc: number | null;
   toUtc: number | null;
   sources: readonly Source[];
-  depthMinKm: number;
-  depthMaxKm: number;
   regionId: string | null;
 }
 
@@ -55,12 +68,34 @@ export const DEFAULT_CRITERIA: FilterCriteria = {
   regionId: null,
 };
 
+/** A `maximum` at or past the end of the scale is no upper bound. */
+export function createMagnitudeRange(minimum: number, maximum: number): MagnitudeRange {
+  return { magMin: minimum, magMax: maximum >= MAX_SCALE_MAGNITUDE ? null : maximum };
+}
+
+/** Reads "4.5", "4,5", "M4.5" or "9+". Returns NaN for other text, and null for none. */
+function parseMagnitude(text: string): number | null {
+  if (text.trim() === '') {
+    return null;
+  }
+  const figures = /^\s*m?\s*(\d+[.,]?\d*)\s*\+?\s*$/i.exec(text)?.[1];
+  return roundMagnitude(Number(figures?.replace(',', '.')));
+}
+
+/** An empty text stands for its end of the scale. The result is not validated. */
+export function parseMagnitudeRange(minimumText: string, maximumText: string): MagnitudeRange {
+  return createMagnitudeRange(
+    parseMagnitude(minimumText) ?? MIN_MAGNITUDE,
+    parseMagnitude(maximumText) ?? MAX_SCALE_MAGNITUDE,
+  );
+}
+
 /** The one agency that `criteria` is limited to, or null when it admits both. */
 export function getSingleSource({ sources }: FilterCriteria): Source | null {
   return sources.length === 1 ? sources[0] : null;
 }
 
-export function hasDepthLimit({ depthMinKm, depthMaxKm }: FilterCriteria): boolean {
+export function hasDepthLimit({ depthMinKm, depthMaxKm }: DepthRange): boolean {
   return depthMinKm > MIN_FILTER_DEPTH_KM || depthMaxKm < MAX_FILTER_DEPTH_KM;
 }
 

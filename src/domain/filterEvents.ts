@@ -29,7 +29,7 @@ export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent
   }
   let swappedEvent = swappedEvents.get(event);
   if (!swappedEvent) {
-    swappedEvent = { ...event.mergedReport, mergedWith: event.id, mergedReport: event };
+    swappedEvent = { mergedWith: event.id, mergedReport: event, ...event.mergedReport };
     swappedEvents.set(event, swappedEvent);
   }
   return swappedEvent;

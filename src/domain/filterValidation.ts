@@ -2,15 +2,17 @@ import {
   getCustomRange,
   MAX_FILTER_DEPTH_KM,
   MIN_FILTER_DEPTH_KM,
+  type DepthRange,
   type FilterCriteria,
   type FilterPreset,
+  type MagnitudeRange,
 } from './filter';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from './magnitude';
 import { normalizeSearchText } from './searchText';
-import { DAY_MS, HOUR_MS, type TimeRange } from './time';
+import { DAY_MS, getDurationMs, HOUR_MS, type TimeRange } from './time';
 
-export const MAX_CUSTOM_RANGE_DAYS = 30;
-export const MAX_PRESET_NAME_LENGTH = 40;
+const MAX_CUSTOM_RANGE_DAYS = 30;
+const MAX_PRESET_NAME_LENGTH = 40;
 
 // Calendar days that span the end of daylight saving time last one hour longer.
 const MAX_CUSTOM_RANGE_MS = MAX_CUSTOM_RANGE_DAYS * DAY_MS + HOUR_MS;
@@ -20,11 +22,12 @@ export type DateRangeError = 'dateMissing' | 'dateOrder' | 'dateRangeTooLong';
 export type FilterError = MagnitudeRangeError | DateRangeError | 'depthOrder' | 'sourceMissing';
 export type PresetNameError = 'nameMissing' | 'nameTooLong' | 'nameDuplicate';
 
-export function validateMagnitudeRange(
-  magMin: number,
-  magMax: number | null,
-): MagnitudeRangeError | null {
-  if (!(magMin >= MIN_MAGNITUDE && magMin <= MAX_SCALE_MAGNITUDE)) {
+export function validateMagnitudeRange({
+  magMin,
+  magMax,
+}: MagnitudeRange): MagnitudeRangeError | null {
+  const isOnScale = magMin >= MIN_MAGNITUDE && magMin < MAX_SCALE_MAGNITUDE;
+  if (!isOnScale) {
     return 'magnitudeOutOfScale';
   }
   return magMax === null || magMax > magMin ? null : 'magnitudeOrder';
@@ -34,13 +37,13 @@ export function validateDateRange(range: TimeRange | null): DateRangeError | nul
   if (range === null) {
     return 'dateMissing';
   }
-  if (!(range.toUtc > range.fromUtc)) {
+  if (range.toUtc <= range.fromUtc) {
     return 'dateOrder';
   }
-  return range.toUtc - range.fromUtc < MAX_CUSTOM_RANGE_MS ? null : 'dateRangeTooLong';
+  return getDurationMs(range) < MAX_CUSTOM_RANGE_MS ? null : 'dateRangeTooLong';
 }
 
-export function validateDepthRange(depthMinKm: number, depthMaxKm: number): 'depthOrder' | null {
+function validateDepthRange({ depthMinKm, depthMaxKm }: DepthRange): 'depthOrder' | null {
   const isOnScale = depthMinKm >= MIN_FILTER_DEPTH_KM && depthMaxKm <= MAX_FILTER_DEPTH_KM;
   return isOnScale && depthMaxKm > depthMinKm ? null : 'depthOrder';
 }
@@ -48,9 +51,9 @@ export function validateDepthRange(depthMinKm: number, depthMaxKm: number): 'dep
 /** The first error in `criteria`, or null when it is valid. */
 export function validateCriteria(criteria: FilterCriteria): FilterError | null {
   return (
-    validateMagnitudeRange(criteria.magMin, criteria.magMax) ??
+    validateMagnitudeRange(criteria) ??
     (criteria.period === 'custom' ? validateDateRange(getCustomRange(criteria)) : null) ??
-    validateDepthRange(criteria.depthMinKm, criteria.depthMaxKm) ??
+    validateDepthRange(criteria) ??
     (criteria.sources.length === 0 ? 'sourceMissing' : null)
   );
 }

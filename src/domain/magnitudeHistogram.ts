@@ -1,8 +1,8 @@
+import { MAGNITUDE_SCALE, type MagnitudeRange } from './filter';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE, roundMagnitude } from './magnitude';
 import type { QuakeEvent } from './quakeEvent';
 
-export const MAGNITUDE_STEP = 0.1;
-
+const MAGNITUDE_STEP = MAGNITUDE_SCALE.step;
 const LAST_BIN_INDEX = Math.round((MAX_SCALE_MAGNITUDE - MIN_MAGNITUDE) / MAGNITUDE_STEP);
 
 export interface MagnitudeBin {
@@ -23,16 +23,12 @@ export function buildMagnitudeHistogram(events: readonly QuakeEvent[]): Magnitud
   }));
 }
 
-export function isBinInRange(bin: MagnitudeBin, magMin: number, magMax: number | null): boolean {
+export function isBinInRange(bin: MagnitudeBin, { magMin, magMax }: MagnitudeRange): boolean {
   return bin.magnitude >= magMin && bin.magnitude <= (magMax ?? Infinity);
 }
 
-export function countEventsInRange(
-  bins: readonly MagnitudeBin[],
-  magMin: number,
-  magMax: number | null,
-): number {
+export function countEventsInRange(bins: readonly MagnitudeBin[], range: MagnitudeRange): number {
   return bins
-    .filter(bin => isBinInRange(bin, magMin, magMax))
+    .filter(bin => isBinInRange(bin, range))
     .reduce((total, bin) => total + bin.eventCount, 0);
 }

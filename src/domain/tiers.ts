@@ -75,3 +75,14 @@ export function getLockedFilterFeature(
 export function getEffectiveCriteria(tier: Tier, criteria: FilterCriteria): FilterCriteria {
   return getLockedFilterFeature(tier, criteria) === null ? criteria : DEFAULT_CRITERIA;
 }
+
+/**
+ * Carries a step of the minimum magnitude across the span that `tier` locks. A screen reader moves
+ * one step at a time, and could not reach the far side otherwise.
+ */
+export function skipLockedMagnitudes(tier: Tier, previous: number, next: number): number {
+  if (getLockedFilterFeature(tier, { magMin: next }) === null) {
+    return next;
+  }
+  return next > previous ? FREE_MIN_FILTER_MAGNITUDE : MIN_MAGNITUDE;
+}

@@ -1,0 +1,64 @@
+import { isInsideBox } from '../boundingBox';
+import type { Region } from '../mapFeatures';
+import { parsePlace } from '../placeText';
+import type { QuakeEvent } from '../quakeEvent';
+import { normalizeSearchText } from '../searchText';
+import { joinSearchTerms } from './queryMatching';
+import type { IndexedRegion, RegionIndex } from './regionIndex';
+
+/** An agency's place name without its distance prefix. Events with the same name share one. */
+export interface IndexedPlace {
+  /** Normalized: "ridgecrest ca". */
+  name: string;
+  /** The normalized text before the first comma: "ridgecrest". */
+  locality: string;
+  /** The regions that the end of the name can refer to; usually one. */
+  regions: readonly Region[];
+  /** The normalized name and every name of `regions`, so that "california" finds ", CA". */
+  text: string;
+}
+
+export type PlaceLookup = (placeText: string | null) => IndexedPlace;
+
+/** Words that agencies put after a region's name: "Fiji region", "Noto, Japan Earthquake". */
+const TRAILING_WORDS = new Set(['region', 'reg', 'earthquake']);
+
+/** The regions named by the longest run of final `words` that names any. */
+function findNamedRegions(words: string[], index: RegionIndex): readonly IndexedRegion[] {
+  const endIndex = TRAILING_WORDS.has(words[words.length - 1]) ? words.length - 1 : words.length;
+  for (let startIndex = 0; startIndex < endIndex; startIndex += 1) {
+    const entries = index.entriesByTerm.get(words.slice(startIndex, endIndex).join(' '));
+    if (entries) {
+      return entries;
+    }
+  }
+  return [];
+}
+
+/** Returns a lookup that indexes each distinct place name once. */
+export function createPlaceLookup(regionIndex: RegionIndex): PlaceLookup {
+  const placesByName = new Map<string, IndexedPlace>();
+
+  function indexPlace(name: string): IndexedPlace {
+    const normalizedName = normalizeSearchText(name);
+    const entries = findNamedRegions(normalizedName.split(' '), regionIndex);
+    const place = {
+      name: normalizedName,
+      locality: normalizeSearchText(name.split(',')[0]),
+      regions: entries.map(entry => entry.region),
+      text: joinSearchTerms([normalizedName].concat(entries.map(entry => entry.text))),
+    };
+    placesByName.set(name, place);
+    return place;
+  }
+
+  return placeText => {
+    const name = placeText === null ? '' : parsePlace(placeText).name;
+    return placesByName.get(name) ?? indexPlace(name);
+  };
+}
+
+/** The region that `place` names. The position of `event` decides between namesakes. */
+export function getNamedRegion({ regions }: IndexedPlace, event: QuakeEvent): Region | undefined {
+  return regions.length > 1 ? regions.find(region => isInsideBox(event, region.bbox)) : regions[0];
+}
