@@ -3,8 +3,9 @@ import { useForegroundEffect } from './useForegroundEffect';
 
 /** The work that runs only while the app is in the foreground. */
 export function useAppLifecycle(): void {
-  const { catalog, entitlement, location, storage, time } = useStores();
+  const { catalog, customRange, entitlement, location, storage, time } = useStores();
   useForegroundEffect(() => catalog.getState().startPolling());
+  useForegroundEffect(() => customRange.getState().startLoading());
   useForegroundEffect(() => time.getState().startTicking());
   useForegroundEffect(() => {
     entitlement.getState().verifyEntitlement();

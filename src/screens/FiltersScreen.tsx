@@ -1,8 +1,97 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { DepthSection } from '@/components/filters/DepthSection';
+import { MagnitudeSection } from '@/components/filters/MagnitudeSection';
+import { PeriodSection } from '@/components/filters/PeriodSection';
+import { PresetChips } from '@/components/filters/PresetChips';
+import { RegionFilterRow } from '@/components/filters/RegionFilterRow';
+import { SourceSection } from '@/components/filters/SourceSection';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { LockIcon } from '@/components/ui/LockIcon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
+import { isDefaultFilter, type FilterCriteria } from '@/domain/filter';
+import { MIN_MAGNITUDE } from '@/domain/magnitude';
+import { buildMagnitudeHistogram, countEventsInRange } from '@/domain/magnitudeHistogram';
+import { useActiveFilter } from '@/hooks/useActiveFilter';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFilterChange } from '@/hooks/useFilterChange';
+import { useFilteredEventsWith } from '@/hooks/useFilteredEvents';
+import { useProAccess } from '@/hooks/useProAccess';
+import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
 
-export function FiltersScreen(): ReactElement {
-  return <Sheet size="half" header={<SheetHeader title="Filters" />} />;
+/** Each choice applies at once; the main button only closes the sheet. */
+export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElement {
+  const { t } = useTranslation();
+  const { isPro } = useProAccess();
+  const changeFilter = useFilterChange();
+  const resetFilter = useAppStore('filter', state => state.resetFilter);
+  const isCountKnown = useAppStore(
+    'customRange',
+    ({ status }) => status === 'idle' || status === 'loaded',
+  );
+
+  // A slider's values while it is dragged. The globe and the stored filter follow on release.
+  const [draggedValues, setDraggedValues] = useState<Partial<FilterCriteria>>({});
+  const criteria = { ...useActiveFilter(), ...draggedValues };
+  const { depthMinKm, depthMaxKm } = criteria;
+  const histogramOverrides = useMemo(
+    () => ({ magMin: MIN_MAGNITUDE, magMax: null, depthMinKm, depthMaxKm }),
+    [depthMinKm, depthMaxKm],
+  );
+  const histogramEvents = useFilteredEventsWith(histogramOverrides);
+  const bins = useMemo(() => buildMagnitudeHistogram(histogramEvents), [histogramEvents]);
+
+  function handleCommit(changes: Partial<FilterCriteria>): void {
+    setDraggedValues({});
+    changeFilter(changes);
+  }
+
+  const resetButton = (
+    <Button
+      variant="text"
+      label={t('common.reset')}
+      isDisabled={isDefaultFilter(criteria)}
+      onPress={resetFilter}
+    />
+  );
+  const showLabel = isCountKnown
+    ? t('filters.show', { count: countEventsInRange(bins, criteria) })
+    : t('filters.showUncounted');
+
+  return (
+    <Sheet
+      header={<SheetHeader title={t('filters.title')} actions={resetButton} />}
+      footer={<Button variant="filled" label={showLabel} onPress={navigation.goBack} />}
+      testID="filters-sheet"
+    >
+      <PresetChips />
+      <MagnitudeSection
+        bins={bins}
+        range={criteria}
+        onChange={setDraggedValues}
+        onCommit={handleCommit}
+      />
+      <PeriodSection />
+      <SourceSection />
+      <DepthSection range={criteria} onChange={setDraggedValues} onCommit={handleCommit} />
+      <RegionFilterRow />
+      {!isPro && (
+        <View style={styles.note}>
+          <LockIcon />
+          <AppText variant="caption" color="secondaryText" isCompact>
+            {t('filters.lockedNote')}
+          </AppText>
+        </View>
+      )}
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+});

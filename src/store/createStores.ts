@@ -2,7 +2,9 @@ import type { Services } from '@/services/services';
 
 import { createAlertsStore, type AlertsStore } from './alertsStore';
 import { createCatalogStore, type CatalogStore } from './catalogStore';
+import { createCustomRangeStore, type CustomRangeStore } from './customRangeStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createFilteredEventsStore, type FilteredEventsStore } from './filteredEventsStore';
 import { createFilterStore, type FilterStore } from './filterStore';
 import { createGlobeStore, type GlobeStore } from './globeStore';
 import { createLocationStore, type LocationStore } from './locationStore';
@@ -15,8 +17,10 @@ import { createToastStore, type ToastStore } from './toastStore';
 export interface Stores {
   alerts: AlertsStore;
   catalog: CatalogStore;
+  customRange: CustomRangeStore;
   entitlement: EntitlementStore;
   filter: FilterStore;
+  filteredEvents: FilteredEventsStore;
   globe: GlobeStore;
   location: LocationStore;
   savedLocations: SavedLocationsStore;
@@ -37,12 +41,16 @@ export function createStores(services: Services): Stores {
   const location = createLocationStore({ ...dependencies, settings });
   const catalog = createCatalogStore({ services, entitlement });
   const time = createTimeStore({ ...dependencies, catalog });
+  const filter = createFilterStore({ ...dependencies, entitlement });
+  const customRange = createCustomRangeStore({ catalog, filter });
   const baseStores = { catalog, entitlement, location, savedLocations, settings, storage, time };
 
   return {
     ...baseStores,
     alerts: createAlertsStore({ ...dependencies, ...baseStores }),
-    filter: createFilterStore({ ...dependencies, ...baseStores }),
+    customRange,
+    filter,
+    filteredEvents: createFilteredEventsStore({ catalog, customRange, filter, time }),
     globe: createGlobeStore(),
     toast: createToastStore(),
   };

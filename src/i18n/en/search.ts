@@ -1,1 +1,25 @@
-export const search = {} as const;
+export const search = {
+  field: 'Search places and regions',
+  placeholder: 'Place or region',
+  mostActive: 'Most active',
+  regions: 'Regions',
+  earthquakes: 'Earthquakes',
+  eventResultCount: '{{count, number}} found, newest first',
+  noEvents: 'No earthquakes',
+  strongest: 'strongest magnitude {{magnitude}}',
+  start: {
+    title: 'Find a place',
+    message: 'Search for a country, a state, a town or a zone such as the Himalaya.',
+  },
+  noResults: {
+    title: 'Nothing found for “{{query}}”',
+    message: 'Check the spelling, or try a country or a larger place nearby.',
+    action: 'Clear search',
+  },
+  regionPicker: {
+    title: 'Region',
+    field: 'Search regions',
+    worldwide: 'Worldwide',
+  },
+  includesCity: 'Includes {{cityName}}',
+} as const;

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useActiveFilter } from '@/hooks/useActiveFilter';
+import { useAppStore } from '@/hooks/useAppContext';
+import { spacing } from '@/theme/tokens';
+
+function LoadProgress({ label, progress }: { label: string; progress: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.labels} aria-hidden>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="label" color="secondaryText">
+          {t('filters.dates.percentage', { percentage: Math.round(progress * 100) })}
+        </AppText>
+      </View>
+      <ProgressBar label={label} progress={progress} />
+    </Card>
+  );
+}
+
+/** Shown while the filter's period is incomplete: its progress, or its failure with Retry. */
+export function FilterLoadStatus(): ReactElement | null {
+  const { t } = useTranslation();
+  const { period } = useActiveFilter();
+  const { status, progress, retryLoad } = useAppStore('customRange', state => state);
+  const backfillProgress = useAppStore('catalog', state => state.backfillProgress);
+
+  if (status === 'failed') {
+    return (
+      <Banner
+        icon="cloud-off"
+        title={t('filters.dates.failed')}
+        message={t('filters.dates.failedMessage')}
+        action={{ label: t('common.retry'), onPress: retryLoad }}
+      />
+    );
+  }
+  if (status === 'loading') {
+    return <LoadProgress label={t('filters.dates.loading')} progress={progress} />;
+  }
+  const needsBackfill = status === 'idle' && period !== '1h' && period !== '24h';
+  return needsBackfill && backfillProgress !== null ? (
+    <LoadProgress label={t('filters.dates.loadingOlder')} progress={backfillProgress} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  labels: { flexDirection: 'row', gap: spacing.sm },
+  label: { flex: 1 },
+});

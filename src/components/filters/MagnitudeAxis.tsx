@@ -1,0 +1,70 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { LockIcon } from '@/components/ui/LockIcon';
+import { SLIDER_INSET } from '@/components/ui/Slider';
+import { MAGNITUDE_SCALE } from '@/domain/filter';
+import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
+import { getScaleFraction } from '@/domain/sliderScale';
+import { FREE_MIN_FILTER_MAGNITUDE } from '@/domain/tiers';
+import { useProAccess } from '@/hooks/useProAccess';
+import { useTheme } from '@/theme/ThemeContext';
+import { spacing, typography } from '@/theme/tokens';
+
+const PRO_TICKS = [MIN_MAGNITUDE, 4, 5, 6, 7, 8, MAX_SCALE_MAGNITUDE];
+const FREE_TICKS = [MIN_MAGNITUDE, FREE_MIN_FILTER_MAGNITUDE, 6, 7, 8, MAX_SCALE_MAGNITUDE];
+const LOCKED_SPAN_CENTER = (MIN_MAGNITUDE + FREE_MIN_FILTER_MAGNITUDE) / 2;
+const TICK_WIDTH = 52;
+
+function Tick({ magnitude, children }: PropsWithChildren<{ magnitude: number }>): ReactElement {
+  const percentage = 100 * getScaleFraction(magnitude, MAGNITUDE_SCALE);
+  return <View style={[styles.tick, { left: `${percentage}%` }]}>{children}</View>;
+}
+
+/** The slider's labels. On the free tier it marks the span in which the minimum needs Pro. */
+export function MagnitudeAxis(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isPro } = useProAccess();
+  const ruleStyle = [styles.rule, { backgroundColor: colors.strongFill }];
+  return (
+    <View style={styles.axis} aria-hidden>
+      {(isPro ? PRO_TICKS : FREE_TICKS).map(value => (
+        <Tick key={value} magnitude={value}>
+          <AppText variant="caption" color="secondaryText" isCompact>
+            {value === MAX_SCALE_MAGNITUDE ? t('filters.openEnded', { value }) : value}
+          </AppText>
+        </Tick>
+      ))}
+      {!isPro && (
+        <Tick magnitude={LOCKED_SPAN_CENTER}>
+          <View style={ruleStyle} />
+          <LockIcon />
+          <View style={ruleStyle} />
+        </Tick>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: {
+    height: typography.caption.lineHeight,
+    marginHorizontal: SLIDER_INSET,
+    marginTop: -spacing.xs,
+    pointerEvents: 'none',
+  },
+  tick: {
+    position: 'absolute',
+    width: TICK_WIDTH,
+    minHeight: typography.caption.lineHeight,
+    marginLeft: -TICK_WIDTH / 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  rule: { flex: 1, height: 1 },
+});

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { FieldError } from '@/components/ui/FieldError';
+import { TextField } from '@/components/ui/TextField';
+import { parseMagnitudeRange, type MagnitudeRange } from '@/domain/filter';
+import { validateMagnitudeRange, type MagnitudeRangeError } from '@/domain/filterValidation';
+import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
+import { getLockedFilterFeature } from '@/domain/tiers';
+import { useProAccess } from '@/hooks/useProAccess';
+import { formatScaleMagnitude } from '@/i18n/filterFormat';
+import { formatMagnitude } from '@/i18n/textFormat';
+import { spacing } from '@/theme/tokens';
+
+interface MagnitudeDialogProps {
+  range: MagnitudeRange;
+  onConfirm: (range: MagnitudeRange) => void;
+  onClose: () => void;
+}
+
+/** Takes exact values, as an alternative to dragging the slider. */
+export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { tier } = useProAccess();
+  const [minimumText, setMinimumText] = useState(formatMagnitude(range.magMin));
+  const [maximumText, setMaximumText] = useState(
+    range.magMax === null ? '' : formatMagnitude(range.magMax),
+  );
+  const [error, setError] = useState<MagnitudeRangeError | 'magnitudeLocked' | null>(null);
+
+  function handleConfirm(): void {
+    const typedRange = parseMagnitudeRange(minimumText, maximumText);
+    const rangeError = validateMagnitudeRange(typedRange);
+    if (rangeError) {
+      setError(rangeError);
+    } else if (getLockedFilterFeature(tier, typedRange)) {
+      setError('magnitudeLocked');
+    } else {
+      onConfirm(typedRange);
+      onClose();
+    }
+  }
+
+  return (
+    <Dialog
+      title={t('filters.magnitude.title')}
+      confirmLabel={t('filters.apply')}
+      onConfirm={handleConfirm}
+      onCancel={onClose}
+    >
+      <View style={styles.fields}>
+        <View style={styles.field}>
+          <TextField
+            label={t('filters.magnitude.minimumField')}
+            placeholder={formatScaleMagnitude(MIN_MAGNITUDE)}
+            value={minimumText}
+            inputMode="decimal"
+            autoFocus
+            selectTextOnFocus
+            onChangeText={setMinimumText}
+          />
+        </View>
+        <View style={styles.field}>
+          <TextField
+            label={t('filters.magnitude.maximumField')}
+            placeholder={formatScaleMagnitude(MAX_SCALE_MAGNITUDE)}
+            value={maximumText}
+            inputMode="decimal"
+            selectTextOnFocus
+            onChangeText={setMaximumText}
+          />
+        </View>
+      </View>
+      {error && <FieldError message={t(`filters.errors.${error}`)} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+});

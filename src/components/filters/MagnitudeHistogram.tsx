@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { SLIDER_INSET } from '@/components/ui/Slider';
+import type { MagnitudeRange } from '@/domain/filter';
+import { isBinInRange, type MagnitudeBin } from '@/domain/magnitudeHistogram';
+import { getMagnitudeColor } from '@/theme/dataColors';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
+
+const HEIGHT = 72;
+const BAR_WIDTH = 3;
+const MIN_BAR_HEIGHT = 4;
+
+interface MagnitudeHistogramProps {
+  bins: readonly MagnitudeBin[];
+  range: MagnitudeRange;
+}
+
+/** Each bar stands over its value on the slider below. */
+export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): ReactElement {
+  const { colors } = useTheme();
+  const maxEventCount = Math.max(...bins.map(bin => bin.eventCount));
+
+  function getBarStyle(bin: MagnitudeBin): ViewStyle {
+    return {
+      // Counts fall tenfold per magnitude, so a linear scale would hide the strong events.
+      height: Math.max(MIN_BAR_HEIGHT, HEIGHT * Math.sqrt(bin.eventCount / maxEventCount)),
+      backgroundColor: isBinInRange(bin, range)
+        ? getMagnitudeColor(bin.magnitude)
+        : colors.strongFill,
+    };
+  }
+
+  return (
+    <View style={styles.histogram} aria-hidden>
+      {bins.map(bin => (
+        <View key={bin.magnitude} style={[styles.bar, bin.eventCount > 0 && getBarStyle(bin)]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  histogram: {
+    height: HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginHorizontal: SLIDER_INSET - BAR_WIDTH / 2,
+    marginBottom: -spacing.sm,
+  },
+  bar: { width: BAR_WIDTH, borderRadius: radii.round },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Dialog } from '@/components/ui/Dialog';
+import { hasSameCriteria, type FilterPreset } from '@/domain/filter';
+import { getLockedFilterFeature } from '@/domain/tiers';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFilterChange } from '@/hooks/useFilterChange';
+import { useProAccess } from '@/hooks/useProAccess';
+import { spacing } from '@/theme/tokens';
+
+import { RemovableChip } from './RemovableChip';
+import { SavePresetDialog } from './SavePresetDialog';
+
+export function PresetChips(): ReactElement {
+  const { t } = useTranslation();
+  const { tier } = useProAccess();
+  const { criteria, presets, deletePreset } = useAppStore('filter', state => state);
+  const changeFilter = useFilterChange();
+  const [isSaving, setIsSaving] = useState(false);
+  const [presetToDelete, setPresetToDelete] = useState<FilterPreset | null>(null);
+
+  function handleDeleteConfirm(preset: FilterPreset): void {
+    deletePreset(preset.id);
+    setPresetToDelete(null);
+  }
+
+  return (
+    <View style={styles.chips}>
+      {presets.map(preset => (
+        <RemovableChip
+          key={preset.id}
+          label={preset.name}
+          removeLabel={t('filters.presets.delete', { name: preset.name })}
+          isSelected={hasSameCriteria(preset, criteria)}
+          isLocked={getLockedFilterFeature(tier, preset) !== null}
+          onPress={() => changeFilter(preset)}
+          onRemove={() => setPresetToDelete(preset)}
+        />
+      ))}
+      <Chip
+        icon="plus"
+        label={t('filters.presets.save')}
+        isOutlined
+        onPress={() => setIsSaving(true)}
+      />
+      {isSaving && <SavePresetDialog onClose={() => setIsSaving(false)} />}
+      {presetToDelete && (
+        <Dialog
+          title={t('filters.presets.deleteTitle', { name: presetToDelete.name })}
+          message={t('filters.presets.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          onConfirm={() => handleDeleteConfirm(presetToDelete)}
+          onCancel={() => setPresetToDelete(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
+});

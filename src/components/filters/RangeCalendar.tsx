@@ -1,0 +1,83 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
+
+import { Icon } from '@/components/ui/Icon';
+import type { DayRange } from '@/domain/dayRange';
+import { useTheme } from '@/theme/ThemeContext';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { createCalendarStyles } from './calendarStyles';
+
+dayjs.extend(utc);
+
+/** The start of USGS's instrumental catalog. */
+const MIN_DATE = dayjs.utc('1900-01-01');
+const MONDAY = 1;
+const MAX_WEEK_COUNT = 6;
+const WEEKDAYS_HEIGHT = 28;
+
+const COMPONENTS = {
+  IconPrev: <Icon name="chevron-left" />,
+  IconNext: <Icon name="chevron-right" />,
+};
+
+interface RangeCalendarProps {
+  days: DayRange | null;
+  maxDay: number;
+  /** Must keep its identity: the picker calls the function that it received first. */
+  onChange: (days: DayRange | null) => void;
+}
+
+function toDate(day: number | null | undefined): Dayjs | undefined {
+  return typeof day === 'number' ? dayjs.utc(day) : undefined;
+}
+
+function toDay(date: DateType): number | null {
+  return date ? dayjs.utc(date).startOf('day').valueOf() : null;
+}
+
+/**
+ * The picker runs in UTC. It calls dayjs.tz(), which misreads zones such as GMT+9 on Hermes for
+ * iOS (facebook/hermes#1601).
+ */
+export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): ReactElement {
+  const { colors } = useTheme();
+  const [initialDate] = useState(() => dayjs.utc(days?.firstDay ?? maxDay));
+
+  function handleChange({ startDate, endDate }: { startDate: DateType; endDate: DateType }): void {
+    const firstDay = toDay(startDate);
+    onChange(firstDay === null ? null : { firstDay, lastDay: toDay(endDate) });
+  }
+
+  return (
+    <DateTimePicker
+      mode="range"
+      timeZone="UTC"
+      startDate={toDate(days?.firstDay)}
+      endDate={toDate(days?.lastDay)?.endOf('day')}
+      minDate={MIN_DATE}
+      maxDate={dayjs.utc(maxDay).endOf('day')}
+      month={initialDate.month()}
+      year={initialDate.year()}
+      allowRangeReset
+      firstDayOfWeek={MONDAY}
+      navigationPosition="right"
+      monthsFormat="short"
+      monthCaptionFormat="short"
+      weekdaysHeight={WEEKDAYS_HEIGHT}
+      containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget}
+      components={COMPONENTS}
+      style={styles.calendar}
+      styles={createCalendarStyles(colors)}
+      onChange={handleChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Takes most of the dialog's padding, so that seven columns are as wide as they can be.
+  calendar: { marginHorizontal: -spacing.lg },
+});

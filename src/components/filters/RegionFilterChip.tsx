@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useActiveRegion } from '@/hooks/useActiveFilter';
+import { useFilterChange } from '@/hooks/useFilterChange';
+import { useShowRegion } from '@/hooks/useShowRegion';
+
+import { RemovableChip } from './RemovableChip';
+
+/** The filter's region, if it has one. Pressing it shows the whole region on the globe. */
+export function RegionFilterChip({
+  isOverGlobe = false,
+}: {
+  isOverGlobe?: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const region = useActiveRegion();
+  const changeFilter = useFilterChange();
+  const showRegion = useShowRegion();
+  if (!region) {
+    return null;
+  }
+  return (
+    <RemovableChip
+      icon="map"
+      label={region.name}
+      removeLabel={t('filters.region.remove', { name: region.name })}
+      isGlass={isOverGlobe}
+      onPress={() => showRegion(region)}
+      onRemove={() => changeFilter({ regionId: null })}
+    />
+  );
+}

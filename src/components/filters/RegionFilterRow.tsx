@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RegionPicker } from '@/components/regions/RegionPicker';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useActiveRegion } from '@/hooks/useActiveFilter';
+import { useFilterChange } from '@/hooks/useFilterChange';
+import { useProAccess } from '@/hooks/useProAccess';
+
+export function RegionFilterRow(): ReactElement {
+  const { t } = useTranslation();
+  const { isPro, runWithPro } = useProAccess();
+  const activeRegion = useActiveRegion();
+  const changeFilter = useFilterChange();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="globe"
+          title={t('filters.region.title')}
+          value={activeRegion?.name ?? t('search.regionPicker.worldwide')}
+          isLocked={!isPro}
+          onPress={() => runWithPro('regionFilter', () => setIsPickerVisible(true))}
+        />
+      </RowGroup>
+      <RegionPicker
+        isVisible={isPickerVisible}
+        selectedRegionId={activeRegion?.id ?? null}
+        onSelect={region => changeFilter({ regionId: region.id })}
+        onClear={() => changeFilter({ regionId: null })}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { DatePickerBaseProps } from 'react-native-ui-datepicker';
+
+import type { ThemeColors } from '@/theme/themes';
+import { opacities, radii, sizes, spacing, typography } from '@/theme/tokens';
+
+export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['styles'] {
+  const cell = { borderRadius: radii.round };
+  const label = { ...typography.row, color: colors.text };
+  const selection = { backgroundColor: colors.accent };
+  const selectionLabel = { color: colors.onAccent };
+  const button = {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  } as const;
+  const selector = {
+    ...button,
+    ...cell,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.tonalFill,
+  };
+  const selectorLabel = { ...typography.button, color: colors.text };
+
+  return {
+    month_selector: selector,
+    month_selector_label: selectorLabel,
+    year_selector: selector,
+    year_selector_label: selectorLabel,
+    button_prev: button,
+    button_next: button,
+    weekday_label: { ...typography.caption, color: colors.secondaryText },
+    day: cell,
+    day_label: label,
+    selected: selection,
+    selected_label: selectionLabel,
+    range_fill: { backgroundColor: colors.tonalFill, marginVertical: spacing.xs },
+    range_fill_weekstart: { borderTopLeftRadius: radii.card, borderBottomLeftRadius: radii.card },
+    range_fill_weekend: { borderTopRightRadius: radii.card, borderBottomRightRadius: radii.card },
+    month: cell,
+    month_label: label,
+    selected_month: selection,
+    selected_month_label: selectionLabel,
+    year: cell,
+    year_label: label,
+    active_year: selection,
+    active_year_label: selectionLabel,
+    disabled: { opacity: opacities.disabled },
+  };
+}

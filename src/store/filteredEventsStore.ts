@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { findRegion } from '@/data/regions';
+import { getReferenceTimeUtc } from '@/domain/catalogStatus';
+import { getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
+import { dropEventsBefore, filterEvents } from '@/domain/filterEvents';
+import { compareNewestFirst } from '@/domain/mergeReports';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+
+import type { CatalogStore } from './catalogStore';
+import type { CustomRangeStore } from './customRangeStore';
+import type { FilterStore } from './filterStore';
+import type { TimeStore } from './timeStore';
+
+export interface FilterInputs {
+  /** The custom range's events when it was loaded on demand, and otherwise the catalog's. */
+  loadedEvents: readonly QuakeEvent[];
+  criteria: FilterCriteria;
+  referenceTimeUtc: number;
+}
+
+interface FilteredEventsState {
+  inputs: FilterInputs;
+  /** Newest first. It stays the same array while it holds the same events. */
+  events: readonly QuakeEvent[];
+}
+
+export type FilteredEventsStore = StoreApi<FilteredEventsState>;
+
+interface FilteredEventsDependencies {
+  catalog: CatalogStore;
+  customRange: CustomRangeStore;
+  filter: FilterStore;
+  time: TimeStore;
+}
+
+export function applyFilter({
+  loadedEvents,
+  criteria,
+  referenceTimeUtc,
+}: FilterInputs): QuakeEvent[] {
+  const timeRange = getFilterTimeRange(criteria, referenceTimeUtc);
+  const box = findRegion(criteria.regionId)?.bbox ?? null;
+  const candidates = dropEventsBefore(loadedEvents, timeRange.fromUtc);
+  const events = filterEvents(candidates, criteria, { timeRange, box });
+  // The catalog is in the order of the primary reports, and EMSC's times differ by seconds.
+  return criteria.sources.includes('US') ? events : events.sort(compareNewestFirst);
+}
+
+function hasSameEvents(first: readonly QuakeEvent[], second: readonly QuakeEvent[]): boolean {
+  return first.length === second.length && first.every((event, index) => event === second[index]);
+}
+
+/** The one filter result that every screen shows. */
+export function createFilteredEventsStore({
+  catalog,
+  customRange,
+  filter,
+  time,
+}: FilteredEventsDependencies): FilteredEventsStore {
+  function readInputs(): FilterInputs {
+    const { events, fetchStates } = catalog.getState();
+    return {
+      loadedEvents: customRange.getState().events ?? events,
+      criteria: filter.getState().criteria,
+      referenceTimeUtc: getReferenceTimeUtc(fetchStates, time.getState().nowMs),
+    };
+  }
+
+  const store = createStore<FilteredEventsState>(() => {
+    const inputs = readInputs();
+    return { inputs, events: applyFilter(inputs) };
+  });
+
+  function updateEvents(): void {
+    const previous = store.getState();
+    const inputs = readInputs();
+    if (!shallow(inputs, previous.inputs)) {
+      const events = applyFilter(inputs);
+      const isUnchanged = hasSameEvents(events, previous.events);
+      store.setState({ inputs, events: isUnchanged ? previous.events : events });
+    }
+  }
+
+  [catalog, customRange, filter, time].forEach(source => source.subscribe(updateEvents));
+  return store;
+}
