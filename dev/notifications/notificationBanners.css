@@ -35,7 +35,6 @@
   gap: 2px;
   padding: 12px 0 12px 16px;
   text-align: left;
-  white-space: pre-line;
 }
 
 .notification-banner small {

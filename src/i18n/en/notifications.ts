@@ -1,1 +1,18 @@
-export const notifications = {} as const;
+export const notifications = {
+  channels: {
+    nearby: 'Nearby earthquakes',
+    distant: 'Distant earthquakes',
+    status: 'Alert status',
+  },
+  alertTitle: 'M{{magnitude}} · {{place}}',
+  fromUser: '{{distance}} {{direction}} of you',
+  fromPlace: '{{distance}} {{direction}} of {{name}}',
+  swarmTitle: '{{count, number}} more earthquakes',
+  deferredTitle: '{{count, number}} earthquakes during quiet hours',
+  strongest: 'Strongest: {{title}}',
+  stoppedTitle_one: 'An alert has stopped',
+  stoppedTitle_other: '{{count}} alerts have stopped',
+  stoppedBody: 'Open Quakeglass to resume {{names}}.',
+  testTitle: 'Test notification',
+  testBody: 'Notifications work. This is not an earthquake.',
+} as const;
