@@ -1,7 +1,79 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { DepthCaption } from '@/components/depth/DepthCaption';
+import { DepthPresetPicker } from '@/components/depth/DepthPresetPicker';
+import { DepthSummary } from '@/components/depth/DepthSummary';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
+import { ModeTopBar } from '@/components/globe/ModeTopBar';
+import { GlassPanel } from '@/components/ui/GlassPanel';
+import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { DEPTH_ANGLES, type DepthAngle } from '@/domain/depth/depthFraming';
+import { getDepthPattern } from '@/domain/depth/depthPattern';
+import { DEPTH_PRESET_TARGETS, type DepthPreset } from '@/domain/depth/depthPresets';
+import { useDepthCamera } from '@/hooks/depth/useDepthCamera';
+import { useDepthScene } from '@/hooks/depth/useDepthScene';
+import { useDepthSection } from '@/hooks/depth/useDepthSection';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme/tokens';
 
 export function DepthScreen(): ReactElement {
-  return <GlobeOverlay topBar={null} />;
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const controller = useAppStore('globe', state => state.controller);
+  const [entryTarget] = useState(
+    () => controller?.getCameraPose().target ?? DEPTH_PRESET_TARGETS.tonga,
+  );
+  const [preset, setPreset] = useState<DepthPreset | null>(null);
+  const [angle, setAngle] = useState<DepthAngle>('tilted');
+  const sectionState = useDepthSection(preset ? DEPTH_PRESET_TARGETS[preset] : entryTarget);
+  const { section, status } = sectionState;
+  const pattern = useMemo(() => getDepthPattern(section), [section]);
+  useDepthScene(section, pattern);
+  const frameSlice = useDepthCamera(section.slice, angle);
+
+  return (
+    <GlobeOverlay
+      topBar={
+        <ModeTopBar
+          title={
+            preset
+              ? t('depth.presetTitle', { name: t(`depth.presets.${preset}`) })
+              : section.crossing.boundaryName
+          }
+          subtitle={t('depth.subtitle', { thickness: formatDistance(section.slice.thicknessKm) })}
+          closeLabel={t('depth.close')}
+        >
+          <IconButton
+            icon="crosshair"
+            variant="plain"
+            label={t('depth.resetView')}
+            onPress={frameSlice}
+          />
+        </ModeTopBar>
+      }
+      controls={<DepthPresetPicker selectedPreset={preset} onSelect={setPreset} />}
+    >
+      <GlassPanel style={styles.panel}>
+        <DepthSummary
+          hypocenters={section.hypocenters}
+          period={status === 'loaded' ? 'year' : 'cache'}
+        />
+        <DepthCaption {...sectionState} pattern={pattern} />
+        <SegmentedControl
+          label={t('depth.angle')}
+          options={DEPTH_ANGLES.map(value => ({ value, label: t(`depth.angles.${value}`) }))}
+          value={angle}
+          onChange={value => (value === angle ? frameSlice() : setAngle(value))}
+        />
+      </GlassPanel>
+    </GlobeOverlay>
+  );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.md },
+});

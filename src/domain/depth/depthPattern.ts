@@ -8,11 +8,11 @@ const MIN_SLAB_EVENT_COUNT = 10;
 /** The events far from the trench must be this many times as deep, on average, as those near it. */
 const MIN_DEEPENING_RATIO = 1.25;
 
-/** What the hypocenters of a non-empty section show. */
+/** What the hypocenters of a section show. */
 export type DepthPattern =
   | { kind: 'slab'; subduction: Subduction }
   | { kind: 'mixed'; deepEventCount: number }
-  | { kind: 'shallow' };
+  | { kind: 'shallow' | 'empty' };
 
 function getMeanDepthKm(hypocenters: readonly Hypocenter[]): number {
   return hypocenters.reduce((sum, { depthKm }) => sum + depthKm, 0) / hypocenters.length;
@@ -38,6 +38,9 @@ export function getDipSign(subduction: Subduction, strikeDegrees: number): numbe
 
 /** Reports a slab only where the boundary is a trench and the events do deepen away from it. */
 export function getDepthPattern({ crossing, hypocenters }: DepthSection): DepthPattern {
+  if (hypocenters.length === 0) {
+    return { kind: 'empty' };
+  }
   const { subduction, strikeDegrees } = crossing;
   const deepHypocenters = hypocenters.filter(hypocenter => !isShallow(hypocenter));
   if (subduction && isDeepeningDownDip(deepHypocenters, getDipSign(subduction, strikeDegrees))) {

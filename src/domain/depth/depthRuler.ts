@@ -9,13 +9,13 @@ export interface RulerTick {
   depthKm: number;
 }
 
-/** Ticks from the surface down to the first one at or below `maxDepthKm`. */
+/** Ticks from the surface down to the one nearest to `maxDepthKm`. */
 export function getRulerTicks(maxDepthKm: number, unit: DistanceUnit): RulerTick[] {
   const maxDepth = convertFromKm(maxDepthKm, unit);
   const step =
     RULER_STEPS.find(candidate => maxDepth / candidate <= MAX_INTERVAL_COUNT) ??
     Math.max(...RULER_STEPS);
-  return Array.from({ length: Math.ceil(maxDepth / step) + 1 }, (_, index) => ({
+  return Array.from({ length: Math.round(maxDepth / step) + 1 }, (_, index) => ({
     depth: index * step,
     depthKm: convertToKm(index * step, unit),
   }));

@@ -1,4 +1,5 @@
-import type { QuakeEvent } from '../quakeEvent';
+import { DEFAULT_CRITERIA, isDefaultFilter, type FilterCriteria } from '../filter';
+import { SOURCES, type QuakeEvent } from '../quakeEvent';
 import { DAY_MS, MINUTE_MS, YEAR_MS, type TimeRange } from '../time';
 
 /** Windows that the 30-day cache covers. */
@@ -20,8 +21,12 @@ const START_OF_1900_UTC = Date.UTC(1900, 0, 1);
 const SEQUENCE_PADDING_RATIO = 0.04;
 const MIN_SEQUENCE_PADDING_MS = 5 * MINUTE_MS;
 
+export function isCachedWindow(window: PlaybackWindow): window is CachedWindow {
+  return CACHED_WINDOWS.some(cachedWindow => cachedWindow === window);
+}
+
 export function isLongWindow(window: PlaybackWindow): window is LongWindow {
-  return window in LONG_WINDOW_MIN_MAGNITUDES;
+  return LONG_WINDOWS.some(longWindow => longWindow === window);
 }
 
 export function getWindowRange(window: CachedWindow | LongWindow, toUtc: number): TimeRange {
@@ -38,4 +43,18 @@ export function getSequenceRange(events: readonly QuakeEvent[]): TimeRange {
     Math.round((lastUtc - firstUtc) * SEQUENCE_PADDING_RATIO),
   );
   return { fromUtc: firstUtc - paddingMs, toUtc: lastUtc + paddingMs };
+}
+
+/**
+ * The part of `activeFilter` that narrows `window`, or null when none does. The window replaces the
+ * period, a sequence plays in full, and a long window has only USGS reports to choose from.
+ */
+export function getWindowCriteria(
+  window: PlaybackWindow,
+  activeFilter: FilterCriteria,
+): FilterCriteria | null {
+  const { period, fromUtc, toUtc } = DEFAULT_CRITERIA;
+  const sources = isLongWindow(window) ? SOURCES : activeFilter.sources;
+  const criteria = { ...activeFilter, period, fromUtc, toUtc, sources };
+  return window === 'sequence' || isDefaultFilter(criteria) ? null : criteria;
 }

@@ -1,9 +1,10 @@
 import type { BufferGeometry, Vector3 } from 'three/webgpu';
 
+import { LEADER_HEIGHT_KM } from '@/domain/depth/depthFraming';
 import type { DepthSlice } from '@/domain/depthSlice';
 
 import type { DepthScene } from '../globeView.types';
-import { getSlicePosition, LEADER_HEIGHT_KM, type SlicePoint } from './slicePosition';
+import { getSlicePosition, type SlicePoint } from './slicePosition';
 import { createVertexGeometry } from './vertexGeometry';
 
 const ARC_SEGMENT_COUNT = 16;

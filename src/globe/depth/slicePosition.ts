@@ -5,9 +5,6 @@ import { EARTH_RADIUS_KM, type Coordinates } from '@/domain/geodesy';
 
 import { toWorldPosition } from '../worldSpace';
 
-/** The boundary's label stands this high, which clears the pane's far edge in the tilted view. */
-export const LEADER_HEIGHT_KM = 110;
-
 /** Omitted fields are 0. */
 export interface SlicePoint {
   acrossKm: number;

@@ -1,10 +1,11 @@
+import { LEADER_HEIGHT_KM } from '@/domain/depth/depthFraming';
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import { clamp, toRadians } from '@/domain/math';
 
 import type { GlobeFrame } from '../globeLayer';
 import type { DepthLabels, DepthScene, SliceLabel } from '../globeView.types';
 import type { TextLabel } from '../map/text/createTextBatch';
-import { getSlicePosition, LEADER_HEIGHT_KM } from './slicePosition';
+import { getSlicePosition } from './slicePosition';
 
 type TextStyle = Omit<TextLabel, 'text' | 'position'>;
 

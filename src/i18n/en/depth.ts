@@ -1,1 +1,31 @@
-export const depth = {} as const;
+export const depth = {
+  close: 'Close depth view',
+  resetView: 'Reset the view',
+  presetTitle: 'Beneath {{name}}',
+  presets: { tonga: 'Tonga', japan: 'Japan', chile: 'Chile' },
+  subtitle: 'A {{thickness}} slice, at true scale',
+  periods: { year: 'Past year', cache: 'Past 30 days' },
+  maxDepth: 'down to {{depth}}',
+  loading: 'Loading the past year…',
+  failed: 'Couldn’t load the past year, so this shows cached earthquakes.',
+  captions: {
+    slab: 'They trace the {{plate}} Plate as it sinks {{direction}} from the {{boundary}}.',
+    mixed_one: '{{count, number}} is more than {{depth}} deep.',
+    mixed_other: '{{count, number}} of them are more than {{depth}} deep.',
+    shallow: 'All are shallow, within {{depth}} of the surface.',
+    empty: 'No earthquakes were recorded in this slice. Try Tonga, Japan or Chile.',
+  },
+  directions: {
+    N: 'north',
+    NE: 'north-east',
+    E: 'east',
+    SE: 'south-east',
+    S: 'south',
+    SW: 'south-west',
+    W: 'west',
+    NW: 'north-west',
+  },
+  slabLabel: 'Sinking\n{{plate}} Plate',
+  angle: 'Camera angle',
+  angles: { above: 'From above', tilted: 'Tilted', side: 'From the side' },
+} as const;

@@ -1,4 +1,9 @@
-import { getSequenceRange, getWindowRange } from '@/domain/playback/playbackWindow';
+import { DEFAULT_CRITERIA } from '@/domain/filter';
+import {
+  getSequenceRange,
+  getWindowCriteria,
+  getWindowRange,
+} from '@/domain/playback/playbackWindow';
 import { buildTimeline } from '@/domain/playback/timeline';
 import { DAY_MS } from '@/domain/time';
 
@@ -24,5 +29,23 @@ describe('getSequenceRange', () => {
     const events = [createEvent({ timeUtc: NOW_UTC }), createEvent({ timeUtc: NOW_UTC - spanMs })];
 
     expect(buildTimeline(events, getSequenceRange(events)).events).toHaveLength(2);
+  });
+});
+
+describe('getWindowCriteria', () => {
+  it('keeps the magnitude range', () => {
+    expect(getWindowCriteria('week', { ...DEFAULT_CRITERIA, magMin: 6 })?.magMin).toBe(6);
+  });
+
+  it('ignores the period', () => {
+    expect(getWindowCriteria('week', { ...DEFAULT_CRITERIA, period: '1h' })).toBeNull();
+  });
+
+  it('ignores the source in a long window', () => {
+    expect(getWindowCriteria('year', { ...DEFAULT_CRITERIA, sources: ['EU'] })).toBeNull();
+  });
+
+  it('ignores the whole filter in a sequence', () => {
+    expect(getWindowCriteria('sequence', { ...DEFAULT_CRITERIA, magMin: 6 })).toBeNull();
   });
 });

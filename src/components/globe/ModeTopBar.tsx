@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { GlassCapsule } from '@/components/ui/GlassCapsule';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppStore } from '@/hooks/useAppContext';
+import { spacing } from '@/theme/tokens';
+
+const MAX_HEADING_WIDTH = 300;
+
+interface ModeTopBarProps {
+  title: string;
+  subtitle: string;
+  closeLabel: string;
+}
+
+/** The top bar of Playback and the depth view. `children` is the button at its end. */
+export function ModeTopBar({
+  title,
+  subtitle,
+  closeLabel,
+  children,
+}: PropsWithChildren<ModeTopBarProps>): ReactElement {
+  const setMode = useAppStore('globe', state => state.setMode);
+  return (
+    <>
+      <GlassCapsule>
+        <IconButton
+          icon="x"
+          variant="plain"
+          label={closeLabel}
+          onPress={() => setMode({ kind: 'live' })}
+        />
+      </GlassCapsule>
+      <GlassCapsule style={styles.heading}>
+        <View accessible role="heading" style={styles.texts}>
+          <AppText variant="section" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            {title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {subtitle}
+          </AppText>
+        </View>
+      </GlassCapsule>
+      <GlassCapsule>{children}</GlassCapsule>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 1, maxWidth: MAX_HEADING_WIDTH },
+  texts: { flex: 1, paddingHorizontal: spacing.xs },
+});

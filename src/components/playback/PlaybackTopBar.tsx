@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ModeTopBar } from '@/components/globe/ModeTopBar';
+import { PlatesButton } from '@/components/globe/PlatesButton';
+
+import type { PlaybackProps } from './playbackProps';
+import { formatPlayheadTime, formatPlayedCount } from './playheadText';
+
+export function PlaybackTopBar({ timeline, player }: PlaybackProps): ReactElement {
+  const { t } = useTranslation();
+  const playheadUtc = useStore(player.sampledPlayhead);
+  return (
+    <ModeTopBar
+      title={formatPlayheadTime(timeline, playheadUtc)}
+      subtitle={formatPlayedCount(timeline, playheadUtc)}
+      closeLabel={t('playback.close')}
+    >
+      <PlatesButton />
+    </ModeTopBar>
+  );
+}

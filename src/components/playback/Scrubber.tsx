@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { clamp } from '@/domain/math';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { getRangeFraction, getTimeAtFraction } from '@/domain/time';
+import { spacing } from '@/theme/tokens';
+
+import type { PlaybackProps } from './playbackProps';
+import { ScrubberAdjustable } from './ScrubberAdjustable';
+import { PIN_ROW_HEIGHT, TimelinePin } from './TimelinePin';
+import { TimelineProgress } from './TimelineProgress';
+import { TimelineTickLabels } from './TimelineTickLabels';
+
+/** The touch area extends this far past each end of the track, so the ends are easy to reach. */
+const TRACK_INSET = spacing.lg + spacing.xs;
+const ACTIVATION_DISTANCE = 4;
+
+interface ScrubberProps extends PlaybackProps {
+  onPinPress: (event: QuakeEvent) => void;
+}
+
+export function Scrubber({ timeline, player, onPinPress }: ScrubberProps): ReactElement {
+  const { range, pinnedEvents } = timeline;
+  const { playheadUtc, pausePlayback } = player;
+  const [width, setWidth] = useState(0);
+
+  function movePlayhead(touchX: number): void {
+    'worklet';
+    playheadUtc.set(getTimeAtFraction(range, clamp((touchX - TRACK_INSET) / width, 0, 1)));
+  }
+
+  const panGesture = usePanGesture({
+    testID: 'scrubber',
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: ({ x }) => {
+      movePlayhead(x);
+      scheduleOnRN(pausePlayback);
+    },
+    onActivate: ({ x }) => movePlayhead(x),
+    onUpdate: ({ x }) => movePlayhead(x),
+  });
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View collapsable={false} style={styles.touchArea}>
+        <View style={styles.timeline} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+          {pinnedEvents.map(event => (
+            <TimelinePin
+              key={event.id}
+              event={event}
+              x={getRangeFraction(range, event.timeUtc) * width}
+              onPress={() => onPinPress(event)}
+            />
+          ))}
+          <ScrubberAdjustable timeline={timeline} player={player}>
+            <TimelineProgress timeline={timeline} player={player} width={width} />
+          </ScrubberAdjustable>
+          <TimelineTickLabels range={range} width={width} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { paddingHorizontal: TRACK_INSET },
+  timeline: { paddingTop: PIN_ROW_HEIGHT },
+});

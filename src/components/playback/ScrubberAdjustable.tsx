@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { AdjustableView } from '@/components/ui/AdjustableView';
+import { clamp } from '@/domain/math';
+
+import type { PlaybackProps } from './playbackProps';
+import { formatPlayedCount, formatPlayheadTime } from './playheadText';
+
+/** Presents `children` to screen readers as a slider, whose step is one second of playback. */
+export function ScrubberAdjustable({
+  timeline,
+  player,
+  children,
+}: PropsWithChildren<PlaybackProps>): ReactElement {
+  const { t } = useTranslation();
+  const playheadUtc = useStore(player.sampledPlayhead);
+  const time = formatPlayheadTime(timeline, playheadUtc);
+  const playedCount = formatPlayedCount(timeline, playheadUtc);
+
+  function adjustPlayhead(stepCount: number): void {
+    const timeUtc = player.playheadUtc.get() + stepCount * player.speed.timelineMsPerSecond;
+    player.seekToTime(clamp(timeUtc, timeline.range.fromUtc, timeline.range.toUtc));
+  }
+
+  return (
+    <AdjustableView
+      label={t('playback.scrubber')}
+      valueText={`${time}, ${playedCount}`}
+      onAdjust={adjustPlayhead}
+    >
+      {children}
+    </AdjustableView>
+  );
+}

@@ -1,0 +1,25 @@
+import { getTimeScale } from '@/domain/playback/playbackSpeed';
+import { countEventsUntil, type Timeline } from '@/domain/playback/timeline';
+import { i18n } from '@/i18n/i18n';
+import { formatZonedTime } from '@/i18n/timeFormat';
+
+/** As precise as can be read at the timeline's speeds. */
+export function formatPlayheadTime({ range }: Timeline, playheadUtc: number): string {
+  switch (getTimeScale(range)) {
+    case 'years':
+      return formatZonedTime(playheadUtc, 'monthYear', 'UTC');
+    case 'months':
+      return formatZonedTime(playheadUtc, 'date', 'UTC');
+    default:
+      return i18n.t('playback.utcTime', {
+        time: formatZonedTime(playheadUtc, 'dayMonthClock', 'UTC'),
+      });
+  }
+}
+
+export function formatPlayedCount({ events }: Timeline, playheadUtc: number): string {
+  return i18n.t('playback.playedCount', {
+    played: countEventsUntil(events, playheadUtc),
+    count: events.length,
+  });
+}

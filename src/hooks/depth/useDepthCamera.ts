@@ -1,0 +1,33 @@
+import { useCallback, useEffect } from 'react';
+
+import { getDepthFraming, type DepthAngle } from '@/domain/depth/depthFraming';
+import type { DepthSlice } from '@/domain/depthSlice';
+import { useAppStore } from '@/hooks/useAppContext';
+
+/**
+ * Frames `slice` from `angle`, and restores the earlier pose on unmount. Returns the function that
+ * frames it again after a gesture.
+ */
+export function useDepthCamera(slice: DepthSlice, angle: DepthAngle): () => void {
+  const controller = useAppStore('globe', state => state.controller);
+  const insets = useAppStore('globe', state => state.insets);
+
+  useEffect(() => {
+    if (!controller) {
+      return undefined;
+    }
+    const entryPose = controller.getCameraPose();
+    // The pose is below the surface when the view is reopened during the flight out of it.
+    return () => controller.flyTo({ ...entryPose, targetDepthKm: 0 });
+  }, [controller]);
+
+  const frameSlice = useCallback(() => {
+    const { widthKm, heightKm, ...pose } = getDepthFraming(slice, angle);
+    controller?.flyTo({ ...pose, distanceKm: controller.getDistanceToFitKm(widthKm, heightKm) });
+  }, [controller, slice, angle]);
+
+  // The distance that fits depends on `insets`.
+  useEffect(frameSlice, [frameSlice, insets]);
+
+  return frameSlice;
+}

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+
+import { filterEvents } from '@/domain/filterEvents';
+import { getWindowCriteria } from '@/domain/playback/playbackWindow';
+import { buildTimeline, type Timeline } from '@/domain/playback/timeline';
+import { useActiveFilter, useActiveRegion } from '@/hooks/useActiveFilter';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFilteredEvents } from '@/hooks/useFilteredEvents';
+
+import type { WindowSelection } from './useWindowSelection';
+
+interface FilteredTimeline {
+  timeline: Timeline;
+  isFiltered: boolean;
+}
+
+export function useTimeline({ window, range, events }: WindowSelection): FilteredTimeline {
+  const activeFilter = useActiveFilter();
+  const box = useActiveRegion()?.bbox ?? null;
+  const customRangeEvents = useFilteredEvents();
+  const cachedEvents = useAppStore('catalog', state => state.events);
+  const candidates = events ?? (window === 'custom' ? customRangeEvents : cachedEvents);
+
+  return useMemo(() => {
+    const criteria = getWindowCriteria(window, activeFilter);
+    const matches = criteria
+      ? filterEvents(candidates, criteria, { timeRange: range, box })
+      : candidates;
+    return { timeline: buildTimeline(matches, range), isFiltered: criteria !== null };
+  }, [window, range, candidates, activeFilter, box]);
+}
