@@ -1,6 +1,7 @@
 import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from './geodesy';
 import { toRadians } from './math';
 import type { QuakeEvent } from './quakeEvent';
+import type { Steps } from './steps';
 import { DAY_MS, type TimeRange } from './time';
 
 export interface Sequence {
@@ -19,6 +20,7 @@ const LONG_RUPTURE_MAGNITUDE = 7.5;
 
 /** The spatial index has cells of one degree. */
 const GRID_COLUMN_COUNT = 360;
+const EVENTS_PER_STEP = 250;
 
 /** Gardner and Knopoff (1974), or the rupture length of Wells and Coppersmith (1994) if longer. */
 export function getSequenceRadiusKm(magnitude: number): number {
@@ -76,9 +78,9 @@ function isInsideWindow(sequence: Sequence, event: QuakeEvent): boolean {
 
 /**
  * Assigns each earthquake to the strongest mainshock whose window contains it.
- * An earthquake outside every window is a mainshock, possibly alone in its sequence.
+ * An earthquake outside every window is a mainshock. Omits mainshocks that remain alone.
  */
-export function groupSequences(events: readonly QuakeEvent[]): Sequence[] {
+export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]> {
   const earthquakes = events
     .filter(event => event.kind === 'earthquake')
     .sort((first, second) => second.magnitude - first.magnitude || first.timeUtc - second.timeUtc);
@@ -97,7 +99,7 @@ export function groupSequences(events: readonly QuakeEvent[]): Sequence[] {
     });
   }
 
-  earthquakes.forEach(event => {
+  function assignEvent(event: QuakeEvent): void {
     const cellSequences = sequencesByCell.get(getCellKey(event.latitude, event.longitude));
     const sequence = cellSequences?.find(candidate => isInsideWindow(candidate, event));
     if (sequence) {
@@ -105,19 +107,22 @@ export function groupSequences(events: readonly QuakeEvent[]): Sequence[] {
     } else {
       addSequence(createSequence(event));
     }
-  });
-  return sequences;
+  }
+
+  for (let index = 0; index < earthquakes.length; index += EVENTS_PER_STEP) {
+    yield;
+    earthquakes.slice(index, index + EVENTS_PER_STEP).forEach(assignEvent);
+  }
+  return sequences.filter(sequence => sequence.events.length > 1);
 }
 
-/** Null when no other earthquake is grouped with `event`. */
-export function findSequence(sequences: readonly Sequence[], event: QuakeEvent): Sequence | null {
-  return (
-    sequences.find(
-      sequence =>
-        sequence.events.length > 1 &&
-        isInsideWindow(sequence, event) &&
-        sequence.events.some(member => member.id === event.id),
-    ) ?? null
+export function findSequence(
+  sequences: readonly Sequence[],
+  event: QuakeEvent,
+): Sequence | undefined {
+  return sequences.find(
+    sequence =>
+      isInsideWindow(sequence, event) && sequence.events.some(({ id }) => id === event.id),
   );
 }
 

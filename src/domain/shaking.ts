@@ -1,5 +1,5 @@
+import { getDepthClass } from './depthClass';
 import { getDistanceKm, type Coordinates } from './geodesy';
-import { clamp } from './math';
 import type { Report } from './quakeEvent';
 
 /** Modified Mercalli levels that people notice, from intensity 2 upward. */
@@ -21,9 +21,8 @@ export interface Shaking {
 /** The equation diverges near zero distance, where M2.5 gives intensity 10. */
 const MIN_DISTANCE_KM = 5;
 const MAX_DISTANCE_KM = 1000;
-const MAX_DEPTH_KM = 300;
 const FAR_FIELD_DISTANCE_KM = 50;
-const FITTED_RANGE = { minMagnitude: 5, maxMagnitude: 7.9, maxDistanceKm: 300, maxDepthKm: 70 };
+const FITTED_RANGE = { minMagnitude: 5, maxMagnitude: 7.9, maxDistanceKm: 300 };
 
 /** Allen, Wald and Worden (2012), hypocentral form: shallow crust, no site effects. */
 export function predictIntensity(magnitude: number, hypocentralDistanceKm: number): number {
@@ -39,7 +38,7 @@ function createShaking(intensity: number | null, basis: ShakingBasis): Shaking |
     return null;
   }
   const levelIndex = Math.round(intensity) - FIRST_LEVEL_INTENSITY;
-  const level = INTENSITY_LEVELS[clamp(levelIndex, 0, INTENSITY_LEVELS.length - 1)];
+  const level = INTENSITY_LEVELS[Math.min(levelIndex, INTENSITY_LEVELS.length - 1)];
   return { intensity, level, basis };
 }
 
@@ -49,7 +48,7 @@ function createShaking(intensity: number | null, basis: ShakingBasis): Shaking |
  */
 export function estimateShaking(report: Report, site: Coordinates): Shaking | null {
   const { kind, magnitude, depthKm } = report;
-  if (kind !== 'earthquake' || depthKm === null || depthKm > MAX_DEPTH_KM) {
+  if (kind !== 'earthquake' || depthKm === null || getDepthClass(depthKm) === 'deep') {
     return null;
   }
   const distanceKm = Math.hypot(getDistanceKm(site, report), depthKm);
@@ -60,7 +59,7 @@ export function estimateShaking(report: Report, site: Coordinates): Shaking | nu
     magnitude >= FITTED_RANGE.minMagnitude &&
     magnitude <= FITTED_RANGE.maxMagnitude &&
     distanceKm <= FITTED_RANGE.maxDistanceKm &&
-    depthKm <= FITTED_RANGE.maxDepthKm;
+    getDepthClass(depthKm) === 'shallow';
   const intensity = predictIntensity(magnitude, distanceKm);
   return createShaking(intensity, isInFittedRange ? 'estimated' : 'rough');
 }

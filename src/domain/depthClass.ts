@@ -1,0 +1,18 @@
+export type DepthClass = 'shallow' | 'intermediate' | 'deep';
+
+export const MAX_SHALLOW_DEPTH_KM = 70;
+const MAX_INTERMEDIATE_DEPTH_KM = 300;
+
+/** Depths that an agency assigns when its data do not constrain the depth. */
+const DEFAULT_DEPTHS_KM = [10, 35];
+
+export function getDepthClass(depthKm: number): DepthClass {
+  if (depthKm <= MAX_SHALLOW_DEPTH_KM) {
+    return 'shallow';
+  }
+  return depthKm <= MAX_INTERMEDIATE_DEPTH_KM ? 'intermediate' : 'deep';
+}
+
+export function isDefaultDepth(depthKm: number): boolean {
+  return DEFAULT_DEPTHS_KM.includes(depthKm);
+}

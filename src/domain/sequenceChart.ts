@@ -1,0 +1,104 @@
+import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from './magnitude';
+import type { QuakeEvent } from './quakeEvent';
+import type { Sequence } from './sequence';
+import { getRangeFraction, MINUTE_MS, type TimeRange } from './time';
+
+const TIME_MARGIN_FRACTION = 0.04;
+const MIN_TIME_MARGIN_MS = 10 * MINUTE_MS;
+
+/** One dot is drawn per cell of this many points, which bounds the count by the plot's area. */
+const DOT_CELL_SIZE = 4;
+
+const MAX_PEAK_COUNT = 4;
+const PEAK_CANDIDATE_COUNT = 12;
+/** The size of a label, in points. */
+const MIN_PEAK_SEPARATION = { x: 36, y: 28 };
+
+export interface PlotSize {
+  width: number;
+  height: number;
+}
+
+/** Points from the top left of the plot. */
+export interface ChartPoint {
+  event: QuakeEvent;
+  x: number;
+  y: number;
+}
+
+export interface SequenceChartLayout {
+  timeRange: TimeRange;
+  gridLines: { magnitude: number; y: number }[];
+  /** Parallel to `MAGNITUDE_CLASS_MINIMUMS`. */
+  dotsByClass: ChartPoint[][];
+  /** The labeled points: the selected event, then the strongest whose labels do not overlap. */
+  peaks: ChartPoint[];
+}
+
+function getPaddedTimeRange(events: readonly QuakeEvent[]): TimeRange {
+  const firstUtc = events.reduce((minimum, event) => Math.min(minimum, event.timeUtc), Infinity);
+  const lastUtc = events.reduce((maximum, event) => Math.max(maximum, event.timeUtc), -Infinity);
+  const marginMs = Math.max(MIN_TIME_MARGIN_MS, (lastUtc - firstUtc) * TIME_MARGIN_FRACTION);
+  return { fromUtc: firstUtc - marginMs, toUtc: lastUtc + marginMs };
+}
+
+function isSeparated(first: ChartPoint, second: ChartPoint): boolean {
+  return (
+    Math.abs(first.x - second.x) >= MIN_PEAK_SEPARATION.x ||
+    Math.abs(first.y - second.y) >= MIN_PEAK_SEPARATION.y
+  );
+}
+
+function selectPeaks(candidates: readonly ChartPoint[]): ChartPoint[] {
+  const peaks: ChartPoint[] = [];
+  for (const candidate of candidates) {
+    if (peaks.every(peak => isSeparated(peak, candidate))) {
+      peaks.push(candidate);
+    }
+  }
+  return peaks.slice(0, MAX_PEAK_COUNT);
+}
+
+function selectDots(points: readonly ChartPoint[]): ChartPoint[][] {
+  const dotsByClass = MAGNITUDE_CLASS_MINIMUMS.map((): ChartPoint[] => []);
+  const occupiedCells = new Set<string>();
+  points.forEach(point => {
+    const cellKey = `${Math.round(point.x / DOT_CELL_SIZE)},${Math.round(point.y / DOT_CELL_SIZE)}`;
+    if (!occupiedCells.has(cellKey)) {
+      occupiedCells.add(cellKey);
+      dotsByClass[getMagnitudeClassIndex(point.event.magnitude)].push(point);
+    }
+  });
+  return dotsByClass;
+}
+
+/** Magnitude against time, with the mainshock at or near the top of the plot. */
+export function layOutSequenceChart(
+  { mainshock, events }: Sequence,
+  selectedEvent: QuakeEvent,
+  { width, height }: PlotSize,
+): SequenceChartLayout {
+  const timeRange = getPaddedTimeRange(events);
+  const minMagnitude = Math.floor(events[events.length - 1].magnitude);
+  const magnitudeSpan = Math.max(1, mainshock.magnitude - minMagnitude);
+
+  function getY(magnitude: number): number {
+    return height * (1 - (magnitude - minMagnitude) / magnitudeSpan);
+  }
+
+  function createPoint(event: QuakeEvent): ChartPoint {
+    const x = width * getRangeFraction(timeRange, event.timeUtc);
+    return { event, x, y: getY(event.magnitude) };
+  }
+
+  const points = events.map(createPoint);
+  return {
+    timeRange,
+    gridLines: Array.from({ length: Math.floor(magnitudeSpan) + 1 }, (_, index) => ({
+      magnitude: minMagnitude + index,
+      y: getY(minMagnitude + index),
+    })),
+    dotsByClass: selectDots(points),
+    peaks: selectPeaks([createPoint(selectedEvent), ...points.slice(0, PEAK_CANDIDATE_COUNT)]),
+  };
+}
