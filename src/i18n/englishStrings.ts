@@ -16,7 +16,9 @@ import { ruleEditor } from './en/ruleEditor';
 import { safety } from './en/safety';
 import { savedLocations } from './en/savedLocations';
 import { search } from './en/search';
+import { sequence } from './en/sequence';
 import { settings } from './en/settings';
+import { shaking } from './en/shaking';
 
 export const ENGLISH_STRINGS = {
   about,
@@ -37,5 +39,7 @@ export const ENGLISH_STRINGS = {
   safety,
   savedLocations,
   search,
+  sequence,
   settings,
+  shaking,
 };

@@ -1,8 +1,79 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
+import { EventActions } from '@/components/event/EventActions';
+import { EventDetails } from '@/components/event/EventDetails';
+import { EventHeading } from '@/components/event/EventHeading';
+import { EventBodySkeleton, EventHeadingSkeleton } from '@/components/event/EventSkeleton';
+import { EventTiles } from '@/components/event/EventTiles';
+import { MissingEvent } from '@/components/event/MissingEvent';
+import { OverlappingEvents } from '@/components/event/OverlappingEvents';
+import { useEventLookup } from '@/components/event/useEventLookup';
+import { useFlyToEvent } from '@/components/event/useFlyToEvent';
+import { useGlobeSelection } from '@/components/event/useGlobeSelection';
+import { SequenceSection } from '@/components/sequence/SequenceSection';
+import { Sheet, type SheetController } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
+import { getDisplayedEvent } from '@/domain/eventLookup';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { getPeakShaking } from '@/domain/shaking';
+import { useActiveFilter } from '@/hooks/useActiveFilter';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function EventScreen(): ReactElement {
-  return <Sheet size="half" header={<SheetHeader title="Event" />} />;
+export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactElement {
+  const { eventId, nearbyEventIds } = route.params;
+  const { match, missingReason, retryLookup } = useEventLookup(eventId);
+  const filter = useActiveFilter();
+  const flyToEvent = useFlyToEvent();
+  const sheet = useRef<SheetController>(null);
+  const [isSheetAtRest, setIsSheetAtRest] = useState(false);
+
+  const displayedEvent = match && getDisplayedEvent(match.event, filter);
+  const isLoading = !match && !missingReason;
+  useGlobeSelection(displayedEvent);
+
+  function handleFlyToPress(event: QuakeEvent): void {
+    sheet.current?.collapseSheet();
+    flyToEvent(event);
+  }
+
+  function showEvent(event: QuakeEvent, otherEventIds?: string[]): void {
+    sheet.current?.collapseSheet();
+    navigation.setParams({ eventId: event.id, nearbyEventIds: otherEventIds });
+  }
+
+  return (
+    <Sheet
+      ref={sheet}
+      size="half"
+      header={
+        <SheetHeader>
+          {isLoading && <EventHeadingSkeleton />}
+          {displayedEvent && <EventHeading event={displayedEvent} />}
+        </SheetHeader>
+      }
+      onRestChange={setIsSheetAtRest}
+      testID="event-sheet"
+    >
+      {isLoading && <EventBodySkeleton />}
+      {missingReason && <MissingEvent reason={missingReason} onRetry={retryLookup} />}
+      {displayedEvent && (
+        <>
+          <EventTiles report={displayedEvent} peakShaking={getPeakShaking(match.event)} />
+          <EventActions
+            report={displayedEvent}
+            onFlyToPress={() => handleFlyToPress(displayedEvent)}
+          />
+          {nearbyEventIds && (
+            <OverlappingEvents
+              {...match}
+              eventIds={nearbyEventIds}
+              onEventPress={event => showEvent(event, [eventId, ...nearbyEventIds])}
+            />
+          )}
+          <EventDetails event={match.event} displayedReport={displayedEvent} />
+          <SequenceSection {...match} isSheetAtRest={isSheetAtRest} onMainshockPress={showEvent} />
+        </>
+      )}
+    </Sheet>
+  );
 }

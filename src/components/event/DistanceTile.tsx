@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import {
+  getBearingDegrees,
+  getCompassPoint,
+  getDistanceKm,
+  type Coordinates,
+} from '@/domain/geodesy';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLocationRequest } from '@/hooks/useLocationRequest';
+import { useUserPosition } from '@/hooks/useUserPosition';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
+
+import { FactTile } from './FactTile';
+
+function EnableLocationTile(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const requestLocation = useLocationRequest();
+  return (
+    <ScalePressable
+      aria-label={`${t('event.distance.prompt')} ${t('event.distance.enableLocation')}`}
+      onPress={requestLocation}
+      style={[styles.prompt, { borderColor: colors.strongFill }]}
+    >
+      <AppText variant="caption" color="secondaryText">
+        {t('event.distance.prompt')}
+      </AppText>
+      <Icon name="navigation" size={18} />
+      <AppText variant="caption">{t('event.distance.enableLocation')}</AppText>
+    </ScalePressable>
+  );
+}
+
+/** Without a position it renders nothing, unless the permission was never requested. */
+export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDistanceValue, unitLabel } = useFormatters();
+  const userPosition = useUserPosition();
+  const locationStatus = useAppStore('location', state => state.status);
+
+  if (!userPosition) {
+    return locationStatus === 'notRequested' ? <EnableLocationTile /> : null;
+  }
+  const bearingDegrees = getBearingDegrees(userPosition, epicenter);
+  return (
+    <FactTile
+      label={t('event.distance.label')}
+      value={formatDistanceValue(getDistanceKm(userPosition, epicenter))}
+      suffix={unitLabel}
+      caption={t('event.distance.fromUser', { direction: getCompassPoint(bearingDegrees) })}
+      captionIcon={
+        <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
+          <Icon name="navigation-2" size={12} color="secondaryText" />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    padding: spacing.md - 1,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { getAgencyPageUrl } from '@/domain/agencyPage';
+import type { Report } from '@/domain/quakeEvent';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatShareText } from '@/i18n/eventFormat';
+import { spacing } from '@/theme/tokens';
+
+import { useOpenAgencyPage } from './useOpenAgencyPage';
+
+interface EventActionsProps {
+  report: Report;
+  onFlyToPress: () => void;
+}
+
+export function EventActions({ report, onFlyToPress }: EventActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const formatters = useFormatters();
+  const openAgencyPage = useOpenAgencyPage();
+  const showToast = useAppStore('toast', state => state.showToast);
+  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  const pageUrl = getAgencyPageUrl(report);
+
+  function handleSharePress(): void {
+    sharing
+      .shareText(formatShareText(report, formatters))
+      .catch(() => showToast({ message: t('event.shareFailed') }));
+  }
+
+  return (
+    <View style={styles.actions}>
+      {hasGlobe && (
+        <Button
+          label={t('event.flyTo')}
+          icon="crosshair"
+          variant="filled"
+          onPress={onFlyToPress}
+          style={styles.flyToButton}
+        />
+      )}
+      {pageUrl && (
+        <Button
+          label={t('event.openAgencyPage')}
+          variant={hasGlobe ? 'tonal' : 'filled'}
+          onPress={() => openAgencyPage(pageUrl)}
+          style={styles.pageButton}
+        />
+      )}
+      <IconButton icon="share" label={t('event.share')} onPress={handleSharePress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flyToButton: { flexGrow: 1 },
+  pageButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});

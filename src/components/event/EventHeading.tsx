@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
+import { AppText } from '@/components/ui/AppText';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNowMs } from '@/hooks/useNowMs';
+import { formatMagnitudeType } from '@/i18n/eventFormat';
+import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { formatTimeAgo } from '@/i18n/timeFormat';
+import { spacing } from '@/theme/tokens';
+
+/** A longer name takes a smaller type size, which keeps the actions visible at half height. */
+const MAX_HEADLINE_LENGTH = 18;
+
+export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPlace, formatPlaceParts } = useFormatters();
+  const nowMs = useNowMs();
+
+  const { offset, name } = formatPlaceParts(event.place);
+  const magnitudeType = event.magType && formatMagnitudeType(event.magType);
+  const kindLabel = event.kind !== 'earthquake' && t(`common.eventKind.${event.kind}`);
+  const details = joinDetails(
+    kindLabel,
+    formatTimeAgo(event.timeUtc, nowMs),
+    t(`common.agency.${event.source}`),
+  );
+  const label = joinDetails(
+    t('common.magnitudeLabel', { magnitude: formatMagnitude(event.magnitude) }),
+    magnitudeType,
+    formatPlace(event.place),
+    details,
+  );
+
+  return (
+    <View accessible role="heading" aria-label={label} style={styles.heading}>
+      <MagnitudeBadge magnitude={event.magnitude} caption={magnitudeType} isLarge />
+      <View style={styles.texts}>
+        <AppText variant="label" color="secondaryText" isCompact numberOfLines={4}>
+          {offset && `${offset}\n`}
+          <AppText variant={name.length > MAX_HEADLINE_LENGTH ? 'section' : 'headline'} isCompact>
+            {name}
+          </AppText>
+        </AppText>
+        <AppText color="secondaryText" isCompact>
+          {details}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

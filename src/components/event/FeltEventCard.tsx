@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EventCard } from '@/components/globe/EventCard';
+import { IconButton } from '@/components/ui/IconButton';
+import type { FeltEvent } from '@/domain/feltEvent';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNowMs } from '@/hooks/useNowMs';
+import { formatShaking } from '@/i18n/eventFormat';
+import { joinDetails } from '@/i18n/textFormat';
+import { formatTimeAgo } from '@/i18n/timeFormat';
+import { spacing } from '@/theme/tokens';
+
+export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+  const nowMs = useNowMs();
+
+  const { event, savedLocation, distanceKm } = feltEvent;
+  const shaking = formatShaking(feltEvent.shaking);
+  const distance = formatDistance(distanceKm);
+  const title = savedLocation
+    ? t('shaking.atLocation', { shaking, name: savedLocation.name })
+    : t('shaking.atUser', { shaking });
+  const detail = joinDetails(
+    formatTimeAgo(event.timeUtc, nowMs),
+    savedLocation
+      ? t('shaking.distanceFromLocation', { distance, name: savedLocation.name })
+      : t('formats.distanceAway', { distance }),
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.card}>
+        <EventCard event={event} title={title} detail={detail} testID="felt-event" />
+      </View>
+      <IconButton
+        icon="life-buoy"
+        label={t('safety.title')}
+        onPress={() => navigation.navigate('Safety')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  card: { flex: 1 },
+});

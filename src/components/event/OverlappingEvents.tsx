@@ -1,0 +1,66 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { findEventsByIds, type EventMatch } from '@/domain/eventLookup';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useNowMs } from '@/hooks/useNowMs';
+import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { formatTimeAgo } from '@/i18n/timeFormat';
+import { spacing } from '@/theme/tokens';
+
+const MAX_CHIP_COUNT = 10;
+
+interface OverlappingEventsProps extends EventMatch {
+  eventIds: readonly string[];
+  onEventPress: (event: QuakeEvent) => void;
+}
+
+/** Offers the other markers that were under the tap. */
+export function OverlappingEvents({
+  event,
+  loadedEvents,
+  eventIds,
+  onEventPress,
+}: OverlappingEventsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const tappedEvents = useMemo(
+    () => findEventsByIds(loadedEvents, eventIds),
+    [loadedEvents, eventIds],
+  );
+  const otherEvents = tappedEvents.filter(other => other !== event).slice(0, MAX_CHIP_COUNT);
+
+  if (otherEvents.length === 0) {
+    return null;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      <AppText color="secondaryText">{t('event.overlappingEvents')}</AppText>
+      {otherEvents.map(other => (
+        <Chip
+          key={other.id}
+          label={joinDetails(
+            t('event.magnitude', { magnitude: formatMagnitude(other.magnitude) }),
+            formatTimeAgo(other.timeUtc, nowMs),
+          )}
+          isOutlined
+          onPress={() => onEventPress(other)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Scrolls to the edges of the sheet, and cancels the chips' invisible touch padding.
+  strip: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { findEventInLists, type EventMatch } from '@/domain/eventLookup';
+import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { useAppStore, useStores } from '@/hooks/useAppContext';
+
+export type MissingReason = 'withdrawn' | 'notFound' | 'unreachable';
+
+interface EventLookup {
+  match: EventMatch | null;
+  /** Why there is no `match`; null while the event may still load. */
+  missingReason: MissingReason | null;
+  retryLookup: () => void;
+}
+
+/** Finds the event by any report id, and follows it when its reports change. */
+export function useEventLookup(eventId: string): EventLookup {
+  const { catalog } = useStores();
+  const cachedEvents = useAppStore('catalog', state => state.events);
+  const rangeEvents = useAppStore('customRange', state => state.events);
+  const sceneEvents = useAppStore('globe', state => state.modeScene?.events);
+  const isBackfilling = useAppStore('catalog', state => state.backfillProgress !== null);
+  const hasFailedSource = useAppStore('catalog', state =>
+    SOURCES.some(source => state.fetchStates[source].lastError !== null),
+  );
+  const [lastFound, setLastFound] = useState<{ eventId: string; event: QuakeEvent } | null>(null);
+  const [refreshedEventId, setRefreshedEventId] = useState<string | null>(null);
+  const lastEvent = lastFound?.eventId === eventId ? lastFound.event : null;
+
+  const match = useMemo(() => {
+    // The report that `eventId` names can be withdrawn while its partner remains.
+    const knownIds = lastEvent ? getEventReports(lastEvent).map(report => report.id) : [];
+    return findEventInLists([cachedEvents, rangeEvents, sceneEvents], [eventId, ...knownIds]);
+  }, [cachedEvents, rangeEvents, sceneEvents, eventId, lastEvent]);
+  if (match && match.event !== lastEvent) {
+    setLastFound({ eventId, event: match.event });
+  }
+
+  const needsRefresh = !match && !lastEvent && refreshedEventId !== eventId;
+  useEffect(() => {
+    if (needsRefresh) {
+      const { loadCachedDays, refresh } = catalog.getState();
+      Promise.all([loadCachedDays(), refresh()]).then(() => setRefreshedEventId(eventId));
+    }
+  }, [catalog, eventId, needsRefresh]);
+
+  function getMissingReason(): MissingReason | null {
+    if (match || needsRefresh) {
+      return null;
+    }
+    if (lastEvent) {
+      return 'withdrawn';
+    }
+    if (hasFailedSource) {
+      return 'unreachable';
+    }
+    return isBackfilling ? null : 'notFound';
+  }
+
+  return { match, missingReason: getMissingReason(), retryLookup: () => setRefreshedEventId(null) };
+}

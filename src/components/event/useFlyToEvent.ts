@@ -1,0 +1,32 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useStores } from '@/hooks/useAppContext';
+
+/** A camera that is already nearer keeps its distance. */
+const MAX_CAMERA_DISTANCE_KM = 4500;
+
+/** Returns a function that centers the globe on an event and removes the screens that hide it. */
+export function useFlyToEvent(): (event: QuakeEvent) => void {
+  const navigation = useNavigation();
+  const { globe } = useStores();
+  const isOverGlobe = useNavigationState(state => state.routes.at(-2)?.name === 'Globe');
+
+  return ({ id, latitude, longitude, depthKm }) => {
+    if (!isOverGlobe) {
+      // A new Event route, because iOS cannot remove a modal from beneath another.
+      navigation.navigate('Globe', undefined, { pop: true });
+      navigation.navigate('Event', { eventId: id });
+    }
+    const { controller, mode } = globe.getState();
+    const target = { latitude, longitude };
+    if (mode.kind === 'depth') {
+      controller?.flyTo({ target, targetDepthKm: depthKm ?? 0 });
+    } else {
+      controller?.flyTo({
+        target,
+        distanceKm: Math.min(controller.getCameraPose().distanceKm, MAX_CAMERA_DISTANCE_KM),
+      });
+    }
+  };
+}

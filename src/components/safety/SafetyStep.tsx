@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
+
+interface SafetyStepProps {
+  stepNumber: number;
+  title: string;
+  detail: string;
+}
+
+/** A numbered instruction, as one row of a `RowGroup`. */
+export function SafetyStep({ stepNumber, title, detail }: SafetyStepProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card accessible style={styles.step}>
+      <View style={[styles.number, { backgroundColor: colors.accent }]}>
+        <AppText variant="button" color="onAccent" isCompact>
+          {stepNumber}
+        </AppText>
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="section">{title}</AppText>
+        <AppText color="secondaryText">{detail}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.inner,
+  },
+  number: {
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+});

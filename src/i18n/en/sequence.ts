@@ -1,0 +1,14 @@
+export const sequence = {
+  role: { foreshock: 'Foreshock', mainshock: 'Mainshock', aftershock: 'Aftershock' },
+  foreshockCount_one: '{{count, number}} foreshock',
+  foreshockCount_other: '{{count, number}} foreshocks',
+  aftershockCount_one: '{{count, number}} aftershock',
+  aftershockCount_other: '{{count, number}} aftershocks',
+  radius: 'Within {{distance}}',
+  chartLabel:
+    'Chart of magnitude against time: {{count, number}} earthquakes, up to M{{magnitude}}',
+  mainshockLink: 'M{{magnitude}} mainshock',
+  replay: 'Replay on the globe',
+  isolated: 'No foreshocks or aftershocks among the loaded earthquakes.',
+  footnote: 'Grouped by distance and time among the loaded earthquakes. This is not a forecast.',
+} as const;

@@ -1,0 +1,25 @@
+export const shaking = {
+  level: {
+    II: 'Weak',
+    III: 'Weak',
+    IV: 'Light',
+    V: 'Moderate',
+    VI: 'Strong',
+    VII: 'Very strong',
+    VIII: 'Severe',
+    IX: 'Violent',
+    X: 'Extreme',
+  },
+  description: {
+    modelled: '{{strength}} shaking modelled by USGS',
+    reported: '{{strength}} shaking reported to USGS',
+    estimated: '{{strength}} shaking estimated',
+    rough: '{{strength}} shaking roughly estimated',
+  },
+  basis: { modelled: 'USGS', reported: 'reported', estimated: 'estimated', rough: 'rough est.' },
+  peak: 'Peak shaking',
+  atUser: '{{shaking}} here',
+  atLocation: '{{shaking}} in {{name}}',
+  distanceFromLocation: '{{distance}} from {{name}}',
+  footnote: 'Estimated from magnitude, depth and distance. Soft ground can shake much harder.',
+} as const;

@@ -1,0 +1,145 @@
+import { act } from '@testing-library/react-native';
+
+import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { createReport } from '../../support/factories';
+import { pressButton } from '../../support/renderApp';
+
+describe('acceptance check 2: tapping a marker', () => {
+  it('gives a haptic tick', async () => {
+    const { services } = await renderEventSheet();
+
+    expect(services.device.hapticEffects).toEqual(['tick']);
+  });
+
+  it('shows magnitude, depth, coordinates, UTC time, local time and source', async () => {
+    await renderEventSheet(
+      {
+        magnitude: 5.6,
+        magType: 'mww',
+        depthKm: 35.2,
+        latitude: -33.4567,
+        longitude: -70.6,
+        timeUtc: Date.parse('2026-10-10T01:15:09Z'),
+      },
+      { timeZone: 'Asia/Kolkata' },
+    );
+
+    const sheet = withinSheet();
+    expect(sheet.getByRole('heading', { name: /^Magnitude 5.6 · Mww · .* · USGS$/ })).toBeVisible();
+    expect(sheet.getByText('35 km')).toBeVisible();
+    expect(sheet.getByLabelText('Coordinates, 33.457° S, 70.600° W')).toBeVisible();
+    expect(sheet.getByLabelText('UTC, 10 Oct 2026, 01:15:09 UTC')).toBeVisible();
+    expect(sheet.getByLabelText('Local time, 9 Oct 2026, 22:15:09 UTC−3')).toBeVisible();
+    expect(sheet.getByLabelText('Your time, 10 Oct 2026, 06:45:09 UTC+5:30')).toBeVisible();
+  });
+});
+
+describe('distance', () => {
+  it('acceptance check 3: from 35, 139 an event at 36, 140 is 143 km NE', async () => {
+    await renderEventSheet(
+      { latitude: 36, longitude: 140 },
+      { location: { latitude: 35, longitude: 139 } },
+    );
+
+    expect(withinSheet().getByText('143 km')).toBeVisible();
+    expect(withinSheet().getByText('NE of you')).toBeVisible();
+  });
+
+  it('takes the short way across 180°', async () => {
+    await renderEventSheet(
+      { latitude: -18, longitude: -179.5 },
+      { location: { latitude: -18.14, longitude: 178.44 } },
+    );
+
+    expect(withinSheet().getByText('218 km')).toBeVisible();
+    expect(withinSheet().getByText('E of you')).toBeVisible();
+  });
+
+  it('acceptance check 4: with location denied, no distance is shown', async () => {
+    await renderEventSheet({}, { location: 'denied' });
+
+    expect(withinSheet().queryByText(/^Distance$|of you$|Use my location/)).toBeNull();
+  });
+
+  it('offers location when it was never requested', async () => {
+    await renderEventSheet();
+
+    await pressButton(/Use my location/);
+
+    expect(await withinSheet().findByText('NE of you')).toBeVisible();
+  });
+});
+
+describe('time', () => {
+  it.each([
+    ['2026-10-25T00:30:00Z', '02:30:00 UTC+2'],
+    ['2026-10-25T01:30:00Z', '02:30:00 UTC+1'],
+  ])('shows %s in Rome as %s', async (isoTime, expected) => {
+    await renderEventSheet(
+      { timeUtc: Date.parse(isoTime) },
+      { timeZone: 'Europe/Rome', nowMs: Date.parse('2026-10-25T03:00:00Z') },
+    );
+
+    expect(withinSheet().getByLabelText(`Your time, 25 Oct 2026, ${expected}`)).toBeVisible();
+  });
+
+  it('gives the offset of the nautical zone in the open ocean', async () => {
+    await renderEventSheet({ latitude: 23, longitude: -45 });
+
+    expect(withinSheet().getByLabelText(/^Local time, .* UTC−3$/)).toBeVisible();
+  });
+});
+
+describe('other fields', () => {
+  it.each(['45 km SE of Honshu, Japan', '45km SE of Honshu, Japan'])(
+    'converts "%s" to miles',
+    async place => {
+      const { stores } = await renderEventSheet({ place });
+
+      await act(() => stores.settings.getState().updateSettings({ units: 'mi' }));
+
+      expect(withinSheet().getByText('28 mi SE of Honshu, Japan')).toBeVisible();
+    },
+  );
+
+  it.each([
+    [{ place: null }, 'Unnamed location'],
+    [{ depthKm: null }, 'Unknown'],
+    [{ depthKm: -1.2 }, 'Above sea level'],
+    [{ depthKm: 550 }, 'Deep'],
+    [{ depthKm: 10 }, /^A depth of 10 km is often an agency’s default/],
+    [{ kind: 'explosion' }, /^Explosion/],
+    [{ kind: 'landslide' }, /^Landslide/],
+    [{ feltReportCount: 1860 }, '1,860'],
+    [{ impactLevel: 'orange' }, 'Orange impact level'],
+    [{ reviewStatus: 'automatic' }, 'Only report · automatic'],
+    [{ modelledIntensity: 7.2 }, 'Very strong'],
+  ])('shows %j as %s', async (overrides, expected) => {
+    await renderEventSheet(overrides);
+
+    expect(withinSheet().getByText(expected)).toBeVisible();
+  });
+});
+
+describe('a merged event', () => {
+  const emscReport = createReport({ source: 'EU', magnitude: 4.8, depthKm: 41, latitude: 36.05 });
+
+  it('shows the reports of both agencies', async () => {
+    await renderEventSheet({}, { reports: [emscReport] });
+
+    expect(
+      withinSheet().getByLabelText(/^USGS · M4.6 · mb · 35.2 km deep · Primary/),
+    ).toBeVisible();
+    expect(
+      withinSheet().getByLabelText('EMSC · M4.8 · mb · 41 km deep · Epicentre differs by 6 km'),
+    ).toBeVisible();
+  });
+
+  it('leads with the values of EMSC under the European source filter', async () => {
+    const { stores } = await renderEventSheet({}, { reports: [emscReport] });
+
+    await act(() => stores.filter.getState().updateFilter({ sources: ['EU'] }));
+
+    expect(withinSheet().getByRole('heading', { name: /^Magnitude 4.8 .* EMSC$/ })).toBeVisible();
+  });
+});

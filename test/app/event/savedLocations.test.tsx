@@ -1,0 +1,133 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { MAX_SAVED_LOCATION_COUNT } from '@/domain/savedLocation';
+
+import { createRuleInput } from '../../support/alertFactories';
+import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { createReport } from '../../support/factories';
+import { pressButton, relaunchApp, renderApp } from '../../support/renderApp';
+
+const TOKYO = {
+  id: 'tokyo',
+  name: 'Tokyo',
+  provinceName: null,
+  countryName: 'Japan',
+  latitude: 35.68,
+  longitude: 139.69,
+};
+const TOHOKU = { magnitude: 9.1, latitude: 38.297, longitude: 142.373, depthKm: 29 };
+const INDEXING_TIMEOUT_MS = 20_000;
+
+function saveLocations({ savedLocations }, locations) {
+  return act(() => locations.forEach(savedLocations.getState().addLocation));
+}
+
+function getSavedNames({ savedLocations }) {
+  return savedLocations.getState().locations.map(location => location.name);
+}
+
+async function openSavedLocations(locations = []) {
+  const app = await renderApp();
+  await saveLocations(app.stores, locations);
+  await fireEvent.press(screen.getByTestId('open-settings'));
+  await pressButton(/^Saved places/);
+  return app;
+}
+
+async function addTokyoBySearch() {
+  await pressButton('Add a place');
+  await fireEvent.changeText(screen.getByLabelText('Search for a city'), 'tokyo');
+  await screen.findByText('Tokyo', {}, { timeout: INDEXING_TIMEOUT_MS });
+  await pressButton(/^Tokyo, Japan/);
+}
+
+describe('adding', () => {
+  it('keeps a city across a relaunch', async () => {
+    const { services } = await openSavedLocations();
+    await addTokyoBySearch();
+
+    const { stores } = await relaunchApp(services);
+
+    expect(getSavedNames(stores)).toEqual(['Tokyo']);
+  });
+
+  it('refuses a duplicate', async () => {
+    const { stores } = await openSavedLocations();
+    await addTokyoBySearch();
+
+    await addTokyoBySearch();
+
+    expect(screen.getByText('Tokyo is already saved.')).toBeOnTheScreen();
+    expect(getSavedNames(stores)).toEqual(['Tokyo']);
+  });
+
+  it('states the limit and stops at it', async () => {
+    const locations = Array.from({ length: MAX_SAVED_LOCATION_COUNT + 1 }, (_, index) => ({
+      ...TOKYO,
+      id: `city:${index}`,
+    }));
+
+    await openSavedLocations(locations);
+
+    expect(screen.getByText('20 of 20 places')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add a place' })).toBeNull();
+  });
+});
+
+describe('deleting', () => {
+  it('can be undone', async () => {
+    const { stores } = await openSavedLocations([TOKYO]);
+    await pressButton('Delete Tokyo');
+    expect(getSavedNames(stores)).toEqual([]);
+
+    await pressButton('Undo');
+
+    expect(getSavedNames(stores)).toEqual(['Tokyo']);
+  });
+
+  it.each([
+    ['Cancel', ['Tokyo']],
+    ['Delete', []],
+  ])('names the rule that uses the location and follows %s', async (answer, expectedNames) => {
+    const { stores } = await openSavedLocations([TOKYO]);
+    const rule = createRuleInput({
+      name: 'Parents',
+      areaType: 'savedLocation',
+      savedLocationId: TOKYO.id,
+      radiusKm: 300,
+    });
+    await act(() => stores.alerts.getState().addRule(rule));
+
+    await pressButton('Delete Tokyo');
+    expect(screen.getByText(/^The alert “Parents” watches this place/)).toBeVisible();
+    await pressButton(answer);
+
+    expect(getSavedNames(stores)).toEqual(expectedNames);
+  });
+});
+
+describe('events', () => {
+  it('reads "376 km NE of Tokyo" for the 2011 Tohoku epicenter', async () => {
+    const { stores } = await renderEventSheet(TOHOKU, { location: 'denied' });
+
+    await saveLocations(stores, [TOKYO]);
+
+    expect(withinSheet().getByText('376 km NE of Tokyo')).toBeVisible();
+  });
+
+  it('leaves a distant location out of the sheet', async () => {
+    const { stores } = await renderEventSheet({ latitude: -33, longitude: -72 });
+
+    await saveLocations(stores, [TOKYO]);
+
+    expect(withinSheet().queryByText(/Tokyo/)).toBeNull();
+  });
+
+  it('leads the Globe with shaking at a saved location', async () => {
+    const { stores } = await renderApp({ reports: [createReport(TOHOKU)], location: 'denied' });
+
+    await saveLocations(stores, [TOKYO]);
+
+    expect(screen.getByTestId('felt-event')).toHaveTextContent(/roughly estimated in Tokyo/);
+  });
+});

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { HOUR_MS } from '@/domain/time';
+
+import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { createReport, NOW_UTC } from '../../support/factories';
+import { pressButton, renderApp } from '../../support/renderApp';
+
+/** Covers the opening animation of the sheet. */
+const WAIT_OPTIONS = { timeout: 10_000 };
+
+const foreshock = createReport({ magnitude: 7.4, timeUtc: NOW_UTC - 9 * HOUR_MS });
+const mainshock = createReport({ magnitude: 8.8, timeUtc: NOW_UTC - 5 * HOUR_MS });
+const aftershock = createReport({ magnitude: 6.9, timeUtc: NOW_UTC - 4 * HOUR_MS });
+const reports = [foreshock, mainshock, aftershock];
+
+async function openSequence(report, tier = 'free') {
+  const app = await renderApp({ reports, tier });
+  await pressMarker(report.id);
+  await screen.findByText('1 foreshock · 1 aftershock', {}, WAIT_OPTIONS);
+  return app;
+}
+
+it.each([
+  ['Foreshock', foreshock],
+  ['Mainshock', mainshock],
+  ['Aftershock', aftershock],
+])('names the role %s', async (name, report) => {
+  await openSequence(report);
+
+  expect(withinSheet().getByRole('heading', { name })).toBeVisible();
+});
+
+it('says when an event is in no sequence', async () => {
+  await renderEventSheet();
+
+  expect(await screen.findByText(/^No foreshocks or aftershocks/, {}, WAIT_OPTIONS)).toBeVisible();
+});
+
+it('links to the mainshock', async () => {
+  const { stores } = await openSequence(foreshock);
+
+  await pressButton(/^M8.8 mainshock/);
+
+  expect(stores.globe.getState().selectedEvent.id).toBe(mainshock.id);
+});
+
+it('opens the Paywall for a replay on the free tier', async () => {
+  await openSequence(mainshock);
+
+  await pressButton(/^Replay on the globe/);
+
+  expect(await screen.findByTestId('paywall')).toBeVisible();
+});
+
+it('closes the sheet and replays the sequence on Pro', async () => {
+  const { stores } = await openSequence(aftershock, 'pro');
+
+  await pressButton('Replay on the globe');
+
+  expect(screen.queryByTestId('event-sheet')).toBeNull();
+  expect(stores.globe.getState().mode).toMatchObject({
+    kind: 'playback',
+    sequence: { mainshock: { id: mainshock.id }, events: { length: 3 } },
+  });
+});
