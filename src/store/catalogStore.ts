@@ -94,7 +94,8 @@ export function createCatalogStore({
       return () => {
         unsubscribe();
         clearTimeout(timer);
-        if (get().isRefreshing) {
+        if (get().isRefreshing || get().backfillProgress !== null) {
+          // An interrupted load is due again on return.
           lastRefreshAtMs = -Infinity;
         }
         catalogSync.abortForegroundLoads();

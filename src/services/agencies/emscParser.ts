@@ -19,14 +19,18 @@ const EVENT_PAGE_URL = 'https://www.seismicportal.eu/eventdetails.html';
 
 const TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d)(?:\.(\d+))?(Z|[+-]\d\d:\d\d)?$/;
 
-/** By the second letter of `evtype`. An induced event (`i`) shakes the ground like any other. */
-const EVENT_KINDS: Partial<Record<string, EventKind>> = {
-  e: 'earthquake',
-  i: 'earthquake',
+/**
+ * `evtype` is an ISF code: k (known) or s (suspected), then one of these letters; or `ls`, a
+ * landslide. Induced (`ki`) and unknown (`uk`) events count as earthquakes, so that they alert.
+ */
+const KINDS_BY_SECOND_LETTER: Partial<Record<string, EventKind>> = {
+  h: 'explosion',
   m: 'explosion',
   n: 'explosion',
   x: 'explosion',
   l: 'landslide',
+  s: 'landslide',
+  r: 'other',
 };
 
 /** EMSC writes 1 to 6 fraction digits, and `Date.parse` is specified for exactly 3. */
@@ -68,7 +72,7 @@ const featureSchema = v.object({
 });
 
 function getEventKind(eventType: string | null): EventKind {
-  return eventType ? (EVENT_KINDS[eventType.charAt(1)] ?? 'other') : 'earthquake';
+  return KINDS_BY_SECOND_LETTER[eventType?.charAt(1) ?? ''] ?? 'earthquake';
 }
 
 export function parseEmscFeature(feature: unknown): ParsedFeature {

@@ -1,10 +1,10 @@
-import { runToCompletion, type Steps } from '@/domain/steps';
-import { runInTimeSlices } from '@/domain/timeSlicing';
+import { runToCompletion } from '@/domain/steps';
+import { createTimeSlicer, type StepRunner } from '@/domain/timeSlicing';
 
 /** How a load is aborted, and how it runs its work on the JS thread. */
 export interface RequestContext {
   signal?: AbortSignal;
-  runSteps<Result>(steps: Steps<Result>): Promise<Result>;
+  runSteps: StepRunner;
 }
 
 /** Waits on no timer, since Android suspends JS timers in the background. */
@@ -13,5 +13,5 @@ export const BACKGROUND_CONTEXT: RequestContext = {
 };
 
 export function createForegroundContext(signal: AbortSignal): RequestContext {
-  return { signal, runSteps: steps => runInTimeSlices(steps, signal) };
+  return { signal, runSteps: createTimeSlicer(signal) };
 }

@@ -43,7 +43,7 @@ const featureSchema = v.object({
 });
 
 function getEventKind(type: string | null): EventKind {
-  if (type === null || type === 'earthquake' || type === 'induced or triggered event') {
+  if (type === null || /earthquake|induced|not reported/i.test(type)) {
     return 'earthquake';
   }
   if (/explosion|blast/i.test(type)) {

@@ -1,0 +1,30 @@
+import { SECOND_MS } from '@/domain/time';
+
+import { CatalogFixture, createReportSeries } from '../support/catalogFixture';
+
+async function fetchStatus(reports, source, queryString) {
+  const { httpClient, agencyUrls } = new CatalogFixture(reports).agency;
+  const response = await httpClient.fetchText(`${agencyUrls[source]}?${queryString}`, {
+    timeoutMs: SECOND_MS,
+  });
+  return response.status;
+}
+
+it.each([
+  ['US', 'format=geojson', 200],
+  ['US', 'format=geojson&color=red', 400],
+  ['US', 'format=geojson&starttime=yesterday', 400],
+  ['US', 'format=geojson&limit=20001', 400],
+  ['US', 'format=geojson&minlongitude=170&maxlongitude=-170', 400],
+  ['EU', 'format=json', 204],
+  ['EU', 'format=geojson', 400],
+  ['EU', 'format=json&includedeleted=true', 400],
+])('an empty %s catalog answers %s with status %i', async (source, queryString, expectedStatus) => {
+  await expect(fetchStatus([], source, queryString)).resolves.toBe(expectedStatus);
+});
+
+it('refuses a USGS query with over 20,000 matches and no limit', async () => {
+  const reports = createReportSeries(20_001, SECOND_MS);
+
+  await expect(fetchStatus(reports, 'US', 'format=geojson')).resolves.toBe(400);
+});

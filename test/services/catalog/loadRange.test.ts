@@ -1,0 +1,128 @@
+import { SOURCES } from '@/domain/quakeEvent';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+
+import { CatalogFixture, createReportSeries, getIds } from '../../support/catalogFixture';
+import { createReport, NOW_UTC } from '../../support/factories';
+
+const PAST_YEAR = {
+  fromUtc: NOW_UTC - 365 * DAY_MS,
+  toUtc: NOW_UTC,
+  minMagnitude: 2.5,
+  sources: SOURCES,
+};
+
+it("merges both agencies' reports of any date", async () => {
+  const timeUtc = Date.parse('2011-03-11T05:46:24Z');
+  const [usgsReport, emscReport] = SOURCES.map(source => createReport({ source, timeUtc }));
+  const { state } = new CatalogFixture([usgsReport, emscReport, createReport()]);
+
+  const events = await state.loadRange({ ...PAST_YEAR, fromUtc: timeUtc - DAY_MS, toUtc: timeUtc });
+
+  expect(events).toMatchObject([{ id: usgsReport.id, mergedWith: emscReport.id }]);
+});
+
+it('leaves the cache alone', async () => {
+  const catalog = new CatalogFixture([createReport()]);
+
+  await catalog.state.loadRange(PAST_YEAR);
+
+  expect(catalog.eventIds).toEqual([]);
+  expect(catalog.cacheStorage.getAllKeys()).toEqual([]);
+});
+
+it.each([
+  ['a year of M4.5+', PAST_YEAR.fromUtc, 7500],
+  ['M7+ since 1900', Date.UTC(1900, 0), 1750],
+])('loads as many events as %s in at most 20 requests', async (_name, fromUtc, eventCount) => {
+  const request = { ...PAST_YEAR, sources: ['US'], fromUtc };
+  const reports = createReportSeries(eventCount, Math.floor((NOW_UTC - fromUtc) / eventCount));
+  const catalog = new CatalogFixture(reports);
+
+  const events = await catalog.state.loadRange(request);
+
+  expect(events).toHaveLength(reports.length);
+  expect(catalog.takeRequests().length).toBeLessThanOrEqual(20);
+});
+
+it.each(SOURCES)("loads more than %s's limit of 20,000 events", async source => {
+  const reports = createReportSeries(20_100, MINUTE_MS + 1, { source });
+
+  const events = await new CatalogFixture(reports).state.loadRange(PAST_YEAR);
+
+  expect(getIds(events)).toEqual(getIds(reports));
+});
+
+it('loads more than a page of reports that share one timestamp', async () => {
+  const { state } = new CatalogFixture(createReportSeries(600, 0));
+
+  await expect(state.loadRange(PAST_YEAR)).resolves.toHaveLength(600);
+});
+
+describe('a box', () => {
+  const box = [176.4, -24.2, -171.3, -14.6];
+
+  it.each(SOURCES)('holds the %s events on both sides of the 180° meridian', async source => {
+    const reports = [176.5, -171.4, 176.3, -171.2, 0].map((longitude, index) =>
+      createReport({ source, latitude: -20, longitude, timeUtc: NOW_UTC - index * HOUR_MS }),
+    );
+
+    const events = await new CatalogFixture(reports).state.loadRange({ ...PAST_YEAR, box });
+
+    expect(events.map(event => event.longitude)).toEqual([176.5, -171.4]);
+  });
+
+  it('reaches the agency only as cells of a 5° grid', async () => {
+    const catalog = new CatalogFixture();
+
+    await catalog.state.loadRange({ ...PAST_YEAR, sources: ['US'], box });
+
+    expect(catalog.takeRequests()).toMatchObject([
+      { minlongitude: '175', maxlongitude: '180', minlatitude: '-25', maxlatitude: '-10' },
+      { minlongitude: '-180', maxlongitude: '-170', minlatitude: '-25', maxlatitude: '-10' },
+    ]);
+  });
+});
+
+it('reports the fraction of the range that has loaded', async () => {
+  const { state } = new CatalogFixture(createReportSeries(4 * 365, 6 * HOUR_MS));
+  const onProgress = jest.fn();
+
+  await state.loadRange({ ...PAST_YEAR, sources: ['US'] }, { onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([expect.closeTo(0.34), expect.closeTo(0.68), 1]);
+});
+
+it('sends no further request after an abort', async () => {
+  const catalog = new CatalogFixture(createReportSeries(1200, HOUR_MS));
+  const controller = new AbortController();
+
+  const events = catalog.state.loadRange(
+    { ...PAST_YEAR, sources: ['US'] },
+    { signal: controller.signal, onProgress: () => controller.abort(new Error('Cancelled')) },
+  );
+
+  await expect(events).rejects.toThrow('Cancelled');
+  expect(catalog.takeRequests()).toHaveLength(1);
+});
+
+it.each([
+  ['offline', 'unreachable'],
+  ['http429', 'rateLimited'],
+  ['http500', 'refused'],
+  ['html', 'malformed'],
+])(
+  'names the source and gives the fault %s as %s, without waiting for the other',
+  async (fault, reason) => {
+    const { agency, state } = new CatalogFixture();
+    agency.setFault('US', 'hang');
+    agency.setFault('EU', fault);
+
+    await expect(state.loadRange(PAST_YEAR)).rejects.toMatchObject({ source: 'EU', reason });
+  },
+);
+
+it('refuses a range that ends before it starts', async () => {
+  const events = new CatalogFixture().state.loadRange({ ...PAST_YEAR, fromUtc: 2, toUtc: 1 });
+
+  await expect(events).rejects.toThrow('fromUtc must be less than toUtc, received 2 and 1');
+});

@@ -1,0 +1,121 @@
+import { waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { getCatalogStatus } from '@/domain/catalogStatus';
+import { mergeReports } from '@/domain/mergeReports';
+import { SOURCES } from '@/domain/quakeEvent';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+
+import { getAgencyUrls } from '../../../dev/agency/agencyUrls';
+import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
+import { fetchHttpClient } from '../../../dev/fakes/fetchHttpClient';
+import { CatalogFixture, getIds } from '../../support/catalogFixture';
+import { createReport, NOW_UTC } from '../../support/factories';
+
+const REPORTS = [
+  createReport({ source: 'US' }),
+  createReport({ source: 'EU', timeUtc: NOW_UTC - 2 * HOUR_MS }),
+  createReport({ source: 'US', timeUtc: NOW_UTC - 29 * DAY_MS }),
+];
+
+let catalog;
+let server;
+
+beforeEach(async () => {
+  catalog = new CatalogFixture(REPORTS);
+  server = createServer(catalog.agency.requestListener).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  catalog.services.agencyUrls = getAgencyUrls(`http://127.0.0.1:${server.address().port}`);
+  catalog.services.httpClient = fetchHttpClient;
+});
+
+afterEach(() => {
+  server.closeAllConnections();
+  server.close();
+});
+
+function getStatus() {
+  return getCatalogStatus(catalog.state.fetchStates, catalog.state.getNowMs());
+}
+
+it('loads a month of the sample catalog', async () => {
+  const sampleReports = createSampleReports({ fromUtc: NOW_UTC - 30 * DAY_MS, toUtc: NOW_UTC });
+  catalog.agency.publishReports(sampleReports);
+
+  await catalog.refreshByHand();
+
+  expect(catalog.eventIds).toEqual(getIds(mergeReports([...REPORTS, ...sampleReports])));
+});
+
+describe.each([
+  ['http500', 'HTTP status 500'],
+  ['http429', 'rateLimited'],
+  ['overLimit', 'HTTP status 400'],
+  ['garbage', 'malformed'],
+  ['html', 'malformed'],
+  ['halfBody', 'malformed'],
+  ['offline', 'unreachable'],
+])('the fault %s', (fault, expectedError) => {
+  it.each(SOURCES)('sets the error of %s and removes nothing', async source => {
+    await catalog.refreshByHand();
+    catalog.agency.setFault(source, fault);
+
+    await catalog.refreshByHand();
+
+    expect(catalog.state.fetchStates[source].lastError).toContain(expectedError);
+    expect(getStatus()).toMatchObject({ kind: 'partial', failedSource: source });
+    expect(catalog.eventIds).toEqual(getIds(REPORTS));
+  });
+});
+
+it('retries a failed agency at the next poll', async () => {
+  catalog.agency.setFault('US', 'http500');
+  await catalog.refreshByHand();
+  catalog.agency.setFault('US', null);
+
+  await catalog.pollAfter();
+
+  expect(getStatus().kind).toBe('updated');
+  expect(catalog.eventIds).toEqual(getIds(REPORTS));
+});
+
+it('is in the error state when both agencies fail with no cache', async () => {
+  SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
+
+  await catalog.refreshByHand();
+
+  expect(getStatus()).toEqual({ kind: 'error' });
+});
+
+it('is offline, with the age of the cache, when both agencies fail after a relaunch', async () => {
+  await catalog.refreshByHand();
+  SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
+
+  catalog.relaunchApp();
+  await catalog.pollAfter(DAY_MS);
+
+  expect(getStatus()).toEqual({ kind: 'offline', ageMs: DAY_MS });
+  await waitFor(() => expect(catalog.eventIds).toEqual(getIds(REPORTS)));
+});
+
+describe('an agency that hangs', () => {
+  beforeEach(() => catalog.agency.setFault('EU', 'hang'));
+
+  it("does not delay the other agency's month", async () => {
+    const stopPolling = catalog.state.startPolling();
+
+    await new Promise(resolve =>
+      catalog.store.subscribe(({ events }) => events.length === 2 && resolve()),
+    );
+
+    expect(catalog.state.fetchStates.EU).toMatchObject({ lastSuccessAt: null, lastError: null });
+    stopPolling();
+  });
+
+  it('fails at the 10 s timeout', async () => {
+    await catalog.refreshByHand();
+
+    expect(catalog.state.fetchStates.EU.lastError).toContain('timed out after 10000 ms');
+  });
+});
