@@ -22,7 +22,9 @@ async function checkRecordings(directory: string | undefined): Promise<void> {
   }
   for (const recordingDirectory of recordingDirectories) {
     console.log(path.basename(recordingDirectory));
-    console.log(`  ${await checkRecording(recordingDirectory)}`);
+    for (const line of await checkRecording(recordingDirectory)) {
+      console.log(`  ${line}`);
+    }
   }
 }
 

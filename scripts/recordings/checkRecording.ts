@@ -18,6 +18,7 @@ import {
 } from '../../dev/agency/recording';
 import { MemoryStorage } from '../../test/fakes/MemoryStorage';
 import { launchCatalog, refreshUntilIdle } from '../../test/support/catalogDriver';
+import { checkKnownEvents } from './checkKnownEvents';
 
 interface RecordedFeature {
   properties: { mag: number | null; time: number | string | null; status?: string };
@@ -56,15 +57,16 @@ function createReplayServices(directory: string): CatalogServices {
   return { clock, agencyUrls, httpClient, cacheStorage: new MemoryStorage() };
 }
 
-/** Throws when a count differs from the expected one. Returns a summary of the counts. */
-export async function checkRecording(directory: string): Promise<string> {
+/** Throws when a count differs from the expected one. Returns the lines of a summary. */
+export async function checkRecording(directory: string): Promise<string[]> {
   const reportsBySource = await Promise.all(
     listRecordedSources(directory).map(source => fetchRecordedReports(directory, source)),
   );
   const reports = reportsBySource.flat();
   const usgsCount = reports.filter(report => report.source === 'US').length;
   const emscCount = reports.length - usgsCount;
-  const mergedCount = mergeReports(reports).length;
+  const events = mergeReports(reports);
+  const mergedCount = events.length;
 
   const services = createReplayServices(directory);
   const store = launchCatalog(services);
@@ -84,5 +86,8 @@ export async function checkRecording(directory: string): Promise<string> {
     await relaunchedStore.getState().loadCachedDays();
     assert.equal(relaunchedStore.getState().events.length, mergedCount);
   }
-  return `${usgsCount} USGS and ${emscCount} EMSC reports, ${mergedCount} events`;
+  return [
+    `${usgsCount} USGS and ${emscCount} EMSC reports, ${mergedCount} events`,
+    ...checkKnownEvents(events),
+  ];
 }

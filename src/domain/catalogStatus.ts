@@ -1,6 +1,4 @@
 import { SOURCES, type Source } from './quakeEvent';
-import { TIER_LIMITS } from './tiers';
-import { MINUTE_MS } from './time';
 
 export interface FetchState {
   source: Source;
@@ -19,9 +17,6 @@ export type CatalogStatus =
   | { kind: 'offline'; ageMs: number }
   | { kind: 'error' };
 
-/** Older data has missed a refresh on either tier. */
-const MAX_LIVE_AGE_MS = TIER_LIMITS.free.refreshIntervalMs + MINUTE_MS;
-
 export function getLastSuccessAt(
   states: Record<Source, Pick<FetchState, 'lastSuccessAt'>>,
 ): number | null {
@@ -29,12 +24,8 @@ export function getLastSuccessAt(
   return successTimes.length > 0 ? Math.max(...successTimes) : null;
 }
 
-function getFailedSources(fetchStates: FetchStates): Source[] {
-  return SOURCES.filter(source => fetchStates[source].lastError !== null);
-}
-
 export function getCatalogStatus(fetchStates: FetchStates, nowMs: number): CatalogStatus {
-  const failedSources = getFailedSources(fetchStates);
+  const failedSources = SOURCES.filter(source => fetchStates[source].lastError !== null);
   const hasEverySourceFailed = failedSources.length === SOURCES.length;
   const lastSuccessAt = getLastSuccessAt(fetchStates);
   if (lastSuccessAt === null) {
@@ -50,13 +41,9 @@ export function getCatalogStatus(fetchStates: FetchStates, nowMs: number): Catal
 }
 
 /**
- * The time that periods count back from: `nowMs` while the data is live, and otherwise the last
- * successful refresh, so that a day-old cache still shows.
+ * Periods count back from the last successful refresh, so that a day-old cache still shows and
+ * nothing is redrawn between refreshes.
  */
 export function getReferenceTimeUtc(fetchStates: FetchStates, nowMs: number): number {
-  const lastSuccessAt = getLastSuccessAt(fetchStates) ?? nowMs;
-  const isLive =
-    getFailedSources(fetchStates).length < SOURCES.length &&
-    nowMs - lastSuccessAt <= MAX_LIVE_AGE_MS;
-  return isLive ? Math.max(nowMs, lastSuccessAt) : lastSuccessAt;
+  return getLastSuccessAt(fetchStates) ?? nowMs;
 }

@@ -29,7 +29,7 @@ it.each([
 
 it.each([
   ['pending', 'pending', 0],
-  ['current', 'failed', 0],
+  ['dayOld', 'current', MINUTE_MS],
   ['failedWithCache', 'failedWithCache', 2 * MINUTE_MS],
   ['dayOld', 'dayOld', DAY_MS],
 ])('with USGS %s and EMSC %s, periods end %i ms ago', (usgsState, emscState, expectedAgeMs) => {
