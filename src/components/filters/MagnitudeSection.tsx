@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Slider } from '@/components/ui/Slider';
+import { Slider, type CommitCause } from '@/components/ui/Slider';
 import { createMagnitudeRange, MAGNITUDE_SCALE, type MagnitudeRange } from '@/domain/filter';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
 import type { MagnitudeBin } from '@/domain/magnitudeHistogram';
@@ -39,7 +39,7 @@ export function MagnitudeSection({
   const values = [range.magMin, range.magMax ?? MAX_SCALE_MAGNITUDE];
   const [from, to] = values.map(formatScaleMagnitude);
 
-  function handleSliderCommit([minimum, maximum]: number[], cause: string): void {
+  function handleSliderCommit([minimum, maximum]: number[], cause: CommitCause): void {
     const magMin =
       cause === 'screenReader' ? skipLockedMagnitudes(tier, range.magMin, minimum) : minimum;
     onCommit(createMagnitudeRange(magMin, maximum));
