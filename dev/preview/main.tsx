@@ -4,6 +4,7 @@ import { App } from '@/App';
 import { createStores } from '@/store/createStores';
 
 import { NotificationBanners } from '../notifications/NotificationBanners';
+import { PreviewControls } from './PreviewControls';
 import { createPreviewHandle } from './previewHandle';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
@@ -23,5 +24,6 @@ createRoot(document.getElementById('root')!).render(
         <div className="data-label">Preview with sample data</div>
       )}
     </div>
+    <PreviewControls {...window.preview} options={options} />
   </>,
 );

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './time';
+import { DAY_MS, MINUTE_MS } from './time';
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -42,4 +42,10 @@ export function getWallClockMs(timeUtc: number, timeZone: string): number {
 export function getUtcFromWallClock(wallClockMs: number, timeZone: string): number {
   const estimateUtc = wallClockMs - getUtcOffsetMinutes(wallClockMs, timeZone) * MINUTE_MS;
   return wallClockMs - getUtcOffsetMinutes(estimateUtc, timeZone) * MINUTE_MS;
+}
+
+/** The local midnight at or before `timeUtc`. */
+export function getStartOfDayUtc(timeUtc: number, timeZone: string): number {
+  const dayIndex = Math.floor(getWallClockMs(timeUtc, timeZone) / DAY_MS);
+  return getUtcFromWallClock(dayIndex * DAY_MS, timeZone);
 }

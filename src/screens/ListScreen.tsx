@@ -1,7 +1,80 @@
-import type { ReactElement } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { EventRow } from '@/components/events/EventRow';
+import { DayHeader } from '@/components/list/DayHeader';
+import { ListHeader } from '@/components/list/ListHeader';
+import { ListPlaceholder } from '@/components/list/ListPlaceholder';
+import { IconButton } from '@/components/ui/IconButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { isDayHeader, type ListItem } from '@/domain/dayHeaders';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useListItems } from '@/hooks/useListItems';
+import { useProAccess } from '@/hooks/useProAccess';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function ListScreen(): ReactElement {
-  return <ScrollScreen title="List" />;
+function getItemKey(item: ListItem): string {
+  return isDayHeader(item) ? String(item) : item.id;
+}
+
+function getItemType(item: ListItem): string {
+  return isDayHeader(item) ? 'dayHeader' : 'event';
+}
+
+export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
+  const { t } = useTranslation();
+  const { isPro, runWithPro } = useProAccess();
+  const { isTitleHidden, scrollProps } = useScreenScroll();
+  const { items, sortOrder, changeSortOrder } = useListItems();
+  const refresh = useAppStore('catalog', state => state.refresh);
+  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
+  const openEvent = useCallback((event: QuakeEvent) => navigation.navigate('Event', { eventId: event.id }), [navigation]);
+
+  async function handlePull(): Promise<void> {
+    setIsPullRefreshing(true);
+    await refresh();
+    setIsPullRefreshing(false);
+  }
+
+  function renderItem({ item, index }: ListRenderItemInfo<ListItem>): ReactElement {
+    if (isDayHeader(item)) {
+      return <DayHeader dayStartUtc={item} />;
+    }
+    return (
+      <RowGroup isStart={index === 0 || isDayHeader(items[index - 1])} isEnd={index === items.length - 1 || isDayHeader(items[index + 1])}>
+        <EventRow event={item} onPress={openEvent} />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Screen
+      barTitle={isTitleHidden ? t('list.title') : undefined}
+      actions={
+        <>
+          <IconButton icon="search" label={t('globe.controls.search')} isLocked={!isPro} onPress={() => runWithPro('search', () => navigation.navigate('Search'))} />
+          <IconButton icon="sliders" label={t('globe.controls.filters')} onPress={() => navigation.navigate('Filters')} />
+        </>
+      }
+    >
+      <FlashList
+        {...scrollProps}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        // Anchoring would follow the first visible row to its new index after a sort or a filter.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<ListHeader sortOrder={sortOrder} onSortOrderChange={changeSortOrder} />}
+        ListEmptyComponent={ListPlaceholder}
+        refreshing={isPullRefreshing}
+        onRefresh={handlePull}
+        testID="event-list"
+      />
+    </Screen>
+  );
 }

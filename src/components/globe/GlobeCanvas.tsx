@@ -1,17 +1,20 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDistanceKm } from '@/domain/geodesy';
-import { findStrongestEvent, type QuakeEvent } from '@/domain/quakeEvent';
-import type { LiveScene } from '@/globe/globeView.types';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useActiveRegion } from '@/hooks/useActiveFilter';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
-import { useFilteredEvents } from '@/hooks/useFilteredEvents';
+import { useFeltEvent } from '@/hooks/useFeltEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useLaunchCamera } from '@/hooks/useLaunchCamera';
+import { useLiveScene } from '@/hooks/useLiveScene';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useSetting } from '@/hooks/useSetting';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
+import { useStrongestEvent } from '@/hooks/useStrongestEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { SHEET_ROUTE_NAMES } from '@/navigation/routes';
 
@@ -29,13 +32,13 @@ export function GlobeCanvas(): ReactElement {
   const isCovered = useNavigationState(({ routes }) =>
     routes.slice(1).some(route => !SHEET_ROUTE_NAMES.includes(route.name)),
   );
-  const events = useFilteredEvents();
+  const liveScene = useLiveScene();
+  const strongestEvent = useStrongestEvent();
+  const featuredEvent = useFeltEvent()?.event ?? strongestEvent;
+  const regionBox = useActiveRegion()?.bbox ?? null;
   const globe = useAppStore('globe', state => state);
   const { modeScene, selectedEvent } = globe;
-  const liveScene = useMemo<LiveScene>(
-    () => ({ kind: 'live', events, pulseSinceUtc: null }),
-    [events],
-  );
+  useLaunchCamera(featuredEvent, regionBox);
 
   function openEventSheet([event, ...nearbyEvents]: QuakeEvent[]): void {
     playHaptic('tick');
@@ -51,12 +54,12 @@ export function GlobeCanvas(): ReactElement {
       accessibility={t('globe.accessibility', { returnObjects: true })}
       scene={modeScene ?? liveScene}
       selectedEvent={selectedEvent}
-      featuredEvent={modeScene ? null : findStrongestEvent(events)}
+      featuredEvent={modeScene ? null : featuredEvent}
       userPosition={userPosition}
       distanceLabel={
         userPosition && selectedEvent && formatDistance(getDistanceKm(userPosition, selectedEvent))
       }
-      outlinedBox={null}
+      outlinedBox={regionBox}
       platesVisible={platesVisible}
       isCovered={isCovered}
       isTiltEnabled={isPro}

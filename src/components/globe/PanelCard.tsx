@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
 interface PanelCardProps {
-  leading: ReactNode;
+  leading?: ReactNode;
   title: string;
   detail: string;
   trailing?: ReactNode;
@@ -18,7 +18,7 @@ export function PanelCard({ leading, title, detail, trailing }: PanelCardProps):
   return (
     <View style={[styles.card, { backgroundColor: colors.group }]}>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !leading && styles.indented]}>
         <AppText variant="row" numberOfLines={2}>
           {title}
         </AppText>
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   texts: { flex: 1 },
+  indented: { paddingLeft: spacing.sm },
 });

@@ -1,28 +1,48 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
+import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
-import { AppText } from '@/components/ui/AppText';
 import { GlassPanel } from '@/components/ui/GlassPanel';
-import { useServices } from '@/hooks/useAppContext';
-import { useFilteredEvents } from '@/hooks/useFilteredEvents';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useProAccess } from '@/hooks/useProAccess';
-import { i18n } from '@/i18n/i18n';
+import { spacing } from '@/theme/tokens';
 
+import { CompassButton } from './CompassButton';
 import { HomeActions } from './HomeActions';
+import { HomeCard } from './HomeCard';
 import { HomeControls } from './HomeControls';
+import { HomeSummary } from './HomeSummary';
 import { HomeTopBar } from './HomeTopBar';
 
 export function HomeOverlay(): ReactElement {
   const { AdSlot } = useServices();
   const { isPro, openPaywall } = useProAccess();
-  const count = useFilteredEvents().length;
+  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
   return (
-    <GlobeOverlay topBar={<HomeTopBar />} controls={<HomeControls />}>
-      <GlassPanel>
-        <AppText testID="event-count">{i18n.t('common.eventCount', { count })}</AppText>
+    <GlobeOverlay
+      topBar={<HomeTopBar />}
+      notices={
+        <View style={styles.notices}>
+          <RegionFilterChip isOverGlobe />
+          <CompassButton />
+        </View>
+      }
+      controls={hasGlobe && <HomeControls />}
+    >
+      <GlassPanel style={styles.panel}>
+        <HomeSummary />
+        <FilterLoadStatus />
+        <HomeCard />
         <HomeActions />
       </GlassPanel>
       {!isPro && <AdSlot onUpgradePress={() => openPaywall('noAds')} />}
     </GlobeOverlay>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  panel: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,5 +1,6 @@
 export const list = {
   title: 'Earthquakes',
+  count: '{{count, number}} found',
   sortLabel: 'Sort by',
   sort: { newest: 'Newest', strongest: 'Strongest', nearest: 'Nearest' },
   today: 'Today',

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { FeltEventCard } from '@/components/event/FeltEventCard';
+import { EventListSkeleton } from '@/components/events/EventListSkeleton';
+import { EventCard } from '@/components/globe/EventCard';
+import { PanelCard } from '@/components/globe/PanelCard';
+import { Button } from '@/components/ui/Button';
+import { useFeltEvent } from '@/hooks/useFeltEvent';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNowMs } from '@/hooks/useNowMs';
+import { useResultState } from '@/hooks/useResultState';
+import { useStrongestEvent } from '@/hooks/useStrongestEvent';
+import { joinDetails } from '@/i18n/textFormat';
+import { formatTimeAgo } from '@/i18n/timeFormat';
+
+/** On a shorter upright phone, the strongest event's card would leave the globe too little room. */
+const MIN_HEIGHT_FOR_STRONGEST_CARD = 640;
+
+/** A probably felt event; otherwise the strongest event, or why there is none. */
+export function HomeCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDepth, formatPlaceParts } = useFormatters();
+  const { width, height } = useSafeAreaFrame();
+  const nowMs = useNowMs();
+  const feltEvent = useFeltEvent();
+  const strongestEvent = useStrongestEvent();
+  const { isLoading, notice } = useResultState();
+
+  if (feltEvent) {
+    return <FeltEventCard feltEvent={feltEvent} />;
+  }
+  if (notice) {
+    return <PanelCard title={notice.title} detail={notice.message} trailing={<Button variant="filled" {...notice.action} />} />;
+  }
+  if (width < height && height < MIN_HEIGHT_FOR_STRONGEST_CARD) {
+    return null;
+  }
+  if (!strongestEvent) {
+    return isLoading ? <EventListSkeleton rowCount={1} /> : null;
+  }
+  return (
+    <EventCard
+      event={strongestEvent}
+      title={formatPlaceParts(strongestEvent.place).name}
+      detail={joinDetails(t('globe.strongest'), formatTimeAgo(strongestEvent.timeUtc, nowMs), formatDepth(strongestEvent.depthKm))}
+      testID="strongest-event"
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '@/components/ui/AppText';
+import { getMarkerRadius, MAGNITUDE_CLASS_MINIMUMS } from '@/domain/magnitude';
+import { getMagnitudeColor, OCEAN_COLOR } from '@/theme/dataColors';
+import { ThemeContext } from '@/theme/ThemeContext';
+import { GLOBE_THEME } from '@/theme/themes';
+import { radii, spacing } from '@/theme/tokens';
+
+/** Each sample is drawn this far above its class's lower bound. */
+const SAMPLE_MAGNITUDE_OFFSET = 0.5;
+
+function MarkerSample({ magnitude }: { magnitude: number }): ReactElement {
+  const color = getMagnitudeColor(magnitude);
+  const radius = getMarkerRadius(magnitude);
+  return (
+    <Svg width={32} height={32} viewBox="-16 -16 32 32">
+      <Circle r={radius} fill={color} fillOpacity={0.35} stroke={color} strokeWidth={1.25} />
+      <Circle r={radius / 3} fill={color} />
+    </Svg>
+  );
+}
+
+/** One marker of each magnitude class, on the ocean's colour. */
+export function MarkerSamples(): ReactElement {
+  const { t } = useTranslation();
+  const classTexts = t('globe.legend.classes', { returnObjects: true });
+  return (
+    <ThemeContext value={GLOBE_THEME}>
+      <View style={styles.samples}>
+        {MAGNITUDE_CLASS_MINIMUMS.map((minimum, classIndex) => (
+          <View key={minimum} accessible style={styles.sample}>
+            <MarkerSample magnitude={minimum + SAMPLE_MAGNITUDE_OFFSET} />
+            <AppText variant="label">{classTexts[classIndex].range}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {classTexts[classIndex].name}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  samples: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: OCEAN_COLOR,
+  },
+  sample: { flexGrow: 1, alignItems: 'center', gap: spacing.xxs },
+});

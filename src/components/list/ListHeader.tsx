@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeCatalogStatus } from '@/components/events/describeCatalogStatus';
+import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
+import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
+import { Banner } from '@/components/ui/Banner';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SORT_ORDERS, type SortOrder } from '@/domain/sortEvents';
+import { useCatalogStatus } from '@/hooks/useCatalogStatus';
+import { useFilteredEvents } from '@/hooks/useFilteredEvents';
+import { useFilterSummary } from '@/hooks/useFilterSummary';
+import { useResultState } from '@/hooks/useResultState';
+import { joinDetails } from '@/i18n/textFormat';
+import { spacing } from '@/theme/tokens';
+
+interface ListHeaderProps {
+  sortOrder: SortOrder;
+  onSortOrderChange: (sortOrder: SortOrder) => void;
+}
+
+export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const count = useFilteredEvents().length;
+  const filterSummary = useFilterSummary();
+  const status = useCatalogStatus();
+  const { isCountKnown } = useResultState();
+  const startsWithDayHeader = sortOrder === 'newest' && count > 0;
+  return (
+    <View style={[styles.header, !startsWithDayHeader && styles.spaced]}>
+      <ScreenTitle title={t('list.title')} subtitle={joinDetails(isCountKnown && t('list.count', { count }), filterSummary)} />
+      <RegionFilterChip />
+      {(status.kind === 'offline' || status.kind === 'partial') && <Banner {...describeCatalogStatus(status, t)} />}
+      <FilterLoadStatus />
+      <SegmentedControl
+        label={t('list.sortLabel')}
+        options={SORT_ORDERS.map(value => ({ value, label: t(`list.sort.${value}`) }))}
+        value={sortOrder}
+        onChange={onSortOrderChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  spaced: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { EventListSkeleton } from '@/components/events/EventListSkeleton';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useResultState } from '@/hooks/useResultState';
+
+const SKELETON_ROW_COUNT = 8;
+
+/** The List's loading, error and empty states. */
+export function ListPlaceholder(): ReactElement | null {
+  const { isLoading, notice } = useResultState();
+  if (isLoading) {
+    return <EventListSkeleton rowCount={SKELETON_ROW_COUNT} />;
+  }
+  return notice ? <StateMessage {...notice} /> : null;
+}
