@@ -38,10 +38,12 @@ export function getWallClockMs(timeUtc: number, timeZone: string): number {
   return timeUtc + getUtcOffsetMinutes(timeUtc, timeZone) * MINUTE_MS;
 }
 
-/** The inverse of `getWallClockMs`. */
+/** The inverse of `getWallClockMs`. A time that the clocks skip maps to after the change. */
 export function getUtcFromWallClock(wallClockMs: number, timeZone: string): number {
   const estimateUtc = wallClockMs - getUtcOffsetMinutes(wallClockMs, timeZone) * MINUTE_MS;
-  return wallClockMs - getUtcOffsetMinutes(estimateUtc, timeZone) * MINUTE_MS;
+  const refinedUtc = wallClockMs - getUtcOffsetMinutes(estimateUtc, timeZone) * MINUTE_MS;
+  const isSkipped = getWallClockMs(refinedUtc, timeZone) !== wallClockMs;
+  return isSkipped ? Math.max(estimateUtc, refinedUtc) : refinedUtc;
 }
 
 /** The local midnight at or before `timeUtc`. */

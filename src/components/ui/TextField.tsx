@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeContext';
@@ -9,6 +9,7 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;

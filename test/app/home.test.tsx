@@ -1,0 +1,117 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+
+import type { GlobeViewProps } from '@/globe/globeView.types';
+
+import { ListGlobeView } from '../../dev/fakes/ListGlobeView';
+import { UnsupportedGlobeView } from '../../dev/fakes/UnsupportedGlobeView';
+import { createTestServices } from '../support/createTestServices';
+import { createReport } from '../support/factories';
+import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+
+const PANAMA = { latitude: 7.4, longitude: -80.6 };
+const REPORTS = [createReport(), createReport({ magnitude: 6, place: '12 km S of La Tronosa, Panama', ...PANAMA })];
+
+it('leads with the strongest event', async () => {
+  await renderApp({ reports: REPORTS });
+
+  expect(screen.getByRole('button', { name: /Magnitude 6.0 · La Tronosa, Panama · Strongest/ })).toBeVisible();
+});
+
+it('turns the globe to the strongest event at launch', async () => {
+  const { stores } = await renderApp({ reports: REPORTS });
+
+  expect(stores.globe.getState().idlePose?.target).toEqual(PANAMA);
+});
+
+it('moves the camera closer on Zoom in', async () => {
+  const { stores } = await renderApp();
+  const controller = stores.globe.getState().controller!;
+  const initialDistanceKm = controller.getCameraPose().distanceKm;
+
+  await pressButton('Zoom in');
+
+  expect(controller.getCameraPose().distanceKm).toBeLessThan(initialDistanceKm);
+});
+
+it('resets heading and tilt with the compass', async () => {
+  const { stores } = await renderApp({ tier: 'pro' });
+  const controller = stores.globe.getState().controller!;
+  await act(() => controller.flyTo({ headingDegrees: -40, tiltDegrees: 30 }));
+
+  await pressButton('Reset to north');
+
+  expect(controller.getCameraPose()).toMatchObject({ headingDegrees: 0, tiltDegrees: 0 });
+});
+
+it('keeps the plate toggle after a relaunch', async () => {
+  const { services } = await renderApp();
+  await pressControl('switch', 'Plate boundaries');
+
+  await relaunchApp(services);
+
+  expect(screen.getByRole('switch', { name: 'Plate boundaries' })).not.toBeChecked();
+});
+
+it('explains each boundary type in the Legend', async () => {
+  await renderApp();
+
+  await pressButton('Legend');
+
+  expect(screen.getAllByText(/^(Convergent|Divergent|Transform) boundary$/)).toHaveLength(3);
+});
+
+describe('with no WebGPU adapter', () => {
+  beforeEach(() => launchApp(createTestServices({ reports: REPORTS }), { GlobeView: UnsupportedGlobeView }));
+
+  it('says that the globe cannot run', () => {
+    expect(screen.getByText('The globe can’t run on this phone')).toBeVisible();
+  });
+
+  it('still lists the events', async () => {
+    await pressButton('List');
+
+    expect(screen.getAllByTestId('event-row')).toHaveLength(2);
+  });
+});
+
+it('returns to the globe after a render error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  let shouldThrow = true;
+  function FailingGlobeView(props: GlobeViewProps) {
+    if (shouldThrow) {
+      throw new Error('render failure');
+    }
+    return <ListGlobeView {...props} />;
+  }
+  const services = createTestServices({ reports: REPORTS });
+  const { waitForCatalog } = await launchApp(services, { GlobeView: FailingGlobeView });
+  consoleError.mockRestore();
+  shouldThrow = false;
+
+  await pressButton('Back to the globe');
+  await waitForCatalog();
+
+  expect(screen.getByTestId('event-count')).toHaveTextContent('2 earthquakes');
+});
+
+it.each([true, false])('with Reduce Transparency %p, uses a blur only if it is off', async isReduced => {
+  jest.mocked(AccessibilityInfo.isReduceTransparencyEnabled).mockResolvedValue(isReduced);
+
+  await launchApp(createTestServices(), { GlassBackdrop: () => <View testID="blur" /> });
+
+  expect(screen.queryAllByTestId('blur').length > 0).toBe(!isReduced);
+});
+
+it('leaves Playback on Android’s back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp({ tier: 'pro', reports: REPORTS });
+  const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressButton('Playback');
+  platformOverride.restore();
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  await act(() => handleBackPress());
+
+  expect(screen.getByTestId('status-pill')).toBeVisible();
+});

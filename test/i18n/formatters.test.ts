@@ -1,0 +1,63 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { createFormatters } from '@/i18n/formatters';
+import { formatTimeAgo, formatUtcOffset, formatZonedTime } from '@/i18n/timeFormat';
+
+import { NOW_UTC } from '../support/factories';
+
+const metric = createFormatters({ units: 'km', timeZone: 'UTC' });
+const imperial = createFormatters({ units: 'mi', timeZone: 'UTC' });
+
+describe('formatPlace', () => {
+  it.each(['45 km SE of Honshu, Japan', '45km SE of Honshu, Japan'])('converts %j to miles', place => {
+    expect(imperial.formatPlace(place)).toBe('28 mi SE of Honshu, Japan');
+  });
+
+  it.each(['South of the Fiji Islands', '<b>{{unit}}</b> $t(common.back)'])('leaves %j unchanged', place => {
+    expect(imperial.formatPlace(place)).toBe(place);
+  });
+
+  it('names a null place', () => {
+    expect(metric.formatPlace(null)).toBe('Unnamed location');
+  });
+});
+
+describe('formatDepth', () => {
+  it.each([
+    [40.7, '41 km deep'],
+    [-1.2, '1.2 km above sea level'],
+    [null, 'Depth unknown'],
+  ])('formats %p as %j', (depthKm, expected) => {
+    expect(metric.formatDepth(depthKm)).toBe(expected);
+  });
+});
+
+describe('formatTimeAgo', () => {
+  it.each([
+    [-MINUTE_MS, 'just now'],
+    [MINUTE_MS - 1, 'just now'],
+    [59 * MINUTE_MS, '59 min ago'],
+    [19 * HOUR_MS, '19 h ago'],
+    [DAY_MS, '1 day ago'],
+    [6 * DAY_MS, '6 days ago'],
+    [365 * DAY_MS, '10 Oct 2025'],
+  ])('formats an age of %d ms as %j', (ageMs, expected) => {
+    expect(formatTimeAgo(NOW_UTC - ageMs, NOW_UTC)).toBe(expected);
+  });
+});
+
+describe('zoned times', () => {
+  it.each([
+    ['2026-10-25T00:30Z', 'Europe/Rome', '02:30 UTC+2'],
+    ['2026-10-25T01:30Z', 'Europe/Rome', '02:30 UTC+1'],
+    ['2026-01-10T18:15Z', 'Asia/Kathmandu', '00:00 UTC+5:45'],
+    ['2026-01-10T12:00Z', 'America/St_Johns', '08:30 UTC−3:30'],
+    ['2026-01-10T12:00Z', 'Etc/GMT+3', '09:00 UTC−3'],
+    ['1960-05-22T19:11Z', 'UTC', '19:11 UTC'],
+  ])('shows %s in %s as %j', (isoTime, timeZone, expected) => {
+    const timeUtc = Date.parse(isoTime);
+
+    const clockText = formatZonedTime(timeUtc, 'clock', timeZone);
+
+    expect(`${clockText} ${formatUtcOffset(timeUtc, timeZone)}`).toBe(expected);
+  });
+});
