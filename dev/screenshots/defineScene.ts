@@ -10,6 +10,10 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/screenshots');
 const CAPTURE_INTERVAL_MS = 250;
 const MAX_CAPTURE_COUNT = 12;
 
+export interface SceneFixtures extends Fixtures {
+  page: Page;
+}
+
 export interface DeviceOptions {
   safeAreaInsets: Partial<GlobeInsets>;
   hasLargestText: boolean;
@@ -36,7 +40,7 @@ async function saveStableScreenshot(page: Page, filePath: string): Promise<void>
 /** Saves the state that `setUpScene` reaches as output/screenshots/DEVICE/NAME.THEME.png. */
 export function defineScene(
   name: string,
-  setUpScene: (fixtures: Fixtures & { page: Page }) => Promise<unknown>,
+  setUpScene: (fixtures: SceneFixtures) => Promise<unknown>,
 ): void {
   test(name, async ({ page, agency, agencyUrl, safeAreaInsets, hasLargestText }, { project }) => {
     const cdpSession = await page.context().newCDPSession(page);

@@ -10,7 +10,7 @@ const DARK_COLORS = {
   group: '#121214',
   text: '#EDEDEF',
   secondaryText: '#A1A1A8',
-  errorText: '#FF8A8A',
+  errorText: '#FFA8A3',
   /** The main action and the selection. */
   accent: '#FFFFFF',
   onAccent: '#000000',
@@ -23,7 +23,7 @@ const DARK_COLORS = {
   switchThumb: '#FFFFFF',
   /** The tinted badge below M4. */
   minorBadgeFill: 'rgba(74, 222, 128, 0.14)',
-  minorBadgeText: '#4ADE80',
+  minorBadgeText: '#7CEDA5',
 };
 
 export type ThemeColors = typeof DARK_COLORS;
