@@ -19,6 +19,8 @@ export interface PlateBoundary {
   coordinates: readonly Position[];
 }
 
+export const SILHOUETTE_SIZE = 64;
+
 export interface Region {
   id: string;
   name: string;
@@ -30,6 +32,8 @@ export interface Region {
   /** Its major cities, largest first; a search for one finds the region. */
   cityNames: readonly string[];
   bbox: BoundingBox;
+  /** SVG path data of its land in a square of `SILHOUETTE_SIZE`; null for a zone. */
+  silhouettePath: string | null;
 }
 
 export interface City extends Coordinates {

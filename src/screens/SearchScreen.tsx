@@ -13,6 +13,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useSearch } from '@/hooks/useSearch';
 import { useSearchListProps } from '@/hooks/useSearchListProps';
 import type { ScreenProps } from '@/navigation/routes';
@@ -27,6 +28,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   const query = useDeferredValue(text);
   const { status, regions, events } = useSearch(query);
   const listProps = useSearchListProps<QuakeEvent>(query);
+  const isRangeLoaded = useAppStore('customRange', state => state.status === 'loaded');
   const isEmpty = regions.length === 0 && events.length === 0;
 
   const handleEventPress = useCallback(
@@ -76,7 +78,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       {events.length > 0 && (
         <SectionHeader
           title={t('search.earthquakes')}
-          detail={t('search.eventResultCount', { count: events.length })}
+          detail={t(isRangeLoaded ? 'search.rangeResultCount' : 'search.cachedResultCount', {
+            count: events.length,
+          })}
         />
       )}
     </View>

@@ -22,6 +22,7 @@ import type { StoreDependencies } from './storeDependencies';
 interface FilterState {
   /** The criteria in force. Stored criteria that the tier locks return when it is renewed. */
   criteria: FilterCriteria;
+  /** Newest first. */
   presets: readonly FilterPreset[];
   /** Returns the error, and changes nothing, when the result would be invalid. */
   updateFilter: (changes: Partial<FilterCriteria>) => FilterError | null;
@@ -79,7 +80,7 @@ export function createFilterStore({
       const error = validatePresetName(name, presets);
       if (error === null) {
         const preset = { ...criteria, id: nanoid(), name: name.trim(), isActive: false };
-        writeFilters([...presets, preset]);
+        writeFilters([preset, ...presets]);
       }
       return error;
     },

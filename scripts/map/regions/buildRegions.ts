@@ -9,6 +9,7 @@ import { getCityCoordinates, isCapital } from '../cities/selectCities';
 import { readPolygonFeatures, type PolygonFeature } from '../readPolygonFeatures';
 import { getLandBox } from './landBox';
 import { ALIASES, BOXES, EXCLUDED_COUNTRY_CODES, NAMES, PROVINCE_CODES } from './overrides';
+import { getSilhouettePath } from './silhouettePath';
 import { ZONES } from './zones';
 
 const MAJOR_CITY_POPULATION = 250_000;
@@ -39,17 +40,19 @@ export interface RegionSources {
   cities: readonly GeoNamesCity[];
 }
 
-/** The name, aliases and box of the area with `code`; `sourceNames[0]` is its default name. */
+/** The names and geometry of the area with `code`; `sourceNames[0]` is its default name. */
 function describeArea(
   code: string,
   sourceNames: readonly string[],
   { polygons }: PolygonFeature,
-): Pick<Region, 'name' | 'aliases' | 'bbox'> {
+): Pick<Region, 'name' | 'aliases' | 'bbox' | 'silhouettePath'> {
   const name = NAMES[code] ?? sourceNames[0];
   const aliases = [...new Set([...sourceNames, ...(ALIASES[code] ?? [])])].filter(
     alias => normalizeSearchText(alias) !== normalizeSearchText(name),
   );
-  return { name, aliases, bbox: BOXES[code] ?? getLandBox(polygons.map(rings => rings[0])) };
+  const outerRings = polygons.map(rings => rings[0]);
+  const bbox = BOXES[code] ?? getLandBox(outerRings);
+  return { name, aliases, bbox, silhouettePath: getSilhouettePath(outerRings, bbox) };
 }
 
 function getCityNames(cities: readonly GeoNamesCity[]): string[] {
@@ -100,6 +103,7 @@ function buildZones(cities: readonly GeoNamesCity[]): Region[] {
     name,
     aliases,
     bbox,
+    silhouettePath: null,
     countryName: null,
     cityNames:
       getLongitudeSpan(bbox) <= MAX_LOCAL_ZONE_SPAN_DEGREES

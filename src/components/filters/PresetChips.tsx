@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
@@ -28,24 +28,31 @@ export function PresetChips(): ReactElement {
   }
 
   return (
-    <View style={styles.chips}>
-      {presets.map(preset => (
-        <RemovableChip
-          key={preset.id}
-          label={preset.name}
-          removeLabel={t('filters.presets.delete', { name: preset.name })}
-          isSelected={hasSameCriteria(preset, criteria)}
-          isLocked={getLockedFilterFeature(tier, preset) !== null}
-          onPress={() => changeFilter(preset)}
-          onRemove={() => setPresetToDelete(preset)}
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          icon="plus"
+          label={t('filters.presets.save')}
+          isOutlined
+          onPress={() => setIsSaving(true)}
         />
-      ))}
-      <Chip
-        icon="plus"
-        label={t('filters.presets.save')}
-        isOutlined
-        onPress={() => setIsSaving(true)}
-      />
+        {presets.map(preset => (
+          <RemovableChip
+            key={preset.id}
+            label={preset.name}
+            removeLabel={t('filters.presets.delete', { name: preset.name })}
+            isSelected={hasSameCriteria(preset, criteria)}
+            isLocked={getLockedFilterFeature(tier, preset) !== null}
+            onPress={() => changeFilter(preset)}
+            onRemove={() => setPresetToDelete(preset)}
+          />
+        ))}
+      </ScrollView>
       {isSaving && <SavePresetDialog onClose={() => setIsSaving(false)} />}
       {presetToDelete && (
         <Dialog
@@ -57,10 +64,11 @@ export function PresetChips(): ReactElement {
           onCancel={() => setPresetToDelete(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -4,7 +4,7 @@ import type { ThemeColors } from '@/theme/themes';
 import { opacities, radii, sizes, spacing, typography } from '@/theme/tokens';
 
 export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['styles'] {
-  const cell = { borderRadius: radii.round };
+  const cell = { borderRadius: radii.field };
   const label = { ...typography.row, color: colors.text };
   const selection = { backgroundColor: colors.accent };
   const selectionLabel = { color: colors.onAccent };
@@ -23,6 +23,7 @@ export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['
   const selectorLabel = { ...typography.button, color: colors.text };
 
   return {
+    header: { paddingLeft: spacing.md },
     month_selector: selector,
     month_selector_label: selectorLabel,
     year_selector: selector,
@@ -34,9 +35,9 @@ export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['
     day_label: label,
     selected: selection,
     selected_label: selectionLabel,
-    range_fill: { backgroundColor: colors.tonalFill, marginVertical: spacing.xs },
-    range_fill_weekstart: { borderTopLeftRadius: radii.card, borderBottomLeftRadius: radii.card },
-    range_fill_weekend: { borderTopRightRadius: radii.card, borderBottomRightRadius: radii.card },
+    range_fill: { backgroundColor: colors.tonalFill },
+    range_fill_weekstart: { borderTopLeftRadius: radii.field, borderBottomLeftRadius: radii.field },
+    range_fill_weekend: { borderTopRightRadius: radii.field, borderBottomRightRadius: radii.field },
     month: cell,
     month_label: label,
     selected_month: selection,

@@ -15,6 +15,8 @@ import { useSearchListProps } from '@/hooks/useSearchListProps';
 import { formatRegionContext } from '@/i18n/filterFormat';
 import { spacing } from '@/theme/tokens';
 
+import { RegionIcon } from './RegionIcon';
+
 export interface RegionListProps {
   selectedRegionId: string | null;
   onSelect: (region: Region) => void;
@@ -34,7 +36,8 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
     return (
       <RadioRow
         title={region.name}
-        value={formatRegionContext(region, cityName) ?? undefined}
+        leading={<RegionIcon region={region} />}
+        subtitle={formatRegionContext(region, cityName) ?? undefined}
         isSelected={region.id === selectedRegionId}
         onPress={() => onSelect(region)}
       />
@@ -48,6 +51,7 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
         {onClear && (
           <RadioRow
             title={t('search.regionPicker.worldwide')}
+            leading={<RegionIcon />}
             isSelected={!selectedRegion}
             onPress={onClear}
           />

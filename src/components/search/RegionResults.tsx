@@ -1,29 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
-import type { IconName } from '@/components/ui/Icon';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { RegionIcon } from '@/components/regions/RegionIcon';
+import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import type { Region } from '@/domain/mapFeatures';
 import { useFilterSummary } from '@/hooks/useFilterSummary';
 import type { RegionResult } from '@/hooks/useSearch';
 import { useShowRegion } from '@/hooks/useShowRegion';
 import { formatRegionContext } from '@/i18n/filterFormat';
 import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
-
-const REGION_ICONS: Record<Region['kind'], IconName> = {
-  country: 'flag',
-  province: 'map',
-  zone: 'activity',
-};
+import { spacing } from '@/theme/tokens';
 
 interface RegionResultsProps {
   title: string;
   results: readonly RegionResult[];
+}
+
+function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.maxMagnitude}>
+      <AppText variant="caption" color="secondaryText" isCompact>
+        {t('search.upTo')}
+      </AppText>
+      <MagnitudeBadge magnitude={magnitude} />
+    </View>
+  );
 }
 
 function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
@@ -47,8 +53,8 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
       title={region.name}
       subtitle={subtitle}
       aria-label={joinDetails(region.name, subtitle, strongestLabel)}
-      leading={<IconDisc icon={REGION_ICONS[region.kind]} />}
-      trailing={maxMagnitude === null ? null : <MagnitudeBadge magnitude={maxMagnitude} />}
+      leading={<RegionIcon region={region} />}
+      trailing={maxMagnitude === null ? undefined : <MaxMagnitude magnitude={maxMagnitude} />}
       onPress={handlePress}
       testID="region-row"
     />
@@ -67,3 +73,12 @@ export function RegionResults({ title, results }: RegionResultsProps): ReactElem
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  maxMagnitude: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: -spacing.xs,
+  },
+});

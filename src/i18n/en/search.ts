@@ -4,7 +4,9 @@ export const search = {
   mostActive: 'Most active',
   regions: 'Regions',
   earthquakes: 'Earthquakes',
-  eventResultCount: '{{count, number}} found, newest first',
+  cachedResultCount: '{{count, number}} in the past 30 days',
+  rangeResultCount: '{{count, number}} on the chosen dates',
+  upTo: 'up to',
   noEvents: 'No earthquakes',
   strongest: 'strongest magnitude {{magnitude}}',
   start: {
