@@ -1,0 +1,157 @@
+import type { Page } from '@playwright/test';
+
+import type { Report } from '@/domain/quakeEvent';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+
+import type { Fixtures } from '../../../test/e2e/support/fixtures';
+import { openGlobeWithMarker } from '../../../test/e2e/support/globeMarker';
+import { navigateToApp, openApp } from '../../../test/e2e/support/openApp';
+import { createReport } from '../../../test/support/factories';
+import { defineScene } from '../defineScene';
+
+const SENDAI = '38.27,140.87';
+
+/** Opens the sheet as a notification tap does. */
+function openEvent(page: Page, eventId: string): Promise<void> {
+  return page.evaluate(id => {
+    const message = { title: '', body: '', channel: 'distant' } as const;
+    window.preview.services.notifier.tapNotification({
+      ...message,
+      id,
+      eventId: id,
+      ruleName: null,
+    });
+  }, eventId);
+}
+
+/** Opens the newest event of the sample catalog's Kamchatka sequence from `minMagnitude` up. */
+async function openKamchatkaEvent(page: Page, minMagnitude: number): Promise<void> {
+  const [eventId] = await page.evaluate(
+    magnitude =>
+      window.preview.stores.catalog
+        .getState()
+        .events.filter(
+          event =>
+            event.magnitude >= magnitude &&
+            Math.abs(event.longitude - 160) < 2 &&
+            event.latitude > 50,
+        )
+        .map(event => event.id),
+    minMagnitude,
+  );
+  await openEvent(page, eventId);
+}
+
+async function openReport(
+  { page, agency, agencyUrl }: Fixtures & { page: Page },
+  overrides: Partial<Report>,
+): Promise<Report> {
+  const report = createReport({ timeUtc: Date.now() - 12 * MINUTE_MS, ...overrides });
+  agency.publishReports([report]);
+  await openApp(page, { agencyUrl, globe: 'list' });
+  await openEvent(page, report.id);
+  await page.getByRole('button', { name: 'Fly to' }).waitFor();
+  return report;
+}
+
+async function expandSheet(page: Page): Promise<void> {
+  await page.getByText(/among the loaded earthquakes/).waitFor();
+  const handle = page.getByRole('button', { name: 'Show more' });
+  // A sheet in landscape has only one height.
+  if (await handle.isVisible()) {
+    await handle.click();
+  }
+}
+
+async function showSequence(page: Page): Promise<void> {
+  await expandSheet(page);
+  await page.getByText(/This is not a forecast/).scrollIntoViewIfNeeded();
+}
+
+defineScene('event-felt-card', ({ page }) => openApp(page, { location: SENDAI }));
+
+defineScene('event-fly-to', async ({ page }) => {
+  await openApp(page, { location: SENDAI, tier: 'pro' });
+  await page.getByTestId('felt-event').click();
+  await page.getByRole('button', { name: 'Fly to' }).click();
+});
+
+defineScene('event-expanded', async ({ page }) => {
+  await openApp(page, { globe: 'list', location: '-33.45,-70.67' });
+  await openKamchatkaEvent(page, 8);
+  await expandSheet(page);
+});
+
+defineScene('event-mainshock', async ({ page }) => {
+  await openApp(page, { globe: 'list', tier: 'pro' });
+  await openKamchatkaEvent(page, 8);
+  await showSequence(page);
+});
+
+defineScene('event-aftershock', async ({ page }) => {
+  await openApp(page, { globe: 'list', location: 'denied' });
+  await openKamchatkaEvent(page, 5);
+  await showSequence(page);
+});
+
+defineScene('event-overlapping-markers', async ({ page, agency, agencyUrl }) => {
+  agency.publishReports(
+    [5.8, 4.9, 4.1, 3.3].map((magnitude, index) =>
+      createReport({
+        magnitude,
+        latitude: 41.1,
+        longitude: 142.4,
+        timeUtc: Date.now() - (5 - index) * HOUR_MS,
+      }),
+    ),
+  );
+  const marker = await openGlobeWithMarker(
+    { page, agency, agencyUrl },
+    { location: '35.68,139.69' },
+  );
+  await page.touchscreen.tap(marker.x, marker.y);
+  await page.getByText('Also here').waitFor();
+});
+
+defineScene('event-unknown-fields', fixtures =>
+  openReport(fixtures, { place: null, depthKm: null, magType: null, url: null }),
+);
+
+defineScene('event-explosion', fixtures =>
+  openReport(fixtures, {
+    kind: 'explosion',
+    magnitude: 3.1,
+    depthKm: -1.2,
+    place: '112 km WSW of Santa María Huazolotitlán, Oaxaca, Mexico',
+  }),
+);
+
+defineScene('event-withdrawn', async fixtures => {
+  const report = await openReport(fixtures, {});
+  fixtures.agency.withdrawReport(report.id);
+  await fixtures.page.evaluate(() => window.preview.stores.catalog.getState().refresh());
+});
+
+for (const [name, fault] of [
+  ['loading', 'hang'],
+  ['offline', 'http500'],
+  ['not-found', null],
+] as const) {
+  defineScene(`event-${name}`, async ({ page, agency, agencyUrl }) => {
+    agency.setFault('US', fault);
+    await navigateToApp(page, { agencyUrl, globe: 'list' });
+    await openEvent(page, 'us:missing');
+  });
+}
+
+for (const [name, topic] of [
+  ['during', 'During'],
+  ['after', 'After'],
+  ['coast', 'On the coast'],
+]) {
+  defineScene(`safety-${name}`, async ({ page }) => {
+    await navigateToApp(page, { globe: 'list', location: SENDAI });
+    await page.getByRole('button', { name: 'Safety steps' }).click();
+    await page.getByRole('radio', { name: topic }).click();
+  });
+}
