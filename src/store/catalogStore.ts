@@ -35,6 +35,15 @@ interface CatalogStoreDependencies {
   entitlement: Pick<StoreApi<{ tier: Tier }>, 'getState' | 'subscribe'>;
 }
 
+function hasUnfinishedLoad({
+  isRefreshing,
+  backfillProgress,
+  fetchStates,
+}: CatalogSnapshot): boolean {
+  const hasFailure = SOURCES.some(source => fetchStates[source].lastError !== null);
+  return isRefreshing || backfillProgress !== null || hasFailure;
+}
+
 export function createCatalogStore({
   services,
   entitlement,
@@ -94,8 +103,8 @@ export function createCatalogStore({
       return () => {
         unsubscribe();
         clearTimeout(timer);
-        if (get().isRefreshing || get().backfillProgress !== null) {
-          // An interrupted load is due again on return.
+        if (hasUnfinishedLoad(get())) {
+          // Makes a refresh due when polling starts again.
           lastRefreshAtMs = -Infinity;
         }
         catalogSync.abortForegroundLoads();

@@ -129,3 +129,17 @@ it('resumes an interrupted first load on return', async () => {
 
   expect(store.getState().events).toHaveLength(1);
 });
+
+it('retries a failed agency on return', async () => {
+  const { agency, startPolling, getLastPollMinute } = createCatalog('free');
+  agency.setFault('US', 'offline');
+  const stopPolling = startPolling();
+  await advanceMinutes(1);
+  stopPolling();
+  agency.setFault('US', null);
+
+  startPolling();
+  await advanceMinutes(0);
+
+  expect(getLastPollMinute()).toBe(1);
+});
