@@ -50,7 +50,7 @@ export function createStores(services: Services): Stores {
     alerts: createAlertsStore({ ...dependencies, ...baseStores }),
     customRange,
     filter,
-    filteredEvents: createFilteredEventsStore({ catalog, customRange, filter, time }),
+    filteredEvents: createFilteredEventsStore({ catalog, customRange, filter }),
     globe: createGlobeStore(),
     toast: createToastStore(),
   };

@@ -11,7 +11,6 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { CatalogStore } from './catalogStore';
 import type { CustomRangeStore } from './customRangeStore';
 import type { FilterStore } from './filterStore';
-import type { TimeStore } from './timeStore';
 
 export interface FilterInputs {
   /** The custom range's events when it was loaded on demand, and otherwise the catalog's. */
@@ -32,7 +31,6 @@ interface FilteredEventsDependencies {
   catalog: CatalogStore;
   customRange: CustomRangeStore;
   filter: FilterStore;
-  time: TimeStore;
 }
 
 export function applyFilter({
@@ -57,14 +55,13 @@ export function createFilteredEventsStore({
   catalog,
   customRange,
   filter,
-  time,
 }: FilteredEventsDependencies): FilteredEventsStore {
   function readInputs(): FilterInputs {
-    const { events, fetchStates } = catalog.getState();
+    const { events, fetchStates, getNowMs } = catalog.getState();
     return {
       loadedEvents: customRange.getState().events ?? events,
       criteria: filter.getState().criteria,
-      referenceTimeUtc: getReferenceTimeUtc(fetchStates, time.getState().nowMs),
+      referenceTimeUtc: getReferenceTimeUtc(fetchStates, getNowMs()),
     };
   }
 
@@ -83,6 +80,6 @@ export function createFilteredEventsStore({
     }
   }
 
-  [catalog, customRange, filter, time].forEach(source => source.subscribe(updateEvents));
+  [catalog, customRange, filter].forEach(source => source.subscribe(updateEvents));
   return store;
 }
