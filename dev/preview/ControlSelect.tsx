@@ -7,11 +7,19 @@ interface ControlSelectProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function ControlSelect<Value extends string>({ label, values, initialValue, onChange }: ControlSelectProps<Value>): ReactElement {
+export function ControlSelect<Value extends string>({
+  label,
+  values,
+  initialValue,
+  onChange,
+}: ControlSelectProps<Value>): ReactElement {
   return (
     <label>
       {label}
-      <select defaultValue={initialValue} onChange={event => onChange(values[event.target.selectedIndex])}>
+      <select
+        defaultValue={initialValue}
+        onChange={event => onChange(values[event.target.selectedIndex])}
+      >
         {values.map(value => (
           <option key={value}>{value}</option>
         ))}

@@ -25,7 +25,12 @@ interface PreviewControlsProps extends PreviewHandle {
 }
 
 /** Plays the part of the world outside the app: the agencies, the store and the OS. */
-export function PreviewControls({ services, stores, options, reinstallApp }: PreviewControlsProps): ReactElement {
+export function PreviewControls({
+  services,
+  stores,
+  options,
+  reinstallApp,
+}: PreviewControlsProps): ReactElement {
   const { backgroundScheduler, billing, locationProvider, notifier } = services;
   const isSampleData = options.agencyUrl === undefined;
 
@@ -57,7 +62,9 @@ export function PreviewControls({ services, stores, options, reinstallApp }: Pre
             key={source}
             label={`${source} agency fault`}
             values={['none', ...AGENCY_FAULTS]}
-            onChange={fault => controlAgency('fault', { source, fault: fault === 'none' ? null : fault })}
+            onChange={fault =>
+              controlAgency('fault', { source, fault: fault === 'none' ? null : fault })
+            }
           />
         ))}
       <ControlSelect
@@ -69,7 +76,11 @@ export function PreviewControls({ services, stores, options, reinstallApp }: Pre
           stores.entitlement.getState().verifyEntitlement();
         }}
       />
-      <ControlSelect label="Store connection" values={['reachable', 'unreachable', 'stalled']} onChange={connection => billing.setConnection(connection)} />
+      <ControlSelect
+        label="Store connection"
+        values={['reachable', 'unreachable', 'stalled']}
+        onChange={connection => billing.setConnection(connection)}
+      />
       <ControlSelect
         label="Next purchase"
         values={['purchased', 'pending', 'canceled', 'refused']}
@@ -95,7 +106,9 @@ export function PreviewControls({ services, stores, options, reinstallApp }: Pre
         }}
       />
       {isSampleData && <button onClick={injectEvent}>Inject a nearby event</button>}
-      <button onClick={() => backgroundScheduler.runScheduledCheck()}>Run a background check</button>
+      <button onClick={() => backgroundScheduler.runScheduledCheck()}>
+        Run a background check
+      </button>
       <button onClick={() => billing.approvePendingPurchase()}>Approve the pending purchase</button>
       <button onClick={reinstallApp}>Reinstall</button>
       <output />

@@ -33,10 +33,13 @@ body,
 .data-label {
   position: absolute;
   bottom: 0;
-  width: 100%;
+  left: 50%;
+  translate: -50%;
+  padding: 0 8px;
+  border-radius: 6px 6px 0 0;
+  background: #000;
   color: #8e8e96;
   font: 9px/11px system-ui;
-  text-align: center;
   pointer-events: none;
 }
 

@@ -29,7 +29,7 @@ async function saveStableScreenshot(page: Page, filePath: string): Promise<void>
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     await page.waitForTimeout(CAPTURE_INTERVAL_MS);
-    const image = await page.screenshot({ path: filePath });
+    const image = await page.screenshot({ path: filePath, style: '.data-label { display: none }' });
     if (previousImage?.equals(image)) {
       return;
     }

@@ -24,7 +24,10 @@ export function useListItems(): ListItems {
   const sortOrder = chosenOrder === 'nearest' && !userPosition ? 'newest' : chosenOrder;
 
   const items = useMemo(
-    () => (sortOrder === 'newest' ? insertDayHeaders(events, timeZone) : sortEvents(events, sortOrder, userPosition)),
+    () =>
+      sortOrder === 'newest'
+        ? insertDayHeaders(events, timeZone)
+        : sortEvents(events, sortOrder, userPosition),
     [events, sortOrder, timeZone, userPosition],
   );
 

@@ -21,7 +21,15 @@ export function DataStatusScreen(): ReactElement {
   return (
     <Sheet
       header={<SheetHeader title={t('globe.dataStatus.title')} />}
-      footer={<Button variant="filled" icon="refresh-cw" label={t('globe.dataStatus.refresh')} isLoading={isRefreshing} onPress={refresh} />}
+      footer={
+        <Button
+          variant="filled"
+          icon="refresh-cw"
+          label={t('globe.dataStatus.refresh')}
+          isLoading={isRefreshing}
+          onPress={refresh}
+        />
+      }
     >
       <Section footnote={t('globe.dataStatus.interval', { count: intervalMs / MINUTE_MS })}>
         <RowGroup>

@@ -28,7 +28,13 @@ export function LegendScreen(): ReactElement {
         <RowGroup>
           {LINE_SYMBOLS.map(({ name, color, dashes }) => (
             <SymbolRow key={name} {...t(`globe.legend.${name}`, { returnObjects: true })}>
-              <Path d="M-13 8 C-4 8 4 -8 13 -8" fill="none" stroke={color} strokeWidth={1.5} strokeDasharray={dashes} />
+              <Path
+                d="M-13 8 C-4 8 4 -8 13 -8"
+                fill="none"
+                stroke={color}
+                strokeWidth={1.5}
+                strokeDasharray={dashes}
+              />
             </SymbolRow>
           ))}
           <SymbolRow title={t('globe.legend.user')}>

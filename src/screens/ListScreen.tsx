@@ -17,10 +17,6 @@ import { useProAccess } from '@/hooks/useProAccess';
 import { useScreenScroll } from '@/hooks/useScreenScroll';
 import type { ScreenProps } from '@/navigation/routes';
 
-function getItemKey(item: ListItem): string {
-  return isDayHeader(item) ? String(item) : item.id;
-}
-
 function getItemType(item: ListItem): string {
   return isDayHeader(item) ? 'dayHeader' : 'event';
 }
@@ -32,7 +28,10 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const { items, sortOrder, changeSortOrder } = useListItems();
   const refresh = useAppStore('catalog', state => state.refresh);
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
-  const openEvent = useCallback((event: QuakeEvent) => navigation.navigate('Event', { eventId: event.id }), [navigation]);
+  const openEvent = useCallback(
+    (event: QuakeEvent) => navigation.navigate('Event', { eventId: event.id }),
+    [navigation],
+  );
 
   async function handlePull(): Promise<void> {
     setIsPullRefreshing(true);
@@ -45,7 +44,10 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
       return <DayHeader dayStartUtc={item} />;
     }
     return (
-      <RowGroup isStart={index === 0 || isDayHeader(items[index - 1])} isEnd={index === items.length - 1 || isDayHeader(items[index + 1])}>
+      <RowGroup
+        isStart={index === 0 || isDayHeader(items[index - 1])}
+        isEnd={index === items.length - 1 || isDayHeader(items[index + 1])}
+      >
         <EventRow event={item} onPress={openEvent} />
       </RowGroup>
     );
@@ -56,20 +58,31 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
       barTitle={isTitleHidden ? t('list.title') : undefined}
       actions={
         <>
-          <IconButton icon="search" label={t('globe.controls.search')} isLocked={!isPro} onPress={() => runWithPro('search', () => navigation.navigate('Search'))} />
-          <IconButton icon="sliders" label={t('globe.controls.filters')} onPress={() => navigation.navigate('Filters')} />
+          <IconButton
+            icon="search"
+            label={t('globe.controls.search')}
+            isLocked={!isPro}
+            onPress={() => runWithPro('search', () => navigation.navigate('Search'))}
+          />
+          <IconButton
+            icon="sliders"
+            label={t('globe.controls.filters')}
+            onPress={() => navigation.navigate('Filters')}
+          />
         </>
       }
     >
+      {/* No keyExtractor: index keys keep the cells in reading order after a sort. */}
       <FlashList
         {...scrollProps}
         data={items}
         renderItem={renderItem}
-        keyExtractor={getItemKey}
         getItemType={getItemType}
         // Anchoring would follow the first visible row to its new index after a sort or a filter.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<ListHeader sortOrder={sortOrder} onSortOrderChange={changeSortOrder} />}
+        ListHeaderComponent={
+          <ListHeader sortOrder={sortOrder} onSortOrderChange={changeSortOrder} />
+        }
         ListEmptyComponent={ListPlaceholder}
         refreshing={isPullRefreshing}
         onRefresh={handlePull}

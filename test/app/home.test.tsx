@@ -10,12 +10,17 @@ import { createReport } from '../support/factories';
 import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
 const PANAMA = { latitude: 7.4, longitude: -80.6 };
-const REPORTS = [createReport(), createReport({ magnitude: 6, place: '12 km S of La Tronosa, Panama', ...PANAMA })];
+const REPORTS = [
+  createReport(),
+  createReport({ magnitude: 6, place: '12 km S of La Tronosa, Panama', ...PANAMA }),
+];
 
 it('leads with the strongest event', async () => {
   await renderApp({ reports: REPORTS });
 
-  expect(screen.getByRole('button', { name: /Magnitude 6.0 · La Tronosa, Panama · Strongest/ })).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: /Magnitude 6.0 · La Tronosa, Panama · Strongest/ }),
+  ).toBeVisible();
 });
 
 it('turns the globe to the strongest event at launch', async () => {
@@ -62,7 +67,9 @@ it('explains each boundary type in the Legend', async () => {
 });
 
 describe('with no WebGPU adapter', () => {
-  beforeEach(() => launchApp(createTestServices({ reports: REPORTS }), { GlobeView: UnsupportedGlobeView }));
+  beforeEach(() =>
+    launchApp(createTestServices({ reports: REPORTS }), { GlobeView: UnsupportedGlobeView }),
+  );
 
   it('says that the globe cannot run', () => {
     expect(screen.getByText('The globe can’t run on this phone')).toBeVisible();
@@ -95,13 +102,16 @@ it('returns to the globe after a render error', async () => {
   expect(screen.getByTestId('event-count')).toHaveTextContent('2 earthquakes');
 });
 
-it.each([true, false])('with Reduce Transparency %p, uses a blur only if it is off', async isReduced => {
-  jest.mocked(AccessibilityInfo.isReduceTransparencyEnabled).mockResolvedValue(isReduced);
+it.each([true, false])(
+  'with Reduce Transparency %p, uses a blur only if it is off',
+  async isReduced => {
+    jest.mocked(AccessibilityInfo.isReduceTransparencyEnabled).mockResolvedValue(isReduced);
 
-  await launchApp(createTestServices(), { GlassBackdrop: () => <View testID="blur" /> });
+    await launchApp(createTestServices(), { GlassBackdrop: () => <View testID="blur" /> });
 
-  expect(screen.queryAllByTestId('blur').length > 0).toBe(!isReduced);
-});
+    expect(screen.queryAllByTestId('blur').length > 0).toBe(!isReduced);
+  },
+);
 
 it('leaves Playback on Android’s back button', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');

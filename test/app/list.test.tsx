@@ -38,7 +38,11 @@ it.each([
 it('gives magnitude, place, time, depth and distance in a row', async () => {
   await openList({ location: USER_POSITION });
 
-  expect(screen.getByRole('button', { name: 'Magnitude 4.0 · Japan · 15 h ago · 35 km deep · 143 km away' })).toBeVisible();
+  expect(
+    screen.getByRole('button', {
+      name: 'Magnitude 4.0 · Japan · 15 h ago · 35 km deep · 143 km away',
+    }),
+  ).toBeVisible();
 });
 
 it('labels an explosion as such', async () => {

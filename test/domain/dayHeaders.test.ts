@@ -18,11 +18,16 @@ it('starts a day at local midnight', () => {
 it('keeps a 25-hour day under one header', () => {
   const events = ['2026-10-25T23:50+01:00', '2026-10-25T00:10+02:00'].map(createEventAt);
 
-  expect(insertDayHeaders(events, 'Europe/Rome')).toEqual([Date.parse('2026-10-25T00:00+02:00'), ...events]);
+  expect(insertDayHeaders(events, 'Europe/Rome')).toEqual([
+    Date.parse('2026-10-25T00:00+02:00'),
+    ...events,
+  ]);
 });
 
 it('starts a day whose midnight is skipped at 01:00', () => {
   const events = ['2026-09-06T09:00-03:00'].map(createEventAt);
 
-  expect(insertDayHeaders(events, 'America/Santiago')[0]).toBe(Date.parse('2026-09-06T01:00-03:00'));
+  expect(insertDayHeaders(events, 'America/Santiago')[0]).toBe(
+    Date.parse('2026-09-06T01:00-03:00'),
+  );
 });

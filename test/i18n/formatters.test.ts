@@ -8,13 +8,19 @@ const metric = createFormatters({ units: 'km', timeZone: 'UTC' });
 const imperial = createFormatters({ units: 'mi', timeZone: 'UTC' });
 
 describe('formatPlace', () => {
-  it.each(['45 km SE of Honshu, Japan', '45km SE of Honshu, Japan'])('converts %j to miles', place => {
-    expect(imperial.formatPlace(place)).toBe('28 mi SE of Honshu, Japan');
-  });
+  it.each(['45 km SE of Honshu, Japan', '45km SE of Honshu, Japan'])(
+    'converts %j to miles',
+    place => {
+      expect(imperial.formatPlace(place)).toBe('28 mi SE of Honshu, Japan');
+    },
+  );
 
-  it.each(['South of the Fiji Islands', '<b>{{unit}}</b> $t(common.back)'])('leaves %j unchanged', place => {
-    expect(imperial.formatPlace(place)).toBe(place);
-  });
+  it.each(['South of the Fiji Islands', '<b>{{unit}}</b> $t(common.back)'])(
+    'leaves %j unchanged',
+    place => {
+      expect(imperial.formatPlace(place)).toBe(place);
+    },
+  );
 
   it('names a null place', () => {
     expect(metric.formatPlace(null)).toBe('Unnamed location');

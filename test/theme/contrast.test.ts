@@ -18,13 +18,17 @@ describe.each([
   const rowLayers = [backdrop, colors[surfaceKey], colors.group];
 
   it.each(['text', 'secondaryText', 'errorText'] as const)('has readable %s', textKey => {
-    expect(wcagContrast(colors[textKey], blend(rowLayers))).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(wcagContrast(colors[textKey], blend(rowLayers))).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   it('has a readable tinted badge', () => {
     const badgeColor = blend([...rowLayers, colors.minorBadgeFill]);
 
-    expect(wcagContrast(colors.minorBadgeText, badgeColor)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(wcagContrast(colors.minorBadgeText, badgeColor)).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 });
 

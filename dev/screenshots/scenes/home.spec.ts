@@ -13,7 +13,10 @@ function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).click();
 }
 
-async function openWithLaterFailure({ page, agency, agencyUrl }: SceneFixtures, sources: readonly Source[]): Promise<void> {
+async function openWithLaterFailure(
+  { page, agency, agencyUrl }: SceneFixtures,
+  sources: readonly Source[],
+): Promise<void> {
   agency.publishReports(createSampleReports({ fromUtc: Date.now() - DAY_MS, toUtc: Date.now() }));
   await openApp(page, { agencyUrl });
   sources.forEach(source => agency.setFault(source, 'http500'));
@@ -29,7 +32,8 @@ const DATA_STATES: Record<string, (fixtures: SceneFixtures) => Promise<void>> = 
     // Unlike an agency that hangs, these requests cannot time out before the capture.
     await page.addInitScript(() => {
       const fetchResource = window.fetch;
-      window.fetch = (url, init) => (String(url).includes('/fdsnws/') ? new Promise(() => {}) : fetchResource(url, init));
+      window.fetch = (url, init) =>
+        String(url).includes('/fdsnws/') ? new Promise(() => {}) : fetchResource(url, init);
     });
     await navigateToApp(page);
     await page.waitForFunction(() => window.preview.stores.globe.getState().status === 'ready');

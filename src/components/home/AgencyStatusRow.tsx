@@ -16,7 +16,7 @@ export function AgencyStatusRow({ fetchState }: { fetchState: FetchState }): Rea
   const lastUpdate =
     lastSuccessAt === null
       ? t('globe.dataStatus.neverUpdated')
-      : t('globe.status.updated', { age: formatAge(nowMs - lastSuccessAt) });
+      : t('globe.status.cacheAge', { age: formatAge(nowMs - lastSuccessAt) });
   return (
     <Row
       leading={<IconDisc icon={hasFailed ? 'cloud-off' : 'radio'} />}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   action: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget + spacing.sm,
+    minWidth: sizes.touchTarget + spacing.md,
     minHeight: sizes.touchTarget + spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',

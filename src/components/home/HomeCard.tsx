@@ -32,7 +32,13 @@ export function HomeCard(): ReactElement | null {
     return <FeltEventCard feltEvent={feltEvent} />;
   }
   if (notice) {
-    return <PanelCard title={notice.title} detail={notice.message} trailing={<Button variant="filled" {...notice.action} />} />;
+    return (
+      <PanelCard
+        title={notice.title}
+        detail={notice.message}
+        trailing={<Button variant="filled" {...notice.action} />}
+      />
+    );
   }
   if (width < height && height < MIN_HEIGHT_FOR_STRONGEST_CARD) {
     return null;
@@ -44,7 +50,11 @@ export function HomeCard(): ReactElement | null {
     <EventCard
       event={strongestEvent}
       title={formatPlaceParts(strongestEvent.place).name}
-      detail={joinDetails(t('globe.strongest'), formatTimeAgo(strongestEvent.timeUtc, nowMs), formatDepth(strongestEvent.depthKm))}
+      detail={joinDetails(
+        t('globe.strongest'),
+        formatTimeAgo(strongestEvent.timeUtc, nowMs),
+        formatDepth(strongestEvent.depthKm),
+      )}
       testID="strongest-event"
     />
   );

@@ -44,5 +44,5 @@ export function HomeOverlay(): ReactElement {
 
 const styles = StyleSheet.create({
   notices: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  panel: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs },
+  panel: { gap: spacing.xs, padding: spacing.sm },
 });

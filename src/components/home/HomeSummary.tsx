@@ -27,7 +27,11 @@ export function HomeSummary(): ReactElement {
           {filterSummary}
         </AppText>
       </View>
-      <ScalePressable aria-label={t('globe.controls.legend')} onPress={() => navigation.navigate('Legend')} style={styles.legend}>
+      <ScalePressable
+        aria-label={t('globe.controls.legend')}
+        onPress={() => navigation.navigate('Legend')}
+        style={styles.legend}
+      >
         <MagnitudeLegend />
       </ScalePressable>
     </View>
@@ -35,7 +39,12 @@ export function HomeSummary(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   texts: { flex: 1 },
   legend: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingTop: spacing.sm },
 });

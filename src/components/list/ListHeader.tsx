@@ -30,9 +30,14 @@ export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): R
   const startsWithDayHeader = sortOrder === 'newest' && count > 0;
   return (
     <View style={[styles.header, !startsWithDayHeader && styles.spaced]}>
-      <ScreenTitle title={t('list.title')} subtitle={joinDetails(isCountKnown && t('list.count', { count }), filterSummary)} />
+      <ScreenTitle
+        title={t('list.title')}
+        subtitle={joinDetails(isCountKnown && t('list.count', { count }), filterSummary)}
+      />
       <RegionFilterChip />
-      {(status.kind === 'offline' || status.kind === 'partial') && <Banner {...describeCatalogStatus(status, t)} />}
+      {(status.kind === 'offline' || status.kind === 'partial') && (
+        <Banner {...describeCatalogStatus(status, t)} />
+      )}
       <FilterLoadStatus />
       <SegmentedControl
         label={t('list.sortLabel')}

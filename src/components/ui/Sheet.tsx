@@ -127,6 +127,8 @@ export function Sheet({
                 <ScrollView
                   ref={scrollView}
                   scrollEnabled={!isCollapsed}
+                  onScrollBeginDrag={() => onRestChange?.(false)}
+                  onScrollEndDrag={() => onRestChange?.(true)}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={[styles.content, !footer && bottomStyle]}
                 >

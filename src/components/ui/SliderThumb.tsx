@@ -1,46 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes } from '@/theme/tokens';
 
+import { AdjustableView } from './AdjustableView';
+
 export const THUMB_SIZE = 26;
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-interface SliderThumbProps {
-  label: string;
-  valueText: string;
-  /** From the start of the track to the centre of the thumb. */
+interface SliderThumbProps extends ComponentProps<typeof AdjustableView> {
+  /** From the start of the track to the center of the thumb. */
   offset: number;
-  onAdjust: (stepCount: 1 | -1) => void;
 }
 
-export function SliderThumb({
-  label,
-  valueText,
-  offset,
-  onAdjust,
-}: SliderThumbProps): ReactElement {
+export function SliderThumb({ offset, ...adjustableProps }: SliderThumbProps): ReactElement {
   const { colors } = useTheme();
   return (
-    // iOS derives its adjustable trait from "adjustable" only, not from role="slider".
-    // No numeric range: with one, screen readers announce a percentage in place of valueText.
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={event =>
-        onAdjust(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
+    <AdjustableView
       style={[styles.target, { left: offset - sizes.touchTarget / 2 }]}
+      {...adjustableProps}
     >
       <View
         style={[styles.thumb, { backgroundColor: colors.accent, borderColor: colors.onAccent }]}
       />
-    </View>
+    </AdjustableView>
   );
 }
 
