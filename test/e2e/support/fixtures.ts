@@ -1,9 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { FakeAgencyServer } from '../../../dev/agency/FakeAgencyServer';
+import { serveAgency } from '../../support/serveAgency';
 
 export interface Fixtures {
   /** An empty agency server of this test's own. Pass `agencyUrl` to `openApp` to use it. */
@@ -22,10 +20,8 @@ export const test = baseTest.extend<Fixtures>({
   agency: ({}, provideFixture) =>
     provideFixture(new FakeAgencyServer({ clock: { getNowMs: Date.now } })),
   agencyUrl: async ({ agency }, provideFixture) => {
-    const server = createServer(agency.requestListener).listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    await provideFixture(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
-    server.closeAllConnections();
+    const server = await serveAgency(agency);
+    await provideFixture(server.url);
     server.close();
   },
 });
