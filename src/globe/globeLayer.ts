@@ -7,7 +7,6 @@ import type { GlobeUniforms } from './shaders/globeUniforms';
 
 /** `renderOrder` of each mesh, back to front. */
 export const RENDER_ORDER = {
-  sky: 0,
   surface: 10,
   lines: 20,
   labels: 30,

@@ -5,6 +5,7 @@ import type { CameraState } from './camera/CameraState';
 import type { AssetReader, DrawingSurface, SurfaceProps } from './globePlatform';
 import type { GlobeStatus } from './globeView.types';
 import type { GlobeRenderer } from './renderer/createGlobeRenderer';
+import { loadGlobeRenderer } from './renderer/loadGlobeRenderer';
 
 /** Denser screens look no sharper, and cost fill rate. */
 const MAX_PIXEL_RATIO = 3;
@@ -56,16 +57,16 @@ export function useGlobeRenderer(
       }
     }
 
-    // Imported on demand, so that neither the first screen nor a background launch waits for three.
-    import('./renderer/createGlobeRenderer')
-      .then(async ({ createGlobeRenderer }) => {
-        createdRenderer = await createGlobeRenderer({
-          surface,
-          assetReader,
-          cameraState,
-          pixelRatio: Math.min(PixelRatio.get(), MAX_PIXEL_RATIO),
-          onDeviceLost: handleDeviceLost,
-        });
+    const pixelRatio = Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
+    loadGlobeRenderer({
+      surface,
+      assetReader,
+      cameraState,
+      pixelRatio,
+      onDeviceLost: handleDeviceLost,
+    })
+      .then(loadedRenderer => {
+        createdRenderer = loadedRenderer;
         if (isCurrent) {
           setRenderer(createdRenderer);
         } else {

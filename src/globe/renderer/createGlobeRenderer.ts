@@ -13,7 +13,7 @@ import { createLayers } from './createLayers';
 import { FrameScheduler } from './FrameScheduler';
 import { createThreeRenderer, renderSingleFrame } from './threeRenderer';
 
-interface GlobeRendererOptions {
+export interface GlobeRendererOptions {
   surface: DrawingSurface;
   assetReader: AssetReader;
   cameraState: CameraState;

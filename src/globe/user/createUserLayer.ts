@@ -1,12 +1,7 @@
 import { uniform } from 'three/tsl';
 import { Group, Vector3 } from 'three/webgpu';
 
-import {
-  EARTH_RADIUS_KM,
-  getBearingDegrees,
-  getDistanceKm,
-  type Coordinates,
-} from '@/domain/geodesy';
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { Terrain } from '../map/terrain';
@@ -15,19 +10,10 @@ import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { getSurfaceTangent, toWorldPosition } from '../worldSpace';
-import { getDistanceLabels, MAX_LABEL_LENGTH, type UserArc } from './distanceLabel';
+import { createUserArc, getDistanceLabels, MAX_LABEL_LENGTH, type UserArc } from './distanceLabel';
 import { ARC_DOT_SPACING_POINTS, createUserShader } from './userShader';
 
 const USER_DOT_CLEARANCE_POINTS = 8;
-
-function createUserArc(event: Coordinates, user: Coordinates, label: string | null): UserArc {
-  return {
-    start: event,
-    bearingDegrees: getBearingDegrees(event, user),
-    lengthKm: getDistanceKm(event, user),
-    label,
-  };
-}
 
 /** The user's dot, and the dotted great circle that joins it to the selected event. */
 export function createUserLayer(

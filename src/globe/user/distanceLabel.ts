@@ -1,6 +1,12 @@
 import { Vector2 } from 'three/webgpu';
 
-import { EARTH_RADIUS_KM, getDestination, type Coordinates } from '@/domain/geodesy';
+import {
+  EARTH_RADIUS_KM,
+  getBearingDegrees,
+  getDestination,
+  getDistanceKm,
+  type Coordinates,
+} from '@/domain/geodesy';
 import { toRadians } from '@/domain/math';
 
 import { getUnobscuredSize } from '../camera/viewport';
@@ -27,6 +33,19 @@ export interface UserArc {
   bearingDegrees: number;
   lengthKm: number;
   label: string | null;
+}
+
+export function createUserArc(
+  event: Coordinates,
+  user: Coordinates,
+  label: string | null,
+): UserArc {
+  return {
+    start: event,
+    bearingDegrees: getBearingDegrees(event, user),
+    lengthKm: getDistanceKm(event, user),
+    label,
+  };
 }
 
 /** The label beside the middle of `arc`, or none. */

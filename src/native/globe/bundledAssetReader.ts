@@ -1,8 +1,22 @@
 import { MainBundlePath, readFile, readFileAssets } from '@dr.pogodin/react-native-fs';
-import { toByteArray } from 'base64-js';
+import { byteLength, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 
+import type { Steps } from '@/domain/steps';
+import { runInTimeSlices } from '@/domain/timeSlicing';
 import type { AssetReader } from '@/globe/globePlatform';
+
+/** A multiple of 4, so that each chunk decodes by itself. */
+const BASE64_CHUNK_LENGTH = 16_384;
+
+function* decodeBase64(base64: string): Steps<ArrayBuffer> {
+  const bytes = new Uint8Array(byteLength(base64));
+  for (let start = 0; start < base64.length; start += BASE64_CHUNK_LENGTH) {
+    bytes.set(toByteArray(base64.slice(start, start + BASE64_CHUNK_LENGTH)), (start / 4) * 3);
+    yield;
+  }
+  return bytes.buffer;
+}
 
 // Metro's assets become resource names in an Android release, which fetch cannot open, so the map
 // ships as native assets.
@@ -10,7 +24,7 @@ async function readBytes(path: string): Promise<ArrayBuffer> {
   const base64 = await (Platform.OS === 'android'
     ? readFileAssets(`map/${path}`, 'base64')
     : readFile(`${MainBundlePath}/map/${path}`, 'base64'));
-  return toByteArray(base64).buffer as ArrayBuffer;
+  return runInTimeSlices(decodeBase64(base64));
 }
 
 export const bundledAssetReader: AssetReader = {
