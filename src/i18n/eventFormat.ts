@@ -40,9 +40,14 @@ export function formatTimeWithOffset(timeUtc: number, timeZone: string): string 
   return `${formatZonedTime(timeUtc, 'dateSeconds', timeZone)} ${formatUtcOffset(timeUtc, timeZone)}`;
 }
 
-/** "Moderate shaking estimated". */
-export function formatShaking({ level, basis }: Shaking): string {
-  return i18n.t(`shaking.description.${basis}`, { strength: i18n.t(`shaking.level.${level}`) });
+/** "Moderate shaking". Show the basis beside it, so that an estimate never reads as a fact. */
+export function formatShaking({ level }: Shaking): string {
+  return i18n.t('shaking.description', { strength: i18n.t(`shaking.level.${level}`) });
+}
+
+/** "Moderate shaking · Estimated". */
+export function formatShakingWithBasis(shaking: Shaking): string {
+  return joinDetails(formatShaking(shaking), i18n.t(`shaking.basis.${shaking.basis}`));
 }
 
 /** Contains nothing that reveals the position or time zone of the user. */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SafetyStep } from '@/components/safety/SafetyStep';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -40,7 +39,7 @@ export function SafetyScreen(): ReactElement {
         <Section footnote={t('safety.footnote')}>
           <RowGroup>
             {notes.map(note => (
-              <Row key={note.title} title={note.title} subtitle={note.detail} />
+              <SafetyStep key={note.title} {...note} />
             ))}
           </RowGroup>
         </Section>

@@ -58,7 +58,7 @@ export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactEl
       caption={t('event.distance.fromUser', { direction: getCompassPoint(bearingDegrees) })}
       captionIcon={
         <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
-          <Icon name="navigation-2" size={12} color="secondaryText" />
+          <Icon name="arrow-up" size={14} />
         </View>
       }
     />

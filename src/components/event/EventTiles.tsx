@@ -6,7 +6,7 @@ import { getDepthClass } from '@/domain/depthClass';
 import type { Report } from '@/domain/quakeEvent';
 import type { Shaking } from '@/domain/shaking';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatShaking } from '@/i18n/eventFormat';
+import { formatShakingWithBasis } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -47,10 +47,10 @@ export function EventTiles({ report, peakShaking }: EventTilesProps): ReactEleme
       <DistanceTile epicenter={report} />
       {peakShaking && (
         <FactTile
-          aria-label={joinDetails(t('shaking.peak'), formatShaking(peakShaking))}
+          aria-label={joinDetails(t('shaking.peak'), formatShakingWithBasis(peakShaking))}
           label={t('shaking.peak')}
           value={peakShaking.level}
-          suffix={t(`shaking.basis.${peakShaking.basis}`)}
+          suffix={t(`shaking.shortBasis.${peakShaking.basis}`)}
           caption={t(`shaking.level.${peakShaking.level}`)}
         />
       )}

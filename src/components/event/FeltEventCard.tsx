@@ -24,8 +24,9 @@ export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactEle
   const distance = formatDistance(distanceKm);
   const title = savedLocation
     ? t('shaking.atLocation', { shaking, name: savedLocation.name })
-    : t('shaking.atUser', { shaking });
+    : t('shaking.atUserShort', { shaking });
   const detail = joinDetails(
+    t(`shaking.basis.${feltEvent.shaking.basis}`),
     formatTimeAgo(event.timeUtc, nowMs),
     savedLocation
       ? t('shaking.distanceFromLocation', { distance, name: savedLocation.name })

@@ -9,7 +9,7 @@ import type { Report } from '@/domain/quakeEvent';
 import type { SavedLocation } from '@/domain/savedLocation';
 import { estimateShaking, type Shaking } from '@/domain/shaking';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatShaking } from '@/i18n/eventFormat';
+import { formatShaking, formatShakingWithBasis } from '@/i18n/eventFormat';
 
 import { SafetyRow } from './SafetyRow';
 
@@ -40,6 +40,7 @@ export function LocalEffects({
           <Row
             icon="activity"
             title={t('shaking.atUser', { shaking: formatShaking(userShaking) })}
+            subtitle={t(`shaking.basis.${userShaking.basis}`)}
           />
         )}
         {sites.map(({ location, shaking }) => (
@@ -51,7 +52,7 @@ export function LocalEffects({
               direction: getCompassPoint(getBearingDegrees(location, report)),
               name: location.name,
             })}
-            subtitle={shaking ? formatShaking(shaking) : undefined}
+            subtitle={shaking ? formatShakingWithBasis(shaking) : undefined}
           />
         ))}
         <SafetyRow />

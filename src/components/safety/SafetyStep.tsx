@@ -7,23 +7,26 @@ import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
 interface SafetyStepProps {
-  stepNumber: number;
+  /** Omitted for advice that is not part of the ordered steps. */
+  stepNumber?: number;
   title: string;
   detail: string;
 }
 
-/** A numbered instruction, as one row of a `RowGroup`. */
+/** An instruction, as one row of a `RowGroup`. */
 export function SafetyStep({ stepNumber, title, detail }: SafetyStepProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Card accessible style={styles.step}>
-      <View style={[styles.number, { backgroundColor: colors.accent }]}>
-        <AppText variant="button" color="onAccent" isCompact>
-          {stepNumber}
-        </AppText>
-      </View>
+      {stepNumber !== undefined && (
+        <View style={[styles.number, { backgroundColor: colors.accent }]}>
+          <AppText variant="button" color="onAccent" isCompact>
+            {stepNumber}
+          </AppText>
+        </View>
+      )}
       <View style={styles.texts}>
-        <AppText variant="section">{title}</AppText>
+        <AppText variant={stepNumber === undefined ? 'row' : 'section'}>{title}</AppText>
         <AppText color="secondaryText">{detail}</AppText>
       </View>
     </Card>

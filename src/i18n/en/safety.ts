@@ -18,10 +18,10 @@ export const safety = {
       },
     ],
     notes: [
-      { title: 'In bed', detail: 'Stay there, face down, with a pillow over your head and neck.' },
+      { title: 'In bed', detail: 'Stay face down with a pillow over your head.' },
       {
         title: 'In a wheelchair',
-        detail: 'Lock the wheels, bend forward and cover your head and neck.',
+        detail: 'Lock the wheels and cover your head and neck.',
       },
       {
         title: 'Outdoors or driving',

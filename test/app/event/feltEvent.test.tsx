@@ -31,7 +31,7 @@ describe('the card on the Globe', () => {
     await renderInIstanbul();
 
     expect(screen.getByTestId('felt-event')).toHaveAccessibleName(
-      'Magnitude 6.2 · Moderate shaking estimated here · 15 min ago · 68 km away',
+      'Magnitude 6.2 · Moderate shaking here · Estimated · 15 min ago · 68 km away',
     );
   });
 
@@ -56,7 +56,9 @@ describe('the Event sheet', () => {
   it('shows the estimate at the position of the user', async () => {
     await renderEventSheet(MARMARA_MAINSHOCK, { location: ISTANBUL });
 
-    expect(withinSheet().getByText('Moderate shaking estimated here')).toBeVisible();
+    expect(screen.getByTestId('event-sheet')).toHaveTextContent(
+      /Moderate shaking where you are\s*Estimated/,
+    );
   });
 
   it('gives no estimate for an unknown depth', async () => {

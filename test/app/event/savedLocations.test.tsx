@@ -128,6 +128,8 @@ describe('events', () => {
 
     await saveLocations(stores, [TOKYO]);
 
-    expect(screen.getByTestId('felt-event')).toHaveTextContent(/roughly estimated in Tokyo/);
+    expect(screen.getByTestId('felt-event')).toHaveAccessibleName(
+      /shaking in Tokyo · Roughly estimated/,
+    );
   });
 });
