@@ -3,6 +3,7 @@ import { json } from 'node:stream/consumers';
 import * as v from 'valibot';
 
 import { SOURCES, type Report } from '@/domain/quakeEvent';
+import { DAY_MS } from '@/domain/time';
 import {
   depthKmSchema,
   latitudeSchema,
@@ -35,11 +36,18 @@ const eventRequestSchema = v.object({
   depthKm: v.optional(depthKmSchema, 12),
 });
 
+/** Leaves the featured earthquake the strongest of the last day, whatever the date. */
+const MAX_RECENT_SAMPLE_MAGNITUDE = 6.2;
+
 function createSampleCatalog(): BaseCatalog {
   const featuredReports = createFeaturedReports(Date.now());
+  const recentFromUtc = Date.now() - DAY_MS;
   return ({ fromUtc, toUtc, minMagnitude }) => {
     const nowMs = Date.now();
     return createSampleReports({ fromUtc, toUtc: Math.min(toUtc, nowMs), minMagnitude })
+      .filter(
+        report => report.timeUtc < recentFromUtc || report.magnitude <= MAX_RECENT_SAMPLE_MAGNITUDE,
+      )
       .concat(featuredReports)
       .filter(report => report.updatedUtc <= nowMs);
   };
@@ -92,7 +100,10 @@ export function createPreviewAgencyListener({
     }
     applyControl(request).then(
       () => response.writeHead(204).end(),
-      error => response.writeHead(400, { 'content-type': 'text/plain' }).end(String(error)),
+      error => {
+        const message = v.isValiError(error) ? v.summarize(error.issues) : String(error);
+        response.writeHead(400, { 'content-type': 'text/plain; charset=utf-8' }).end(message);
+      },
     );
   };
 }

@@ -77,6 +77,7 @@ export async function checkRecording(directory: string): Promise<string[]> {
 
   const expectedPath = path.join(directory, 'expected.json');
   if (existsSync(expectedPath)) {
+    // These recordings fit the cache, so they also go through sync and storage.
     const expectedCounts: unknown = JSON.parse(readFileSync(expectedPath, 'utf8'));
     assert.deepEqual({ usgsCount, emscCount, mergedCount }, expectedCounts);
 

@@ -17,7 +17,9 @@ const SLAB_BEND_RADIUS_KM = 330;
 const SLAB_SPREAD_KM = 16;
 const MAX_SHALLOW_DEPTH_KM = 70;
 const BOUNDARY_SPREAD_KM = 28;
+
 const CHILE_ACTIVITY_MIN_LATITUDE = -39;
+const INACTIVE_BOUNDARY_PATTERN = /Yangtze|Amur–Eurasian|North American–Okhotsk|African–Somali/;
 
 /** A slab that reaches the mantle's transition zone has a second peak of activity there. */
 const DEEP_PEAK = { minDepthKm: 480, fraction: 0.35 };
@@ -37,7 +39,9 @@ function isInZone(boundary: PlateBoundary, geometry: ZoneGeometry): boolean {
 }
 
 function isActiveSegment({ boundaryName, start }: BoundarySegment): boolean {
-  return boundaryName !== 'Peru–Chile Trench' || start.latitude > CHILE_ACTIVITY_MIN_LATITUDE;
+  return boundaryName === 'Peru–Chile Trench'
+    ? start.latitude > CHILE_ACTIVITY_MIN_LATITUDE
+    : !INACTIVE_BOUNDARY_PATTERN.test(boundaryName);
 }
 
 const SEGMENTS_BY_ZONE = new Map(

@@ -15,6 +15,7 @@ const MAX_EPOCH_MS = 8.64e15;
 export function numberBetween(minimum: number, maximum: number): v.GenericSchema<number> {
   return v.custom<number>(
     input => typeof input === 'number' && input >= minimum && input <= maximum,
+    `Expected a number in [${minimum}, ${maximum}]`,
   );
 }
 
