@@ -1,16 +1,15 @@
-import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from './geodesy';
-import { toRadians } from './math';
+import { CircleIndex, isInsideCircle, type Circle } from './CircleIndex';
+import type { Coordinates } from './geodesy';
 import type { QuakeEvent } from './quakeEvent';
 import type { Steps } from './steps';
-import { DAY_MS, type TimeRange } from './time';
+import { DAY_MS } from './time';
 
-export interface Sequence {
+export interface Sequence extends Circle {
   mainshock: QuakeEvent;
   /** Strongest first, beginning with `mainshock`. */
   events: QuakeEvent[];
-  radiusKm: number;
-  /** Extends equally before and after the mainshock. */
-  window: TimeRange;
+  /** Applies both before and after the mainshock. */
+  windowMs: number;
 }
 
 export type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
@@ -18,8 +17,8 @@ export type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
 const LONG_WINDOW_MAGNITUDE = 6.5;
 const LONG_RUPTURE_MAGNITUDE = 7.5;
 
-/** The spatial index has cells of one degree. */
-const GRID_COLUMN_COUNT = 360;
+/** The diameter of the window of an M9.2. */
+const NEIGHBORHOOD_RADIUS_KM = 2000;
 const EVENTS_PER_STEP = 250;
 
 /** Gardner and Knopoff (1974), or the rupture length of Wells and Coppersmith (1994) if longer. */
@@ -37,43 +36,28 @@ export function getSequenceWindowDays(magnitude: number): number {
     : 10 ** (0.032 * magnitude + 2.7389);
 }
 
-function getCellKey(latitude: number, longitude: number): number {
-  const column = (Math.floor(longitude) + GRID_COLUMN_COUNT) % GRID_COLUMN_COUNT;
-  return Math.floor(latitude) * GRID_COLUMN_COUNT + column;
-}
-
-/** Keys of the cells under the bounding box of a circle. */
-function getCoveredCellKeys({ latitude, longitude }: Coordinates, radiusKm: number): number[] {
-  const latitudeRadius = radiusKm / KM_PER_DEGREE;
-  const polewardLatitude = Math.min(90, Math.abs(latitude) + latitudeRadius);
-  const longitudeRadius = Math.min(180, latitudeRadius / Math.cos(toRadians(polewardLatitude)));
-  const firstColumn = Math.floor(longitude - longitudeRadius);
-  const cellKeys: number[] = [];
-  for (let row = Math.floor(latitude - latitudeRadius); row <= latitude + latitudeRadius; row++) {
-    for (let column = firstColumn; column <= longitude + longitudeRadius; column++) {
-      cellKeys.push(getCellKey(row, column));
-    }
-  }
-  return cellKeys;
-}
-
 function createSequence(mainshock: QuakeEvent): Sequence {
-  const { magnitude, timeUtc } = mainshock;
-  const windowMs = getSequenceWindowDays(magnitude) * DAY_MS;
   return {
     mainshock,
     events: [mainshock],
-    radiusKm: getSequenceRadiusKm(magnitude),
-    window: { fromUtc: timeUtc - windowMs, toUtc: timeUtc + windowMs },
+    center: mainshock,
+    radiusKm: getSequenceRadiusKm(mainshock.magnitude),
+    windowMs: getSequenceWindowDays(mainshock.magnitude) * DAY_MS,
   };
 }
 
-function isInsideWindow(sequence: Sequence, event: QuakeEvent): boolean {
-  return (
-    event.timeUtc >= sequence.window.fromUtc &&
-    event.timeUtc <= sequence.window.toUtc &&
-    getDistanceKm(sequence.mainshock, event) <= sequence.radiusKm
-  );
+/** Strongest first, then earliest first. A bucket sort needs far fewer comparator calls. */
+function* sortEarthquakes(events: readonly QuakeEvent[]): Steps<QuakeEvent[]> {
+  const bucketsByTenth: QuakeEvent[][] = [];
+  events.forEach(event => {
+    if (event.kind === 'earthquake') {
+      (bucketsByTenth[Math.round(event.magnitude * 10)] ??= []).push(event);
+    }
+  });
+  yield;
+  return bucketsByTenth
+    .reverse()
+    .flatMap(bucket => bucket.sort((first, second) => first.timeUtc - second.timeUtc));
 }
 
 /**
@@ -81,31 +65,23 @@ function isInsideWindow(sequence: Sequence, event: QuakeEvent): boolean {
  * An earthquake outside every window is a mainshock. Omits mainshocks that remain alone.
  */
 export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]> {
-  const earthquakes = events
-    .filter(event => event.kind === 'earthquake')
-    .sort((first, second) => second.magnitude - first.magnitude || first.timeUtc - second.timeUtc);
-  const sequences: Sequence[] = [];
-  const sequencesByCell = new Map<number, Sequence[]>();
-
-  function addSequence(sequence: Sequence): void {
-    sequences.push(sequence);
-    getCoveredCellKeys(sequence.mainshock, sequence.radiusKm).forEach(cellKey => {
-      const cellSequences = sequencesByCell.get(cellKey);
-      if (cellSequences) {
-        cellSequences.push(sequence);
-      } else {
-        sequencesByCell.set(cellKey, [sequence]);
-      }
-    });
-  }
+  const earthquakes = yield* sortEarthquakes(events);
+  const sequences = new Set<Sequence>();
+  const sequenceIndex = new CircleIndex<Sequence>();
 
   function assignEvent(event: QuakeEvent): void {
-    const cellSequences = sequencesByCell.get(getCellKey(event.latitude, event.longitude));
-    const sequence = cellSequences?.find(candidate => isInsideWindow(candidate, event));
+    const sequence = sequenceIndex
+      .getCandidates(event)
+      .find(
+        candidate =>
+          isInsideCircle(event, candidate) &&
+          Math.abs(event.timeUtc - candidate.mainshock.timeUtc) <= candidate.windowMs,
+      );
     if (sequence) {
       sequence.events.push(event);
+      sequences.add(sequence);
     } else {
-      addSequence(createSequence(event));
+      sequenceIndex.addCircle(createSequence(event));
     }
   }
 
@@ -113,17 +89,23 @@ export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]
     yield;
     earthquakes.slice(index, index + EVENTS_PER_STEP).forEach(assignEvent);
   }
-  return sequences.filter(sequence => sequence.events.length > 1);
+  return Array.from(sequences);
+}
+
+/** Groups only the events that are near enough to affect the sequence at `center`. */
+export function* groupNearbySequences(
+  events: readonly QuakeEvent[],
+  center: Coordinates,
+): Steps<Sequence[]> {
+  const neighborhood = { center, radiusKm: NEIGHBORHOOD_RADIUS_KM };
+  return yield* groupSequences(events.filter(event => isInsideCircle(event, neighborhood)));
 }
 
 export function findSequence(
   sequences: readonly Sequence[],
   event: QuakeEvent,
 ): Sequence | undefined {
-  return sequences.find(
-    sequence =>
-      isInsideWindow(sequence, event) && sequence.events.some(({ id }) => id === event.id),
-  );
+  return sequences.find(sequence => sequence.events.some(member => member.id === event.id));
 }
 
 export function getSequenceRole({ mainshock }: Sequence, event: QuakeEvent): SequenceRole {

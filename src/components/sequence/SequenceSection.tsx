@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import type { EventMatch } from '@/domain/eventLookup';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { findSequence, groupSequences } from '@/domain/sequence';
+import { findSequence, groupNearbySequences } from '@/domain/sequence';
 import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
 
 import { SequenceCard } from './SequenceCard';
@@ -23,7 +23,7 @@ export function SequenceSection({
 }: SequenceSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const sequences = useTimeSlicedResult(
-    useCallback(() => groupSequences(loadedEvents), [loadedEvents]),
+    useCallback(() => groupNearbySequences(loadedEvents, event), [loadedEvents, event]),
     { isPaused: !isSheetAtRest },
   );
   const sequence = useMemo(() => sequences && findSequence(sequences, event), [sequences, event]);
