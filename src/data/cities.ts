@@ -1,7 +1,7 @@
 import type { City } from '@/domain/mapFeatures';
 
 // A named import, so that Metro's inline requires evaluate the table at first use, not at launch.
-import { cityTable } from './cities.json';
+import { cityTable } from './generated/cities.json';
 
 /** Parallel columns with one entry a city, except `divisions`, which `divisionIndices` indexes. */
 export interface CityTable {

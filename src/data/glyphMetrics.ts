@@ -1,4 +1,4 @@
-import { glyphMetrics } from './glyphMetrics.json';
+import { glyphMetrics } from './generated/glyphMetrics.json';
 
 export interface Rectangle {
   left: number;

@@ -1,7 +1,7 @@
 import type { Region } from '@/domain/mapFeatures';
 import { createRegionIndex, type RegionIndex } from '@/domain/search/regionIndex';
 
-import { regions } from './regions.json';
+import { regions } from './generated/regions.json';
 
 let cachedIndex: RegionIndex | undefined;
 

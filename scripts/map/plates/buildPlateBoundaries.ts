@@ -1,10 +1,10 @@
-import { isInsideBox } from '@/domain/boundingBox';
 import { splitAtAntimeridian } from '@/domain/antimeridian';
+import { isInsideBox } from '@/domain/boundingBox';
 import type { PlateBoundary, Position } from '@/domain/mapFeatures';
 
 import { NAMED_BOUNDARIES } from './namedBoundaries';
 import type { BoundaryStep } from './readBoundarySteps';
-import type { Plate } from './readPlates';
+import { getPlateName, type Plate } from './readPlates';
 
 type BoundaryProperties = Omit<PlateBoundary, 'id' | 'coordinates'>;
 
@@ -32,14 +32,6 @@ function findProperName({
     }
   }
   return null;
-}
-
-function getPlateName(plates: readonly Plate[], code: string): string {
-  const plate = plates.find(candidate => candidate.code === code);
-  if (!plate) {
-    throw new Error(`A boundary step refers to plate code ${code}, which the plates file lacks`);
-  }
-  return plate.name;
 }
 
 function getStepProperties(step: BoundaryStep, plates: readonly Plate[]): BoundaryProperties {

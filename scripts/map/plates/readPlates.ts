@@ -18,3 +18,11 @@ export function readPlates(platesPath: string): Plate[] {
     outline,
   }));
 }
+
+export function getPlateName(plates: readonly Plate[], code: string): string {
+  const plate = plates.find(candidate => candidate.code === code);
+  if (!plate) {
+    throw new Error(`A boundary step refers to plate code ${code}, which the plates file lacks`);
+  }
+  return plate.name;
+}

@@ -1,0 +1,54 @@
+import { MathUtils } from 'three/webgpu';
+
+import {
+  createField,
+  getRowLatitude,
+  sharpenField,
+  type Field,
+  type TexelWindow,
+} from '../raster/field';
+import type { LandCover } from './landCover';
+import type { Relief } from './relief';
+import { parseHexColor } from './rgb';
+import { removeSeasonalSnow } from './snow';
+
+const { clamp, lerp, smoothstep } = MathUtils;
+
+const GAMMA = 0.66;
+const SHARPEN_SIGMA = 2;
+const SHARPEN_AMOUNT = 0.35;
+const SATURATION = 0.98;
+const GAIN = [0.87, 0.84, 0.85];
+const LIFT = [0.05, 0.09, 0.1];
+/** Strongest in red, so that lit slopes are warm and shaded ones cool. */
+const HILLSHADE_STRENGTH = [0.42, 0.37, 0.29];
+const HILLSHADE_GAIN = 19;
+/** The elevation data has survey artifacts under the ice sheets, so their hillshade is faint. */
+const ICE_SHEET_HILLSHADE_RATIO = 0.1;
+const ICE_SHEET_LATITUDES = [58, 64] as const;
+const ICE_BLUE_RANGE = [0.8, 0.97] as const;
+const LAKE_COLOR = parseHexColor('#1A527F');
+
+/** The red, green and blue of the land: the satellite image, graded and hillshaded. */
+export function shadeLand(cover: LandCover, relief: Relief, window: TexelWindow): Field[] {
+  const { size } = window;
+  const channels = removeSeasonalSnow(cover.channels, relief.elevationM, window)
+    .map(values => createField(size, index => clamp(values[index], 0, 1) ** GAMMA))
+    .map(values => sharpenField(values, SHARPEN_SIGMA, SHARPEN_AMOUNT));
+  const [red, green, blue] = channels;
+
+  const light = createField(size, (index, _, row) => {
+    const polarRatio = smoothstep(Math.abs(getRowLatitude(window, row)), ...ICE_SHEET_LATITUDES);
+    const iceSheetRatio = polarRatio * smoothstep(blue[index], ...ICE_BLUE_RANGE);
+    const strength = lerp(1, ICE_SHEET_HILLSHADE_RATIO, iceSheetRatio);
+    return strength * Math.tanh(HILLSHADE_GAIN * relief.litSlope[index]);
+  });
+  return channels.map((values, channel) =>
+    createField(size, index => {
+      const gray = (red[index] + green[index] + blue[index]) / 3;
+      const graded = lerp(gray, values[index], SATURATION) * GAIN[channel] + LIFT[channel];
+      const shaded = graded * (1 + HILLSHADE_STRENGTH[channel] * light[index]);
+      return lerp(shaded, LAKE_COLOR[channel], cover.lakeCoverage[index]);
+    }),
+  );
+}

@@ -1,0 +1,14 @@
+import type { Vector3 } from 'three/webgpu';
+
+import { EARTH_RADIUS_KM, type Coordinates } from '@/domain/geodesy';
+
+export interface LabelAnchor extends Coordinates {
+  text: string;
+  minScale: number;
+  direction?: Vector3;
+}
+
+/** The screen points per Earth radius at which `lengthKm` spans `lengthPoints`. */
+export function getScaleToSpan(lengthKm: number, lengthPoints: number): number {
+  return (lengthPoints * EARTH_RADIUS_KM) / lengthKm;
+}

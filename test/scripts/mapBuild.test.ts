@@ -1,0 +1,77 @@
+import { COAST_FIELD } from '@/globe/map/assetFormats';
+
+import { parseBuildOptions } from '../../scripts/map/buildOptions';
+import { classifyEdges } from '../../scripts/map/classifyEdges';
+import { buildCoastField } from '../../scripts/map/imagery/buildCoastField';
+import { getSampleIndex } from '../../scripts/map/raster/raster';
+import { readColorRaster, readElevationRaster } from '../../scripts/map/raster/readRasters';
+import type { PolygonFeature } from '../../scripts/map/readPolygonFeatures';
+
+const SQUARE_IMAGE_PATH = 'assets/map/glyphs.webp';
+const SOURCE_ARGS = ['imagery', 'elevation', 'steps', 'plates', 'countries', 'provinces'].map(
+  name => `--${name}=package.json`,
+);
+
+function createRectangle(west: number, east: number): PolygonFeature {
+  // prettier-ignore
+  return { properties: {}, polygons: [[[[west, 0], [east, 0], [east, 20], [west, 20], [west, 0]]]] };
+}
+
+/** With a texel of one degree, along the latitude 10.5° N. */
+function getCoastDistance(land: PolygonFeature[], longitude: number) {
+  const field = buildCoastField(land, 360);
+  const alpha = field.samples[getSampleIndex(field, Math.floor(longitude + 180), 79)];
+  return (alpha - COAST_FIELD.zeroAlpha) / COAST_FIELD.alphaPerTexel;
+}
+
+describe('map build input', () => {
+  it.each([
+    [SOURCE_ARGS.slice(1), '--imagery is required'],
+    [
+      [...SOURCE_ARGS, '--steps=absent.csv'],
+      '--steps must be an existing file, received absent.csv',
+    ],
+    [[...SOURCE_ARGS, '--only=rivers'], '--only must be one of lines, labels, received rivers'],
+  ])('rejects bad options (%#)', (args, message) => {
+    expect(() => parseBuildOptions(args, ['lines', 'labels'])).toThrow(message);
+  });
+
+  it('rejects imagery that is not equirectangular', async () => {
+    await expect(readColorRaster(SQUARE_IMAGE_PATH)).rejects.toThrow('twice as wide as it is high');
+  });
+
+  it('rejects an 8-bit elevation image', async () => {
+    await expect(readElevationRaster(SQUARE_IMAGE_PATH)).rejects.toThrow('16-bit grayscale');
+  });
+});
+
+describe('classifyEdges', () => {
+  it('lists the border of two neighbors once', () => {
+    const { sharedPolylines } = classifyEdges([createRectangle(0, 10), createRectangle(10, 20)]);
+
+    // prettier-ignore
+    expect(sharedPolylines).toEqual([[[10, 0], [10, 20]]]);
+  });
+});
+
+describe('buildCoastField', () => {
+  it.each([
+    [-0.5, -0.75],
+    [0.5, 0.25],
+    [1.5, 1.25],
+  ])('gives longitude %d a signed distance of %d from a coast at 0.25', (longitude, expected) => {
+    expect(getCoastDistance([createRectangle(0.25, 20)], longitude)).toBe(expected);
+  });
+
+  it('finds no coast on a border', () => {
+    expect(getCoastDistance([createRectangle(0, 10), createRectangle(10, 20)], 10.5)).toBe(
+      COAST_FIELD.rangeTexels,
+    );
+  });
+
+  it('finds no coast where land is cut at 180°', () => {
+    expect(getCoastDistance([createRectangle(170, 180), createRectangle(-180, -170)], 179.5)).toBe(
+      COAST_FIELD.rangeTexels,
+    );
+  });
+});
