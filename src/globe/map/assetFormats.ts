@@ -7,6 +7,8 @@ export const ASSET_PATHS = {
   baseImage: 'base.webp',
   terrainImage: 'terrain.webp',
   terrainGrid: 'terrain.bin',
+  ruggednessImage: 'ruggedness.webp',
+  grainImage: 'grain.webp',
   glyphAtlas: 'glyphs.webp',
   tectonicLines: 'lines/tectonic.bin',
   coarseBorders: 'lines/borders-coarse.bin',
@@ -33,3 +35,6 @@ export const COAST_FIELD = { zeroAlpha: 223, alphaPerTexel: 16, rangeTexels: 2 }
 
 /** A glyph atlas value of 0 is this far outside the outline, and 1 is this far inside. */
 export const GLYPH_FIELD_RANGE_EM = 0.2;
+
+/** The side of the grain image: a tiling hillshade of generic valleys, with flat ground at 0.5. */
+export const GRAIN_SIZE = 1024;

@@ -1,11 +1,12 @@
-import { Mesh, MeshBasicNodeMaterial, SphereGeometry } from 'three/webgpu';
-
 import type { GlobeLayer, LayerContext } from '../globeLayer';
-import { disposeMesh } from '../shaders/overlayMesh';
+import { Cutaway } from './Cutaway';
+import { createLabelLayer } from './labels/createLabelLayer';
+import { createLineLayer } from './lines/createLineLayer';
+import { createSurfaceLayer } from './surface/createSurfaceLayer';
 import { loadTerrain, type Terrain } from './terrain';
 import { loadGlyphAtlas, type GlyphAtlas } from './text/glyphAtlas';
 
-export interface MapLayers {
+interface MapLayers {
   layers: GlobeLayer[];
   terrain: Terrain;
   glyphAtlas: GlyphAtlas;
@@ -13,9 +14,11 @@ export interface MapLayers {
 
 export async function createMapLayers(context: LayerContext): Promise<MapLayers> {
   const [terrain, glyphAtlas] = await Promise.all([loadTerrain(context), loadGlyphAtlas(context)]);
-  const mesh = new Mesh(
-    new SphereGeometry(1, 96, 48),
-    new MeshBasicNodeMaterial({ color: '#0D3059' }),
-  );
-  return { layers: [{ object: mesh, dispose: () => disposeMesh(mesh) }], terrain, glyphAtlas };
+  const cutaway = new Cutaway(context);
+  const layers = await Promise.all([
+    createSurfaceLayer(context, terrain, cutaway),
+    createLineLayer(context, terrain, cutaway),
+    createLabelLayer(context, terrain, glyphAtlas),
+  ]);
+  return { layers, terrain, glyphAtlas };
 }

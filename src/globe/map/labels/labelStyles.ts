@@ -1,0 +1,61 @@
+import type { LabelKind } from '@/data/mapLabels';
+
+import type { TextLabel } from '../text/createTextBatch';
+
+type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
+
+export interface LabelStyle {
+  kind: LabelKind;
+  textStyle: TextStyle;
+  /** Follows the plate overlay's toggle. */
+  isTectonic: boolean;
+  /** The camera's points per unit between which the kind shows. */
+  minScale: number;
+  maxScale: number;
+  /** Keeps labels off the limb, where the ground is too foreshortened to name. */
+  minFacingCosine: number;
+  maxCount: number;
+}
+
+const PLATE_TEXT: TextStyle = { sizePoints: 9, trackingEm: 0.18, color: '#C9DCF5' };
+/** To the right of the line, opposite a trench's teeth and most of its earthquakes. */
+const LINE_TEXT: TextStyle = {
+  sizePoints: 9.5,
+  trackingEm: 0.04,
+  color: '#A9C7EA',
+  offsetPoints: [0, -11],
+};
+const DEFAULTS = { isTectonic: true, maxScale: Infinity, minFacingCosine: 0.28, maxCount: 8 };
+const REGIONAL_SCALE = 430;
+
+export const CITY_DOT = { text: '•', sizePoints: 13, color: 'white' };
+
+const CITY_STYLE: LabelStyle = {
+  ...DEFAULTS,
+  kind: 'city',
+  textStyle: { sizePoints: 10.5, color: 'white', offsetPoints: [0, 10] },
+  isTectonic: false,
+  minScale: REGIONAL_SCALE,
+};
+
+/** In order of priority: the main cities in view, then the geology, then the other cities. */
+export const LABEL_STYLES: readonly LabelStyle[] = [
+  { ...CITY_STYLE, maxCount: 4 },
+  { ...DEFAULTS, kind: 'boundary', textStyle: LINE_TEXT, minScale: 600 },
+  {
+    ...DEFAULTS,
+    kind: 'fault',
+    textStyle: { ...LINE_TEXT, color: '#F3EADF', offsetPoints: [0, -9] },
+    minScale: 1000,
+  },
+  { ...DEFAULTS, kind: 'plate', textStyle: PLATE_TEXT, minScale: REGIONAL_SCALE },
+  {
+    ...DEFAULTS,
+    kind: 'majorPlate',
+    textStyle: PLATE_TEXT,
+    minScale: 130,
+    maxScale: REGIONAL_SCALE,
+    minFacingCosine: 0.62,
+  },
+  { ...CITY_STYLE, maxCount: 18 },
+];

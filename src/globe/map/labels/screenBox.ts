@@ -1,0 +1,46 @@
+import { Vector2 } from 'three/webgpu';
+
+import type { Viewport } from '../../camera/viewport';
+
+/** A rotated rectangle, in points from the view's bottom left corner. */
+export interface ScreenBox {
+  center: Vector2;
+  /** The unit vector along its width. */
+  axis: Vector2;
+  halfWidth: number;
+  halfHeight: number;
+}
+
+export const HORIZONTAL_AXIS = new Vector2(1, 0);
+
+/** Half the length of the projection of `box` on the unit vector (x, y). */
+function getHalfExtent({ axis, halfWidth, halfHeight }: ScreenBox, x: number, y: number): number {
+  return (
+    halfWidth * Math.abs(axis.x * x + axis.y * y) + halfHeight * Math.abs(axis.x * y - axis.y * x)
+  );
+}
+
+function isSeparatedAlong(first: ScreenBox, second: ScreenBox, x: number, y: number): boolean {
+  const centerDistance =
+    (second.center.x - first.center.x) * x + (second.center.y - first.center.y) * y;
+  return Math.abs(centerDistance) > getHalfExtent(first, x, y) + getHalfExtent(second, x, y);
+}
+
+/** The separating axis test. */
+export function isOverlapping(first: ScreenBox, second: ScreenBox): boolean {
+  return !(
+    isSeparatedAlong(first, second, -first.axis.y, first.axis.x) ||
+    isSeparatedAlong(first, second, first.axis.x, first.axis.y) ||
+    isSeparatedAlong(first, second, -second.axis.y, second.axis.x) ||
+    isSeparatedAlong(first, second, second.axis.x, second.axis.y)
+  );
+}
+
+/** True when no edge of the view and no panel cuts `box`. */
+export function isUnobscured(box: ScreenBox, { width, height, insets }: Viewport): boolean {
+  const { x, y } = box.center;
+  return (
+    getHalfExtent(box, 1, 0) <= Math.min(x - insets.left, width - insets.right - x) &&
+    getHalfExtent(box, 0, 1) <= Math.min(y - insets.bottom, height - insets.top - y)
+  );
+}

@@ -1,0 +1,109 @@
+import { Vector3 } from 'three/webgpu';
+
+import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
+import type { Position } from '@/domain/mapFeatures';
+import { lerp } from '@/domain/math';
+
+import { toWorldPosition } from '../../worldSpace';
+
+/** The line files store indices into this list, so a change needs a new asset build. */
+export const LINE_KINDS = [
+  'border',
+  'fault',
+  'convergent',
+  'subduction',
+  'divergent',
+  'transform',
+  'outline',
+] as const;
+
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export interface MapLine {
+  kind: LineKind;
+  /** Never crosses the 180° meridian. A subduction line has the overriding plate on its left. */
+  positions: readonly Position[];
+}
+
+// A line is a ribbon with two vertices, one for each side, at every point. A vertex is eight
+// normalized 16-bit integers: position (3), side times kind number, tangent (3), distance.
+export const LINE_VERTEX_STRIDE = 8;
+export const INT16_SCALE = 32_767;
+/** The world-space length that a stored position or distance of 1 stands for. */
+export const LINE_LENGTH_SCALE = 1.02;
+
+const DISTANCE_OFFSET = 7;
+/** Short enough to follow the curve of the Earth and of the terrain. */
+const MAX_SEGMENT_KM = 40;
+
+/** Adds evenly spaced points, in longitude and latitude, to each segment over `maxSegmentKm`. */
+export function densifyLine(positions: readonly Position[], maxSegmentKm: number): Coordinates[] {
+  const corners = positions.map(([longitude, latitude]) => ({ longitude, latitude }));
+  const points = corners.slice(0, 1);
+  corners.slice(1).forEach((end, index) => {
+    const start = corners[index];
+    const interpolate = (ratio: number): Coordinates => ({
+      longitude: lerp(start.longitude, end.longitude, ratio),
+      latitude: lerp(start.latitude, end.latitude, ratio),
+    });
+    // Measured through the midpoint, since a segment may span more than half of a parallel.
+    const lengthKm = 2 * getDistanceKm(start, interpolate(0.5));
+    const stepCount = Math.ceil(lengthKm / maxSegmentKm);
+    for (let step = 1; step <= stepCount; step++) {
+      points.push(interpolate(step / stepCount));
+    }
+  });
+  return points;
+}
+
+/** The mean of the two segments' directions. Its length, below 1 at a corner, sets the miter. */
+function getTangent(points: readonly Vector3[], index: number): Vector3 {
+  const getSegmentDirection = (endIndex: number): Vector3 =>
+    new Vector3().subVectors(points[endIndex], points[endIndex - 1]).normalize();
+  const incoming = getSegmentDirection(Math.max(index, 1));
+  const outgoing = getSegmentDirection(Math.min(index + 1, points.length - 1));
+  return incoming.lerp(outgoing, 0.5);
+}
+
+export function encodeLineVertices(
+  lines: readonly MapLine[],
+  getRadius: (coordinates: Coordinates) => number,
+): Int16Array {
+  const values: number[] = [];
+  const lengthScale = INT16_SCALE / LINE_LENGTH_SCALE;
+  for (const { kind, positions } of lines) {
+    const kindNumber = LINE_KINDS.indexOf(kind) + 1;
+    const points = densifyLine(positions, MAX_SEGMENT_KM).map(coordinates =>
+      toWorldPosition(coordinates, getRadius(coordinates) * lengthScale),
+    );
+    let distance = 0;
+    points.forEach((point, index) => {
+      distance += index === 0 ? 0 : point.distanceTo(points[index - 1]);
+      const { x, y, z } = point.clone().round();
+      const tangent = getTangent(points, index).multiplyScalar(INT16_SCALE);
+      const storedDistance = Math.min(Math.ceil(distance), INT16_SCALE);
+      for (const side of [1, -1]) {
+        values.push(x, y, z, side * kindNumber, tangent.x, tangent.y, tangent.z, storedDistance);
+      }
+    });
+  }
+  return new Int16Array(values);
+}
+
+/** Two triangles for each segment. A point at distance 0 starts a new line. */
+export function createLineIndices(vertices: Int16Array): Uint32Array {
+  const vertexCount = vertices.length / LINE_VERTEX_STRIDE;
+  const indices = new Uint32Array(3 * vertexCount);
+  let indexCount = 0;
+  for (let vertex = 2; vertex < vertexCount; vertex += 2) {
+    if (vertices[vertex * LINE_VERTEX_STRIDE + DISTANCE_OFFSET] > 0) {
+      indices[indexCount++] = vertex - 2;
+      indices[indexCount++] = vertex - 1;
+      indices[indexCount++] = vertex;
+      indices[indexCount++] = vertex;
+      indices[indexCount++] = vertex - 1;
+      indices[indexCount++] = vertex + 1;
+    }
+  }
+  return indices.slice(0, indexCount);
+}

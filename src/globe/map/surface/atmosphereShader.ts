@@ -1,0 +1,61 @@
+import {
+  cameraPosition,
+  cameraWorldMatrix,
+  color,
+  mix,
+  smoothstep,
+  varying,
+  vec4,
+} from 'three/tsl';
+import type { Node } from 'three/webgpu';
+
+import type { GlobeUniforms } from '../../shaders/globeUniforms';
+import type { ViewRay } from './viewRay';
+
+/** In view space: from the upper left, so the visible side is always lit. */
+const LIGHT_DIRECTION = vec4(-0.48, 0.52, 0.71, 0);
+const AMBIENT_LIGHT = 0.55;
+const DIFFUSE_LIGHT = 0.62;
+/** Up close, light no longer follows the camera, so tilting does not change the map's tones. */
+const CLOSE_RANGE_LIGHT = 1.02;
+const CLOSE_RANGE_POINTS_PER_UNIT = [260, 1100] as const;
+
+const HAZE = { color: '#5CA8FF', opacity: 0.8, farExponent: 3.5, closeExponent: 7 };
+/** `falloff` is the height, as a fraction of the distance to the limb, of each drop by 1/e. */
+const HALO_BANDS = [
+  { color: '#8CCCFF', opacity: 0.5, falloff: 0.0018 },
+  { color: '#2461FF', opacity: 0.34, falloff: 0.0095 },
+];
+const UNLIT_AIR_BRIGHTNESS = 0.5;
+
+function getLightCosine(ray: ViewRay): Node<'float'> {
+  return ray.surfaceNormal.dot(varying(cameraWorldMatrix.mul(LIGHT_DIRECTION).xyz));
+}
+
+function getAirBrightness(ray: ViewRay): Node<'float'> {
+  return mix(UNLIT_AIR_BRIGHTNESS, 1, getLightCosine(ray).add(0.5).saturate());
+}
+
+/** Lights `albedo` and covers it with haze, which thickens towards the limb. */
+export function applyAtmosphere(
+  albedo: Node<'vec3'>,
+  ray: ViewRay,
+  uniforms: GlobeUniforms,
+): Node<'vec3'> {
+  const closeRatio = smoothstep(...CLOSE_RANGE_POINTS_PER_UNIT, uniforms.pointsPerUnit);
+  const farLight = getLightCosine(ray).max(0).mul(DIFFUSE_LIGHT).add(AMBIENT_LIGHT);
+  const light = mix(farLight, CLOSE_RANGE_LIGHT, closeRatio);
+  const hazeExponent = mix(HAZE.farExponent, HAZE.closeExponent, closeRatio);
+  const hazeOpacity = ray.facingCosine.oneMinus().saturate().pow(hazeExponent).mul(HAZE.opacity);
+  return mix(albedo.mul(light), color(HAZE.color).rgb.mul(getAirBrightness(ray)), hazeOpacity);
+}
+
+/** The glow of the air outside the limb. */
+export function getHaloColor(ray: ViewRay): Node<'vec3'> {
+  const limbDistance = cameraPosition.lengthSq().sub(1).abs().sqrt();
+  const limbAngle = ray.limbHeight.max(0).div(limbDistance);
+  const [innerBand, outerBand] = HALO_BANDS.map(band =>
+    color(band.color).rgb.mul(limbAngle.div(-band.falloff).exp().mul(band.opacity)),
+  );
+  return innerBand.add(outerBand).mul(getAirBrightness(ray));
+}

@@ -1,0 +1,87 @@
+import type { LayerContext } from '@/globe/globeLayer';
+import { SLOT_COUNT } from '@/globe/map/tiles/TileAtlas';
+import { TileCache } from '@/globe/map/tiles/TileCache';
+import { FINEST_LEVEL, listTiles, type Tile } from '@/globe/map/tiles/tileGrid';
+
+const TILES = listTiles(FINEST_LEVEL);
+
+function createCache() {
+  const slotsByVisibleTile = new Map<Tile, number>();
+  const image = { width: 1, height: 1, close: jest.fn() };
+  const readImage = jest.fn(async () => image);
+  const atlas = {
+    uploadImage: jest.fn(),
+    setPageEntry: (tile: Tile, slot: number, opacity: number) =>
+      opacity > 0 ? slotsByVisibleTile.set(tile, slot) : slotsByVisibleTile.delete(tile),
+  };
+  const context = { assetReader: { readImage }, isMotionReduced: true, requestFrame: jest.fn() };
+  const cache = new TileCache(atlas, context as unknown as LayerContext);
+
+  async function loadTiles(tiles: Tile[]) {
+    cache.setNeededTiles(tiles);
+    await new Promise(resolve => setTimeout(resolve));
+    cache.advanceFades(0);
+  }
+
+  return { cache, atlas, image, readImage, slotsByVisibleTile, loadTiles };
+}
+
+describe('TileCache', () => {
+  it('reads a tile once while it stays in the atlas', async () => {
+    const { loadTiles, readImage } = createCache();
+
+    await loadTiles([TILES[0]]);
+    await loadTiles([]);
+    await loadTiles([TILES[0]]);
+
+    expect(readImage).toHaveBeenCalledTimes(1);
+  });
+
+  it('frees each decoded image', async () => {
+    const { loadTiles, image } = createCache();
+
+    await loadTiles(TILES.slice(0, 5));
+
+    expect(image.close).toHaveBeenCalledTimes(5);
+  });
+
+  it('gives the slots to the first tiles when the view needs more', async () => {
+    const { loadTiles, slotsByVisibleTile } = createCache();
+
+    await loadTiles(TILES);
+
+    expect([...slotsByVisibleTile]).toEqual(
+      TILES.slice(0, SLOT_COUNT).map((tile, slot) => [tile, slot]),
+    );
+  });
+
+  it('reuses the slot of the least recently needed tile', async () => {
+    const { loadTiles, slotsByVisibleTile } = createCache();
+    await loadTiles(TILES.slice(0, SLOT_COUNT));
+
+    await loadTiles([TILES[SLOT_COUNT], TILES[0]]);
+
+    const slots = [TILES[0], TILES[1], TILES[SLOT_COUNT]].map(tile => slotsByVisibleTile.get(tile));
+    expect(slots).toEqual([0, undefined, 1]);
+  });
+
+  it('discards a tile that arrives after the view has left it', async () => {
+    const { cache, loadTiles, atlas } = createCache();
+    cache.setNeededTiles([TILES[0]]);
+
+    await loadTiles([]);
+
+    expect(atlas.uploadImage).not.toHaveBeenCalled();
+  });
+
+  it('loads a failed tile at the next selection', async () => {
+    const { loadTiles, readImage, slotsByVisibleTile } = createCache();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    readImage.mockRejectedValueOnce(new Error('Read failed'));
+    await loadTiles([TILES[0]]);
+
+    await loadTiles([TILES[0]]);
+
+    expect(slotsByVisibleTile.has(TILES[0])).toBe(true);
+  });
+});
