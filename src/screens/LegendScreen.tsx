@@ -10,11 +10,15 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { BOUNDARY_COLORS, FAULT_COLOR, USER_POSITION_COLOR } from '@/theme/dataColors';
 
+const LINE_PATH = 'M-13 7 L13 -7';
+const TEETH_PATH = 'M-9 4.8 L-8.4 -1.2 L-3.7 2 Z M2 -1.1 L2.6 -7.1 L7.3 -3.9 Z';
+
 const LINE_SYMBOLS = [
-  { name: 'convergent', color: BOUNDARY_COLORS.convergent, dashes: undefined },
-  { name: 'divergent', color: BOUNDARY_COLORS.divergent, dashes: '4 3' },
-  { name: 'transform', color: BOUNDARY_COLORS.transform, dashes: '1.5 2.5' },
-  { name: 'fault', color: FAULT_COLOR, dashes: undefined },
+  { name: 'convergent', color: BOUNDARY_COLORS.convergent },
+  { name: 'subduction', color: BOUNDARY_COLORS.convergent, d: `${LINE_PATH} ${TEETH_PATH}` },
+  { name: 'divergent', color: BOUNDARY_COLORS.divergent, strokeDasharray: '4 3' },
+  { name: 'transform', color: BOUNDARY_COLORS.transform, strokeDasharray: '1.5 2.5' },
+  { name: 'fault', color: FAULT_COLOR, strokeWidth: 0.75 },
 ] as const;
 
 export function LegendScreen(): ReactElement {
@@ -26,15 +30,9 @@ export function LegendScreen(): ReactElement {
       </Section>
       <Section title={t('globe.legend.lines')} footnote={t('globe.legend.linesNote')}>
         <RowGroup>
-          {LINE_SYMBOLS.map(({ name, color, dashes }) => (
+          {LINE_SYMBOLS.map(({ name, color, ...pathProps }) => (
             <SymbolRow key={name} {...t(`globe.legend.${name}`, { returnObjects: true })}>
-              <Path
-                d="M-13 8 C-4 8 4 -8 13 -8"
-                fill="none"
-                stroke={color}
-                strokeWidth={1.5}
-                strokeDasharray={dashes}
-              />
+              <Path d={LINE_PATH} fill={color} stroke={color} strokeWidth={1.25} {...pathProps} />
             </SymbolRow>
           ))}
           <SymbolRow title={t('globe.legend.user')}>

@@ -17,6 +17,16 @@ export const FAULT_COLOR = '#D9CDBF';
 export const USER_POSITION_COLOR = '#0A84FF';
 export const OCEAN_COLOR = '#0D3059';
 
+export const MAP_LABEL_COLORS = {
+  city: '#FFFFFF',
+  plate: '#DCE8F9',
+  boundary: '#C9DCF5',
+  fault: '#F3EADF',
+};
+
+/** Behind labels, lines and markers. */
+export const MAP_SHADOW_COLOR = '#040A16';
+
 export function getMagnitudeColor(magnitude: number): string {
   return MAGNITUDE_COLORS[getMagnitudeClassIndex(magnitude)];
 }

@@ -67,8 +67,9 @@ export const globe = {
     lines: 'On the map',
     convergent: {
       title: 'Convergent boundary',
-      subtitle: 'Plates collide, or one sinks under the other',
+      subtitle: 'Plates push into each other',
     },
+    subduction: { title: 'Subduction zone', subtitle: 'One plate sinks the way the teeth point' },
     divergent: { title: 'Divergent boundary', subtitle: 'Plates pull apart and new crust forms' },
     transform: { title: 'Transform boundary', subtitle: 'Plates slide past each other' },
     fault: { title: 'Major fault', subtitle: 'An approximate trace' },
