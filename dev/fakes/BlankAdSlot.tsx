@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { sizes } from '@/theme/tokens';
+
 export function BlankAdSlot(): ReactElement {
-  return <View testID="ad-slot" />;
+  return <View style={{ height: sizes.touchTarget }} testID="ad-slot" />;
 }

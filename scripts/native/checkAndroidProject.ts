@@ -4,6 +4,7 @@ import path from 'node:path';
 import { it } from 'node:test';
 
 import { name as appName } from '../../app.json';
+import { version } from '../../package.json';
 import { APP_ID, listFiles, readXml } from './projectFiles';
 
 interface PermissionElement {
@@ -70,9 +71,13 @@ export function checkAndroidProject(): void {
     );
   });
 
-  it('starts the registered component under the app id', () => {
-    const activityPath = `${MAIN_DIRECTORY}/java/${APP_ID.replaceAll('.', '/')}/MainActivity.kt`;
+  it('has the app id and the version of package.json', () => {
     assert.ok(appGradle.includes(`applicationId = "${APP_ID}"`));
+    assert.ok(appGradle.includes(`versionName = "${version}"`));
+  });
+
+  it('starts the registered component', () => {
+    const activityPath = `${MAIN_DIRECTORY}/java/${APP_ID.replaceAll('.', '/')}/MainActivity.kt`;
     assert.ok(readFileSync(activityPath, 'utf8').includes(`"${appName}"`));
   });
 }

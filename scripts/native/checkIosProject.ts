@@ -6,6 +6,7 @@ import { it } from 'node:test';
 import { parse as parsePlist } from 'plist';
 
 import { name as appName } from '../../app.json';
+import { version } from '../../package.json';
 import { APP_ID, listFiles, readXml } from './projectFiles';
 
 const APP_DIRECTORY = `ios/${appName}`;
@@ -32,10 +33,14 @@ export function checkIosProject(): void {
     assert.deepEqual(builtPaths.sort(), [path.join('assets', 'map'), ...appPaths].sort());
   });
 
-  it('starts the registered component under the app id', () => {
+  it('has the app id and the version of package.json', () => {
     for (const { props } of target.props.buildConfigurationList.props.buildConfigurations) {
       assert.equal(props.buildSettings.PRODUCT_BUNDLE_IDENTIFIER, APP_ID);
+      assert.equal(props.buildSettings.MARKETING_VERSION, version);
     }
+  });
+
+  it('starts the registered component', () => {
     const sceneDelegate = readFileSync(`${APP_DIRECTORY}/SceneDelegate.swift`, 'utf8');
     assert.ok(sceneDelegate.includes(`withModuleName: "${appName}"`));
   });

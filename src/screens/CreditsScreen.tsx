@@ -1,7 +1,66 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Section } from '@/components/ui/Section';
+import { useServices } from '@/hooks/useAppContext';
+
+const SECTIONS = [
+  {
+    key: 'earthquakes',
+    sources: [
+      { key: 'usgs', url: 'https://earthquake.usgs.gov' },
+      { key: 'emsc', url: 'https://www.seismicportal.eu' },
+    ],
+  },
+  {
+    key: 'globe',
+    sources: [
+      { key: 'imagery', url: 'https://earthobservatory.nasa.gov' },
+      { key: 'elevation', url: 'https://www.ncei.noaa.gov' },
+      { key: 'plates', url: undefined },
+      { key: 'faults', url: undefined },
+      { key: 'font', url: 'https://github.com/rsms/inter' },
+    ],
+  },
+  {
+    key: 'places',
+    sources: [
+      { key: 'regions', url: 'https://www.naturalearthdata.com' },
+      { key: 'cities', url: 'https://www.geonames.org' },
+      { key: 'timeZones', url: 'https://www.openstreetmap.org/copyright' },
+    ],
+  },
+] as const;
 
 export function CreditsScreen(): ReactElement {
-  return <ScrollScreen title="Credits" />;
+  const { t } = useTranslation();
+  const { inAppBrowser } = useServices();
+
+  return (
+    <ScrollScreen title={t('credits.title')} subtitle={t('credits.subtitle')}>
+      {SECTIONS.map(section => (
+        <Section key={section.key} title={t(`credits.section.${section.key}`)}>
+          <RowGroup>
+            {section.sources.map(({ key, url }) => {
+              const { name, usage, licence } = t(`credits.source.${key}`, { returnObjects: true });
+              return (
+                <Row
+                  key={key}
+                  role={url && 'link'}
+                  title={name}
+                  subtitle={`${usage}\n${licence}`}
+                  trailing={url && <Icon name="external-link" size={16} color="secondaryText" />}
+                  onPress={url && (() => inAppBrowser.openUrl(url))}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+      ))}
+    </ScrollScreen>
+  );
 }

@@ -1,7 +1,42 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { BenefitList } from '@/components/paywall/BenefitList';
+import { CheckoutPanel } from '@/components/paywall/CheckoutPanel';
+import { PaywallHeader, type PaywallHeaderProps } from '@/components/paywall/PaywallHeader';
+import { PaywallLayout } from '@/components/paywall/PaywallLayout';
+import { SubscriptionPanel } from '@/components/paywall/SubscriptionPanel';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useProAccess } from '@/hooks/useProAccess';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function PaywallScreen(): ReactElement {
-  return <ScrollScreen title="Paywall" />;
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const { feature } = route.params;
+  const { isPro } = useProAccess();
+  const [wasProOnOpen] = useState(isPro);
+  const planId = useAppStore('entitlement', state => state.entitlement.plan);
+
+  function getHeader(): PaywallHeaderProps {
+    const title = t('paywall.title');
+    if (isPro) {
+      return {
+        title: wasProOnOpen ? title : t('paywall.welcomeTitle'),
+        tagline: t(wasProOnOpen ? 'paywall.activeTagline' : 'paywall.welcomeTagline'),
+        taglineIcon: 'check-circle',
+      };
+    }
+    return feature
+      ? { title, tagline: t(`paywall.feature.${feature}`), taglineIcon: 'lock' }
+      : { title, tagline: t('paywall.tagline') };
+  }
+
+  return (
+    <PaywallLayout
+      panel={isPro && planId ? <SubscriptionPanel planId={planId} /> : <CheckoutPanel />}
+    >
+      <PaywallHeader {...getHeader()} />
+      <BenefitList />
+    </PaywallLayout>
+  );
 }

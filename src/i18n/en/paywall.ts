@@ -1,1 +1,86 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Quakeglass Pro',
+  tagline: 'See the whole planet move.',
+  activeTagline: 'Your subscription is active.',
+  welcomeTitle: 'Welcome to Pro',
+  welcomeTagline: 'Everything is unlocked. Thank you.',
+  feature: {
+    longPeriod: 'The past 7 and 30 days come with Pro',
+    customRange: 'Custom dates come with Pro',
+    lowMagnitude: 'Minimums of M2.6 to 4.4 come with Pro',
+    regionFilter: 'Filtering by region comes with Pro',
+    search: 'Search comes with Pro',
+    playback: 'Playback comes with Pro',
+    sequenceReplay: 'Aftershock replay comes with Pro',
+    tilt: 'Tilting the globe comes with Pro',
+    depthView: 'The depth view comes with Pro',
+    moreRules: 'More alerts come with Pro',
+    lowAlertMagnitude: 'Alerts below M5.0 come with Pro',
+    noAds: 'An ad-free globe comes with Pro',
+  },
+  benefit: {
+    playback: 'Replay a day, a month or a century',
+    depth: 'Tilt the globe and look beneath it',
+    filters: 'Every filter, plus region search',
+    alerts: 'Up to 10 alerts, from M2.5',
+    refresh: 'Updates every minute, with no ads',
+    glass: 'The full glass design',
+  },
+  plansLabel: 'Plans',
+  loadingPlans: 'Loading prices',
+  saving: 'Save {{percent}}%',
+  pricePerMonth: '{{price, currency}} a month',
+  billedMonthly: 'Billed monthly',
+  plan: {
+    yearly: {
+      name: 'Yearly',
+      subscribe: 'Subscribe for {{price}} a year',
+      renewal: 'Renews yearly until you cancel in your store account.',
+    },
+    monthly: {
+      name: 'Monthly',
+      subscribe: 'Subscribe for {{price}} a month',
+      renewal: 'Renews monthly until you cancel in your store account.',
+    },
+  },
+  purchasing: 'Waiting for the store',
+  restore: 'Restore purchases',
+  restoring: 'Restoring…',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  notice: {
+    unreachable: {
+      title: 'Can’t reach the store',
+      message: 'Check your connection and that you’re signed in to your store account.',
+    },
+    pending: {
+      title: 'Waiting for approval',
+      message: 'Pro unlocks by itself once the payment is approved.',
+    },
+    canceled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
+    refused: {
+      title: 'The store declined the purchase',
+      message: 'Check the payment method in your store account, then try again.',
+    },
+    nothingToRestore: {
+      title: 'Nothing to restore',
+      message: 'This store account has no active subscription.',
+    },
+    expired: {
+      title: 'Your subscription has ended',
+      message: 'Your filters and alerts are kept. Subscribe to bring them back.',
+    },
+    unverified: {
+      title: 'Pro is paused',
+      message: 'The store hasn’t confirmed it for 7 days. Go online and tap Restore purchases.',
+    },
+  },
+  status: {
+    plan: 'Plan',
+    paidUntil: 'Paid until',
+    lastVerified: 'Confirmed by the store',
+    manage: 'Manage or cancel',
+    done: 'Done',
+  },
+  houseAd: { badge: 'Ad', message: 'Replay 30 days, with no ads', action: 'See Pro' },
+} as const;

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { PLAN_IDS, type PlanId } from '@/domain/entitlement';
+import { getSavingPercent } from '@/domain/plans';
+import { spacing } from '@/theme/tokens';
+
+import { PaywallLink, PaywallLinks } from './PaywallLinks';
+import { PaywallNotice } from './PaywallNotice';
+import { PlanCard, PlanCardSkeleton } from './PlanCard';
+import { useCheckout } from './useCheckout';
+import { usePlans } from './usePlans';
+
+export function CheckoutPanel(): ReactElement {
+  const { t } = useTranslation();
+  const { plans, hasFailed, loadPlans } = usePlans();
+  const { activeOperation, notice, startPurchase, startRestore } = useCheckout();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
+  const selectedPlan = plans.find(plan => plan.id === selectedPlanId) ?? plans.at(0);
+  const isBusy = activeOperation !== null;
+
+  const links = (
+    <PaywallLinks>
+      <PaywallLink
+        label={t(activeOperation === 'restore' ? 'paywall.restoring' : 'paywall.restore')}
+        isDisabled={isBusy}
+        onPress={startRestore}
+      />
+    </PaywallLinks>
+  );
+
+  if (hasFailed) {
+    return (
+      <>
+        {notice && notice !== 'unreachable' && <PaywallNotice kind={notice} />}
+        <PaywallNotice kind="unreachable" />
+        <Button variant="filled" label={t('common.retry')} onPress={loadPlans} />
+        {links}
+      </>
+    );
+  }
+
+  const subscribeLabel = selectedPlan
+    ? t(`paywall.plan.${selectedPlan.id}.subscribe`, { price: selectedPlan.displayPrice })
+    : t('paywall.loadingPlans');
+
+  return (
+    <>
+      {notice && <PaywallNotice kind={notice} />}
+      <View role="radiogroup" aria-label={t('paywall.plansLabel')} style={styles.plans}>
+        {!selectedPlan && PLAN_IDS.map(planId => <PlanCardSkeleton key={planId} />)}
+        {plans.map(plan => (
+          <PlanCard
+            key={plan.id}
+            plan={plan}
+            savingPercent={getSavingPercent(plan, plans)}
+            isSelected={plan === selectedPlan}
+            isDisabled={isBusy && plan !== selectedPlan}
+            onPress={() => setSelectedPlanId(plan.id)}
+          />
+        ))}
+      </View>
+      <Button
+        variant="filled"
+        label={activeOperation === 'purchase' ? t('paywall.purchasing') : subscribeLabel}
+        isLoading={!selectedPlan || activeOperation === 'purchase'}
+        isDisabled={activeOperation === 'restore'}
+        onPress={() => selectedPlan && startPurchase(selectedPlan.id)}
+      />
+      <AppText variant="caption" color="secondaryText" align="center">
+        {t(`paywall.plan.${selectedPlan?.id ?? selectedPlanId}.renewal`)}
+      </AppText>
+      {links}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,0 +1,15 @@
+import * as v from 'valibot';
+
+import { type Entitlement, PLAN_IDS } from '@/domain/entitlement';
+
+import type { RecordDefinition } from '../recordStorage';
+
+export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
+  key: 'entitlement',
+  schema: v.object({
+    isPro: v.boolean(),
+    plan: v.nullable(v.picklist(PLAN_IDS)),
+    expiresAt: v.nullable(v.number()),
+    lastVerifiedAt: v.number(),
+  }),
+};

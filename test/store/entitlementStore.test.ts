@@ -1,0 +1,66 @@
+import { NO_SUBSCRIPTION } from '@/domain/entitlement';
+import { DAY_MS } from '@/domain/time';
+import { createStores } from '@/store/createStores';
+
+import { createTestServices } from '../support/createTestServices';
+
+async function createVerifiedStore(tier) {
+  const services = createTestServices({ tier });
+  const { getState } = createStores(services).entitlement;
+  await getState().verifyEntitlement();
+  return { ...services, getState };
+}
+
+it('ends the grace period in an app that stays running', async () => {
+  const { billing, clock, getState } = await createVerifiedStore('pro');
+  billing.setConnection('unreachable');
+  clock.advanceBy(8 * DAY_MS);
+
+  await getState().verifyEntitlement();
+
+  expect(getState()).toMatchObject({ tier: 'free', status: 'unverified' });
+});
+
+it('returns to Pro when an expired subscription is renewed', async () => {
+  const { billing, getState } = await createVerifiedStore('pro');
+  billing.setTier('free');
+  await getState().verifyEntitlement();
+
+  billing.setTier('pro');
+  await getState().verifyEntitlement();
+
+  expect(getState().tier).toBe('pro');
+});
+
+it('unlocks a purchase even if the next verification fails', async () => {
+  const { billing, getState } = await createVerifiedStore('free');
+  jest.spyOn(billing, 'getCurrentEntitlement').mockRejectedValue(new Error('unreachable'));
+
+  await getState().purchasePlan('monthly');
+
+  expect(getState().tier).toBe('pro');
+});
+
+it('ignores the late answer to a verification that started before a purchase', async () => {
+  const { billing, getState } = await createVerifiedStore('free');
+  let resolveAnswer;
+  jest
+    .spyOn(billing, 'getCurrentEntitlement')
+    .mockReturnValueOnce(new Promise(resolve => (resolveAnswer = resolve)));
+  const verification = getState().verifyEntitlement();
+  await getState().purchasePlan('monthly');
+
+  resolveAnswer(NO_SUBSCRIPTION);
+  await verification;
+
+  expect(getState().tier).toBe('pro');
+});
+
+it('keeps Pro when a restore cannot reach the store', async () => {
+  const { billing, getState } = await createVerifiedStore('pro');
+  billing.setConnection('unreachable');
+
+  await expect(getState().restorePurchases()).resolves.toBe('unreachable');
+
+  expect(getState().tier).toBe('pro');
+});
