@@ -1,5 +1,5 @@
 // Bundles index.js for release on both platforms and compiles each bundle to Hermes bytecode.
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 
 import { PLATFORMS, runCommand } from './native/projectFiles';
 import { buildReleaseBundle } from './native/releaseBundle';
@@ -9,12 +9,23 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_HOST}/herme
 const FORBIDDEN_MODULE_PATTERN = /^(dev|test|bench|scripts|node_modules\/react-native-web)\//;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
+/** Metro resolves x.json before x.ts; Jest and the preview's bundler do the opposite. */
+function isShadowingJson(modulePath: string): boolean {
+  const basePath = modulePath.match(/^(src\/.*)\.json$/)?.[1];
+  return basePath !== undefined && (existsSync(`${basePath}.ts`) || existsSync(`${basePath}.tsx`));
+}
+
 for (const platform of PLATFORMS) {
   const { bundlePath, modulePaths } = buildReleaseBundle(platform);
 
   const forbiddenPaths = modulePaths.filter(path => FORBIDDEN_MODULE_PATTERN.test(path));
   if (forbiddenPaths.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenPaths.join(', ')}`);
+  }
+
+  const shadowingPaths = modulePaths.filter(isShadowingJson);
+  if (shadowingPaths.length > 0) {
+    throw new Error(`${shadowingPaths.join(', ')} shadows a TypeScript module of the same name`);
   }
 
   const bytecodePath = `${bundlePath}.hbc`;

@@ -1,0 +1,42 @@
+import { HouseAd } from '@/components/ads/HouseAd';
+import { AGENCY_URLS } from '@/services/agencies/agencyUrls';
+import type { Services } from '@/services/services';
+
+import { createBackgroundFetchScheduler } from './background/backgroundFetchScheduler';
+import { createIapBilling } from './billing/iapBilling';
+import { deviceLocale } from './deviceLocale';
+import { createGeolocationProvider } from './geolocationProvider';
+import { BlurTarget } from './glass/BlurTarget';
+import { GlassBackdrop } from './glass/GlassBackdrop';
+import { NativeGlobeView } from './globe/NativeGlobeView';
+import { haptics } from './haptics';
+import { createInAppBrowser } from './inAppBrowser';
+import { createCacheStorage, createUserStorage } from './mmkvStorage';
+import { createNotifeeNotifier } from './notifications/notifeeNotifier';
+import { clock, sharing, systemSettings } from './systemServices';
+import { xhrHttpClient } from './xhrHttpClient';
+
+export function createNativeServices(): Services {
+  const userStorage = createUserStorage();
+
+  return {
+    agencyUrls: AGENCY_URLS,
+    httpClient: xhrHttpClient,
+    clock,
+    deviceLocale,
+    userStorage,
+    cacheStorage: createCacheStorage(),
+    locationProvider: createGeolocationProvider(),
+    notifier: createNotifeeNotifier(userStorage),
+    backgroundScheduler: createBackgroundFetchScheduler(),
+    billing: createIapBilling(clock),
+    haptics,
+    inAppBrowser: createInAppBrowser(),
+    sharing,
+    systemSettings,
+    GlobeView: NativeGlobeView,
+    AdSlot: HouseAd,
+    BlurTarget,
+    GlassBackdrop,
+  };
+}
