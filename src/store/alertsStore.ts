@@ -1,7 +1,32 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type StateCreator, type StoreApi } from 'zustand/vanilla';
 
-export type AlertsStore = StoreApi<object>;
+import { createBackgroundSlice, type BackgroundSlice } from './alerts/backgroundSlice';
+import { createCheckSlice, type CheckSlice } from './alerts/checkSlice';
+import { createDeliverySlice, type DeliverySlice } from './alerts/deliverySlice';
+import { createRuleSlice, type RuleSlice } from './alerts/ruleSlice';
+import type { Stores } from './createStores';
+import type { StoreDependencies } from './storeDependencies';
 
-export function createAlertsStore(_dependencies: object): AlertsStore {
-  return createStore(() => ({}));
+type AlertsState = RuleSlice & CheckSlice & DeliverySlice & BackgroundSlice;
+
+export type AlertsStore = StoreApi<AlertsState>;
+
+export type AlertsSliceCreator<Slice> = StateCreator<AlertsState, [], [], Slice>;
+
+export type AlertsDependencies = StoreDependencies &
+  Pick<Stores, 'catalog' | 'entitlement' | 'location' | 'savedLocations' | 'settings'>;
+
+export function createAlertsStore(dependencies: AlertsDependencies): AlertsStore {
+  const store = createStore<AlertsState>((...storeApi) => ({
+    ...createRuleSlice(dependencies)(...storeApi),
+    ...createCheckSlice(dependencies)(...storeApi),
+    ...createDeliverySlice(dependencies)(...storeApi),
+    ...createBackgroundSlice(dependencies)(...storeApi),
+  }));
+
+  // Not in a hook, because a background launch mounts no component.
+  const { checkAlerts, updateBackgroundSchedule } = store.getState();
+  dependencies.catalog.getState().subscribeToSyncs(({ withdrawals }) => checkAlerts(withdrawals));
+  updateBackgroundSchedule();
+  return store;
 }

@@ -32,6 +32,8 @@ export interface AlertRule extends RuleInput {
   activeSinceUtc: number;
 }
 
+export type RuleChanges = RuleInput | Pick<AlertRule, 'enabled'>;
+
 const CRITERIA_FIELDS = ['magMin', 'areaType', 'radiusKm', 'regionId', 'savedLocationId'] as const;
 
 export function hasRadius(areaType: AreaType): boolean {
@@ -42,11 +44,7 @@ export function createRule(id: string, input: RuleInput, nowUtc: number): AlertR
   return { ...input, id, enabled: true, createdAt: nowUtc, activeSinceUtc: nowUtc };
 }
 
-export function applyRuleChanges(
-  rule: AlertRule,
-  changes: RuleInput | Pick<AlertRule, 'enabled'>,
-  nowUtc: number,
-): AlertRule {
+export function applyRuleChanges(rule: AlertRule, changes: RuleChanges, nowUtc: number): AlertRule {
   const changedRule = { ...rule, ...changes };
   const isSwitchedOn = changedRule.enabled && !rule.enabled;
   const hasNewCriteria = CRITERIA_FIELDS.some(field => changedRule[field] !== rule[field]);

@@ -1,6 +1,6 @@
 import { getEventReports, type QuakeEvent } from '../quakeEvent';
 import { DAY_MS } from '../time';
-import type { AlertLog, HistoryEntry } from './alertLog';
+import type { AlertLog } from './alertLog';
 import { getReportIds, type AlertReport } from './alertReport';
 import type { AlertRule } from './alertRule';
 import { isInQuietHours } from './quietHours';
@@ -49,7 +49,7 @@ function findCandidates({ events, log, nowUtc }: AlertQuery): Candidate[] {
   const deferredTimes = deferredEntries.map(entry => entry.report.timeUtc);
   const fromUtc = Math.min(nowUtc - MAX_ALERT_AGE_MS, ...deferredTimes);
 
-  function takeDeferredRuleIds(reportId: string): HistoryEntry['ruleIds'] {
+  function takeDeferredRuleIds(reportId: string): string[] {
     const ruleIds = unseenEntries.get(reportId)?.ruleIds ?? [];
     unseenEntries.delete(reportId);
     return ruleIds;
@@ -61,7 +61,8 @@ function findCandidates({ events, log, nowUtc }: AlertQuery): Candidate[] {
       break;
     }
     const reports = getEventReports(event);
-    const deferredRuleIds = reports.flatMap(getReportIds).flatMap(takeDeferredRuleIds);
+    const deferredRuleIds =
+      unseenEntries.size > 0 ? reports.flatMap(getReportIds).flatMap(takeDeferredRuleIds) : [];
     if (isEarthquake(event)) {
       candidates.push({ reports, deferredRuleIds });
     }
@@ -79,23 +80,28 @@ export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
     log.notifiedEvents.map(({ ruleId, eventId }) => `${ruleId} ${eventId}`),
   );
 
-  function isNotified(rule: AlertRule, { reports }: Candidate): boolean {
-    return reports.flatMap(getReportIds).some(id => notifiedKeys.has(`${rule.id} ${id}`));
+  function isNotified(rule: AlertRule, report: AlertReport): boolean {
+    return getReportIds(report).some(id => notifiedKeys.has(`${rule.id} ${id}`));
   }
 
-  function findMatches(candidate: Candidate): RuleMatch[] {
-    return activeRules.flatMap(({ rule, area }) => {
-      const fromUtc = candidate.deferredRuleIds.includes(rule.id)
+  function findMatches({ reports, deferredRuleIds }: Candidate): RuleMatch[] {
+    const matches: RuleMatch[] = [];
+    for (const { rule, area } of activeRules) {
+      const fromUtc = deferredRuleIds.includes(rule.id)
         ? rule.activeSinceUtc
         : Math.max(rule.activeSinceUtc, nowUtc - MAX_ALERT_AGE_MS);
-      const report = candidate.reports.find(
+      const report = reports.find(
         other => other.timeUtc >= fromUtc && isMatchingReport(other, rule.magMin, area),
       );
-      return report && !isNotified(rule, candidate) ? { rule, area, report } : [];
-    });
+      if (report && !reports.some(other => isNotified(rule, other))) {
+        matches.push({ rule, area, report });
+      }
+    }
+    return matches;
   }
 
-  return findCandidates(query).flatMap(candidate => {
+  const candidates = activeRules.length > 0 ? findCandidates(query) : [];
+  return candidates.flatMap(candidate => {
     const matches = findMatches(candidate);
     if (matches.length === 0) {
       return [];

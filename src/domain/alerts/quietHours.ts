@@ -1,3 +1,4 @@
+import { getWallClockMs } from '../timeZone';
 import type { RuleInput } from './alertRule';
 
 const TIME_PATTERN = /^(\d{1,2})[:.,h]?(\d{2})?(?:([ap])\.?(?:m\.?)?)?$/;
@@ -18,6 +19,12 @@ export function parseTimeOfDay(text: string): string | null {
   }
   const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour % 24;
   return `${String(hourOfDay).padStart(2, '0')}:${minuteText}`;
+}
+
+/** The wall clock of `timeZone` at `timeUtc`, as "HH:mm". */
+export function getTimeOfDay(timeUtc: number, timeZone: string): string {
+  const [, timeText] = new Date(getWallClockMs(timeUtc, timeZone)).toISOString().split('T');
+  return timeText.slice(0, 'HH:mm'.length);
 }
 
 /** `timeOfDay` is "HH:mm", which sorts as text. The start is inclusive and the end exclusive. */

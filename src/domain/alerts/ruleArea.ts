@@ -2,7 +2,7 @@ import { isInsideBox } from '../boundingBox';
 import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from '../geodesy';
 import type { Region } from '../mapFeatures';
 import type { SavedLocation } from '../savedLocation';
-import { DEFAULT_RADIUS_KM, type RuleCriteria } from './alertRule';
+import type { RuleCriteria } from './alertRule';
 
 export interface CircleArea {
   kind: 'circle';
@@ -18,23 +18,28 @@ export type RuleArea = CircleArea | { kind: 'region'; region: Region } | { kind:
 export interface AreaContext {
   userPosition: Coordinates | null;
   savedLocations: readonly SavedLocation[];
-  findRegion: (regionId: string) => Region | undefined;
+  findRegion: (regionId: string | null) => Region | undefined;
 }
 
-/** Null when the position, saved location or region that `criteria` needs is unavailable. */
-export function resolveArea(criteria: RuleCriteria, context: AreaContext): RuleArea | null {
-  const radiusKm = criteria.radiusKm ?? DEFAULT_RADIUS_KM;
+/** Null when the position, saved location, radius or region that `criteria` needs is unavailable. */
+export function resolveArea(
+  criteria: Omit<RuleCriteria, 'magMin'>,
+  context: AreaContext,
+): RuleArea | null {
+  const { radiusKm } = criteria;
   switch (criteria.areaType) {
     case 'nearMe': {
       const center = context.userPosition;
-      return center && { kind: 'circle', center, centerName: null, radiusKm };
+      return center && radiusKm ? { kind: 'circle', center, centerName: null, radiusKm } : null;
     }
     case 'savedLocation': {
       const center = context.savedLocations.find(({ id }) => id === criteria.savedLocationId);
-      return center ? { kind: 'circle', center, centerName: center.name, radiusKm } : null;
+      return center && radiusKm
+        ? { kind: 'circle', center, centerName: center.name, radiusKm }
+        : null;
     }
     case 'region': {
-      const region = criteria.regionId === null ? null : context.findRegion(criteria.regionId);
+      const region = context.findRegion(criteria.regionId);
       return region ? { kind: 'region', region } : null;
     }
     case 'anywhere':

@@ -7,10 +7,10 @@ import {
   MAX_RULE_NAME_LENGTH,
   MIN_RADIUS_KM,
   type AreaType,
-  type RuleCriteria,
   type RuleInput,
 } from './alertRule';
 import { parseTimeOfDay } from './quietHours';
+import { resolveArea, type AreaContext } from './ruleArea';
 
 const DEFAULT_MAGNITUDE = 5;
 const DEFAULT_QUIET_START = '22:00';
@@ -36,7 +36,7 @@ export interface RuleDraft {
 
 export interface DraftErrors {
   name?: 'nameEmpty' | 'nameTooLong';
-  area?: 'regionMissing' | 'savedLocationMissing';
+  area?: 'nearMeMissing' | 'savedLocationMissing' | 'regionMissing';
   radius?: 'radiusInvalid';
   quietStart?: 'timeInvalid';
   quietEnd?: 'timeInvalid' | 'timesEqual';
@@ -81,28 +81,22 @@ export function createDraft(
   };
 }
 
-export function getDraftCriteria(draft: RuleDraft): RuleCriteria {
+/** The rule that `draft` describes. It is valid only if `validateDraft` finds no error. */
+export function toRuleInput(draft: RuleDraft): RuleInput {
   const { magMin, areaType } = draft;
   return {
+    name: draft.name.normalize().trim().replace(/\s+/g, ' '),
     magMin,
     areaType,
     radiusKm: hasRadius(areaType) ? draft.radiusKm : null,
     regionId: areaType === 'region' ? draft.regionId : null,
     savedLocationId: areaType === 'savedLocation' ? draft.savedLocationId : null,
-  };
-}
-
-/** The rule that `draft` describes. It is valid only if `validateDraft` finds no error. */
-export function toRuleInput(draft: RuleDraft): RuleInput {
-  return {
-    ...getDraftCriteria(draft),
-    name: draft.name.normalize().trim().replace(/\s+/g, ' '),
     quietStart: draft.hasQuietHours ? parseTimeOfDay(draft.quietStartText) : null,
     quietEnd: draft.hasQuietHours ? parseTimeOfDay(draft.quietEndText) : null,
   };
 }
 
-export function validateDraft(draft: RuleDraft): DraftErrors {
+export function validateDraft(draft: RuleDraft, context: AreaContext): DraftErrors {
   const input = toRuleInput(draft);
   const errors: DraftErrors = {};
   if (input.name === '') {
@@ -110,13 +104,10 @@ export function validateDraft(draft: RuleDraft): DraftErrors {
   } else if ([...input.name].length > MAX_RULE_NAME_LENGTH) {
     errors.name = 'nameTooLong';
   }
-  if (input.areaType === 'region' && input.regionId === null) {
-    errors.area = 'regionMissing';
-  } else if (input.areaType === 'savedLocation' && input.savedLocationId === null) {
-    errors.area = 'savedLocationMissing';
-  }
   if (hasRadius(input.areaType) && input.radiusKm === null) {
     errors.radius = 'radiusInvalid';
+  } else if (input.areaType !== 'anywhere' && resolveArea(input, context) === null) {
+    errors.area = `${input.areaType}Missing`;
   }
   if (draft.hasQuietHours && input.quietStart === null) {
     errors.quietStart = 'timeInvalid';

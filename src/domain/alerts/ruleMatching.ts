@@ -11,16 +11,21 @@ export function isMatchingReport(report: AlertReport, magMin: number, area: Rule
   return report.magnitude >= magMin && isInsideArea(report, area);
 }
 
-/** The earthquakes of any age that either agency reports at `magMin` or more inside `area`. */
-export function findMatchingEvents(
-  events: readonly QuakeEvent[],
-  magMin: number,
-  area: RuleArea,
-): QuakeEvent[] {
-  return events.filter(
-    event =>
-      (isMatchingReport(event, magMin, area) ||
-        (event.mergedReport !== null && isMatchingReport(event.mergedReport, magMin, area))) &&
-      isEarthquake(event),
-  );
+/** For each earthquake, the highest magnitude that an agency reports for it inside `area`. */
+export function getMagnitudesInArea(events: readonly QuakeEvent[], area: RuleArea): number[] {
+  const magnitudes: number[] = [];
+  for (const event of events) {
+    const magnitude = Math.max(
+      getMagnitudeInArea(event, area),
+      getMagnitudeInArea(event.mergedReport, area),
+    );
+    if (magnitude > -Infinity && isEarthquake(event)) {
+      magnitudes.push(magnitude);
+    }
+  }
+  return magnitudes;
+}
+
+function getMagnitudeInArea(report: AlertReport | null, area: RuleArea): number {
+  return report && isInsideArea(report, area) ? report.magnitude : -Infinity;
 }

@@ -10,6 +10,12 @@ import { createRuleInput } from '../../support/alertFactories';
 
 const VALID_DRAFT = createDraft({ name: 'Home', areaType: 'nearMe' }, 'km');
 
+const AREA_CONTEXT = {
+  userPosition: { latitude: 35, longitude: 139 },
+  savedLocations: [],
+  findRegion: () => undefined,
+};
+
 describe('parseRadiusKm', () => {
   it.each([
     ['50', 50],
@@ -50,13 +56,19 @@ describe('validateDraft', () => {
     [{ hasQuietHours: true, quietEndText: '' }, { quietEnd: 'timeInvalid' }],
     [{ hasQuietHours: true, quietEndText: '10 pm' }, { quietEnd: 'timesEqual' }],
   ])('for %j gives %j', (changes, expected) => {
-    expect(validateDraft({ ...VALID_DRAFT, ...changes })).toEqual(expected);
+    expect(validateDraft({ ...VALID_DRAFT, ...changes }, AREA_CONTEXT)).toEqual(expected);
+  });
+
+  it('rejects a near-me rule without a position', () => {
+    const errors = validateDraft(VALID_DRAFT, { ...AREA_CONTEXT, userPosition: null });
+
+    expect(errors).toEqual({ area: 'nearMeMissing' });
   });
 
   it('ignores invalid text in hidden fields', () => {
     const draft = { ...VALID_DRAFT, areaType: 'anywhere', radiusKm: null, quietEndText: 'x' };
 
-    expect(validateDraft(draft as RuleDraft)).toEqual({});
+    expect(validateDraft(draft as RuleDraft, AREA_CONTEXT)).toEqual({});
   });
 });
 
