@@ -1,1 +1,70 @@
-export const ruleEditor = {} as const;
+export const ruleEditor = {
+  newTitle: 'New alert',
+  editTitle: 'Edit alert',
+  save: 'Save alert',
+  name: { label: 'Name', placeholder: 'Home, Family, The big ones…' },
+  magnitude: {
+    title: 'Magnitude',
+    thumb: 'Minimum magnitude',
+    value: 'M{{magnitude}} and stronger',
+    freeLimit: 'Below M{{magnitude}} needs Pro',
+    // Parallel to MAGNITUDE_CLASS_MINIMUMS.
+    effects: [
+      'Felt only close to the epicentre',
+      'Widely felt, but rarely damaging',
+      'Can damage weak buildings nearby',
+      'Can be destructive in populated areas',
+      'Can cause serious damage over a large area',
+    ],
+  },
+  area: {
+    title: 'Area',
+    nearMe: 'Near me',
+    savedLocation: 'Near a saved place',
+    region: 'In a region',
+    anywhere: 'Anywhere',
+    locating: 'Finding you…',
+    addPlace: 'Add a place',
+  },
+  nearMeUnavailable: {
+    title: '“Near me” needs your location',
+    off: 'Location is switched off in Quakeglass.',
+    denied: 'Location permission was denied.',
+    blocked: 'Location permission is denied in your phone’s settings.',
+    unavailable: 'Your phone could not find its position.',
+  },
+  radius: { label: 'Radius' },
+  quietHours: {
+    title: 'Quiet hours',
+    subtitle: 'Hold alerts back and deliver them afterwards',
+    quietStart: 'From',
+    quietEnd: 'Until',
+  },
+  matches: {
+    count_one: 'Would have matched {{count, number}} earthquake since {{date}}',
+    count_other: 'Would have matched {{count, number}} earthquakes since {{date}}',
+    noEvents: 'No earthquakes are loaded to try this alert on',
+    noArea: 'Complete the area to see recent matches',
+  },
+  errors: {
+    nameEmpty: 'Give this alert a name.',
+    nameTooLong: 'Use {{maxNameLength}} characters or fewer.',
+    nearMeMissing: 'Allow location, or choose another area.',
+    savedLocationMissing: 'Choose a place.',
+    regionMissing: 'Choose a region.',
+    radiusInvalid: 'Enter a distance from {{minRadius}} to {{maxRadius}}.',
+    timeInvalid: 'Enter a time like 22:00 or 10 pm.',
+    timesEqual: 'Choose a time other than the start.',
+  },
+  delete: {
+    label: 'Delete alert',
+    title: 'Delete “{{name}}”?',
+    message: 'You will no longer get notifications from this alert.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;

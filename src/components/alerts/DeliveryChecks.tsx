@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+
+export function DeliveryChecks(): ReactElement {
+  const { t } = useTranslation();
+  const { systemSettings } = useServices();
+  const { formatDeviceTime } = useFormatters();
+  const lastCheck = useAppStore('alerts', state => state.lastBackgroundCheck);
+  const sendTestNotification = useAppStore('alerts', state => state.sendTestNotification);
+  const showToast = useAppStore('toast', state => state.showToast);
+
+  async function handleTestPress(): Promise<void> {
+    const result = await sendTestNotification();
+    showToast({
+      message: t(`alerts.delivery.testResult.${result}`),
+      action:
+        result === 'blocked'
+          ? { label: t('common.openSettings'), onPress: () => systemSettings.openAppSettings() }
+          : undefined,
+    });
+  }
+
+  return (
+    <Section title={t('alerts.delivery.title')}>
+      <RowGroup>
+        <Row icon="send" title={t('alerts.delivery.sendTest')} onPress={handleTestPress} />
+        <Row
+          icon="refresh-cw"
+          title={t('alerts.delivery.backgroundCheck')}
+          value={
+            lastCheck
+              ? formatDeviceTime(lastCheck.startedAt, 'dayMonthClock')
+              : t('alerts.delivery.noBackgroundCheck')
+          }
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { isAtRuleLimit } from '@/domain/alerts/ruleStatus';
+import { TIER_LIMITS } from '@/domain/tiers';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useProAccess } from '@/hooks/useProAccess';
+
+export function NewRuleButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { tier, isPro, openPaywall } = useProAccess();
+  const isAtLimit = useAppStore('alerts', state => isAtRuleLimit(state.rules, tier));
+  const isLocked = isAtLimit && !isPro;
+  const isDisabled = isAtLimit && isPro;
+
+  return (
+    <>
+      {isDisabled && (
+        <AppText variant="caption" color="secondaryText" align="center" isCompact>
+          {t('alerts.ruleLimit', { count: TIER_LIMITS[tier].maxRuleCount })}
+        </AppText>
+      )}
+      <Button
+        label={t('alerts.newRule')}
+        icon="plus"
+        variant={isLocked ? 'tonal' : 'filled'}
+        isLocked={isLocked}
+        isDisabled={isDisabled}
+        onPress={() =>
+          isLocked ? openPaywall('moreRules') : navigation.navigate('RuleEditor', {})
+        }
+        testID="add-rule"
+      />
+    </>
+  );
+}

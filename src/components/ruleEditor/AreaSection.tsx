@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AREA_ICONS } from '@/components/alerts/areaIcons';
+import { RegionPicker } from '@/components/regions/RegionPicker';
+import { Banner } from '@/components/ui/Banner';
+import { FieldError } from '@/components/ui/FieldError';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { findRegion } from '@/data/regions';
+import { AREA_TYPES, hasRadius, type AreaType } from '@/domain/alerts/alertRule';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useLocationRequest } from '@/hooks/useLocationRequest';
+
+import { RadiusField } from './RadiusField';
+import { SavedLocationChips } from './SavedLocationChips';
+import type { RuleForm } from './useRuleForm';
+
+export function AreaSection({ form }: { form: RuleForm }): ReactElement {
+  const { t } = useTranslation();
+  const { systemSettings } = useServices();
+  const requestLocation = useLocationRequest();
+  const locationStatus = useAppStore('location', state => state.status);
+  const firstLocationId = useAppStore('savedLocations', state => state.locations[0]?.id ?? null);
+  const [isPickingRegion, setIsPickingRegion] = useState(false);
+  const { draft, updateDraft } = form;
+
+  const errorMessage = form.getErrorMessage('area');
+  const isNearMeDisabled =
+    locationStatus !== 'active' &&
+    locationStatus !== 'locating' &&
+    locationStatus !== 'notRequested';
+
+  const selectAreaType: Record<AreaType, () => void> = {
+    nearMe: async () => {
+      if (locationStatus === 'active' || (await requestLocation())) {
+        updateDraft({ areaType: 'nearMe' });
+      }
+    },
+    savedLocation: () =>
+      updateDraft({
+        areaType: 'savedLocation',
+        savedLocationId: draft.savedLocationId ?? firstLocationId,
+      }),
+    region: () => setIsPickingRegion(true),
+    anywhere: () => updateDraft({ areaType: 'anywhere' }),
+  };
+
+  const rowValues: Partial<Record<AreaType, string>> = {
+    nearMe: locationStatus === 'locating' ? t('ruleEditor.area.locating') : undefined,
+    region: findRegion(draft.regionId)?.name,
+  };
+
+  return (
+    <Section title={t('ruleEditor.area.title')}>
+      <RowGroup>
+        {AREA_TYPES.map(areaType => (
+          <RadioRow
+            key={areaType}
+            icon={AREA_ICONS[areaType]}
+            title={t(`ruleEditor.area.${areaType}`)}
+            value={rowValues[areaType]}
+            isSelected={draft.areaType === areaType}
+            isDisabled={areaType === 'nearMe' && isNearMeDisabled}
+            onPress={selectAreaType[areaType]}
+          />
+        ))}
+      </RowGroup>
+      {draft.areaType === 'savedLocation' && (
+        <SavedLocationChips
+          selectedId={draft.savedLocationId}
+          onSelect={savedLocationId => updateDraft({ savedLocationId })}
+        />
+      )}
+      {errorMessage && <FieldError message={errorMessage} />}
+      {hasRadius(draft.areaType) && <RadiusField form={form} />}
+      {isNearMeDisabled && (
+        <Banner
+          icon="navigation"
+          title={t('ruleEditor.nearMeUnavailable.title')}
+          message={t(`ruleEditor.nearMeUnavailable.${locationStatus}`)}
+          action={
+            locationStatus === 'blocked'
+              ? { label: t('common.openSettings'), onPress: () => systemSettings.openAppSettings() }
+              : { label: t('alerts.banner.location.action'), onPress: requestLocation }
+          }
+        />
+      )}
+      <RegionPicker
+        isVisible={isPickingRegion}
+        selectedRegionId={draft.regionId}
+        onSelect={region => updateDraft({ areaType: 'region', regionId: region.id })}
+        onClose={() => setIsPickingRegion(false)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCaption } from '@/components/alerts/IconCaption';
+import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
+import { MagnitudeAxis } from '@/components/filters/MagnitudeAxis';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Slider } from '@/components/ui/Slider';
+import { isRuleMagnitudeAllowed } from '@/domain/alerts/ruleStatus';
+import { MAGNITUDE_SCALE } from '@/domain/filter';
+import { getMagnitudeClassIndex } from '@/domain/magnitude';
+import { TIER_LIMITS } from '@/domain/tiers';
+import { useProAccess } from '@/hooks/useProAccess';
+import { formatMagnitude } from '@/i18n/textFormat';
+import { spacing } from '@/theme/tokens';
+
+import type { RuleForm } from './useRuleForm';
+
+export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
+  const { t } = useTranslation();
+  const { tier, isPro, openPaywall } = useProAccess();
+  // The thumb follows the finger into the locked range, but the draft does not.
+  const [lockedMagnitude, setLockedMagnitude] = useState<number | null>(null);
+  const magnitude = lockedMagnitude ?? form.draft.magMin;
+  const effects = t('ruleEditor.magnitude.effects', { returnObjects: true });
+
+  function formatValue(value: number): string {
+    return t('ruleEditor.magnitude.value', { magnitude: formatMagnitude(value) });
+  }
+
+  function handleChange([magMin]: number[]): void {
+    const isAllowed = isRuleMagnitudeAllowed(magMin, tier);
+    setLockedMagnitude(isAllowed ? null : magMin);
+    if (isAllowed) {
+      form.updateDraft({ magMin });
+    }
+  }
+
+  function handleCommit([magMin]: number[]): void {
+    setLockedMagnitude(null);
+    if (!isRuleMagnitudeAllowed(magMin, tier)) {
+      openPaywall('lowAlertMagnitude');
+    }
+  }
+
+  return (
+    <Section title={t('ruleEditor.magnitude.title')}>
+      <Card>
+        <View style={styles.readout}>
+          <MagnitudeBadge magnitude={magnitude} />
+          <View style={styles.texts}>
+            <AppText variant="row">{formatValue(magnitude)}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {effects[getMagnitudeClassIndex(magnitude)]}
+            </AppText>
+          </View>
+        </View>
+        <View>
+          <Slider
+            {...MAGNITUDE_SCALE}
+            values={[magnitude]}
+            thumbLabels={[t('ruleEditor.magnitude.thumb')]}
+            formatValue={formatValue}
+            onChange={handleChange}
+            onCommit={handleCommit}
+          />
+          <MagnitudeAxis freeMinimum={TIER_LIMITS.free.minRuleMagnitude} />
+        </View>
+        {!isPro && (
+          <IconCaption
+            icon="lock"
+            text={t('ruleEditor.magnitude.freeLimit', {
+              magnitude: formatMagnitude(TIER_LIMITS[tier].minRuleMagnitude),
+            })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,96 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { getDestination } from '@/domain/geodesy';
+import { SOURCES } from '@/domain/quakeEvent';
+import { MINUTE_MS } from '@/domain/time';
+
+import { createAlertServices, runHeadlessCheck } from '../support/alertDriver';
+import { lowerRuleMagnitude, openRuleEditor } from '../support/alertScreens';
+import type { TestServices } from '../support/createTestServices';
+import { createReport, NOW_UTC } from '../support/factories';
+import { launchApp, pressButton } from '../support/renderApp';
+
+function tapLastNotification({ notifier }: TestServices) {
+  return act(() => notifier.tapNotification(notifier.notifications.at(-1)!));
+}
+
+async function findInEventSheet(text: RegExp) {
+  return (await within(await screen.findByTestId('event-sheet')).findAllByText(text))[0];
+}
+
+it('acceptance check 8: a rule notifies once for an M4.6 that is 120 km away and fed twice', async () => {
+  const location = { latitude: 35, longitude: 139 };
+  const { services, refreshCatalog } = await openRuleEditor({ tier: 'pro', location });
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Home');
+  await lowerRuleMagnitude(10);
+  await pressButton('Save alert');
+  expect(await screen.findByText('M4.0+ within 300 km of me')).toBeVisible();
+  const report = createReport({
+    magnitude: 4.6,
+    timeUtc: NOW_UTC + MINUTE_MS,
+    ...getDestination(location, 45, 120),
+  });
+
+  for (let feedCount = 0; feedCount < 2; feedCount += 1) {
+    services.clock.advanceBy(2 * MINUTE_MS);
+    services.agency.publishReports([report]);
+    await refreshCatalog();
+  }
+
+  expect(services.notifier.notifications).toMatchObject([
+    { ruleName: 'Home', body: expect.stringMatching(/^120 km NE of you/) },
+  ]);
+});
+
+it('keeps the marker of a notified event while its agency fails', async () => {
+  const services = await createAlertServices({ reports: [createReport({ magnitude: 5 })] });
+  const { refreshCatalog } = await launchApp(services);
+
+  services.agency.setFault('US', 'http500');
+  await refreshCatalog();
+
+  expect(screen.getAllByTestId('marker')).toHaveLength(1);
+});
+
+describe('a tap', () => {
+  it('on an EMSC notification opens the event after USGS has become its primary report', async () => {
+    const services = await createAlertServices();
+    await runHeadlessCheck(services, [createReport({ source: 'EU', magnitude: 5.2 })]);
+    services.agency.publishReports([createReport({ magnitude: 5.1, place: 'Marmara Sea' })]);
+    await launchApp(services);
+
+    await tapLastNotification(services);
+
+    expect(await findInEventSheet(/Marmara Sea/)).toBeOnTheScreen();
+  });
+
+  it('opens an event that the filter hides, from a cold start while offline', async () => {
+    const services = await createAlertServices();
+    const { filter } = await runHeadlessCheck(services, [
+      createReport({ magnitude: 5.1, place: 'Marmara Sea' }),
+    ]);
+    filter.getState().updateFilter({ magMin: 6 });
+    SOURCES.forEach(source => services.agency.setFault(source, 'offline'));
+
+    await tapLastNotification(services);
+    const { stores } = await launchApp(services);
+
+    expect(await findInEventSheet(/Marmara Sea/)).toBeOnTheScreen();
+    expect(stores.filter.getState().criteria.magMin).toBe(6);
+  });
+
+  it('on a summary opens Alerts', async () => {
+    const services = await createAlertServices();
+    await runHeadlessCheck(
+      services,
+      [1, 2, 3, 4].map(minute =>
+        createReport({ magnitude: 5, timeUtc: NOW_UTC + minute * MINUTE_MS }),
+      ),
+    );
+
+    await tapLastNotification(services);
+    await launchApp(services);
+
+    expect(await screen.findByRole('heading', { name: 'Recent alerts' })).toBeVisible();
+  });
+});
