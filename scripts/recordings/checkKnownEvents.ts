@@ -6,7 +6,7 @@ import {
   countEventsInRole,
   findSequence,
   getSequenceRole,
-  groupSequences,
+  groupNearbySequences,
 } from '@/domain/sequence';
 import { runToCompletion } from '@/domain/steps';
 import { MINUTE_MS } from '@/domain/time';
@@ -24,7 +24,10 @@ function checkKamchatkaForeshock(events: readonly QuakeEvent[]): string | null {
   if (!foreshock || !mainshock) {
     return null;
   }
-  const sequence = findSequence(runToCompletion(groupSequences(events)), foreshock);
+  const sequence = findSequence(
+    runToCompletion(groupNearbySequences(events, foreshock)),
+    foreshock,
+  );
   assert(sequence, `${foreshock.id} must belong to a sequence`);
   assert.equal(sequence.mainshock.id, mainshock.id);
   assert.equal(getSequenceRole(sequence, foreshock), 'foreshock');

@@ -1,4 +1,5 @@
 import { CircleIndex, isInsideCircle, type Circle } from './CircleIndex';
+import { forEachInSteps } from './forEachInSteps';
 import type { Coordinates } from './geodesy';
 import type { QuakeEvent } from './quakeEvent';
 import type { Steps } from './steps';
@@ -19,7 +20,6 @@ const LONG_RUPTURE_MAGNITUDE = 7.5;
 
 /** The diameter of the window of an M9.2. */
 const NEIGHBORHOOD_RADIUS_KM = 2000;
-const EVENTS_PER_STEP = 250;
 
 /** Gardner and Knopoff (1974), or the rupture length of Wells and Coppersmith (1994) if longer. */
 export function getSequenceRadiusKm(magnitude: number): number {
@@ -49,12 +49,11 @@ function createSequence(mainshock: QuakeEvent): Sequence {
 /** Strongest first, then earliest first. A bucket sort needs far fewer comparator calls. */
 function* sortEarthquakes(events: readonly QuakeEvent[]): Steps<QuakeEvent[]> {
   const bucketsByTenth: QuakeEvent[][] = [];
-  events.forEach(event => {
+  yield* forEachInSteps(events, event => {
     if (event.kind === 'earthquake') {
       (bucketsByTenth[Math.round(event.magnitude * 10)] ??= []).push(event);
     }
   });
-  yield;
   return bucketsByTenth
     .reverse()
     .flatMap(bucket => bucket.sort((first, second) => first.timeUtc - second.timeUtc));
@@ -85,10 +84,7 @@ export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]
     }
   }
 
-  for (let index = 0; index < earthquakes.length; index += EVENTS_PER_STEP) {
-    yield;
-    earthquakes.slice(index, index + EVENTS_PER_STEP).forEach(assignEvent);
-  }
+  yield* forEachInSteps(earthquakes, assignEvent);
   return Array.from(sequences);
 }
 
@@ -98,7 +94,13 @@ export function* groupNearbySequences(
   center: Coordinates,
 ): Steps<Sequence[]> {
   const neighborhood = { center, radiusKm: NEIGHBORHOOD_RADIUS_KM };
-  return yield* groupSequences(events.filter(event => isInsideCircle(event, neighborhood)));
+  const nearbyEvents: QuakeEvent[] = [];
+  yield* forEachInSteps(events, event => {
+    if (isInsideCircle(event, neighborhood)) {
+      nearbyEvents.push(event);
+    }
+  });
+  return yield* groupSequences(nearbyEvents);
 }
 
 export function findSequence(

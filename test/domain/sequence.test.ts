@@ -6,6 +6,7 @@ import {
   getSequenceRadiusKm,
   getSequenceRole,
   getSequenceWindowDays,
+  groupNearbySequences,
   groupSequences,
 } from '@/domain/sequence';
 import { runToCompletion } from '@/domain/steps';
@@ -102,5 +103,19 @@ describe('groupSequences', () => {
       }),
       { seed: 1974, numRuns: 1000 },
     );
+  });
+});
+
+describe('groupNearbySequences', () => {
+  it('finds the whole sequence of an M9 from one end of its rupture', () => {
+    const events = [
+      createShock({ magnitude: 9 }),
+      createShock({ magnitude: 6, day: 1, distanceKm: 700, bearing: 0 }),
+      createShock({ magnitude: 5, day: 2, distanceKm: 700, bearing: 180 }),
+    ];
+
+    const [sequence] = runToCompletion(groupNearbySequences(events, events[2]));
+
+    expect(sequence.events).toEqual(events);
   });
 });

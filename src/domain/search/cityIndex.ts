@@ -1,3 +1,4 @@
+import { forEachInSteps } from '../forEachInSteps';
 import type { City } from '../mapFeatures';
 import { normalizeSearchText } from '../searchText';
 import type { Steps } from '../steps';
@@ -9,7 +10,6 @@ import {
 } from './queryMatching';
 
 const MAX_RESULT_COUNT = 20;
-const CITIES_PER_STEP = 250;
 /** Typos are corrected against the largest cities only, since Fuse's cost is linear in them. */
 const SPELLING_CITY_COUNT = 2000;
 
@@ -36,10 +36,7 @@ function indexCity(city: City): IndexedCity {
 
 export function* buildCityIndex(cities: readonly City[]): Steps<CityIndex> {
   const entries: IndexedCity[] = [];
-  for (let index = 0; index < cities.length; index += CITIES_PER_STEP) {
-    yield;
-    entries.push(...cities.slice(index, index + CITIES_PER_STEP).map(indexCity));
-  }
+  yield* forEachInSteps(cities, city => entries.push(indexCity(city)));
   const texts = entries.slice(0, SPELLING_CITY_COUNT).map(entry => entry.text);
   return { entries, vocabulary: createVocabulary(texts) };
 }
