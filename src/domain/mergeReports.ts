@@ -126,7 +126,7 @@ export function mergeReports(reports: readonly Report[]): QuakeEvent[] {
 /** `mergeReports` in batches, split at time gaps that no pair can span. */
 export function* mergeReportsInSteps(reports: readonly Report[]): Steps<QuakeEvent[]> {
   const sortedReports = reports.slice().sort(compareNewestFirst);
-  const batches: QuakeEvent[][] = [];
+  const events: QuakeEvent[] = [];
   let startIndex = 0;
   while (startIndex < sortedReports.length) {
     yield;
@@ -137,8 +137,8 @@ export function* mergeReportsInSteps(reports: readonly Report[]): Steps<QuakeEve
     ) {
       endIndex += 1;
     }
-    batches.push(mergeReports(sortedReports.slice(startIndex, endIndex)));
+    mergeReports(sortedReports.slice(startIndex, endIndex)).forEach(event => events.push(event));
     startIndex = endIndex;
   }
-  return batches.flat();
+  return events;
 }

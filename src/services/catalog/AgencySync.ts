@@ -9,7 +9,7 @@ import type { SyncState } from '@/storage/CatalogStorage';
 
 import { applyResponse } from './applyResponse';
 import { getNextBackfillSlice, markSliceLoaded } from './backfillPlan';
-import { CACHE_DURATION_MS, RECENT_DURATION_MS } from './cacheLimits';
+import { CACHE_DURATION_MS, FUTURE_MARGIN_MS, RECENT_DURATION_MS } from './cacheLimits';
 import type { EventCache } from './eventCache';
 
 /**
@@ -28,9 +28,6 @@ const CURSOR_OVERLAP_MS = 10 * MINUTE_MS;
 
 /** Widens a reload, so that a time revised to just outside its range is not a withdrawal. */
 const RELOAD_MARGIN_MS = MINUTE_MS;
-
-/** Extends a request past the present, in case the device's clock is behind. */
-const FUTURE_MARGIN_MS = DAY_MS;
 
 interface AgencySyncOptions {
   source: Source;

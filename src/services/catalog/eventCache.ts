@@ -14,7 +14,12 @@ import type { Clock } from '@/services/device';
 import { CatalogStorage, type SyncState } from '@/storage/CatalogStorage';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
-import { CACHE_DURATION_MS, MAX_CACHED_EVENT_COUNT, RECENT_DURATION_MS } from './cacheLimits';
+import {
+  CACHE_DURATION_MS,
+  FUTURE_MARGIN_MS,
+  MAX_CACHED_EVENT_COUNT,
+  RECENT_DURATION_MS,
+} from './cacheLimits';
 import { CorrectedClock } from './CorrectedClock';
 import { ReportCache } from './ReportCache';
 
@@ -48,8 +53,10 @@ export class EventCache {
     this.reportCaches = { US: this.createReportCache('US'), EU: this.createReportCache('EU') };
 
     const lastSuccessAt = getLastSuccessAt(syncStates) ?? this.clock.getNowMs();
-    runToCompletion(this.readStoredDays(getDayIndex(lastSuccessAt - RECENT_DURATION_MS)));
-    runToCompletion(this.mergeChanges());
+    const fromUtc = lastSuccessAt - RECENT_DURATION_MS;
+    runToCompletion(this.readStoredDays(getDayIndex(fromUtc)));
+    // The earlier part of the first day is left to the next `mergeChanges`.
+    this.remergeRange({ fromUtc, toUtc: lastSuccessAt + FUTURE_MARGIN_MS });
   }
 
   *readStoredDays(firstDayIndex = -Infinity): Steps {
@@ -74,13 +81,10 @@ export class EventCache {
   }
 
   *mergeChanges(): Steps {
-    const { US, EU } = this.reportCaches;
     // A Map iterator also visits the entries that are added while this generator is suspended.
     for (const [dayIndex, changedRange] of this.changedRangesByDay) {
       this.changedRangesByDay.delete(dayIndex);
-      this.events = remergeEvents(this.events, changedRange, range =>
-        US.getReports(range).concat(EU.getReports(range)),
-      );
+      this.remergeRange(changedRange);
       yield;
     }
   }
@@ -113,6 +117,13 @@ export class EventCache {
       const { clock, syncStates } = this;
       this.storage.writeManifest({ clockOffsetMs: clock.offsetMs, syncStates });
     }
+  }
+
+  private remergeRange(changedRange: TimeRange): void {
+    const { US, EU } = this.reportCaches;
+    this.events = remergeEvents(this.events, changedRange, range =>
+      US.getReports(range).concat(EU.getReports(range)),
+    );
   }
 
   private createReportCache(source: Source): ReportCache {

@@ -1,6 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 
 import { getCatalogStatus } from '@/domain/catalogStatus';
 import { mergeReports } from '@/domain/mergeReports';
@@ -12,6 +10,7 @@ import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
 import { fetchHttpClient } from '../../../dev/fakes/fetchHttpClient';
 import { CatalogFixture, getIds } from '../../support/catalogFixture';
 import { createReport, NOW_UTC } from '../../support/factories';
+import { serveAgency } from '../../support/serveAgency';
 
 const REPORTS = [
   createReport({ source: 'US' }),
@@ -24,16 +23,12 @@ let server;
 
 beforeEach(async () => {
   catalog = new CatalogFixture(REPORTS);
-  server = createServer(catalog.agency.requestListener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  catalog.services.agencyUrls = getAgencyUrls(`http://127.0.0.1:${server.address().port}`);
+  server = await serveAgency(catalog.agency);
+  catalog.services.agencyUrls = getAgencyUrls(server.url);
   catalog.services.httpClient = fetchHttpClient;
 });
 
-afterEach(() => {
-  server.closeAllConnections();
-  server.close();
-});
+afterEach(() => server.close());
 
 function getStatus() {
   return getCatalogStatus(catalog.state.fetchStates, catalog.state.getNowMs());
