@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Stores } from '@/store/createStores';
+
+import { MemoryStorage } from '../fakes/MemoryStorage';
+// Written by release 1.0. Never regenerate it: every later release must open it whole.
+import storedFormat1 from '../fixtures/storedFormat1.json';
+import { createTestServices } from '../support/createTestServices';
+import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+
+const USER_ENTRIES: Record<string, string> = storedFormat1.userStorage;
+
+/** What the user made, by stored key. */
+const EXPECTED_CONTENT = {
+  alertHistory: ['24 km SE of Marmara Ereğlisi, Turkey'],
+  alertRules: ['Home', 'Japan', 'Family'],
+  filters: ['Tōhoku'],
+  savedLocations: ['Tokyo'],
+  settings: {
+    units: 'mi',
+    theme: 'dark',
+    haptics: false,
+    platesVisible: false,
+    locationEnabled: true,
+  },
+};
+
+function getContent({ alerts, filter, savedLocations, settings }: Stores) {
+  return {
+    alertHistory: alerts.getState().log.history.map(({ report }) => report.place),
+    alertRules: alerts.getState().rules.map(({ name }) => name),
+    filters: filter.getState().presets.map(({ name }) => name),
+    savedLocations: savedLocations.getState().locations.map(({ name }) => name),
+    settings: settings.getState().settings,
+  };
+}
+
+/** Launches with the agencies and the store unreachable, so that all state comes from storage. */
+function launchOffline(userEntries: Record<string, string>) {
+  const services = {
+    ...createTestServices({ location: { latitude: 41.01, longitude: 28.98 } }),
+    userStorage: new MemoryStorage(userEntries),
+    cacheStorage: new MemoryStorage(storedFormat1.cacheStorage),
+  };
+  services.agency.setFault('US', 'offline');
+  services.agency.setFault('EU', 'offline');
+  services.billing.setConnection('unreachable');
+  return launchApp(services);
+}
+
+describe('stored format 1', () => {
+  it('opens with everything that the user made', async () => {
+    const { stores } = await launchOffline(USER_ENTRIES);
+
+    expect(getContent(stores)).toEqual(EXPECTED_CONTENT);
+  });
+
+  it('has no record that fails validation', async () => {
+    const { stores } = await launchOffline(USER_ENTRIES);
+
+    expect(stores.storage.getState().issues).toEqual([]);
+  });
+
+  it('shows the cached events under the stored Pro filter', async () => {
+    await launchOffline(USER_ENTRIES);
+
+    expect(screen.getByTestId('event-count')).toHaveTextContent('2 earthquakes');
+  });
+});
+
+describe.each(Object.keys(USER_ENTRIES))('with %s truncated', key => {
+  const truncatedText = USER_ENTRIES[key].slice(0, -10);
+  const entries = { ...USER_ENTRIES, [key]: truncatedText };
+
+  it('loads every other record', async () => {
+    const otherContent = Object.entries(EXPECTED_CONTENT).filter(([name]) => name !== key);
+
+    const { stores } = await launchOffline(entries);
+
+    expect(getContent(stores)).toMatchObject(Object.fromEntries(otherContent));
+  });
+
+  it('keeps a backup and says so', async () => {
+    const { services } = await launchOffline(entries);
+
+    expect(services.userStorage.getString(`backup:${key}:0`)).toBe(truncatedText);
+    expect(screen.getByText(/Some saved items couldn’t be read/)).toBeVisible();
+  });
+});
+
+describe('with records of a newer format', () => {
+  const newerEntries = Object.fromEntries(
+    Object.entries(USER_ENTRIES).map(([key, text]) => [
+      key,
+      text.replace('"version":1', '"version":2'),
+    ]),
+  );
+
+  it('asks for an update', async () => {
+    await launchOffline(newerEntries);
+
+    expect(screen.getByText(/saved by a newer Quakeglass/)).toBeVisible();
+  });
+
+  it('changes none of them', async () => {
+    const { services } = await launchOffline(newerEntries);
+
+    await pressControl('switch', 'Plate boundaries');
+
+    const storedTexts = Object.keys(newerEntries).map(key => services.userStorage.getString(key));
+    expect(storedTexts).toEqual(Object.values(newerEntries));
+  });
+});
+
+it('saves a change with Retry once full storage has room', async () => {
+  const { services } = await renderApp();
+  services.userStorage.isFull = true;
+  await pressControl('switch', 'Plate boundaries');
+  services.userStorage.isFull = false;
+
+  await pressButton('Retry');
+  await relaunchApp(services);
+
+  expect(screen.getByRole('switch', { name: 'Plate boundaries' })).not.toBeChecked();
+});
