@@ -2,24 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import { getWindowRange } from '@/domain/playback/playbackWindow';
 
-import { openApp } from '../../../test/e2e/support/openApp';
+import { openPlayback, seekToFraction } from '../../../test/e2e/support/playbackActions';
 import { createSampleReports } from '../../agency/sample/sampleCatalog';
-import type { PreviewQuery } from '../../preview/previewOptions';
 import { defineScene } from '../defineScene';
-
-async function openPlayback(page: Page, query: PreviewQuery = {}): Promise<void> {
-  await openApp(page, { tier: 'pro', ...query });
-  await page.getByTestId('open-playback').click();
-}
 
 async function selectWindow(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Time window' }).click();
   await page.getByRole('radio', { name: `${name},` }).click();
-}
-
-async function seekToFraction(page: Page, fraction: number): Promise<void> {
-  const { x, y, width, height } = (await page.getByRole('slider').boundingBox())!;
-  await page.touchscreen.tap(x + fraction * width, y + height / 2);
 }
 
 defineScene('playback-start', ({ page }) => openPlayback(page));
@@ -46,6 +35,16 @@ defineScene('playback-since-1900', async ({ page }) => {
   await selectWindow(page, 'Since 1900');
   await expect(page.getByText('Jan 1900')).toBeVisible();
   await seekToFraction(page, 0.8);
+});
+
+defineScene('playback-sequence', async ({ page }) => {
+  await openPlayback(page);
+  await page.getByRole('button', { name: 'Go to magnitude 8' }).click();
+  await page.getByRole('button', { name: /^Magnitude 8/ }).click();
+  await page.getByRole('button', { name: 'Show more' }).click();
+  await page.getByRole('button', { name: /^Replay/ }).click();
+  await expect(page.getByRole('button', { name: 'Time window, Sequence' })).toBeVisible();
+  await seekToFraction(page, 0.75);
 });
 
 defineScene('playback-empty', ({ page, agencyUrl }) => openPlayback(page, { agencyUrl }));
