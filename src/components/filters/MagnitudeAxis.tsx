@@ -8,14 +8,11 @@ import { SLIDER_INSET } from '@/components/ui/Slider';
 import { MAGNITUDE_SCALE } from '@/domain/filter';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
 import { getScaleFraction } from '@/domain/sliderScale';
-import { FREE_MIN_FILTER_MAGNITUDE } from '@/domain/tiers';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing, typography } from '@/theme/tokens';
 
-const PRO_TICKS = [MIN_MAGNITUDE, 4, 5, 6, 7, 8, MAX_SCALE_MAGNITUDE];
-const FREE_TICKS = [MIN_MAGNITUDE, FREE_MIN_FILTER_MAGNITUDE, 6, 7, 8, MAX_SCALE_MAGNITUDE];
-const LOCKED_SPAN_CENTER = (MIN_MAGNITUDE + FREE_MIN_FILTER_MAGNITUDE) / 2;
+const WHOLE_TICKS = [4, 5, 6, 7, 8, MAX_SCALE_MAGNITUDE];
 const TICK_WIDTH = 52;
 
 function Tick({ magnitude, children }: PropsWithChildren<{ magnitude: number }>): ReactElement {
@@ -23,15 +20,18 @@ function Tick({ magnitude, children }: PropsWithChildren<{ magnitude: number }>)
   return <View style={[styles.tick, { left: `${percentage}%` }]}>{children}</View>;
 }
 
-/** The slider's labels. On the free tier it marks the span in which the minimum needs Pro. */
-export function MagnitudeAxis(): ReactElement {
+/** The slider's labels. On the free tier it marks the span below `freeMinimum` as locked. */
+export function MagnitudeAxis({ freeMinimum }: { freeMinimum: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isPro } = useProAccess();
+  const ticks = isPro
+    ? WHOLE_TICKS
+    : [freeMinimum, ...WHOLE_TICKS.filter(tick => tick >= freeMinimum + 1)];
   const ruleStyle = [styles.rule, { backgroundColor: colors.strongFill }];
   return (
     <View style={styles.axis} aria-hidden>
-      {(isPro ? PRO_TICKS : FREE_TICKS).map(value => (
+      {[MIN_MAGNITUDE, ...ticks].map(value => (
         <Tick key={value} magnitude={value}>
           <AppText variant="caption" color="secondaryText" isCompact>
             {value === MAX_SCALE_MAGNITUDE ? t('filters.openEnded', { value }) : value}
@@ -39,7 +39,7 @@ export function MagnitudeAxis(): ReactElement {
         </Tick>
       ))}
       {!isPro && (
-        <Tick magnitude={LOCKED_SPAN_CENTER}>
+        <Tick magnitude={(MIN_MAGNITUDE + freeMinimum) / 2}>
           <View style={ruleStyle} />
           <LockIcon />
           <View style={ruleStyle} />

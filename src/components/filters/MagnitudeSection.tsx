@@ -10,7 +10,7 @@ import { Slider, type CommitCause } from '@/components/ui/Slider';
 import { createMagnitudeRange, MAGNITUDE_SCALE, type MagnitudeRange } from '@/domain/filter';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
 import type { MagnitudeBin } from '@/domain/magnitudeHistogram';
-import { skipLockedMagnitudes } from '@/domain/tiers';
+import { FREE_MIN_FILTER_MAGNITUDE, skipLockedMagnitudes } from '@/domain/tiers';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatScaleMagnitude } from '@/i18n/filterFormat';
 import { sizes, spacing } from '@/theme/tokens';
@@ -68,7 +68,7 @@ export function MagnitudeSection({
         onCommit={handleSliderCommit}
         testID="magnitude-slider"
       />
-      <MagnitudeAxis />
+      <MagnitudeAxis freeMinimum={FREE_MIN_FILTER_MAGNITUDE} />
       {isTyping && (
         <MagnitudeDialog range={range} onConfirm={onCommit} onClose={() => setIsTyping(false)} />
       )}
