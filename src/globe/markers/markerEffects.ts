@@ -5,7 +5,6 @@ import type { GlobeUniforms } from '../shaders/globeUniforms';
 import { getFacingCosine, projectToClip } from '../shaders/screenSpace';
 import type { MarkerNodes } from './MarkerTexture';
 
-export const BACKING_COLOR = '#040A16';
 export const GLOW_RADIUS_RATIO = 2.4;
 
 const GLOW_OPACITY = 0.5;

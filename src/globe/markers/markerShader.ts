@@ -1,17 +1,19 @@
 import { color, mix, select, smoothstep, step, unpremultiplyAlpha, varying } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
+import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
+
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import {
   getCoverage,
+  getFacingCosine,
   getHorizonOpacity,
   offsetClipPosition,
   projectToClip,
 } from '../shaders/screenSpace';
 import { getSpriteCorner, paintOver } from '../shaders/sprites';
 import {
-  BACKING_COLOR,
   getArrivalScale,
   getClearanceRatio,
   getExpansion,
@@ -32,6 +34,10 @@ const PLAYBACK_COLLAPSE_PROGRESS = 0.7;
 /** Cores shrink to this in a crowd, and once past in playback, so that the map stays visible. */
 const MIN_CORE_SCALE = 0.62;
 
+// Markers shrink at the very edge of the Earth, where they would stick out into space.
+const LIMB_FACING_COSINE = 0.36;
+const MIN_LIMB_SCALE = 0.45;
+
 /** In playback, falls from 1 to 0 as the marker's rings fade; otherwise 1. */
 function getRecency({ isPlayback, playbackProgress }: MarkerNodes): Node<'float'> {
   return select(
@@ -46,7 +52,12 @@ export function createMarkerShader(marker: MarkerNodes, uniforms: GlobeUniforms)
   const clearanceRatio = getClearanceRatio(marker, uniforms);
   const recency = getRecency(marker);
   const expansion = getExpansion(clearanceRatio).mul(recency);
-  const fullRadius = marker.radius.mul(getArrivalScale(marker));
+  const limbScale = mix(
+    MIN_LIMB_SCALE,
+    1,
+    smoothstep(0, LIMB_FACING_COSINE, getFacingCosine(marker.position)),
+  );
+  const fullRadius = marker.radius.mul(getArrivalScale(marker)).mul(limbScale);
   const coreScale = mix(MIN_CORE_SCALE, 1, clearanceRatio.mul(recency));
   const coreRadius = fullRadius.mul(CORE_RADIUS_RATIO).mul(coreScale);
   const discRadius = mix(coreRadius, fullRadius, expansion);
@@ -69,7 +80,11 @@ export function createMarkerShader(marker: MarkerNodes, uniforms: GlobeUniforms)
 
   const glowOpacity = varying(glowAmount).mul(discCoverage.oneMinus());
   const glow = getGlow(markerColor, distance, radius).mul(glowOpacity);
-  const backing = paintOver(glow, color(BACKING_COLOR).rgb, backingCoverage.mul(BACKING_OPACITY));
+  const backing = paintOver(
+    glow,
+    color(MAP_SHADOW_COLOR).rgb,
+    backingCoverage.mul(BACKING_OPACITY),
+  );
   const disc = paintOver(backing, markerColor, colorOpacity);
 
   return {

@@ -14,7 +14,7 @@ import {
 import { Vector4, type Node } from 'three/webgpu';
 
 import { loadGlyphMetrics, type Rectangle } from '@/data/glyphMetrics';
-import { ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
+import { MAP_SHADOW_COLOR, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 
 import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { getGlyph } from '../map/text/layoutText';
@@ -28,7 +28,6 @@ import {
 } from '../shaders/screenSpace';
 import { getSpriteCorner, paintOver } from '../shaders/sprites';
 import {
-  BACKING_COLOR,
   getArrivalScale,
   getClearanceRatio,
   getExpansion,
@@ -150,7 +149,7 @@ export function createSolidMarkerShader(
     .mul(fontSize);
 
   const glow = getGlow(markerColor, offset.length(), radius);
-  const outline = paintOver(glow, color(BACKING_COLOR).rgb, outlineOpacity);
+  const outline = paintOver(glow, color(MAP_SHADOW_COLOR).rgb, outlineOpacity);
   const disc = paintOver(outline, markerColor, getCoverage(edgeDistance, uniforms));
   const figures = paintOver(
     disc,

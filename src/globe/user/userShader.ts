@@ -1,10 +1,9 @@
 import { color, cos, float, select, sin, unpremultiplyAlpha, varying, vec4 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
-import { USER_POSITION_COLOR } from '@/theme/dataColors';
+import { MAP_SHADOW_COLOR, USER_POSITION_COLOR } from '@/theme/dataColors';
 
 import type { Terrain } from '../map/terrain';
-import { BACKING_COLOR } from '../markers/markerEffects';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import {
@@ -30,7 +29,7 @@ const USER_DISCS: Disc[] = [
   { radiusPoints: 4.25, color: USER_POSITION_COLOR, opacity: 1 },
 ];
 const ARC_DOT_DISCS: Disc[] = [
-  { radiusPoints: 1.6, color: BACKING_COLOR, opacity: 0.35 },
+  { radiusPoints: 1.6, color: MAP_SHADOW_COLOR, opacity: 0.35 },
   { radiusPoints: 0.95, color: 'white', opacity: 0.95 },
 ];
 
