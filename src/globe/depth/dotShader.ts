@@ -1,6 +1,7 @@
 import { attribute, color, smoothstep, unpremultiplyAlpha, varying, vec4 } from 'three/tsl';
 
-import { BACKING_COLOR } from '../markers/markerEffects';
+import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
+
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import { getCoverage, offsetClipPosition, projectToClip } from '../shaders/screenSpace';
@@ -28,7 +29,7 @@ export function createDotShader(uniforms: GlobeUniforms): OverlayShader {
     .mul(radius.step(MIN_OUTLINED_RADIUS_POINTS))
     .mul(OUTLINE_OPACITY);
   const glow = paintOver(vec4(0), dotColor, glowOpacity);
-  const outline = paintOver(glow, color(BACKING_COLOR).rgb, outlineOpacity);
+  const outline = paintOver(glow, color(MAP_SHADOW_COLOR).rgb, outlineOpacity);
   const dot = paintOver(outline, dotColor, getCoverage(edgeDistance, uniforms));
 
   return {
