@@ -1,10 +1,10 @@
-import { clamp, lerp } from '@/domain/math';
-import { COAST_FIELD } from '@/globe/map/assetFormats';
+import { lerp } from '@/domain/math';
 import { FINEST_LEVEL, listTiles, TILE_SIZE, type Tile } from '@/globe/map/tiles/tileGrid';
 
 import { createField, type Field, type TexelWindow } from '../raster/field';
 import { getSampleIndex, type Raster } from '../raster/raster';
 import { createLandCover } from './landCover';
+import { createLandMask } from './landMask';
 import { createRelief } from './relief';
 import { RGB_CHANNELS } from './rgb';
 import { shadeLand } from './shadeLand';
@@ -21,11 +21,7 @@ const APRON = 26;
 
 function shadeWindow(window: TexelWindow, sources: ImagerySources): Field[] {
   const { satelliteImage, elevation, coastField } = sources;
-  const landMask = createField(window.size, (_, column, row) => {
-    const sampleIndex = getSampleIndex(coastField, window.left + column, window.top + row);
-    const signedAlpha = coastField.samples[sampleIndex] - COAST_FIELD.zeroAlpha;
-    return clamp(signedAlpha / COAST_FIELD.alphaPerTexel + 0.5, 0, 1);
-  });
+  const landMask = createLandMask(coastField, satelliteImage, window);
   const relief = createRelief(elevation, window);
   const sea = shadeSea(relief, window);
   if (landMask.every(coverage => coverage === 0)) {
@@ -39,7 +35,7 @@ function shadeWindow(window: TexelWindow, sources: ImagerySources): Field[] {
   );
 }
 
-export function bakeTile(tile: Tile, sources: ImagerySources, image: Raster): void {
+function bakeTile(tile: Tile, sources: ImagerySources, image: Raster): void {
   const left = tile.column * TILE_SIZE - APRON;
   const top = tile.row * TILE_SIZE - APRON;
   const size = TILE_SIZE + 2 * APRON;

@@ -4,6 +4,7 @@ import {
   blurField,
   createField,
   getCatmullRomWeights,
+  getRowLatitude,
   resampleChannel,
   type Field,
   type TexelWindow,
@@ -22,6 +23,8 @@ export interface LandCover {
 
 /** For islands smaller than a texel of the satellite image. */
 const ISLET_COLOR = parseHexColor('#33461F');
+/** Outside these latitudes, such islands are white. */
+const GREEN_ISLET_LATITUDES = { south: -58, north: 74 };
 const ISLET_WEIGHT = 0.002;
 const COASTAL_TEXEL_WEIGHT = 0.02;
 const SHORE_SIGMA = 1.6;
@@ -65,10 +68,13 @@ export function createLandCover(image: Raster, landMask: Field, window: TexelWin
   const channels = source.map((values, channel) => {
     const weightedValues = createField(size, index => values[index] * weights[index]);
     const weightedSums = blurField(weightedValues, EXTENSION_SIGMA);
-    return createField(size, index => {
+    return createField(size, (index, _, row) => {
+      const latitude = getRowLatitude(window, row);
+      const isGreen =
+        latitude > GREEN_ISLET_LATITUDES.south && latitude < GREEN_ISLET_LATITUDES.north;
+      const isletValue = isGreen ? ISLET_COLOR[channel] : 1;
       const nearbyValue =
-        (weightedSums[index] + ISLET_COLOR[channel] * ISLET_WEIGHT) /
-        (weightSums[index] + ISLET_WEIGHT);
+        (weightedSums[index] + isletValue * ISLET_WEIGHT) / (weightSums[index] + ISLET_WEIGHT);
       return lerp(nearbyValue, values[index], weights[index]);
     });
   });

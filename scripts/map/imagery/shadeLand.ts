@@ -27,6 +27,12 @@ const HILLSHADE_GAIN = 19;
 const ICE_SHEET_HILLSHADE_RATIO = 0.1;
 const ICE_SHEET_LATITUDES = [58, 64] as const;
 const ICE_BLUE_RANGE = [0.8, 0.97] as const;
+/** The satellite image shows ice as flat white, so it is tinted blue where it is low or rough. */
+const ICE_ABSORPTION = [0.17, 0.11, 0.035];
+const ICE_TINT_ELEVATIONS_M = [-500, 3800] as const;
+const ICE_TEXTURE_GAIN = 7;
+/** The image has a ring-shaped artifact around the South Pole. */
+const ICE_TEXTURE_LATITUDES = [-88.5, -86] as const;
 const LAKE_COLOR = parseHexColor('#1A527F');
 
 /** The red, green and blue of the land: the satellite image, graded and hillshaded. */
@@ -37,17 +43,26 @@ export function shadeLand(cover: LandCover, relief: Relief, window: TexelWindow)
     .map(values => sharpenField(values, SHARPEN_SIGMA, SHARPEN_AMOUNT));
   const [red, green, blue] = channels;
 
-  const light = createField(size, (index, _, row) => {
+  const iceSheet = createField(size, (index, _, row) => {
     const polarRatio = smoothstep(Math.abs(getRowLatitude(window, row)), ...ICE_SHEET_LATITUDES);
-    const iceSheetRatio = polarRatio * smoothstep(blue[index], ...ICE_BLUE_RANGE);
-    const strength = lerp(1, ICE_SHEET_HILLSHADE_RATIO, iceSheetRatio);
+    return polarRatio * smoothstep(blue[index], ...ICE_BLUE_RANGE);
+  });
+  const light = createField(size, index => {
+    const strength = lerp(1, ICE_SHEET_HILLSHADE_RATIO, iceSheet[index]);
     return strength * Math.tanh(HILLSHADE_GAIN * relief.litSlope[index]);
+  });
+  const iceTint = createField(size, (index, _, row) => {
+    const roughness =
+      (1 - red[index]) * smoothstep(getRowLatitude(window, row), ...ICE_TEXTURE_LATITUDES);
+    const lowlandRatio = 1 - smoothstep(relief.elevationM[index], ...ICE_TINT_ELEVATIONS_M);
+    return iceSheet[index] * (lowlandRatio + ICE_TEXTURE_GAIN * roughness);
   });
   return channels.map((values, channel) =>
     createField(size, index => {
       const gray = (red[index] + green[index] + blue[index]) / 3;
       const graded = lerp(gray, values[index], SATURATION) * GAIN[channel] + LIFT[channel];
-      const shaded = graded * (1 + HILLSHADE_STRENGTH[channel] * light[index]);
+      const tinted = graded * (1 - ICE_ABSORPTION[channel] * iceTint[index]);
+      const shaded = tinted * (1 + HILLSHADE_STRENGTH[channel] * light[index]);
       return lerp(shaded, LAKE_COLOR[channel], cover.lakeCoverage[index]);
     }),
   );

@@ -18,7 +18,7 @@ const DEPTH_STOPS = [
   { depthM: MAX_DEPTH_M, color: parseHexColor('#030A1E') },
 ];
 const HILLSHADE_STRENGTH = 0.38;
-const HILLSHADE_GAIN = 19;
+const HILLSHADE_GAIN = 23;
 /** Shading fades out towards the North Pole, where north-west has no single direction. */
 const POLAR_FADE_LATITUDES = [82, 89.5] as const;
 const CONTOUR_INTERVAL_M = 1000;

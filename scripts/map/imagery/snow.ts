@@ -13,7 +13,7 @@ import { parseHexColor } from './rgb';
 
 const { clamp, inverseLerp, smoothstep } = MathUtils;
 
-const TUNDRA_COLOR = parseHexColor('#222F12');
+const TUNDRA_COLOR = parseHexColor('#1E3013');
 const MAX_REMOVED_RATIO = 0.91;
 const GREENLAND_BOXES: BoundingBox[] = [
   [-58, 58, -26, 85],

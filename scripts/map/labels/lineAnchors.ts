@@ -1,10 +1,11 @@
-import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
+import type { Vector3 } from 'three/webgpu';
+
 import type { PlateBoundary, Position } from '@/domain/mapFeatures';
 import { densifyLine } from '@/globe/map/lines/lineVertices';
 import { toWorldPosition } from '@/globe/worldSpace';
 
 import { NAMED_BOUNDARIES } from '../plates/namedBoundaries';
-import { getScaleToSpan, type LabelAnchor } from './labelAnchor';
+import { MAX_ANCHOR_SCALE, type LabelAnchor } from './labelAnchor';
 
 interface NamedLine {
   name: string;
@@ -12,13 +13,12 @@ interface NamedLine {
 }
 
 const SAMPLE_SPACING_KM = 10;
-const SAMPLES_PER_ANCHOR = 9;
+const SAMPLES_PER_ANCHOR = 5;
 /** The baseline is the chord over this many samples on each side of the anchor. */
-const CHORD_HALF_SAMPLE_COUNT = 20;
-/** A line is named once it is this long on screen. */
-const MIN_LINE_POINTS = 80;
-/** Anchors on a straight part come first: a bend raises their scale by this power. */
-const SINUOSITY_EXPONENT = 4;
+const CHORD_HALF_SAMPLE_COUNT = 18;
+const HALF_WIDTH_POINTS_PER_CHARACTER = 2.3;
+/** Between the line and the label to its right. */
+const GAP_POINTS = 6;
 
 /** Joins the boundaries of each proper name, with the subducting plate, if any, on the right. */
 export function joinNamedBoundaries(boundaries: readonly PlateBoundary[]): NamedLine[] {
@@ -40,30 +40,37 @@ export function joinNamedBoundaries(boundaries: readonly PlateBoundary[]): Named
   }));
 }
 
-function getLengthKm(points: readonly Coordinates[]): number {
-  return points
-    .slice(1)
-    .reduce((sum, point, index) => sum + getDistanceKm(points[index], point), 0);
+/** How far a label can reach on each side before the line ends or bends into it, in Earth radii. */
+function getFreeReach(
+  points: readonly Vector3[],
+  index: number,
+  baseline: Vector3,
+  maxSlope: number,
+): number {
+  const anchor = points[index];
+  const rightward = baseline.clone().cross(anchor);
+  const limits = points.filter(
+    (point, pointIndex) =>
+      pointIndex === 0 ||
+      pointIndex === points.length - 1 ||
+      (pointIndex !== index && point.dot(rightward) > maxSlope * point.distanceTo(anchor)),
+  );
+  return Math.min(...limits.map(point => point.distanceTo(anchor)));
 }
 
 export function createLineAnchors({ name, positions }: NamedLine): LabelAnchor[] {
-  const points = densifyLine(positions, SAMPLE_SPACING_KM);
-  const lineScale = getScaleToSpan(getLengthKm(points), MIN_LINE_POINTS);
-  const anchorCount = Math.floor(points.length / SAMPLES_PER_ANCHOR) - 1;
-
-  return Array.from({ length: anchorCount }, (_, anchorIndex) => {
-    const index = Math.round((points.length * (anchorIndex + 1)) / (anchorCount + 1));
-    const reach = Math.min(CHORD_HALF_SAMPLE_COUNT, index, points.length - 1 - index);
-    const start = points[index - reach];
-    const end = points[index + reach];
-    const sinuosity =
-      getLengthKm(points.slice(index - reach, index + reach + 1)) / getDistanceKm(start, end);
-    const endProximity = Math.sqrt(CHORD_HALF_SAMPLE_COUNT / reach);
-    return {
-      ...points[index],
-      text: name,
-      minScale: lineScale * endProximity * sinuosity ** SINUOSITY_EXPONENT,
-      direction: toWorldPosition(end).sub(toWorldPosition(start)).normalize(),
-    };
-  });
+  const samples = densifyLine(positions, SAMPLE_SPACING_KM);
+  const points = samples.map(sample => toWorldPosition(sample));
+  const halfWidthPoints = HALF_WIDTH_POINTS_PER_CHARACTER * name.length;
+  const anchors: LabelAnchor[] = [];
+  for (let index = SAMPLES_PER_ANCHOR; index < points.length - 1; index += SAMPLES_PER_ANCHOR) {
+    const chordReach = Math.min(CHORD_HALF_SAMPLE_COUNT, index, points.length - 1 - index);
+    const direction = points[index + chordReach]
+      .clone()
+      .sub(points[index - chordReach])
+      .normalize();
+    const reach = getFreeReach(points, index, direction, GAP_POINTS / halfWidthPoints);
+    anchors.push({ ...samples[index], text: name, direction, minScale: halfWidthPoints / reach });
+  }
+  return anchors.filter(anchor => anchor.minScale <= MAX_ANCHOR_SCALE);
 }

@@ -10,6 +10,7 @@ import { getSampleIndex, type Raster } from '../raster/raster';
 
 /** Ruggedness grows with the slope, and levels off from this value. */
 const RUGGED_SLOPE = 0.014;
+const PLAIN_RUGGEDNESS = 0.1;
 /** The grain would be squeezed beyond these latitudes, where most land is under ice anyway. */
 const RUGGEDNESS_FADE_LATITUDES = [64, 78] as const;
 
@@ -43,7 +44,7 @@ export async function buildTerrainGrid(elevation: Raster, width: number): Promis
   return { samples, width };
 }
 
-/** The strength of the decorative grain: 0 at sea and on plains, 255 in mountains. */
+/** The strength of the decorative grain: low on plains, up to 255 in mountains. */
 export function buildRuggednessGrid(elevation: Raster, width: number): Promise<Uint8Array> {
   const texelDegrees = 360 / elevation.width;
   const runM = 2 * texelDegrees * KM_PER_DEGREE * 1000;
@@ -55,6 +56,6 @@ export function buildRuggednessGrid(elevation: Raster, width: number): Promise<U
       getLandElevationM(elevation, column, row + 1) - getLandElevationM(elevation, column, row - 1);
     const slope = Math.hypot(eastRiseM / Math.cos(toRadians(latitude)), southRiseM) / runM;
     const polarRatio = MathUtils.smoothstep(Math.abs(latitude), ...RUGGEDNESS_FADE_LATITUDES);
-    return Math.tanh(slope / RUGGED_SLOPE) * (1 - polarRatio);
+    return MathUtils.lerp(PLAIN_RUGGEDNESS, 1, Math.tanh(slope / RUGGED_SLOPE)) * (1 - polarRatio);
   });
 }

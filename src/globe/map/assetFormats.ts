@@ -22,7 +22,7 @@ export const TERRAIN_GRID_WIDTH = 720;
 
 /** Terrain samples are bytes: 0 is sea level and 255 is this elevation. */
 export const MAX_TERRAIN_ELEVATION_M = 6500;
-const TERRAIN_EXAGGERATION = 9;
+const TERRAIN_EXAGGERATION = 12;
 /** The displacement of the highest terrain sample, in Earth radii. */
 export const MAX_TERRAIN_HEIGHT =
   (TERRAIN_EXAGGERATION * MAX_TERRAIN_ELEVATION_M) / 1000 / EARTH_RADIUS_KM;

@@ -1,4 +1,5 @@
 import type { LabelKind } from '@/data/mapLabels';
+import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
 import type { TextLabel } from '../text/createTextBatch';
 
@@ -17,23 +18,23 @@ export interface LabelStyle {
   maxCount: number;
 }
 
-const PLATE_TEXT: TextStyle = { sizePoints: 9, trackingEm: 0.18, color: '#C9DCF5' };
+const PLATE_TEXT: TextStyle = { sizePoints: 9, trackingEm: 0.18, color: MAP_LABEL_COLORS.plate };
 /** To the right of the line, opposite a trench's teeth and most of its earthquakes. */
 const LINE_TEXT: TextStyle = {
   sizePoints: 9.5,
   trackingEm: 0.04,
-  color: '#A9C7EA',
+  color: MAP_LABEL_COLORS.boundary,
   offsetPoints: [0, -11],
 };
 const DEFAULTS = { isTectonic: true, maxScale: Infinity, minFacingCosine: 0.28, maxCount: 8 };
 const REGIONAL_SCALE = 430;
 
-export const CITY_DOT = { text: '•', sizePoints: 13, color: 'white' };
+export const CITY_DOT = { text: '•', sizePoints: 13, color: MAP_LABEL_COLORS.city };
 
 const CITY_STYLE: LabelStyle = {
   ...DEFAULTS,
   kind: 'city',
-  textStyle: { sizePoints: 10.5, color: 'white', offsetPoints: [0, 10] },
+  textStyle: { sizePoints: 10.5, color: MAP_LABEL_COLORS.city, offsetPoints: [0, 10] },
   isTectonic: false,
   minScale: REGIONAL_SCALE,
 };
@@ -45,7 +46,7 @@ export const LABEL_STYLES: readonly LabelStyle[] = [
   {
     ...DEFAULTS,
     kind: 'fault',
-    textStyle: { ...LINE_TEXT, color: '#F3EADF', offsetPoints: [0, -9] },
+    textStyle: { ...LINE_TEXT, color: MAP_LABEL_COLORS.fault, offsetPoints: [0, -9] },
     minScale: 1000,
   },
   { ...DEFAULTS, kind: 'plate', textStyle: PLATE_TEXT, minScale: REGIONAL_SCALE },

@@ -18,14 +18,12 @@ export interface LineStyle {
   toothHeightPoints: number;
 }
 
-export const MAX_TOOTH_HEIGHT_POINTS = 4;
-
 const BOUNDARY_STYLE: LineStyle = {
   color: BOUNDARY_COLORS.convergent,
   farOpacity: 0.55,
   closeOpacity: 0.72,
   widthPoints: 1.1,
-  casingOpacity: 0.3,
+  casingOpacity: 0.42,
   periodPoints: 22,
   dashRatio: 1,
   toothHeightPoints: 0,
@@ -33,7 +31,7 @@ const BOUNDARY_STYLE: LineStyle = {
 
 export const LINE_STYLES: Record<LineKind, LineStyle> = {
   convergent: BOUNDARY_STYLE,
-  subduction: { ...BOUNDARY_STYLE, toothHeightPoints: MAX_TOOTH_HEIGHT_POINTS },
+  subduction: { ...BOUNDARY_STYLE, toothHeightPoints: 4 },
   divergent: {
     ...BOUNDARY_STYLE,
     color: BOUNDARY_COLORS.divergent,
@@ -45,7 +43,7 @@ export const LINE_STYLES: Record<LineKind, LineStyle> = {
     color: BOUNDARY_COLORS.transform,
     closeOpacity: 1,
     widthPoints: 1.5,
-    casingOpacity: 0.4,
+    casingOpacity: 0.38,
     periodPoints: 3.6,
     dashRatio: 0,
   },
@@ -61,7 +59,7 @@ export const LINE_STYLES: Record<LineKind, LineStyle> = {
     ...BOUNDARY_STYLE,
     color: 'white',
     farOpacity: 0.2,
-    closeOpacity: 0.32,
+    closeOpacity: 0.38,
     widthPoints: 0.6,
     casingOpacity: 0,
   },

@@ -17,7 +17,9 @@ const LIGHT_DIRECTION = vec4(-0.48, 0.52, 0.71, 0);
 const AMBIENT_LIGHT = 0.55;
 const DIFFUSE_LIGHT = 0.62;
 /** Up close, light no longer follows the camera, so tilting does not change the map's tones. */
-const CLOSE_RANGE_LIGHT = 1.02;
+const CLOSE_RANGE_LIGHT = 1.04;
+/** Deserts and ice are dimmed, so that markers, lines and labels stand out on them. */
+const CLOSE_RANGE_HIGHLIGHT_DIMMING = 0.27;
 const CLOSE_RANGE_POINTS_PER_UNIT = [260, 1100] as const;
 
 const HAZE = { color: '#5CA8FF', opacity: 0.8, farExponent: 3.5, closeExponent: 7 };
@@ -44,7 +46,8 @@ export function applyAtmosphere(
 ): Node<'vec3'> {
   const closeRatio = smoothstep(...CLOSE_RANGE_POINTS_PER_UNIT, uniforms.pointsPerUnit);
   const farLight = getLightCosine(ray).max(0).mul(DIFFUSE_LIGHT).add(AMBIENT_LIGHT);
-  const light = mix(farLight, CLOSE_RANGE_LIGHT, closeRatio);
+  const closeLight = albedo.r.mul(-CLOSE_RANGE_HIGHLIGHT_DIMMING).add(CLOSE_RANGE_LIGHT);
+  const light = mix(farLight, closeLight, closeRatio);
   const hazeExponent = mix(HAZE.farExponent, HAZE.closeExponent, closeRatio);
   const hazeOpacity = ray.facingCosine.oneMinus().saturate().pow(hazeExponent).mul(HAZE.opacity);
   return mix(albedo.mul(light), color(HAZE.color).rgb.mul(getAirBrightness(ray)), hazeOpacity);

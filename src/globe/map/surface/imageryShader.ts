@@ -30,11 +30,11 @@ interface MapFootprint {
 }
 
 /** Whole numbers leave no seam at 180°, and this ratio leaves the grain unstretched at 37°. */
-const GRAIN_REPEATS = { eastWest: 40, northSouth: 25 };
+const GRAIN_REPEATS = { eastWest: 48, northSouth: 30 };
 /** Strongest in red, so that lit slopes are warm and shaded ones cool. */
 const GRAIN_STRENGTH = vec3(0.9, 0.8, 0.62);
 /** The grain fades out as a pixel grows to cover this many of its texels. */
-const GRAIN_FADE_TEXELS_PER_PIXEL = [4, 12] as const;
+const GRAIN_FADE_TEXELS_PER_PIXEL = [5, 14] as const;
 /** Water is told from land by how far blue exceeds red. */
 const WATER_BLUENESS_RANGE = [0.05, 0.2] as const;
 
@@ -46,7 +46,14 @@ export function getMapFootprint(surfaceNormal: Node<'vec3'>): MapFootprint {
     delta.sub(delta.round()).toVar(),
   );
   const uvArea = uvPerPixelX.x.mul(uvPerPixelY.y).sub(uvPerPixelX.y.mul(uvPerPixelY.x)).abs();
-  return { uv, uvPerPixelX, uvPerPixelY, size: uvArea.div(2).sqrt().toVar() };
+  // Near a pole a pixel spans many texels of one color; counting them would pick a blurred mipmap.
+  const groundScale = vec2(surfaceNormal.xz.length(), 1);
+  return {
+    uv,
+    uvPerPixelX: uvPerPixelX.mul(groundScale),
+    uvPerPixelY: uvPerPixelY.mul(groundScale),
+    size: uvArea.div(2).sqrt().toVar(),
+  };
 }
 
 function applyGrain(color: Node<'vec3'>, imagery: Imagery, footprint: MapFootprint): void {

@@ -126,6 +126,8 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
       vertexCount += labelVertices.length / VERTEX_STRIDE;
       firstVertexIndices.push(vertexCount);
     }
+    vertices.clearUpdateRanges();
+    vertices.addUpdateRange(0, vertexCount * VERTEX_STRIDE);
     vertices.needsUpdate = true;
     opacities.array.fill(1);
     opacities.needsUpdate = true;

@@ -1,5 +1,6 @@
 import {
   attribute,
+  color,
   float,
   instanceIndex,
   mix,
@@ -7,9 +8,10 @@ import {
   smoothstep,
   varying,
   vec2,
-  vec3,
   vec4,
 } from 'three/tsl';
+
+import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
 
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
 import type { OverlayShader } from '../../shaders/overlayMesh';
@@ -37,8 +39,7 @@ export const TEXT_ATTRIBUTE_SIZES = {
 /** Instance 0 draws every halo and instance 1 every fill, so no halo covers a neighboring glyph. */
 export const TEXT_INSTANCE_COUNT = 2;
 
-const HALO_COLOR = vec3(0.016, 0.04, 0.086);
-const HALO_OPACITY = 0.62;
+const HALO_OPACITY = 0.68;
 
 export function createTextShader(
   atlas: GlyphAtlas,
@@ -61,14 +62,14 @@ export function createTextShader(
   const distanceEm = atlas.getDistanceEm(attribute('atlasUv', 'vec2'));
   const fillAlpha = getCoverage(distanceEm.mul(attribute('fontSize', 'float')), uniforms);
   const haloAlpha = smoothstep(0, GLYPH_FIELD_RANGE_EM, distanceEm).oneMinus().mul(HALO_OPACITY);
-  const halo = vec4(HALO_COLOR, haloAlpha);
+  const halo = vec4(color(MAP_SHADOW_COLOR).rgb, haloAlpha);
   const fill = vec4(attribute('textColor', 'vec3'), fillAlpha);
-  const color = mix(halo, fill, varying(float(instanceIndex)));
+  const paint = mix(halo, fill, varying(float(instanceIndex)));
   const labelOpacity = attribute('labelOpacity', 'float');
   const opacity = isOnSurface ? labelOpacity.mul(getHorizonOpacity(position)) : labelOpacity;
 
   return {
     vertexNode: offsetClipPosition(anchor, labelOrigin.add(corner.mul(uprightSign)), uniforms),
-    fragmentNode: vec4(color.rgb, color.a.mul(varying(opacity))),
+    fragmentNode: vec4(paint.rgb, paint.a.mul(varying(opacity))),
   };
 }
