@@ -59,12 +59,16 @@ export interface PlaybackScene {
   largeEvents: readonly QuakeEvent[];
 }
 
-/** Translated text on the middle plane of a slice. */
-export interface SliceLabel {
-  text: string;
+/** A point on the middle plane of a slice. */
+export interface SlicePoint {
   /** To the right of the slice's centre. */
   acrossKm: number;
   depthKm: number;
+}
+
+export interface SliceLabel extends SlicePoint {
+  /** Already translated. */
+  text: string;
 }
 
 export interface DepthLabels {
@@ -79,6 +83,8 @@ export interface DepthScene {
   /** Events inside `slice`, each with a known depth. */
   events: readonly QuakeEvent[];
   slice: DepthSlice;
+  /** The slab's centre line, from the trench down. Null when the events show no slab. */
+  slabTrace: readonly SlicePoint[] | null;
   labels: DepthLabels;
 }
 

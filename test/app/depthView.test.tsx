@@ -115,7 +115,7 @@ describe('the camera', () => {
     ['Tilted', 70],
     ['From the side', 88],
   ])('looks "%s" at a tilt of %d°', async (angleName, expectedDegrees) => {
-    const { controller } = await launchOverChile();
+    const { controller } = await launchOverChile([...SLAB_REPORTS, createSlabReport(400, 1)]);
     await openDepthView();
 
     await pressControl('radio', angleName);
@@ -146,6 +146,17 @@ describe('the camera', () => {
 });
 
 describe('loading the year', () => {
+  it('requests a box too coarse to locate the user', async () => {
+    const { services } = await launchOverChile();
+
+    await openDepthView();
+
+    const { searchParams } = new URL(services.agency.requestUrls.at(-1)!);
+    for (const edge of ['minlatitude', 'maxlatitude', 'minlongitude', 'maxlongitude']) {
+      expect(searchParams.get(edge)).toMatch(/^-?\d*[05]$/);
+    }
+  });
+
   it('shows progress', async () => {
     const { services } = await launchOverChile();
     services.agency.setFault('US', 'hang');

@@ -7,6 +7,10 @@ export type DepthAngle = (typeof DEPTH_ANGLES)[number];
 
 const TILT_DEGREES: Record<DepthAngle, number> = { above: 0, tilted: 70, side: 88 };
 
+/** Looking down spreads a slice's thickness over its ruler, so a shallow one is seen from lower. */
+const SHALLOW_SLICE_TILT_DEGREES: Record<DepthAngle, number> = { above: 0, tilted: 83, side: 90 };
+const MAX_SHALLOW_SLICE_DEPTH_KM = 300;
+
 /** The boundary's label stands this high, which clears the pane's far edge in the tilted view. */
 export const LEADER_HEIGHT_KM = 110;
 
@@ -29,7 +33,8 @@ export interface DepthFraming {
 
 /** A view along the strike of `slice` that holds it with its ruler and labels. */
 export function getDepthFraming(slice: DepthSlice, angle: DepthAngle): DepthFraming {
-  const tiltDegrees = TILT_DEGREES[angle];
+  const isShallow = slice.maxDepthKm <= MAX_SHALLOW_SLICE_DEPTH_KM;
+  const tiltDegrees = (isShallow ? SHALLOW_SLICE_TILT_DEGREES : TILT_DEGREES)[angle];
   const tilt = toRadians(tiltDegrees);
   const rulerWidthKm = angle === 'above' ? 0 : slice.widthKm * RULER_WIDTH_RATIO;
   const { center, strikeDegrees } = translateSlice(slice, -rulerWidthKm / 2);

@@ -1,10 +1,9 @@
 import { isInsideBox } from '../boundingBox';
+import { getDepthClass } from '../depthClass';
 import { getSliceBox, getSliceOffset, translateSlice, type DepthSlice } from '../depthSlice';
 import type { QuakeEvent } from '../quakeEvent';
 
 import type { BoundaryCrossing } from './boundaryCrossing';
-
-export const MAX_SHALLOW_DEPTH_KM = 70;
 
 const SLICE_THICKNESS_KM = 440;
 /** The slab under Japan, the longest, is 600 km deep at 1,200 km from its trench. */
@@ -15,11 +14,14 @@ const SLAB_MARGIN_KM = 70;
 const MIN_REACH_KM = 160;
 const DEPTH_STEP_KM = 100;
 
-/** An event of known depth, at its distance to the right of the boundary. */
-export interface Hypocenter {
-  event: QuakeEvent;
+export interface SectionPoint {
+  /** To the right of the boundary. */
   acrossKm: number;
   depthKm: number;
+}
+
+export interface Hypocenter extends SectionPoint {
+  event: QuakeEvent;
 }
 
 export interface DepthSection {
@@ -40,11 +42,11 @@ export function getSearchSlice({ point, strikeDegrees }: BoundaryCrossing): Dept
 }
 
 export function isShallow(hypocenter: Hypocenter): boolean {
-  return hypocenter.depthKm <= MAX_SHALLOW_DEPTH_KM;
+  return getDepthClass(hypocenter.depthKm) === 'shallow';
 }
 
-export function getMaxDepthKm(hypocenters: readonly Hypocenter[]): number {
-  return hypocenters.reduce((maximum, { depthKm }) => Math.max(maximum, depthKm), 0);
+export function getMaxDepthKm(points: readonly SectionPoint[]): number {
+  return points.reduce((maximum, { depthKm }) => Math.max(maximum, depthKm), 0);
 }
 
 function findHypocenters(events: readonly QuakeEvent[], slice: DepthSlice): Hypocenter[] {

@@ -18,6 +18,12 @@ describe('getDepthFraming', () => {
     expect(getDepthFraming(slice, 'above').heightKm).toBeGreaterThan(slice.thicknessKm);
   });
 
+  it('views a shallow slice from lower than a deep one', () => {
+    expect(getDepthFraming({ ...slice, maxDepthKm: 100 }, 'tilted').tiltDegrees).toBeGreaterThan(
+      getDepthFraming(slice, 'tilted').tiltDegrees,
+    );
+  });
+
   it('targets a point below the surface even in the shallowest slice', () => {
     expect(getDepthFraming({ ...slice, maxDepthKm: 100 }, 'side').targetDepthKm).toBeGreaterThan(0);
   });

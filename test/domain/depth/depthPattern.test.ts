@@ -13,6 +13,27 @@ describe('getDepthPattern', () => {
     expect(getPattern(createSlabEvents()).kind).toBe('slab');
   });
 
+  it('traces the slab from the trench through the middle of its events', () => {
+    const expectedPoints = [125, 250, 400, 550, 650].map(depthKm => ({
+      acrossKm: expect.closeTo(-depthKm),
+      depthKm,
+    }));
+
+    expect(getPattern(createSlabEvents())).toMatchObject({
+      trace: [{ acrossKm: 0 }, ...expectedPoints],
+    });
+  });
+
+  it('does not trace the slab across a gap in depth', () => {
+    const events = [...createSlabEvents(), ...createSlabEvents()].filter(
+      ({ depthKm }) => depthKm! <= 300 || depthKm! > 450,
+    );
+
+    expect(getPattern(events)).toMatchObject({
+      trace: [{ acrossKm: 0 }, { depthKm: 125 }, { depthKm: 250 }],
+    });
+  });
+
   it('reports no slab at a boundary that is not a trench', () => {
     expect(getPattern(createSlabEvents(), { ...TRENCH_CROSSING, subduction: null }).kind).toBe(
       'mixed',
