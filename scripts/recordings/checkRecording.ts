@@ -7,7 +7,7 @@ import { mergeReports } from '@/domain/mergeReports';
 import { SOURCES, type Report, type Source } from '@/domain/quakeEvent';
 import { AgencyClient } from '@/services/agencies/AgencyClient';
 import { BACKGROUND_CONTEXT } from '@/services/agencies/requestContext';
-import type { CatalogServices } from '@/services/catalog/catalogSync';
+import type { CatalogServices } from '@/services/catalog/CatalogSync';
 
 import { getAgencyUrls } from '../../dev/agency/agencyUrls';
 import { FakeAgencyServer } from '../../dev/agency/FakeAgencyServer';

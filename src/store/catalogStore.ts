@@ -8,7 +8,7 @@ import {
   type CatalogServices,
   type CatalogSnapshot,
   type SyncResult,
-} from '@/services/catalog/catalogSync';
+} from '@/services/catalog/CatalogSync';
 import { loadRange, type RangeLoadOptions, type RangeRequest } from '@/services/catalog/loadRange';
 import { runInTimeSlices } from '@/domain/timeSlicing';
 

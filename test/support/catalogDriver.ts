@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Tier } from '@/domain/tiers';
-import type { CatalogServices } from '@/services/catalog/catalogSync';
+import type { CatalogServices } from '@/services/catalog/CatalogSync';
 import { createCatalogStore, type CatalogStore } from '@/store/catalogStore';
 
 export function launchCatalog(services: CatalogServices): CatalogStore {

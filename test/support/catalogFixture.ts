@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
-import type { Withdrawal } from '@/services/catalog/eventCache';
+import type { Withdrawal } from '@/services/catalog/EventCache';
 
 import { FakeAgencyServer } from '../../dev/agency/FakeAgencyServer';
 import { FakeClock } from '../fakes/FakeClock';

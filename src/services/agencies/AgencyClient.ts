@@ -3,7 +3,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { HttpResponse } from '@/services/httpClient';
 import type { Services } from '@/services/services';
 
-import { AgencyError } from './agencyError';
+import { AgencyError } from './AgencyError';
 import { formatQueryString, type AgencyQuery } from './agencyQuery';
 import {
   combineResponses,

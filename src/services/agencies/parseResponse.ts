@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 
-import { AgencyError } from './agencyError';
+import { AgencyError } from './AgencyError';
 import { parseEmscFeature } from './emscParser';
 import type { FeatureParser } from './featureParser';
 import { parseUsgsFeature } from './usgsParser';

@@ -12,7 +12,7 @@ import {
   type AlertQuery,
   type PendingAlert,
 } from '@/domain/alerts/pendingAlerts';
-import type { Withdrawal } from '@/services/catalog/eventCache';
+import type { Withdrawal } from '@/services/catalog/EventCache';
 import type { Notifier } from '@/services/notifier';
 
 import {

@@ -10,7 +10,7 @@ import type { SyncState } from '@/storage/CatalogStorage';
 import { applyResponse } from './applyResponse';
 import { getNextBackfillSlice, markSliceLoaded } from './backfillPlan';
 import { CACHE_DURATION_MS, FUTURE_MARGIN_MS, RECENT_DURATION_MS } from './cacheLimits';
-import type { EventCache } from './eventCache';
+import type { EventCache } from './EventCache';
 
 /**
  * Only a full reload shows an EMSC deletion, or a revision to below `MIN_MAGNITUDE`. USGS lists

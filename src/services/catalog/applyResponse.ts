@@ -2,7 +2,7 @@ import type { Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 import type { ParsedResponse } from '@/services/agencies/parseResponse';
 
-import type { EventCache } from './eventCache';
+import type { EventCache } from './EventCache';
 
 /**
  * Upserts the reports of `response`, and withdraws those that it marks as deleted and those of

@@ -3,7 +3,7 @@ import { getTimeOfDay } from '@/domain/alerts/quietHours';
 import { isActiveRule } from '@/domain/alerts/ruleStatus';
 import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
-import type { Withdrawal } from '@/services/catalog/eventCache';
+import type { Withdrawal } from '@/services/catalog/EventCache';
 import { HISTORY_ENTRY_RECORD, NOTIFIED_EVENT_RECORD } from '@/storage/records/alertRecords';
 import type { RecordStorage } from '@/storage/recordStorage';
 

@@ -11,7 +11,7 @@ import type { Services } from '@/services/services';
 
 import { AgencySync } from './AgencySync';
 import { getLoadedDayFraction } from './backfillPlan';
-import { EventCache, type Withdrawal } from './eventCache';
+import { EventCache, type Withdrawal } from './EventCache';
 
 export type CatalogServices = AgencyServices & Pick<Services, 'cacheStorage'>;
 
