@@ -3,6 +3,10 @@ import path from 'node:path';
 
 import { createTemporaryDirectory, type Platform, runCommand } from './projectFiles';
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 interface ReleaseBundle {
   /** In a temporary directory. */
   bundlePath: string;
@@ -28,8 +32,10 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
     `--assets-dest=${outputDirectory}`,
   ]);
 
-  const sources: string[] = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
-  const modulePaths = sources.map(source => path.relative(process.cwd(), source));
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const modulePaths = sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(process.cwd(), source));
   if (!modulePaths.includes('index.js')) {
     throw new Error(`The sources of ${sourceMapPath} do not include index.js`);
   }

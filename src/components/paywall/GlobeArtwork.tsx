@@ -5,6 +5,7 @@ import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import globeArtwork from '@/assets/globeArtwork.jpg';
 import { ThemeContext } from '@/theme/ThemeContext';
 import { GLOBE_THEME, SPACE_COLOR } from '@/theme/themes';
+import { spacing } from '@/theme/tokens';
 
 const ARTWORK_ASPECT_RATIO = 6 / 5;
 /** How far the scrim extends above `children`. */
@@ -40,7 +41,13 @@ export function GlobeArtwork({ children, style }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: SPACE_COLOR },
-  picture: { position: 'absolute', top: 0, width: '100%', aspectRatio: ARTWORK_ASPECT_RATIO },
+  // The offset crops the empty space above the atmosphere.
+  picture: {
+    position: 'absolute',
+    top: -spacing.sm,
+    width: '100%',
+    aspectRatio: ARTWORK_ASPECT_RATIO,
+  },
   image: { width: '100%', height: '100%' },
   caption: { paddingTop: SCRIM_OVERHANG },
 });

@@ -11,7 +11,7 @@ import { GLOBE_THEME, SPACE_COLOR } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 interface PaywallLayoutProps {
-  /** Stays in view below `children`, or beside them in landscape. */
+  /** Below `children`, or beside them in landscape. */
   panel: ReactNode;
 }
 
@@ -53,14 +53,17 @@ export function PaywallLayout({
       >
         <ScrollView bounces={false} style={styles.fill} contentContainerStyle={styles.content}>
           {children}
+          {!isLandscape && <View style={styles.panel}>{panel}</View>}
         </ScrollView>
-        <ScrollView
-          bounces={false}
-          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-          contentContainerStyle={styles.panelContent}
-        >
-          {panel}
-        </ScrollView>
+        {isLandscape && (
+          <ScrollView
+            bounces={false}
+            style={styles.sideColumn}
+            contentContainerStyle={[styles.content, styles.panel]}
+          >
+            {panel}
+          </ScrollView>
+        )}
       </View>
     </View>
   );
@@ -78,11 +81,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   content: { flexGrow: 1 },
-  // The limit leaves room for `children` at the largest text sizes.
-  bottomPanel: { flexGrow: 0, maxHeight: '72%' },
-  sidePanel: { flex: 1, marginTop: spacing.sm + sizes.touchTarget },
-  panelContent: {
-    flexGrow: 1,
+  sideColumn: { flex: 1, marginTop: spacing.sm + sizes.touchTarget },
+  panel: {
     width: '100%',
     maxWidth: sizes.maxPanelWidth,
     alignSelf: 'center',

@@ -16,7 +16,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { GLASS_EDGE_COLORS } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
-const CARD_MIN_HEIGHT = 148;
+const CARD_MIN_HEIGHT = 176;
 
 function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();

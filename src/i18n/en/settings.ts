@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   subscription: {
     label: 'Subscription',
-    none: 'Playback, search, depth view and no ads',
+    none: 'Playback, search, no ads and more',
     active: 'Active. See or cancel your plan',
     expired: 'Ended. Renew to unlock it again',
     unverified: 'Paused until the store confirms it',
