@@ -55,8 +55,8 @@ export function DepthScreen(): ReactElement {
           />
         </ModeTopBar>
       }
-      controls={<DepthPresetPicker selectedPreset={preset} onSelect={setPreset} />}
     >
+      <DepthPresetPicker selectedPreset={preset} onSelect={setPreset} />
       <GlassPanel style={styles.panel}>
         <DepthSummary
           hypocenters={section.hypocenters}

@@ -34,7 +34,7 @@ export function DepthPresetPicker({
 const styles = StyleSheet.create({
   capsule: {
     gap: spacing.xs,
-    marginHorizontal: 'auto',
+    alignSelf: 'center',
     paddingHorizontal: spacing.xs + spacing.xxs,
   },
 });

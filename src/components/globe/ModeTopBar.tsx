@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppStore } from '@/hooks/useAppContext';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { spacing } from '@/theme/tokens';
 
 const MAX_HEADING_WIDTH = 300;
@@ -23,6 +24,7 @@ export function ModeTopBar({
   children,
 }: PropsWithChildren<ModeTopBarProps>): ReactElement {
   const setMode = useAppStore('globe', state => state.setMode);
+  const { isLandscape } = usePanelLayout();
   return (
     <>
       <GlassCapsule>
@@ -33,7 +35,7 @@ export function ModeTopBar({
           onPress={() => setMode({ kind: 'live' })}
         />
       </GlassCapsule>
-      <GlassCapsule style={styles.heading}>
+      <GlassCapsule style={[styles.heading, isLandscape && styles.headingAbovePanel]}>
         <View accessible role="heading" style={styles.texts}>
           <AppText variant="section" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {title}
@@ -56,5 +58,6 @@ export function ModeTopBar({
 
 const styles = StyleSheet.create({
   heading: { flex: 1, maxWidth: MAX_HEADING_WIDTH },
+  headingAbovePanel: { marginRight: 'auto' },
   texts: { flex: 1, paddingHorizontal: spacing.xs },
 });

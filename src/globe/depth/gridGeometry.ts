@@ -11,7 +11,7 @@ import { createVertexGeometry } from './vertexGeometry';
 
 const ARC_SEGMENT_COUNT = 16;
 
-const PANE_OPACITY = 0.08;
+const PANE_OPACITY = 0.11;
 const PANE_EDGE_OPACITY = 0.42;
 const GRID_LINE_OPACITY = 0.16;
 const RULER_OPACITY = 0.55;
@@ -22,8 +22,8 @@ const SLAB_FADE_LENGTH_KM = 150;
 /** Opacity across the slab. */
 const SLAB_PROFILE = [
   { offsetKm: -62, opacity: 0 },
-  { offsetKm: -26, opacity: 0.15 },
-  { offsetKm: 26, opacity: 0.15 },
+  { offsetKm: -26, opacity: 0.22 },
+  { offsetKm: 26, opacity: 0.22 },
   { offsetKm: 62, opacity: 0 },
 ];
 

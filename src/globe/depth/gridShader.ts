@@ -1,11 +1,12 @@
-import { attribute, color, vec4 } from 'three/tsl';
+import { attribute, color, mix, varying, vec4 } from 'three/tsl';
 
 import { projectTangent, rotateLeft } from '../map/projectTangent';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import { getCoverage, offsetClipPosition, projectToClip } from '../shaders/screenSpace';
 
-const GRID_COLOR = '#BFE0FF';
+const LINE_COLOR = '#BFE0FF';
+const FILL_COLOR = '#6DB8FF';
 const LINE_HALF_WIDTH_POINTS = 0.4;
 /** Leaves room for antialiasing on each side of a line. */
 const BAND_HALF_WIDTH_POINTS = LINE_HALF_WIDTH_POINTS + 1;
@@ -17,9 +18,11 @@ export function createGridShader(uniforms: GlobeUniforms): OverlayShader {
   const sideOffset = attribute('lineSide', 'float').mul(BAND_HALF_WIDTH_POINTS);
   const screenOffset = rotateLeft(screenTangent.normalize()).mul(sideOffset);
   const coverage = getCoverage(sideOffset.abs().sub(LINE_HALF_WIDTH_POINTS), uniforms);
+  const lineRatio = varying(attribute('lineSide', 'float').abs());
+  const gridColor = mix(color(FILL_COLOR).rgb, color(LINE_COLOR).rgb, lineRatio);
 
   return {
     vertexNode: offsetClipPosition(clipPosition, screenOffset, uniforms),
-    fragmentNode: vec4(color(GRID_COLOR).rgb, coverage.mul(attribute('opacity', 'float'))),
+    fragmentNode: vec4(gridColor, coverage.mul(attribute('opacity', 'float'))),
   };
 }
