@@ -6,6 +6,7 @@ import type { OverlayShader } from '../../shaders/overlayMesh';
 import { getFacingCosine, offsetClipPosition, projectToClip } from '../../shaders/screenSpace';
 import type { Cutaway } from '../Cutaway';
 import { projectTangent, rotateLeft } from '../projectTangent';
+import { getDisplayedRadius } from '../terrain';
 import { LINE_STYLES, type LineStyle } from './lineStyles';
 import { INT16_SCALE, LINE_KINDS, LINE_LENGTH_SCALE } from './lineVertices';
 import { CASING_WIDTH_POINTS, shadeStroke, type Stroke } from './strokeShader';
@@ -42,7 +43,8 @@ function selectStyle(kindNumber: Node<'float'>): {
 export function createLineShader(cutaway: Cutaway, uniforms: GlobeUniforms): OverlayShader {
   const positionAndKind = attribute('positionAndKind', 'vec4');
   const tangentAndDistance = attribute('tangentAndDistance', 'vec4');
-  const position = positionAndKind.xyz.mul(LINE_LENGTH_SCALE);
+  const direction = positionAndKind.xyz.normalize();
+  const terrainHeight = positionAndKind.xyz.length().mul(LINE_LENGTH_SCALE).sub(1);
   const side = positionAndKind.w.sign();
   const kindNumber = positionAndKind.w.abs().mul(INT16_SCALE).round();
   const tangent = tangentAndDistance.xyz;
@@ -55,10 +57,10 @@ export function createLineShader(cutaway: Cutaway, uniforms: GlobeUniforms): Ove
     .mul(mix(FAR_WIDTH_RATIO, 1, closeRatio))
     .div(2);
   const opacity = mix(style.getValue('farOpacity'), style.getValue('closeOpacity'), closeRatio)
-    .mul(smoothstep(...LIMB_FADE_COSINES, getFacingCosine(position)))
-    .mul(cutaway.getLineOpacity(position));
+    .mul(smoothstep(...LIMB_FADE_COSINES, getFacingCosine(direction)))
+    .mul(cutaway.getLineOpacity(direction));
 
-  const clipPosition = projectToClip(position);
+  const clipPosition = projectToClip(direction.mul(getDisplayedRadius(direction, terrainHeight)));
   const screenTangent = projectTangent(clipPosition, tangent.normalize(), uniforms);
   // The pattern's scale changes in half octaves, so dashes stay on their ground while zooming.
   const patternPointsPerUnit = uniforms.pointsPerUnit.log2().mul(2).round().div(2).exp2();

@@ -9,7 +9,6 @@ import {
   If,
   mix,
   select,
-  smoothstep,
   varying,
   vec2,
   vec3,
@@ -19,7 +18,7 @@ import type { Node } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
 import type { OverlayShader } from '../../shaders/overlayMesh';
-import { HORIZON_FADE_COSINE, projectToClip } from '../../shaders/screenSpace';
+import { projectToClip } from '../../shaders/screenSpace';
 import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
 import { applyAtmosphere, getHaloColor } from './atmosphereShader';
@@ -34,15 +33,12 @@ interface SurfaceInputs {
   uniforms: GlobeUniforms;
 }
 
-/** Terrain flattens towards the horizon, where one grid cell spans whole mountain ranges. */
-const FULL_TERRAIN_COSINE = 2 * HORIZON_FADE_COSINE;
 const DEPTH_VIEW_BRIGHTNESS = 0.75;
 const INTERIOR_COLOR = '#080F1D';
 
 /** Moves a grid vertex from where its ray meets sea level to where the terrain there appears. */
 function displaceVertex(gridPosition: Node<'vec2'>, ray: ViewRay, terrain: Terrain): Node<'vec4'> {
-  const terrainRatio = smoothstep(0, FULL_TERRAIN_COSINE, ray.facingCosine);
-  const radius = mix(1, terrain.getRadiusNode(ray.surfaceNormal), terrainRatio);
+  const radius = terrain.getRadiusNode(ray.surfaceNormal);
   const clipPosition = projectToClip(ray.surfaceNormal.mul(radius));
   const isHit = ray.limbHeight.lessThan(0).and(clipPosition.w.greaterThan(0));
   return vec4(select(isHit, clipPosition.xy.div(clipPosition.w), gridPosition), 0, 1);
