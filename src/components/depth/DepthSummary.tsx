@@ -9,6 +9,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface DepthSummaryProps {
   hypocenters: readonly Hypocenter[];
   period: 'year' | 'cache';
@@ -24,7 +26,7 @@ export function DepthSummary({ hypocenters, period }: DepthSummaryProps): ReactE
       <View accessible style={styles.texts}>
         <AppText variant="section">{t('common.eventCount', { count })}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {joinDetails(t(`depth.periods.${period}`), count > 0 && maxDepth)}
+          {joinDetails(t(`depth.periods.${period}`), count > 0 && maxDepth.replaceAll(' ', NO_BREAK_SPACE))}
         </AppText>
       </View>
       <MagnitudeLegend />

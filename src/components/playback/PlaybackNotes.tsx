@@ -41,7 +41,7 @@ export function PlaybackNotes({
         magnitude: REDUCED_MIN_MAGNITUDE,
       }),
     isLongWindow(window) &&
-      t('playback.longWindowSource', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] }),
+      t('playback.notes.longWindow', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] }),
     isFiltered && t('playback.notes.filtered'),
     isCachedWindow(window) && isOffline && t('globe.status.offline'),
     isCachedWindow(window) && window !== 'day' && isBackfilling && t('playback.notes.backfilling'),

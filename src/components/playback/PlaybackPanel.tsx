@@ -17,7 +17,7 @@ import { TransportControls } from './TransportControls';
 import { WindowPicker } from './WindowPicker';
 
 /** The player's height, which the picker and the empty state keep so that the globe stays still. */
-const MIN_PANEL_HEIGHT = 192;
+const MIN_PANEL_HEIGHT = 199;
 
 interface PlaybackPanelProps extends PlaybackProps {
   windows: readonly PlaybackWindow[];
@@ -83,7 +83,7 @@ export function PlaybackPanel({
         />
         <TransportControls timeline={timeline} player={player} onStep={goToEvent} />
         <SettingButton
-          text={windowName}
+          text={window === 'since1900' ? t('playback.since1900Short') : windowName}
           label={t('playback.windowLabel', { name: windowName })}
           onPress={openPicker}
         />
@@ -98,8 +98,8 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
     marginTop: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
 });

@@ -6,11 +6,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '@/domain/math';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { getRangeFraction, getTimeAtFraction } from '@/domain/time';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import type { PlaybackProps } from './playbackProps';
 import { ScrubberAdjustable } from './ScrubberAdjustable';
-import { PIN_ROW_HEIGHT, TimelinePin } from './TimelinePin';
+import { TimelinePin } from './TimelinePin';
 import { TimelineProgress } from './TimelineProgress';
 import { TimelineTickLabels } from './TimelineTickLabels';
 
@@ -67,5 +67,6 @@ export function Scrubber({ timeline, player, onPinPress }: ScrubberProps): React
 
 const styles = StyleSheet.create({
   touchArea: { paddingHorizontal: TRACK_INSET },
-  timeline: { paddingTop: PIN_ROW_HEIGHT },
+  // The pins stand in the padding.
+  timeline: { paddingTop: sizes.touchTarget },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
@@ -7,6 +8,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 const MAX_WIDTH = 84;
+const NARROW_SCREEN_WIDTH = 340;
 
 interface SettingButtonProps {
   /** The current value. */
@@ -19,10 +21,11 @@ interface SettingButtonProps {
 /** Unlike a `Chip`, its width does not depend on its text, so the play button stays centred. */
 export function SettingButton({ text, label, onPress }: SettingButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useSafeAreaFrame().width <= NARROW_SCREEN_WIDTH;
   return (
     <ScalePressable aria-label={label} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: colors.tonalFill }]}>
-        <AppText variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant={isNarrow ? 'caption' : 'label'} align="center" numberOfLines={1} adjustsFontSizeToFit>
           {text}
         </AppText>
       </View>

@@ -10,9 +10,6 @@ import { formatMagnitude } from '@/i18n/textFormat';
 import { getMagnitudeColor, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
-/** From the top of the scrubber to its track. */
-export const PIN_ROW_HEIGHT = 42;
-
 interface TimelinePinProps {
   event: QuakeEvent;
   /** From the start of the track. */
@@ -49,7 +46,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingBottom: sizes.touchTarget - PIN_ROW_HEIGHT + spacing.xxs,
+    paddingBottom: spacing.xxs,
   },
   head: { paddingHorizontal: spacing.xs + 1, borderRadius: radii.round },
   figures: { color: ON_MAGNITUDE_COLOR, fontWeight: '700' },

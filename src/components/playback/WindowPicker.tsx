@@ -35,7 +35,7 @@ export function WindowPicker({
     const isSelected = window === selectedWindow;
     const name = t(`playback.windowNames.${window}`);
     const detail = isLongWindow(window)
-      ? t('playback.longWindowSource', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] })
+      ? t('playback.windowDetails.long', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] })
       : t(`playback.windowDetails.${window}`);
     return (
       <ScalePressable
@@ -46,7 +46,7 @@ export function WindowPicker({
         onPress={() => onSelect(window)}
         style={[styles.option, { backgroundColor: isSelected ? colors.accent : colors.tonalFill }]}
       >
-        <AppText variant="button" color={isSelected ? 'onAccent' : 'text'} align="center">
+        <AppText variant="row" color={isSelected ? 'onAccent' : 'text'} align="center">
           {name}
         </AppText>
         <AppText variant="caption" color={isSelected ? 'onAccent' : 'secondaryText'} align="center">

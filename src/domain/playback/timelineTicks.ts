@@ -27,7 +27,7 @@ const TICK_INTERVALS = [
   ...createIntervals('hour', [1, 2, 4, 6, 12]),
   ...createIntervals('day', [1, 2, 5, 7, 14]),
   ...createIntervals('month', [1, 2, 3]),
-  ...createIntervals('year', [1, 5, 20, 25, 50]),
+  ...createIntervals('year', [1, 5, 20, 30, 50]),
 ];
 
 /** The last round multiple of `interval` at or before `time`, such as 06:00 or 1920. */

@@ -5,7 +5,7 @@ export const depth = {
   presets: { tonga: 'Tonga', japan: 'Japan', chile: 'Chile' },
   subtitle: 'A {{thickness}} slice, at true scale',
   periods: { year: 'Past year', cache: 'Past 30 days' },
-  maxDepth: 'down\u00A0to\u00A0{{depth}}',
+  maxDepth: 'down to {{depth}}',
   loading: 'Loading the past year…',
   failed: 'Couldn’t load the past year, so this shows cached earthquakes.',
   captions: {

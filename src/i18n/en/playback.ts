@@ -43,14 +43,15 @@ export const playback = {
     custom: 'Dates',
     sequence: 'Sequence',
   },
+  since1900Short: '1900+',
   windowDetails: {
     day: '24 hours',
     week: '7 days',
     month: '30 days',
+    long: 'M{{magnitude}}+',
     custom: 'From Filters',
     sequence: 'This replay',
   },
-  longWindowSource: 'M{{magnitude}}+ from USGS',
   loading: {
     catalog: 'Loading earthquakes…',
     year: 'Loading the past year…',
@@ -62,6 +63,7 @@ export const playback = {
   },
   notes: {
     reduced: 'Over {{limit, number}} earthquakes, so only M{{magnitude}}+ are shown',
+    longWindow: 'M{{magnitude}}+ from USGS',
     filtered: 'Your filters apply',
     backfilling: 'Older days are still loading',
   },
