@@ -27,7 +27,7 @@ const ACTIVATION_DISTANCE = 4;
 export type CommitCause = 'gesture' | 'screenReader';
 
 interface SliderProps extends SliderScale {
-  /** One value, or an ascending pair that stays at least one `step` apart. */
+  /** A lower bound, and optionally an upper bound that stays at least one `step` above it. */
   values: readonly number[];
   /** The accessible name of each thumb. */
   thumbLabels: readonly string[];
@@ -87,8 +87,7 @@ export function Slider({
   const gesture = useCompetingGestures(panGesture, tapGesture);
 
   const offsets = values.map(value => getScaleFraction(value, scale) * trackWidth);
-  const fillStart = offsets.length > 1 ? offsets[0] : 0;
-  const fillStyle = { left: fillStart, width: offsets[offsets.length - 1] - fillStart };
+  const fillStyle = { left: offsets[0], width: (offsets.at(1) ?? trackWidth) - offsets[0] };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
