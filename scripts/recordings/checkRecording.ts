@@ -19,6 +19,7 @@ import {
 import { MemoryStorage } from '../../test/fakes/MemoryStorage';
 import { launchCatalog, refreshUntilIdle } from '../../test/support/catalogDriver';
 import { checkKnownEvents } from './checkKnownEvents';
+import { checkAlertReplay } from './replayAlerts';
 
 interface RecordedFeature {
   properties: { mag: number | null; time: number | string | null; status?: string };
@@ -67,6 +68,10 @@ export async function checkRecording(directory: string): Promise<string[]> {
   const emscCount = reports.length - usgsCount;
   const events = mergeReports(reports);
   const mergedCount = events.length;
+  const summaryLines = [
+    `${usgsCount} USGS and ${emscCount} EMSC reports, ${mergedCount} events`,
+    ...checkKnownEvents(events),
+  ];
 
   const services = createReplayServices(directory);
   const store = launchCatalog(services);
@@ -86,9 +91,8 @@ export async function checkRecording(directory: string): Promise<string[]> {
     const relaunchedStore = launchCatalog(services);
     await relaunchedStore.getState().loadCachedDays();
     assert.equal(relaunchedStore.getState().events.length, mergedCount);
+
+    summaryLines.push(await checkAlertReplay(reports));
   }
-  return [
-    `${usgsCount} USGS and ${emscCount} EMSC reports, ${mergedCount} events`,
-    ...checkKnownEvents(events),
-  ];
+  return summaryLines;
 }

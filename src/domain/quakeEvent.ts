@@ -68,3 +68,18 @@ export function findStrongestEvent(events: readonly QuakeEvent[]): QuakeEvent | 
     null,
   );
 }
+
+/** Binary search in `events`, which are sorted newest first. */
+export function countEventsAfter(events: readonly QuakeEvent[], timeUtc: number): number {
+  let low = 0;
+  let high = events.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (events[middle].timeUtc > timeUtc) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}

@@ -1,5 +1,5 @@
 import { MAX_PAIR_INTERVAL_MS, mergeReports } from './mergeReports';
-import type { QuakeEvent, Report } from './quakeEvent';
+import { countEventsAfter, type QuakeEvent, type Report } from './quakeEvent';
 import { isSameReport } from './reportEquality';
 import type { TimeRange } from './time';
 
@@ -8,21 +8,6 @@ import type { TimeRange } from './time';
  * apart than three intervals therefore have no two reports that could pair.
  */
 const INDEPENDENT_GAP_MS = 3 * MAX_PAIR_INTERVAL_MS;
-
-/** Binary search in `events`, which are sorted newest first. */
-function countEventsAfter(events: readonly QuakeEvent[], timeUtc: number): number {
-  let low = 0;
-  let high = events.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (events[middle].timeUtc > timeUtc) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
 
 /** The report that `report` is merged with in `events`, which are sorted newest first. */
 export function findPartner(events: readonly QuakeEvent[], report: Report): Report | null {
