@@ -51,7 +51,7 @@ export function createStores(services: Services): Stores {
     customRange,
     filter,
     filteredEvents: createFilteredEventsStore({ catalog, customRange, filter }),
-    globe: createGlobeStore(),
+    globe: createGlobeStore(entitlement),
     toast: createToastStore(),
   };
 }

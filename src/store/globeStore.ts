@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { hasProFeatures } from '@/domain/tiers';
 import type {
   CameraPose,
   DepthScene,
@@ -9,6 +10,8 @@ import type {
   GlobeStatus,
   PlaybackScene,
 } from '@/globe/globeView.types';
+
+import type { EntitlementStore } from './entitlementStore';
 
 export interface ReplaySequence {
   mainshock: QuakeEvent;
@@ -41,8 +44,8 @@ interface GlobeState {
 
 export type GlobeStore = StoreApi<GlobeState>;
 
-export function createGlobeStore(): GlobeStore {
-  return createStore<GlobeState>(set => ({
+export function createGlobeStore(entitlement: EntitlementStore): GlobeStore {
+  const store = createStore<GlobeState>(set => ({
     status: 'loading',
     controller: null,
     idlePose: null,
@@ -58,4 +61,11 @@ export function createGlobeStore(): GlobeStore {
     setInsets: insets => set({ insets }),
     setSelectedEvent: selectedEvent => set({ selectedEvent }),
   }));
+
+  entitlement.subscribe(({ tier }, previousState) => {
+    if (hasProFeatures(previousState.tier) && !hasProFeatures(tier)) {
+      store.getState().setMode({ kind: 'live' });
+    }
+  });
+  return store;
 }

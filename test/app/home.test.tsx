@@ -5,6 +5,7 @@ import type { GlobeViewProps } from '@/globe/globeView.types';
 
 import { ListGlobeView } from '../../dev/fakes/ListGlobeView';
 import { UnsupportedGlobeView } from '../../dev/fakes/UnsupportedGlobeView';
+import { leaveAndReturnToApp } from '../support/appState';
 import { createTestServices } from '../support/createTestServices';
 import { createReport } from '../support/factories';
 import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
@@ -122,6 +123,16 @@ it('leaves Playback on Android’s back button', async () => {
   const [, handleBackPress] = addListener.mock.lastCall!;
 
   await act(() => handleBackPress());
+
+  expect(screen.getByTestId('status-pill')).toBeVisible();
+});
+
+it('leaves Playback when Pro expires', async () => {
+  const { services } = await renderApp({ tier: 'pro', reports: REPORTS });
+  await pressButton('Playback');
+  services.billing.setTier('free');
+
+  await leaveAndReturnToApp();
 
   expect(screen.getByTestId('status-pill')).toBeVisible();
 });
