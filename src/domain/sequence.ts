@@ -9,14 +9,16 @@ export interface Sequence extends Circle {
   mainshock: QuakeEvent;
   /** Strongest first, beginning with `mainshock`. */
   events: QuakeEvent[];
-  /** Applies both before and after the mainshock. */
-  windowMs: number;
+  aftershockWindowMs: number;
 }
 
 export type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
 
 const LONG_WINDOW_MAGNITUDE = 6.5;
 const LONG_RUPTURE_MAGNITUDE = 7.5;
+
+/** The aftershock window lasts years for a large mainshock, which is too long for foreshocks. */
+const MAX_FORESHOCK_WINDOW_MS = 30 * DAY_MS;
 
 /** The diameter of the window of an M9.2. */
 const NEIGHBORHOOD_RADIUS_KM = 2000;
@@ -42,8 +44,16 @@ function createSequence(mainshock: QuakeEvent): Sequence {
     events: [mainshock],
     center: mainshock,
     radiusKm: getSequenceRadiusKm(mainshock.magnitude),
-    windowMs: getSequenceWindowDays(mainshock.magnitude) * DAY_MS,
+    aftershockWindowMs: getSequenceWindowDays(mainshock.magnitude) * DAY_MS,
   };
+}
+
+function isInsideTimeWindow(
+  event: QuakeEvent,
+  { mainshock, aftershockWindowMs }: Sequence,
+): boolean {
+  const delayMs = event.timeUtc - mainshock.timeUtc;
+  return delayMs >= -MAX_FORESHOCK_WINDOW_MS && Math.abs(delayMs) <= aftershockWindowMs;
 }
 
 /** Strongest first, then earliest first. A bucket sort needs far fewer comparator calls. */
@@ -71,11 +81,7 @@ export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]
   function assignEvent(event: QuakeEvent): void {
     const sequence = sequenceIndex
       .getCandidates(event)
-      .find(
-        candidate =>
-          isInsideCircle(event, candidate) &&
-          Math.abs(event.timeUtc - candidate.mainshock.timeUtc) <= candidate.windowMs,
-      );
+      .find(candidate => isInsideCircle(event, candidate) && isInsideTimeWindow(event, candidate));
     if (sequence) {
       sequence.events.push(event);
       sequences.add(sequence);
@@ -119,4 +125,22 @@ export function getSequenceRole({ mainshock }: Sequence, event: QuakeEvent): Seq
 
 export function countEventsInRole(sequence: Sequence, role: SequenceRole): number {
   return sequence.events.filter(event => getSequenceRole(sequence, event) === role).length;
+}
+
+/**
+ * The events to chart and replay, strongest first. Omits early foreshocks, so that they take no more
+ * of the time axis than the aftershocks do, but keeps the strongest foreshock and `selectedEvent`.
+ */
+export function trimEarlyForeshocks(
+  { mainshock, events }: Sequence,
+  selectedEvent: QuakeEvent,
+): QuakeEvent[] {
+  const lastUtc = events.reduce((maximum, event) => Math.max(maximum, event.timeUtc), -Infinity);
+  const strongestForeshock = events.find(event => event.timeUtc < mainshock.timeUtc) ?? mainshock;
+  const fromUtc = Math.min(
+    mainshock.timeUtc - (lastUtc - mainshock.timeUtc),
+    strongestForeshock.timeUtc,
+    selectedEvent.timeUtc,
+  );
+  return events.filter(event => event.timeUtc >= fromUtc);
 }

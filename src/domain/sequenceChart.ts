@@ -1,6 +1,6 @@
 import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from './magnitude';
 import type { QuakeEvent } from './quakeEvent';
-import type { Sequence } from './sequence';
+import { trimEarlyForeshocks, type Sequence } from './sequence';
 import { getRangeFraction, MINUTE_MS, type TimeRange } from './time';
 
 const TIME_MARGIN_FRACTION = 0.04;
@@ -9,12 +9,12 @@ const MIN_TIME_MARGIN_MS = 10 * MINUTE_MS;
 /** One dot is drawn per cell of this many points, which bounds the count by the plot's area. */
 const DOT_CELL_SIZE = 4;
 
-const MAX_PEAK_COUNT = 4;
-const PEAK_CANDIDATE_COUNT = 12;
-/** The size of a label, in points. */
-const MIN_PEAK_SEPARATION = { x: 36, y: 28 };
+const MAX_PEAK_COUNT = 3;
+const PEAK_CANDIDATE_COUNT = 6;
+/** The size of a dot with its label, in points. */
+const MIN_PEAK_SEPARATION = { x: 36, y: 34 };
 
-export interface PlotSize {
+interface PlotSize {
   width: number;
   height: number;
 }
@@ -26,12 +26,13 @@ export interface ChartPoint {
   y: number;
 }
 
-export interface SequenceChartLayout {
+export interface SequenceChartLayout extends PlotSize {
   timeRange: TimeRange;
   gridLines: { magnitude: number; y: number }[];
   /** Parallel to `MAGNITUDE_CLASS_MINIMUMS`. */
   dotsByClass: ChartPoint[][];
-  /** The labeled points: the selected event, then the strongest whose labels do not overlap. */
+  selectedPoint: ChartPoint;
+  /** The labeled points: `selectedPoint`, then the strongest whose labels do not overlap. */
   peaks: ChartPoint[];
 }
 
@@ -74,13 +75,14 @@ function selectDots(points: readonly ChartPoint[]): ChartPoint[][] {
 
 /** Magnitude against time, with the mainshock at or near the top of the plot. */
 export function layOutSequenceChart(
-  { mainshock, events }: Sequence,
+  sequence: Sequence,
   selectedEvent: QuakeEvent,
   { width, height }: PlotSize,
 ): SequenceChartLayout {
+  const events = trimEarlyForeshocks(sequence, selectedEvent);
   const timeRange = getPaddedTimeRange(events);
   const minMagnitude = Math.floor(events[events.length - 1].magnitude);
-  const magnitudeSpan = Math.max(1, mainshock.magnitude - minMagnitude);
+  const magnitudeSpan = Math.max(1, sequence.mainshock.magnitude - minMagnitude);
 
   function getY(magnitude: number): number {
     return height * (1 - (magnitude - minMagnitude) / magnitudeSpan);
@@ -92,13 +94,17 @@ export function layOutSequenceChart(
   }
 
   const points = events.map(createPoint);
+  const selectedPoint = createPoint(selectedEvent);
   return {
+    width,
+    height,
     timeRange,
     gridLines: Array.from({ length: Math.floor(magnitudeSpan) + 1 }, (_, index) => ({
       magnitude: minMagnitude + index,
       y: getY(minMagnitude + index),
     })),
     dotsByClass: selectDots(points),
-    peaks: selectPeaks([createPoint(selectedEvent), ...points.slice(0, PEAK_CANDIDATE_COUNT)]),
+    selectedPoint,
+    peaks: selectPeaks([selectedPoint, ...points.slice(0, PEAK_CANDIDATE_COUNT)]),
   };
 }

@@ -44,7 +44,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
   return (
     <Sheet
       ref={sheet}
-      size="half"
+      size={missingReason ? 'content' : 'half'}
       header={
         <SheetHeader>
           {isLoading && <EventHeadingSkeleton />}
@@ -70,8 +70,17 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
               onEventPress={event => showEvent(event, [eventId, ...nearbyEventIds])}
             />
           )}
-          <EventDetails event={match.event} displayedReport={displayedEvent} />
-          <SequenceSection {...match} isSheetAtRest={isSheetAtRest} onMainshockPress={showEvent} />
+          <EventDetails
+            event={match.event}
+            displayedReport={displayedEvent}
+            sequenceSection={
+              <SequenceSection
+                {...match}
+                isSheetAtRest={isSheetAtRest}
+                onMainshockPress={showEvent}
+              />
+            }
+          />
         </>
       )}
     </Sheet>

@@ -8,6 +8,7 @@ import {
   getSequenceWindowDays,
   groupNearbySequences,
   groupSequences,
+  trimEarlyForeshocks,
 } from '@/domain/sequence';
 import { runToCompletion } from '@/domain/steps';
 import { DAY_MS } from '@/domain/time';
@@ -63,6 +64,7 @@ describe('groupSequences', () => {
   it.each([
     ['beyond the radius', { distanceKm: 41 }],
     ['after the time window', { day: 145 }],
+    ['more than 30 days before', { day: -31 }],
     ['that is an explosion', { kind: 'explosion' }],
   ])('leaves out an event %s', (_case, overrides) => {
     const events = [createShock({ magnitude: 5 }), createShock({ magnitude: 3, ...overrides })];
@@ -117,5 +119,25 @@ describe('groupNearbySequences', () => {
     const [sequence] = runToCompletion(groupNearbySequences(events, events[2]));
 
     expect(sequence.events).toEqual(events);
+  });
+});
+
+describe('trimEarlyForeshocks', () => {
+  const mainshock = createShock({ magnitude: 8 });
+  const strongForeshock = createShock({ magnitude: 7, day: -9 });
+  const aftershock = createShock({ magnitude: 6, day: 2 });
+  const earlyForeshock = createShock({ magnitude: 4, day: -25 });
+  const sequence = { mainshock, events: [mainshock, strongForeshock, aftershock, earlyForeshock] };
+
+  it('starts at the strongest foreshock', () => {
+    expect(trimEarlyForeshocks(sequence, mainshock)).toEqual([
+      mainshock,
+      strongForeshock,
+      aftershock,
+    ]);
+  });
+
+  it('keeps the selected event', () => {
+    expect(trimEarlyForeshocks(sequence, earlyForeshock)).toContain(earlyForeshock);
   });
 });

@@ -10,8 +10,8 @@ export function withinSheet() {
   return within(screen.getByTestId('event-sheet'));
 }
 
-export function pressMarker(reportId: string) {
-  return fireEvent.press(screen.getByText(new RegExp(`^Marker .* ${reportId}$`)));
+export async function pressMarker(reportId: string) {
+  await fireEvent.press(await screen.findByText(new RegExp(`^Marker .* ${reportId}$`)));
 }
 
 /** Starts the app with one report besides `options.reports`, and opens that report's sheet. */

@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatShareText } from '@/i18n/eventFormat';
 import { spacing } from '@/theme/tokens';
 
+import { useIsNarrowSheet } from './useIsNarrowSheet';
 import { useOpenAgencyPage } from './useOpenAgencyPage';
 
 interface EventActionsProps {
@@ -25,6 +26,7 @@ export function EventActions({ report, onFlyToPress }: EventActionsProps): React
   const openAgencyPage = useOpenAgencyPage();
   const showToast = useAppStore('toast', state => state.showToast);
   const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  const isNarrow = useIsNarrowSheet();
   const pageUrl = getAgencyPageUrl(report);
 
   function handleSharePress(): void {
@@ -38,7 +40,7 @@ export function EventActions({ report, onFlyToPress }: EventActionsProps): React
       {hasGlobe && (
         <Button
           label={t('event.flyTo')}
-          icon="crosshair"
+          icon={isNarrow ? undefined : 'crosshair'}
           variant="filled"
           onPress={onFlyToPress}
           style={styles.flyToButton}

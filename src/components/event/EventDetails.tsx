@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { QuakeEvent, Report } from '@/domain/quakeEvent';
@@ -17,10 +17,15 @@ interface EventDetailsProps {
   event: QuakeEvent;
   /** The report whose time and coordinates are shown. */
   displayedReport: Report;
+  sequenceSection: ReactNode;
 }
 
 /** The sheet's rows. An event that concerns the user leads with its shaking and the safety steps. */
-export function EventDetails({ event, displayedReport }: EventDetailsProps): ReactElement {
+export function EventDetails({
+  event,
+  displayedReport,
+  sequenceSection,
+}: EventDetailsProps): ReactElement {
   const userPosition = useUserPosition();
   const savedLocations = useAppStore('savedLocations', state => state.locations);
   const userShaking = userPosition && estimateShaking(event, userPosition);
@@ -35,6 +40,7 @@ export function EventDetails({ event, displayedReport }: EventDetailsProps): Rea
       <EventFacts report={displayedReport} />
       <AgencyReports event={event} />
       <EventImpact report={event} />
+      {sequenceSection}
       {!isLocal && (
         <RowGroup>
           <SafetyRow />

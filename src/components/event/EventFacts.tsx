@@ -11,11 +11,14 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { formatCoordinates, formatTimeWithOffset } from '@/i18n/eventFormat';
 import { radii, spacing } from '@/theme/tokens';
 
+import { useIsNarrowSheet } from './useIsNarrowSheet';
+
 function FactRow({ label, value }: { label: string; value: string }): ReactElement {
+  const isNarrow = useIsNarrowSheet();
   return (
     <Card accessible aria-label={`${label}, ${value}`} style={styles.row}>
       <AppText color="secondaryText">{label}</AppText>
-      <AppText variant="row" selectable>
+      <AppText variant={isNarrow ? 'label' : 'row'} selectable>
         {value}
       </AppText>
     </Card>
@@ -52,7 +55,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: 0,
+    gap: 0,
+    columnGap: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.inner,
   },

@@ -45,7 +45,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
             {name}
           </AppText>
         </AppText>
-        <AppText color="secondaryText" isCompact>
+        <AppText color={kindLabel ? 'text' : 'secondaryText'} isCompact>
           {details}
         </AppText>
       </View>

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { spacing } from '@/theme/tokens';
 
-const MIN_REGULAR_SHEET_WIDTH = 370;
+import { useIsNarrowSheet } from './useIsNarrowSheet';
 
 interface FactTileProps {
   label: string;
@@ -27,7 +26,7 @@ export function FactTile({
   captionIcon,
   ...viewProps
 }: FactTileProps): ReactElement {
-  const isNarrow = useSheetLayout().width < MIN_REGULAR_SHEET_WIDTH;
+  const isNarrow = useIsNarrowSheet();
   return (
     <Card accessible style={[styles.tile, isNarrow && styles.narrowTile]} {...viewProps}>
       <AppText variant="caption" color="secondaryText">

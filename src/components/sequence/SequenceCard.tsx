@@ -9,7 +9,12 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { countEventsInRole, getSequenceRole, type Sequence } from '@/domain/sequence';
+import {
+  countEventsInRole,
+  getSequenceRole,
+  trimEarlyForeshocks,
+  type Sequence,
+} from '@/domain/sequence';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -39,7 +44,7 @@ export function SequenceCard({
   const setMode = useAppStore('globe', state => state.setMode);
   const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
 
-  const { mainshock, events, radiusKm } = sequence;
+  const { mainshock, radiusKm } = sequence;
   const role = getSequenceRole(sequence, event);
 
   function formatRoleCount(countedRole: 'foreshock' | 'aftershock'): string | null {
@@ -49,18 +54,22 @@ export function SequenceCard({
 
   function startReplay(): void {
     navigation.navigate('Globe', undefined, { pop: true });
-    setMode({ kind: 'playback', sequence: { mainshock, events } });
+    setMode({
+      kind: 'playback',
+      sequence: { mainshock, events: trimEarlyForeshocks(sequence, event) },
+    });
   }
 
   return (
     <RowGroup>
       <Card style={styles.card}>
-        <SectionHeader
-          title={t(`sequence.role.${role}`)}
-          detail={t('sequence.radius', { distance: formatDistance(radiusKm) })}
-        />
-        <AppText color="secondaryText">
-          {joinDetails(formatRoleCount('foreshock'), formatRoleCount('aftershock'))}
+        <SectionHeader title={t(`sequence.role.${role}`)} />
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(
+            formatRoleCount('foreshock'),
+            formatRoleCount('aftershock'),
+            t('sequence.radius', { distance: formatDistance(radiusKm) }),
+          )}
         </AppText>
         <SequenceChart sequence={sequence} selectedEvent={event} />
       </Card>

@@ -1,34 +1,20 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 
 import { TimelineTickLabels } from '@/components/playback/TimelineTickLabels';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { Sequence } from '@/domain/sequence';
-import { layOutSequenceChart, type ChartPoint } from '@/domain/sequenceChart';
+import { layOutSequenceChart } from '@/domain/sequenceChart';
 import { getWallClockMs } from '@/domain/timeZone';
 import { useAppStore } from '@/hooks/useAppContext';
 import { formatMagnitude } from '@/i18n/textFormat';
-import { MAGNITUDE_COLORS, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
+import { spacing } from '@/theme/tokens';
 
-import { MagnitudeAxis } from './MagnitudeAxis';
-import { SequenceChartPeak } from './SequenceChartPeak';
+import { SequenceChartLabels } from './SequenceChartLabels';
+import { SequenceChartMarks } from './SequenceChartMarks';
 
-const PLOT_HEIGHT = 124;
-/** Room for the peaks' labels and the magnitude axis. */
-const MARGINS = { top: 32, right: 28, bottom: 8 };
-const SVG_HEIGHT = MARGINS.top + PLOT_HEIGHT + MARGINS.bottom;
-
-/** Parallel to `MAGNITUDE_COLORS`. */
-const DOT_RADII = [2.5, 3, 3.5, 4, 4.5];
-
-/** One path for all of `dots`, since each SVG element is a native view. */
-function createDotsPath(dots: readonly ChartPoint[], radius: number): string {
-  const halfCircle = `a${radius},${radius} 0 1 0 `;
-  const circle = `${halfCircle}${2 * radius},0${halfCircle}${-2 * radius},0`;
-  return dots.map(({ x, y }) => `M${(x - radius).toFixed(1)},${y.toFixed(1)}${circle}`).join('');
-}
+const PLOT_HEIGHT = 136;
 
 interface SequenceChartProps {
   sequence: Sequence;
@@ -40,43 +26,20 @@ function SequencePlot({
   selectedEvent,
   width,
 }: SequenceChartProps & { width: number }): ReactElement {
-  const plotSize = { width: width - MARGINS.right, height: PLOT_HEIGHT };
-  const { timeRange, gridLines, dotsByClass, peaks } = layOutSequenceChart(
-    sequence,
-    selectedEvent,
-    plotSize,
-  );
   const timeZone = useAppStore('time', state => state.timeZone);
+  const plotSize = { width, height: PLOT_HEIGHT };
+  const layout = layOutSequenceChart(sequence, selectedEvent, plotSize);
   const wallClockRange = {
-    fromUtc: getWallClockMs(timeRange.fromUtc, timeZone),
-    toUtc: getWallClockMs(timeRange.toUtc, timeZone),
+    fromUtc: getWallClockMs(layout.timeRange.fromUtc, timeZone),
+    toUtc: getWallClockMs(layout.timeRange.toUtc, timeZone),
   };
   return (
     <>
-      <Svg width={width} height={SVG_HEIGHT}>
-        <G transform={`translate(0 ${MARGINS.top})`}>
-          <MagnitudeAxis gridLines={gridLines} plotSize={plotSize} />
-          {dotsByClass.map((dots, classIndex) => (
-            <Path
-              key={classIndex}
-              d={createDotsPath(dots, DOT_RADII[classIndex])}
-              fill={MAGNITUDE_COLORS[classIndex]}
-              stroke={ON_MAGNITUDE_COLOR}
-              strokeOpacity={0.35}
-              strokeWidth={0.5}
-            />
-          ))}
-          {peaks.map(peak => (
-            <SequenceChartPeak
-              key={peak.event.id}
-              point={peak}
-              baselineY={PLOT_HEIGHT}
-              isSelected={peak.event === selectedEvent}
-            />
-          ))}
-        </G>
-      </Svg>
-      <TimelineTickLabels range={wallClockRange} width={plotSize.width} />
+      <View style={plotSize}>
+        <SequenceChartMarks layout={layout} />
+        <SequenceChartLabels layout={layout} />
+      </View>
+      <TimelineTickLabels range={wallClockRange} width={width} />
     </>
   );
 }
@@ -91,7 +54,6 @@ export const SequenceChart = memo(
         accessible
         role="img"
         aria-label={t('sequence.chartLabel', {
-          count: sequence.events.length,
           magnitude: formatMagnitude(sequence.mainshock.magnitude),
         })}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
@@ -106,5 +68,6 @@ export const SequenceChart = memo(
 );
 
 const styles = StyleSheet.create({
-  chart: { minHeight: SVG_HEIGHT },
+  // The labels of the peaks and of the magnitude axis overflow into the margins.
+  chart: { minHeight: PLOT_HEIGHT, marginTop: spacing.xxl + spacing.xs, marginRight: spacing.xl },
 });

@@ -11,7 +11,7 @@ export const event = {
     },
     unreachable: {
       title: 'Can’t load this earthquake',
-      message: 'It isn’t stored on this phone. Check your connection and try again.',
+      message: 'It isn’t stored on this phone, and the latest reports could not be loaded.',
     },
   },
   depth: {
@@ -60,7 +60,7 @@ export const event = {
   },
   feltReports: {
     title: 'Felt reports',
-    strongest: '{{strength}} shaking at most',
+    strongest: 'Strongest sent to USGS: {{strength}}',
     source: 'Sent to USGS by the public',
   },
   impact: {

@@ -1,12 +1,15 @@
 export const sequence = {
-  role: { foreshock: 'Foreshock', mainshock: 'Mainshock', aftershock: 'Aftershock' },
+  role: {
+    foreshock: 'This is a foreshock',
+    mainshock: 'This is the mainshock',
+    aftershock: 'This is an aftershock',
+  },
   foreshockCount_one: '{{count, number}} foreshock',
   foreshockCount_other: '{{count, number}} foreshocks',
   aftershockCount_one: '{{count, number}} aftershock',
   aftershockCount_other: '{{count, number}} aftershocks',
-  radius: 'Within {{distance}}',
-  chartLabel:
-    'Chart of magnitude against time: {{count, number}} earthquakes, up to M{{magnitude}}',
+  radius: 'within {{distance}}',
+  chartLabel: 'Chart of magnitude against time, up to M{{magnitude}}',
   mainshockLink: 'M{{magnitude}} mainshock',
   replay: 'Replay on the globe',
   isolated: 'No foreshocks or aftershocks among the loaded earthquakes.',

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
 import { createTestServices } from '../../support/createTestServices';
-import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { launchApp, mountApp, pressButton, renderApp } from '../../support/renderApp';
 
@@ -53,6 +53,30 @@ describe('an open sheet', () => {
     await refreshCatalog();
 
     await expectHeading('No longer listed');
+  });
+});
+
+describe('an event older than the cache', () => {
+  const report = createReport({ magnitude: 7.7, timeUtc: NOW_UTC - 200 * DAY_MS });
+
+  it('opens from a custom range', async () => {
+    const { stores } = await renderApp({ reports: [report], tier: 'pro' });
+    const range = { fromUtc: report.timeUtc - DAY_MS, toUtc: report.timeUtc + DAY_MS };
+    await act(() => stores.filter.getState().updateFilter({ period: 'custom', ...range }));
+
+    await pressMarker(report.id);
+
+    await expectHeading(/^Magnitude 7.7/);
+  });
+
+  it('opens from the depth view', async () => {
+    const { stores } = await renderApp({ reports: [report], tier: 'pro' });
+    await act(() => stores.globe.getState().controller.flyTo({ target: report }));
+    await act(() => stores.globe.getState().setMode({ kind: 'depth' }));
+
+    await pressMarker(report.id);
+
+    await expectHeading(/^Magnitude 7.7/);
   });
 });
 

@@ -17,15 +17,15 @@ const reports = [foreshock, mainshock, aftershock];
 async function openSequence(report, tier = 'free') {
   const app = await renderApp({ reports, tier });
   await pressMarker(report.id);
-  await screen.findByText('1 foreshock · 1 aftershock', {}, WAIT_OPTIONS);
+  await screen.findByText('1 foreshock · 1 aftershock · within 565 km', {}, WAIT_OPTIONS);
   return app;
 }
 
 it.each([
-  ['Foreshock', foreshock],
-  ['Mainshock', mainshock],
-  ['Aftershock', aftershock],
-])('names the role %s', async (name, report) => {
+  ['This is a foreshock', foreshock],
+  ['This is the mainshock', mainshock],
+  ['This is an aftershock', aftershock],
+])('says "%s"', async (name, report) => {
   await openSequence(report);
 
   expect(withinSheet().getByRole('heading', { name })).toBeVisible();

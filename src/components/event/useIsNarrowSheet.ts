@@ -1,0 +1,7 @@
+import { useSheetLayout } from '@/hooks/useSheetLayout';
+
+const MIN_REGULAR_SHEET_WIDTH = 370;
+
+export function useIsNarrowSheet(): boolean {
+  return useSheetLayout().width < MIN_REGULAR_SHEET_WIDTH;
+}
