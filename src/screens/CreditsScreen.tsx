@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { useServices } from '@/hooks/useAppContext';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 const SECTIONS = [
   {
@@ -38,7 +38,7 @@ const SECTIONS = [
 
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { inAppBrowser } = useServices();
+  const openUrl = useOpenUrl();
 
   return (
     <ScrollScreen title={t('credits.title')} subtitle={t('credits.subtitle')}>
@@ -54,7 +54,7 @@ export function CreditsScreen(): ReactElement {
                   title={name}
                   subtitle={`${usage}\n${licence}`}
                   trailing={url && <Icon name="external-link" size={16} color="secondaryText" />}
-                  onPress={url && (() => inAppBrowser.openUrl(url))}
+                  onPress={url && (() => openUrl(url))}
                 />
               );
             })}

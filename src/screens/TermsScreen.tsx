@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TopicRow } from '@/components/settings/TopicRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { TopicRow } from '@/components/ui/TopicRow';
 
 const TOPICS = [
   { key: 'warning', icon: 'alert-triangle' },

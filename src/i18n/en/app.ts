@@ -1,4 +1,5 @@
 export const app = {
+  openUrlFailed: 'Couldn’t open the page.',
   crash: {
     title: 'Something went wrong',
     message: 'Your alerts, places and settings are safe.',

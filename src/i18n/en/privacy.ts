@@ -15,7 +15,7 @@ export const privacy = {
   },
   agencies: {
     title: 'What the agencies see',
-    body: 'Earthquakes come straight from USGS and EMSC. Like any website, they see your IP address and what is requested: a period, a magnitude and, in the depth view, the plate boundary on screen.',
+    body: 'Earthquakes come straight from USGS and EMSC. Like any website, they see your IP address and what is requested: a period and a magnitude. The depth view also asks USGS for the area on screen, rounded outward to a 5° grid.',
   },
   purchases: {
     title: 'Purchases',

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { radii, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
 
 interface TopicRowProps {
   icon: IconName;
