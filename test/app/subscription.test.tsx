@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { HouseAd } from '@/components/ads/HouseAd';
 import { DAY_MS } from '@/domain/time';
@@ -67,7 +67,7 @@ describe('Paywall', () => {
     billing.setConnection('stalled');
 
     await pressButton(SUBSCRIBE_LABEL);
-    await pressButton('Waiting for the store');
+    await userEvent.press(screen.getByRole('button', { name: 'Waiting for the store' }));
 
     expect(purchasePlan).toHaveBeenCalledTimes(1);
   });
