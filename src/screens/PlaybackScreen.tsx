@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
@@ -15,12 +15,15 @@ import { useWindowSelection } from '@/hooks/playback/useWindowSelection';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { ReplaySequence } from '@/store/globeStore';
 
+/** Starts afresh with each `setMode`, since an Event sheet can begin a replay during Playback. */
 export function PlaybackScreen(): ReactElement {
-  const sequence = useAppStore('globe', ({ mode }) =>
-    mode.kind === 'playback' ? mode.sequence : undefined,
-  );
-  // An Event sheet can start a replay while Playback is already open.
-  return <PlaybackOverlay key={sequence?.mainshock.id} sequence={sequence} />;
+  const mode = useAppStore('globe', state => state.mode);
+  const [session, setSession] = useState({ mode, key: 0 });
+  if (session.mode !== mode) {
+    setSession({ mode, key: session.key + 1 });
+  }
+  const sequence = mode.kind === 'playback' ? mode.sequence : undefined;
+  return <PlaybackOverlay key={session.key} sequence={sequence} />;
 }
 
 function PlaybackOverlay({ sequence }: { sequence?: ReplaySequence }): ReactElement {

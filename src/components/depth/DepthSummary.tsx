@@ -26,7 +26,10 @@ export function DepthSummary({ hypocenters, period }: DepthSummaryProps): ReactE
       <View accessible style={styles.texts}>
         <AppText variant="section">{t('common.eventCount', { count })}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {joinDetails(t(`depth.periods.${period}`), count > 0 && maxDepth.replaceAll(' ', NO_BREAK_SPACE))}
+          {joinDetails(
+            t(`depth.periods.${period}`),
+            count > 0 && maxDepth.replaceAll(' ', NO_BREAK_SPACE),
+          )}
         </AppText>
       </View>
       <MagnitudeLegend />

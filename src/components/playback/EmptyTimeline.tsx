@@ -6,9 +6,9 @@ import { PanelCard } from '@/components/globe/PanelCard';
 import { StatusRow } from '@/components/globe/StatusRow';
 import { Chip } from '@/components/ui/Chip';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { isCachedWindow, type PlaybackWindow } from '@/domain/playback/playbackWindow';
+import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
+import { useWindowLoadState } from '@/hooks/playback/useWindowLoadState';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useCatalogStatus } from '@/hooks/useCatalogStatus';
 import { spacing } from '@/theme/tokens';
 
 interface EmptyTimelineProps {
@@ -19,26 +19,24 @@ interface EmptyTimelineProps {
 /** Takes the scrubber's position while the catalog loads, has failed, or has no match. */
 export function EmptyTimeline({ window, isFiltered }: EmptyTimelineProps): ReactElement {
   const { t } = useTranslation();
-  const catalogStatus = useCatalogStatus().kind;
-  const backfillProgress = useAppStore('catalog', state => state.backfillProgress);
-  const refresh = useAppStore('catalog', state => state.refresh);
+  const loadState = useWindowLoadState(window);
   const resetFilter = useAppStore('filter', state => state.resetFilter);
 
-  if (isCachedWindow(window) && (catalogStatus === 'loading' || backfillProgress !== null)) {
+  if (loadState?.isLoading) {
     return (
       <View style={[styles.container, styles.loading]}>
-        <StatusRow message={t('playback.loading.catalog')} progress={backfillProgress ?? 0} />
+        <StatusRow message={t('playback.loading.catalog')} progress={loadState.progress} />
       </View>
     );
   }
   return (
     <View style={styles.container}>
-      {isCachedWindow(window) && catalogStatus === 'error' ? (
+      {loadState?.hasFailed ? (
         <PanelCard
-          leading={<IconDisc icon="wifi-off" />}
+          leading={<IconDisc icon="cloud-off" />}
           title={t('playback.error.title')}
           detail={t('playback.error.message')}
-          trailing={<Chip label={t('common.retry')} onPress={refresh} />}
+          trailing={<Chip label={t('common.retry')} onPress={loadState.retryLoad} />}
         />
       ) : (
         <PanelCard

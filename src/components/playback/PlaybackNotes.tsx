@@ -14,7 +14,7 @@ import {
   REDUCED_MIN_MAGNITUDE,
   type Timeline,
 } from '@/domain/playback/timeline';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useWindowLoadState } from '@/hooks/playback/useWindowLoadState';
 import { useCatalogStatus } from '@/hooks/useCatalogStatus';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
@@ -32,7 +32,7 @@ export function PlaybackNotes({
   isFiltered,
 }: PlaybackNotesProps): ReactElement | null {
   const { t } = useTranslation();
-  const isBackfilling = useAppStore('catalog', state => state.backfillProgress !== null);
+  const loadState = useWindowLoadState(window);
   const isOffline = useCatalogStatus().kind === 'offline';
   const text = joinDetails(
     timeline.hiddenEventCount > 0 &&
@@ -44,7 +44,7 @@ export function PlaybackNotes({
       t('playback.notes.longWindow', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] }),
     isFiltered && t('playback.notes.filtered'),
     isCachedWindow(window) && isOffline && t('globe.status.offline'),
-    isCachedWindow(window) && window !== 'day' && isBackfilling && t('playback.notes.backfilling'),
+    loadState?.isLoading && t('playback.notes.backfilling'),
   );
   if (text === '') {
     return null;

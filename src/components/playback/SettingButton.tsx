@@ -25,7 +25,12 @@ export function SettingButton({ text, label, onPress }: SettingButtonProps): Rea
   return (
     <ScalePressable aria-label={label} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: colors.tonalFill }]}>
-        <AppText variant={isNarrow ? 'caption' : 'label'} align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant={isNarrow ? 'caption' : 'label'}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {text}
         </AppText>
       </View>

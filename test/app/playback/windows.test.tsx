@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FilterCriteria } from '@/domain/filter';
+import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 
+import { createTestServices } from '../../support/createTestServices';
 import { createEvent, createReport, NOW_UTC } from '../../support/factories';
-import { pressButton } from '../../support/renderApp';
+import { mountApp, pressButton } from '../../support/renderApp';
 import {
   advanceSeconds,
   createReportAtAge,
@@ -57,6 +59,19 @@ describe('windows', () => {
     await openPlayback([]);
 
     expect(screen.getByText('No earthquakes to play')).toBeVisible();
+  });
+
+  it('offers a retry when the agencies cannot be reached and nothing is cached', async () => {
+    const services = createTestServices({ tier: 'pro', reports: REPORTS });
+    SOURCES.forEach(source => services.agency.setFault(source, 'offline'));
+    await mountApp(services);
+    await pressButton('Playback');
+    await screen.findByText('No earthquakes loaded');
+    SOURCES.forEach(source => services.agency.setFault(source, null));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('0 of 2 earthquakes')).toBeVisible();
   });
 
   it('notes that only M4+ are shown of more than 5,000 events', async () => {
@@ -186,6 +201,16 @@ describe('a sequence', () => {
     await advanceSeconds(20);
 
     expect(getMarkerIds()).toEqual(['us:mainshock']);
+  });
+
+  it('restarts when it is replayed again', async () => {
+    const globe = await replaySequence();
+    await dragScrubberTo('end');
+
+    await act(() => globe.getState().setMode({ ...globe.getState().mode }));
+    await settlePlayback();
+
+    expect(getMarkerIds()).toEqual([]);
   });
 
   it('is framed with a tilted camera', async () => {
