@@ -6,14 +6,22 @@ import {
   MIN_FILTER_DEPTH_KM,
   type FilterCriteria,
 } from './filter';
+import { createMagnitudeBins, getBinIndex, type MagnitudeBin } from './magnitudeHistogram';
 import { MAX_PAIR_INTERVAL_MS } from './mergeReports';
-import type { QuakeEvent, Source } from './quakeEvent';
+import { countEventsAfter, type QuakeEvent, type Source } from './quakeEvent';
 import type { TimeRange } from './time';
 
 /** The filter's period and region, resolved by the caller. */
 export interface FilterBounds {
   timeRange: TimeRange;
   box: BoundingBox | null;
+}
+
+export interface FilterResult {
+  /** The events that match, in their input order. */
+  events: QuakeEvent[];
+  /** The histogram of the events that match every criterion other than magnitude. */
+  bins: MagnitudeBin[];
 }
 
 // Keeps each swapped event's identity stable, so an unchanged result compares equal.
@@ -36,14 +44,14 @@ export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent
 }
 
 /**
- * The events that match, in their input order. With a single source, a merged event is tested and
- * returned with that agency's values. An unknown depth matches only the full depth range.
+ * With a single source, a merged event is tested and returned with that agency's values. An
+ * unknown depth matches only the full depth range.
  */
-export function filterEvents(
+export function getFilterResult(
   events: readonly QuakeEvent[],
   criteria: FilterCriteria,
   { timeRange: { fromUtc, toUtc }, box }: FilterBounds,
-): QuakeEvent[] {
+): FilterResult {
   const source = getSingleSource(criteria);
   const minMagnitude = criteria.magMin;
   const maxMagnitude = criteria.magMax ?? Infinity;
@@ -51,33 +59,43 @@ export function filterEvents(
   const minDepthKm = criteria.depthMinKm > MIN_FILTER_DEPTH_KM ? criteria.depthMinKm : -Infinity;
   const maxDepthKm = criteria.depthMaxKm < MAX_FILTER_DEPTH_KM ? criteria.depthMaxKm : Infinity;
 
+  function isDepthInRange(depthKm: number | null): boolean {
+    return depthKm !== null && depthKm >= minDepthKm && depthKm <= maxDepthKm;
+  }
+
+  // One pass fills both results, because reading the events is most of the cost.
   const matches: QuakeEvent[] = [];
+  const bins = createMagnitudeBins();
   for (let index = 0; index < events.length; index += 1) {
     const event = source === null ? events[index] : getEventForSource(events[index], source);
     if (event === null) {
       continue;
     }
-    const { timeUtc, magnitude, depthKm } = event;
+    const { timeUtc, magnitude } = event;
     if (
       timeUtc >= fromUtc &&
       timeUtc <= toUtc &&
-      magnitude >= minMagnitude &&
-      magnitude <= maxMagnitude &&
-      (isAnyDepth || (depthKm !== null && depthKm >= minDepthKm && depthKm <= maxDepthKm)) &&
+      (isAnyDepth || isDepthInRange(event.depthKm)) &&
       (box === null || isInsideBox(event, box))
     ) {
-      matches.push(event);
+      bins[getBinIndex(magnitude)].eventCount += 1;
+      if (magnitude >= minMagnitude && magnitude <= maxMagnitude) {
+        matches.push(event);
+      }
     }
   }
-  return matches;
+  return { events: matches, bins };
 }
 
-/** Cuts off the end of `eventsNewestFirst` in which no report can be at or after `fromUtc`. */
-export function dropEventsBefore(
-  eventsNewestFirst: readonly QuakeEvent[],
-  fromUtc: number,
-): readonly QuakeEvent[] {
-  const cutoffUtc = fromUtc - MAX_PAIR_INTERVAL_MS;
-  const endIndex = eventsNewestFirst.findIndex(event => event.timeUtc < cutoffUtc);
-  return endIndex < 0 ? eventsNewestFirst : eventsNewestFirst.slice(0, endIndex);
+export function filterEvents(
+  events: readonly QuakeEvent[],
+  criteria: FilterCriteria,
+  bounds: FilterBounds,
+): QuakeEvent[] {
+  return getFilterResult(events, criteria, bounds).events;
+}
+
+/** Cuts off the end of `events`, sorted newest first, in which every report is before `fromUtc`. */
+export function dropEventsBefore(events: readonly QuakeEvent[], fromUtc: number): QuakeEvent[] {
+  return events.slice(0, countEventsAfter(events, fromUtc - MAX_PAIR_INTERVAL_MS - 1));
 }

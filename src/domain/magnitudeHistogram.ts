@@ -1,6 +1,5 @@
 import { MAGNITUDE_SCALE, type MagnitudeRange } from './filter';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE, roundMagnitude } from './magnitude';
-import type { QuakeEvent } from './quakeEvent';
 
 const MAGNITUDE_STEP = MAGNITUDE_SCALE.step;
 const LAST_BIN_INDEX = Math.round((MAX_SCALE_MAGNITUDE - MIN_MAGNITUDE) / MAGNITUDE_STEP);
@@ -10,17 +9,20 @@ export interface MagnitudeBin {
   eventCount: number;
 }
 
-/** One bin per step of the scale; the last holds M9.0 and above. `events` are M2.5 and above. */
-export function buildMagnitudeHistogram(events: readonly QuakeEvent[]): MagnitudeBin[] {
-  const eventCounts = new Array<number>(LAST_BIN_INDEX + 1).fill(0);
-  for (let index = 0; index < events.length; index += 1) {
-    const binIndex = Math.round((events[index].magnitude - MIN_MAGNITUDE) / MAGNITUDE_STEP);
-    eventCounts[binIndex < LAST_BIN_INDEX ? binIndex : LAST_BIN_INDEX] += 1;
-  }
-  return eventCounts.map((eventCount, binIndex) => ({
+/** One empty bin per step of the magnitude scale. */
+export function createMagnitudeBins(): MagnitudeBin[] {
+  return Array.from({ length: LAST_BIN_INDEX + 1 }, (_, binIndex) => ({
     magnitude: roundMagnitude(MIN_MAGNITUDE + binIndex * MAGNITUDE_STEP),
-    eventCount,
+    eventCount: 0,
   }));
+}
+
+/** The first and last bins also take the magnitudes beyond the scale. */
+export function getBinIndex(magnitude: number): number {
+  if (magnitude >= MAX_SCALE_MAGNITUDE) {
+    return LAST_BIN_INDEX;
+  }
+  return magnitude > MIN_MAGNITUDE ? Math.round((magnitude - MIN_MAGNITUDE) / MAGNITUDE_STEP) : 0;
 }
 
 export function isBinInRange(bin: MagnitudeBin, { magMin, magMax }: MagnitudeRange): boolean {

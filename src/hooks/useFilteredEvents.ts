@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import type { FilterCriteria } from '@/domain/filter';
+import { hasSameCriteria, type FilterCriteria } from '@/domain/filter';
+import type { FilterResult } from '@/domain/filterEvents';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { applyFilter } from '@/store/filteredEventsStore';
 
@@ -11,11 +12,14 @@ export function useFilteredEvents(): readonly QuakeEvent[] {
   return useAppStore('filteredEvents', state => state.events);
 }
 
-/** The events that the active filter would match with `overrides`, which must be memoized. */
-export function useFilteredEventsWith(overrides: Partial<FilterCriteria>): readonly QuakeEvent[] {
-  const inputs = useAppStore('filteredEvents', state => state.inputs);
-  return useMemo(
-    () => applyFilter({ ...inputs, criteria: { ...inputs.criteria, ...overrides } }),
-    [inputs, overrides],
-  );
+/** The result that the active filter would have with `overrides`, which must be memoized. */
+export function useFilterResultWith(overrides: Partial<FilterCriteria>): FilterResult {
+  const activeResult = useAppStore('filteredEvents', state => state);
+  return useMemo(() => {
+    const { inputs } = activeResult;
+    const criteria = { ...inputs.criteria, ...overrides };
+    return hasSameCriteria(criteria, inputs.criteria)
+      ? activeResult
+      : applyFilter({ ...inputs, criteria });
+  }, [activeResult, overrides]);
 }

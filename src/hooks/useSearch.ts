@@ -11,7 +11,7 @@ import {
 import { buildSearchIndex, searchCatalog } from '@/domain/search/searchCatalog';
 
 import { useAppStore } from './useAppContext';
-import { useFilteredEventsWith } from './useFilteredEvents';
+import { useFilterResultWith } from './useFilteredEvents';
 import { useTimeSlicedResult } from './useTimeSlicedResult';
 
 export interface RegionResult extends RegionActivity {
@@ -31,7 +31,7 @@ const WORLDWIDE = { regionId: null };
 /** Searches every loaded event. Region counts follow the active filter, as the globe will. */
 export function useSearch(query: string): SearchState {
   const loadedEvents = useAppStore('filteredEvents', state => state.inputs.loadedEvents);
-  const worldwideEvents = useFilteredEventsWith(WORLDWIDE);
+  const worldwideEvents = useFilterResultWith(WORLDWIDE).events;
   const [getPlace] = useState(() => createPlaceLookup(loadRegionIndex()));
 
   const activeRegions = useTimeSlicedResult(

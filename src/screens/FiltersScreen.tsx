@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DepthSection } from '@/components/filters/DepthSection';
+import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { MagnitudeSection } from '@/components/filters/MagnitudeSection';
 import { PeriodSection } from '@/components/filters/PeriodSection';
 import { PresetChips } from '@/components/filters/PresetChips';
@@ -14,12 +15,11 @@ import { LockIcon } from '@/components/ui/LockIcon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { isDefaultFilter, type FilterCriteria } from '@/domain/filter';
-import { MIN_MAGNITUDE } from '@/domain/magnitude';
-import { buildMagnitudeHistogram, countEventsInRange } from '@/domain/magnitudeHistogram';
+import { countEventsInRange } from '@/domain/magnitudeHistogram';
 import { useActiveFilter } from '@/hooks/useActiveFilter';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFilterChange } from '@/hooks/useFilterChange';
-import { useFilteredEventsWith } from '@/hooks/useFilteredEvents';
+import { useFilterResultWith } from '@/hooks/useFilteredEvents';
 import { useProAccess } from '@/hooks/useProAccess';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
@@ -39,12 +39,8 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElem
   const [draggedValues, setDraggedValues] = useState<Partial<FilterCriteria>>({});
   const criteria = { ...useActiveFilter(), ...draggedValues };
   const { depthMinKm, depthMaxKm } = criteria;
-  const histogramOverrides = useMemo(
-    () => ({ magMin: MIN_MAGNITUDE, magMax: null, depthMinKm, depthMaxKm }),
-    [depthMinKm, depthMaxKm],
-  );
-  const histogramEvents = useFilteredEventsWith(histogramOverrides);
-  const bins = useMemo(() => buildMagnitudeHistogram(histogramEvents), [histogramEvents]);
+  const depthRange = useMemo(() => ({ depthMinKm, depthMaxKm }), [depthMinKm, depthMaxKm]);
+  const { bins } = useFilterResultWith(depthRange);
 
   function handleCommit(changes: Partial<FilterCriteria>): void {
     setDraggedValues({});
@@ -59,14 +55,23 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElem
       onPress={resetFilter}
     />
   );
-  const showLabel = isCountKnown
-    ? t('filters.show', { count: countEventsInRange(bins, criteria) })
-    : t('filters.showUncounted');
+  const footer = (
+    <>
+      <FilterLoadStatus />
+      {isCountKnown && (
+        <Button
+          variant="filled"
+          label={t('filters.show', { count: countEventsInRange(bins, criteria) })}
+          onPress={navigation.goBack}
+        />
+      )}
+    </>
+  );
 
   return (
     <Sheet
       header={<SheetHeader title={t('filters.title')} actions={resetButton} />}
-      footer={<Button variant="filled" label={showLabel} onPress={navigation.goBack} />}
+      footer={footer}
       testID="filters-sheet"
     >
       <PresetChips />

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { findRegion } from '@/data/regions';
 import { getReferenceTimeUtc } from '@/domain/catalogStatus';
 import { getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
-import { dropEventsBefore, filterEvents } from '@/domain/filterEvents';
+import { dropEventsBefore, getFilterResult, type FilterResult } from '@/domain/filterEvents';
 import { compareNewestFirst } from '@/domain/mergeReports';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
@@ -12,17 +12,16 @@ import type { CatalogStore } from './catalogStore';
 import type { CustomRangeStore } from './customRangeStore';
 import type { FilterStore } from './filterStore';
 
-export interface FilterInputs {
+interface FilterInputs {
   /** The custom range's events when it was loaded on demand, and otherwise the catalog's. */
   loadedEvents: readonly QuakeEvent[];
   criteria: FilterCriteria;
   referenceTimeUtc: number;
 }
 
-interface FilteredEventsState {
+/** `events` is newest first, and stays the same array while it holds the same events. */
+interface FilteredEventsState extends FilterResult {
   inputs: FilterInputs;
-  /** Newest first. It stays the same array while it holds the same events. */
-  events: readonly QuakeEvent[];
 }
 
 export type FilteredEventsStore = StoreApi<FilteredEventsState>;
@@ -37,13 +36,16 @@ export function applyFilter({
   loadedEvents,
   criteria,
   referenceTimeUtc,
-}: FilterInputs): QuakeEvent[] {
+}: FilterInputs): FilterResult {
   const timeRange = getFilterTimeRange(criteria, referenceTimeUtc);
   const box = findRegion(criteria.regionId)?.bbox ?? null;
   const candidates = dropEventsBefore(loadedEvents, timeRange.fromUtc);
-  const events = filterEvents(candidates, criteria, { timeRange, box });
+  const { events, bins } = getFilterResult(candidates, criteria, { timeRange, box });
   // The catalog is in the order of the primary reports, and EMSC's times differ by seconds.
-  return criteria.sources.includes('US') ? events : events.sort(compareNewestFirst);
+  return {
+    events: criteria.sources.includes('US') ? events : events.sort(compareNewestFirst),
+    bins,
+  };
 }
 
 function hasSameEvents(first: readonly QuakeEvent[], second: readonly QuakeEvent[]): boolean {
@@ -67,16 +69,16 @@ export function createFilteredEventsStore({
 
   const store = createStore<FilteredEventsState>(() => {
     const inputs = readInputs();
-    return { inputs, events: applyFilter(inputs) };
+    return { inputs, ...applyFilter(inputs) };
   });
 
   function updateEvents(): void {
     const previous = store.getState();
     const inputs = readInputs();
     if (!shallow(inputs, previous.inputs)) {
-      const events = applyFilter(inputs);
+      const { events, bins } = applyFilter(inputs);
       const isUnchanged = hasSameEvents(events, previous.events);
-      store.setState({ inputs, events: isUnchanged ? previous.events : events });
+      store.setState({ inputs, bins, events: isUnchanged ? previous.events : events });
     }
   }
 

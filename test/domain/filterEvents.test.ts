@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { DEFAULT_CRITERIA, getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
-import { dropEventsBefore, filterEvents } from '@/domain/filterEvents';
-import { buildMagnitudeHistogram, countEventsInRange } from '@/domain/magnitudeHistogram';
+import { dropEventsBefore, getFilterResult } from '@/domain/filterEvents';
+import { countEventsInRange } from '@/domain/magnitudeHistogram';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time';
 
@@ -11,11 +11,11 @@ import { createEvent, createReport, NOW_UTC } from '../support/factories';
 function applyCriteria(events: QuakeEvent[], changes: Partial<FilterCriteria> = {}) {
   const criteria = { ...DEFAULT_CRITERIA, ...changes };
   const timeRange = getFilterTimeRange(criteria, NOW_UTC);
-  return filterEvents(events, criteria, { timeRange, box: null });
+  return getFilterResult(events, criteria, { timeRange, box: null });
 }
 
 function isMatch(event: Partial<QuakeEvent>, changes?: Partial<FilterCriteria>) {
-  return applyCriteria([createEvent(event)], changes).length === 1;
+  return applyCriteria([createEvent(event)], changes).events.length === 1;
 }
 
 describe('magnitude', () => {
@@ -32,16 +32,16 @@ describe('magnitude', () => {
     expect(isMatch({ magnitude: 9.5 }, { magMax: null })).toBe(true);
   });
 
-  it('gives the same count from the histogram as from the filter', () => {
+  it('gives a histogram that predicts the count of any other range', () => {
     const magnitudes = (max: number) => fc.integer({ min: 25, max }).map(tenths => tenths / 10);
     const ranges = fc.record({ magMin: magnitudes(89), magMax: fc.option(magnitudes(89)) });
     fc.assert(
       fc.property(fc.array(magnitudes(96), { size: 'medium' }), ranges, (values, range) => {
         const events = values.map(magnitude => createEvent({ magnitude }));
 
-        const eventCount = countEventsInRange(buildMagnitudeHistogram(events), range);
+        const { bins } = applyCriteria(events, { magMin: 5, magMax: 6 });
 
-        expect(eventCount).toBe(applyCriteria(events, range).length);
+        expect(countEventsInRange(bins, range)).toBe(applyCriteria(events, range).events.length);
       }),
       { seed: 1 },
     );
@@ -109,19 +109,19 @@ describe('source', () => {
   });
 
   it("shows a merged event with EMSC's values, and keeps the USGS report", () => {
-    const [event] = applyCriteria([mergedEvent], { sources: ['EU'] });
+    const [event] = applyCriteria([mergedEvent], { sources: ['EU'] }).events;
 
     expect(event).toMatchObject({ ...emscReport, mergedWith: mergedEvent.id });
   });
 
   it("tests a merged event by the chosen agency's magnitude", () => {
-    expect(applyCriteria([mergedEvent], { sources: ['EU'], magMin: 5 })).toHaveLength(1);
-    expect(applyCriteria([mergedEvent], { sources: ['US'], magMin: 5 })).toHaveLength(0);
+    expect(applyCriteria([mergedEvent], { sources: ['EU'], magMin: 5 }).events).toHaveLength(1);
+    expect(applyCriteria([mergedEvent], { sources: ['US'], magMin: 5 }).events).toHaveLength(0);
   });
 
   it('returns the same object for a merged event each time', () => {
-    const [event] = applyCriteria([mergedEvent], { sources: ['EU'] });
+    const [event] = applyCriteria([mergedEvent], { sources: ['EU'] }).events;
 
-    expect(applyCriteria([mergedEvent], { sources: ['EU'] })[0]).toBe(event);
+    expect(applyCriteria([mergedEvent], { sources: ['EU'] }).events[0]).toBe(event);
   });
 });

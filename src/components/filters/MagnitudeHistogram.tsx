@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { SLIDER_INSET } from '@/components/ui/Slider';
 import type { MagnitudeRange } from '@/domain/filter';
 import { isBinInRange, type MagnitudeBin } from '@/domain/magnitudeHistogram';
@@ -19,6 +21,7 @@ interface MagnitudeHistogramProps {
 
 /** Each bar stands over its value on the slider below. */
 export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const maxEventCount = Math.max(...bins.map(bin => bin.eventCount));
 
@@ -32,6 +35,15 @@ export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): Re
     };
   }
 
+  if (maxEventCount === 0) {
+    return (
+      <View style={[styles.histogram, styles.empty]}>
+        <AppText variant="caption" color="secondaryText">
+          {t('filters.magnitude.emptyHistogram')}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View style={styles.histogram} aria-hidden>
       {bins.map(bin => (
@@ -50,5 +62,6 @@ const styles = StyleSheet.create({
     marginHorizontal: SLIDER_INSET - BAR_WIDTH / 2,
     marginBottom: -spacing.sm,
   },
+  empty: { alignItems: 'center', justifyContent: 'center' },
   bar: { width: BAR_WIDTH, borderRadius: radii.round },
 });

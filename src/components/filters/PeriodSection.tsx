@@ -14,7 +14,6 @@ import { useProAccess } from '@/hooks/useProAccess';
 import { formatDateRange } from '@/i18n/filterFormat';
 
 import { DateRangeDialog } from './DateRangeDialog';
-import { FilterLoadStatus } from './FilterLoadStatus';
 
 export function PeriodSection(): ReactElement {
   const { t } = useTranslation();
@@ -57,7 +56,6 @@ export function PeriodSection(): ReactElement {
           />
         </RowGroup>
       )}
-      <FilterLoadStatus />
       {isChoosingDates && (
         <DateRangeDialog
           range={customRange}

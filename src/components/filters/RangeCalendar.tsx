@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 
 import { Icon } from '@/components/ui/Icon';
@@ -18,6 +18,10 @@ const MIN_DATE = dayjs.utc('1900-01-01');
 const MONDAY = 1;
 const MAX_WEEK_COUNT = 6;
 const WEEKDAYS_HEIGHT = 28;
+
+/** In a shorter window, rows shrink so that the dialog's buttons stay in view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
+const COMPACT_ROW_HEIGHT = 37;
 
 const COMPONENTS = {
   IconPrev: <Icon name="chevron-left" />,
@@ -45,6 +49,8 @@ function toDay(date: DateType): number | null {
  */
 export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): ReactElement {
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const rowHeight = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_ROW_HEIGHT : sizes.touchTarget;
   const [initialDate] = useState(() => dayjs.utc(days?.firstDay ?? maxDay));
 
   function handleChange({ startDate, endDate }: { startDate: DateType; endDate: DateType }): void {
@@ -68,7 +74,7 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
       monthsFormat="short"
       monthCaptionFormat="short"
       weekdaysHeight={WEEKDAYS_HEIGHT}
-      containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget}
+      containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * rowHeight}
       components={COMPONENTS}
       style={styles.calendar}
       styles={createCalendarStyles(colors)}

@@ -37,8 +37,8 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
   const showRegion = useShowRegion();
   const { region, cityName = null, eventCount, maxMagnitude } = result;
   const subtitle = joinDetails(
-    formatRegionContext(region, cityName),
     eventCount > 0 ? t('common.eventCount', { count: eventCount }) : t('search.noEvents'),
+    formatRegionContext(region, cityName),
   );
   const strongestLabel =
     maxMagnitude !== null && t('search.strongest', { magnitude: formatMagnitude(maxMagnitude) });
