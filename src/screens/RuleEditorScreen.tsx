@@ -10,6 +10,7 @@ import { QuietHoursSection } from '@/components/ruleEditor/QuietHoursSection';
 import { useRuleForm } from '@/components/ruleEditor/useRuleForm';
 import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import type { RuleInput } from '@/domain/alerts/alertRule';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
@@ -60,14 +61,17 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
         </>
       }
     >
-      <TextField
-        {...form.getFieldProps('name')}
-        label={t('ruleEditor.name.label')}
-        placeholder={t('ruleEditor.name.placeholder')}
-        value={form.draft.name}
-        onChangeText={name => form.updateDraft({ name })}
-        testID="rule-name"
-      />
+      <Section title={t('ruleEditor.name.label')}>
+        <TextField
+          {...form.getFieldProps('name')}
+          label={t('ruleEditor.name.label')}
+          isLabelHidden
+          placeholder={t('ruleEditor.name.placeholder')}
+          value={form.draft.name}
+          onChangeText={name => form.updateDraft({ name })}
+          testID="rule-name"
+        />
+      </Section>
       <MagnitudeSection form={form} />
       <AreaSection form={form} />
       <QuietHoursSection form={form} />

@@ -29,7 +29,12 @@ export function DeliveryChecks(): ReactElement {
   return (
     <Section title={t('alerts.delivery.title')}>
       <RowGroup>
-        <Row icon="send" title={t('alerts.delivery.sendTest')} onPress={handleTestPress} />
+        <Row
+          icon="send"
+          title={t('alerts.delivery.sendTest')}
+          trailing={null}
+          onPress={handleTestPress}
+        />
         <Row
           icon="refresh-cw"
           title={t('alerts.delivery.backgroundCheck')}

@@ -57,13 +57,18 @@ export function RuleRow({ resolvedRule, onPress, onSwitch }: RuleRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: spacing.lg, borderRadius: radii.inner },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.inner,
+  },
   summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: spacing.xxs },
 });

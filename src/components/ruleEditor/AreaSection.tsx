@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { findRegion } from '@/data/regions';
 import { AREA_TYPES, hasRadius, type AreaType } from '@/domain/alerts/alertRule';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 
 import { RadiusField } from './RadiusField';
@@ -20,6 +21,7 @@ import type { RuleForm } from './useRuleForm';
 export function AreaSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
   const { systemSettings } = useServices();
+  const { formatDistance } = useFormatters();
   const requestLocation = useLocationRequest();
   const locationStatus = useAppStore('location', state => state.status);
   const firstLocationId = useAppStore('savedLocations', state => state.locations[0]?.id ?? null);
@@ -32,7 +34,7 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
     locationStatus !== 'locating' &&
     locationStatus !== 'notRequested';
 
-  const selectAreaType: Record<AreaType, () => void> = {
+  const pressHandlers: Record<AreaType, () => void> = {
     nearMe: async () => {
       if (locationStatus === 'active' || (await requestLocation())) {
         updateDraft({ areaType: 'nearMe' });
@@ -47,10 +49,16 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
     anywhere: () => updateDraft({ areaType: 'anywhere' }),
   };
 
-  const rowValues: Partial<Record<AreaType, string>> = {
-    nearMe: locationStatus === 'locating' ? t('ruleEditor.area.locating') : undefined,
-    region: findRegion(draft.regionId)?.name,
-  };
+  function getRowValue(areaType: AreaType): string | undefined {
+    if (areaType === 'nearMe' && locationStatus === 'locating') {
+      return t('ruleEditor.area.locating');
+    }
+    if (areaType === 'region') {
+      return findRegion(draft.regionId)?.name;
+    }
+    const isSelectedCircle = areaType === draft.areaType && hasRadius(areaType);
+    return isSelectedCircle && draft.radiusKm ? formatDistance(draft.radiusKm) : undefined;
+  }
 
   return (
     <Section title={t('ruleEditor.area.title')}>
@@ -60,10 +68,10 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
             key={areaType}
             icon={AREA_ICONS[areaType]}
             title={t(`ruleEditor.area.${areaType}`)}
-            value={rowValues[areaType]}
+            value={getRowValue(areaType)}
             isSelected={draft.areaType === areaType}
             isDisabled={areaType === 'nearMe' && isNearMeDisabled}
-            onPress={selectAreaType[areaType]}
+            onPress={pressHandlers[areaType]}
           />
         ))}
       </RowGroup>

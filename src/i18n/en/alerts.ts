@@ -2,7 +2,7 @@ export const alerts = {
   title: 'Alerts',
   lastChecked: 'Last checked {{age}}',
   notChecked: 'Not checked yet',
-  noneActive: 'No alerts are on',
+  noneActive: 'No alerts are active',
   newRule: 'New alert',
   disclaimer:
     'Alerts follow the agencies’ reports and can arrive 15 minutes or more after an earthquake. They are not an early warning.',
@@ -27,7 +27,7 @@ export const alerts = {
   banner: {
     denied: {
       title: 'Notifications are off',
-      message: 'Your alerts are saved, but they cannot reach you until you allow notifications.',
+      message: 'Alerts stay saved, but cannot reach you until you allow notifications.',
     },
     undetermined: {
       title: 'Allow notifications',
@@ -44,7 +44,7 @@ export const alerts = {
     },
     location: {
       title: 'Alerts near you are paused',
-      message: 'Quakeglass does not have your location. It never leaves this phone.',
+      message: 'They need your location, which never leaves this phone.',
       action: 'Use my location',
     },
     failure: {
@@ -54,7 +54,7 @@ export const alerts = {
   },
   history: {
     title: 'Recent alerts',
-    empty: 'Earthquakes that match your alerts will be listed here.',
+    empty: 'Matching earthquakes will be listed here.',
     status: { sent: 'Sent', deferred: 'Deferred', withdrawn: 'Withdrawn' },
   },
   delivery: {

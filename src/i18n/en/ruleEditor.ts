@@ -36,7 +36,7 @@ export const ruleEditor = {
   radius: { label: 'Radius' },
   quietHours: {
     title: 'Quiet hours',
-    subtitle: 'Hold alerts back and deliver them afterwards',
+    subtitle: 'Alerts wait until they end',
     quietStart: 'From',
     quietEnd: 'Until',
   },

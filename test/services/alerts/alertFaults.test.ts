@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import {
-  BACKGROUND_CHECK_RECORD,
   ALERT_RULE_RECORD,
+  BACKGROUND_CHECK_RECORD,
   HISTORY_ENTRY_RECORD,
   NOTIFIED_EVENT_RECORD,
 } from '@/storage/records/alertRecords';
@@ -49,6 +49,23 @@ it('sends once when a foreground and a background check overlap on a slow notifi
   const { alerts, catalog } = createStores(services);
 
   await Promise.all([catalog.getState().refreshRecent(), runBackgroundCheck(services)]);
+  await alerts.getState().checkAlerts();
+
+  expect(scheduleAlert).toHaveBeenCalledTimes(1);
+});
+
+it('sends once when the report is withdrawn while its notification is being accepted', async () => {
+  const reports = [REPORT, createReport({ source: 'EU', magnitude: 6 })];
+  const services = await createAlertServices({ reports });
+  const { alerts, catalog } = createStores(services);
+  const scheduleAlert = jest
+    .spyOn(services.notifier, 'scheduleAlert')
+    .mockImplementationOnce(async () => {
+      services.agency.withdrawReport(REPORT.id);
+      await catalog.getState().refreshRecent();
+    });
+
+  await catalog.getState().refreshRecent();
   await alerts.getState().checkAlerts();
 
   expect(scheduleAlert).toHaveBeenCalledTimes(1);
