@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
+import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
+import { ScalePressable } from '@/components/ui/ScalePressable';
 import type { HistoryEntry } from '@/domain/alerts/alertLog';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
 
 import { IconCaption } from './IconCaption';
 
@@ -19,25 +23,58 @@ const STATUS_ICONS: Record<HistoryEntry['status'], IconName> = {
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { formatDeviceTime, formatPlaceParts } = useFormatters();
   const { report, status, ruleName } = entry;
 
+  const magnitude = formatMagnitude(report.magnitude);
   const placeName = formatPlaceParts(report.place).name;
   const details = joinDetails(formatDeviceTime(report.timeUtc, 'dayMonthClock'), ruleName);
   const statusText = t(`alerts.history.status.${status}`);
-  const magnitudeLabel = t('common.magnitudeLabel', {
-    magnitude: formatMagnitude(report.magnitude),
-  });
 
   return (
-    <Row
-      aria-label={joinDetails(magnitudeLabel, placeName, details, statusText)}
-      leading={<MagnitudeBadge magnitude={report.magnitude} />}
-      title={placeName}
-      subtitle={details}
-      trailing={<IconCaption icon={STATUS_ICONS[status]} text={statusText} />}
+    <ScalePressable
+      aria-label={joinDetails(
+        t('common.magnitudeLabel', { magnitude }),
+        placeName,
+        details,
+        statusText,
+      )}
       onPress={() => navigation.navigate('Event', { eventId: report.id })}
-    />
+      style={[styles.row, { backgroundColor: colors.group }]}
+    >
+      <MagnitudeBadge magnitude={report.magnitude} />
+      <View style={styles.texts}>
+        <AppText variant="row" style={status === 'withdrawn' && styles.withdrawn}>
+          {placeName}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="secondaryText">
+            {details}
+          </AppText>
+          <IconCaption icon={STATUS_ICONS[status]} text={statusText} />
+        </View>
+      </View>
+    </ScalePressable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.inner,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  withdrawn: { textDecorationLine: 'line-through' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -36,7 +36,7 @@ export function MatchCount({ draft }: { draft: RuleDraft }): ReactElement {
   }
 
   return (
-    <AppText variant="label" color="secondaryText" align="center" isCompact>
+    <AppText variant="caption" color="secondaryText" align="center" isCompact>
       {formatMatchCount()}
     </AppText>
   );

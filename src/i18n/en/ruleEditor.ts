@@ -36,7 +36,7 @@ export const ruleEditor = {
   radius: { label: 'Radius' },
   quietHours: {
     title: 'Quiet hours',
-    subtitle: 'Alerts wait until they end',
+    subtitle: 'Alerts arrive afterwards',
     quietStart: 'From',
     quietEnd: 'Until',
   },
