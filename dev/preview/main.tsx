@@ -20,9 +20,7 @@ createRoot(document.getElementById('root')!).render(
     <div className="phone">
       <App services={services} stores={stores} />
       <NotificationBanners notifier={services.notifier} />
-      {options.agencyUrl === undefined && (
-        <div className="data-label">Preview with sample data</div>
-      )}
+      {options.agencyUrl === undefined && <div className="data-label">Sample data, not live</div>}
     </div>
     <PreviewControls {...window.preview} options={options} />
   </>,

@@ -1,4 +1,5 @@
 interface Fiber {
+  type: unknown;
   memoizedProps: { maxFontSizeMultiplier?: number } | null;
   return: Fiber | null;
 }
@@ -8,17 +9,19 @@ interface Fiber {
  * its `maxFontSizeMultiplier`, which is what a phone does at its largest setting.
  */
 export function applyLargestText(): void {
-  const elements = document.querySelectorAll<HTMLElement>('.phone *, [aria-modal] *');
-  const scaledSizes = [...elements].map(element => {
-    const [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-    const parent = (fiber as Fiber | undefined)?.return;
-    // A context provider lies between a top-level Text and its element.
-    const owner = element.dir === 'auto' && element.tagName !== 'INPUT' ? parent?.return : parent;
-    const scale = owner?.memoizedProps?.maxFontSizeMultiplier;
+  const sizes = [...document.querySelectorAll<HTMLElement>('body *')].map(element => {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+    let fiber = (fiberEntry?.[1] as Fiber | undefined)?.return;
+    let scale: number | undefined;
+    // Searches the components between this element and its parent element.
+    while (fiber && typeof fiber.type !== 'string') {
+      scale ??= fiber.memoizedProps?.maxFontSizeMultiplier;
+      fiber = fiber.return;
+    }
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, scale, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
-  for (const { element, scale, fontSize, lineHeight } of scaledSizes) {
+  for (const { element, scale, fontSize, lineHeight } of sizes) {
     if (scale !== undefined) {
       element.style.fontSize = `${fontSize * scale}px`;
       element.style.lineHeight = `${lineHeight * scale}px`;

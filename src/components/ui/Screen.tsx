@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useTheme } from '@/theme/ThemeContext';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -32,6 +34,10 @@ export function Screen({
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const navigation = useNavigation();
+  const { isLandscape } = usePanelLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // In landscape, the keyboard and the footer together leave no room for the focused field.
+  const isFooterVisible = Boolean(footer) && !(isLandscape && isKeyboardVisible);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -39,7 +45,7 @@ export function Screen({
     >
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <SafeAreaView
-        edges={footer ? ['top', 'left', 'right', 'bottom'] : ['top', 'left', 'right']}
+        edges={isFooterVisible ? ['top', 'left', 'right', 'bottom'] : ['top', 'left', 'right']}
         style={styles.fill}
       >
         <View style={styles.column}>
@@ -55,7 +61,7 @@ export function Screen({
             {actions}
           </View>
           <View style={styles.fill}>{children}</View>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {isFooterVisible && <View style={styles.footer}>{footer}</View>}
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
