@@ -14,10 +14,8 @@ import { buildMarkerSet, type BuiltScene } from './buildMarkerSet';
 import { createMarkerShader } from './markerShader';
 import { MarkerTexture } from './MarkerTexture';
 import { pickEvents } from './pickEvents';
+import { PulseTimer } from './PulseTimer';
 import { createRingShader } from './ringShader';
-
-const PULSE_PERIOD_MS = 1500;
-const PULSE_COUNT = 3;
 
 export interface MarkerLayer extends GlobeLayer {
   pickEvents(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
@@ -27,6 +25,7 @@ export interface MarkerLayer extends GlobeLayer {
 export function createMarkerLayer(context: LayerContext, terrain: Terrain): MarkerLayer {
   const { uniforms, requestFrame, isMotionReduced } = context;
   const markerTexture = new MarkerTexture();
+  const pulseTimer = new PulseTimer();
   const pulse = { sinceMs: uniform(0), progress: uniform(0) };
   const markerMesh = createSpriteMesh(
     createMarkerShader(markerTexture.getMarkerNodes(), uniforms),
@@ -39,26 +38,6 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
   let displayed: BuiltScene | null = null;
   let pendingScene: GlobeScene | null = null;
   let isBuilding = false;
-  let lastPulseSinceUtc: number | null = null;
-  let pulseStartMs = -Infinity;
-
-  function updatePulse({ scene, markers }: BuiltScene): void {
-    const sinceUtc = scene.kind === 'live' ? scene.pulseSinceUtc : null;
-    const latestUtc = scene.events[0]?.timeUtc ?? -Infinity;
-    if (sinceUtc === null || latestUtc < sinceUtc || isMotionReduced) {
-      pulseStartMs = -Infinity;
-      return;
-    }
-    pulse.sinceMs.value = sinceUtc - markers.originUtc;
-    if (sinceUtc !== lastPulseSinceUtc && !isPulsing(performance.now())) {
-      pulseStartMs = performance.now();
-    }
-    lastPulseSinceUtc = sinceUtc;
-  }
-
-  function isPulsing(timeMs: number): boolean {
-    return timeMs < pulseStartMs + PULSE_COUNT * PULSE_PERIOD_MS;
-  }
 
   /** A build is never abandoned for a newer scene, so a stream of updates cannot starve the view. */
   async function buildPendingScenes(): Promise<void> {
@@ -71,7 +50,7 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
         markerTexture.setMarkers(markers);
       }
       displayed = { scene, markers };
-      updatePulse(displayed);
+      pulseTimer.setScene(scene, performance.now());
       requestFrame();
     }
     isBuilding = false;
@@ -91,13 +70,15 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
       if (!displayed) {
         return;
       }
-      const { scene } = displayed;
-      const hasRings = scene.kind === 'playback' || isPulsing(timeMs);
+      const { scene, markers } = displayed;
+      const pulseProgress = isMotionReduced ? null : pulseTimer.getProgress(timeMs);
+      const hasRings = scene.kind === 'playback' || pulseProgress !== null;
       setSpriteCount(markerMesh, scene.kind === 'depth' ? 0 : scene.events.length);
       setSpriteCount(ringMesh, hasRings ? scene.events.length : 0);
       markerTexture.updatePlayhead(scene);
-      if (isPulsing(timeMs)) {
-        pulse.progress.value = ((timeMs - pulseStartMs) / PULSE_PERIOD_MS) % 1;
+      if (pulseProgress !== null) {
+        pulse.progress.value = pulseProgress;
+        pulse.sinceMs.value = pulseTimer.sinceUtc - markers.originUtc;
         requestFrame();
       }
     },
