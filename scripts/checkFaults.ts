@@ -1,7 +1,6 @@
 // Usage: npm run check:faults -- REFERENCE.geojson[.gz]
 // Fails if any point of a fault trace is over MAX_DISTANCE_KM from the reference's nearest fault.
 
-import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { Position } from '@/domain/mapFeatures';
 import { densifyLine } from '@/globe/map/lines/lineVertices';
 

@@ -3,8 +3,10 @@ import { Quaternion, Vector3 } from 'three/webgpu';
 import { wrapLongitude, type Coordinates } from '@/domain/geodesy';
 import type { PlateBoundary, Position } from '@/domain/mapFeatures';
 import { toDegrees } from '@/domain/math';
+import { densifyLine } from '@/globe/map/lines/lineVertices';
 import { toWorldPosition } from '@/globe/worldSpace';
 
+import { FAULT_TRACES } from '../faults/faultTraces';
 import { getNearestDistanceKm } from '../getNearestDistanceKm';
 import { isInsidePolygon } from '../isInsidePolygon';
 import { getParentPlateCode } from '../plates/plateNames';
@@ -19,7 +21,9 @@ interface Candidate extends Coordinates {
 const CANDIDATE_COUNT = 40_000;
 const GOLDEN_ANGLE_DEGREES = 180 * (3 - Math.sqrt(5));
 const MIN_CLEARANCE_KM = 70;
-const MAJOR_PLATE_CLEARANCE_KM = 800;
+/** Also kept from faults, whose markers would cover the name on the whole Earth. */
+const MAJOR_PLATE_CLEARANCE_KM = 850;
+const MAJOR_PLATE_CLEARANCE_POINTS = 28;
 const MIN_SPACING_KM = 260;
 /** Anchors far from a boundary are sparser: their spacing is this share of their clearance. */
 const SPACING_CLEARANCE_RATIO = 0.45;
@@ -83,10 +87,16 @@ export function createPlateAnchors(
       minScale: getScaleToSpan(candidate.clearanceKm, CLEARANCE_POINTS),
     })),
   );
+  const faultPoints = FAULT_TRACES.flatMap(fault => densifyLine(fault.positions, MIN_SPACING_KM));
   return {
     plate: anchors.map(anchor => ({ ...anchor, text: `${anchor.text}\nPLATE` })),
     majorPlate: anchors
       .filter(anchor => anchor.clearanceKm >= MAJOR_PLATE_CLEARANCE_KM)
-      .map(anchor => ({ ...anchor, text: anchor.text.replace(' ', '\n') })),
+      .filter(anchor => getNearestDistanceKm(anchor, faultPoints) >= MAJOR_PLATE_CLEARANCE_KM)
+      .map(anchor => ({
+        ...anchor,
+        text: anchor.text.replace(' ', '\n'),
+        minScale: getScaleToSpan(anchor.clearanceKm, MAJOR_PLATE_CLEARANCE_POINTS),
+      })),
   };
 }
