@@ -1,4 +1,4 @@
-export type DepthClass = 'shallow' | 'intermediate' | 'deep';
+type DepthClass = 'shallow' | 'intermediate' | 'deep';
 
 export const MAX_SHALLOW_DEPTH_KM = 70;
 const MAX_INTERMEDIATE_DEPTH_KM = 300;

@@ -17,7 +17,7 @@ export interface FeltEvent {
   shaking: Shaking;
 }
 
-export interface WatchedSites {
+interface WatchedSites {
   userPosition: Coordinates | null;
   savedLocations: readonly SavedLocation[];
 }

@@ -12,7 +12,7 @@ export interface Sequence extends Circle {
   aftershockWindowMs: number;
 }
 
-export type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
+type SequenceRole = 'foreshock' | 'mainshock' | 'aftershock';
 
 const LONG_WINDOW_MAGNITUDE = 6.5;
 const LONG_RUPTURE_MAGNITUDE = 7.5;

@@ -43,17 +43,17 @@ function getPaddedTimeRange(events: readonly QuakeEvent[]): TimeRange {
   return { fromUtc: firstUtc - marginMs, toUtc: lastUtc + marginMs };
 }
 
-function isSeparated(first: ChartPoint, second: ChartPoint): boolean {
+/** A label below `peak` would lie on its stem. */
+function isBesideOrAbove(point: ChartPoint, peak: ChartPoint): boolean {
   return (
-    Math.abs(first.x - second.x) >= MIN_PEAK_SEPARATION.x ||
-    Math.abs(first.y - second.y) >= MIN_PEAK_SEPARATION.y
+    Math.abs(point.x - peak.x) >= MIN_PEAK_SEPARATION.x || peak.y - point.y >= MIN_PEAK_SEPARATION.y
   );
 }
 
 function selectPeaks(candidates: readonly ChartPoint[]): ChartPoint[] {
   const peaks: ChartPoint[] = [];
   for (const candidate of candidates) {
-    if (peaks.every(peak => isSeparated(peak, candidate))) {
+    if (peaks.every(peak => isBesideOrAbove(candidate, peak))) {
       peaks.push(candidate);
     }
   }

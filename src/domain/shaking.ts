@@ -6,10 +6,10 @@ import type { Report } from './quakeEvent';
 const INTENSITY_LEVELS = ['II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'] as const;
 const FIRST_LEVEL_INTENSITY = 2;
 
-export type IntensityLevel = (typeof INTENSITY_LEVELS)[number];
+type IntensityLevel = (typeof INTENSITY_LEVELS)[number];
 
 /** `modelled` and `reported` come from USGS. `rough` is an estimate outside the fitted range. */
-export type ShakingBasis = 'modelled' | 'reported' | 'estimated' | 'rough';
+type ShakingBasis = 'modelled' | 'reported' | 'estimated' | 'rough';
 
 export interface Shaking {
   /** Modified Mercalli intensity, for comparisons only; the UI shows `level`. */

@@ -65,7 +65,7 @@ async function expandSheet(page: Page): Promise<void> {
 
 async function showSequence(page: Page): Promise<void> {
   await expandSheet(page);
-  await page.getByText(/^This is (a|the)/).evaluate(heading => heading.scrollIntoView());
+  await page.getByRole('button', { name: 'Replay on the globe' }).scrollIntoViewIfNeeded();
 }
 
 defineScene('event-felt-card', ({ page }) => openApp(page, { location: SENDAI }));

@@ -12,18 +12,17 @@ import { isDefaultDepth } from '@/domain/depthClass';
 import { getDistanceKm } from '@/domain/geodesy';
 import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatMagnitudeType } from '@/i18n/eventFormat';
 import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
-
-import { useOpenAgencyPage } from './useOpenAgencyPage';
 
 const MIN_EPICENTER_OFFSET_KM = 1;
 
 function ReportRow({ report, note }: { report: Report; note: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDepth } = useFormatters();
-  const openAgencyPage = useOpenAgencyPage();
+  const openUrl = useOpenUrl();
 
   const pageUrl = getAgencyPageUrl(report);
   const agency = t(`common.agency.${report.source}`);
@@ -40,7 +39,7 @@ function ReportRow({ report, note }: { report: Report; note: string }): ReactEle
       aria-label={joinDetails(agency, magnitude, magnitudeType, depth, subtitle)}
       title={agency}
       subtitle={subtitle}
-      onPress={pageUrl ? () => openAgencyPage(pageUrl) : undefined}
+      onPress={pageUrl ? () => openUrl(pageUrl) : undefined}
       trailing={
         <>
           <View style={styles.values}>

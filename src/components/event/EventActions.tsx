@@ -8,11 +8,11 @@ import { getAgencyPageUrl } from '@/domain/agencyPage';
 import type { Report } from '@/domain/quakeEvent';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatShareText } from '@/i18n/eventFormat';
 import { spacing } from '@/theme/tokens';
 
 import { useIsNarrowSheet } from './useIsNarrowSheet';
-import { useOpenAgencyPage } from './useOpenAgencyPage';
 
 interface EventActionsProps {
   report: Report;
@@ -23,7 +23,7 @@ export function EventActions({ report, onFlyToPress }: EventActionsProps): React
   const { t } = useTranslation();
   const { sharing } = useServices();
   const formatters = useFormatters();
-  const openAgencyPage = useOpenAgencyPage();
+  const openUrl = useOpenUrl();
   const showToast = useAppStore('toast', state => state.showToast);
   const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
   const isNarrow = useIsNarrowSheet();
@@ -50,7 +50,7 @@ export function EventActions({ report, onFlyToPress }: EventActionsProps): React
         <Button
           label={t('event.openAgencyPage')}
           variant={hasGlobe ? 'tonal' : 'filled'}
-          onPress={() => openAgencyPage(pageUrl)}
+          onPress={() => openUrl(pageUrl)}
           style={styles.pageButton}
         />
       )}

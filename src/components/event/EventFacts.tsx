@@ -18,7 +18,7 @@ function FactRow({ label, value }: { label: string; value: string }): ReactEleme
   return (
     <Card accessible aria-label={`${label}, ${value}`} style={styles.row}>
       <AppText color="secondaryText">{label}</AppText>
-      <AppText variant={isNarrow ? 'label' : 'row'} selectable>
+      <AppText variant={isNarrow ? 'label' : 'row'} selectable style={styles.value}>
         {value}
       </AppText>
     </Card>
@@ -60,4 +60,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.inner,
   },
+  value: { flexShrink: 1 },
 });

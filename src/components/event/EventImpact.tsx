@@ -5,7 +5,6 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Report } from '@/domain/quakeEvent';
 import { getReportedShaking } from '@/domain/shaking';
-import { formatNumber } from '@/i18n/textFormat';
 
 /** The felt reports and impact level from USGS, where they exist. */
 export function EventImpact({ report }: { report: Report }): ReactElement | null {
@@ -21,7 +20,7 @@ export function EventImpact({ report }: { report: Report }): ReactElement | null
       {feltReportCount !== null && (
         <Row
           icon="users"
-          title={t('event.feltReports.title')}
+          title={t('event.feltReports.title', { count: feltReportCount })}
           subtitle={
             reportedShaking
               ? t('event.feltReports.strongest', {
@@ -29,7 +28,6 @@ export function EventImpact({ report }: { report: Report }): ReactElement | null
                 })
               : t('event.feltReports.source')
           }
-          value={formatNumber(feltReportCount)}
         />
       )}
       {impactLevel !== null && (

@@ -9,7 +9,8 @@ import { layOutSequenceChart } from '@/domain/sequenceChart';
 import { getWallClockMs } from '@/domain/timeZone';
 import { useAppStore } from '@/hooks/useAppContext';
 import { formatMagnitude } from '@/i18n/textFormat';
-import { spacing } from '@/theme/tokens';
+import { ThemeContext, useTheme } from '@/theme/ThemeContext';
+import { fontScaleLimits, spacing } from '@/theme/tokens';
 
 import { SequenceChartLabels } from './SequenceChartLabels';
 import { SequenceChartMarks } from './SequenceChartMarks';
@@ -26,6 +27,7 @@ function SequencePlot({
   selectedEvent,
   width,
 }: SequenceChartProps & { width: number }): ReactElement {
+  const theme = useTheme();
   const timeZone = useAppStore('time', state => state.timeZone);
   const plotSize = { width, height: PLOT_HEIGHT };
   const layout = layOutSequenceChart(sequence, selectedEvent, plotSize);
@@ -34,13 +36,13 @@ function SequencePlot({
     toUtc: getWallClockMs(layout.timeRange.toUtc, timeZone),
   };
   return (
-    <>
+    <ThemeContext value={{ ...theme, maxFontScale: fontScaleLimits.compact }}>
       <View style={plotSize}>
         <SequenceChartMarks layout={layout} />
         <SequenceChartLabels layout={layout} />
       </View>
       <TimelineTickLabels range={wallClockRange} width={width} />
-    </>
+    </ThemeContext>
   );
 }
 

@@ -22,12 +22,7 @@ function PeakLabel({
   const position = { left: point.x - LABEL_WIDTH / 2, top: point.y - LABEL_HEIGHT - spacing.sm };
   return (
     <View style={[styles.label, position, isSelected && { backgroundColor: colors.accent }]}>
-      <AppText
-        variant="caption"
-        color={isSelected ? 'onAccent' : 'text'}
-        isCompact
-        style={styles.peakText}
-      >
+      <AppText variant="caption" color={isSelected ? 'onAccent' : 'text'} style={styles.peakText}>
         {formatMagnitude(point.event.magnitude)}
       </AppText>
     </View>
@@ -42,7 +37,7 @@ export function SequenceChartLabels({ layout }: { layout: SequenceChartLayout })
     <>
       {gridLines.map(({ magnitude, y }) => (
         <View key={magnitude} style={[styles.label, { left: width, top: y - LABEL_HEIGHT / 2 }]}>
-          <AppText variant="caption" color="secondaryText" isCompact>
+          <AppText variant="caption" color="secondaryText">
             {t('event.magnitude', { magnitude })}
           </AppText>
         </View>

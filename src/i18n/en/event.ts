@@ -32,7 +32,6 @@ export const event = {
   },
   flyTo: 'Fly to',
   openAgencyPage: 'Open agency page',
-  openAgencyPageFailed: 'The agency’s page could not be opened.',
   share: 'Share',
   shareFailed: 'Sharing is not available right now.',
   shareHeadline: '{{kind}}: M{{magnitude}}, {{place}}',
@@ -59,8 +58,9 @@ export const event = {
     defaultDepth: 'A depth of {{depth}} is often an agency’s default, not a measurement.',
   },
   feltReports: {
-    title: 'Felt reports',
-    strongest: 'Strongest sent to USGS: {{strength}}',
+    title_one: '{{count, number}} felt report',
+    title_other: '{{count, number}} felt reports',
+    strongest: 'Strongest shaking reported: {{strength}}',
     source: 'Sent to USGS by the public',
   },
   impact: {

@@ -1,8 +1,8 @@
 export const sequence = {
   role: {
-    foreshock: 'This is a foreshock',
-    mainshock: 'This is the mainshock',
-    aftershock: 'This is an aftershock',
+    foreshock: 'This was a foreshock',
+    mainshock: 'This is the mainshock so far',
+    aftershock: 'This was an aftershock',
   },
   foreshockCount_one: '{{count, number}} foreshock',
   foreshockCount_other: '{{count, number}} foreshocks',

@@ -110,7 +110,7 @@ describe('other fields', () => {
     [{ depthKm: 10 }, /^A depth of 10 km is often an agency’s default/],
     [{ kind: 'explosion' }, /^Explosion/],
     [{ kind: 'landslide' }, /^Landslide/],
-    [{ feltReportCount: 1860 }, '1,860'],
+    [{ feltReportCount: 1860 }, '1,860 felt reports'],
     [{ impactLevel: 'orange' }, 'Orange impact level'],
     [{ reviewStatus: 'automatic' }, 'Only report · automatic'],
     [{ modelledIntensity: 7.2 }, 'Very strong'],

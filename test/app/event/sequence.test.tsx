@@ -22,9 +22,9 @@ async function openSequence(report, tier = 'free') {
 }
 
 it.each([
-  ['This is a foreshock', foreshock],
-  ['This is the mainshock', mainshock],
-  ['This is an aftershock', aftershock],
+  ['This was a foreshock', foreshock],
+  ['This is the mainshock so far', mainshock],
+  ['This was an aftershock', aftershock],
 ])('says "%s"', async (name, report) => {
   await openSequence(report);
 
