@@ -16,7 +16,8 @@ body,
   position: relative;
   display: flex;
   height: 100%;
-  overflow: hidden;
+  /* Unlike `hidden`, this cannot be scrolled by focusing the lower part of a half-open sheet. */
+  overflow: clip;
   user-select: none;
 }
 

@@ -145,7 +145,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1 },
   fill: { flex: 1 },
   // Extends below the window, which hides the bottom corners and covers the spring's overshoot.
