@@ -2,14 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { HelpTopic } from '@/components/alerts/HelpTopic';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
+import { TopicRow } from '@/components/ui/TopicRow';
 import { useServices } from '@/hooks/useAppContext';
+import type { alertsHelp } from '@/i18n/en/alertsHelp';
 import type { ScreenProps } from '@/navigation/routes';
+
+interface HelpTopicProps {
+  icon: IconName;
+  topic: keyof typeof alertsHelp.topics;
+}
+
+function HelpTopic({ icon, topic }: HelpTopicProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TopicRow
+      icon={icon}
+      title={t(`alertsHelp.topics.${topic}.title`)}
+      body={t(`alertsHelp.topics.${topic}.text`)}
+    />
+  );
+}
 
 export function AlertsHelpScreen({ navigation }: ScreenProps<'AlertsHelp'>): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { loadCities } from '@/data/cities';
-import { createSavedLocation } from '@/domain/savedLocation';
 import { DAY_MS } from '@/domain/time';
 
 import { lowerRuleMagnitude, openAlerts, openRuleEditor } from '../support/alertScreens';
@@ -61,7 +59,7 @@ describe('a new rule', () => {
 
     await pressControl('radio', 'Near me');
 
-    expect(screen.getByRole('radio', { name: 'Near me' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Near me, 300 km' })).toBeChecked();
   });
 
   it('can watch a region on the free tier', async () => {
@@ -76,14 +74,15 @@ describe('a new rule', () => {
   });
 
   it('watches the saved location that is added while it is edited', async () => {
-    const savedLocation = createSavedLocation(loadCities()[0]);
-    const { stores } = await openRuleEditor();
+    await openRuleEditor();
 
     await pressControl('radio', 'Near a saved place');
-    await act(() => stores.savedLocations.getState().addLocation(savedLocation));
+    await pressButton('Add a place');
+    await enterText('Search for a city', 'Tokyo');
+    await pressButton(/^Tokyo/);
     await saveAs('Family');
 
-    expect(await screen.findByText(`M5.0+ within 300 km of ${savedLocation.name}`)).toBeVisible();
+    expect(await screen.findByText('M5.0+ within 300 km of Tokyo')).toBeVisible();
   });
 
   it('takes its radius in miles when the user does', async () => {

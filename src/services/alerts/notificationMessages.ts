@@ -35,13 +35,12 @@ function formatAlertDistance(
   if (!origin) {
     return null;
   }
-  const offset = {
+  const centerName = area.kind === 'circle' ? area.centerName : null;
+  return i18n.t('event.distance.fromLocation', {
     distance: context.formatters.formatDistance(getDistanceKm(origin, report)),
     direction: getCompassPoint(getBearingDegrees(origin, report)),
-  };
-  return area.kind === 'circle' && area.centerName !== null
-    ? i18n.t('notifications.fromPlace', { ...offset, name: area.centerName })
-    : i18n.t('notifications.fromUser', offset);
+    name: centerName ?? i18n.t('notifications.user'),
+  });
 }
 
 export function createAlertMessage(
