@@ -99,7 +99,7 @@ describe('the caption', () => {
     ['They trace the Nazca Plate as it sinks east from the Peru–Chile Trench.', SLAB_REPORTS],
     ['2 of them are more than 70 km deep.', [createSlabReport(10, 1), ...SLAB_REPORTS.slice(0, 2)]],
     ['All are shallow, within 70 km of the surface.', [createSlabReport(10, 1)]],
-    ['No earthquakes were recorded in this slice. Try Tonga, Japan or Chile.', []],
+    ['USGS recorded none in this slice. Try Tonga, Japan or Chile.', []],
   ])('says "%s" when the events show it', async (expectedCaption, reports) => {
     await launchOverChile(reports);
 
@@ -172,7 +172,7 @@ describe('loading the year', () => {
 
     await pressButton('Depth view');
 
-    expect(await screen.findByText(/this shows cached earthquakes/)).toBeVisible();
+    expect(await screen.findByText(/Showing cached earthquakes/)).toBeVisible();
     expect(screen.getAllByTestId('marker')).toHaveLength(1);
   });
 

@@ -46,7 +46,7 @@ export function PlaybackCaption({
       <EventCard
         event={event}
         title={formatPlace(event.place)}
-        detail={joinDetails(player.hasEnded && t('playback.strongest'), time)}
+        detail={joinDetails(player.hasEnded && t('globe.strongest'), time)}
       />
     </GlassPanel>
   );

@@ -1,11 +1,13 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 import { EmptyTimeline } from './EmptyTimeline';
@@ -35,6 +37,7 @@ export function PlaybackPanel({
   onWindowSelect,
 }: PlaybackPanelProps): ReactElement {
   const { t } = useTranslation();
+  const { formatPlace } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const closePicker = useCallback(() => setIsPickerOpen(false), []);
@@ -51,9 +54,11 @@ export function PlaybackPanel({
     onWindowSelect(selectedWindow);
   }
 
-  function goToEvent({ timeUtc, latitude, longitude }: QuakeEvent): void {
+  function goToEvent({ timeUtc, latitude, longitude, magnitude, place }: QuakeEvent): void {
     player.seekToTime(timeUtc);
     controller?.flyTo({ target: { latitude, longitude } });
+    const magnitudeLabel = t('common.magnitudeLabel', { magnitude: formatMagnitude(magnitude) });
+    AccessibilityInfo.announceForAccessibility(joinDetails(magnitudeLabel, formatPlace(place)));
   }
 
   if (isPickerOpen) {

@@ -9,6 +9,7 @@ import { radii, sizes } from '@/theme/tokens';
 
 const MAIN_BUTTON_SIZE = 56;
 const ICON_SIZE = 24;
+const ICON_STROKE_WIDTH = 2.25;
 
 // Feather has these symbols only as outlines.
 const ICON_PATHS = {
@@ -47,7 +48,7 @@ export function TransportButton({
           d={ICON_PATHS[action]}
           fill={action === 'replay' ? 'none' : iconColor}
           stroke={iconColor}
-          strokeWidth={2.25}
+          strokeWidth={ICON_STROKE_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -3,7 +3,7 @@ import type { Coordinates } from '../geodesy';
 export const DEPTH_PRESETS = ['tonga', 'japan', 'chile'] as const;
 export type DepthPreset = (typeof DEPTH_PRESETS)[number];
 
-/** The point on each trench where a year of USGS events outlines the slab most completely. */
+/** A point on each trench where a year of USGS events outlines the slab clearly. */
 export const DEPTH_PRESET_TARGETS: Record<DepthPreset, Coordinates> = {
   tonga: { latitude: -22.6, longitude: -174.3 },
   japan: { latitude: 35.3, longitude: 142.2 },

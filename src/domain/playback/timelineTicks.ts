@@ -30,6 +30,9 @@ const TICK_INTERVALS = [
   ...createIntervals('year', [1, 5, 20, 30, 50]),
 ];
 
+/** As a fraction of the shortest allowed distance between ticks. */
+const END_MARGIN_RATIO = 0.25;
+
 /** The last round multiple of `interval` at or before `time`, such as 06:00 or 1920. */
 function floorToInterval(time: Dayjs, { unit, count }: TickInterval): Dayjs {
   const excessCount = unit === 'day' ? 0 : time.get(unit) % count;
@@ -46,7 +49,7 @@ export function getTimelineTicks(range: TimeRange, maxTickCount: number): Timeli
   const interval =
     TICK_INTERVALS.find(({ unit, count }) => end.diff(start, unit, true) / count <= maxTickCount) ??
     TICK_INTERVALS[TICK_INTERVALS.length - 1];
-  const marginFraction = 0.25 / maxTickCount;
+  const marginFraction = END_MARGIN_RATIO / maxTickCount;
 
   const timesUtc: number[] = [];
   let tick = floorToInterval(start, interval);

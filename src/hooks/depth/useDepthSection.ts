@@ -6,7 +6,7 @@ import { buildDepthSection, getSearchSlice, type DepthSection } from '@/domain/d
 import { getSliceBox } from '@/domain/depthSlice';
 import type { Coordinates } from '@/domain/geodesy';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
-import { getWindowRange } from '@/domain/playback/playbackWindow';
+import { YEAR_MS } from '@/domain/time';
 import { useStores } from '@/hooks/useAppContext';
 import { useRangeLoader } from '@/hooks/useRangeLoader';
 
@@ -31,8 +31,10 @@ export function useDepthSection(target: Coordinates): DepthSectionState {
   const [yearSection, setYearSection] = useState<DepthSection | null>(null);
 
   async function loadYear(): Promise<void> {
+    const nowMs = catalog.getState().getNowMs();
     const loadedRange = await startLoad(target, {
-      ...getWindowRange('year', catalog.getState().getNowMs()),
+      fromUtc: nowMs - YEAR_MS,
+      toUtc: nowMs,
       minMagnitude: MIN_MAGNITUDE,
       sources: ['US'],
       box: getSliceBox(getSearchSlice(crossing)),

@@ -7,13 +7,13 @@ export const depth = {
   periods: { year: 'Past year', cache: 'Past 30 days' },
   maxDepth: 'down to {{depth}}',
   loading: 'Loading the past year…',
-  failed: 'Couldn’t load the past year, so this shows cached earthquakes.',
+  failed: 'Can’t reach USGS. Showing cached earthquakes.',
   captions: {
     slab: 'They trace the {{plate}} Plate as it sinks {{direction}} from the {{boundary}}.',
     mixed_one: '{{count, number}} is more than {{depth}} deep.',
     mixed_other: '{{count, number}} of them are more than {{depth}} deep.',
     shallow: 'All are shallow, within {{depth}} of the surface.',
-    empty: 'No earthquakes were recorded in this slice. Try Tonga, Japan or Chile.',
+    empty: 'USGS recorded none in this slice. Try Tonga, Japan or Chile.',
   },
   directions: {
     N: 'north',

@@ -5,7 +5,6 @@ export const playback = {
   playedCount_other: '{{played, number}} of {{count, number}} earthquakes',
   scrubber: 'Timeline',
   goToEvent: 'Go to magnitude {{magnitude}}, {{place}}',
-  strongest: 'Strongest',
   transport: {
     play: 'Play',
     pause: 'Pause',
