@@ -2,11 +2,12 @@ import { expect, type Page } from '@playwright/test';
 
 import { loadPlateBoundaries } from '@/data/plateBoundaries';
 import type { Coordinates } from '@/domain/geodesy';
+import { MIN_DISTANCE_KM } from '@/globe/camera/cameraPose';
 import { projectCoordinates, unprojectPoint } from '@/globe/camera/projection';
 
 import { test } from './support/fixtures';
 import { openApp } from './support/openApp';
-import { captureGlobePixels, type Pixel, type Point } from './support/pixels';
+import { captureGlobePixels, filterByColor, type Pixel, type Point } from './support/pixels';
 
 const FIJI = { latitude: -17, longitude: 179 };
 const WHOLE_EARTH_DISTANCE_KM = 40_000;
@@ -16,14 +17,14 @@ const BOUNDARY_POSITIONS = loadPlateBoundaries().flatMap(boundary => boundary.co
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-async function moveCamera(page: Page, target: Coordinates, distanceKm: number) {
+async function moveCamera(page: Page, target: Coordinates, distanceKm: number, tiltDegrees = 0) {
   const { pose, insets } = await page.evaluate(
     destination => {
       const globe = window.preview.stores.globe.getState();
       globe.controller!.flyTo(destination);
       return { pose: globe.controller!.getCameraPose(), insets: globe.insets };
     },
-    { target, distanceKm },
+    { target, distanceKm, tiltDegrees },
   );
   return { pose, viewport: { ...page.viewportSize()!, insets } };
 }
@@ -118,5 +119,17 @@ test('land and sea show while their tiles are still loading', async ({ page, age
       return ['red', 'green', 'blue'][rgb.indexOf(Math.max(...rgb))];
     });
     expect(strongestChannels).toEqual(['green', 'blue']);
+  }).toPass();
+});
+
+test('raised terrain reaches the bottom of a landscape screen', async ({ page, agencyUrl }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, { agencyUrl, tier: 'pro' });
+
+  const { viewport } = await moveCamera(page, { latitude: 35, longitude: 85 }, MIN_DISTANCE_KM, 70);
+
+  await expect(async () => {
+    const bottomRow = (await captureGlobePixels(page)).slice(-viewport.width);
+    expect(filterByColor(bottomRow, '#000000')).toHaveLength(0);
   }).toPass();
 });

@@ -1,6 +1,6 @@
 import type { Position } from '@/domain/mapFeatures';
 
-export interface FaultTrace {
+interface FaultTrace {
   name: string;
   positions: readonly Position[];
 }

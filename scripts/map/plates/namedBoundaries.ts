@@ -1,6 +1,6 @@
 import type { BoundingBox } from '@/domain/boundingBox';
 
-export interface NamedBoundary {
+interface NamedBoundary {
   name: string;
   /** Pairs of plate codes, in any order. In "PA>OK", PA subducts beneath OK. */
   platePairs: readonly string[];

@@ -21,8 +21,10 @@ const TILE_SELECTION_INTERVAL_MS = 130;
 const GRID_COLUMN_COUNT = 48;
 const GRID_ROW_COUNT = 96;
 /** In clip space. The grid reaches below the screen, since raised terrain pulls its rows up. */
-const GRID_BOTTOM_MARGIN = 0.5;
+const GRID_BOTTOM_MARGIN = 0.4;
 const GRID_SIDE_MARGIN = 0.04;
+/** Low enough to stay off a landscape screen at the closest, most tilted view of Tibet. */
+const GRID_LAST_ROW_Y = -3;
 
 const MIPMAPPED: TextureParameters = { generateMipmaps: true, minFilter: LinearMipmapLinearFilter };
 const BASE_ANISOTROPY = 4;
@@ -32,7 +34,11 @@ function createScreenGrid(): PlaneGeometry {
   const width = 2 + 2 * GRID_SIDE_MARGIN;
   const height = width + GRID_BOTTOM_MARGIN;
   const grid = new PlaneGeometry(width, height, GRID_COLUMN_COUNT, GRID_ROW_COUNT);
-  return grid.deleteAttribute('normal').translate(0, -GRID_BOTTOM_MARGIN / 2, 0);
+  const positions = grid.translate(0, -GRID_BOTTOM_MARGIN / 2, 0).getAttribute('position');
+  for (let index = positions.count - GRID_COLUMN_COUNT - 1; index < positions.count; index++) {
+    positions.setY(index, GRID_LAST_ROW_Y);
+  }
+  return grid;
 }
 
 /** The Earth, its atmosphere and the stars. It also drives `cutaway`. */

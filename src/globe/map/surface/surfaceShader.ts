@@ -22,7 +22,8 @@ import { projectToClip } from '../../shaders/screenSpace';
 import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
 import { applyAtmosphere, getHaloColor } from './atmosphereShader';
-import { getMapFootprint, sampleImagery, type Imagery } from './imageryShader';
+import { sampleImagery, type Imagery } from './imageryShader';
+import { getMapFootprint } from './mapFootprint';
 import { getStarColor } from './starShader';
 import { castViewRay, type ViewRay } from './viewRay';
 

@@ -37,7 +37,7 @@ interface TextBatchOptions {
   isOnSurface: boolean;
 }
 
-export interface TextBatch {
+interface TextBatch {
   mesh: OverlayMesh;
   /** Replaces all labels, at full opacity. */
   setLabels(labels: readonly TextLabel[]): void;

@@ -2,7 +2,7 @@ import { loadGlyphMetrics, type Glyph } from '@/data/glyphMetrics';
 
 export type TextAlignment = 'left' | 'center' | 'right';
 
-export interface PositionedGlyph {
+interface PositionedGlyph {
   glyph: Glyph;
   penXEm: number;
   baselineYEm: number;
@@ -15,7 +15,7 @@ export interface TextLayout {
 }
 
 /** The fraction of a line's width that lies to the left of its origin. */
-export const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = {
+const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = {
   left: 0,
   center: 0.5,
   right: 1,
