@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -17,9 +18,11 @@ const BENEFITS = [
 
 export function BenefitList(): ReactElement {
   const { t } = useTranslation();
+  // In landscape the column runs under the notch, so that the artwork reaches the edge.
+  const paddingHorizontal = Math.max(spacing.lg, useSafeAreaInsets().left);
 
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={[styles.list, { paddingHorizontal }]}>
       {BENEFITS.map(({ key, icon }) => (
         <View key={key} role="listitem" style={styles.benefit}>
           <Icon name={icon} />
@@ -33,7 +36,7 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { maxWidth: '100%', alignSelf: 'center', gap: spacing.md, padding: spacing.lg },
+  list: { maxWidth: '100%', alignSelf: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flexShrink: 1 },
 });

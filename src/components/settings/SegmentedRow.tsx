@@ -23,7 +23,9 @@ export function SegmentedRow<Value extends string>({
   return (
     <View style={[styles.row, { backgroundColor: colors.group }]}>
       <Icon name={icon} />
-      <AppText variant="row">{controlProps.label}</AppText>
+      <AppText variant="row" style={styles.label}>
+        {controlProps.label}
+      </AppText>
       <View style={styles.control}>
         <SegmentedControl {...controlProps} />
       </View>
@@ -42,5 +44,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.inner,
   },
+  label: { paddingVertical: spacing.sm },
   control: { width: '62%', maxWidth: MAX_CONTROL_WIDTH, marginLeft: 'auto' },
 });
