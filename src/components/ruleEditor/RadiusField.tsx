@@ -14,8 +14,8 @@ import { spacing } from '@/theme/tokens';
 import type { RuleForm } from './useRuleForm';
 
 const RADIUS_PRESETS: Record<DistanceUnit, number[]> = {
-  km: [100, 300, 500, 1000],
-  mi: [50, 100, 250, 500],
+  km: [100, 300, 1000],
+  mi: [50, 200, 500],
 };
 
 export function RadiusField({ form }: { form: RuleForm }): ReactElement {

@@ -4,7 +4,7 @@ import type { Region } from '../mapFeatures';
 import type { SavedLocation } from '../savedLocation';
 import type { RuleCriteria } from './alertRule';
 
-export interface CircleArea {
+interface CircleArea {
   kind: 'circle';
   center: Coordinates;
   /** The saved location's name, or null when `center` is the user's position. */

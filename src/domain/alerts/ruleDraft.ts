@@ -42,7 +42,7 @@ export interface DraftErrors {
   quietEnd?: 'timeInvalid' | 'timesEqual';
 }
 
-export function getRadiusInUnit(radiusKm: number, unit: DistanceUnit): number {
+function getRadiusInUnit(radiusKm: number, unit: DistanceUnit): number {
   return Math.round(convertFromKm(radiusKm, unit));
 }
 

@@ -2,7 +2,7 @@ export const ruleEditor = {
   newTitle: 'New alert',
   editTitle: 'Edit alert',
   save: 'Save alert',
-  name: { label: 'Name', placeholder: 'Home, Family, The big ones…' },
+  name: { label: 'Name', placeholder: 'Home, Family…' },
   magnitude: {
     title: 'Magnitude',
     thumb: 'Minimum magnitude',
