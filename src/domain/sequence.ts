@@ -58,14 +58,20 @@ function isInsideTimeWindow(
 
 /** Strongest first, then earliest first. A bucket sort needs far fewer comparator calls. */
 function* sortEarthquakes(events: readonly QuakeEvent[]): Steps<QuakeEvent[]> {
-  const bucketsByTenth: QuakeEvent[][] = [];
+  const buckets = new Map<number, QuakeEvent[]>();
   yield* forEachInSteps(events, event => {
-    if (event.kind === 'earthquake') {
-      (bucketsByTenth[Math.round(event.magnitude * 10)] ??= []).push(event);
+    if (event.kind !== 'earthquake') {
+      return;
+    }
+    const bucket = buckets.get(event.magnitude);
+    if (bucket) {
+      bucket.push(event);
+    } else {
+      buckets.set(event.magnitude, [event]);
     }
   });
-  return bucketsByTenth
-    .reverse()
+  return Array.from(buckets.values())
+    .sort((first, second) => second[0].magnitude - first[0].magnitude)
     .flatMap(bucket => bucket.sort((first, second) => first.timeUtc - second.timeUtc));
 }
 

@@ -21,22 +21,27 @@ export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactEle
 
   const { event, savedLocation, distanceKm } = feltEvent;
   const shaking = formatShaking(feltEvent.shaking);
-  const distance = formatDistance(distanceKm);
   const title = savedLocation
     ? t('shaking.atLocation', { shaking, name: savedLocation.name })
     : t('shaking.atUserShort', { shaking });
   const detail = joinDetails(
-    t(`shaking.basis.${feltEvent.shaking.basis}`),
+    t(
+      feltEvent.shaking.basis === 'rough' ? 'shaking.roughAbbreviation' : 'shaking.basis.estimated',
+    ),
     formatTimeAgo(event.timeUtc, nowMs),
-    savedLocation
-      ? t('shaking.distanceFromLocation', { distance, name: savedLocation.name })
-      : t('formats.distanceAway', { distance }),
+    t('formats.distanceAway', { distance: formatDistance(distanceKm) }),
   );
 
   return (
     <View style={styles.row}>
       <View style={styles.card}>
-        <EventCard event={event} title={title} detail={detail} testID="felt-event" />
+        <EventCard
+          event={event}
+          title={title}
+          detail={detail}
+          hasChevron={false}
+          testID="felt-event"
+        />
       </View>
       <IconButton
         icon="life-buoy"

@@ -14,11 +14,18 @@ interface EventCardProps {
   event: QuakeEvent;
   title: string;
   detail: string;
+  hasChevron?: boolean;
   testID?: string;
 }
 
 /** A `PanelCard` that opens the sheet of `event`. */
-export function EventCard({ event, title, detail, testID }: EventCardProps): ReactElement {
+export function EventCard({
+  event,
+  title,
+  detail,
+  hasChevron = true,
+  testID,
+}: EventCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const magnitudeLabel = t('common.magnitudeLabel', {
@@ -34,7 +41,7 @@ export function EventCard({ event, title, detail, testID }: EventCardProps): Rea
         leading={<MagnitudeBadge magnitude={event.magnitude} />}
         title={title}
         detail={detail}
-        trailing={<Icon name="chevron-right" size={18} color="secondaryText" />}
+        trailing={hasChevron && <Icon name="chevron-right" size={18} color="secondaryText" />}
       />
     </ScalePressable>
   );

@@ -23,10 +23,10 @@ export const shaking = {
     estimated: 'estimated',
     rough: 'rough est.',
   },
+  roughAbbreviation: 'Rough est.',
   peak: 'Peak shaking',
   atUser: '{{shaking}} where you are',
   atUserShort: '{{shaking}} here',
   atLocation: '{{shaking}} in {{name}}',
-  distanceFromLocation: '{{distance}} from {{name}}',
   footnote: 'Soft ground can shake much harder than estimated.',
 } as const;

@@ -29,6 +29,15 @@ describe('Fly to', () => {
     expect(stores.globe.getState().selectedEvent.id).toBe('us:listed');
   });
 
+  it('never zooms out', async () => {
+    const { stores } = await renderEventSheet();
+    await act(() => stores.globe.getState().controller.flyTo({ distanceKm: 900 }));
+
+    await pressButton('Fly to');
+
+    expect(stores.globe.getState().idlePose.distanceKm).toBe(900);
+  });
+
   it('is absent on a phone that cannot draw the globe', async () => {
     const { stores } = await renderEventSheet();
 

@@ -57,7 +57,12 @@ describe('an open sheet', () => {
 });
 
 describe('an event older than the cache', () => {
-  const report = createReport({ magnitude: 7.7, timeUtc: NOW_UTC - 200 * DAY_MS });
+  const report = createReport({
+    magnitude: 7.7,
+    latitude: -23,
+    longitude: -71,
+    timeUtc: NOW_UTC - 200 * DAY_MS,
+  });
 
   it('opens from a custom range', async () => {
     const { stores } = await renderApp({ reports: [report], tier: 'pro' });

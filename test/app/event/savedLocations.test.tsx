@@ -128,8 +128,6 @@ describe('events', () => {
 
     await saveLocations(stores, [TOKYO]);
 
-    expect(screen.getByTestId('felt-event')).toHaveAccessibleName(
-      /shaking in Tokyo · Roughly estimated/,
-    );
+    expect(screen.getByTestId('felt-event')).toHaveAccessibleName(/shaking in Tokyo · Rough est/);
   });
 });
