@@ -22,7 +22,7 @@ export interface DepthSlice {
 }
 
 /** Surface distances from a slice's centre, facing along its strike. */
-export interface SliceOffset {
+interface SliceOffset {
   /** Positive to the right. */
   acrossKm: number;
   /** Positive ahead. */

@@ -59,5 +59,5 @@ export function ModeTopBar({
 const styles = StyleSheet.create({
   heading: { flex: 1, maxWidth: MAX_HEADING_WIDTH },
   headingAbovePanel: { marginRight: 'auto' },
-  texts: { flex: 1, paddingHorizontal: spacing.xs },
+  texts: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs },
 });

@@ -21,7 +21,7 @@ const MIN_TARGET_DEPTH_KM = 10;
 const RULER_WIDTH_RATIO = 0.13;
 const MARGIN_RATIO = 0.14;
 
-export interface DepthFraming {
+interface DepthFraming {
   target: Coordinates;
   targetDepthKm: number;
   headingDegrees: number;

@@ -3,7 +3,7 @@ import { convertFromKm, convertToKm, type DistanceUnit } from '../units';
 const RULER_STEPS = [20, 50, 100];
 const MAX_INTERVAL_COUNT = 5;
 
-export interface RulerTick {
+interface RulerTick {
   /** A round number in the ruler's unit. */
   depth: number;
   depthKm: number;
