@@ -22,6 +22,7 @@ export interface RegionResult extends RegionActivity {
 interface SearchState {
   /** `suggestions`: the query is blank, and `regions` are the most active ones. */
   status: 'indexing' | 'suggestions' | 'results';
+  correction?: string | null;
   regions: readonly RegionResult[];
   events: readonly QuakeEvent[];
 }
@@ -52,12 +53,12 @@ export function useSearch(query: string): SearchState {
     if (isBlank || !index) {
       return null;
     }
-    const { regionMatches, events } = searchCatalog(index, query);
+    const { correction, regionMatches, events } = searchCatalog(index, query);
     const regions = regionMatches.map(({ region, cityName }) => ({
       cityName,
       ...getRegionActivity(region, worldwideEvents),
     }));
-    return { regions, events };
+    return { correction, regions, events };
   }, [isBlank, index, query, worldwideEvents]);
 
   if (results) {

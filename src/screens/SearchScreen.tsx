@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { EventRow, EventRowSkeleton } from '@/components/events/EventRow';
 import { NoSearchResults } from '@/components/search/NoSearchResults';
 import { RegionResults } from '@/components/search/RegionResults';
+import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -26,7 +27,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   const [text, setText] = useState('');
   // The field shows each keystroke before the results for it are computed.
   const query = useDeferredValue(text);
-  const { status, regions, events } = useSearch(query);
+  const { status, correction, regions, events } = useSearch(query);
   const listProps = useSearchListProps<QuakeEvent>(query);
   const isRangeLoaded = useAppStore('customRange', state => state.status === 'loaded');
   const isEmpty = regions.length === 0 && events.length === 0;
@@ -69,6 +70,11 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       {status === 'results' && isEmpty && (
         <NoSearchResults query={query} onClear={() => setText('')} />
       )}
+      {correction && !isEmpty && (
+        <AppText color="secondaryText" style={styles.correction}>
+          {t('search.correction', { correction })}
+        </AppText>
+      )}
       {regions.length > 0 && (
         <RegionResults
           title={t(status === 'results' ? 'search.regions' : 'search.mostActive')}
@@ -104,5 +110,6 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  correction: { marginBottom: -spacing.md },
   header: { gap: spacing.xl, paddingVertical: spacing.sm },
 });

@@ -2,8 +2,8 @@ import Fuse from 'fuse.js';
 
 export const MAX_QUERY_LENGTH = 60;
 
-/** One edit in three characters. */
-const MAX_EDIT_RATIO = 0.34;
+/** Allows one edit in a word of 4 to 6 letters, and two in a word of 7 to 9. */
+const MAX_EDIT_RATIO = 0.3;
 const MIN_CORRECTED_WORD_LENGTH = 4;
 
 /** Joins normalized `terms` with a space before every word, as `createTextMatcher` expects. */

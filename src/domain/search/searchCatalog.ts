@@ -20,7 +20,7 @@ interface IndexedEvent {
   namedRegion: Region | undefined;
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   regionIndex: RegionIndex;
   entries: readonly IndexedEvent[];
   /** Distinct places. Text is matched against these, which are far fewer than the events. */
@@ -29,7 +29,9 @@ export interface SearchIndex {
   vocabulary: readonly string[];
 }
 
-export interface SearchResults {
+interface SearchResults {
+  /** The words that were searched for, when spelling correction changed any. */
+  correction: string | null;
   regionMatches: RegionMatch[];
   /** In the order of the index. */
   events: QuakeEvent[];
@@ -96,10 +98,11 @@ function matchEvents(index: SearchIndex, normalizedQuery: string): IndexedEvent[
 export function searchCatalog(index: SearchIndex, query: string): SearchResults {
   const normalizedQuery = removeStopWords(normalizeSearchText(query));
   if (normalizedQuery === '') {
-    return { regionMatches: [], events: [] };
+    return { correction: null, regionMatches: [], events: [] };
   }
   const correctedQuery = correctSpelling(normalizedQuery, index.vocabulary);
   return {
+    correction: correctedQuery === normalizedQuery ? null : correctedQuery,
     regionMatches: matchRegions(index.regionIndex, correctedQuery).slice(0, MAX_REGION_MATCH_COUNT),
     events: matchEvents(index, correctedQuery).map(entry => entry.event),
   };

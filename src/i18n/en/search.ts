@@ -1,6 +1,7 @@
 export const search = {
   field: 'Search places and regions',
   placeholder: 'Place or region',
+  correction: 'Showing results for “{{correction}}”',
   mostActive: 'Most active',
   regions: 'Regions',
   earthquakes: 'Earthquakes',
