@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, type TimeRange } from './time';
 
 export const PERIODS = ['1h', '24h', '7d', '30d', 'custom'] as const;
 export type Period = (typeof PERIODS)[number];
-export type RelativePeriod = Exclude<Period, 'custom'>;
+type RelativePeriod = Exclude<Period, 'custom'>;
 
 const PERIOD_DURATIONS_MS: Record<RelativePeriod, number> = {
   '1h': HOUR_MS,

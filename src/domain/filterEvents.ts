@@ -12,7 +12,7 @@ import { countEventsAfter, type QuakeEvent, type Source } from './quakeEvent';
 import type { TimeRange } from './time';
 
 /** The filter's period and region, resolved by the caller. */
-export interface FilterBounds {
+interface FilterBounds {
   timeRange: TimeRange;
   box: BoundingBox | null;
 }

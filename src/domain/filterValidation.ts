@@ -18,7 +18,7 @@ const MAX_PRESET_NAME_LENGTH = 40;
 const MAX_CUSTOM_RANGE_MS = MAX_CUSTOM_RANGE_DAYS * DAY_MS + HOUR_MS;
 
 export type MagnitudeRangeError = 'magnitudeOutOfScale' | 'magnitudeOrder';
-export type DateRangeError = 'dateMissing' | 'dateOrder' | 'dateRangeTooLong';
+type DateRangeError = 'dateMissing' | 'dateOrder' | 'dateRangeTooLong';
 export type FilterError = MagnitudeRangeError | DateRangeError | 'depthOrder' | 'sourceMissing';
 export type PresetNameError = 'nameMissing' | 'nameTooLong' | 'nameDuplicate';
 

@@ -19,7 +19,7 @@ export type ProFeature =
   | 'lowAlertMagnitude'
   | 'noAds';
 
-export interface TierLimits {
+interface TierLimits {
   refreshIntervalMs: number;
   maxRuleCount: number;
   minRuleMagnitude: number;

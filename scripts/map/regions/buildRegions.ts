@@ -32,7 +32,7 @@ interface CodedProvinceProperties extends ProvinceProperties {
   type_en: string;
 }
 
-export interface RegionSources {
+interface RegionSources {
   /** Natural Earth's 1:10m countries, and states and provinces. */
   countriesPath: string;
   provincesPath: string;

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useActiveFilter } from '@/hooks/useActiveFilter';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
@@ -27,6 +28,24 @@ function LoadProgress({ label, progress }: { label: string; progress: number }):
   );
 }
 
+function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('filters.dates.failed'));
+  return (
+    <Card style={styles.failure}>
+      <View accessible role="alert" style={styles.label}>
+        <AppText variant="row" isCompact>
+          {t('filters.dates.failed')}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" isCompact>
+          {t('filters.dates.failedMessage')}
+        </AppText>
+      </View>
+      <Button variant="filled" label={t('common.retry')} onPress={onRetry} />
+    </Card>
+  );
+}
+
 /** Shown while the filter's period is incomplete: its progress, or its failure with Retry. */
 export function FilterLoadStatus(): ReactElement | null {
   const { t } = useTranslation();
@@ -35,14 +54,7 @@ export function FilterLoadStatus(): ReactElement | null {
   const backfillProgress = useAppStore('catalog', state => state.backfillProgress);
 
   if (status === 'failed') {
-    return (
-      <Banner
-        icon="cloud-off"
-        title={t('filters.dates.failed')}
-        message={t('filters.dates.failedMessage')}
-        action={{ label: t('common.retry'), onPress: retryLoad }}
-      />
-    );
+    return <LoadFailure onRetry={retryLoad} />;
   }
   if (status === 'loading') {
     return <LoadProgress label={t('filters.dates.loading')} progress={progress} />;
@@ -55,6 +67,12 @@ export function FilterLoadStatus(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  failure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
 });

@@ -49,7 +49,7 @@ function toDay(date: DateType): number | null {
  */
 export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): ReactElement {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const rowHeight = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_ROW_HEIGHT : sizes.touchTarget;
   const [initialDate] = useState(() => dayjs.utc(days?.firstDay ?? maxDay));
 
@@ -77,7 +77,7 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
       containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * rowHeight}
       components={COMPONENTS}
       style={styles.calendar}
-      styles={createCalendarStyles(colors)}
+      styles={createCalendarStyles(colors, fontScale)}
       onChange={handleChange}
     />
   );

@@ -1,11 +1,36 @@
+import type { TextStyle } from 'react-native';
 import type { DatePickerBaseProps } from 'react-native-ui-datepicker';
 
 import type { ThemeColors } from '@/theme/themes';
-import { opacities, radii, sizes, spacing, typography } from '@/theme/tokens';
+import {
+  fontScaleLimits,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  type TextVariant,
+} from '@/theme/tokens';
 
-export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['styles'] {
+export function createCalendarStyles(
+  colors: ThemeColors,
+  fontScale: number,
+): DatePickerBaseProps['styles'] {
+  // The picker's texts take no maxFontSizeMultiplier, so their size offsets the excess scale.
+  const sizeFactor = Math.min(1, fontScaleLimits.compact / fontScale);
+
+  function getTextStyle(variant: TextVariant, color = colors.text): TextStyle {
+    const { fontSize, lineHeight } = typography[variant];
+    return {
+      ...typography[variant],
+      color,
+      fontSize: fontSize * sizeFactor,
+      lineHeight: lineHeight * sizeFactor,
+    };
+  }
+
   const cell = { borderRadius: radii.field };
-  const label = { ...typography.row, color: colors.text };
+  const label = getTextStyle('row');
   const selection = { backgroundColor: colors.accent };
   const selectionLabel = { color: colors.onAccent };
   const button = {
@@ -20,7 +45,7 @@ export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['
     paddingHorizontal: spacing.md,
     backgroundColor: colors.tonalFill,
   };
-  const selectorLabel = { ...typography.button, color: colors.text };
+  const selectorLabel = getTextStyle('button');
 
   return {
     header: { paddingLeft: spacing.md },
@@ -30,7 +55,7 @@ export function createCalendarStyles(colors: ThemeColors): DatePickerBaseProps['
     year_selector_label: selectorLabel,
     button_prev: button,
     button_next: button,
-    weekday_label: { ...typography.caption, color: colors.secondaryText },
+    weekday_label: getTextStyle('caption', colors.secondaryText),
     day: cell,
     day_label: label,
     selected: selection,

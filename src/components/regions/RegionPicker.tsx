@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import type { Region } from '@/domain/mapFeatures';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
-import { ThemeContext, useTheme } from '@/theme/ThemeContext';
+import { useTheme } from '@/theme/ThemeContext';
 import { SHEET_THEMES } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -41,43 +42,28 @@ export function RegionPicker({
   }
 
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <ThemeContext value={theme}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.fill, { backgroundColor: theme.colors.scrim }]}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View
-            style={[
-              styles.sheet,
-              { width, left, marginTop: top, backgroundColor: theme.colors.background },
-            ]}
-            testID="region-picker"
-          >
-            <View style={styles.header}>
-              <AppText role="heading" variant="title" isCompact style={styles.fill}>
-                {t('search.regionPicker.title')}
-              </AppText>
-              <IconButton icon="x" variant="small" label={t('common.close')} onPress={onClose} />
-            </View>
-            <RegionList
-              selectedRegionId={selectedRegionId}
-              onSelect={handleSelect}
-              onClear={onClear && handleClear}
-            />
-          </View>
-        </KeyboardAvoidingView>
-      </ThemeContext>
-    </Modal>
+    <ModalLayer theme={theme} isVisible={isVisible} onRequestClose={onClose}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        style={[
+          styles.sheet,
+          { width, left, marginTop: top, backgroundColor: theme.colors.background },
+        ]}
+        testID="region-picker"
+      >
+        <View style={styles.header}>
+          <AppText role="heading" variant="title" isCompact style={styles.fill}>
+            {t('search.regionPicker.title')}
+          </AppText>
+          <IconButton icon="x" variant="small" label={t('common.close')} onPress={onClose} />
+        </View>
+        <RegionList
+          selectedRegionId={selectedRegionId}
+          onSelect={handleSelect}
+          onClear={onClear && handleClear}
+        />
+      </View>
+    </ModalLayer>
   );
 }
 

@@ -34,7 +34,7 @@ export const filters = {
     loadingOlder: 'Loading earlier days',
     percentage: '{{percentage}}%',
     failed: 'Couldn’t load these dates',
-    failedMessage: 'Check your connection and try again, or choose a single source.',
+    failedMessage: 'Check your connection, or try one source.',
   },
   source: { title: 'Source', both: 'Both' },
   depth: {
