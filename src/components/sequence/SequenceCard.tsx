@@ -7,7 +7,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import {
   countEventsInRole,
@@ -63,7 +62,9 @@ export function SequenceCard({
   return (
     <RowGroup>
       <Card style={styles.card}>
-        <SectionHeader title={t(`sequence.role.${role}`)} />
+        <AppText role="heading" variant="section">
+          {t(`sequence.role.${role}`)}
+        </AppText>
         <AppText variant="caption" color="secondaryText">
           {joinDetails(
             formatRoleCount('foreshock'),
