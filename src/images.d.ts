@@ -1,5 +1,7 @@
 // Metro resolves an image to an asset id; the preview's bundler resolves it to a URL.
 declare module '@/assets/*' {
-  const source: import('react-native').ImageSourcePropType;
+  import type { ImageSourcePropType } from 'react-native';
+
+  const source: ImageSourcePropType;
   export default source;
 }

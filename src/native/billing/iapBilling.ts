@@ -23,7 +23,7 @@ const ANDROID_PACKAGE_NAME = 'com.quakeglass.app';
 const QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 
 async function connectToStore(): Promise<void> {
-  // `initConnection` is idempotent, and it reopens a connection that Google Play has dropped.
+  // `initConnection` is idempotent, so each operation calls it and a failed connection is retried.
   if (!(await initConnection())) {
     throw new Error('initConnection returned false');
   }
