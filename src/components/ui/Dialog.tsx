@@ -1,13 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ThemeContext, useTheme } from '@/theme/ThemeContext';
+import { useTheme } from '@/theme/ThemeContext';
 import { SHEET_THEMES } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
 
 interface DialogProps {
   title: string;
@@ -34,52 +35,34 @@ export function Dialog({
   const { t } = useTranslation();
   const theme = SHEET_THEMES[useTheme().colorScheme];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onCancel}
-    >
-      <ThemeContext value={theme}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.scrim, { backgroundColor: theme.colors.scrim }]}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.center}>
-            <View
-              style={[styles.dialog, { backgroundColor: theme.colors.background }]}
-              testID="dialog"
-            >
-              <AppText role="heading" variant="section">
-                {title}
-              </AppText>
-              {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
-              {children}
-              <View style={styles.buttons}>
-                <Button
-                  label={cancelLabel ?? t('common.cancel')}
-                  onPress={onCancel}
-                  style={styles.button}
-                />
-                <Button
-                  label={confirmLabel}
-                  variant={isDestructive ? 'danger' : 'filled'}
-                  onPress={onConfirm}
-                  style={styles.button}
-                />
-              </View>
-            </View>
-          </ScrollView>
-        </KeyboardAvoidingView>
-      </ThemeContext>
-    </Modal>
+    <ModalLayer theme={theme} onRequestClose={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.center}>
+        <View style={[styles.dialog, { backgroundColor: theme.colors.background }]} testID="dialog">
+          <AppText role="heading" variant="section">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+          {children}
+          <View style={styles.buttons}>
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+              style={styles.button}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'filled'}
+              onPress={onConfirm}
+              style={styles.button}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1 },
   center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   dialog: {
     width: '100%',
