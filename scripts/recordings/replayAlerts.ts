@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
 import type { AlertLog } from '@/domain/alerts/alertLog';
-import { createRule, type RuleInput } from '@/domain/alerts/alertRule';
 import { mergeReports } from '@/domain/mergeReports';
 import { getEventReports, type Report } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
@@ -10,6 +9,7 @@ import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker'
 
 import { SeededRandom } from '../../dev/agency/sample/SeededRandom';
 import { FakeNotifier } from '../../test/fakes/FakeNotifier';
+import { createAlertRule, EMPTY_LOG } from '../../test/support/alertFactories';
 
 const MIN_PUBLICATION_DELAY_MS = 2 * MINUTE_MS;
 const MAX_PUBLICATION_DELAY_MS = 40 * MINUTE_MS;
@@ -18,16 +18,7 @@ const LOADED_DURATION_MS = DAY_MS + HOUR_MS;
 
 const SEEDS = [1, 2, 3];
 
-const RULE_INPUT: RuleInput = {
-  name: 'Replay',
-  magMin: 5,
-  areaType: 'anywhere',
-  radiusKm: null,
-  regionId: null,
-  savedLocationId: null,
-  quietStart: null,
-  quietEnd: null,
-};
+const RULE = createAlertRule({ magMin: 5, areaType: 'anywhere', activeSinceUtc: 0 });
 
 interface ReplayResult {
   /** Events of the complete recording that match the rule. */
@@ -42,7 +33,7 @@ interface ReplayResult {
 /** Decided without the app's matching rules, as an independent expectation. */
 function isExpectedAlert(eventReports: readonly Report[]): boolean {
   return (
-    eventReports.some(report => report.magnitude >= RULE_INPUT.magMin) &&
+    eventReports.some(report => report.magnitude >= RULE.magMin) &&
     eventReports.every(report => report.kind === 'earthquake')
   );
 }
@@ -70,11 +61,10 @@ async function replayAlerts(reports: readonly Report[], seed: number): Promise<R
     updatedUtc:
       report.timeUtc + random.drawUniform(MIN_PUBLICATION_DELAY_MS, MAX_PUBLICATION_DELAY_MS),
   }));
-  const rule = createRule('replay', RULE_INPUT, 0);
   const formatters = createFormatters({ units: 'km', timeZone: 'UTC' });
   const notifier = new FakeNotifier();
   const alertedIds: string[] = [];
-  let log: AlertLog = { notifiedEvents: [], history: [] };
+  let log = EMPTY_LOG;
   let nowUtc = 0;
 
   function getContext(): CheckContext {
@@ -83,7 +73,7 @@ async function replayAlerts(reports: readonly Report[], seed: number): Promise<R
     );
     return {
       events: mergeReports(loadedReports),
-      activeRules: [{ rule, area: { kind: 'anywhere' }, status: 'active' }],
+      activeRules: [{ rule: RULE, area: { kind: 'anywhere' }, status: 'active' }],
       nowUtc,
       timeOfDay: '12:00',
       formatters,
