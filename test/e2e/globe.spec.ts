@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { test } from './support/fixtures';
-import { findMarker, openGlobeWithMarker } from './support/globeMarker';
+import { findMarker, test } from './support/globeMarker';
 import { installGpuProbe } from './support/gpuProbe';
 import type { Point } from './support/pixels';
 import { dragFingers } from './support/touches';
@@ -43,10 +42,9 @@ function sampleActivity(page: Page) {
 
 test('acceptance check 2: a tap on a marker gives a haptic tick and opens its sheet', async ({
   page,
-  agency,
-  agencyUrl,
+  openGlobeWithMarker,
 }) => {
-  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
+  const marker = await openGlobeWithMarker();
 
   await page.touchscreen.tap(marker.x, marker.y);
 
@@ -57,8 +55,8 @@ test('acceptance check 2: a tap on a marker gives a haptic tick and opens its sh
   expect(await page.evaluate(() => window.preview.services.device.hapticEffects)).toEqual(['tick']);
 });
 
-test('a drag keeps the marker under the finger', async ({ page, agency, agencyUrl }) => {
-  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
+test('a drag keeps the marker under the finger', async ({ page, openGlobeWithMarker }) => {
+  const marker = await openGlobeWithMarker();
   const destination = offsetPoint(marker, -110, 90);
 
   await dragFingers(page, [{ from: marker, to: destination }]);
@@ -66,8 +64,8 @@ test('a drag keeps the marker under the finger', async ({ page, agency, agencyUr
   await expectMarkerAt(page, destination);
 });
 
-test('a pinch zooms at its centre', async ({ page, agency, agencyUrl }) => {
-  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
+test('a pinch zooms at its centre', async ({ page, openGlobeWithMarker }) => {
+  const marker = await openGlobeWithMarker();
   const { distanceKm } = await getCameraPose(page);
 
   await dragFingers(page, [
@@ -79,8 +77,8 @@ test('a pinch zooms at its centre', async ({ page, agency, agencyUrl }) => {
   expect((await getCameraPose(page)).distanceKm).toBeLessThan(distanceKm / 2);
 });
 
-test('a double tap zooms at the tap and opens no sheet', async ({ page, agency, agencyUrl }) => {
-  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
+test('a double tap zooms at the tap and opens no sheet', async ({ page, openGlobeWithMarker }) => {
+  const marker = await openGlobeWithMarker();
   const { distanceKm } = await getCameraPose(page);
 
   await page.mouse.dblclick(marker.x, marker.y);
@@ -98,10 +96,9 @@ for (const [tier, isEnabled] of [
 ] as const) {
   test(`two fingers ${isEnabled ? 'tilt' : 'do not tilt'} the ${tier} globe`, async ({
     page,
-    agency,
-    agencyUrl,
+    openGlobeWithMarker,
   }) => {
-    const marker = await openGlobeWithMarker({ page, agency, agencyUrl }, { tier });
+    const marker = await openGlobeWithMarker({ tier });
 
     await dragFingers(page, [
       { from: offsetPoint(marker, -50, 100), to: offsetPoint(marker, -50, 0) },
@@ -113,10 +110,9 @@ for (const [tier, isEnabled] of [
 
   test(`two fingers ${isEnabled ? 'turn' : 'do not turn'} the ${tier} globe`, async ({
     page,
-    agency,
-    agencyUrl,
+    openGlobeWithMarker,
   }) => {
-    const marker = await openGlobeWithMarker({ page, agency, agencyUrl }, { tier });
+    const marker = await openGlobeWithMarker({ tier });
 
     await dragFingers(page, [
       { from: offsetPoint(marker, -80, 0), to: offsetPoint(marker, -40, -70) },
@@ -129,11 +125,10 @@ for (const [tier, isEnabled] of [
 
 test('an idle globe draws no frame and requests no animation frame', async ({
   page,
-  agency,
-  agencyUrl,
+  openGlobeWithMarker,
 }) => {
   await page.addInitScript(installGpuProbe);
-  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
+  const marker = await openGlobeWithMarker();
 
   await dragFingers(page, [{ from: marker, to: offsetPoint(marker, -60, 0) }]);
 
@@ -143,11 +138,10 @@ test('an idle globe draws no frame and requests no animation frame', async ({
 
 test('the globe returns to the same view after its device is lost', async ({
   page,
-  agency,
-  agencyUrl,
+  openGlobeWithMarker,
 }) => {
   await page.addInitScript(installGpuProbe);
-  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
+  const marker = await openGlobeWithMarker();
 
   await page.evaluate(() => window.gpuProbe.loseDevice());
 

@@ -1,9 +1,10 @@
-import { color, int, ivec2, select, texture, uniform } from 'three/tsl';
+import { color, int, ivec2, texture, uniform, vec4 } from 'three/tsl';
 import { DataTexture, FloatType, RGBAFormat, type Node } from 'three/webgpu';
 
 import { MAGNITUDE_COLORS } from '@/theme/dataColors';
 
 import type { GlobeScene } from '../globeView.types';
+import { selectByIndex } from '../shaders/selectByIndex';
 import { getSpriteIndex } from '../shaders/sprites';
 import { FLOATS_PER_MARKER, MARKERS_PER_TEXTURE_ROW } from './markerLayout';
 import type { MarkerSet } from './markerSet';
@@ -42,9 +43,8 @@ function createDataTexture(data: Float32Array): DataTexture {
 }
 
 function getClassColor(colorIndex: Node<'float'>): Node<'vec3'> {
-  return MAGNITUDE_COLORS.map((hex): Node<'vec3'> => color(hex).rgb).reduce(
-    (weaker, classColor, index) => select(colorIndex.greaterThanEqual(index), classColor, weaker),
-  );
+  const classColors = MAGNITUDE_COLORS.map(hex => vec4(color(hex).rgb, 1));
+  return selectByIndex(colorIndex, classColors).rgb;
 }
 
 /** A `MarkerSet` on the GPU, with the playhead that its times are compared to. */

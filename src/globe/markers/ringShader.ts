@@ -2,12 +2,12 @@ import {
   cameraPosition,
   cameraWorldMatrix,
   exp2,
-  fwidth,
   mix,
   select,
   smoothstep,
   step,
   varying,
+  vec2,
   vec4,
 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
@@ -76,7 +76,7 @@ export function createRingShader(
   const collapsedRadius = marker.radius.mul(COLLAPSED_MARKER_RADIUS_RATIO).mul(unitsPerPoint);
   const expansion = getExpansion(getClearanceRatio(marker, uniforms));
   const finalRadius = mix(collapsedRadius, fullRadius, expansion);
-  const fullOpacity = marker.magnitude.div(REFERENCE_MAGNITUDE).saturate();
+  const fullOpacity = marker.magnitude.div(REFERENCE_MAGNITUDE).saturate().sqrt();
   const opacity = smoothstep(FADE_START_PROGRESS, 1, progress)
     .oneMinus()
     .mul(mix(COLLAPSED_OPACITY, fullOpacity, expansion))
@@ -94,7 +94,7 @@ export function createRingShader(
   const squaredHalfChord = epicenter.lengthSq().sub(nearestToOrigin.lengthSq());
   const surfacePosition = nearestToOrigin.sub(ray.mul(squaredHalfChord.max(0).sqrt()));
   const distance = surfacePosition.distance(epicenter);
-  const distancePerPoint = fwidth(distance).mul(uniforms.pixelRatio);
+  const distancePerPoint = vec2(distance.dFdx(), distance.dFdy()).length().mul(uniforms.pixelRatio);
 
   const wash = distance.div(outerRadius).pow4().mul(step(distance, outerRadius)).mul(WASH_OPACITY);
   const ringsOpacity = RINGS.reduce((total: Node<'float'>, ring) => {

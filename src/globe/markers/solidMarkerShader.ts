@@ -1,23 +1,18 @@
 import {
   color,
   float,
-  int,
   mix,
   select,
   smoothstep,
-  uniformArray,
   unpremultiplyAlpha,
   varying,
-  vec2,
   vec3,
 } from 'three/tsl';
-import { Vector4, type Node } from 'three/webgpu';
+import type { Node } from 'three/webgpu';
 
-import { loadGlyphMetrics, type Rectangle } from '@/data/glyphMetrics';
 import { MAP_SHADOW_COLOR, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 
 import type { GlyphAtlas } from '../map/text/glyphAtlas';
-import { getGlyph } from '../map/text/layoutText';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import {
@@ -27,6 +22,7 @@ import {
   projectToClip,
 } from '../shaders/screenSpace';
 import { getSpriteCorner, paintOver } from '../shaders/sprites';
+import { getFiguresDistanceEm } from './figuresShader';
 import {
   getArrivalScale,
   getClearanceRatio,
@@ -46,7 +42,6 @@ const SELECTION_RING_WIDTH_POINTS = 2;
 const SELECTION_RING_TRAVEL_POINTS = 10;
 const PLAYBACK_FADE_PROGRESS = { start: 0.8, end: 0.95 };
 
-const FIGURES = '0123456789.';
 const FONT_SIZE_RATIO = 0.88;
 /** Thickens the atlas's semibold figures to bold. */
 const EMBOLDEN_EM = 0.014;
@@ -58,50 +53,6 @@ export interface SolidMarkerNodes {
   selectionProgress: Node<'float'>;
   /** 1 in the depth view, where markers show through the Earth. */
   minHorizonOpacity: Node<'float'>;
-}
-
-function toVector({ left, top, right, bottom }: Rectangle): Vector4 {
-  return new Vector4(left, top, right, bottom);
-}
-
-/** Distance in ems from `positionEm` to the outline of `magnitude`, centred, to one decimal. */
-function getFiguresDistanceEm(
-  magnitude: Node<'float'>,
-  positionEm: Node<'vec2'>,
-  atlas: GlyphAtlas,
-): Node<'float'> {
-  const glyphs = [...FIGURES].map(getGlyph);
-  const advances = uniformArray<'float'>(
-    glyphs.map(glyph => glyph.advanceEm),
-    'float',
-  );
-  const quads = uniformArray<'vec4'>(
-    glyphs.map(glyph => toVector(glyph.quadEm)),
-    'vec4',
-  );
-  const uvs = uniformArray<'vec4'>(
-    glyphs.map(glyph => toVector(glyph.uv)),
-    'vec4',
-  );
-
-  const tenths = int(magnitude.min(9.9).mul(10).round());
-  const glyphIndices = [tenths.div(10), int(FIGURES.indexOf('.')), tenths.mod(10)];
-  const [unitsAdvance, pointAdvance, tenthsAdvance] = glyphIndices.map(index =>
-    advances.element(index),
-  );
-  const startX = unitsAdvance.add(pointAdvance).add(tenthsAdvance).div(-2);
-  const penXs = [startX, startX.add(unitsAdvance), startX.add(unitsAdvance).add(pointAdvance)];
-  const baselineY = -loadGlyphMetrics().capHeightEm / 2;
-
-  return glyphIndices
-    .map((glyphIndex, order) => {
-      const quad = quads.element(glyphIndex);
-      const uv = uvs.element(glyphIndex);
-      const fromPen = positionEm.sub(vec2(penXs[order], baselineY));
-      const quadRatio = fromPen.sub(quad.xy).div(quad.zw.sub(quad.xy)).saturate();
-      return atlas.getDistanceEm(uv.xy.add(uv.zw.sub(uv.xy).mul(quadRatio)));
-    })
-    .reduce((nearest, distance) => nearest.min(distance));
 }
 
 /** An opaque disc with the magnitude on it, and a white ring around the selected one. */
@@ -140,11 +91,7 @@ export function createSolidMarkerShader(
   const outlineWidth = mix(OUTLINE_WIDTH_POINTS, SELECTION_RING_OFFSET_POINTS, selection);
   const outlineOpacity = getCoverage(edgeDistance.sub(outlineWidth), uniforms).mul(OUTLINE_OPACITY);
   const fontSize = radius.mul(FONT_SIZE_RATIO);
-  const figuresDistance = getFiguresDistanceEm(
-    varying(marker.magnitude),
-    offset.div(fontSize),
-    atlas,
-  )
+  const figuresDistance = getFiguresDistanceEm(marker.magnitude, offset.div(fontSize), atlas)
     .sub(EMBOLDEN_EM)
     .mul(fontSize);
 
