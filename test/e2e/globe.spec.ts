@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { findMarker, test } from './support/globeMarker';
+import { test } from './support/fixtures';
+import { findMarker, openGlobeWithMarker } from './support/globeMarker';
 import { installGpuProbe } from './support/gpuProbe';
 import type { Point } from './support/pixels';
 import { dragFingers } from './support/touches';
@@ -42,9 +43,10 @@ function sampleActivity(page: Page) {
 
 test('acceptance check 2: a tap on a marker gives a haptic tick and opens its sheet', async ({
   page,
-  openGlobeWithMarker,
+  agency,
+  agencyUrl,
 }) => {
-  const marker = await openGlobeWithMarker();
+  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
 
   await page.touchscreen.tap(marker.x, marker.y);
 
@@ -55,8 +57,8 @@ test('acceptance check 2: a tap on a marker gives a haptic tick and opens its sh
   expect(await page.evaluate(() => window.preview.services.device.hapticEffects)).toEqual(['tick']);
 });
 
-test('a drag keeps the marker under the finger', async ({ page, openGlobeWithMarker }) => {
-  const marker = await openGlobeWithMarker();
+test('a drag keeps the marker under the finger', async ({ page, agency, agencyUrl }) => {
+  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
   const destination = offsetPoint(marker, -110, 90);
 
   await dragFingers(page, [{ from: marker, to: destination }]);
@@ -64,8 +66,8 @@ test('a drag keeps the marker under the finger', async ({ page, openGlobeWithMar
   await expectMarkerAt(page, destination);
 });
 
-test('a pinch zooms at its centre', async ({ page, openGlobeWithMarker }) => {
-  const marker = await openGlobeWithMarker();
+test('a pinch zooms at its centre', async ({ page, agency, agencyUrl }) => {
+  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
   const { distanceKm } = await getCameraPose(page);
 
   await dragFingers(page, [
@@ -77,8 +79,8 @@ test('a pinch zooms at its centre', async ({ page, openGlobeWithMarker }) => {
   expect((await getCameraPose(page)).distanceKm).toBeLessThan(distanceKm / 2);
 });
 
-test('a double tap zooms at the tap and opens no sheet', async ({ page, openGlobeWithMarker }) => {
-  const marker = await openGlobeWithMarker();
+test('a double tap zooms at the tap and opens no sheet', async ({ page, agency, agencyUrl }) => {
+  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
   const { distanceKm } = await getCameraPose(page);
 
   await page.mouse.dblclick(marker.x, marker.y);
@@ -96,9 +98,10 @@ for (const [tier, isEnabled] of [
 ] as const) {
   test(`two fingers ${isEnabled ? 'tilt' : 'do not tilt'} the ${tier} globe`, async ({
     page,
-    openGlobeWithMarker,
+    agency,
+    agencyUrl,
   }) => {
-    const marker = await openGlobeWithMarker({ tier });
+    const marker = await openGlobeWithMarker({ page, agency, agencyUrl }, { tier });
 
     await dragFingers(page, [
       { from: offsetPoint(marker, -50, 100), to: offsetPoint(marker, -50, 0) },
@@ -110,9 +113,10 @@ for (const [tier, isEnabled] of [
 
   test(`two fingers ${isEnabled ? 'turn' : 'do not turn'} the ${tier} globe`, async ({
     page,
-    openGlobeWithMarker,
+    agency,
+    agencyUrl,
   }) => {
-    const marker = await openGlobeWithMarker({ tier });
+    const marker = await openGlobeWithMarker({ page, agency, agencyUrl }, { tier });
 
     await dragFingers(page, [
       { from: offsetPoint(marker, -80, 0), to: offsetPoint(marker, -40, -70) },
@@ -125,10 +129,11 @@ for (const [tier, isEnabled] of [
 
 test('an idle globe draws no frame and requests no animation frame', async ({
   page,
-  openGlobeWithMarker,
+  agency,
+  agencyUrl,
 }) => {
   await page.addInitScript(installGpuProbe);
-  const marker = await openGlobeWithMarker();
+  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
 
   await dragFingers(page, [{ from: marker, to: offsetPoint(marker, -60, 0) }]);
 
@@ -138,10 +143,11 @@ test('an idle globe draws no frame and requests no animation frame', async ({
 
 test('the globe returns to the same view after its device is lost', async ({
   page,
-  openGlobeWithMarker,
+  agency,
+  agencyUrl,
 }) => {
   await page.addInitScript(installGpuProbe);
-  const marker = await openGlobeWithMarker();
+  const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
 
   await page.evaluate(() => window.gpuProbe.loseDevice());
 

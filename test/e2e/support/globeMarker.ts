@@ -5,9 +5,9 @@ import { getMagnitudeColor } from '@/theme/dataColors';
 
 import type { PreviewQuery } from '../../../dev/preview/previewOptions';
 import { createReport } from '../../support/factories';
-import { test as baseTest } from './fixtures';
+import type { Fixtures } from './fixtures';
 import { openApp } from './openApp';
-import { captureGlobePixels, filterByColor, getCentroid, type Pixel, type Point } from './pixels';
+import { captureGlobePixels, filterByColor, getCentroid, type Pixel } from './pixels';
 
 /** Purple, which appears nowhere on the map. */
 const MAGNITUDE = 7.6;
@@ -24,27 +24,21 @@ export async function findMarker(page: Page) {
   return getCentroid(markerPixels);
 }
 
-interface GlobeFixtures {
-  /** Opens the app with one event, a little off the centre of the whole Earth, and finds it. */
-  openGlobeWithMarker: (query?: PreviewQuery) => Promise<Point>;
+/** Opens the app with one event, a little off the centre of the whole Earth. */
+export async function openGlobeWithMarker(
+  { page, agency, agencyUrl }: Fixtures & { page: Page },
+  query: PreviewQuery = {},
+) {
+  const timeUtc = Date.now() - 2 * HOUR_MS;
+  agency.publishReports([
+    createReport({ ...EPICENTER, magnitude: MAGNITUDE, depthKm: 41, timeUtc }),
+  ]);
+  await openApp(page, { agencyUrl, ...query });
+  await page.evaluate(() =>
+    window.preview.stores.globe.getState().controller!.fitEarth({ latitude: 30, longitude: 130 }),
+  );
+  await page.waitForFunction(
+    () => window.preview.stores.globe.getState().idlePose?.target.longitude === 130,
+  );
+  return findMarker(page);
 }
-
-export const test = baseTest.extend<GlobeFixtures>({
-  openGlobeWithMarker: ({ page, agency, agencyUrl }, provideFixture) =>
-    provideFixture(async query => {
-      const timeUtc = Date.now() - 2 * HOUR_MS;
-      agency.publishReports([
-        createReport({ ...EPICENTER, magnitude: MAGNITUDE, depthKm: 41, timeUtc }),
-      ]);
-      await openApp(page, { agencyUrl, ...query });
-      await page.evaluate(() =>
-        window.preview.stores.globe
-          .getState()
-          .controller!.fitEarth({ latitude: 30, longitude: 130 }),
-      );
-      await page.waitForFunction(
-        () => window.preview.stores.globe.getState().idlePose?.target.longitude === 130,
-      );
-      return findMarker(page);
-    }),
-});
