@@ -17,7 +17,7 @@ function getDegreesPerPoint(pose: CameraPose, viewport: Viewport): number {
 }
 
 /** Moves the surface at the target by (`deltaX`, `deltaY`) points. */
-export function panPose(
+function panPose(
   pose: CameraPose,
   viewport: Viewport,
   deltaX: number,

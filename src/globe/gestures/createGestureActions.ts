@@ -7,7 +7,7 @@ import { ZOOM_DURATION_MS } from '../camera/createGlobeController';
 import { dragPose, ORBIT_DEGREES_PER_POINT, pivotPose } from '../camera/gesturePoses';
 import type { ScreenPoint } from '../camera/viewport';
 
-export interface GestureActions {
+interface GestureActions {
   beginGesture(): void;
   endGesture(): void;
   applyDrag(from: ScreenPoint, to: ScreenPoint): void;

@@ -1,11 +1,9 @@
 import { uniform } from 'three/tsl';
 import { Group } from 'three/webgpu';
 
-import type { QuakeEvent } from '@/domain/quakeEvent';
 import { runInTimeSlices } from '@/domain/timeSlicing';
 
-import type { ScreenPoint } from '../camera/viewport';
-import { RENDER_ORDER, type GlobeFrame, type GlobeLayer, type LayerContext } from '../globeLayer';
+import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeScene } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
 import { disposeMesh } from '../shaders/overlayMesh';
@@ -13,15 +11,14 @@ import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { buildMarkerSet, type BuiltScene } from './buildMarkerSet';
 import { createMarkerShader } from './markerShader';
 import { MarkerTexture } from './MarkerTexture';
-import { pickEvents } from './pickEvents';
 import { PulseTimer } from './PulseTimer';
 import { createRingShader } from './ringShader';
 
-export interface MarkerLayer extends GlobeLayer {
-  pickEvents(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
+interface MarkerLayer extends GlobeLayer {
+  getDisplayedScene(): BuiltScene | null;
 }
 
-/** The markers and rings of the scene's events. A depth scene's are picked here but not drawn. */
+/** The markers and rings of the scene's events. A depth scene's are built only for picking. */
 export function createMarkerLayer(context: LayerContext, terrain: Terrain): MarkerLayer {
   const { uniforms, requestFrame, isMotionReduced } = context;
   const markerTexture = new MarkerTexture();
@@ -83,10 +80,7 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
       }
     },
 
-    pickEvents: (point, { camera, viewport }) =>
-      displayed
-        ? pickEvents(displayed.markers, { point, scene: displayed.scene, camera, viewport })
-        : [],
+    getDisplayedScene: () => displayed,
 
     dispose() {
       pendingScene = null;

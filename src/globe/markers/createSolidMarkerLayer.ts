@@ -10,18 +10,22 @@ import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { writeCollapseScales } from './collapseScales';
-import { packMarkers } from './markerSet';
+import { packMarkers, type MarkerSet } from './markerSet';
 import { MarkerTexture } from './MarkerTexture';
 import { createSolidMarkerShader } from './solidMarkerShader';
 
 const SELECTION_DURATION_MS = 280;
+
+interface SolidMarkerLayer extends GlobeLayer {
+  getMarkers(): MarkerSet | undefined;
+}
 
 /** The selected and featured events, and each large event of a playback as it passes. */
 export function createSolidMarkerLayer(
   { uniforms, requestFrame, isMotionReduced }: LayerContext,
   terrain: Terrain,
   glyphAtlas: GlyphAtlas,
-): GlobeLayer {
+): SolidMarkerLayer {
   const markerTexture = new MarkerTexture();
   const nodes = {
     permanentCount: uniform(0),
@@ -33,10 +37,13 @@ export function createSolidMarkerLayer(
     RENDER_ORDER.solidMarkers,
   );
   let content: GlobeContent | null = null;
+  let markers: MarkerSet | undefined;
   let selectionStartMs = -Infinity;
 
   return {
     object: mesh,
+
+    getMarkers: () => markers,
 
     setContent(nextContent) {
       const { scene, selectedEvent, featuredEvent } = nextContent;
@@ -51,7 +58,7 @@ export function createSolidMarkerLayer(
       const passingEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
       passingEvents.sort((a, b) => b.magnitude - a.magnitude);
       const events = [...new Set([...permanentEvents, ...passingEvents])];
-      const markers = runToCompletion(packMarkers(events, scene.kind, terrain));
+      markers = runToCompletion(packMarkers(events, scene.kind, terrain));
       if (scene.kind === 'playback') {
         runToCompletion(writeCollapseScales(markers, scene.ringDurationMs));
       }

@@ -15,12 +15,13 @@ import type { MarkerSet } from './markerSet';
 import { CORE_RADIUS_RATIO, RING_DURATION_BASE_RADIUS } from './markerStyle';
 
 const FINGER_RADIUS_POINTS = 24;
+const SOLID_MARKER_HIT_RADIUS_POINTS = 14;
 export const MAX_PICKED_EVENT_COUNT = 12;
 
 /** Each unit of magnitude counts as being this much nearer to the tap. */
 const POINTS_PER_MAGNITUDE = 1.5;
 
-export interface PickRequest {
+interface PickRequest {
   point: ScreenPoint;
   scene: GlobeScene;
   camera: PerspectiveCamera;
@@ -50,8 +51,8 @@ function getPickMatrix({ point, camera, viewport: { width, height } }: PickReque
     .multiply(camera.matrixWorldInverse);
 }
 
-/** The visible markers within a finger's width of the tap: nearest first, favouring the stronger. */
-export function pickEvents(
+function findEventsWithin(
+  maxDistancePoints: number,
   { events, data, originUtc }: MarkerSet,
   request: PickRequest,
 ): QuakeEvent[] {
@@ -60,7 +61,7 @@ export function pickEvents(
   const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xw, yw, , ww] = getPickMatrix(request).elements;
   const { x: cameraX, y: cameraY, z: cameraZ } = camera.position;
   // No visible marker is further away than the Earth's centre.
-  const maxClipX = FINGER_RADIUS_POINTS * camera.position.length();
+  const maxClipX = maxDistancePoints * camera.position.length();
   const minClipX = -maxClipX;
   const focalLength = getFocalLength(viewport);
   const isSubsurface = scene.kind === 'depth';
@@ -83,7 +84,7 @@ export function pickEvents(
     const deltaY = (yx * x + yy * y + yz * z + yw) / viewDepth;
     const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     const ageMs = playheadMs - data[offset + TIME_OFFSET];
-    if (distance > FINGER_RADIUS_POINTS || viewDepth <= 0 || ageMs < 0) {
+    if (distance > maxDistancePoints || viewDepth <= 0 || ageMs < 0) {
       continue;
     }
     const radius = data[offset + RADIUS_OFFSET];
@@ -105,4 +106,21 @@ export function pickEvents(
     }
   }
   return matches.map(match => events[match.index]);
+}
+
+/**
+ * The visible markers within a finger's width of the tap: nearest first, favouring the stronger.
+ * `solidMarkers` cover the others, so one that is hit comes first.
+ */
+export function pickEvents(
+  markers: MarkerSet,
+  request: PickRequest,
+  solidMarkers?: MarkerSet,
+): QuakeEvent[] {
+  const solidEvents = solidMarkers
+    ? findEventsWithin(SOLID_MARKER_HIT_RADIUS_POINTS, solidMarkers, request)
+    : [];
+  return [
+    ...new Set([...solidEvents, ...findEventsWithin(FINGER_RADIUS_POINTS, markers, request)]),
+  ];
 }

@@ -40,7 +40,7 @@ const RINGS = [
 const WASH_OPACITY = 0.12;
 const FADE_START_PROGRESS = 0.55;
 
-export interface PulseNodes {
+interface PulseNodes {
   /** Markers from this time on pulse; relative to the set's `originUtc`. */
   sinceMs: Node<'float'>;
   progress: Node<'float'>;

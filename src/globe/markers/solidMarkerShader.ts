@@ -46,7 +46,7 @@ const FONT_SIZE_RATIO = 0.88;
 /** Thickens the atlas's semibold figures to bold. */
 const EMBOLDEN_EM = 0.014;
 
-export interface SolidMarkerNodes {
+interface SolidMarkerNodes {
   /** Markers before this index are always drawn; the others only while their rings expand. */
   permanentCount: Node<'float'>;
   /** How far the ring around marker 0 has appeared; 0 with no selection. */

@@ -1,7 +1,7 @@
 import { renderGroup, uniform } from 'three/tsl';
 import { Vector2, type UniformNode } from 'three/webgpu';
 
-/** Shared by every layer, and written once a frame. */
+/** Shared by every layer, and written by the renderer. */
 export interface GlobeUniforms {
   /** In points. */
   viewportSize: UniformNode<'vec2', Vector2>;

@@ -10,7 +10,7 @@ import type { Node } from 'three/webgpu';
 import type { GlobeUniforms } from './globeUniforms';
 
 /** The facing cosine below which overlays fade out. */
-export const HORIZON_FADE_COSINE = 0.12;
+const HORIZON_FADE_COSINE = 0.12;
 
 export function projectToClip(worldPosition: Node<'vec3'>): Node<'vec4'> {
   return cameraProjectionMatrix.mul(cameraViewMatrix.mul(vec4(worldPosition, 1)));

@@ -33,7 +33,7 @@ const ARC_DOT_DISCS: Disc[] = [
   { radiusPoints: 0.95, color: 'white', opacity: 0.95 },
 ];
 
-export interface UserNodes {
+interface UserNodes {
   userDirection: Node<'vec3'>;
   eventDirection: Node<'vec3'>;
   /** The unit vector along the surface from the event towards the user. */

@@ -7,6 +7,7 @@ import { unprojectPoint } from '@/globe/camera/projection';
 import { getViewCenter } from '@/globe/camera/viewport';
 import type { DepthScene, GlobeScene } from '@/globe/globeView.types';
 import { buildMarkerSet } from '@/globe/markers/buildMarkerSet';
+import { packMarkers } from '@/globe/markers/markerSet';
 import { MAX_PICKED_EVENT_COUNT, pickEvents } from '@/globe/markers/pickEvents';
 import { applyCameraPose } from '@/globe/renderer/applyCameraPose';
 
@@ -28,11 +29,15 @@ function createEventAt(deltaX: number, deltaY: number, overrides: Partial<QuakeE
   return createEvent({ ...unprojectPoint(POSE, VIEWPORT, point), magnitude: 4, ...overrides });
 }
 
-function tapScene(scene: GlobeScene, { point = CENTER, pose = POSE } = {}) {
+function tapScene(
+  scene: GlobeScene,
+  { point = CENTER, pose = POSE, solidEvents = [] as QuakeEvent[] } = {},
+) {
   const camera = new PerspectiveCamera();
   applyCameraPose(camera, pose, VIEWPORT);
   const markers = runToCompletion(buildMarkerSet(scene, FLAT_TERRAIN));
-  return pickEvents(markers, { point, scene, camera, viewport: VIEWPORT });
+  const solidMarkers = runToCompletion(packMarkers(solidEvents, scene.kind, FLAT_TERRAIN));
+  return pickEvents(markers, { point, scene, camera, viewport: VIEWPORT }, solidMarkers);
 }
 
 it('returns the markers within a finger’s width, nearest first', () => {
@@ -68,6 +73,15 @@ it('takes a disc over a core that it covers', () => {
   const disc = createEventAt(7, 0, { magnitude: 6 });
 
   expect(tapScene(createLiveScene([core, disc]))[0]).toBe(disc);
+});
+
+it('takes a solid marker over a stronger one beneath it', () => {
+  const stronger = createEventAt(0, 0, { magnitude: 7 });
+  const featured = createEventAt(9, 0, { magnitude: 4 });
+
+  const picked = tapScene(createLiveScene([stronger, featured]), { solidEvents: [featured] });
+
+  expect(picked).toEqual([featured, stronger]);
 });
 
 it('limits the matches in a swarm', () => {
