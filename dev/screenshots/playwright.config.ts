@@ -9,6 +9,8 @@ const STATUS_BAR_INSETS = { top: 20 };
 export default defineConfig<DeviceOptions>({
   ...e2eConfig,
   testDir: 'scenes',
+  fullyParallel: true,
+  workers: '75%',
   use: {
     ...e2eConfig.use,
     deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),

@@ -1,15 +1,15 @@
 import { useRef, useState, type ReactElement } from 'react';
 
-import { EventActions } from '@/components/event/EventActions';
-import { EventDetails } from '@/components/event/EventDetails';
-import { EventHeading } from '@/components/event/EventHeading';
-import { EventBodySkeleton, EventHeadingSkeleton } from '@/components/event/EventSkeleton';
-import { EventTiles } from '@/components/event/EventTiles';
-import { MissingEvent } from '@/components/event/MissingEvent';
-import { OverlappingEvents } from '@/components/event/OverlappingEvents';
-import { useEventLookup } from '@/components/event/useEventLookup';
-import { useFlyToEvent } from '@/components/event/useFlyToEvent';
-import { useGlobeSelection } from '@/components/event/useGlobeSelection';
+import { EventActions } from '@/components/eventSheet/EventActions';
+import { EventDetails } from '@/components/eventSheet/EventDetails';
+import { EventHeading } from '@/components/eventSheet/EventHeading';
+import { EventBodySkeleton, EventHeadingSkeleton } from '@/components/eventSheet/EventSkeleton';
+import { EventTiles } from '@/components/eventSheet/EventTiles';
+import { MissingEvent } from '@/components/eventSheet/MissingEvent';
+import { OverlappingEvents } from '@/components/eventSheet/OverlappingEvents';
+import { useEventLookup } from '@/components/eventSheet/useEventLookup';
+import { useFlyToEvent } from '@/components/eventSheet/useFlyToEvent';
+import { useGlobeSelection } from '@/components/eventSheet/useGlobeSelection';
 import { SequenceSection } from '@/components/sequence/SequenceSection';
 import { Sheet, type SheetController } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';

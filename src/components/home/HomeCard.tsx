@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { FeltEventCard } from '@/components/event/FeltEventCard';
+import { FeltEventCard } from '@/components/eventSheet/FeltEventCard';
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { EventCard } from '@/components/globe/EventCard';
 import { PanelCard } from '@/components/globe/PanelCard';

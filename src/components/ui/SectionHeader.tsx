@@ -14,10 +14,14 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, detail }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="section">
+      <AppText role="heading" variant="section" style={styles.text}>
         {title}
       </AppText>
-      {detail !== undefined && <AppText color="secondaryText">{detail}</AppText>}
+      {detail !== undefined && (
+        <AppText color="secondaryText" style={styles.text}>
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -30,4 +34,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  text: { flexShrink: 1 },
 });
