@@ -8,7 +8,7 @@ import { event } from './en/event';
 import { filters } from './en/filters';
 import { formats } from './en/formats';
 import { globe } from './en/globe';
-import { licences } from './en/licences';
+import { licenses } from './en/licenses';
 import { list } from './en/list';
 import { notifications } from './en/notifications';
 import { paywall } from './en/paywall';
@@ -34,7 +34,7 @@ export const ENGLISH_STRINGS = {
   filters,
   formats,
   globe,
-  licences,
+  licenses,
   list,
   notifications,
   paywall,

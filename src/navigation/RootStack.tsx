@@ -14,7 +14,7 @@ import { EventScreen } from '@/screens/EventScreen';
 import { FiltersScreen } from '@/screens/FiltersScreen';
 import { GlobeScreen } from '@/screens/GlobeScreen';
 import { LegendScreen } from '@/screens/LegendScreen';
-import { LicencesScreen } from '@/screens/LicencesScreen';
+import { LicensesScreen } from '@/screens/LicensesScreen';
 import { ListScreen } from '@/screens/ListScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
@@ -63,7 +63,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
       <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
-      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+      <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
 
       <Stack.Screen name="Event" getComponent={() => EventScreen} />
       <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />

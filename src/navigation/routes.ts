@@ -24,7 +24,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   Terms: undefined;
   Credits: undefined;
-  Licences: undefined;
+  Licenses: undefined;
 };
 
 /** Routes that leave the screen beneath them visible. */

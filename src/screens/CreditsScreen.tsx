@@ -46,13 +46,13 @@ export function CreditsScreen(): ReactElement {
         <Section key={section.key} title={t(`credits.section.${section.key}`)}>
           <RowGroup>
             {section.sources.map(({ key, url }) => {
-              const { name, usage, licence } = t(`credits.source.${key}`, { returnObjects: true });
+              const { name, usage, license } = t(`credits.source.${key}`, { returnObjects: true });
               return (
                 <Row
                   key={key}
                   role={url && 'link'}
                   title={name}
-                  subtitle={`${usage}\n${licence}`}
+                  subtitle={`${usage}\n${license}`}
                   trailing={url && <Icon name="external-link" size={16} color="secondaryText" />}
                   onPress={url && (() => openUrl(url))}
                 />

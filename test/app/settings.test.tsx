@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { loadLicences } from '@/data/licences';
+import { loadLicenses } from '@/data/licenses';
 
 import { pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
@@ -85,8 +85,8 @@ it('links a credit to its source', async () => {
   expect(services.device.openedUrls).toEqual(['https://www.seismicportal.eu']);
 });
 
-it("shows a package's licence text when its row is pressed", async () => {
-  const { name, text } = loadLicences().find(licence => licence.text !== null);
+it("shows a package's license text when its row is pressed", async () => {
+  const { name, text } = loadLicenses().find(license => license.text !== null);
   await renderSettings();
   await pressButton('Open-source licences');
 

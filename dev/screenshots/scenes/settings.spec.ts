@@ -49,7 +49,7 @@ defineSettingsScene('settings-privacy', page => pressButton(page, 'Privacy'));
 defineSettingsScene('settings-terms', page => pressButton(page, 'Terms of use'));
 defineSettingsScene('settings-credits', page => pressButton(page, 'Data credits'));
 
-defineSettingsScene('settings-licences', async page => {
+defineSettingsScene('settings-licenses', async page => {
   await pressButton(page, 'Open-source licences');
   await pressButton(page, '@callstack/liquid-glass');
 });

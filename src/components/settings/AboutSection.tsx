@@ -18,7 +18,7 @@ const PAGES = [
   { route: 'Privacy', icon: 'eye-off', titleKey: 'privacy.title' },
   { route: 'Terms', icon: 'file-text', titleKey: 'terms.title' },
   { route: 'Credits', icon: 'database', titleKey: 'credits.title' },
-  { route: 'Licences', icon: 'code', titleKey: 'licences.title' },
+  { route: 'Licenses', icon: 'code', titleKey: 'licenses.title' },
 ] as const;
 
 export function AboutSection(): ReactElement {

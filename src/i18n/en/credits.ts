@@ -6,53 +6,53 @@ export const credits = {
     usgs: {
       name: 'U.S. Geological Survey',
       usage: 'Earthquake reports, felt reports and impact levels.',
-      licence: 'Public domain',
+      license: 'Public domain',
     },
     emsc: {
       name: 'EMSC-CSEM SeismicPortal',
       usage: 'Earthquake reports. Quakeglass pairs them with USGS’s and reformats place names.',
-      licence: 'CC BY 4.0',
+      license: 'CC BY 4.0',
     },
     imagery: {
       name: 'NASA Earth Observatory',
       usage: 'Blue Marble Next Generation imagery, recoloured and shaded.',
-      licence: 'Public domain',
+      license: 'Public domain',
     },
     elevation: {
       name: 'NOAA ETOPO5',
       usage: 'Land and sea-floor relief. Heights are exaggerated.',
-      licence: 'Public domain',
+      license: 'Public domain',
     },
     plates: {
       name: 'Plate boundaries',
       usage: 'Bird (2003); DeMets, Gordon and Argus (2010); Argus, Gordon and DeMets (2011).',
-      licence: 'Published research',
+      license: 'Published research',
     },
     faults: {
       name: 'Faults',
       usage:
         'Traces away from plate boundaries are approximate and model-drawn: an AI model wrote them. Don’t use them to judge a hazard.',
-      licence: 'Made for Quakeglass',
+      license: 'Made for Quakeglass',
     },
     font: {
       name: 'Inter',
       usage: 'The typeface of map labels, by the Inter Project Authors.',
-      licence: 'SIL Open Font License 1.1',
+      license: 'SIL Open Font License 1.1',
     },
     regions: {
       name: 'Natural Earth',
       usage: 'Coastlines, borders and regions.',
-      licence: 'Public domain',
+      license: 'Public domain',
     },
     cities: {
       name: 'GeoNames',
       usage: 'City names, positions and populations.',
-      licence: 'CC BY 4.0',
+      license: 'CC BY 4.0',
     },
     timeZones: {
       name: '© OpenStreetMap contributors',
       usage: 'Time zone boundaries, for an epicentre’s local time.',
-      licence: 'Open Database License 1.0',
+      license: 'Open Database License 1.0',
     },
   },
 } as const;

@@ -5,16 +5,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import type { PackageLicence } from '@/data/licences';
+import type { PackageLicense } from '@/data/licenses';
 import { radii } from '@/theme/tokens';
 
-interface LicenceRowProps {
-  licence: PackageLicence;
+interface LicenseRowProps {
+  license: PackageLicense;
   isExpanded: boolean;
   onPress: () => void;
 }
 
-export function LicenceRow({ licence, isExpanded, onPress }: LicenceRowProps): ReactElement {
+export function LicenseRow({ license, isExpanded, onPress }: LicenseRowProps): ReactElement {
   const { t } = useTranslation();
   const chevron = isExpanded ? 'chevron-up' : 'chevron-down';
 
@@ -22,15 +22,15 @@ export function LicenceRow({ licence, isExpanded, onPress }: LicenceRowProps): R
     <>
       <Row
         aria-expanded={isExpanded}
-        title={licence.name}
-        subtitle={licence.spdxId}
+        title={license.name}
+        subtitle={license.spdxId}
         trailing={<Icon name={chevron} size={18} color="secondaryText" />}
         onPress={onPress}
       />
       {isExpanded && (
         <Card style={{ borderRadius: radii.inner }}>
           <AppText variant="caption" color="secondaryText">
-            {licence.text ?? t('licences.missingText', { spdxId: licence.spdxId })}
+            {license.text ?? t('licenses.missingText', { spdxId: license.spdxId })}
           </AppText>
         </Card>
       )}

@@ -2,22 +2,22 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LicenceRow } from '@/components/settings/LicenceRow';
+import { LicenseRow } from '@/components/settings/LicenseRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { loadLicences } from '@/data/licences';
+import { loadLicenses } from '@/data/licenses';
 import { useScreenScroll } from '@/hooks/useScreenScroll';
 import { spacing } from '@/theme/tokens';
 
-export function LicencesScreen(): ReactElement {
+export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const [isExpandedByName, setIsExpandedByName] = useState<Record<string, boolean>>({});
-  const licences = loadLicences();
-  const title = t('licences.title');
+  const licenses = loadLicenses();
+  const title = t('licenses.title');
 
-  function toggleLicence(name: string): void {
+  function toggleLicense(name: string): void {
     setIsExpandedByName(previous => ({ ...previous, [name]: !previous[name] }));
   }
 
@@ -25,22 +25,22 @@ export function LicencesScreen(): ReactElement {
     <Screen barTitle={isTitleHidden ? title : undefined}>
       <FlashList
         {...scrollProps}
-        data={licences}
+        data={licenses}
         extraData={isExpandedByName}
-        keyExtractor={licence => licence.name}
+        keyExtractor={license => license.name}
         ListHeaderComponent={
           <ScreenTitle
             title={title}
-            subtitle={t('licences.subtitle', { count: licences.length })}
+            subtitle={t('licenses.subtitle', { count: licenses.length })}
           />
         }
         ListHeaderComponentStyle={{ paddingBottom: spacing.xl }}
         renderItem={({ item, index }) => (
-          <RowGroup isStart={index === 0} isEnd={index === licences.length - 1}>
-            <LicenceRow
-              licence={item}
+          <RowGroup isStart={index === 0} isEnd={index === licenses.length - 1}>
+            <LicenseRow
+              license={item}
               isExpanded={isExpandedByName[item.name] ?? false}
-              onPress={() => toggleLicence(item.name)}
+              onPress={() => toggleLicense(item.name)}
             />
           </RowGroup>
         )}

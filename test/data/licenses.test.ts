@@ -1,9 +1,9 @@
-import { loadLicences } from '@/data/licences';
+import { loadLicenses } from '@/data/licenses';
 
 import { dependencies } from '../../package.json';
 
 it('lists every runtime dependency', () => {
-  const listedNames = loadLicences().map(licence => licence.name);
+  const listedNames = loadLicenses().map(license => license.name);
 
   expect(Object.keys(dependencies).filter(name => !listedNames.includes(name))).toEqual([]);
 });
