@@ -24,6 +24,8 @@ const MIN_CLEARANCE_KM = 70;
 /** Also kept from faults, whose markers would cover the name on the whole Earth. */
 const MAJOR_PLATE_CLEARANCE_KM = 850;
 const MAJOR_PLATE_CLEARANCE_POINTS = 28;
+/** Pale text is hard to read on ice. */
+const ICE_SHEET_LATITUDE = 63;
 const MIN_SPACING_KM = 260;
 /** Anchors far from a boundary are sparser: their spacing is this share of their clearance. */
 const SPACING_CLEARANCE_RATIO = 0.45;
@@ -92,6 +94,7 @@ export function createPlateAnchors(
     plate: anchors.map(anchor => ({ ...anchor, text: `${anchor.text}\nPLATE` })),
     majorPlate: anchors
       .filter(anchor => anchor.clearanceKm >= MAJOR_PLATE_CLEARANCE_KM)
+      .filter(anchor => Math.abs(anchor.latitude) < ICE_SHEET_LATITUDE)
       .filter(anchor => getNearestDistanceKm(anchor, faultPoints) >= MAJOR_PLATE_CLEARANCE_KM)
       .map(anchor => ({
         ...anchor,

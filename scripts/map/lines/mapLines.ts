@@ -36,19 +36,15 @@ export function createTectonicLines(boundaries: readonly PlateBoundary[]): MapLi
   return [...faultLines, ...boundaries.map(createBoundaryLine)];
 }
 
-/** Omits the enclaves that simplification reduces to a point. */
-export function createBorderLines(
-  borders: readonly Position[][],
-  toleranceDegrees: number,
-): MapLine[] {
-  return borders
-    .map(border =>
-      simplify(
-        border.map(([x, y]) => ({ x, y })),
-        toleranceDegrees,
-        true,
-      ),
-    )
-    .filter(([first, ...rest]) => rest.some(({ x, y }) => x !== first.x || y !== first.y))
-    .map(points => ({ kind: 'border', positions: points.map(({ x, y }) => [x, y]) }));
+/** Omits the small closed lines, such as enclaves, that simplification reduces to a point. */
+export function simplifyLines(lines: readonly MapLine[], toleranceDegrees: number): MapLine[] {
+  return lines.flatMap(({ kind, positions }): MapLine[] => {
+    const points = simplify(
+      positions.map(([x, y]) => ({ x, y })),
+      toleranceDegrees,
+      true,
+    );
+    const hasLength = points.some(({ x, y }) => x !== points[0].x || y !== points[0].y);
+    return hasLength ? [{ kind, positions: points.map(({ x, y }) => [x, y]) }] : [];
+  });
 }

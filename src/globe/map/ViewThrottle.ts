@@ -1,8 +1,12 @@
 import type { GlobeFrame } from '../globeLayer';
 
+/** On a slow GPU the interval passes within a frame or two, so frames are counted as well. */
+const MIN_SKIPPED_FRAME_COUNT = 9;
+
 /** Limits work that depends on the view to once per interval while the camera moves. */
 export class ViewThrottle {
   private acceptedFrame: GlobeFrame | null = null;
+  private skippedFrameCount = 0;
 
   constructor(
     private readonly intervalMs: number,
@@ -20,12 +24,18 @@ export class ViewThrottle {
     if (previous?.pose === frame.pose && previous.viewport === frame.viewport) {
       return false;
     }
-    if (previous && frame.isCameraMoving && frame.timeMs - previous.timeMs < this.intervalMs) {
+    if (previous && frame.isCameraMoving && this.isTooSoon(frame.timeMs - previous.timeMs)) {
+      this.skippedFrameCount += 1;
       // A finger that rests on the screen causes no further frame by itself.
       this.requestFrame();
       return false;
     }
     this.acceptedFrame = frame;
+    this.skippedFrameCount = 0;
     return true;
+  }
+
+  private isTooSoon(elapsedMs: number): boolean {
+    return elapsedMs < this.intervalMs || this.skippedFrameCount < MIN_SKIPPED_FRAME_COUNT;
   }
 }

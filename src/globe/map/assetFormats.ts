@@ -10,7 +10,8 @@ export const ASSET_PATHS = {
   ruggednessImage: 'ruggedness.webp',
   grainImage: 'grain.webp',
   glyphAtlas: 'glyphs.webp',
-  tectonicLines: 'lines/tectonic.bin',
+  coarseTectonicLines: 'lines/tectonic-coarse.bin',
+  fineTectonicLines: 'lines/tectonic-fine.bin',
   coarseBorders: 'lines/borders-coarse.bin',
   fineBorders: 'lines/borders-fine.bin',
 } as const;

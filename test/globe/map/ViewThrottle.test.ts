@@ -1,3 +1,4 @@
+import type { GlobeFrame } from '@/globe/globeLayer';
 import { ViewThrottle } from '@/globe/map/ViewThrottle';
 
 import { createFrame, JAPAN_POSE } from './mapFixtures';
@@ -5,24 +6,35 @@ import { createFrame, JAPAN_POSE } from './mapFixtures';
 const FIRST_FRAME = createFrame({});
 const MOVED_FRAME = createFrame(JAPAN_POSE);
 
-describe('ViewThrottle', () => {
-  it.each([
-    ['skips an unchanged view', { ...FIRST_FRAME, timeMs: 500 }, false],
-    [
-      'skips motion within the interval',
-      { ...MOVED_FRAME, isCameraMoving: true, timeMs: 50 },
-      false,
-    ],
-    [
-      'accepts motion after the interval',
-      { ...MOVED_FRAME, isCameraMoving: true, timeMs: 100 },
-      true,
-    ],
-    ['accepts the view at rest within the interval', { ...MOVED_FRAME, timeMs: 50 }, true],
-  ])('%s', (_name, frame, expected) => {
-    const throttle = new ViewThrottle(100, jest.fn());
-    throttle.acceptFrame(FIRST_FRAME);
+function getAcceptedTimes(frames: GlobeFrame[]) {
+  const throttle = new ViewThrottle(200, jest.fn());
+  return [FIRST_FRAME, ...frames]
+    .filter(frame => throttle.acceptFrame(frame))
+    .map(frame => frame.timeMs);
+}
 
-    expect(throttle.acceptFrame(frame)).toBe(expected);
+function createDragFrames(frameDurationMs: number) {
+  return Array.from({ length: 25 }, (_, index) => ({
+    ...createFrame({ headingDegrees: index }),
+    isCameraMoving: true,
+    timeMs: (index + 1) * frameDurationMs,
+  }));
+}
+
+describe('ViewThrottle', () => {
+  it('skips an unchanged view', () => {
+    expect(getAcceptedTimes([{ ...FIRST_FRAME, timeMs: 500 }])).toEqual([0]);
+  });
+
+  it('accepts a view at rest at once', () => {
+    expect(getAcceptedTimes([{ ...MOVED_FRAME, timeMs: 10 }])).toEqual([0, 10]);
+  });
+
+  it('accepts fast frames once per interval', () => {
+    expect(getAcceptedTimes(createDragFrames(10))).toEqual([0, 200]);
+  });
+
+  it('accepts one slow frame in ten', () => {
+    expect(getAcceptedTimes(createDragFrames(300))).toEqual([0, 3000, 6000]);
   });
 });

@@ -9,7 +9,7 @@ import {
 import type { BoundingBox } from '@/domain/boundingBox';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../../globeLayer';
-import { createOverlayMesh, disposeMesh } from '../../shaders/overlayMesh';
+import { createOverlayMesh, disposeMesh, type OverlayMesh } from '../../shaders/overlayMesh';
 import { ASSET_PATHS } from '../assetFormats';
 import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
@@ -17,8 +17,8 @@ import { getBoxOutline } from './boxOutline';
 import { createLineShader } from './lineShader';
 import { createLineIndices, encodeLineVertices, LINE_VERTEX_STRIDE } from './lineVertices';
 
-/** From this scale on, the simplification of the coarse borders would show. */
-const FINE_BORDERS_POINTS_PER_UNIT = 520;
+/** From this scale on, the simplification of the coarse lines would show. */
+const FINE_LINES_POINTS_PER_UNIT = 400;
 
 function createLineGeometry(vertices: Int16Array): BufferGeometry {
   const buffer = new InterleavedBuffer(vertices, LINE_VERTEX_STRIDE);
@@ -39,23 +39,29 @@ export async function createLineLayer(
   terrain: Terrain,
   cutaway: Cutaway,
 ): Promise<GlobeLayer> {
-  const geometries = await Promise.all(
-    [ASSET_PATHS.coarseBorders, ASSET_PATHS.fineBorders, ASSET_PATHS.tectonicLines].map(
-      async path => createLineGeometry(new Int16Array(await assetReader.readBytes(path))),
-    ),
-  );
   const shader = createLineShader(cutaway, uniforms);
-  const meshes = [...geometries, new BufferGeometry()].map((geometry, index) =>
-    createOverlayMesh(geometry, shader, RENDER_ORDER.lines + index),
-  );
-  const [coarseBorders, fineBorders, tectonicLines, outline] = meshes;
+
+  async function loadMesh(path: string, renderOrder: number): Promise<OverlayMesh> {
+    const vertices = new Int16Array(await assetReader.readBytes(path));
+    return createOverlayMesh(createLineGeometry(vertices), shader, renderOrder);
+  }
+
+  const meshes = await Promise.all([
+    loadMesh(ASSET_PATHS.coarseBorders, RENDER_ORDER.lines),
+    loadMesh(ASSET_PATHS.fineBorders, RENDER_ORDER.lines),
+    loadMesh(ASSET_PATHS.coarseTectonicLines, RENDER_ORDER.lines + 1),
+    loadMesh(ASSET_PATHS.fineTectonicLines, RENDER_ORDER.lines + 1),
+    createOverlayMesh(new BufferGeometry(), shader, RENDER_ORDER.lines + 2),
+  ]);
+  const [coarseBorders, fineBorders, coarseTectonicLines, fineTectonicLines, outline] = meshes;
+  let isOverlayVisible = false;
   let drawnBox: BoundingBox | null = null;
 
   return {
     object: new Group().add(...meshes),
 
     setContent({ platesVisible, outlinedBox }) {
-      tectonicLines.visible = platesVisible;
+      isOverlayVisible = platesVisible;
       outline.visible = outlinedBox !== null;
       if (outlinedBox && outlinedBox !== drawnBox) {
         drawnBox = outlinedBox;
@@ -65,8 +71,11 @@ export async function createLineLayer(
     },
 
     updateFrame({ pointsPerUnit }) {
-      fineBorders.visible = pointsPerUnit >= FINE_BORDERS_POINTS_PER_UNIT;
-      coarseBorders.visible = !fineBorders.visible;
+      const isFine = pointsPerUnit >= FINE_LINES_POINTS_PER_UNIT;
+      coarseBorders.visible = !isFine;
+      fineBorders.visible = isFine;
+      coarseTectonicLines.visible = isOverlayVisible && !isFine;
+      fineTectonicLines.visible = isOverlayVisible && isFine;
     },
 
     dispose: () => meshes.forEach(disposeMesh),

@@ -34,7 +34,7 @@ export const LINE_LENGTH_SCALE = 1.02;
 
 const DISTANCE_OFFSET = 7;
 /** Short enough to follow the curve of the Earth and of the terrain. */
-const MAX_SEGMENT_KM = 40;
+const DEFAULT_MAX_SEGMENT_KM = 40;
 
 /** Adds evenly spaced points, in longitude and latitude, to each segment over `maxSegmentKm`. */
 export function densifyLine(positions: readonly Position[], maxSegmentKm: number): Coordinates[] {
@@ -68,12 +68,13 @@ function getTangent(points: readonly Vector3[], index: number): Vector3 {
 export function encodeLineVertices(
   lines: readonly MapLine[],
   getRadius: (coordinates: Coordinates) => number,
+  maxSegmentKm = DEFAULT_MAX_SEGMENT_KM,
 ): Int16Array {
   const values: number[] = [];
   const lengthScale = INT16_SCALE / LINE_LENGTH_SCALE;
   for (const { kind, positions } of lines) {
     const kindNumber = LINE_KINDS.indexOf(kind) + 1;
-    const points = densifyLine(positions, MAX_SEGMENT_KM).map(coordinates =>
+    const points = densifyLine(positions, maxSegmentKm).map(coordinates =>
       toWorldPosition(coordinates, getRadius(coordinates) * lengthScale),
     );
     let distance = 0;
