@@ -4,7 +4,7 @@ import { DAY_MS } from './time';
 export const PLAN_IDS = ['yearly', 'monthly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
-/** A definite answer from the app store. */
+/** A definite response from the app store. */
 export interface StoreEntitlement {
   isPro: boolean;
   plan: PlanId | null;
@@ -12,12 +12,12 @@ export interface StoreEntitlement {
   expiresAt: number | null;
 }
 
-/** The cached answer. `plan` outlives `isPro`, which marks an expired subscription. */
+/** The cached response. `plan` outlives `isPro`, which marks an expired subscription. */
 export interface Entitlement extends StoreEntitlement {
   lastVerifiedAt: number;
 }
 
-/** `unverified`: the last answer was Pro, but it is older than the grace period. */
+/** `unverified`: the last response was Pro, but it is older than the grace period. */
 export type SubscriptionStatus = 'none' | 'active' | 'expired' | 'unverified';
 
 export const NO_SUBSCRIPTION: StoreEntitlement = { isPro: false, plan: null, expiresAt: null };
@@ -44,8 +44,8 @@ export function getTier(entitlement: Entitlement, nowMs: number): Tier {
 
 export function applyStoreEntitlement(
   cached: Entitlement,
-  answer: StoreEntitlement,
+  response: StoreEntitlement,
   nowMs: number,
 ): Entitlement {
-  return { ...answer, plan: answer.plan ?? cached.plan, lastVerifiedAt: nowMs };
+  return { ...response, plan: response.plan ?? cached.plan, lastVerifiedAt: nowMs };
 }

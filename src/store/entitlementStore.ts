@@ -27,8 +27,8 @@ interface EntitlementSnapshot {
 
 /** No action rejects. */
 interface EntitlementState extends EntitlementSnapshot {
-  /** A purchase made since launch awaits approval. */
-  isPurchasePending: boolean;
+  /** The plan of a purchase, made since launch, that awaits approval. */
+  pendingPlanId: PlanId | null;
   verifyEntitlement: () => Promise<void>;
   purchasePlan: (planId: PlanId) => Promise<PurchaseResult>;
   restorePurchases: () => Promise<RestoreResult>;
@@ -54,26 +54,26 @@ export function createEntitlementStore({
   }
 
   const store = createStore<EntitlementState>((set, get) => {
-    function applyAnswer(answer: StoreEntitlement, answerRevision = ++revision): void {
-      if (answerRevision < appliedRevision) {
+    function applyResponse(response: StoreEntitlement, responseRevision = ++revision): void {
+      if (responseRevision < appliedRevision) {
         return;
       }
-      appliedRevision = answerRevision;
-      const entitlement = applyStoreEntitlement(get().entitlement, answer, clock.getNowMs());
+      appliedRevision = responseRevision;
+      const entitlement = applyStoreEntitlement(get().entitlement, response, clock.getNowMs());
       records.writeRecord(ENTITLEMENT_RECORD, entitlement);
-      const isPurchasePending = get().isPurchasePending && !answer.isPro;
-      set({ ...createSnapshot(entitlement), isPurchasePending });
+      const pendingPlanId = response.isPro ? null : get().pendingPlanId;
+      set({ ...createSnapshot(entitlement), pendingPlanId });
     }
 
     return {
       ...createSnapshot(records.readRecord(ENTITLEMENT_RECORD) ?? INITIAL_ENTITLEMENT),
-      isPurchasePending: false,
+      pendingPlanId: null,
 
       verifyEntitlement: async () => {
         const requestRevision = ++revision;
-        const answer = await billing.getCurrentEntitlement().catch(() => null);
-        if (answer) {
-          applyAnswer(answer, requestRevision);
+        const response = await billing.getCurrentEntitlement().catch(() => null);
+        if (response) {
+          applyResponse(response, requestRevision);
         } else {
           // The grace period can have ended since the last snapshot.
           set(createSnapshot(get().entitlement));
@@ -81,24 +81,30 @@ export function createEntitlementStore({
       },
 
       purchasePlan: async planId => {
+        const { pendingPlanId } = get();
+        // Approval would leave two subscriptions. The pending plan itself can be requested again,
+        // because the app store does not report a declined approval.
+        if (pendingPlanId !== null && pendingPlanId !== planId) {
+          return 'pending';
+        }
         const result = await billing.purchasePlan(planId).catch(() => 'unreachable' as const);
         if (result === 'pending') {
-          set({ isPurchasePending: true });
+          set({ pendingPlanId: planId });
         } else if (result === 'purchased') {
           // Pro unlocks at once, even if the verification that supplies `expiresAt` fails.
-          applyAnswer({ isPro: true, plan: planId, expiresAt: null });
+          applyResponse({ isPro: true, plan: planId, expiresAt: null });
           get().verifyEntitlement();
         }
         return result;
       },
 
       restorePurchases: async () => {
-        const answer = await billing.restorePurchases().catch(() => null);
-        if (!answer) {
+        const response = await billing.restorePurchases().catch(() => null);
+        if (!response) {
           return 'unreachable';
         }
-        applyAnswer(answer);
-        return answer.isPro ? 'restored' : 'nothingToRestore';
+        applyResponse(response);
+        return response.isPro ? 'restored' : 'nothingToRestore';
       },
     };
   });

@@ -41,16 +41,16 @@ it('unlocks a purchase even if the next verification fails', async () => {
   expect(getState().tier).toBe('pro');
 });
 
-it('ignores the late answer to a verification that started before a purchase', async () => {
+it('ignores the late response to a verification that started before a purchase', async () => {
   const { billing, getState } = await createVerifiedStore('free');
-  let resolveAnswer;
+  let resolveResponse;
   jest
     .spyOn(billing, 'getCurrentEntitlement')
-    .mockReturnValueOnce(new Promise(resolve => (resolveAnswer = resolve)));
+    .mockReturnValueOnce(new Promise(resolve => (resolveResponse = resolve)));
   const verification = getState().verifyEntitlement();
   await getState().purchasePlan('monthly');
 
-  resolveAnswer(NO_SUBSCRIPTION);
+  resolveResponse(NO_SUBSCRIPTION);
   await verification;
 
   expect(getState().tier).toBe('pro');
@@ -63,4 +63,29 @@ it('keeps Pro when a restore cannot reach the store', async () => {
   await expect(getState().restorePurchases()).resolves.toBe('unreachable');
 
   expect(getState().tier).toBe('pro');
+});
+
+describe('while a monthly purchase is pending', () => {
+  async function createPendingPurchase() {
+    const { billing, getState } = await createVerifiedStore('free');
+    const purchasePlan = jest.spyOn(billing, 'purchasePlan').mockResolvedValueOnce('pending');
+    await getState().purchasePlan('monthly');
+    return { getState, purchasePlan };
+  }
+
+  it('does not request the yearly plan from the app store', async () => {
+    const { getState, purchasePlan } = await createPendingPurchase();
+
+    await expect(getState().purchasePlan('yearly')).resolves.toBe('pending');
+
+    expect(purchasePlan).not.toHaveBeenCalledWith('yearly');
+  });
+
+  it('can request the monthly plan again', async () => {
+    const { getState } = await createPendingPurchase();
+
+    await getState().purchasePlan('monthly');
+
+    expect(getState()).toMatchObject({ tier: 'pro', pendingPlanId: null });
+  });
 });

@@ -21,8 +21,8 @@ export function useCheckout(): Checkout {
   const playHaptic = useHaptics();
   const purchasePlan = useAppStore('entitlement', state => state.purchasePlan);
   const restorePurchases = useAppStore('entitlement', state => state.restorePurchases);
-  const statusNotice = useAppStore('entitlement', ({ isPurchasePending, status }) => {
-    if (isPurchasePending) {
+  const statusNotice = useAppStore('entitlement', ({ pendingPlanId, status }) => {
+    if (pendingPlanId !== null) {
       return 'pending';
     }
     return status === 'expired' || status === 'unverified' ? status : null;

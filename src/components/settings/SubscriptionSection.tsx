@@ -22,7 +22,7 @@ function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();
   const { openPaywall } = useProAccess();
   const status = useAppStore('entitlement', state =>
-    state.isPurchasePending ? 'pending' : state.status,
+    state.pendingPlanId ? 'pending' : state.status,
   );
   const statusText = t(`settings.subscription.${status}`);
 
