@@ -75,7 +75,7 @@ export async function checkRecording(directory: string): Promise<string[]> {
 
   const services = createReplayServices(directory);
   const store = launchCatalog(services);
-  const pagedEvents = await store
+  const { events: pagedEvents } = await store
     .getState()
     .loadRange({ fromUtc: 0, toUtc: clock.getNowMs(), minMagnitude: 0, sources: SOURCES });
   assert.equal(pagedEvents.length, mergedCount);

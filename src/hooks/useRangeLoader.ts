@@ -57,7 +57,7 @@ export function useRangeLoader<Key>(): RangeLoader<Key> {
 
     reportStatus('loading');
     try {
-      const events = await loadRange(request, {
+      const { events } = await loadRange(request, {
         signal,
         onProgress: progress => reportStatus('loading', progress),
       });

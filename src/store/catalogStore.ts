@@ -1,21 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { SOURCES } from '@/domain/quakeEvent';
 import { TIER_LIMITS, type Tier } from '@/domain/tiers';
+import { runInTimeSlices } from '@/domain/timeSlicing';
 import {
   CatalogSync,
   type CatalogServices,
   type CatalogSnapshot,
   type SyncResult,
 } from '@/services/catalog/CatalogSync';
-import { loadRange, type RangeLoadOptions, type RangeRequest } from '@/services/catalog/loadRange';
-import { runInTimeSlices } from '@/domain/timeSlicing';
+import {
+  loadRange,
+  type RangeLoadOptions,
+  type RangeRequest,
+  type RangeResult,
+} from '@/services/catalog/loadRange';
 
 export interface CatalogState extends CatalogSnapshot {
   /** The device's time, corrected by the agencies' when the two differ by minutes or more. */
   getNowMs(): number;
-  /** Refreshes by hand. Resolves when each agency's last 24 hours are current or have failed. */
+  /** A manual refresh. Resolves when each agency's last 24 hours are current or have failed. */
   refresh(): Promise<void>;
   /** For the background: reloads each agency's last 24 hours and uses no JS timer. */
   refreshRecent(): Promise<void>;
@@ -23,7 +28,7 @@ export interface CatalogState extends CatalogSnapshot {
   startPolling(): () => void;
   /** Resolves when every stored day is in `events`. Foreground only. */
   loadCachedDays(): Promise<void>;
-  loadRange(request: RangeRequest, options?: RangeLoadOptions): Promise<QuakeEvent[]>;
+  loadRange(request: RangeRequest, options?: RangeLoadOptions): Promise<RangeResult>;
   /** Calls `listener` after each agency response is in `events`. Returns the unsubscriber. */
   subscribeToSyncs(listener: (result: SyncResult) => void): () => void;
 }

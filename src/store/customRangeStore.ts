@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { getCustomRange } from '@/domain/filter';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
-import { SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
 import type { RangeRequest } from '@/services/catalog/loadRange';
 
 import type { CatalogStore } from './catalogStore';
@@ -16,6 +16,8 @@ interface RangeLoad {
   progress: number;
   /** Newest first; null unless `status` is `loaded`. */
   events: readonly QuakeEvent[] | null;
+  /** The agency that `events` lacks. When every requested agency fails, `status` is `failed`. */
+  failedSource: Source | null;
 }
 
 interface CustomRangeState extends RangeLoad {
@@ -31,7 +33,7 @@ interface CustomRangeDependencies {
   filter: FilterStore;
 }
 
-const IDLE_LOAD: RangeLoad = { status: 'idle', progress: 0, events: null };
+const IDLE_LOAD: RangeLoad = { status: 'idle', progress: 0, events: null, failedSource: null };
 
 function isSameRequest(first: RangeRequest | null, second: RangeRequest | null): boolean {
   return (
@@ -79,10 +81,10 @@ export function createCustomRangeStore({
 
       set({ ...IDLE_LOAD, status: 'loading' });
       try {
-        const events = await catalog
+        const result = await catalog
           .getState()
           .loadRange(request, { signal, onProgress: progress => setUnlessAborted({ progress }) });
-        setUnlessAborted({ status: 'loaded', events });
+        setUnlessAborted({ status: 'loaded', ...result });
       } catch {
         setUnlessAborted({ status: 'failed' });
       }
@@ -93,6 +95,7 @@ export function createCustomRangeStore({
       // A completed load from both agencies also serves a filter for one of them.
       const isLoaded =
         get().status === 'loaded' &&
+        get().failedSource === null &&
         isSameRequest(request && { ...request, sources: SOURCES }, currentRequest);
       if (!isLoaded && !isSameRequest(request, currentRequest)) {
         replaceLoad(request);

@@ -1,16 +1,12 @@
 import type { Source } from '@/domain/quakeEvent';
 
 /** `unreachable` covers no network and a timeout; `refused`, any other HTTP error status. */
-export type AgencyErrorReason = 'unreachable' | 'rateLimited' | 'refused' | 'malformed';
+type AgencyErrorReason = 'unreachable' | 'rateLimited' | 'refused' | 'malformed';
 
 export class AgencyError extends Error {
   override readonly name = 'AgencyError';
-  readonly source: Source;
-  readonly reason: AgencyErrorReason;
 
   constructor(source: Source, reason: AgencyErrorReason, detail: string) {
     super(`Request to source ${source} failed (${reason}): ${detail}`);
-    this.source = source;
-    this.reason = reason;
   }
 }

@@ -12,6 +12,6 @@ export const BACKGROUND_CONTEXT: RequestContext = {
   runSteps: async steps => runToCompletion(steps),
 };
 
-export function createForegroundContext(signal: AbortSignal): RequestContext {
+export function createForegroundContext(signal?: AbortSignal): RequestContext {
   return { signal, runSteps: createTimeSlicer(signal) };
 }

@@ -20,6 +20,13 @@ export interface RangeLoadOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export interface RangeResult {
+  /** Merged, newest first. */
+  events: QuakeEvent[];
+  /** The agency whose reports are missing from `events` because a request to it failed. */
+  failedSource: Source | null;
+}
+
 /** Bounds the agency's search time. The page size bounds the transfer time. */
 const MAX_QUERY_DURATION_MS = 10 * 366 * DAY_MS;
 
@@ -72,14 +79,14 @@ function* selectEvents(request: RangeRequest, batches: Report[][]): Steps<QuakeE
 }
 
 /**
- * Loads the merged events of `request`, newest first, without touching the cache. Rejects with
- * `AgencyError` when any source fails, and with the abort reason when `signal` aborts.
+ * Loads the events of `request` without touching the cache. Rejects with `AgencyError` when every
+ * source fails, and with the abort reason when `signal` aborts.
  */
 export async function loadRange(
   services: AgencyServices,
   request: RangeRequest,
   { signal, onProgress }: RangeLoadOptions = {},
-): Promise<QuakeEvent[]> {
+): Promise<RangeResult> {
   if (!(request.fromUtc < request.toUtc)) {
     throw new RangeError(
       `fromUtc must be less than toUtc, received ${request.fromUtc} and ${request.toUtc}`,
@@ -87,15 +94,11 @@ export async function loadRange(
   }
   const queries = planQueries(request);
   const completedQueryCounts = request.sources.map(() => 0);
-  const batches: Report[][] = [];
+  const context = createForegroundContext(signal);
 
-  // Stops the other agency's requests once one agency has failed.
-  const failureController = new AbortController();
-  const signals = signal ? [signal, failureController.signal] : [failureController.signal];
-  const context = createForegroundContext(AbortSignal.any(signals));
-
-  async function loadSource(source: Source, sourceIndex: number): Promise<void> {
+  async function loadSource(source: Source, sourceIndex: number): Promise<Report[][]> {
     const client = new AgencyClient(source, services);
+    const batches: Report[][] = [];
     for (const [queryIndex, query] of queries.entries()) {
       const response = await client.fetchReports(query, context, completeFromUtc => {
         const queryFraction = (query.toUtc - completeFromUtc) / (query.toUtc - query.fromUtc);
@@ -105,13 +108,19 @@ export async function loadRange(
       });
       batches.push(response.reports);
     }
+    return batches;
   }
 
-  try {
-    await Promise.all(request.sources.map(loadSource));
-  } catch (error) {
-    failureController.abort();
-    throw error;
+  const outcomes = await Promise.allSettled(request.sources.map(loadSource));
+  const failures = outcomes.filter(outcome => outcome.status === 'rejected');
+  if (failures.length === outcomes.length) {
+    throw failures[0].reason;
   }
-  return context.runSteps(selectEvents(request, batches));
+  const batches = outcomes.flatMap(outcome =>
+    outcome.status === 'fulfilled' ? outcome.value : [],
+  );
+  return {
+    events: await context.runSteps(selectEvents(request, batches)),
+    failedSource: request.sources.find((_, index) => outcomes[index].status === 'rejected') ?? null,
+  };
 }
