@@ -4,34 +4,18 @@ import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { TopicRow } from '@/components/ui/TopicRow';
-import { useServices } from '@/hooks/useAppContext';
-import type { alertsHelp } from '@/i18n/en/alertsHelp';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import type { ScreenProps } from '@/navigation/routes';
-
-interface HelpTopicProps {
-  icon: IconName;
-  topic: keyof typeof alertsHelp.topics;
-}
-
-function HelpTopic({ icon, topic }: HelpTopicProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <TopicRow
-      icon={icon}
-      title={t(`alertsHelp.topics.${topic}.title`)}
-      body={t(`alertsHelp.topics.${topic}.text`)}
-    />
-  );
-}
 
 export function AlertsHelpScreen({ navigation }: ScreenProps<'AlertsHelp'>): ReactElement {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
+  const topics = t('alertsHelp.topics', { returnObjects: true });
+  const platformTopics = Platform.OS === 'ios' ? topics.ios : topics.android;
 
   return (
     <ScrollScreen title={t('alertsHelp.title')}>
@@ -46,23 +30,20 @@ export function AlertsHelpScreen({ navigation }: ScreenProps<'AlertsHelp'>): Rea
       />
       <Section title={t('alertsHelp.basicsTitle')}>
         <RowGroup>
-          <HelpTopic icon="clock" topic="timing" />
-          <HelpTopic icon="bell" topic="once" />
-          <HelpTopic icon="layers" topic="swarms" />
-          <HelpTopic icon="moon" topic="quietHours" />
-          <HelpTopic icon="navigation" topic="location" />
+          <TopicRow icon="clock" {...topics.timing} />
+          <TopicRow icon="bell" {...topics.once} />
+          <TopicRow icon="layers" {...topics.swarms} />
+          <TopicRow icon="moon" {...topics.quietHours} />
+          <TopicRow icon="navigation" {...topics.location} />
         </RowGroup>
       </Section>
       <Section title={t('alertsHelp.troubleshootingTitle')}>
         <RowGroup>
-          <HelpTopic
-            icon="battery"
-            topic={Platform.OS === 'ios' ? 'iosRefresh' : 'androidBattery'}
-          />
-          <HelpTopic icon="smartphone" topic={Platform.OS === 'ios' ? 'iosQuit' : 'androidQuit'} />
-          <HelpTopic icon="bell-off" topic="doNotDisturb" />
+          <TopicRow icon="battery" {...platformTopics.battery} />
+          <TopicRow icon="smartphone" {...platformTopics.forceQuit} />
+          <TopicRow icon="bell-off" {...topics.doNotDisturb} />
         </RowGroup>
-        <Button label={t('common.openSettings')} onPress={() => systemSettings.openAppSettings()} />
+        <Button {...settingsAction} />
       </Section>
     </ScrollScreen>
   );

@@ -5,28 +5,18 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TopicRow } from '@/components/ui/TopicRow';
 
-const TOPICS = [
-  { key: 'tracking', icon: 'eye-off' },
-  { key: 'location', icon: 'navigation' },
-  { key: 'records', icon: 'smartphone' },
-  { key: 'agencies', icon: 'globe' },
-  { key: 'purchases', icon: 'credit-card' },
-] as const;
-
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const topics = t('privacy.topics', { returnObjects: true });
 
   return (
     <ScrollScreen title={t('privacy.title')} subtitle={t('privacy.subtitle')}>
       <RowGroup>
-        {TOPICS.map(({ key, icon }) => (
-          <TopicRow
-            key={key}
-            icon={icon}
-            title={t(`privacy.${key}.title`)}
-            body={t(`privacy.${key}.body`)}
-          />
-        ))}
+        <TopicRow icon="eye-off" {...topics.tracking} />
+        <TopicRow icon="navigation" {...topics.location} />
+        <TopicRow icon="smartphone" {...topics.records} />
+        <TopicRow icon="globe" {...topics.agencies} />
+        <TopicRow icon="credit-card" {...topics.purchases} />
       </RowGroup>
     </ScrollScreen>
   );

@@ -5,28 +5,18 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TopicRow } from '@/components/ui/TopicRow';
 
-const TOPICS = [
-  { key: 'warning', icon: 'alert-triangle' },
-  { key: 'accuracy', icon: 'activity' },
-  { key: 'renewal', icon: 'repeat' },
-  { key: 'cancellation', icon: 'calendar' },
-  { key: 'rights', icon: 'file-text' },
-] as const;
-
 export function TermsScreen(): ReactElement {
   const { t } = useTranslation();
+  const topics = t('terms.topics', { returnObjects: true });
 
   return (
     <ScrollScreen title={t('terms.title')} subtitle={t('terms.subtitle')}>
       <RowGroup>
-        {TOPICS.map(({ key, icon }) => (
-          <TopicRow
-            key={key}
-            icon={icon}
-            title={t(`terms.${key}.title`)}
-            body={t(`terms.${key}.body`)}
-          />
-        ))}
+        <TopicRow icon="alert-triangle" {...topics.warning} />
+        <TopicRow icon="activity" {...topics.accuracy} />
+        <TopicRow icon="repeat" {...topics.renewal} />
+        <TopicRow icon="calendar" {...topics.cancellation} />
+        <TopicRow icon="file-text" {...topics.rights} />
       </RowGroup>
     </ScrollScreen>
   );

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { ResolvedRule } from '@/domain/alerts/ruleStatus';
-import { useAppStore, useServices, useStores } from '@/hooks/useAppContext';
+import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 
 /** One banner for each reason why an alert would not arrive. */
 export function AlertBanners({
@@ -13,7 +14,7 @@ export function AlertBanners({
   resolvedRules: readonly ResolvedRule[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { requestPermission, checkAlerts } = useStores().alerts.getState();
   const requestLocation = useLocationRequest();
   const permission = useAppStore('alerts', state => state.permission);
@@ -24,10 +25,6 @@ export function AlertBanners({
   const isLocationMissing = resolvedRules.some(
     ({ rule, status }) => status === 'paused' && rule.areaType === 'nearMe',
   );
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => systemSettings.openAppSettings(),
-  };
 
   return (
     <>

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 
 export function DeliveryChecks(): ReactElement {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { formatDeviceTime } = useFormatters();
   const lastCheck = useAppStore('alerts', state => state.lastBackgroundCheck);
   const sendTestNotification = useAppStore('alerts', state => state.sendTestNotification);
@@ -19,10 +20,7 @@ export function DeliveryChecks(): ReactElement {
     const result = await sendTestNotification();
     showToast({
       message: t(`alerts.delivery.testResult.${result}`),
-      action:
-        result === 'blocked'
-          ? { label: t('common.openSettings'), onPress: () => systemSettings.openAppSettings() }
-          : undefined,
+      action: result === 'blocked' ? settingsAction : undefined,
     });
   }
 

@@ -10,9 +10,10 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { findRegion } from '@/data/regions';
 import { AREA_TYPES, hasRadius, type AreaType } from '@/domain/alerts/alertRule';
-import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 
 import { RadiusField } from './RadiusField';
 import { SavedLocationChips } from './SavedLocationChips';
@@ -20,7 +21,7 @@ import type { RuleForm } from './useRuleForm';
 
 export function AreaSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { formatDistance } = useFormatters();
   const requestLocation = useLocationRequest();
   const locationStatus = useAppStore('location', state => state.status);
@@ -90,7 +91,7 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
           message={t(`ruleEditor.nearMeUnavailable.${locationStatus}`)}
           action={
             locationStatus === 'blocked'
-              ? { label: t('common.openSettings'), onPress: () => systemSettings.openAppSettings() }
+              ? settingsAction
               : { label: t('alerts.banner.location.action'), onPress: requestLocation }
           }
         />

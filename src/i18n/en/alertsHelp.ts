@@ -11,43 +11,47 @@ export const alertsHelp = {
   topics: {
     timing: {
       title: 'Your phone does the checking',
-      text: 'Quakeglass checks USGS and EMSC at each refresh while it is open. When it is closed, your phone decides when to check: every 15 minutes at best, and sometimes hours apart.',
+      body: 'Quakeglass checks USGS and EMSC at each refresh while it is open. When it is closed, your phone decides when to check: every 15 minutes at best, and sometimes hours apart.',
     },
     once: {
       title: 'Once for each earthquake',
-      text: 'A report from either agency can set off an alert. A second report or a revised magnitude does not repeat it. Your filters have no effect on alerts.',
+      body: 'A report from either agency can set off an alert. A second report or a revised magnitude does not repeat it. Your filters have no effect on alerts.',
     },
     swarms: {
       title: 'Many at once become a summary',
-      text: 'When more than three match together, you get the strongest and one summary of the rest.',
+      body: 'When more than three match together, you get the strongest and one summary of the rest.',
     },
     quietHours: {
       title: 'Quiet hours lose nothing',
-      text: 'Alerts wait, then arrive at the first check afterwards. The hours follow your phone’s clock when you travel.',
+      body: 'Alerts wait, then arrive at the first check afterwards. The hours follow your phone’s clock when you travel.',
     },
     location: {
       title: 'Your location stays on this phone',
-      text: '“Near me” uses the place where you last opened Quakeglass. Open it after a journey, or watch a saved place instead.',
+      body: '“Near me” uses the place where you last opened Quakeglass. Open it after a journey, or watch a saved place instead.',
     },
-    iosRefresh: {
-      title: 'Allow Background App Refresh',
-      text: 'Switch it on for Quakeglass in Settings. Low Power Mode pauses it.',
+    ios: {
+      battery: {
+        title: 'Allow Background App Refresh',
+        body: 'Switch it on for Quakeglass in Settings. Low Power Mode pauses it.',
+      },
+      forceQuit: {
+        title: 'Leave Quakeglass in the app switcher',
+        body: 'If you swipe it away, iOS stops the checks until you open it again.',
+      },
     },
-    iosQuit: {
-      title: 'Leave Quakeglass in the app switcher',
-      text: 'If you swipe it away, iOS stops the checks until you open it again.',
-    },
-    androidBattery: {
-      title: 'Allow background battery use',
-      text: 'In the app’s settings, set Battery to Unrestricted. Battery Saver delays checks.',
-    },
-    androidQuit: {
-      title: 'Avoid Force stop',
-      text: 'Swiping Quakeglass away is fine on most phones. After Force stop, checks resume only when you open it again.',
+    android: {
+      battery: {
+        title: 'Allow background battery use',
+        body: 'In the app’s settings, set Battery to Unrestricted. Battery Saver delays checks.',
+      },
+      forceQuit: {
+        title: 'Avoid Force stop',
+        body: 'Swiping Quakeglass away is fine on most phones. After Force stop, checks resume only when you open it again.',
+      },
     },
     doNotDisturb: {
       title: 'Check Do Not Disturb',
-      text: 'It silences alerts unless you make an exception for Quakeglass.',
+      body: 'It silences alerts unless you make an exception for Quakeglass.',
     },
   },
 } as const;
