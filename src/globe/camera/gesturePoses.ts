@@ -17,12 +17,7 @@ function getDegreesPerPoint(pose: CameraPose, viewport: Viewport): number {
 }
 
 /** Moves the surface at the target by (`deltaX`, `deltaY`) points. */
-function panPose(
-  pose: CameraPose,
-  viewport: Viewport,
-  deltaX: number,
-  deltaY: number,
-): CameraPose {
+function panPose(pose: CameraPose, viewport: Viewport, deltaX: number, deltaY: number): CameraPose {
   const heading = toRadians(pose.headingDegrees);
   const eastPoints = deltaY * Math.sin(heading) - deltaX * Math.cos(heading);
   const northPoints = deltaY * Math.cos(heading) + deltaX * Math.sin(heading);
