@@ -55,6 +55,11 @@ export function checkIosProject(): void {
     assert.ok(info.NSLocationWhenInUseUsageDescription);
   });
 
+  // The iOS 27 SDK ignores the application-level status bar style.
+  it('lets each screen set the status bar style', () => {
+    assert.equal(info.UIViewControllerBasedStatusBarAppearance, true);
+  });
+
   it('registers the icon font', () => {
     assert.deepEqual(info.UIAppFonts, ['Feather.ttf']);
   });
