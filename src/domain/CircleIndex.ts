@@ -1,22 +1,7 @@
-import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from './geodesy';
+import { KM_PER_DEGREE, type Circle, type Coordinates } from './geodesy';
 import { toRadians } from './math';
 
 const COLUMN_COUNT = 360;
-
-export interface Circle {
-  center: Coordinates;
-  radiusKm: number;
-}
-
-export function isInsideCircle(point: Coordinates, circle: Circle): boolean {
-  // The northward distance rejects most points before any trigonometry.
-  const northwardKm = (point.latitude - circle.center.latitude) * KM_PER_DEGREE;
-  return (
-    northwardKm <= circle.radiusKm &&
-    northwardKm >= -circle.radiusKm &&
-    getDistanceKm(circle.center, point) <= circle.radiusKm
-  );
-}
 
 /** A spatial index of circles on the sphere, in a grid of one-degree cells. */
 export class CircleIndex<Item extends Circle> {

@@ -1,6 +1,6 @@
 import { getSingleSource, type FilterCriteria } from './filter';
 import { getEventForSource } from './filterEvents';
-import { findEventById, type QuakeEvent } from './quakeEvent';
+import { compareStrongestFirst, findEventById, type QuakeEvent } from './quakeEvent';
 
 export interface EventMatch {
   event: QuakeEvent;
@@ -32,7 +32,7 @@ export function findEventsByIds(
   const idSet = new Set<string | null>(reportIds);
   return events
     .filter(event => idSet.has(event.id) || idSet.has(event.mergedWith))
-    .sort((first, second) => second.magnitude - first.magnitude);
+    .sort(compareStrongestFirst);
 }
 
 /** `event` as the List and the globe show it: with one source chosen, that agency's values. */

@@ -1,7 +1,7 @@
-import { getDistanceKm, type Coordinates } from './geodesy';
-import type { QuakeEvent } from './quakeEvent';
+import { getDistanceKm, isInsideCircle, type Coordinates } from './geodesy';
+import { countEventsAfter, type QuakeEvent } from './quakeEvent';
 import type { SavedLocation } from './savedLocation';
-import { estimateShaking, type Shaking } from './shaking';
+import { estimateShaking, MAX_SHAKING_DISTANCE_KM, type Shaking } from './shaking';
 import { DAY_MS, HOUR_MS } from './time';
 
 /** Rounds to level III, the first that many people indoors notice. */
@@ -17,7 +17,7 @@ export interface FeltEvent {
   shaking: Shaking;
 }
 
-interface WatchedSites {
+interface MonitoredSites {
   userPosition: Coordinates | null;
   savedLocations: readonly SavedLocation[];
 }
@@ -40,13 +40,13 @@ function findMostIntense(feltEvents: readonly FeltEvent[]): FeltEvent | null {
 }
 
 /** Prefers the user's position to a saved location, whatever their intensities. */
-function findFeltSite(event: QuakeEvent, sites: WatchedSites): FeltEvent | null {
+function findFeltSite(event: QuakeEvent, sites: MonitoredSites): FeltEvent | null {
   const { userPosition, savedLocations } = sites;
+  const shakingArea = { center: event, radiusKm: MAX_SHAKING_DISTANCE_KM };
+  const locations = savedLocations.filter(location => isInsideCircle(location, shakingArea));
   return (
     (userPosition && createFeltEvent(event, userPosition, null)) ??
-    findMostIntense(
-      savedLocations.flatMap(location => createFeltEvent(event, location, location) ?? []),
-    )
+    findMostIntense(locations.flatMap(location => createFeltEvent(event, location, location) ?? []))
   );
 }
 
@@ -58,11 +58,10 @@ function findFeltSite(event: QuakeEvent, sites: WatchedSites): FeltEvent | null 
  */
 export function findFeltEvent(
   events: readonly QuakeEvent[],
-  sites: WatchedSites,
+  sites: MonitoredSites,
   nowMs: number,
 ): FeltEvent | null {
-  const expiredIndex = events.findIndex(event => nowMs - event.timeUtc > MAX_AGE_MS);
-  const candidates = expiredIndex === -1 ? events : events.slice(0, expiredIndex);
+  const candidates = events.slice(0, countEventsAfter(events, nowMs - MAX_AGE_MS));
   const feltEvents = candidates.flatMap(event => findFeltSite(event, sites) ?? []);
 
   const recent = feltEvents.filter(({ event }) => nowMs - event.timeUtc <= RECENT_WINDOW_MS);

@@ -7,12 +7,11 @@ import {
   type FilterCriteria,
 } from './filter';
 import { createMagnitudeBins, getBinIndex, type MagnitudeBin } from './magnitudeHistogram';
-import { MAX_PAIR_INTERVAL_MS } from './mergeReports';
-import { countEventsAfter, type QuakeEvent, type Source } from './quakeEvent';
+import { createQuakeEvent, type QuakeEvent, type Source } from './quakeEvent';
 import type { TimeRange } from './time';
 
 /** The filter's period and region, resolved by the caller. */
-interface FilterBounds {
+export interface FilterBounds {
   timeRange: TimeRange;
   box: BoundingBox | null;
 }
@@ -37,7 +36,7 @@ export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent
   }
   let swappedEvent = swappedEvents.get(event);
   if (!swappedEvent) {
-    swappedEvent = { mergedWith: event.id, mergedReport: event, ...event.mergedReport };
+    swappedEvent = createQuakeEvent(event.mergedReport, event);
     swappedEvents.set(event, swappedEvent);
   }
   return swappedEvent;
@@ -93,9 +92,4 @@ export function filterEvents(
   bounds: FilterBounds,
 ): QuakeEvent[] {
   return getFilterResult(events, criteria, bounds).events;
-}
-
-/** Cuts off the end of `events`, sorted newest first, in which every report is before `fromUtc`. */
-export function dropEventsBefore(events: readonly QuakeEvent[], fromUtc: number): QuakeEvent[] {
-  return events.slice(0, countEventsAfter(events, fromUtc - MAX_PAIR_INTERVAL_MS - 1));
 }

@@ -1,12 +1,18 @@
 import { toDegrees, toRadians } from './math';
 
 export const EARTH_RADIUS_KM = 6371;
-export const KM_PER_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
+const RADIANS_PER_DEGREE = toRadians(1);
+export const KM_PER_DEGREE = RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
 
 /** Degrees north and east. */
 export interface Coordinates {
   latitude: number;
   longitude: number;
+}
+
+export interface Circle {
+  center: Coordinates;
+  radiusKm: number;
 }
 
 // prettier-ignore
@@ -22,13 +28,23 @@ export function wrapLongitude(longitude: number): number {
   return ((((longitude + 180) % 360) + 360) % 360) - 180;
 }
 
-/** Great-circle distance by the haversine formula. */
+/** Great-circle distance by the haversine formula. Runs per event, so it avoids extra calls. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
-  const latitudeTerm = Math.sin(toRadians(to.latitude - from.latitude) / 2) ** 2;
-  const longitudeTerm = Math.sin(toRadians(to.longitude - from.longitude) / 2) ** 2;
-  const cosineProduct = Math.cos(toRadians(from.latitude)) * Math.cos(toRadians(to.latitude));
-  const haversine = Math.min(1, latitudeTerm + cosineProduct * longitudeTerm);
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+  const fromLatitude = from.latitude * RADIANS_PER_DEGREE;
+  const toLatitude = to.latitude * RADIANS_PER_DEGREE;
+  const latitudeSine = Math.sin((toLatitude - fromLatitude) / 2);
+  const longitudeSine = Math.sin(((to.longitude - from.longitude) * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct = Math.cos(fromLatitude) * Math.cos(toLatitude);
+  const haversine = latitudeSine * latitudeSine + cosineProduct * longitudeSine * longitudeSine;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+export function isInsideCircle(point: Coordinates, { center, radiusKm }: Circle): boolean {
+  // The northward distance rejects most points before any trigonometry.
+  const northwardKm = (point.latitude - center.latitude) * KM_PER_DEGREE;
+  return (
+    northwardKm <= radiusKm && northwardKm >= -radiusKm && getDistanceKm(center, point) <= radiusKm
+  );
 }
 
 /** Initial great-circle bearing, clockwise from north, in [0, 360). */

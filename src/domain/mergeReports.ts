@@ -1,6 +1,6 @@
 import { getDistanceKm, KM_PER_DEGREE } from './geodesy';
 import { roundMagnitude } from './magnitude';
-import type { QuakeEvent, Report } from './quakeEvent';
+import { createQuakeEvent, type QuakeEvent, type Report } from './quakeEvent';
 import type { Steps } from './steps';
 import { SECOND_MS } from './time';
 
@@ -78,35 +78,6 @@ function findCandidatePairs(sortedReports: readonly Report[]): CandidatePair[] {
 }
 
 /**
- * Lists each field, so that all events share one hidden class. With a spread, creating events and
- * every later pass over them is several times slower without a JIT.
- */
-function createEvent(report: Report, partner: Report | null): QuakeEvent {
-  return {
-    id: report.id,
-    aliasIds: report.aliasIds,
-    source: report.source,
-    kind: report.kind,
-    magnitude: report.magnitude,
-    magType: report.magType,
-    place: report.place,
-    latitude: report.latitude,
-    longitude: report.longitude,
-    depthKm: report.depthKm,
-    timeUtc: report.timeUtc,
-    updatedUtc: report.updatedUtc,
-    url: report.url,
-    feltReportCount: report.feltReportCount,
-    reportedIntensity: report.reportedIntensity,
-    modelledIntensity: report.modelledIntensity,
-    impactLevel: report.impactLevel,
-    reviewStatus: report.reviewStatus,
-    mergedWith: partner?.id ?? null,
-    mergedReport: partner,
-  };
-}
-
-/**
  * Pairs USGS and EMSC reports one to one, lowest cost first, and returns the events newest first.
  * The result does not depend on the order of `reports`.
  */
@@ -120,7 +91,7 @@ export function mergeReports(reports: readonly Report[]): QuakeEvent[] {
   }
   return sortedReports
     .filter(report => report.source === 'US' || !partners.has(report))
-    .map(report => createEvent(report, partners.get(report) ?? null));
+    .map(report => createQuakeEvent(report, partners.get(report) ?? null));
 }
 
 /** `mergeReports` in batches, split at time gaps that no pair can span. */

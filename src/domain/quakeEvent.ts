@@ -41,6 +41,35 @@ export interface QuakeEvent extends Report {
   mergedReport: Report | null;
 }
 
+/**
+ * Lists each field, so that all events share one hidden class. With a spread, creating events and
+ * every later pass over them is several times slower without a JIT.
+ */
+export function createQuakeEvent(report: Report, partner: Report | null): QuakeEvent {
+  return {
+    id: report.id,
+    aliasIds: report.aliasIds,
+    source: report.source,
+    kind: report.kind,
+    magnitude: report.magnitude,
+    magType: report.magType,
+    place: report.place,
+    latitude: report.latitude,
+    longitude: report.longitude,
+    depthKm: report.depthKm,
+    timeUtc: report.timeUtc,
+    updatedUtc: report.updatedUtc,
+    url: report.url,
+    feltReportCount: report.feltReportCount,
+    reportedIntensity: report.reportedIntensity,
+    modelledIntensity: report.modelledIntensity,
+    impactLevel: report.impactLevel,
+    reviewStatus: report.reviewStatus,
+    mergedWith: partner?.id ?? null,
+    mergedReport: partner,
+  };
+}
+
 export function getEventReports(event: QuakeEvent): Report[] {
   return event.mergedReport ? [event, event.mergedReport] : [event];
 }
@@ -59,6 +88,13 @@ export function findEventById(
       hasReportId(event, reportId) ||
       (event.mergedReport !== null && hasReportId(event.mergedReport, reportId)),
   );
+}
+
+export function compareStrongestFirst(
+  first: Pick<Report, 'magnitude'>,
+  second: Pick<Report, 'magnitude'>,
+): number {
+  return second.magnitude - first.magnitude;
 }
 
 /** The first event in `events` with the highest magnitude. */
@@ -82,4 +118,21 @@ export function countEventsAfter(events: readonly QuakeEvent[], timeUtc: number)
     }
   }
   return low;
+}
+
+/** Compares by identity. A loop, because `every` costs a call per event without a JIT. */
+export function hasSameEvents(
+  first: readonly QuakeEvent[],
+  second: readonly QuakeEvent[],
+): boolean {
+  const { length } = first;
+  if (length !== second.length) {
+    return false;
+  }
+  for (let index = 0; index < length; index += 1) {
+    if (first[index] !== second[index]) {
+      return false;
+    }
+  }
+  return true;
 }

@@ -1,5 +1,5 @@
 import { MAX_PAIR_INTERVAL_MS, mergeReports } from './mergeReports';
-import { countEventsAfter, type QuakeEvent, type Report } from './quakeEvent';
+import { countEventsAfter, hasSameEvents, type QuakeEvent, type Report } from './quakeEvent';
 import { isSameReport } from './reportEquality';
 import type { TimeRange } from './time';
 
@@ -51,10 +51,7 @@ export function remergeEvents(
     toUtc: toUtc + MAX_PAIR_INTERVAL_MS,
   });
   const nextEvents = reuseUnchangedEvents(mergeReports(reports), previousEvents);
-  const isUnchanged =
-    nextEvents.length === previousEvents.length &&
-    nextEvents.every((event, index) => event === previousEvents[index]);
-  return isUnchanged
+  return hasSameEvents(nextEvents, previousEvents)
     ? events
     : events.slice(0, startIndex).concat(nextEvents, events.slice(endIndex));
 }

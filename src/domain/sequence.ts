@@ -1,9 +1,9 @@
-import { CircleIndex, isInsideCircle, type Circle } from './CircleIndex';
+import { CircleIndex } from './CircleIndex';
 import { forEachInSteps } from './forEachInSteps';
-import type { Coordinates } from './geodesy';
+import { isInsideCircle, type Circle, type Coordinates } from './geodesy';
 import type { QuakeEvent } from './quakeEvent';
 import type { Steps } from './steps';
-import { DAY_MS } from './time';
+import { DAY_MS, MINUTE_MS, type TimeRange } from './time';
 
 export interface Sequence extends Circle {
   mainshock: QuakeEvent;
@@ -22,6 +22,9 @@ const MAX_FORESHOCK_WINDOW_MS = 30 * DAY_MS;
 
 /** The diameter of the window of an M9.2. */
 const NEIGHBORHOOD_RADIUS_KM = 2000;
+
+const RANGE_MARGIN_RATIO = 0.04;
+const MIN_RANGE_MARGIN_MS = 5 * MINUTE_MS;
 
 /** Gardner and Knopoff (1974), or the rupture length of Wells and Coppersmith (1994) if longer. */
 export function getSequenceRadiusKm(magnitude: number): number {
@@ -70,9 +73,14 @@ function* sortEarthquakes(events: readonly QuakeEvent[]): Steps<QuakeEvent[]> {
       buckets.set(event.magnitude, [event]);
     }
   });
-  return Array.from(buckets.values())
-    .sort((first, second) => second[0].magnitude - first[0].magnitude)
-    .flatMap(bucket => bucket.sort((first, second) => first.timeUtc - second.timeUtc));
+  let earthquakes: QuakeEvent[] = [];
+  for (const [, bucket] of Array.from(buckets).sort(([first], [second]) => second - first)) {
+    yield;
+    earthquakes = earthquakes.concat(
+      bucket.sort((first, second) => first.timeUtc - second.timeUtc),
+    );
+  }
+  return earthquakes;
 }
 
 /**
@@ -149,4 +157,15 @@ export function trimEarlyForeshocks(
     selectedEvent.timeUtc,
   );
   return events.filter(event => event.timeUtc >= fromUtc);
+}
+
+/** Spans the non-empty `events`, with a margin for the first and last one's dot or ring. */
+export function getSequenceRange(events: readonly QuakeEvent[]): TimeRange {
+  const firstUtc = events.reduce((minimum, event) => Math.min(minimum, event.timeUtc), Infinity);
+  const lastUtc = events.reduce((maximum, event) => Math.max(maximum, event.timeUtc), -Infinity);
+  const marginMs = Math.max(
+    MIN_RANGE_MARGIN_MS,
+    Math.round((lastUtc - firstUtc) * RANGE_MARGIN_RATIO),
+  );
+  return { fromUtc: firstUtc - marginMs, toUtc: lastUtc + marginMs };
 }

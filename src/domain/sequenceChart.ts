@@ -1,10 +1,7 @@
 import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from './magnitude';
 import type { QuakeEvent } from './quakeEvent';
-import { trimEarlyForeshocks, type Sequence } from './sequence';
-import { getRangeFraction, MINUTE_MS, type TimeRange } from './time';
-
-const TIME_MARGIN_FRACTION = 0.04;
-const MIN_TIME_MARGIN_MS = 10 * MINUTE_MS;
+import { getSequenceRange, trimEarlyForeshocks, type Sequence } from './sequence';
+import { getRangeFraction, type TimeRange } from './time';
 
 /** One dot is drawn per cell of this many points, which bounds the count by the plot's area. */
 const DOT_CELL_SIZE = 4;
@@ -34,13 +31,6 @@ export interface SequenceChartLayout extends PlotSize {
   selectedPoint: ChartPoint;
   /** The labeled points: `selectedPoint`, then the strongest whose labels do not overlap. */
   peaks: ChartPoint[];
-}
-
-function getPaddedTimeRange(events: readonly QuakeEvent[]): TimeRange {
-  const firstUtc = events.reduce((minimum, event) => Math.min(minimum, event.timeUtc), Infinity);
-  const lastUtc = events.reduce((maximum, event) => Math.max(maximum, event.timeUtc), -Infinity);
-  const marginMs = Math.max(MIN_TIME_MARGIN_MS, (lastUtc - firstUtc) * TIME_MARGIN_FRACTION);
-  return { fromUtc: firstUtc - marginMs, toUtc: lastUtc + marginMs };
 }
 
 /** A label below `peak` would lie on its stem. */
@@ -80,7 +70,7 @@ export function layOutSequenceChart(
   { width, height }: PlotSize,
 ): SequenceChartLayout {
   const events = trimEarlyForeshocks(sequence, selectedEvent);
-  const timeRange = getPaddedTimeRange(events);
+  const timeRange = getSequenceRange(events);
   const minMagnitude = Math.floor(events[events.length - 1].magnitude);
   const magnitudeSpan = Math.max(1, sequence.mainshock.magnitude - minMagnitude);
 

@@ -20,7 +20,7 @@ export interface Shaking {
 
 /** The equation diverges near zero distance, where M2.5 gives intensity 10. */
 const MIN_DISTANCE_KM = 5;
-const MAX_DISTANCE_KM = 1000;
+export const MAX_SHAKING_DISTANCE_KM = 1000;
 const FAR_FIELD_DISTANCE_KM = 50;
 const FITTED_RANGE = { minMagnitude: 5, maxMagnitude: 7.9, maxDistanceKm: 300 };
 
@@ -52,7 +52,7 @@ export function estimateShaking(report: Report, site: Coordinates): Shaking | nu
     return null;
   }
   const distanceKm = Math.hypot(getDistanceKm(site, report), depthKm);
-  if (distanceKm > MAX_DISTANCE_KM) {
+  if (distanceKm > MAX_SHAKING_DISTANCE_KM) {
     return null;
   }
   const isInFittedRange =

@@ -4,9 +4,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { findRegion } from '@/data/regions';
 import { getReferenceTimeUtc } from '@/domain/catalogStatus';
 import { getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
-import { dropEventsBefore, getFilterResult, type FilterResult } from '@/domain/filterEvents';
+import { combineDayResults, filterByDay, type DayResult } from '@/domain/filterByDay';
+import type { FilterResult } from '@/domain/filterEvents';
 import { compareNewestFirst } from '@/domain/mergeReports';
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import { hasSameEvents, type QuakeEvent } from '@/domain/quakeEvent';
 
 import type { CatalogStore } from './catalogStore';
 import type { CustomRangeStore } from './customRangeStore';
@@ -22,6 +23,8 @@ interface FilterInputs {
 /** `events` is newest first, and stays the same array while it holds the same events. */
 interface FilteredEventsState extends FilterResult {
   inputs: FilterInputs;
+  /** Reused by the next update. */
+  days: readonly DayResult[];
 }
 
 export type FilteredEventsStore = StoreApi<FilteredEventsState>;
@@ -32,24 +35,20 @@ interface FilteredEventsDependencies {
   filter: FilterStore;
 }
 
-export function applyFilter({
-  loadedEvents,
-  criteria,
-  referenceTimeUtc,
-}: FilterInputs): FilterResult {
+export function applyFilter(
+  { loadedEvents, criteria, referenceTimeUtc }: FilterInputs,
+  previousDays: readonly DayResult[] = [],
+): Omit<FilteredEventsState, 'inputs'> {
   const timeRange = getFilterTimeRange(criteria, referenceTimeUtc);
   const box = findRegion(criteria.regionId)?.bbox ?? null;
-  const candidates = dropEventsBefore(loadedEvents, timeRange.fromUtc);
-  const { events, bins } = getFilterResult(candidates, criteria, { timeRange, box });
+  const days = filterByDay(loadedEvents, criteria, { timeRange, box }, previousDays);
+  const { events, bins } = combineDayResults(days);
   // The catalog is in the order of the primary reports, and EMSC's times differ by seconds.
   return {
     events: criteria.sources.includes('US') ? events : events.sort(compareNewestFirst),
     bins,
+    days,
   };
-}
-
-function hasSameEvents(first: readonly QuakeEvent[], second: readonly QuakeEvent[]): boolean {
-  return first.length === second.length && first.every((event, index) => event === second[index]);
 }
 
 /** The one filter result that every screen shows. */
@@ -76,9 +75,9 @@ export function createFilteredEventsStore({
     const previous = store.getState();
     const inputs = readInputs();
     if (!shallow(inputs, previous.inputs)) {
-      const { events, bins } = applyFilter(inputs);
+      const { events, bins, days } = applyFilter(inputs, previous.days);
       const isUnchanged = hasSameEvents(events, previous.events);
-      store.setState({ inputs, bins, events: isUnchanged ? previous.events : events });
+      store.setState({ inputs, bins, days, events: isUnchanged ? previous.events : events });
     }
   }
 

@@ -6,7 +6,7 @@ import type { CatalogStore } from './catalogStore';
 import type { StoreDependencies } from './storeDependencies';
 
 interface TimeState {
-  /** The time that screens display. It advances each minute and with each catalog change. */
+  /** The time that screens display. It advances each minute and with each refresh. */
   nowMs: number;
   timeZone: string;
   /** Returns the function that stops it. */
@@ -31,6 +31,10 @@ export function createTimeStore({
       return () => clearInterval(intervalId);
     },
   }));
-  catalog.subscribe(() => store.setState(readTime()));
+  catalog.subscribe((state, previousState) => {
+    if (state.fetchStates !== previousState.fetchStates) {
+      store.setState(readTime());
+    }
+  });
   return store;
 }

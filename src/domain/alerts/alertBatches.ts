@@ -1,3 +1,4 @@
+import { compareStrongestFirst } from '../quakeEvent';
 import type { PendingAlert } from './pendingAlerts';
 
 const MAX_SEPARATE_ALERT_COUNT = 3;
@@ -7,8 +8,8 @@ export type AlertBatch = PendingAlert[];
 
 /** Splits the alerts that are due in one check into notifications. */
 export function groupAlerts(alerts: readonly PendingAlert[]): AlertBatch[] {
-  const sortedAlerts = [...alerts].sort(
-    (first, second) => second.report.magnitude - first.report.magnitude,
+  const sortedAlerts = [...alerts].sort((first, second) =>
+    compareStrongestFirst(first.report, second.report),
   );
   const deferredAlerts = sortedAlerts.filter(alert => alert.wasDeferred);
   const newAlerts = sortedAlerts.filter(alert => !alert.wasDeferred);

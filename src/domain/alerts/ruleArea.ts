@@ -1,15 +1,13 @@
 import { isInsideBox } from '../boundingBox';
-import { getDistanceKm, KM_PER_DEGREE, type Coordinates } from '../geodesy';
+import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
 import type { Region } from '../mapFeatures';
 import type { SavedLocation } from '../savedLocation';
 import type { RuleCriteria } from './alertRule';
 
-interface CircleArea {
+interface CircleArea extends Circle {
   kind: 'circle';
-  center: Coordinates;
   /** The saved location's name, or null when `center` is the user's position. */
   centerName: string | null;
-  radiusKm: number;
 }
 
 export type RuleArea = CircleArea | { kind: 'region'; region: Region } | { kind: 'anywhere' };
@@ -45,12 +43,6 @@ export function resolveArea(
     case 'anywhere':
       return { kind: 'anywhere' };
   }
-}
-
-function isInsideCircle(point: Coordinates, { center, radiusKm }: CircleArea): boolean {
-  // The latitude difference is a lower bound on the distance, and needs no trigonometry.
-  const latitudeDistanceKm = Math.abs(point.latitude - center.latitude) * KM_PER_DEGREE;
-  return latitudeDistanceKm <= radiusKm && getDistanceKm(center, point) <= radiusKm;
 }
 
 export function isInsideArea(point: Coordinates, area: RuleArea): boolean {

@@ -1,4 +1,4 @@
-import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
+import { compareStrongestFirst, findStrongestEvent, type QuakeEvent } from '../quakeEvent';
 import { getDurationMs, type TimeRange } from '../time';
 
 const MIN_LARGE_MAGNITUDE = 5;
@@ -15,7 +15,7 @@ const MIN_PIN_SEPARATION_RATIO = 0.16;
 export function findLargeEvents(events: readonly QuakeEvent[]): QuakeEvent[] {
   const largeEvents = events
     .filter(event => event.magnitude >= MIN_LARGE_MAGNITUDE)
-    .sort((first, second) => second.magnitude - first.magnitude)
+    .sort(compareStrongestFirst)
     .slice(0, MAX_LARGE_EVENT_COUNT);
   if (largeEvents.length > 0) {
     return largeEvents;

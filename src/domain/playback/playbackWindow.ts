@@ -1,6 +1,6 @@
 import { DEFAULT_CRITERIA, isDefaultFilter, type FilterCriteria } from '../filter';
-import { SOURCES, type QuakeEvent } from '../quakeEvent';
-import { DAY_MS, MINUTE_MS, YEAR_MS, type TimeRange } from '../time';
+import { SOURCES } from '../quakeEvent';
+import { DAY_MS, YEAR_MS, type TimeRange } from '../time';
 
 /** Windows that the 30-day cache covers. */
 export const CACHED_WINDOWS = ['day', 'week', 'month'] as const;
@@ -18,9 +18,6 @@ export const LONG_WINDOW_MIN_MAGNITUDES: Record<LongWindow, number> = { year: 4.
 const WINDOW_DURATIONS_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS, year: YEAR_MS };
 const START_OF_1900_UTC = Date.UTC(1900, 0, 1);
 
-const SEQUENCE_PADDING_RATIO = 0.04;
-const MIN_SEQUENCE_PADDING_MS = 5 * MINUTE_MS;
-
 export function isCachedWindow(window: PlaybackWindow): window is CachedWindow {
   return CACHED_WINDOWS.some(cachedWindow => cachedWindow === window);
 }
@@ -32,17 +29,6 @@ export function isLongWindow(window: PlaybackWindow): window is LongWindow {
 export function getWindowRange(window: CachedWindow | LongWindow, toUtc: number): TimeRange {
   const fromUtc = window === 'since1900' ? START_OF_1900_UTC : toUtc - WINDOW_DURATIONS_MS[window];
   return { fromUtc, toUtc };
-}
-
-/** Spans the non-empty `events`, padded so that the first and last rings play in full. */
-export function getSequenceRange(events: readonly QuakeEvent[]): TimeRange {
-  const firstUtc = events.reduce((time, event) => Math.min(time, event.timeUtc), Infinity);
-  const lastUtc = events.reduce((time, event) => Math.max(time, event.timeUtc), -Infinity);
-  const paddingMs = Math.max(
-    MIN_SEQUENCE_PADDING_MS,
-    Math.round((lastUtc - firstUtc) * SEQUENCE_PADDING_RATIO),
-  );
-  return { fromUtc: firstUtc - paddingMs, toUtc: lastUtc + paddingMs };
 }
 
 /**

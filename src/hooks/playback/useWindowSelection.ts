@@ -4,7 +4,6 @@ import { getReferenceTimeUtc } from '@/domain/catalogStatus';
 import { getCustomRange } from '@/domain/filter';
 import {
   CACHED_WINDOWS,
-  getSequenceRange,
   getWindowRange,
   isCachedWindow,
   isLongWindow,
@@ -15,6 +14,7 @@ import {
   type PlaybackWindow,
 } from '@/domain/playback/playbackWindow';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { getSequenceRange } from '@/domain/sequence';
 import type { TimeRange } from '@/domain/time';
 import { useActiveFilter } from '@/hooks/useActiveFilter';
 import { useStores } from '@/hooks/useAppContext';
