@@ -45,8 +45,8 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
       }
       footer={<NewRuleButton />}
     >
-      <AlertBanners resolvedRules={resolvedRules} />
       <Section footnote={t('alerts.disclaimer')}>
+        <AlertBanners resolvedRules={resolvedRules} />
         <RuleList resolvedRules={resolvedRules} />
       </Section>
       {(rules.length > 0 || history.length > 0) && <AlertHistory history={history} />}

@@ -48,6 +48,7 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
     <ScrollScreen
       title={t(ruleId ? 'ruleEditor.editTitle' : 'ruleEditor.newTitle')}
       actions={rule && <DeleteRuleButton rule={rule} onDeleted={() => setIsFinished(true)} />}
+      scrollViewProps={form.scrollViewProps}
       footer={
         <>
           <MatchCount draft={form.draft} />

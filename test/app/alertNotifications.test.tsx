@@ -5,7 +5,7 @@ import { SOURCES } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 
 import { createAlertServices, runHeadlessCheck } from '../support/alertDriver';
-import { lowerRuleMagnitude, openRuleEditor } from '../support/alertScreens';
+import { adjustRuleMagnitude, openRuleEditor } from '../support/alertScreens';
 import type { TestServices } from '../support/createTestServices';
 import { createReport, NOW_UTC } from '../support/factories';
 import { launchApp, pressButton } from '../support/renderApp';
@@ -22,7 +22,7 @@ it('acceptance check 8: a rule notifies once for an M4.6 that is 120 km away and
   const location = { latitude: 35, longitude: 139 };
   const { services, refreshCatalog } = await openRuleEditor({ tier: 'pro', location });
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Home');
-  await lowerRuleMagnitude(10);
+  await adjustRuleMagnitude(-10);
   await pressButton('Save alert');
   expect(await screen.findByText('M4.0+ within 300 km of me')).toBeVisible();
   const report = createReport({

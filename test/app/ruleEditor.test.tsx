@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { DAY_MS } from '@/domain/time';
 
-import { lowerRuleMagnitude, openAlerts, openRuleEditor } from '../support/alertScreens';
+import { adjustRuleMagnitude, openAlerts, openRuleEditor } from '../support/alertScreens';
 import { createReport, NOW_UTC } from '../support/factories';
 import { pressButton, pressControl } from '../support/renderApp';
 
@@ -20,7 +21,7 @@ async function saveAs(name: string) {
 it('acceptance check 4: with location denied, Near me is disabled with an explanation', async () => {
   await openRuleEditor({ location: 'denied' });
 
-  expect(screen.getByRole('radio', { name: 'Near me' })).toBeDisabled();
+  expect(screen.getByRole('radio', { name: 'Near me, Needs location' })).toBeDisabled();
   expect(screen.getByText(/Location permission is denied/)).toBeVisible();
 });
 
@@ -62,6 +63,19 @@ describe('a new rule', () => {
     expect(screen.getByRole('radio', { name: 'Near me, 300 km' })).toBeChecked();
   });
 
+  it('keeps an area that is chosen while the position fix is pending', async () => {
+    const { services } = await openRuleEditor({ location: 'notRequested' });
+    let resolveFix;
+    services.locationProvider.getCurrentPosition = () =>
+      new Promise(resolve => (resolveFix = resolve));
+    await pressControl('radio', 'Near me');
+    await pressControl('radio', 'Anywhere');
+
+    await act(async () => resolveFix(USER_POSITION));
+
+    expect(screen.getByRole('radio', { name: 'Anywhere' })).toBeChecked();
+  });
+
   it('can watch a region on the free tier', async () => {
     await openRuleEditor();
 
@@ -70,14 +84,13 @@ describe('a new rule', () => {
     await pressControl('radio', 'Japan');
     await saveAs('Trip');
 
-    expect(await screen.findByText('M5.0+ in Japan')).toBeVisible();
+    expect(await screen.findByText('M5.0+ in or near Japan')).toBeVisible();
   });
 
-  it('watches the saved location that is added while it is edited', async () => {
+  it('asks for a first saved location and watches it', async () => {
     await openRuleEditor();
 
     await pressControl('radio', 'Near a saved place');
-    await pressButton('Add a place');
     await enterText('Search for a city', 'Tokyo');
     await pressButton(/^Tokyo/);
     await saveAs('Family');
@@ -139,10 +152,43 @@ it('counts the loaded events that the rule would have matched', async () => {
 it('opens the Paywall and keeps M5.0 when a free user lowers the magnitude', async () => {
   await openRuleEditor();
 
-  await lowerRuleMagnitude(1);
+  await adjustRuleMagnitude(-1);
 
   expect(await screen.findByTestId('paywall')).toBeOnTheScreen();
   expect(screen.getByText('M5.0 and stronger', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('lets a free user raise a rule from an expired subscription to M5.0', async () => {
+  await openAlerts({ rules: [{ magMin: 4.8 }] });
+  await pressButton(/Worldwide/);
+
+  await adjustRuleMagnitude(2);
+  await pressButton('Save alert');
+
+  expect(await screen.findByRole('switch', { name: 'Worldwide' })).toBeChecked();
+});
+
+describe('unsaved changes', () => {
+  it('raise the question on Android’s back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openRuleEditor();
+    await enterText('Name', 'Home');
+    const [, handleBackPress] = addListener.mock.lastCall!;
+
+    await act(() => handleBackPress());
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  it('raise the question on iOS’s back swipe', async () => {
+    await openRuleEditor();
+    await enterText('Name', 'Home');
+    const [nativeScreen] = screen.container.queryAll(({ props }) => props.preventNativeDismiss);
+
+    await fireEvent(nativeScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
 });
 
 describe('an existing rule', () => {

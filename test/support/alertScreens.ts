@@ -21,10 +21,11 @@ export async function openRuleEditor(options?: AlertServicesOptions) {
   return app;
 }
 
-export async function lowerRuleMagnitude(stepCount: number) {
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
+/** Adjusts the slider as a screen reader does. A negative `stepCount` lowers the magnitude. */
+export async function adjustRuleMagnitude(stepCount: number) {
+  for (let stepIndex = 0; stepIndex < Math.abs(stepCount); stepIndex += 1) {
     await fireEvent(screen.getByLabelText('Minimum magnitude'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'decrement' },
+      nativeEvent: { actionName: stepCount < 0 ? 'decrement' : 'increment' },
     });
   }
 }

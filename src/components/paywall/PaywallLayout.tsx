@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,7 +29,6 @@ export function PaywallLayout({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]} testID="paywall">
-      <StatusBar barStyle="light-content" />
       <View
         style={[
           styles.close,

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { AREA_ICONS } from '@/components/alerts/areaIcons';
 import { RegionPicker } from '@/components/regions/RegionPicker';
@@ -14,6 +16,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
+import { joinDetails } from '@/i18n/textFormat';
 
 import { RadiusField } from './RadiusField';
 import { SavedLocationChips } from './SavedLocationChips';
@@ -21,44 +24,53 @@ import type { RuleForm } from './useRuleForm';
 
 export function AreaSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const settingsAction = useSystemSettingsAction();
   const { formatDistance } = useFormatters();
   const requestLocation = useLocationRequest();
   const locationStatus = useAppStore('location', state => state.status);
-  const firstLocationId = useAppStore('savedLocations', state => state.locations[0]?.id ?? null);
+  const savedLocations = useAppStore('savedLocations', state => state.locations);
   const [isPickingRegion, setIsPickingRegion] = useState(false);
   const { draft, updateDraft } = form;
 
   const errorMessage = form.getErrorMessage('area');
+  const savedLocation = savedLocations.find(({ id }) => id === draft.savedLocationId);
   const isNearMeDisabled =
     locationStatus !== 'active' &&
     locationStatus !== 'locating' &&
     locationStatus !== 'notRequested';
 
-  const pressHandlers: Record<AreaType, () => void> = {
-    nearMe: async () => {
-      if (locationStatus === 'active' || (await requestLocation())) {
-        updateDraft({ areaType: 'nearMe' });
-      }
-    },
-    savedLocation: () =>
-      updateDraft({
-        areaType: 'savedLocation',
-        savedLocationId: draft.savedLocationId ?? firstLocationId,
-      }),
-    region: () => setIsPickingRegion(true),
-    anywhere: () => updateDraft({ areaType: 'anywhere' }),
-  };
+  function selectAreaType(areaType: AreaType): void {
+    Keyboard.dismiss();
+    if (areaType === 'region') {
+      setIsPickingRegion(true);
+      return;
+    }
+    updateDraft({ areaType });
+    if (areaType === 'nearMe' && locationStatus === 'notRequested') {
+      requestLocation();
+    } else if (areaType === 'savedLocation' && savedLocations.length === 0) {
+      navigation.navigate('AddLocation');
+    } else if (areaType === 'savedLocation' && !savedLocation) {
+      updateDraft({ savedLocationId: savedLocations[0].id });
+    }
+  }
 
   function getRowValue(areaType: AreaType): string | undefined {
+    if (areaType === 'nearMe' && isNearMeDisabled) {
+      return t('ruleEditor.area.needsLocation');
+    }
     if (areaType === 'nearMe' && locationStatus === 'locating') {
       return t('ruleEditor.area.locating');
     }
-    if (areaType === 'region') {
-      return findRegion(draft.regionId)?.name;
+    if (areaType !== draft.areaType || areaType === 'anywhere') {
+      return undefined;
     }
-    const isSelectedCircle = areaType === draft.areaType && hasRadius(areaType);
-    return isSelectedCircle && draft.radiusKm ? formatDistance(draft.radiusKm) : undefined;
+    return joinDetails(
+      areaType === 'region' && findRegion(draft.regionId)?.name,
+      areaType === 'savedLocation' && savedLocation?.name,
+      hasRadius(areaType) && draft.radiusKm !== null && formatDistance(draft.radiusKm),
+    );
   }
 
   return (
@@ -72,7 +84,7 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
             value={getRowValue(areaType)}
             isSelected={draft.areaType === areaType}
             isDisabled={areaType === 'nearMe' && isNearMeDisabled}
-            onPress={pressHandlers[areaType]}
+            onPress={() => selectAreaType(areaType)}
           />
         ))}
       </RowGroup>

@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,21 +13,24 @@ import { Dialog } from '@/components/ui/Dialog';
 export function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // iOS cannot present a dialog from a screen that a sheet covers.
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
 
+  if (!blockedAction || !isFocused) {
+    return null;
+  }
   return (
-    blockedAction && (
-      <Dialog
-        title={t('ruleEditor.discard.title')}
-        message={t('ruleEditor.discard.message')}
-        confirmLabel={t('ruleEditor.discard.confirm')}
-        cancelLabel={t('ruleEditor.discard.cancel')}
-        isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
-      />
-    )
+    <Dialog
+      title={t('ruleEditor.discard.title')}
+      message={t('ruleEditor.discard.message')}
+      confirmLabel={t('ruleEditor.discard.confirm')}
+      cancelLabel={t('ruleEditor.discard.cancel')}
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
   );
 }

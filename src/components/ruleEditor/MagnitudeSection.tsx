@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Slider } from '@/components/ui/Slider';
-import { isRuleMagnitudeAllowed } from '@/domain/alerts/ruleStatus';
 import { MAGNITUDE_SCALE } from '@/domain/filter';
 import { getMagnitudeClassIndex } from '@/domain/magnitude';
 import { TIER_LIMITS } from '@/domain/tiers';
@@ -23,8 +22,10 @@ export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
   const { tier, isPro, openPaywall } = useProAccess();
   // The thumb follows the finger into the locked range, but the draft does not.
-  const [lockedMagnitude, setLockedMagnitude] = useState<number | null>(null);
-  const magnitude = lockedMagnitude ?? form.draft.magMin;
+  const [draggedMagnitude, setDraggedMagnitude] = useState<number | null>(null);
+  const magnitude = draggedMagnitude ?? form.draft.magMin;
+  // A rule from an expired subscription can be raised through the locked range one step at a time.
+  const minAllowedMagnitude = Math.min(TIER_LIMITS[tier].minRuleMagnitude, form.draft.magMin);
   const effects = t('ruleEditor.magnitude.effects', { returnObjects: true });
 
   function formatValue(value: number): string {
@@ -32,16 +33,13 @@ export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
   }
 
   function handleChange([magMin]: number[]): void {
-    const isAllowed = isRuleMagnitudeAllowed(magMin, tier);
-    setLockedMagnitude(isAllowed ? null : magMin);
-    if (isAllowed) {
-      form.updateDraft({ magMin });
-    }
+    setDraggedMagnitude(magMin);
+    form.updateDraft({ magMin: Math.max(magMin, minAllowedMagnitude) });
   }
 
   function handleCommit([magMin]: number[]): void {
-    setLockedMagnitude(null);
-    if (!isRuleMagnitudeAllowed(magMin, tier)) {
+    setDraggedMagnitude(null);
+    if (magMin < minAllowedMagnitude) {
       openPaywall('lowAlertMagnitude');
     }
   }

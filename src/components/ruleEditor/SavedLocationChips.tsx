@@ -39,7 +39,7 @@ export function SavedLocationChips({
         <Chip key={id} label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
       ))}
       <Chip
-        label={t('ruleEditor.area.addPlace')}
+        label={t('ruleEditor.area.addLocation')}
         icon="plus"
         isOutlined
         onPress={() => navigation.navigate('AddLocation')}

@@ -1,6 +1,6 @@
-import { useRef, useState, type ComponentRef } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { TextFieldProps } from '@/components/ui/TextField';
@@ -23,6 +23,8 @@ import { useAreaContext } from '@/hooks/useAreaContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSetting } from '@/hooks/useSetting';
 
+import { useFieldFocus } from './useFieldFocus';
+
 type FieldName = keyof DraftErrors;
 
 /** From top to bottom. */
@@ -35,6 +37,7 @@ export interface RuleForm {
   /** Null until the first attempt to save. */
   getErrorMessage: (field: FieldName) => string | null;
   getFieldProps: (field: FieldName) => Partial<TextFieldProps>;
+  scrollViewProps: ComponentProps<typeof ScrollView>;
   /** Calls `onValid`, or shows the errors and moves the focus to the first. */
   submitDraft: (onValid: (input: RuleInput) => void) => void;
 }
@@ -51,7 +54,7 @@ export function useRuleForm(rule: AlertRule | undefined): RuleForm {
   );
   const [draft, setDraft] = useState(initialDraft);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const inputs = useRef<Partial<Record<FieldName, ComponentRef<typeof TextInput> | null>>>({});
+  const { scrollViewProps, getInputRef, focusField } = useFieldFocus();
   const errors = validateDraft(draft, areaContext);
 
   function formatError(error: NonNullable<DraftErrors[FieldName]>): string {
@@ -76,7 +79,7 @@ export function useRuleForm(rule: AlertRule | undefined): RuleForm {
       // The area has no text input to focus, and can be scrolled out of view.
       showToast({ message: formatError(errors.area) });
     } else {
-      inputs.current[invalidField]?.focus();
+      focusField(invalidField);
     }
   }
 
@@ -86,12 +89,11 @@ export function useRuleForm(rule: AlertRule | undefined): RuleForm {
     updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
     getErrorMessage,
     getFieldProps: field => ({
-      ref: input => {
-        inputs.current[field] = input;
-      },
+      ref: getInputRef(field),
       errorMessage: getErrorMessage(field),
       returnKeyType: 'done',
     }),
+    scrollViewProps,
     submitDraft,
   };
 }

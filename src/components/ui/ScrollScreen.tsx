@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useScreenScroll } from '@/hooks/useScreenScroll';
@@ -7,12 +7,15 @@ import { spacing } from '@/theme/tokens';
 import { Screen, type ScreenFrameProps } from './Screen';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 
-type ScrollScreenProps = ScreenTitleProps & Pick<ScreenFrameProps, 'actions' | 'footer'>;
+interface ScrollScreenProps extends ScreenTitleProps, Pick<ScreenFrameProps, 'actions' | 'footer'> {
+  scrollViewProps?: ComponentProps<typeof ScrollView>;
+}
 
 /** A full screen with a large title above scrolling sections. */
 export function ScrollScreen({
   title,
   subtitle,
+  scrollViewProps,
   children,
   ...frameProps
 }: PropsWithChildren<ScrollScreenProps>): ReactElement {
@@ -21,6 +24,7 @@ export function ScrollScreen({
     <Screen barTitle={isTitleHidden ? title : undefined} {...frameProps}>
       <ScrollView
         {...scrollProps}
+        {...scrollViewProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.sections]}
       >
         <ScreenTitle title={title} subtitle={subtitle} />

@@ -15,7 +15,7 @@ export const alerts = {
     nearMe: '<strong>M{{magnitude}}+</strong> within <strong>{{radius}}</strong> of me',
     savedLocation:
       '<strong>M{{magnitude}}+</strong> within <strong>{{radius}}</strong> of <strong>{{area}}</strong>',
-    region: '<strong>M{{magnitude}}+</strong> in <strong>{{area}}</strong>',
+    region: '<strong>M{{magnitude}}+</strong> in or near <strong>{{area}}</strong>',
     anywhere: '<strong>M{{magnitude}}+</strong> anywhere',
     missingArea: 'a deleted place',
     quietHours: 'Quiet {{quietStart}} to {{quietEnd}}',

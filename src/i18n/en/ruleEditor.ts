@@ -24,7 +24,8 @@ export const ruleEditor = {
     region: 'In a region',
     anywhere: 'Anywhere',
     locating: 'Finding you…',
-    addPlace: 'Add a place',
+    needsLocation: 'Needs location',
+    addLocation: 'Add a place',
   },
   nearMeUnavailable: {
     title: '“Near me” needs your location',
