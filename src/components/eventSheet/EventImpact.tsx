@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
 import type { Report } from '@/domain/quakeEvent';
 import { getReportedShaking } from '@/domain/shaking';
 
@@ -16,27 +17,29 @@ export function EventImpact({ report }: { report: Report }): ReactElement | null
     return null;
   }
   return (
-    <RowGroup>
-      {feltReportCount !== null && (
-        <Row
-          icon="users"
-          title={t('event.feltReports.title', { count: feltReportCount })}
-          subtitle={
-            reportedShaking
-              ? t('event.feltReports.strongest', {
-                  strength: t(`shaking.level.${reportedShaking.level}`),
-                })
-              : t('event.feltReports.source')
-          }
-        />
-      )}
-      {impactLevel !== null && (
-        <Row
-          icon="home"
-          title={t(`event.impact.${impactLevel}.title`)}
-          subtitle={t(`event.impact.${impactLevel}.meaning`)}
-        />
-      )}
-    </RowGroup>
+    <Section footnote={impactLevel === null ? undefined : t('event.impact.footnote')}>
+      <RowGroup>
+        {feltReportCount !== null && (
+          <Row
+            icon="users"
+            title={t('event.feltReports.title', { count: feltReportCount })}
+            subtitle={
+              reportedShaking
+                ? t('event.feltReports.strongest', {
+                    strength: t(`shaking.level.${reportedShaking.level}`),
+                  })
+                : t('event.feltReports.source')
+            }
+          />
+        )}
+        {impactLevel !== null && (
+          <Row
+            icon="home"
+            title={t(`event.impact.${impactLevel}.title`)}
+            subtitle={t(`event.impact.${impactLevel}.meaning`)}
+          />
+        )}
+      </RowGroup>
+    </Section>
   );
 }

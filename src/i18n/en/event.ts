@@ -64,6 +64,8 @@ export const event = {
     source: 'Sent to USGS by the public',
   },
   impact: {
+    footnote:
+      'The impact level is an estimate for shaking alone. It leaves out tsunamis and landslides.',
     green: { title: 'Green impact level', meaning: 'USGS: casualties and damage are unlikely' },
     yellow: {
       title: 'Yellow impact level',

@@ -14,18 +14,25 @@ export const safety = {
       },
       {
         title: 'Hold on',
-        detail: 'Stay until the shaking stops. Don’t run outside or stand in a doorway.',
+        detail:
+          'Keep hold of your shelter until the shaking stops. Don’t run outside or stand in a doorway.',
       },
     ],
     notes: [
-      { title: 'In bed', detail: 'Stay face down with a pillow over your head.' },
+      { title: 'In bed', detail: 'Stay face down with a pillow over your head and neck.' },
       {
         title: 'In a wheelchair',
         detail: 'Lock the wheels and cover your head and neck.',
       },
       {
-        title: 'Outdoors or driving',
-        detail: 'Stop in the open, clear of buildings, bridges, trees and power lines.',
+        title: 'Outdoors',
+        detail:
+          'Stay outside. Get clear of buildings, trees and power lines if you can, then drop.',
+      },
+      {
+        title: 'Driving',
+        detail:
+          'Pull over away from bridges and power lines. Put the handbrake on and stay inside.',
       },
     ],
   },
@@ -46,6 +53,10 @@ export const safety = {
       },
     ],
     notes: [
+      {
+        title: 'Near the sea',
+        detail: 'After long or strong shaking, go to high ground at once. A tsunami may follow.',
+      },
       {
         title: 'If you smell gas',
         detail: 'Use no flames or switches. Get out, then report it.',
@@ -79,6 +90,10 @@ export const safety = {
       {
         title: 'If the sea changes',
         detail: 'A sudden rise or fall, or a loud roar, means leave now, even if you felt nothing.',
+      },
+      {
+        title: 'If you can’t reach high ground',
+        detail: 'Climb as high as you can in a tall, reinforced concrete building.',
       },
       {
         title: 'In a boat',

@@ -6,7 +6,7 @@ export const savedLocations = {
     'Earthquakes near these places show their distance and estimated shaking, and an alert can watch any of them. Your places never leave this phone.',
   empty: {
     title: 'No saved places yet',
-    message: 'Add home, or a city where family live, to see how earthquakes were felt there.',
+    message: 'Add home, or a city where family live, to see the estimated shaking there.',
   },
   deleteLabel: 'Delete {{name}}',
   deleteTitle: 'Delete {{name}}?',

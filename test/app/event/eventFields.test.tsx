@@ -112,6 +112,7 @@ describe('other fields', () => {
     [{ kind: 'landslide' }, /^Landslide/],
     [{ feltReportCount: 1860 }, '1,860 felt reports'],
     [{ impactLevel: 'orange' }, 'Orange impact level'],
+    [{ impactLevel: 'green' }, /It leaves out tsunamis/],
     [{ reviewStatus: 'automatic' }, 'Only report · automatic'],
     [{ modelledIntensity: 7.2 }, 'Very strong'],
   ])('shows %j as %s', async (overrides, expected) => {
