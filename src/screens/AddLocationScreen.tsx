@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { CityRow } from '@/components/savedLocations/CityRow';
-import { useCitySearch } from '@/components/savedLocations/useCitySearch';
 import { NoSearchResults } from '@/components/search/NoSearchResults';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +11,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { City } from '@/domain/mapFeatures';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
+import { useCitySearch } from '@/hooks/useCitySearch';
 import { useSearchListProps } from '@/hooks/useSearchListProps';
 import { useTheme } from '@/theme/ThemeContext';
 

@@ -7,15 +7,15 @@ import { EventBodySkeleton, EventHeadingSkeleton } from '@/components/eventSheet
 import { EventTiles } from '@/components/eventSheet/EventTiles';
 import { MissingEvent } from '@/components/eventSheet/MissingEvent';
 import { OverlappingEvents } from '@/components/eventSheet/OverlappingEvents';
-import { useEventLookup } from '@/components/eventSheet/useEventLookup';
-import { useFlyToEvent } from '@/components/eventSheet/useFlyToEvent';
-import { useGlobeSelection } from '@/components/eventSheet/useGlobeSelection';
 import { SequenceSection } from '@/components/sequence/SequenceSection';
 import { Sheet, type SheetController } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getDisplayedEvent } from '@/domain/eventLookup';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { getPeakShaking } from '@/domain/shaking';
+import { useEventLookup } from '@/hooks/event/useEventLookup';
+import { useFlyToEvent } from '@/hooks/event/useFlyToEvent';
+import { useGlobeSelection } from '@/hooks/event/useGlobeSelection';
 import { useActiveFilter } from '@/hooks/useActiveFilter';
 import type { ScreenProps } from '@/navigation/routes';
 

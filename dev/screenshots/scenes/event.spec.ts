@@ -3,11 +3,10 @@ import type { Page } from '@playwright/test';
 import type { Report } from '@/domain/quakeEvent';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
-import type { Fixtures } from '../../../test/e2e/support/fixtures';
 import { openGlobeWithMarker } from '../../../test/e2e/support/globeMarker';
 import { navigateToApp, openApp } from '../../../test/e2e/support/openApp';
 import { createReport } from '../../../test/support/factories';
-import { defineScene } from '../defineScene';
+import { defineScene, type SceneFixtures } from '../defineScene';
 
 const SENDAI = '38.27,140.87';
 
@@ -43,7 +42,7 @@ async function openKamchatkaEvent(page: Page, minMagnitude: number): Promise<voi
 }
 
 async function openReport(
-  { page, agency, agencyUrl }: Fixtures & { page: Page },
+  { page, agency, agencyUrl }: SceneFixtures,
   overrides: Partial<Report>,
 ): Promise<Report> {
   const report = createReport({ timeUtc: Date.now() - 12 * MINUTE_MS, ...overrides });
@@ -73,6 +72,19 @@ defineScene('event-felt-card', ({ page }) => openApp(page, { location: SENDAI })
 defineScene('event-fly-to', async ({ page }) => {
   await openApp(page, { location: SENDAI, tier: 'pro' });
   await page.getByTestId('felt-event').click();
+  await page.getByRole('button', { name: 'Fly to' }).click();
+});
+
+defineScene('event-fly-to-hypocenter', async ({ page }) => {
+  await openApp(page, { tier: 'pro' });
+  await page.getByRole('button', { name: 'Depth view' }).click();
+  await page.getByRole('button', { name: 'Tonga' }).click();
+  await page.getByText('They trace').waitFor();
+  const deepEventId = await page.evaluate(() => {
+    const { events } = window.preview.stores.globe.getState().modeScene!;
+    return events.find(event => event.depthKm! > 400)!.id;
+  });
+  await openEvent(page, deepEventId);
   await page.getByRole('button', { name: 'Fly to' }).click();
 });
 

@@ -6,13 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { getAgencyPageUrl } from '@/domain/agencyPage';
 import type { Report } from '@/domain/quakeEvent';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatShareText } from '@/i18n/eventFormat';
 import { spacing } from '@/theme/tokens';
-
-import { useIsNarrowSheet } from './useIsNarrowSheet';
 
 interface EventActionsProps {
   report: Report;

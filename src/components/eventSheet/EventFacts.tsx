@@ -7,11 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { findEpicenterTimeZone } from '@/domain/epicenterTimeZone';
 import type { Report } from '@/domain/quakeEvent';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useAppStore } from '@/hooks/useAppContext';
 import { formatCoordinates, formatTimeWithOffset } from '@/i18n/eventFormat';
 import { radii, spacing } from '@/theme/tokens';
-
-import { useIsNarrowSheet } from './useIsNarrowSheet';
 
 function FactRow({ label, value }: { label: string; value: string }): ReactElement {
   const isNarrow = useIsNarrowSheet();

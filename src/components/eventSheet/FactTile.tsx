@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
-
-import { useIsNarrowSheet } from './useIsNarrowSheet';
 
 interface FactTileProps {
   label: string;
@@ -24,11 +24,11 @@ export function FactTile({
   suffix,
   caption,
   captionIcon,
-  ...viewProps
+  'aria-label': ariaLabel = joinDetails(label, suffix ? `${value} ${suffix}` : value, caption),
 }: FactTileProps): ReactElement {
   const isNarrow = useIsNarrowSheet();
   return (
-    <Card accessible style={[styles.tile, isNarrow && styles.narrowTile]} {...viewProps}>
+    <Card accessible aria-label={ariaLabel} style={[styles.tile, isNarrow && styles.narrowTile]}>
       <AppText variant="caption" color="secondaryText">
         {label}
       </AppText>

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { StateMessage } from '@/components/ui/StateMessage';
+import type { MissingReason } from '@/hooks/event/useEventLookup';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import type { MissingReason } from './useEventLookup';
 
 const REASON_ICONS: Record<MissingReason, IconName> = {
   withdrawn: 'slash',

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/domain/time';
 import { i18n } from '@/i18n/i18n';
 
 import { createTestServices } from '../../support/createTestServices';
-import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { launchApp, pressButton, renderApp } from '../../support/renderApp';
 
@@ -44,6 +44,37 @@ describe('Fly to', () => {
     await act(() => stores.globe.getState().setStatus('unsupported'));
 
     expect(screen.queryByRole('button', { name: 'Fly to' })).toBeNull();
+  });
+});
+
+describe('Fly to in the depth view', () => {
+  const chileReport = createReport({ latitude: -23, longitude: -69, depthKm: 110 });
+  const japanReport = createReport();
+
+  async function renderChileSlice() {
+    const app = await renderApp({ reports: [chileReport, japanReport], tier: 'pro' });
+    await act(() => app.stores.globe.getState().controller.flyTo({ target: chileReport }));
+    await pressButton('Depth view');
+    await screen.findByText(/^Past year/);
+    return app;
+  }
+
+  it('centers the hypocenter of an event in the slice', async () => {
+    const { stores } = await renderChileSlice();
+    await pressMarker(chileReport.id);
+
+    await pressButton('Fly to');
+
+    expect(stores.globe.getState().idlePose.targetDepthKm).toBe(110);
+  });
+
+  it('returns to the surface for an event outside the slice', async () => {
+    const { services, stores } = await renderChileSlice();
+    await act(() => services.notifier.tapNotification({ eventId: japanReport.id }));
+
+    await pressButton('Fly to');
+
+    expect(stores.globe.getState().idlePose.targetDepthKm).toBe(0);
   });
 });
 

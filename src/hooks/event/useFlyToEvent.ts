@@ -1,6 +1,6 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import { useStores } from '@/hooks/useAppContext';
 
 /** A camera that is already nearer keeps its distance. */
@@ -18,13 +18,15 @@ export function useFlyToEvent(): (event: QuakeEvent) => void {
       navigation.navigate('Globe', undefined, { pop: true });
       navigation.navigate('Event', { eventId: id });
     }
-    const { controller, mode } = globe.getState();
+    const { controller, modeScene } = globe.getState();
     const target = { latitude, longitude };
-    if (mode.kind === 'depth') {
+    // A notification can open an event that is outside the depth view's slice.
+    if (modeScene?.kind === 'depth' && findEventById(modeScene.events, id)) {
       controller?.flyTo({ target, targetDepthKm: depthKm ?? 0 });
     } else {
       controller?.flyTo({
         target,
+        targetDepthKm: 0,
         distanceKm: Math.min(controller.getCameraPose().distanceKm, MAX_CAMERA_DISTANCE_KM),
       });
     }
