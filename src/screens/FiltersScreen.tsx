@@ -21,6 +21,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useFilterChange } from '@/hooks/useFilterChange';
 import { useFilterResultWith } from '@/hooks/useFilteredEvents';
 import { useProAccess } from '@/hooks/useProAccess';
+import { useResultState } from '@/hooks/useResultState';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
@@ -30,10 +31,7 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElem
   const { isPro } = useProAccess();
   const changeFilter = useFilterChange();
   const resetFilter = useAppStore('filter', state => state.resetFilter);
-  const isCountKnown = useAppStore(
-    'customRange',
-    ({ status }) => status === 'idle' || status === 'loaded',
-  );
+  const { isCountKnown } = useResultState();
 
   // A slider's values while it is dragged. The globe and the stored filter follow on release.
   const [draggedValues, setDraggedValues] = useState<Partial<FilterCriteria>>({});

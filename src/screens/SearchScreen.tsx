@@ -3,7 +3,8 @@ import { useCallback, useDeferredValue, useState, type ReactElement } from 'reac
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { EventRow, EventRowSkeleton } from '@/components/events/EventRow';
+import { EventListSkeleton } from '@/components/events/EventListSkeleton';
+import { EventRow } from '@/components/events/EventRow';
 import { NoSearchResults } from '@/components/search/NoSearchResults';
 import { RegionResults } from '@/components/search/RegionResults';
 import { AppText } from '@/components/ui/AppText';
@@ -53,13 +54,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
 
   const header = (
     <View style={styles.header}>
-      {status === 'indexing' && (
-        <RowGroup>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-            <EventRowSkeleton key={index} />
-          ))}
-        </RowGroup>
-      )}
+      {status === 'indexing' && <EventListSkeleton rowCount={SKELETON_ROW_COUNT} />}
       {status === 'suggestions' && isEmpty && (
         <StateMessage
           icon="map"

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { FilterCriteria } from '@/domain/filter';
+import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 
 import {
@@ -9,6 +10,7 @@ import {
   savePreset,
 } from '../../../test/e2e/support/filterActions';
 import { openApp } from '../../../test/e2e/support/openApp';
+import { createSampleReports } from '../../agency/sample/sampleCatalog';
 import type { PreviewQuery } from '../../preview/previewOptions';
 import { defineScene } from '../defineScene';
 
@@ -112,12 +114,18 @@ defineScene('filters-range-loading', async ({ page, agency, agencyUrl }) => {
   await updateFilter(page, CUSTOM_RANGE);
 });
 
-defineScene('filters-range-failed', async ({ page, agency, agencyUrl }) => {
-  await openFilters(page, { agencyUrl });
-  agency.setFault('EU', 'http500');
-  await updateFilter(page, CUSTOM_RANGE);
-  await page.getByTestId('filters-sheet').getByRole('button', { name: 'Retry' }).waitFor();
-});
+for (const [name, failedSources] of [
+  ['failed', SOURCES],
+  ['partial', ['EU']],
+] as const) {
+  defineScene(`filters-range-${name}`, async ({ page, agency, agencyUrl }) => {
+    agency.publishReports(createSampleReports(CUSTOM_RANGE));
+    await openFilters(page, { agencyUrl });
+    failedSources.forEach(source => agency.setFault(source, 'http500'));
+    await updateFilter(page, CUSTOM_RANGE);
+    await page.getByTestId('filters-sheet').getByRole('button', { name: 'Retry' }).waitFor();
+  });
+}
 
 defineScene('filters-region-picker', async ({ page }) => {
   await openFilters(page);

@@ -28,20 +28,21 @@ function LoadProgress({ label, progress }: { label: string; progress: number }):
   );
 }
 
-function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+function LoadFailure({ title, message }: { title: string; message: string }): ReactElement {
   const { t } = useTranslation();
-  useAnnouncement(t('filters.dates.failed'));
+  const retryLoad = useAppStore('customRange', state => state.retryLoad);
+  useAnnouncement(title);
   return (
     <Card style={styles.failure}>
       <View accessible role="alert" style={styles.label}>
         <AppText variant="row" isCompact>
-          {t('filters.dates.failed')}
+          {title}
         </AppText>
         <AppText variant="caption" color="secondaryText" isCompact>
-          {t('filters.dates.failedMessage')}
+          {message}
         </AppText>
       </View>
-      <Button variant="filled" label={t('common.retry')} onPress={onRetry} />
+      <Button label={t('common.retry')} onPress={retryLoad} />
     </Card>
   );
 }
@@ -50,11 +51,21 @@ function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
 export function FilterLoadStatus(): ReactElement | null {
   const { t } = useTranslation();
   const { period } = useActiveFilter();
-  const { status, progress, retryLoad } = useAppStore('customRange', state => state);
+  const { status, progress, failedSource } = useAppStore('customRange', state => state);
   const backfillProgress = useAppStore('catalog', state => state.backfillProgress);
 
   if (status === 'failed') {
-    return <LoadFailure onRetry={retryLoad} />;
+    return (
+      <LoadFailure title={t('filters.dates.failed')} message={t('filters.dates.failedMessage')} />
+    );
+  }
+  if (failedSource) {
+    return (
+      <LoadFailure
+        title={t('filters.dates.sourceFailed', { agency: t(`common.agency.${failedSource}`) })}
+        message={t('filters.dates.sourceFailedMessage')}
+      />
+    );
   }
   if (status === 'loading') {
     return <LoadProgress label={t('filters.dates.loading')} progress={progress} />;

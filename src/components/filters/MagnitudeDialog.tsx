@@ -24,14 +24,19 @@ interface MagnitudeDialogProps {
 export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogProps): ReactElement {
   const { t } = useTranslation();
   const { tier } = useProAccess();
-  const [minimumText, setMinimumText] = useState(formatMagnitude(range.magMin));
-  const [maximumText, setMaximumText] = useState(
-    range.magMax === null ? '' : formatMagnitude(range.magMax),
-  );
+  const [texts, setTexts] = useState({
+    minimum: formatMagnitude(range.magMin),
+    maximum: range.magMax === null ? '' : formatMagnitude(range.magMax),
+  });
   const [error, setError] = useState<MagnitudeRangeError | 'magnitudeLocked' | null>(null);
 
+  function updateTexts(changes: Partial<typeof texts>): void {
+    setTexts({ ...texts, ...changes });
+    setError(null);
+  }
+
   function handleConfirm(): void {
-    const typedRange = parseMagnitudeRange(minimumText, maximumText);
+    const typedRange = parseMagnitudeRange(texts.minimum, texts.maximum);
     const rangeError = validateMagnitudeRange(typedRange);
     if (rangeError) {
       setError(rangeError);
@@ -55,21 +60,21 @@ export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogPr
           <TextField
             label={t('filters.magnitude.minimumField')}
             placeholder={formatScaleMagnitude(MIN_MAGNITUDE)}
-            value={minimumText}
+            value={texts.minimum}
             inputMode="decimal"
             autoFocus
             selectTextOnFocus
-            onChangeText={setMinimumText}
+            onChangeText={minimum => updateTexts({ minimum })}
           />
         </View>
         <View style={styles.field}>
           <TextField
             label={t('filters.magnitude.maximumField')}
             placeholder={formatScaleMagnitude(MAX_SCALE_MAGNITUDE)}
-            value={maximumText}
+            value={texts.maximum}
             inputMode="decimal"
             selectTextOnFocus
-            onChangeText={setMaximumText}
+            onChangeText={maximum => updateTexts({ maximum })}
           />
         </View>
       </View>

@@ -13,7 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatDateRange } from '@/i18n/filterFormat';
 
-import { DateRangeDialog } from './DateRangeDialog';
+import { DateRangePicker } from './DateRangePicker';
 
 export function PeriodSection(): ReactElement {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export function PeriodSection(): ReactElement {
         </RowGroup>
       )}
       {isChoosingDates && (
-        <DateRangeDialog
+        <DateRangePicker
           range={customRange}
           onConfirm={range => changeFilter({ period: 'custom', ...range })}
           onClose={() => setIsChoosingDates(false)}

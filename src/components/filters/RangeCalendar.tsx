@@ -2,10 +2,12 @@ import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 
 import { Icon } from '@/components/ui/Icon';
 import type { DayRange } from '@/domain/dayRange';
+import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { useTheme } from '@/theme/ThemeContext';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -18,10 +20,9 @@ const MIN_DATE = dayjs.utc('1900-01-01');
 const MONDAY = 1;
 const MAX_WEEK_COUNT = 6;
 const WEEKDAYS_HEIGHT = 28;
-
-/** In a shorter window, rows shrink so that the dialog's buttons stay in view. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
-const COMPACT_ROW_HEIGHT = 37;
+const FULL_GRID_HEIGHT = WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget;
+/** The month and year buttons, with the picker's own padding. */
+const HEADER_HEIGHT = 64;
 
 const COMPONENTS = {
   IconPrev: <Icon name="chevron-left" />,
@@ -49,8 +50,9 @@ function toDay(date: DateType): number | null {
  */
 export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): ReactElement {
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const rowHeight = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_ROW_HEIGHT : sizes.touchTarget;
+  const { fontScale } = useWindowDimensions();
+  const availableHeight = useSheetLayout().fullHeight - useSafeAreaInsets().bottom;
+  const gridHeight = Math.min(FULL_GRID_HEIGHT, availableHeight - HEADER_HEIGHT);
   const [initialDate] = useState(() => dayjs.utc(days?.firstDay ?? maxDay));
 
   function handleChange({ startDate, endDate }: { startDate: DateType; endDate: DateType }): void {
@@ -74,7 +76,7 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
       monthsFormat="short"
       monthCaptionFormat="short"
       weekdaysHeight={WEEKDAYS_HEIGHT}
-      containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * rowHeight}
+      containerHeight={gridHeight}
       components={COMPONENTS}
       style={styles.calendar}
       styles={createCalendarStyles(colors, fontScale)}
@@ -84,6 +86,5 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
 }
 
 const styles = StyleSheet.create({
-  // Takes most of the dialog's padding, so that seven columns are as wide as they can be.
-  calendar: { marginHorizontal: -spacing.lg },
+  calendar: { marginHorizontal: spacing.sm },
 });

@@ -23,7 +23,7 @@ export function RegionFilterChip({
   return (
     <RemovableChip
       icon="map"
-      label={region.name}
+      label={t('filters.region.chip', { name: region.name })}
       removeLabel={t('filters.region.remove', { name: region.name })}
       isGlass={isOverGlobe}
       onPress={() => showRegion(region)}

@@ -48,7 +48,7 @@ export function createCalendarStyles(
   const selectorLabel = getTextStyle('button');
 
   return {
-    header: { paddingLeft: spacing.md },
+    header: { paddingLeft: spacing.xs },
     month_selector: selector,
     month_selector_label: selectorLabel,
     year_selector: selector,

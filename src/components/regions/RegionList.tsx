@@ -7,6 +7,7 @@ import { NoSearchResults } from '@/components/search/NoSearchResults';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
 import { findRegion, loadRegionIndex } from '@/data/regions';
 import type { Region } from '@/domain/mapFeatures';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
@@ -45,19 +46,23 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
   }
 
   const hasPinnedRows = deferredQuery === '' && Boolean(onClear ?? selectedRegion);
-  const pinnedRows = (
-    <View style={styles.pinnedRows}>
-      <RowGroup>
-        {onClear && (
-          <RadioRow
-            title={t('search.regionPicker.worldwide')}
-            leading={<RegionIcon />}
-            isSelected={!selectedRegion}
-            onPress={onClear}
-          />
+  const header = (
+    <View style={styles.header}>
+      <Section footnote={matches.length > 0 ? t('search.regionExtent') : undefined}>
+        {hasPinnedRows && (
+          <RowGroup>
+            {onClear && (
+              <RadioRow
+                title={t('search.regionPicker.worldwide')}
+                leading={<RegionIcon />}
+                isSelected={!selectedRegion}
+                onPress={onClear}
+              />
+            )}
+            {selectedRegion && renderRow({ region: selectedRegion, cityName: null })}
+          </RowGroup>
         )}
-        {selectedRegion && renderRow({ region: selectedRegion, cityName: null })}
-      </RowGroup>
+      </Section>
     </View>
   );
 
@@ -80,7 +85,7 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
             {renderRow(item)}
           </RowGroup>
         )}
-        ListHeaderComponent={hasPinnedRows ? pinnedRows : null}
+        ListHeaderComponent={header}
         ListEmptyComponent={<NoSearchResults query={deferredQuery} onClear={() => setQuery('')} />}
       />
     </>
@@ -89,5 +94,5 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  pinnedRows: { paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.md },
 });

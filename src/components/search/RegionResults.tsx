@@ -63,8 +63,10 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
 
 /** Regions with their event count and strongest magnitude under the active filter. */
 export function RegionResults({ title, results }: RegionResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const filterSummary = useFilterSummary();
   return (
-    <Section title={title} detail={useFilterSummary()}>
+    <Section title={title} detail={filterSummary} footnote={t('search.regionExtent')}>
       <RowGroup>
         {results.map(result => (
           <RegionResultRow key={result.region.id} result={result} />

@@ -4,6 +4,7 @@ export const search = {
   correction: 'Showing results for “{{correction}}”',
   mostActive: 'Most active',
   regions: 'Regions',
+  regionExtent: 'A region is a rectangle on the map, so it can include nearby seas and countries.',
   earthquakes: 'Earthquakes',
   cachedResultCount: '{{count, number}} in the past 30 days',
   rangeResultCount: '{{count, number}} on the chosen dates',

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createReport } from '../../support/factories';
 import { pressButton, pressControl, relaunchApp } from '../../support/renderApp';
@@ -72,6 +73,18 @@ it.each([
   expect(screen.getByRole('button', { name: `Dates, ${expected}` })).toBeOnTheScreen();
 });
 
+it('announces the chosen dates to a screen reader', async () => {
+  await renderProFilters();
+  await pressControl('radio', 'Custom');
+
+  await pressButton('3');
+  await pressButton('5');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '3–5 Oct 2026 · 3 days',
+  );
+});
+
 it('disables the days after today', async () => {
   await renderProFilters();
 
@@ -125,6 +138,15 @@ it('loads the range from one source while the other is down', async () => {
   await pressControl('radio', 'USGS');
 
   await expectMarkerIds(['us:august']);
+});
+
+it('names the agency whose reports are missing from a range', async () => {
+  const { services } = await renderProFilters();
+  services.agency.setFault('EU', 'http500');
+
+  await chooseAugustDates();
+
+  expect(await withinFilters().findByRole('alert', { name: /^EMSC didn’t answer/ })).toBeVisible();
 });
 
 it('loads the range again after a relaunch', async () => {

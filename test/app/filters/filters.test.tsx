@@ -3,12 +3,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_CRITERIA } from '@/domain/filter';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
+import { createTestServices } from '../../support/createTestServices';
 import { createReport, NOW_UTC } from '../../support/factories';
-import { pressButton, pressControl, relaunchApp, renderApp } from '../../support/renderApp';
+import {
+  mountApp,
+  pressButton,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../../support/renderApp';
 import {
   adjustThumb,
   dragMinimumMagnitude,
   getMarkerIds,
+  openFilters,
   renderFilters,
   withinFilters,
 } from './filterActions';
@@ -131,6 +139,26 @@ it.each([
     expect(stores.filter.getState().criteria).toEqual(DEFAULT_CRITERIA);
   },
 );
+
+it('removes the magnitude error when the text changes', async () => {
+  await renderFilters();
+  await typeMagnitudes('6', '5');
+
+  await fireEvent.changeText(screen.getByLabelText('Maximum'), '7');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('shows no count before the first response', async () => {
+  const services = createTestServices({ reports });
+  services.agency.setFault('US', 'hang');
+  services.agency.setFault('EU', 'hang');
+  await mountApp(services);
+
+  await openFilters();
+
+  expect(withinFilters().queryByRole('button', { name: 'No earthquakes match' })).toBeNull();
+});
 
 it('shows the depth range in miles', async () => {
   const { stores } = await renderFilters();

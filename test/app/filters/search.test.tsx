@@ -68,6 +68,12 @@ it('returns to the most active regions when a search without results is cleared'
   expect(await screen.findByRole('heading', { name: 'Most active' })).toBeOnTheScreen();
 });
 
+it('says that a region extends past its borders', async () => {
+  await renderSearch('united states');
+
+  expect(await screen.findByText(/can include nearby seas and countries/)).toBeOnTheScreen();
+});
+
 describe('choosing a region', () => {
   it('returns to the globe, fitted to its box', async () => {
     const { stores } = await renderSearch('Japn');

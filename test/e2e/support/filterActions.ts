@@ -21,6 +21,6 @@ export async function savePreset(page: Page, name: string) {
 
 export async function pressDialogButtons(page: Page, ...names: string[]) {
   for (const name of names) {
-    await page.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
+    await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
 }

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { ModalSheet } from '@/components/ui/ModalSheet';
+import {
+  countDays,
+  getCalendarDay,
+  toDayRange,
+  toTimeRange,
+  type DayRange,
+} from '@/domain/dayRange';
+import { validateDateRange } from '@/domain/filterValidation';
+import type { TimeRange } from '@/domain/time';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useSheetLayout } from '@/hooks/useSheetLayout';
+import { formatDateRange } from '@/i18n/filterFormat';
+import { joinDetails } from '@/i18n/textFormat';
+import { spacing } from '@/theme/tokens';
+
+import { RangeCalendar } from './RangeCalendar';
+
+/** In landscape, a shorter sheet has the calendar beside the other controls. */
+const MIN_SINGLE_COLUMN_HEIGHT = 480;
+
+interface DateRangePickerProps {
+  range: TimeRange | null;
+  onConfirm: (range: TimeRange) => void;
+  onClose: () => void;
+}
+
+/** Chooses whole days of the device's time zone. */
+export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { isLandscape } = usePanelLayout();
+  const { fullHeight, bottomPadding } = useSheetLayout();
+  const timeZone = useAppStore('time', state => state.timeZone);
+  const today = useAppStore('time', state => getCalendarDay(state.nowMs, state.timeZone));
+  const [days, setDays] = useState<DayRange | null>(range && toDayRange(range, timeZone));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const chosenRange = days && toTimeRange(days, timeZone);
+  const error = days !== null || hasSubmitted ? validateDateRange(chosenRange) : null;
+  const summary = chosenRange ? formatDateRange(chosenRange, formatters) : t('filters.dates.limit');
+  const detail = days ? formatDayCount(days) : t('filters.dates.firstDayHint');
+  // The calendar labels each day with its number alone, and does not expose the selection.
+  useAnnouncement(joinDetails(summary, detail));
+
+  function formatDayCount(chosenDays: DayRange): string {
+    return joinDetails(
+      t('filters.dates.dayCount', { count: countDays(chosenDays) }),
+      chosenDays.lastDay === null && t('filters.dates.lastDayHint'),
+    );
+  }
+
+  function handleApplyPress(): void {
+    setHasSubmitted(true);
+    if (chosenRange && !error) {
+      onConfirm(chosenRange);
+      onClose();
+    }
+  }
+
+  const hasTwoColumns = isLandscape && fullHeight < MIN_SINGLE_COLUMN_HEIGHT;
+  const calendar = <RangeCalendar days={days} maxDay={today} onChange={setDays} />;
+  return (
+    <ModalSheet
+      title={t('filters.dates.title')}
+      isFullHeight={hasTwoColumns}
+      sideColumn={hasTwoColumns && calendar}
+      onClose={onClose}
+    >
+      <ScrollView alwaysBounceVertical={false}>
+        <View style={styles.summary}>
+          <AppText variant="section">{summary}</AppText>
+          {error ? (
+            <FieldError message={t(`filters.errors.${error}`)} />
+          ) : (
+            <AppText variant="label" color="secondaryText">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {!hasTwoColumns && calendar}
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+        <Button variant="filled" label={t('filters.apply')} onPress={handleApplyPress} />
+      </View>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});
