@@ -22,7 +22,6 @@ const SECTIONS = [
       { key: 'imagery', url: 'https://earthobservatory.nasa.gov' },
       { key: 'elevation', url: 'https://www.ncei.noaa.gov' },
       { key: 'plates', url: undefined },
-      { key: 'faults', url: undefined },
       { key: 'font', url: 'https://github.com/rsms/inter' },
     ],
   },
@@ -39,6 +38,7 @@ const SECTIONS = [
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const modelWritten = t('credits.modelWritten', { returnObjects: true });
 
   return (
     <ScrollScreen title={t('credits.title')} subtitle={t('credits.subtitle')}>
@@ -61,6 +61,13 @@ export function CreditsScreen(): ReactElement {
           </RowGroup>
         </Section>
       ))}
+      <Section title={modelWritten.title} footnote={modelWritten.footnote}>
+        <RowGroup>
+          <Row {...modelWritten.faults} />
+          <Row {...modelWritten.boundaryNames} />
+          <Row {...modelWritten.regionBoxes} />
+        </RowGroup>
+      </Section>
     </ScrollScreen>
   );
 }

@@ -126,7 +126,7 @@ it.each([
   ['Name', 'x'.repeat(41), 'Use 40 characters or fewer.'],
   ['Radius', '20', 'Enter a distance from 50 to 2,000 km.'],
   ['From', '25:00', 'Enter a time like 22:00 or 10 pm.'],
-  ['Until', '22:00', 'Choose a time other than the start.'],
+  ['Until', '22:00', 'Must differ from the start.'],
 ])('rejects the %s "%s" with a message', async (label, text, expectedMessage) => {
   const { stores } = await openRuleEditor({ location: USER_POSITION });
   await enterText('Name', 'Home');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { loadLicenses } from '@/data/licenses';
 
@@ -6,13 +6,9 @@ import { pressButton, pressControl, relaunchApp, renderApp } from '../support/re
 
 const LOCATION_SWITCH = /^Use my location/;
 
-function openSettings() {
-  return fireEvent.press(screen.getByTestId('open-settings'));
-}
-
 async function renderSettings(options?) {
   const app = await renderApp(options);
-  await openSettings();
+  await pressButton('Settings');
   return app;
 }
 

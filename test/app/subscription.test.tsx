@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { HouseAd } from '@/components/ads/HouseAd';
 import { DAY_MS } from '@/domain/time';
@@ -10,7 +10,7 @@ import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '..
 const SUBSCRIBE_LABEL = 'Subscribe for $19.99 a year';
 
 async function openPaywall() {
-  await fireEvent.press(screen.getByTestId('open-settings'));
+  await pressButton('Settings');
   await pressButton(/^Subscription/);
 }
 
@@ -27,7 +27,7 @@ it('acceptance check 12: Restore unlocks Pro and removes the ad after a reinstal
   await relaunchApp({ ...createTestServices(), billing });
   expect(screen.getByTestId('ad-slot')).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByTestId('open-settings'));
+  await pressButton('Settings');
   await pressButton('Restore purchases');
 
   expect(screen.getByRole('button', { name: /^Subscription.*Active/ })).toBeOnTheScreen();
@@ -96,6 +96,19 @@ describe('Paywall', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedNotice);
     expect(screen.getByRole('button', { name: SUBSCRIBE_LABEL })).toBeOnTheScreen();
+  });
+
+  it('offers only the pending plan when it is opened again', async () => {
+    const { billing } = await renderPaywall();
+    billing.purchaseOutcome = 'pending';
+    await pressControl('radio', /^Monthly/);
+    await pressButton(/^Subscribe/);
+
+    await pressButton('Close');
+    await pressButton(/^Subscription/);
+
+    expect(screen.getByRole('radio', { name: /^Monthly/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^Yearly/ })).toBeDisabled();
   });
 
   it('unlocks Pro when a pending purchase is approved', async () => {

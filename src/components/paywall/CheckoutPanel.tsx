@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { PLAN_IDS, type PlanId } from '@/domain/entitlement';
 import { getSavingPercent } from '@/domain/plans';
+import { useAppStore } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
@@ -18,7 +19,9 @@ export function CheckoutPanel(): ReactElement {
   const { t } = useTranslation();
   const { plans, hasFailed, loadPlans } = usePlans();
   const { activeOperation, notice, startPurchase, startRestore } = useCheckout();
-  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
+  const pendingPlanId = useAppStore('entitlement', state => state.pendingPlanId);
+  const [pressedPlanId, setPressedPlanId] = useState<PlanId>('yearly');
+  const selectedPlanId = pendingPlanId ?? pressedPlanId;
   const selectedPlan = plans.find(plan => plan.id === selectedPlanId) ?? plans.at(0);
   const isBusy = activeOperation !== null;
 
@@ -58,8 +61,8 @@ export function CheckoutPanel(): ReactElement {
             plan={plan}
             savingPercent={getSavingPercent(plan, plans)}
             isSelected={plan === selectedPlan}
-            isDisabled={isBusy && plan !== selectedPlan}
-            onPress={() => setSelectedPlanId(plan.id)}
+            isDisabled={(isBusy || pendingPlanId !== null) && plan !== selectedPlan}
+            onPress={() => setPressedPlanId(plan.id)}
           />
         ))}
       </View>

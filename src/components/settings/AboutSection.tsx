@@ -13,8 +13,8 @@ import { spacing } from '@/theme/tokens';
 import { version } from '../../../package.json';
 
 const PAGES = [
-  { route: 'AlertsHelp', icon: 'bell', titleKey: 'settings.alertsHelp' },
-  { route: 'Safety', icon: 'life-buoy', titleKey: 'settings.safety' },
+  { route: 'AlertsHelp', icon: 'bell', titleKey: 'alertsHelp.title' },
+  { route: 'Safety', icon: 'life-buoy', titleKey: 'safety.title' },
   { route: 'Privacy', icon: 'eye-off', titleKey: 'privacy.title' },
   { route: 'Terms', icon: 'file-text', titleKey: 'terms.title' },
   { route: 'Credits', icon: 'database', titleKey: 'credits.title' },

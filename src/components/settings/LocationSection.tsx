@@ -31,7 +31,7 @@ export function LocationSection(): ReactElement {
         />
         <Row
           icon="map-pin"
-          title={t('settings.savedLocations')}
+          title={t('savedLocations.title')}
           onPress={() => navigation.navigate('SavedLocations')}
         />
       </RowGroup>

@@ -6,7 +6,7 @@ export const alerts = {
   newRule: 'New alert',
   disclaimer:
     'Alerts follow the agencies’ reports and can arrive 15 minutes or more after an earthquake. They are not an early warning.',
-  ruleLimit: 'You can have up to {{count}} alerts. Delete one to add another.',
+  ruleLimit: 'The limit is {{count}} alerts. Delete one to add more.',
   empty: {
     title: 'No alerts yet',
     message: 'Get a notification when an earthquake strikes near you, or anywhere you care about.',

@@ -28,12 +28,6 @@ export const credits = {
       usage: 'Bird (2003); DeMets, Gordon and Argus (2010); Argus, Gordon and DeMets (2011).',
       license: 'Published research',
     },
-    faults: {
-      name: 'Faults',
-      usage:
-        'Traces away from plate boundaries are approximate and model-drawn: an AI model wrote them. Don’t use them to judge a hazard.',
-      license: 'Made for Quakeglass',
-    },
     font: {
       name: 'Inter',
       usage: 'The typeface of map labels, by the Inter Project Authors.',
@@ -53,6 +47,24 @@ export const credits = {
       name: '© OpenStreetMap contributors',
       usage: 'Time zone boundaries, for an epicentre’s local time.',
       license: 'Open Database License 1.0',
+    },
+  },
+  modelWritten: {
+    title: 'Written by an AI model',
+    footnote: 'These are approximate. Don’t use them to judge a hazard.',
+    faults: {
+      title: 'Fault traces',
+      subtitle: 'Faults away from plate boundaries are simplified and model-drawn.',
+    },
+    boundaryNames: {
+      title: 'Boundary names',
+      subtitle:
+        'The names of trenches, ridges and faults along plate boundaries are model-written.',
+    },
+    regionBoxes: {
+      title: 'Region boxes',
+      subtitle:
+        'The boxes of named zones, such as the Himalaya, and those that reach offshore are model-written.',
     },
   },
 } as const;

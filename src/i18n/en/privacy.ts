@@ -8,7 +8,7 @@ export const privacy = {
     },
     location: {
       title: 'Your location stays here',
-      body: 'If you allow it, the app reads your approximate location while it is open, and keeps the last one for distances and alerts. It is never sent anywhere. Switch off Use my location to erase it.',
+      body: 'If you allow it, the app reads your approximate location while it is open, and keeps the last one for distances and alerts. It is never sent anywhere. Switch off “Use my location” to erase it.',
     },
     records: {
       title: 'So does what you save',

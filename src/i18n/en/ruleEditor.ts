@@ -8,13 +8,13 @@ export const ruleEditor = {
     thumb: 'Minimum magnitude',
     value: 'M{{magnitude}} and stronger',
     freeLimit: 'Below M{{magnitude}} needs Pro',
-    // Parallel to MAGNITUDE_CLASS_MINIMUMS.
+    // Parallel to MAGNITUDE_CLASS_MINIMUMS. A second line would move the slider during a drag.
     effects: [
-      'Felt only close to the epicentre',
+      'Felt only near the epicentre',
       'Widely felt, but rarely damaging',
-      'Can damage weak buildings nearby',
-      'Can be destructive in populated areas',
-      'Can cause serious damage over a large area',
+      'Can damage weak buildings',
+      'Can cause serious damage',
+      'Can devastate a large area',
     ],
   },
   area: {
@@ -42,6 +42,7 @@ export const ruleEditor = {
     quietEnd: 'Until',
   },
   matches: {
+    count_zero: 'Would have matched no earthquakes since {{date}}',
     count_one: 'Would have matched {{count, number}} earthquake since {{date}}',
     count_other: 'Would have matched {{count, number}} earthquakes since {{date}}',
     noEvents: 'No earthquakes are loaded to try this alert on',
@@ -55,7 +56,7 @@ export const ruleEditor = {
     regionMissing: 'Choose a region.',
     radiusInvalid: 'Enter a distance from {{minRadius}} to {{maxRadius}}.',
     timeInvalid: 'Enter a time like 22:00 or 10 pm.',
-    timesEqual: 'Choose a time other than the start.',
+    timesEqual: 'Must differ from the start.',
   },
   delete: {
     label: 'Delete alert',

@@ -29,10 +29,7 @@ export const settings = {
     unavailable: 'Can’t find you. Check location services',
     active: 'Approximate, and kept on this phone',
   },
-  savedLocations: 'Saved places',
   about: 'About',
-  alertsHelp: 'How alerts work',
-  safety: 'Safety steps',
   version: 'Quakeglass {{version}}',
   tagline: 'Earthquakes, live on a globe',
 } as const;
