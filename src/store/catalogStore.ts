@@ -29,7 +29,7 @@ export interface CatalogState extends CatalogSnapshot {
   /** Resolves when every stored day is in `events`. Foreground only. */
   loadCachedDays(): Promise<void>;
   loadRange(request: RangeRequest, options?: RangeLoadOptions): Promise<RangeResult>;
-  /** Calls `listener` after each agency response is in `events`. Returns the unsubscriber. */
+  /** Calls `listener` when a response changes `events`, and at least once per foreground refresh. */
   subscribeToSyncs(listener: (result: SyncResult) => void): () => void;
 }
 

@@ -31,6 +31,7 @@ export function createAlertRule(overrides: Partial<AlertRule> = {}): AlertRule {
     enabled: true,
     createdAt,
     activeSinceUtc: createdAt,
+    isStartUnverified: false,
     ...overrides,
   };
 }

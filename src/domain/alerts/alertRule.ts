@@ -24,12 +24,17 @@ export interface RuleInput extends RuleCriteria {
   quietEnd: string | null;
 }
 
-export interface AlertRule extends RuleInput {
+export interface RuleStart {
+  /** When the rule was created, enabled or given other criteria. Earlier events never alert. */
+  activeSinceUtc: number;
+  /** True while `activeSinceUtc` is the device's time, because no agency had responded yet. */
+  isStartUnverified: boolean;
+}
+
+export interface AlertRule extends RuleInput, RuleStart {
   id: string;
   enabled: boolean;
   createdAt: number;
-  /** When the rule was created, enabled or given other criteria. Earlier events never alert. */
-  activeSinceUtc: number;
 }
 
 export type RuleChanges = RuleInput | Pick<AlertRule, 'enabled'>;
@@ -40,15 +45,29 @@ export function hasRadius(areaType: AreaType): boolean {
   return areaType === 'nearMe' || areaType === 'savedLocation';
 }
 
-export function createRule(id: string, input: RuleInput, nowUtc: number): AlertRule {
-  return { ...input, id, enabled: true, createdAt: nowUtc, activeSinceUtc: nowUtc };
+export function createRule(id: string, input: RuleInput, start: RuleStart): AlertRule {
+  return { ...input, ...start, id, enabled: true, createdAt: start.activeSinceUtc };
 }
 
-export function applyRuleChanges(rule: AlertRule, changes: RuleChanges, nowUtc: number): AlertRule {
+export function applyRuleChanges(
+  rule: AlertRule,
+  changes: RuleChanges,
+  start: RuleStart,
+): AlertRule {
   const changedRule = { ...rule, ...changes };
   const isSwitchedOn = changedRule.enabled && !rule.enabled;
   const hasNewCriteria = CRITERIA_FIELDS.some(field => changedRule[field] !== rule[field]);
-  return isSwitchedOn || hasNewCriteria ? { ...changedRule, activeSinceUtc: nowUtc } : changedRule;
+  return isSwitchedOn || hasNewCriteria ? { ...changedRule, ...start } : changedRule;
+}
+
+/** Converts the start of `rule` to the agencies' time `nowUtc`. Returns `rule` if it is correct. */
+export function correctRuleStart(rule: AlertRule, nowUtc: number, deviceNowMs: number): AlertRule {
+  if (!rule.isStartUnverified && rule.activeSinceUtc <= nowUtc) {
+    return rule;
+  }
+  const clockOffsetMs = rule.isStartUnverified ? nowUtc - deviceNowMs : 0;
+  const activeSinceUtc = Math.min(nowUtc, rule.activeSinceUtc + clockOffsetMs);
+  return { ...rule, activeSinceUtc, isStartUnverified: false };
 }
 
 export function findRulesUsingLocation(

@@ -30,7 +30,10 @@ export interface SyncResult {
 
 interface CatalogSyncListener {
   onSnapshot(snapshot: CatalogSnapshot): void;
-  /** Follows the `onSnapshot` call whose events reflect `result`. */
+  /**
+   * Called after each response that changes the events, and after a foreground refresh that had
+   * none. Follows the `onSnapshot` call whose events reflect `result`.
+   */
   onSync(result: SyncResult): void;
 }
 
@@ -42,6 +45,8 @@ export class CatalogSync {
   private readonly runningBackfills = new Map<Source, { hasMissingDays: boolean }>();
   private abortController = new AbortController();
   private publishedEvents: readonly QuakeEvent[];
+  /** The events of the last `onSync` call. */
+  private syncedEvents: readonly QuakeEvent[] | null = null;
 
   constructor(
     services: CatalogServices,
@@ -73,6 +78,7 @@ export class CatalogSync {
 
   /** Joins an agency's running refresh. Older days continue to load after this resolves. */
   async refresh({ isManual }: { isManual: boolean }): Promise<void> {
+    const { syncedEvents } = this;
     for (const source of SOURCES) {
       if (!this.runningRefreshes.has(source)) {
         this.runningRefreshes.set(source, this.refreshAgency(source, isManual));
@@ -80,6 +86,9 @@ export class CatalogSync {
     }
     this.publishSnapshot();
     await Promise.all(Array.from(this.runningRefreshes.values()));
+    if (this.syncedEvents === syncedEvents) {
+      this.listener.onSync({ withdrawals: [] });
+    }
   }
 
   /** Never joins a foreground refresh, which can be waiting on a suspended timer. */
@@ -163,8 +172,10 @@ export class CatalogSync {
     const withdrawals = this.cache.takeWithdrawals();
     this.publishedEvents = this.cache.events;
     this.publishSnapshot();
+    const hasNewEvents = isResponseApplied && this.publishedEvents !== this.syncedEvents;
     // Steps interleave, so any caller can be the first to publish a response's withdrawals.
-    if (isResponseApplied || withdrawals.length > 0) {
+    if (hasNewEvents || withdrawals.length > 0) {
+      this.syncedEvents = this.publishedEvents;
       this.listener.onSync({ withdrawals });
     }
   }

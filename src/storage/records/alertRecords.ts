@@ -6,7 +6,7 @@ import { SOURCES } from '@/domain/quakeEvent';
 
 import type { RecordDefinition } from '../recordStorage';
 
-const QuietTimeSchema = v.nullable(v.pipe(v.string(), v.isoTime()));
+const quietTimeSchema = v.nullable(v.pipe(v.string(), v.isoTime()));
 
 export const ALERT_RULE_RECORD: RecordDefinition<AlertRule> = {
   key: 'alertRules',
@@ -18,11 +18,12 @@ export const ALERT_RULE_RECORD: RecordDefinition<AlertRule> = {
     radiusKm: v.nullable(v.number()),
     regionId: v.nullable(v.string()),
     savedLocationId: v.nullable(v.string()),
-    quietStart: QuietTimeSchema,
-    quietEnd: QuietTimeSchema,
+    quietStart: quietTimeSchema,
+    quietEnd: quietTimeSchema,
     enabled: v.boolean(),
     createdAt: v.number(),
     activeSinceUtc: v.number(),
+    isStartUnverified: v.optional(v.boolean(), false),
   }),
 };
 

@@ -1,6 +1,7 @@
 import { createNotifiedEvents, type AlertLog } from '@/domain/alerts/alertLog';
 import { getTimeOfDay } from '@/domain/alerts/quietHours';
 import { isActiveRule } from '@/domain/alerts/ruleStatus';
+import { getLastSuccessAt } from '@/domain/catalogStatus';
 import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
 import type { Withdrawal } from '@/services/catalog/EventCache';
@@ -29,7 +30,12 @@ function readLog(records: RecordStorage, nowUtc: number): AlertLog {
 export function createCheckSlice(dependencies: AlertsDependencies): AlertsSliceCreator<CheckSlice> {
   const { services, records, catalog, location, settings } = dependencies;
   const { clock, deviceLocale, notifier } = services;
-  const { getNowMs } = catalog.getState();
+
+  /** Never before the last response, so that a clock set back offline makes no event recent. */
+  function getNowUtc(): number {
+    const { fetchStates, getNowMs } = catalog.getState();
+    return Math.max(getNowMs(), getLastSuccessAt(fetchStates) ?? -Infinity);
+  }
 
   return (set, get) => {
     function getContext(): CheckContext {
@@ -37,7 +43,7 @@ export function createCheckSlice(dependencies: AlertsDependencies): AlertsSliceC
       return {
         events: catalog.getState().events,
         activeRules: get().getResolvedRules().filter(isActiveRule),
-        nowUtc: getNowMs(),
+        nowUtc: getNowUtc(),
         // Quiet hours follow the time that the device shows, even when it is wrong.
         timeOfDay: getTimeOfDay(clock.getNowMs(), timeZone),
         formatters: createFormatters({ units: settings.getState().settings.units, timeZone }),
@@ -59,11 +65,11 @@ export function createCheckSlice(dependencies: AlertsDependencies): AlertsSliceC
     const checker = new AlertChecker({ notifier, getContext, getLog: () => get().log, saveLog });
 
     return {
-      log: readLog(records, getNowMs()),
+      log: readLog(records, getNowUtc()),
       hasCheckFailed: false,
 
       checkAlerts: async withdrawals => {
-        get().startFutureRules();
+        get().correctRuleStarts(getNowUtc());
         try {
           await checker.checkAlerts(withdrawals);
           set({ hasCheckFailed: false });

@@ -1,14 +1,18 @@
 import { nanoid } from 'nanoid/non-secure';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { findRegion } from '@/data/regions';
 import {
   applyRuleChanges,
+  correctRuleStart,
   createRule,
   type AlertRule,
   type RuleChanges,
   type RuleInput,
+  type RuleStart,
 } from '@/domain/alerts/alertRule';
 import { resolveRules, type ResolvedRule } from '@/domain/alerts/ruleStatus';
+import { getLastSuccessAt } from '@/domain/catalogStatus';
 import { ALERT_RULE_RECORD } from '@/storage/records/alertRecords';
 
 import type { AlertsDependencies, AlertsSliceCreator } from '../alertsStore';
@@ -19,14 +23,23 @@ export interface RuleSlice {
   addRule: (input: RuleInput) => void;
   updateRule: (ruleId: string, changes: RuleChanges) => void;
   deleteRule: (ruleId: string) => void;
-  /** Starts now each rule that was saved while the clock was ahead. */
-  startFutureRules: () => void;
+  /** Corrects each rule that was saved on a wrong clock, once an agency has responded. */
+  correctRuleStarts: (nowUtc: number) => void;
   getResolvedRules: () => ResolvedRule[];
 }
 
 export function createRuleSlice(dependencies: AlertsDependencies): AlertsSliceCreator<RuleSlice> {
-  const { records, catalog, entitlement, location, savedLocations } = dependencies;
-  const { getNowMs } = catalog.getState();
+  const { services, records, catalog, entitlement, location, savedLocations } = dependencies;
+
+  function isClockVerified(): boolean {
+    return getLastSuccessAt(catalog.getState().fetchStates) !== null;
+  }
+
+  function getRuleStart(): RuleStart {
+    return isClockVerified()
+      ? { activeSinceUtc: catalog.getState().getNowMs(), isStartUnverified: false }
+      : { activeSinceUtc: services.clock.getNowMs(), isStartUnverified: true };
+  }
 
   return (set, get) => {
     function setRules(rules: readonly AlertRule[]): void {
@@ -38,25 +51,22 @@ export function createRuleSlice(dependencies: AlertsDependencies): AlertsSliceCr
     return {
       rules: records.readList(ALERT_RULE_RECORD),
 
-      addRule: input => setRules([...get().rules, createRule(nanoid(), input, getNowMs())]),
+      addRule: input => setRules([...get().rules, createRule(nanoid(), input, getRuleStart())]),
 
       updateRule: (ruleId, changes) =>
         setRules(
           get().rules.map(rule =>
-            rule.id === ruleId ? applyRuleChanges(rule, changes, getNowMs()) : rule,
+            rule.id === ruleId ? applyRuleChanges(rule, changes, getRuleStart()) : rule,
           ),
         ),
 
       deleteRule: ruleId => setRules(get().rules.filter(rule => rule.id !== ruleId)),
 
-      startFutureRules: () => {
-        const { rules } = get();
-        const nowUtc = getNowMs();
-        const isFutureRule = (rule: AlertRule): boolean => rule.activeSinceUtc > nowUtc;
-        if (rules.some(isFutureRule)) {
-          setRules(
-            rules.map(rule => (isFutureRule(rule) ? { ...rule, activeSinceUtc: nowUtc } : rule)),
-          );
+      correctRuleStarts: nowUtc => {
+        const deviceNowMs = services.clock.getNowMs();
+        const rules = get().rules.map(rule => correctRuleStart(rule, nowUtc, deviceNowMs));
+        if (isClockVerified() && !shallow(rules, get().rules)) {
+          setRules(rules);
         }
       },
 

@@ -3,18 +3,20 @@ import { applyRuleChanges, findRulesUsingLocation } from '@/domain/alerts/alertR
 import { createAlertRule, createRuleInput } from '../../support/alertFactories';
 import { NOW_UTC } from '../../support/factories';
 
+const START = { activeSinceUtc: NOW_UTC, isStartUnverified: false };
+
 describe('applyRuleChanges', () => {
   it.each([{ magMin: 4 }, { areaType: 'region', regionId: 'japan' }, { radiusKm: 500 }] as const)(
     'restarts the rule after the change %j',
     changes => {
-      const rule = applyRuleChanges(createAlertRule(), createRuleInput(changes), NOW_UTC);
+      const rule = applyRuleChanges(createAlertRule(), createRuleInput(changes), START);
 
       expect(rule.activeSinceUtc).toBe(NOW_UTC);
     },
   );
 
   it('restarts a rule that is switched on', () => {
-    const rule = applyRuleChanges(createAlertRule({ enabled: false }), { enabled: true }, NOW_UTC);
+    const rule = applyRuleChanges(createAlertRule({ enabled: false }), { enabled: true }, START);
 
     expect(rule.activeSinceUtc).toBe(NOW_UTC);
   });
@@ -23,7 +25,7 @@ describe('applyRuleChanges', () => {
     const rule = createAlertRule();
     const input = createRuleInput({ name: 'Renamed', quietStart: '22:00', quietEnd: '07:00' });
 
-    expect(applyRuleChanges(rule, input, NOW_UTC).activeSinceUtc).toBe(rule.activeSinceUtc);
+    expect(applyRuleChanges(rule, input, START).activeSinceUtc).toBe(rule.activeSinceUtc);
   });
 });
 

@@ -1,5 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { createStores } from '@/store/createStores';
 
 import {
   createAlertServices,
@@ -46,6 +49,16 @@ it('sends a deferred alert while the device is offline', async () => {
   await runHeadlessCheck(services);
 
   expect(getNotificationIds(services)).toEqual([REPORT.id]);
+});
+
+it('sends a deferred alert after a foreground refresh that fails', async () => {
+  const { services } = await deferReports();
+  SOURCES.forEach(source => services.agency.setFault(source, 'offline'));
+  services.clock.advanceBy(HOUR_MS);
+
+  await createStores(services).catalog.getState().refresh();
+
+  await waitFor(() => expect(getNotificationIds(services)).toEqual([REPORT.id]));
 });
 
 it('sends several deferred alerts as one summary', async () => {
