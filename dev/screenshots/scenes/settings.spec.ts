@@ -49,6 +49,11 @@ defineSettingsScene('settings-privacy', page => pressButton(page, 'Privacy'));
 defineSettingsScene('settings-terms', page => pressButton(page, 'Terms of use'));
 defineSettingsScene('settings-credits', page => pressButton(page, 'Data credits'));
 
+defineSettingsScene('settings-credits-model-written', async page => {
+  await pressButton(page, 'Data credits');
+  await page.getByText(/^These are approximate/).scrollIntoViewIfNeeded();
+});
+
 defineSettingsScene('settings-licenses', async page => {
   await pressButton(page, 'Open-source licences');
   await pressButton(page, '@callstack/liquid-glass');

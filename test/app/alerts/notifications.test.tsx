@@ -1,14 +1,14 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { getDestination } from '@/domain/geodesy';
 import { SOURCES } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 
-import { createAlertServices, runHeadlessCheck } from '../support/alertDriver';
-import { adjustRuleMagnitude, openRuleEditor } from '../support/alertScreens';
-import type { TestServices } from '../support/createTestServices';
-import { createReport, NOW_UTC } from '../support/factories';
-import { launchApp, pressButton } from '../support/renderApp';
+import { createAlertServices, runHeadlessCheck } from '../../support/alertDriver';
+import type { TestServices } from '../../support/createTestServices';
+import { createReport, NOW_UTC } from '../../support/factories';
+import { launchApp, pressButton } from '../../support/renderApp';
+import { adjustRuleMagnitude, enterText, openRuleEditor } from './alertActions';
 
 function tapLastNotification({ notifier }: TestServices) {
   return act(() => notifier.tapNotification(notifier.notifications.at(-1)!));
@@ -21,7 +21,7 @@ async function findInEventSheet(text: RegExp) {
 it('acceptance check 8: a rule notifies once for an M4.6 that is 120 km away and fed twice', async () => {
   const location = { latitude: 35, longitude: 139 };
   const { services, refreshCatalog } = await openRuleEditor({ tier: 'pro', location });
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Home');
+  await enterText('Name', 'Home');
   await adjustRuleMagnitude(-10);
   await pressButton('Save alert');
   expect(await screen.findByText('M4.0+ within 300 km of me')).toBeVisible();

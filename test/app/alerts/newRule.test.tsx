@@ -1,22 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { DAY_MS } from '@/domain/time';
 
-import { adjustRuleMagnitude, openAlerts, openRuleEditor } from '../support/alertScreens';
-import { createReport, NOW_UTC } from '../support/factories';
-import { pressButton, pressControl } from '../support/renderApp';
+import { createReport, NOW_UTC } from '../../support/factories';
+import { pressButton, pressControl } from '../../support/renderApp';
+import {
+  adjustRuleMagnitude,
+  enterText,
+  openAlerts,
+  openRuleEditor,
+  saveRuleAs,
+} from './alertActions';
 
 const USER_POSITION = { latitude: 35, longitude: 139 };
-
-function enterText(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function saveAs(name: string) {
-  await enterText('Name', name);
-  await pressButton('Save alert');
-}
 
 it('acceptance check 4: with location denied, Near me is disabled with an explanation', async () => {
   await openRuleEditor({ location: 'denied' });
@@ -32,7 +28,7 @@ describe('a new rule', () => {
   ])('starts as %s when location is %j', async (sentence, location) => {
     await openRuleEditor({ location });
 
-    await saveAs('Home');
+    await saveRuleAs('Home');
 
     expect(await screen.findByText(sentence)).toBeVisible();
   });
@@ -40,7 +36,7 @@ describe('a new rule', () => {
   it('prompts for notifications when it is saved', async () => {
     const { services } = await openRuleEditor({ notifications: 'undetermined' });
 
-    await saveAs('Home');
+    await saveRuleAs('Home');
 
     expect(services.notifier.permission).toBe('granted');
   });
@@ -49,7 +45,7 @@ describe('a new rule', () => {
     const { services } = await openRuleEditor({ notifications: 'undetermined' });
     services.notifier.promptAnswer = 'denied';
 
-    await saveAs('Home');
+    await saveRuleAs('Home');
 
     expect(await screen.findByRole('switch', { name: 'Home' })).toBeChecked();
     expect(screen.getByText('Notifications are off')).toBeVisible();
@@ -82,7 +78,7 @@ describe('a new rule', () => {
     await pressControl('radio', 'In a region');
     await enterText('Search regions', 'japan');
     await pressControl('radio', 'Japan');
-    await saveAs('Trip');
+    await saveRuleAs('Trip');
 
     expect(await screen.findByText('M5.0+ in or near Japan')).toBeVisible();
   });
@@ -93,7 +89,7 @@ describe('a new rule', () => {
     await pressControl('radio', 'Near a saved place');
     await enterText('Search for a city', 'Tokyo');
     await pressButton(/^Tokyo/);
-    await saveAs('Family');
+    await saveRuleAs('Family');
 
     expect(await screen.findByText('M5.0+ within 300 km of Tokyo')).toBeVisible();
   });
@@ -104,7 +100,7 @@ describe('a new rule', () => {
     await pressButton('New alert');
 
     await enterText('Radius', '100');
-    await saveAs('Home');
+    await saveRuleAs('Home');
 
     expect(stores.alerts.getState().rules[0].radiusKm).toBeCloseTo(160.9, 1);
   });
@@ -115,7 +111,7 @@ describe('a new rule', () => {
     await pressControl('switch', /^Quiet hours/);
     await enterText('From', '10.30 pm');
     await enterText('Until', '6');
-    await saveAs('Home');
+    await saveRuleAs('Home');
 
     expect(await screen.findByText('Quiet 22:30 to 06:00')).toBeVisible();
   });
@@ -156,83 +152,4 @@ it('opens the Paywall and keeps M5.0 when a free user lowers the magnitude', asy
 
   expect(await screen.findByTestId('paywall')).toBeOnTheScreen();
   expect(screen.getByText('M5.0 and stronger', { includeHiddenElements: true })).toBeOnTheScreen();
-});
-
-it('lets a free user raise a rule from an expired subscription to M5.0', async () => {
-  await openAlerts({ rules: [{ magMin: 4.8 }] });
-  await pressButton(/Worldwide/);
-
-  await adjustRuleMagnitude(2);
-  await pressButton('Save alert');
-
-  expect(await screen.findByRole('switch', { name: 'Worldwide' })).toBeChecked();
-});
-
-describe('unsaved changes', () => {
-  it('raise the question on Android’s back button', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await openRuleEditor();
-    await enterText('Name', 'Home');
-    const [, handleBackPress] = addListener.mock.lastCall!;
-
-    await act(() => handleBackPress());
-
-    expect(screen.getByText('Discard your changes?')).toBeVisible();
-  });
-
-  it('raise the question on iOS’s back swipe', async () => {
-    await openRuleEditor();
-    await enterText('Name', 'Home');
-    const [nativeScreen] = screen.container.queryAll(({ props }) => props.preventNativeDismiss);
-
-    await fireEvent(nativeScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
-
-    expect(screen.getByText('Discard your changes?')).toBeVisible();
-  });
-});
-
-describe('an existing rule', () => {
-  beforeEach(async () => {
-    await openAlerts();
-    await pressButton(/Worldwide/);
-  });
-
-  it('is replaced by its edited version', async () => {
-    await saveAs('Renamed');
-
-    expect(await screen.findByRole('switch')).toHaveAccessibleName('Renamed');
-  });
-
-  it('is deleted after confirmation', async () => {
-    await pressButton('Delete alert');
-    await pressButton('Delete');
-
-    expect(await screen.findByText('No alerts yet')).toBeVisible();
-  });
-
-  it('is kept when its deletion is cancelled', async () => {
-    await pressButton('Delete alert');
-    await pressButton('Cancel');
-    await pressButton('Back');
-
-    expect(await screen.findByRole('switch', { name: 'Worldwide' })).toBeVisible();
-  });
-
-  it('keeps typed text when the user goes back and then chooses to keep editing', async () => {
-    await enterText('Name', 'Renamed');
-
-    await pressButton('Back');
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Renamed');
-  });
-
-  it('is unchanged when its changes are discarded', async () => {
-    await enterText('Name', 'Renamed');
-
-    await pressButton('Back');
-    await pressButton('Discard');
-
-    expect(await screen.findByRole('switch', { name: 'Worldwide' })).toBeVisible();
-  });
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAlertServices, type AlertServicesOptions } from './alertDriver';
-import type { TestServices } from './createTestServices';
-import { launchApp, pressButton } from './renderApp';
+import { createAlertServices, type AlertServicesOptions } from '../../support/alertDriver';
+import type { TestServices } from '../../support/createTestServices';
+import { launchApp, pressButton } from '../../support/renderApp';
 
 export async function launchIntoAlerts(services: TestServices) {
   const app = await launchApp(services);
@@ -28,4 +28,13 @@ export async function adjustRuleMagnitude(stepCount: number) {
       nativeEvent: { actionName: stepCount < 0 ? 'decrement' : 'increment' },
     });
   }
+}
+
+export function enterText(label: string, text: string) {
+  return fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function saveRuleAs(name: string) {
+  await enterText('Name', name);
+  await pressButton('Save alert');
 }

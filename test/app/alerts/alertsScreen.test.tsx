@@ -4,11 +4,11 @@ import { loadCities } from '@/data/cities';
 import { createSavedLocation } from '@/domain/savedLocation';
 import { MINUTE_MS } from '@/domain/time';
 
-import { createAlertServices, runHeadlessCheck } from '../support/alertDriver';
-import { launchIntoAlerts, openAlerts } from '../support/alertScreens';
-import { leaveAndReturnToApp } from '../support/appState';
-import { createReport, NOW_UTC } from '../support/factories';
-import { pressButton, pressControl, relaunchApp } from '../support/renderApp';
+import { createAlertServices, runHeadlessCheck } from '../../support/alertDriver';
+import { leaveAndReturnToApp } from '../../support/appState';
+import { createReport, NOW_UTC } from '../../support/factories';
+import { pressButton, pressControl, relaunchApp } from '../../support/renderApp';
+import { launchIntoAlerts, openAlerts } from './alertActions';
 
 const HOME_RULE = { name: 'Home', areaType: 'nearMe', radiusKm: 300 } as const;
 const USER_POSITION = { latitude: 35, longitude: 139 };
