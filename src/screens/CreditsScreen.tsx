@@ -64,7 +64,7 @@ export function CreditsScreen(): ReactElement {
       <Section title={modelWritten.title} footnote={modelWritten.footnote}>
         <RowGroup>
           <Row {...modelWritten.faults} />
-          <Row {...modelWritten.boundaryNames} />
+          <Row {...modelWritten.boundaryLabels} />
           <Row {...modelWritten.regionBoxes} />
         </RowGroup>
       </Section>

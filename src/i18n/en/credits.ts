@@ -20,7 +20,8 @@ export const credits = {
     },
     elevation: {
       name: 'NOAA ETOPO5',
-      usage: 'Land and sea-floor relief. Heights are exaggerated.',
+      usage:
+        'Land and sea-floor relief. Heights are exaggerated, and detail finer than about 9 km is decorative.',
       license: 'Public domain',
     },
     plates: {
@@ -56,10 +57,10 @@ export const credits = {
       title: 'Fault traces',
       subtitle: 'Faults away from plate boundaries are simplified and model-drawn.',
     },
-    boundaryNames: {
-      title: 'Boundary names',
+    boundaryLabels: {
+      title: 'Boundary names and subduction sides',
       subtitle:
-        'The names of trenches, ridges and faults along plate boundaries are model-written.',
+        'The names along plate boundaries, and which plate sinks at each trench, are model-labelled.',
     },
     regionBoxes: {
       title: 'Region boxes',
