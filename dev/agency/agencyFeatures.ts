@@ -34,7 +34,7 @@ export function createUsgsFeature(record: AgencyRecord): object {
       detail: `https://earthquake.usgs.gov/fdsnws/event/1/query?eventid=${id}&format=geojson`,
       felt: record.feltReportCount,
       cdi: record.reportedIntensity,
-      mmi: record.modelledIntensity,
+      mmi: record.modeledIntensity,
       alert: record.impactLevel,
       status: record.isDeleted ? 'deleted' : record.reviewStatus,
       tsunami: 0,

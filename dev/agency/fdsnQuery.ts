@@ -49,6 +49,9 @@ const sharedEntries = {
   minmagnitude: v.optional(createNumberSchema(-10, 10)),
   minlatitude: v.optional(createNumberSchema(-90, 90)),
   maxlatitude: v.optional(createNumberSchema(-90, 90)),
+  // A rectangle crosses the 180° meridian with a longitude beyond ±180.
+  minlongitude: v.optional(createNumberSchema(-360, 360)),
+  maxlongitude: v.optional(createNumberSchema(-360, 360)),
   orderby: v.optional(v.literal('time')),
   limit: v.optional(createNumberSchema(1, MAX_RESULT_COUNT)),
   offset: v.optional(createNumberSchema(1, Infinity)),
@@ -59,15 +62,10 @@ const PARAMETER_SCHEMAS = {
     ...sharedEntries,
     format: v.literal('geojson'),
     includedeleted: v.optional(v.picklist(['true', 'false'])),
-    // A USGS rectangle crosses the 180° meridian with a longitude beyond ±180.
-    minlongitude: v.optional(createNumberSchema(-360, 360)),
-    maxlongitude: v.optional(createNumberSchema(-360, 360)),
   }),
   EU: v.strictObject({
     ...sharedEntries,
     format: v.literal('json'),
-    minlongitude: v.optional(createNumberSchema(-180, 180)),
-    maxlongitude: v.optional(createNumberSchema(-180, 180)),
   }),
 };
 

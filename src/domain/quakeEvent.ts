@@ -30,7 +30,7 @@ export interface Report extends Coordinates {
   /** Highest intensity reported by the public (USGS `cdi`). */
   reportedIntensity: number | null;
   /** Highest modelled intensity (USGS `mmi`). */
-  modelledIntensity: number | null;
+  modeledIntensity: number | null;
   impactLevel: ImpactLevel | null;
   reviewStatus: ReviewStatus | null;
 }
@@ -62,7 +62,7 @@ export function createQuakeEvent(report: Report, partner: Report | null): QuakeE
     url: report.url,
     feltReportCount: report.feltReportCount,
     reportedIntensity: report.reportedIntensity,
-    modelledIntensity: report.modelledIntensity,
+    modeledIntensity: report.modeledIntensity,
     impactLevel: report.impactLevel,
     reviewStatus: report.reviewStatus,
     mergedWith: partner?.id ?? null,

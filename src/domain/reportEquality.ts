@@ -16,7 +16,7 @@ export function isSameReport(first: Report, second: Report): boolean {
     first.url === second.url &&
     first.feltReportCount === second.feltReportCount &&
     first.reportedIntensity === second.reportedIntensity &&
-    first.modelledIntensity === second.modelledIntensity &&
+    first.modeledIntensity === second.modeledIntensity &&
     first.impactLevel === second.impactLevel &&
     first.reviewStatus === second.reviewStatus &&
     first.aliasIds.join() === second.aliasIds.join()

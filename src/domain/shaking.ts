@@ -67,7 +67,7 @@ export function estimateShaking(report: Report, site: Coordinates): Shaking | nu
 /** The highest intensity that USGS gives; without one, the estimate at the epicenter. */
 export function getPeakShaking(report: Report): Shaking | null {
   return (
-    createShaking(report.modelledIntensity, 'modelled') ??
+    createShaking(report.modeledIntensity, 'modelled') ??
     getReportedShaking(report) ??
     estimateShaking(report, report)
   );

@@ -10,6 +10,11 @@ export interface TimeRange {
   toUtc: number;
 }
 
+/** Absolute, so that setting the clock back postpones no deadline. */
+export function getElapsedMs(sinceMs: number, nowMs: number): number {
+  return Math.abs(nowMs - sinceMs);
+}
+
 export function getDurationMs(range: TimeRange): number {
   'worklet';
   return range.toUtc - range.fromUtc;

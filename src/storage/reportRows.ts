@@ -16,7 +16,7 @@ type ReportRow = [
   url: string | null,
   feltReportCount: number | null,
   reportedIntensity: number | null,
-  modelledIntensity: number | null,
+  modeledIntensity: number | null,
   impactLevel: ImpactLevel | null,
   reviewStatus: ReviewStatus | null,
 ];
@@ -37,7 +37,7 @@ export function encodeReports(reports: readonly Report[]): string {
     report.url,
     report.feltReportCount,
     report.reportedIntensity,
-    report.modelledIntensity,
+    report.modeledIntensity,
     report.impactLevel,
     report.reviewStatus,
   ]);
@@ -62,7 +62,7 @@ function decodeRow(row: ReportRow, source: Source): Report {
     url: row[11],
     feltReportCount: row[12],
     reportedIntensity: row[13],
-    modelledIntensity: row[14],
+    modeledIntensity: row[14],
     impactLevel: row[15],
     reviewStatus: row[16],
   };

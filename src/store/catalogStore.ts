@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { SOURCES } from '@/domain/quakeEvent';
 import { TIER_LIMITS, type Tier } from '@/domain/tiers';
+import { getElapsedMs } from '@/domain/time';
 import { runInTimeSlices } from '@/domain/timeSlicing';
 import {
   CatalogSync,
@@ -88,8 +89,7 @@ export function createCatalogStore({
       function schedulePoll(): void {
         clearTimeout(timer);
         const { refreshIntervalMs } = TIER_LIMITS[entitlement.getState().tier];
-        // Absolute, so that setting the device's clock back does not postpone the poll.
-        const elapsedMs = Math.abs(services.clock.getNowMs() - lastRefreshAtMs);
+        const elapsedMs = getElapsedMs(lastRefreshAtMs, services.clock.getNowMs());
         if (elapsedMs >= refreshIntervalMs) {
           pollAgencies();
         } else {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
-import { RecordStorage, type StorageIssue } from '@/storage/recordStorage';
+import { RecordStorage, type StorageIssue } from '@/storage/RecordStorage';
 
 interface StorageState {
   records: RecordStorage;

@@ -1,5 +1,5 @@
 import type { Services } from '@/services/services';
-import type { RecordStorage } from '@/storage/recordStorage';
+import type { RecordStorage } from '@/storage/RecordStorage';
 
 export interface StoreDependencies {
   services: Services;

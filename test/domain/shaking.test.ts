@@ -56,7 +56,7 @@ describe('estimateShaking', () => {
 
 describe('getPeakShaking', () => {
   it.each([
-    [{ modelledIntensity: 8.08, reportedIntensity: 6.2 }, 'VIII', 'modelled'],
+    [{ modeledIntensity: 8.08, reportedIntensity: 6.2 }, 'VIII', 'modelled'],
     [{ reportedIntensity: 6.2 }, 'VI', 'reported'],
     [{}, 'VII', 'estimated'],
   ])('takes the best available source of %j', (overrides, level, basis) => {
@@ -66,6 +66,6 @@ describe('getPeakShaking', () => {
   });
 
   it('caps the level at X', () => {
-    expect(getPeakShaking(createReport({ modelledIntensity: 11.2 })).level).toBe('X');
+    expect(getPeakShaking(createReport({ modeledIntensity: 11.2 })).level).toBe('X');
   });
 });

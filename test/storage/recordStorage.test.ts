@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { RecordStorage } from '@/storage/recordStorage';
+import { RecordStorage } from '@/storage/RecordStorage';
 
 import { MemoryStorage } from '../fakes/MemoryStorage';
 

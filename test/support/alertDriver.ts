@@ -2,7 +2,7 @@ import type { AlertRule } from '@/domain/alerts/alertRule';
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 import { ALERT_RULE_RECORD } from '@/storage/records/alertRecords';
-import { RecordStorage } from '@/storage/recordStorage';
+import { RecordStorage } from '@/storage/RecordStorage';
 import { createStores } from '@/store/createStores';
 
 import { createAlertRule } from './alertFactories';

@@ -30,7 +30,7 @@ export async function refreshUntilIdle(store: CatalogStore): Promise<void> {
 }
 
 /** Brings the app to the foreground for one automatic refresh, if one is due. */
-export async function pollOnce(store: CatalogStore): Promise<void> {
+export async function runPoll(store: CatalogStore): Promise<void> {
   const stopPolling = store.getState().startPolling();
   await waitUntilIdle(store);
   stopPolling();

@@ -5,7 +5,7 @@ import type { Withdrawal } from '@/services/catalog/EventCache';
 import { FakeAgencyServer } from '../../dev/agency/FakeAgencyServer';
 import { FakeClock } from '../fakes/FakeClock';
 import { MemoryStorage } from '../fakes/MemoryStorage';
-import { launchCatalog, pollOnce, refreshUntilIdle } from './catalogDriver';
+import { launchCatalog, runPoll, refreshUntilIdle } from './catalogDriver';
 import { createReport, NOW_UTC } from './factories';
 
 /** A catalog store with its agencies, storage and clock. */
@@ -40,13 +40,13 @@ export class CatalogFixture {
     this.store = this.createStore();
   }
 
-  refreshByHand() {
+  refreshManually() {
     return refreshUntilIdle(this.store);
   }
 
   pollAfter(durationMs = MINUTE_MS) {
     this.clock.advanceBy(durationMs);
-    return pollOnce(this.store);
+    return runPoll(this.store);
   }
 
   /** Returns the parameters of each request since the previous call. */
@@ -75,7 +75,7 @@ export class CatalogFixture {
 
 export async function createLoadedCatalog(reports: Report[]) {
   const catalog = new CatalogFixture(reports);
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
   return catalog;
 }
 

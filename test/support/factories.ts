@@ -31,7 +31,7 @@ export function createReport(overrides: Partial<Report> = {}): Report {
         : `https://www.seismicportal.eu/eventdetails.html?unid=${agencyId}`,
     feltReportCount: null,
     reportedIntensity: null,
-    modelledIntensity: null,
+    modeledIntensity: null,
     impactLevel: null,
     reviewStatus: null,
     ...overrides,

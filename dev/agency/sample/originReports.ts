@@ -19,13 +19,13 @@ export interface Origin extends Hypocenter {
 
 type ImpactFields = Pick<
   Report,
-  'feltReportCount' | 'reportedIntensity' | 'modelledIntensity' | 'impactLevel'
+  'feltReportCount' | 'reportedIntensity' | 'modeledIntensity' | 'impactLevel'
 >;
 
 const NO_IMPACT: ImpactFields = {
   feltReportCount: null,
   reportedIntensity: null,
-  modelledIntensity: null,
+  modeledIntensity: null,
   impactLevel: null,
 };
 
@@ -59,7 +59,7 @@ function drawImpact(random: SeededRandom, origin: Origin, place: PlaceDescriptio
   return {
     feltReportCount: isFelt ? feltReportCount : null,
     reportedIntensity: isFelt ? roundTo(intensity + random.drawUniform(-0.5, 0.5), 1) : null,
-    modelledIntensity: hasShakeMap ? roundTo(intensity, 3) : null,
+    modeledIntensity: hasShakeMap ? roundTo(intensity, 3) : null,
     impactLevel: hasShakeMap ? getImpactLevel(intensity) : null,
   };
 }

@@ -45,13 +45,13 @@ interface Candidate {
 /** The events that are recent enough to alert, and the deferred ones of any age. */
 function findCandidates({ events, log, nowUtc }: AlertQuery): Candidate[] {
   const deferredEntries = log.history.filter(entry => entry.status === 'deferred');
-  const unseenEntries = new Map(deferredEntries.map(entry => [entry.report.id, entry]));
+  const unmatchedEntries = new Map(deferredEntries.map(entry => [entry.report.id, entry]));
   const deferredTimes = deferredEntries.map(entry => entry.report.timeUtc);
   const fromUtc = Math.min(nowUtc - MAX_ALERT_AGE_MS, ...deferredTimes);
 
   function takeDeferredRuleIds(reportId: string): string[] {
-    const ruleIds = unseenEntries.get(reportId)?.ruleIds ?? [];
-    unseenEntries.delete(reportId);
+    const ruleIds = unmatchedEntries.get(reportId)?.ruleIds ?? [];
+    unmatchedEntries.delete(reportId);
     return ruleIds;
   }
 
@@ -62,13 +62,13 @@ function findCandidates({ events, log, nowUtc }: AlertQuery): Candidate[] {
     }
     const reports = getEventReports(event);
     const deferredRuleIds =
-      unseenEntries.size > 0 ? reports.flatMap(getReportIds).flatMap(takeDeferredRuleIds) : [];
+      unmatchedEntries.size > 0 ? reports.flatMap(getReportIds).flatMap(takeDeferredRuleIds) : [];
     if (isEarthquake(event)) {
       candidates.push({ reports, deferredRuleIds });
     }
   }
   // A background launch loads only recent days, so an older deferred event is not in `events`.
-  for (const { report, ruleIds } of unseenEntries.values()) {
+  for (const { report, ruleIds } of unmatchedEntries.values()) {
     candidates.push({ reports: [report], deferredRuleIds: ruleIds });
   }
   return candidates;
@@ -109,7 +109,7 @@ export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
     const dueMatches = matches.filter(({ rule }) => !isInQuietHours(rule, timeOfDay));
     const isDue = dueMatches.length > 0;
     return {
-      ...selectLeadMatch(isDue ? dueMatches : matches),
+      ...selectPrimaryMatch(isDue ? dueMatches : matches),
       ruleIds: matches.map(({ rule }) => rule.id),
       isDue,
       wasDeferred: candidate.deferredRuleIds.length > 0,
@@ -118,6 +118,6 @@ export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
 }
 
 /** A rule with a radius takes precedence, since it makes the event a nearby one. */
-function selectLeadMatch(matches: readonly RuleMatch[]): RuleMatch {
+function selectPrimaryMatch(matches: readonly RuleMatch[]): RuleMatch {
   return matches.find(({ area }) => area.kind === 'circle') ?? matches[0];
 }

@@ -1,3 +1,4 @@
+import { toCompactText } from '../compactText';
 import { getWallClockMs } from '../timeZone';
 import type { RuleInput } from './alertRule';
 
@@ -5,7 +6,7 @@ const TIME_PATTERN = /^(\d{1,2})[:.,h]?(\d{2})?(?:([ap])\.?(?:m\.?)?)?$/;
 
 /** Reads "22:00", "22.00", "2200", "7", "7h30" or "10:30 pm" as "HH:mm". Null when invalid. */
 export function parseTimeOfDay(text: string): string | null {
-  const match = TIME_PATTERN.exec(text.normalize('NFKC').replace(/\s/g, '').toLowerCase());
+  const match = TIME_PATTERN.exec(toCompactText(text));
   if (!match) {
     return null;
   }

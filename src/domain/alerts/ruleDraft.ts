@@ -1,3 +1,4 @@
+import { toCompactText } from '../compactText';
 import { clamp } from '../math';
 import { convertFromKm, convertToKm, type DistanceUnit } from '../units';
 import {
@@ -48,8 +49,7 @@ function getRadiusInUnit(radiusKm: number, unit: DistanceUnit): number {
 
 /** Reads "300", "1,000", "150,5" or "200 mi" as kilometres. Null when invalid or out of range. */
 export function parseRadiusKm(text: string, defaultUnit: DistanceUnit): number | null {
-  const compactText = text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
-  const match = RADIUS_PATTERN.exec(compactText.replace(THOUSANDS_SEPARATOR_PATTERN, '$1'));
+  const match = RADIUS_PATTERN.exec(toCompactText(text).replace(THOUSANDS_SEPARATOR_PATTERN, '$1'));
   if (!match) {
     return null;
   }

@@ -7,11 +7,11 @@ import type { BoundaryCrossing } from './boundaryCrossing';
 
 const SLICE_THICKNESS_KM = 440;
 /** The slab under Japan, the longest, is 600 km deep at 1,200 km from its trench. */
-const MAX_SLAB_REACH_KM = 1300;
+const MAX_SLAB_EXTENT_KM = 1300;
 /** Deep events beyond a wider horizontal gap belong to another slab. */
 const MAX_SLAB_GAP_KM = 350;
 const SLAB_MARGIN_KM = 70;
-const MIN_REACH_KM = 160;
+const MIN_EXTENT_KM = 160;
 const DEPTH_STEP_KM = 100;
 
 export interface SectionPoint {
@@ -35,7 +35,7 @@ export function getSearchSlice({ point, strikeDegrees }: BoundaryCrossing): Dept
   return {
     center: point,
     strikeDegrees,
-    widthKm: 2 * (MAX_SLAB_REACH_KM + SLAB_MARGIN_KM),
+    widthKm: 2 * (MAX_SLAB_EXTENT_KM + SLAB_MARGIN_KM),
     thicknessKm: SLICE_THICKNESS_KM,
     maxDepthKm: Infinity,
   };
@@ -61,20 +61,20 @@ function findHypocenters(events: readonly QuakeEvent[], slice: DepthSlice): Hypo
 }
 
 /** How far the slice must extend on one side of the boundary to hold the deep events there. */
-function getReachKm(hypocenters: readonly Hypocenter[], side: 'left' | 'right'): number {
+function getExtentKm(hypocenters: readonly Hypocenter[], side: 'left' | 'right'): number {
   const distancesKm = hypocenters
     .filter(hypocenter => !isShallow(hypocenter))
     .map(({ acrossKm }) => (side === 'right' ? acrossKm : -acrossKm))
-    .filter(distanceKm => distanceKm > 0 && distanceKm <= MAX_SLAB_REACH_KM)
+    .filter(distanceKm => distanceKm > 0 && distanceKm <= MAX_SLAB_EXTENT_KM)
     .sort((first, second) => first - second);
-  let slabReachKm = 0;
+  let slabExtentKm = 0;
   for (const distanceKm of distancesKm) {
-    if (distanceKm - slabReachKm > MAX_SLAB_GAP_KM) {
+    if (distanceKm - slabExtentKm > MAX_SLAB_GAP_KM) {
       break;
     }
-    slabReachKm = distanceKm;
+    slabExtentKm = distanceKm;
   }
-  return Math.max(MIN_REACH_KM, slabReachKm + SLAB_MARGIN_KM);
+  return Math.max(MIN_EXTENT_KM, slabExtentKm + SLAB_MARGIN_KM);
 }
 
 /** Fits a slice through `crossing` around the slab in `events`. Unknown depths are left out. */
@@ -84,8 +84,8 @@ export function buildDepthSection(
 ): DepthSection {
   const searchSlice = getSearchSlice(crossing);
   const candidates = findHypocenters(events, searchSlice);
-  const leftKm = -getReachKm(candidates, 'left');
-  const rightKm = getReachKm(candidates, 'right');
+  const leftKm = -getExtentKm(candidates, 'left');
+  const rightKm = getExtentKm(candidates, 'right');
   const hypocenters = candidates.filter(
     ({ acrossKm }) => acrossKm >= leftKm && acrossKm <= rightKm,
   );

@@ -10,7 +10,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   magnitudeSchema,
-  orNull,
+  createNullableSchema,
   textSchema,
   type ParsedFeature,
 } from './featureParser';
@@ -62,12 +62,12 @@ const featureSchema = v.object({
     lat: latitudeSchema,
     lon: longitudeSchema,
     time: timestampSchema,
-    lastupdate: orNull(timestampSchema),
+    lastupdate: createNullableSchema(timestampSchema),
     // geometry.coordinates negates the depth; properties.depth is positive down.
-    depth: orNull(depthKmSchema),
-    magtype: orNull(textSchema),
-    flynn_region: orNull(textSchema),
-    evtype: orNull(v.string()),
+    depth: createNullableSchema(depthKmSchema),
+    magtype: createNullableSchema(textSchema),
+    flynn_region: createNullableSchema(textSchema),
+    evtype: createNullableSchema(v.string()),
   }),
 });
 
@@ -105,7 +105,7 @@ export function parseEmscFeature(feature: unknown): ParsedFeature {
       url: `${EVENT_PAGE_URL}?unid=${identity.output.id}`,
       feltReportCount: null,
       reportedIntensity: null,
-      modelledIntensity: null,
+      modeledIntensity: null,
       impactLevel: null,
       reviewStatus: null,
     },

@@ -12,7 +12,7 @@ export type FeatureParser = (feature: unknown) => ParsedFeature;
 const MAX_EPOCH_MS = 8.64e15;
 
 /** One check in place of a three-stage pipe, which is several times slower without a JIT. */
-export function numberBetween(minimum: number, maximum: number): v.GenericSchema<number> {
+export function createRangeSchema(minimum: number, maximum: number): v.GenericSchema<number> {
   return v.custom<number>(
     input => typeof input === 'number' && input >= minimum && input <= maximum,
     `Expected a number in [${minimum}, ${maximum}]`,
@@ -20,16 +20,16 @@ export function numberBetween(minimum: number, maximum: number): v.GenericSchema
 }
 
 /** An optional field: a missing or invalid value becomes null and the record is kept. */
-export function orNull<Output>(
+export function createNullableSchema<Output>(
   schema: v.GenericSchema<unknown, Output>,
 ): v.GenericSchema<unknown, Output | null> {
   return v.fallback(v.nullable(schema), null);
 }
 
 export const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
-export const epochMsSchema = numberBetween(-MAX_EPOCH_MS, MAX_EPOCH_MS);
-export const latitudeSchema = numberBetween(-90, 90);
-export const longitudeSchema = numberBetween(-180, 180);
-export const magnitudeSchema = numberBetween(-3, 10);
+export const epochMsSchema = createRangeSchema(-MAX_EPOCH_MS, MAX_EPOCH_MS);
+export const latitudeSchema = createRangeSchema(-90, 90);
+export const longitudeSchema = createRangeSchema(-180, 180);
+export const magnitudeSchema = createRangeSchema(-3, 10);
 /** Negative above sea level. */
-export const depthKmSchema = numberBetween(-10, 1000);
+export const depthKmSchema = createRangeSchema(-10, 1000);

@@ -9,36 +9,38 @@ import {
   latitudeSchema,
   longitudeSchema,
   magnitudeSchema,
-  numberBetween,
-  orNull,
+  createRangeSchema,
+  createNullableSchema,
   textSchema,
   type ParsedFeature,
 } from './featureParser';
 
 // USGS writes 0 for "no intensity"; the scale starts at 1.
-const intensitySchema = numberBetween(1, 12);
+const intensitySchema = createRangeSchema(1, 12);
 
 const identitySchema = v.object({
   id: textSchema,
-  properties: orNull(v.object({ ids: orNull(v.string()), status: orNull(v.string()) })),
+  properties: createNullableSchema(
+    v.object({ ids: createNullableSchema(v.string()), status: createNullableSchema(v.string()) }),
+  ),
 });
 
 const featureSchema = v.object({
   geometry: v.object({
-    coordinates: v.tuple([longitudeSchema, latitudeSchema, orNull(depthKmSchema)]),
+    coordinates: v.tuple([longitudeSchema, latitudeSchema, createNullableSchema(depthKmSchema)]),
   }),
   properties: v.object({
     mag: magnitudeSchema,
     time: epochMsSchema,
-    updated: orNull(epochMsSchema),
-    magType: orNull(textSchema),
-    place: orNull(textSchema),
-    type: orNull(v.string()),
-    url: orNull(v.pipe(v.string(), v.regex(/^https:\/\/\S+$/))),
-    felt: orNull(numberBetween(1, Number.MAX_SAFE_INTEGER)),
-    cdi: orNull(intensitySchema),
-    mmi: orNull(intensitySchema),
-    alert: orNull(v.picklist(['green', 'yellow', 'orange', 'red'])),
+    updated: createNullableSchema(epochMsSchema),
+    magType: createNullableSchema(textSchema),
+    place: createNullableSchema(textSchema),
+    type: createNullableSchema(v.string()),
+    url: createNullableSchema(v.pipe(v.string(), v.regex(/^https:\/\/\S+$/))),
+    felt: createNullableSchema(createRangeSchema(1, Number.MAX_SAFE_INTEGER)),
+    cdi: createNullableSchema(intensitySchema),
+    mmi: createNullableSchema(intensitySchema),
+    alert: createNullableSchema(v.picklist(['green', 'yellow', 'orange', 'red'])),
   }),
 });
 
@@ -91,7 +93,7 @@ export function parseUsgsFeature(feature: unknown): ParsedFeature {
       url: properties.url,
       feltReportCount: properties.felt,
       reportedIntensity: properties.cdi,
-      modelledIntensity: properties.mmi,
+      modeledIntensity: properties.mmi,
       impactLevel: properties.alert,
       reviewStatus: status === 'automatic' || status === 'reviewed' ? status : null,
     },

@@ -2,7 +2,7 @@ import type { FetchState } from '@/domain/catalogStatus';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import type { Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
-import { DAY_MS, MINUTE_MS, type TimeRange } from '@/domain/time';
+import { DAY_MS, getElapsedMs, MINUTE_MS, type TimeRange } from '@/domain/time';
 import { AgencyClient, type AgencyServices } from '@/services/agencies/AgencyClient';
 import type { RequestContext } from '@/services/agencies/requestContext';
 import type { SyncState } from '@/storage/CatalogStorage';
@@ -64,7 +64,7 @@ export class AgencySync {
   }
 
   isRecentReloadDue(): boolean {
-    const elapsedMs = Math.abs(this.getNowMs() - this.recentLoadedAt);
+    const elapsedMs = getElapsedMs(this.recentLoadedAt, this.getNowMs());
     return elapsedMs >= RECENT_RELOAD_INTERVALS_MS[this.options.source];
   }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type TimeRange } from '@/domain/time';
+import { DAY_MS, getElapsedMs, type TimeRange } from '@/domain/time';
 import { getDayRange, listDayIndices } from '@/domain/utcDay';
 import type { SyncState } from '@/storage/CatalogStorage';
 
@@ -15,7 +15,7 @@ function listBackfillDays(nowMs: number): number[] {
 /** The newest run of days that were never loaded, or not within a day; null when there is none. */
 export function getNextBackfillSlice({ dayLoadedAt }: SyncState, nowMs: number): TimeRange | null {
   const dueDays = listBackfillDays(nowMs).filter(
-    dayIndex => Math.abs(nowMs - (dayLoadedAt[dayIndex] ?? -Infinity)) >= DAY_MS,
+    dayIndex => getElapsedMs(dayLoadedAt[dayIndex] ?? -Infinity, nowMs) >= DAY_MS,
   );
   if (dueDays.length === 0) {
     return null;
@@ -29,7 +29,7 @@ export function getNextBackfillSlice({ dayLoadedAt }: SyncState, nowMs: number):
   };
 }
 
-/** Records `slice` as loaded, and forgets the days that have left the cache. */
+/** Records `slice` as loaded, and removes the days that have left the cache. */
 export function markSliceLoaded(syncState: SyncState, slice: TimeRange, nowMs: number): void {
   const loadedDays = listDayIndices(slice);
   syncState.dayLoadedAt = Object.fromEntries(

@@ -4,7 +4,7 @@ import { HISTORY_STATUSES, type HistoryEntry, type NotifiedEvent } from '@/domai
 import { AREA_TYPES, type AlertRule } from '@/domain/alerts/alertRule';
 import { SOURCES } from '@/domain/quakeEvent';
 
-import type { RecordDefinition } from '../recordStorage';
+import type { RecordDefinition } from '../RecordStorage';
 
 const quietTimeSchema = v.nullable(v.pipe(v.string(), v.isoTime()));
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { type Entitlement, PLAN_IDS } from '@/domain/entitlement';
 
-import type { RecordDefinition } from '../recordStorage';
+import type { RecordDefinition } from '../RecordStorage';
 
 export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
   key: 'entitlement',

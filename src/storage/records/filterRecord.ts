@@ -4,7 +4,7 @@ import { PERIODS, type Filter } from '@/domain/filter';
 import { validateCriteria } from '@/domain/filterValidation';
 import { SOURCES } from '@/domain/quakeEvent';
 
-import type { RecordDefinition } from '../recordStorage';
+import type { RecordDefinition } from '../RecordStorage';
 
 /** A list: the active filter and the presets. */
 export const FILTER_RECORD: RecordDefinition<Filter> = {

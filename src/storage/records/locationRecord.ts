@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { UserLocation } from '@/domain/userLocation';
 
-import type { RecordDefinition } from '../recordStorage';
+import type { RecordDefinition } from '../RecordStorage';
 
 interface StoredLocation {
   wasPermissionRequested: boolean;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { SavedLocation } from '@/domain/savedLocation';
 
-import type { RecordDefinition } from '../recordStorage';
+import type { RecordDefinition } from '../RecordStorage';
 
 export const SAVED_LOCATION_RECORD: RecordDefinition<SavedLocation> = {
   key: 'savedLocations',

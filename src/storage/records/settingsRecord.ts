@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { THEME_PREFERENCES, type Settings } from '@/domain/settings';
 import { DISTANCE_UNITS } from '@/domain/units';
 
-import type { RecordDefinition } from '../recordStorage';
+import type { RecordDefinition } from '../RecordStorage';
 
 export const SETTINGS_RECORD: RecordDefinition<Settings> = {
   key: 'settings',

@@ -1,5 +1,5 @@
 import { isActiveRule, isStoppedRule } from '@/domain/alerts/ruleStatus';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { DAY_MS, getElapsedMs, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { createStoppedRulesMessage } from '@/services/alerts/notificationMessages';
 import { BACKGROUND_CHECK_INTERVAL_MINUTES } from '@/services/backgroundScheduler';
 import {
@@ -29,9 +29,8 @@ export function createBackgroundSlice(
   const { services, records, catalog, entitlement, location } = dependencies;
   const { backgroundScheduler, clock, notifier } = services;
 
-  /** The difference is absolute, so that setting the clock back postpones nothing. */
   function hasElapsed(durationMs: number, sinceMs: number): boolean {
-    return Math.abs(clock.getNowMs() - sinceMs) >= durationMs;
+    return getElapsedMs(sinceMs, clock.getNowMs()) >= durationMs;
   }
 
   async function verifyEntitlementIfDue(): Promise<void> {

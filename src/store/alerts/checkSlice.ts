@@ -6,7 +6,7 @@ import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
 import type { Withdrawal } from '@/services/catalog/EventCache';
 import { HISTORY_ENTRY_RECORD, NOTIFIED_EVENT_RECORD } from '@/storage/records/alertRecords';
-import type { RecordStorage } from '@/storage/recordStorage';
+import type { RecordStorage } from '@/storage/RecordStorage';
 
 import type { AlertsDependencies, AlertsSliceCreator } from '../alertsStore';
 

@@ -33,12 +33,12 @@ export function createDeliverySlice({
     },
 
     sendTestNotification: async () => {
-      await get().requestPermission();
       const message = createTestMessage();
-      if (get().permission !== 'granted' || get().blockedChannels.includes(message.channel)) {
-        return 'blocked';
-      }
       try {
+        await get().requestPermission();
+        if (get().permission !== 'granted' || get().blockedChannels.includes(message.channel)) {
+          return 'blocked';
+        }
         await notifier.scheduleSummary('test', message);
         return 'sent';
       } catch {

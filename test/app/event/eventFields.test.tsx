@@ -114,7 +114,7 @@ describe('other fields', () => {
     [{ impactLevel: 'orange' }, 'Orange impact level'],
     [{ impactLevel: 'green' }, /It leaves out tsunamis/],
     [{ reviewStatus: 'automatic' }, 'Only report · automatic'],
-    [{ modelledIntensity: 7.2 }, 'Very strong'],
+    [{ modeledIntensity: 7.2 }, 'Very strong'],
   ])('shows %j as %s', async (overrides, expected) => {
     await renderEventSheet(overrides);
 

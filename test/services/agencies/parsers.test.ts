@@ -94,11 +94,11 @@ describe('USGS', () => {
     ],
     [
       { mmi: 6.3, alert: 'yellow' },
-      { modelledIntensity: 6.3, impactLevel: 'yellow' },
+      { modeledIntensity: 6.3, impactLevel: 'yellow' },
     ],
     [
       { mmi: 0, alert: 'pending' },
-      { modelledIntensity: null, impactLevel: null },
+      { modeledIntensity: null, impactLevel: null },
     ],
     [{ status: 'REVIEWED' }, { reviewStatus: 'reviewed' }],
     [{ url: 'http://earthquake.usgs.gov/' }, { url: null }],

@@ -22,17 +22,17 @@ const MONTH_REPORTS = [
     reviewStatus: 'reviewed',
   }),
   createReport({ source: 'EU', timeUtc: NOW_UTC - 2 * HOUR_MS, place: null, depthKm: null }),
-  createReport({ timeUtc: NOW_UTC - 30 * HOUR_MS, reportedIntensity: 4.2, modelledIntensity: 5.1 }),
+  createReport({ timeUtc: NOW_UTC - 30 * HOUR_MS, reportedIntensity: 4.2, modeledIntensity: 5.1 }),
   createReport({ timeUtc: NOW_UTC - 9 * DAY_MS, kind: 'explosion' }),
   createReport({ source: 'EU', timeUtc: NOW_UTC - 20 * DAY_MS }),
 ];
 
 /** The cursors have passed `MONTH_REPORTS`, so a request for changes cannot restore them. */
-async function createSettledCatalog() {
+async function createCatalogWithLaterCursors() {
   const catalog = await createLoadedCatalog(MONTH_REPORTS);
   catalog.clock.advanceBy(HOUR_MS);
   catalog.agency.publishReports(SOURCES.map(source => createReport({ source, timeUtc: NOW_UTC })));
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
   return catalog;
 }
 
@@ -129,10 +129,10 @@ describe('faults', () => {
   it.each(['', '[["us:a",', 'null', '{"events":1}', '[null]', '[[1,2,3]]'])(
     'recovers every event with each key in turn set to %j',
     async corruptValue => {
-      const keys = (await createSettledCatalog()).cacheStorage.getAllKeys();
+      const keys = (await createCatalogWithLaterCursors()).cacheStorage.getAllKeys();
       expect(keys).toHaveLength(6);
       for (const key of keys) {
-        const catalog = await createSettledCatalog();
+        const catalog = await createCatalogWithLaterCursors();
         const expectedIds = catalog.eventIds;
         catalog.cacheStorage.setString(key, corruptValue);
 
@@ -169,7 +169,7 @@ describe('faults', () => {
     const catalog = new CatalogFixture(MONTH_REPORTS);
     catalog.cacheStorage.isFull = true;
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect(catalog.eventIds).toEqual(getIds(MONTH_REPORTS));
     expect(catalog.state.fetchStates.US.lastError).toBeNull();
@@ -178,7 +178,7 @@ describe('faults', () => {
   it('stores the unsaved days once there is space again', async () => {
     const catalog = new CatalogFixture(MONTH_REPORTS);
     catalog.cacheStorage.isFull = true;
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
     catalog.cacheStorage.isFull = false;
     await catalog.pollAfter();
 

@@ -22,7 +22,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
   it('loads every event of the month', async () => {
     const catalog = createCatalog();
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect(catalog.eventIds).toEqual(getIds(REPORTS));
   });
@@ -38,7 +38,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
   it('counts periods back from the true time', async () => {
     const catalog = createCatalog();
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     const { fetchStates, getNowMs } = catalog.state;
     expect(getReferenceTimeUtc(fetchStates, getNowMs())).toBe(NOW_UTC);
@@ -46,7 +46,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
   it('stays corrected after a relaunch', async () => {
     const catalog = createCatalog();
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     catalog.relaunchApp();
 
@@ -67,10 +67,10 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
   it('is trusted again once the user has set it right', async () => {
     const catalog = createCatalog();
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
     catalog.deviceClockErrorMs = 0;
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect(catalog.state.getNowMs()).toBe(NOW_UTC);
   });
@@ -80,7 +80,7 @@ it('ignores a difference that a cached response could explain', async () => {
   const catalog = new CatalogFixture();
   catalog.deviceClockErrorMs = MINUTE_MS;
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.state.getNowMs()).toBe(NOW_UTC + MINUTE_MS);
 });
@@ -91,7 +91,7 @@ it('ignores the Date header of a captive portal', async () => {
   catalog.agency.setFault('US', 'html');
   catalog.agency.setFault('EU', 'html');
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.state.getNowMs()).toBe(NOW_UTC + HOUR_MS);
 });

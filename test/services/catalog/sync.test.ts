@@ -19,7 +19,7 @@ describe('the first load', () => {
     const eventCounts = new Set();
     catalog.store.subscribe(({ events }) => eventCounts.add(events.length));
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect([...eventCounts]).toEqual([0, 1, 2]);
   });
@@ -39,7 +39,7 @@ describe('the first load', () => {
       ({ backfillProgress }) => backfillProgress && fractions.push(backfillProgress),
     );
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect(fractions).toEqual(fractions.toSorted((first, second) => first - second));
     expect(fractions.at(-1)).toBe(1);
@@ -107,7 +107,7 @@ describe('a poll', () => {
     catalog.interceptBodies(body =>
       body.replace(`"updated":${NOW_UTC}`, `"updated":${NOW_UTC + DAY_MS}`),
     );
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
     catalog.agency.publishReports([createReport({ timeUtc: NOW_UTC - 3 * DAY_MS })]);
 
     await catalog.pollAfter();

@@ -38,7 +38,7 @@ it('loads a month of the sample catalog', async () => {
   const sampleReports = createSampleReports({ fromUtc: NOW_UTC - 30 * DAY_MS, toUtc: NOW_UTC });
   catalog.agency.publishReports(sampleReports);
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.eventIds).toEqual(getIds(mergeReports([...REPORTS, ...sampleReports])));
 });
@@ -53,10 +53,10 @@ describe.each([
   ['offline', 'unreachable'],
 ])('the fault %s', (fault, expectedError) => {
   it.each(SOURCES)('sets the error of %s and removes nothing', async source => {
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
     catalog.agency.setFault(source, fault);
 
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect(catalog.state.fetchStates[source].lastError).toContain(expectedError);
     expect(getStatus()).toMatchObject({ kind: 'partial', failedSource: source });
@@ -66,7 +66,7 @@ describe.each([
 
 it('retries a failed agency at the next poll', async () => {
   catalog.agency.setFault('US', 'http500');
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
   catalog.agency.setFault('US', null);
 
   await catalog.pollAfter();
@@ -78,13 +78,13 @@ it('retries a failed agency at the next poll', async () => {
 it('is in the error state when both agencies fail with no cache', async () => {
   SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(getStatus()).toEqual({ kind: 'error' });
 });
 
 it('is offline, with the age of the cache, when both agencies fail after a relaunch', async () => {
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
   SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
 
   catalog.relaunchApp();
@@ -109,7 +109,7 @@ describe('an agency that hangs', () => {
   });
 
   it('fails at the 10 s timeout', async () => {
-    await catalog.refreshByHand();
+    await catalog.refreshManually();
 
     expect(catalog.state.fetchStates.EU.lastError).toContain('timed out after 10000 ms');
   });

@@ -42,10 +42,10 @@ it('removes an older EMSC report at the daily reload', async () => {
   // A later change keeps the cursor fresh, so that only the daily reload covers the day.
   catalog.clock.advanceBy(12 * HOUR_MS);
   catalog.agency.publishReports([createReport({ source: 'EU' })]);
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
   catalog.clock.advanceBy(12 * HOUR_MS);
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   await waitFor(() => expect(catalog.eventIds).not.toContain(report.id));
 });
@@ -59,7 +59,7 @@ it.each([
   const catalog = await createLoadedCatalog([report, partner]);
   catalog.agency.withdrawReport(report.id);
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.withdrawals).toMatchObject([
     { report: { id: report.id }, partner: { id: partner.id } },
@@ -71,7 +71,7 @@ it('replaces a renamed report without a withdrawal', async () => {
   const catalog = await createLoadedCatalog([report]);
   catalog.agency.publishReports([{ ...report, id: 'us:ci37603458', aliasIds: [report.id] }]);
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.eventIds).toEqual(['us:ci37603458']);
   expect(catalog.withdrawals).toEqual([]);
@@ -85,7 +85,7 @@ it.each([
   const catalog = await createLoadedCatalog([report]);
   catalog.interceptBodies(transformBody);
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.eventIds).toEqual([report.id]);
 });
@@ -95,7 +95,7 @@ it('does not withdraw a report whose time was revised to just before the reloade
   const catalog = await createLoadedCatalog([report]);
   catalog.agency.publishReports([{ ...report, timeUtc: report.timeUtc - 5 * SECOND_MS }]);
 
-  await catalog.refreshByHand();
+  await catalog.refreshManually();
 
   expect(catalog.withdrawals).toEqual([]);
 });
@@ -106,7 +106,7 @@ it('does not withdraw a report that arrived while an older response was in trans
   catalog.interceptBodies(
     body => new Promise(resolve => pendingDeliveries.push(() => resolve(body))),
   );
-  const slowRefresh = catalog.refreshByHand();
+  const slowRefresh = catalog.refreshManually();
   catalog.interceptBodies(body => body);
   catalog.agency.publishReports([createReport()]);
   await catalog.state.refreshRecent();

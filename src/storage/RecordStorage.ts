@@ -4,7 +4,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 
 const FORMAT_VERSION = 1;
 
-const EnvelopeSchema = v.pipe(
+const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.object({ version: v.number(), data: v.unknown() }),
@@ -37,7 +37,7 @@ export class RecordStorage {
     if (text === undefined) {
       return undefined;
     }
-    const envelope = v.safeParse(EnvelopeSchema, text);
+    const envelope = v.safeParse(envelopeSchema, text);
     if (envelope.success && envelope.output.version > FORMAT_VERSION) {
       this.readOnlyKeys.add(key);
       this.onIssueChange('newerFormat', true);
