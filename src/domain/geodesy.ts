@@ -21,7 +21,7 @@ const COMPASS_POINTS = [
   'S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW',
 ] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** Wraps `longitude` into [-180, 180). */
 export function wrapLongitude(longitude: number): number {

@@ -1,4 +1,4 @@
-export interface ParsedPlace {
+interface ParsedPlace {
   /** The "45 km SE of" prefix of a USGS place. */
   offset: { distanceKm: number; direction: string } | null;
   name: string;

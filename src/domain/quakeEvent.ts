@@ -74,7 +74,7 @@ export function getEventReports(event: QuakeEvent): Report[] {
   return event.mergedReport ? [event, event.mergedReport] : [event];
 }
 
-export function hasReportId(report: Report, reportId: string): boolean {
+function hasReportId(report: Report, reportId: string): boolean {
   return report.id === reportId || report.aliasIds.includes(reportId);
 }
 

@@ -1,7 +1,7 @@
 import type { DistanceUnit } from './units';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
   units: DistanceUnit;

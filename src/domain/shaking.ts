@@ -8,8 +8,8 @@ const FIRST_LEVEL_INTENSITY = 2;
 
 type IntensityLevel = (typeof INTENSITY_LEVELS)[number];
 
-/** `modelled` and `reported` come from USGS. `rough` is an estimate outside the fitted range. */
-type ShakingBasis = 'modelled' | 'reported' | 'estimated' | 'rough';
+/** `modeled` and `reported` come from USGS. `rough` is an estimate outside the fitted range. */
+type ShakingBasis = 'modeled' | 'reported' | 'estimated' | 'rough';
 
 export interface Shaking {
   /** Modified Mercalli intensity, for comparisons only; the UI shows `level`. */
@@ -67,7 +67,7 @@ export function estimateShaking(report: Report, site: Coordinates): Shaking | nu
 /** The highest intensity that USGS gives; without one, the estimate at the epicenter. */
 export function getPeakShaking(report: Report): Shaking | null {
   return (
-    createShaking(report.modeledIntensity, 'modelled') ??
+    createShaking(report.modeledIntensity, 'modeled') ??
     getReportedShaking(report) ??
     estimateShaking(report, report)
   );

@@ -27,7 +27,7 @@ const manifestSchema = v.object({
 const storedManifestSchema = v.pipe(v.string(), v.parseJson(), manifestSchema);
 
 export type SyncState = v.InferOutput<typeof syncStateSchema>;
-export type CacheManifest = Omit<v.InferOutput<typeof manifestSchema>, 'formatVersion'>;
+type CacheManifest = Omit<v.InferOutput<typeof manifestSchema>, 'formatVersion'>;
 
 function createSyncState(): SyncState {
   return { lastSuccessAt: null, cursorUtc: null, dayLoadedAt: {} };

@@ -18,7 +18,7 @@ import {
   type RangeResult,
 } from '@/services/catalog/loadRange';
 
-export interface CatalogState extends CatalogSnapshot {
+interface CatalogState extends CatalogSnapshot {
   /** The device's time, corrected by the agencies' when the two differ by minutes or more. */
   getNowMs(): number;
   /** A manual refresh. Resolves when each agency's last 24 hours are current or have failed. */

@@ -18,7 +18,7 @@ export interface ReplaySequence {
   events: readonly QuakeEvent[];
 }
 
-export type GlobeMode =
+type GlobeMode =
   { kind: 'live' } | { kind: 'playback'; sequence?: ReplaySequence } | { kind: 'depth' };
 
 interface GlobeState {

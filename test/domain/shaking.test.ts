@@ -56,7 +56,7 @@ describe('estimateShaking', () => {
 
 describe('getPeakShaking', () => {
   it.each([
-    [{ modeledIntensity: 8.08, reportedIntensity: 6.2 }, 'VIII', 'modelled'],
+    [{ modeledIntensity: 8.08, reportedIntensity: 6.2 }, 'VIII', 'modeled'],
     [{ reportedIntensity: 6.2 }, 'VI', 'reported'],
     [{}, 'VII', 'estimated'],
   ])('takes the best available source of %j', (overrides, level, basis) => {

@@ -10,7 +10,7 @@ export function launchCatalog(services: CatalogServices): CatalogStore {
 }
 
 /** Resolves when no refresh and no first load of older days is running. */
-export function waitUntilIdle(store: CatalogStore): Promise<void> {
+function waitUntilIdle(store: CatalogStore): Promise<void> {
   return new Promise(resolve => {
     const unsubscribe = store.subscribe(resolveIfIdle);
     function resolveIfIdle(): void {

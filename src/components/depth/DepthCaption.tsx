@@ -33,7 +33,7 @@ export function DepthCaption({
     switch (pattern.kind) {
       case 'slab':
         return t('depth.captions.slab', {
-          plate: pattern.subduction.sinkingPlateName,
+          plate: pattern.subduction.subductingPlateName,
           direction: t(`depth.directions.${getDirection(pattern.subduction.dipDirectionDegrees)}`),
           boundary: section.crossing.boundaryName,
         });

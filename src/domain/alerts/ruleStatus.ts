@@ -17,7 +17,7 @@ interface InactiveRule {
 
 export type ResolvedRule = ActiveRule | InactiveRule;
 
-export function isRuleMagnitudeAllowed(magMin: number, tier: Tier): boolean {
+function isRuleMagnitudeAllowed(magMin: number, tier: Tier): boolean {
   return magMin >= TIER_LIMITS[tier].minRuleMagnitude;
 }
 

@@ -12,7 +12,7 @@ const MAX_DIP_DEVIATION_DEGREES = 30;
 const TRENCH_HALF_WIDTH_KM = 100;
 
 export interface Subduction {
-  sinkingPlateName: string;
+  subductingPlateName: string;
   /** Bearing towards which the plate sinks; perpendicular to the strike. */
   dipDirectionDegrees: number;
 }
@@ -74,10 +74,10 @@ function getSubduction(
     toCoordinates(coordinates[segmentIndex + 1]),
   );
   const isSegmentAlongStrike = Math.cos(toRadians(segmentBearingDegrees - strikeDegrees)) > 0;
-  const isLeftPlateSinking = subductingSide === 'left';
-  const isDipRightOfStrike = isLeftPlateSinking === isSegmentAlongStrike;
+  const isLeftPlateSubducting = subductingSide === 'left';
+  const isDipRightOfStrike = isLeftPlateSubducting === isSegmentAlongStrike;
   return {
-    sinkingPlateName: isLeftPlateSinking ? boundary.leftPlateName : boundary.rightPlateName,
+    subductingPlateName: isLeftPlateSubducting ? boundary.leftPlateName : boundary.rightPlateName,
     dipDirectionDegrees: (strikeDegrees + (isDipRightOfStrike ? 90 : 270)) % 360,
   };
 }

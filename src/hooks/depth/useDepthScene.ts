@@ -42,7 +42,9 @@ function createDepthScene(
       rulerTicks: createRulerLabels(slice, units),
       boundary: { text: crossing.boundaryName, acrossKm: boundaryAcrossKm, depthKm: 0 },
       slab: slab && {
-        text: i18n.t('depth.slabLabel', { plate: slab.subduction.sinkingPlateName }).toUpperCase(),
+        text: i18n
+          .t('depth.slabLabel', { plate: slab.subduction.subductingPlateName })
+          .toUpperCase(),
         acrossKm: boundaryAcrossKm * SLAB_LABEL_OFFSET_RATIO,
         depthKm: slice.maxDepthKm * SLAB_LABEL_DEPTH_RATIO,
       },

@@ -12,13 +12,13 @@ export const shaking = {
   },
   description: '{{strength}} shaking',
   basis: {
-    modelled: 'Modelled by USGS',
+    modeled: 'Modelled by USGS',
     reported: 'Reported to USGS',
     estimated: 'Estimated',
     rough: 'Roughly estimated',
   },
   shortBasis: {
-    modelled: 'USGS',
+    modeled: 'USGS',
     reported: 'reported',
     estimated: 'estimated',
     rough: 'rough est.',

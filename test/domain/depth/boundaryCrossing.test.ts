@@ -33,12 +33,12 @@ describe('findBoundaryCrossing', () => {
   ])(
     'has the %s Plate sink to the %s at %d, %d',
     (plateName, compassPoint, latitude, longitude) => {
-      const { sinkingPlateName, dipDirectionDegrees } = findCrossing(
+      const { subductingPlateName, dipDirectionDegrees } = findCrossing(
         latitude,
         longitude,
       ).subduction!;
 
-      expect([sinkingPlateName, getCompassPoint(dipDirectionDegrees)]).toEqual([
+      expect([subductingPlateName, getCompassPoint(dipDirectionDegrees)]).toEqual([
         plateName,
         compassPoint,
       ]);

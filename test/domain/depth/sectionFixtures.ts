@@ -8,7 +8,7 @@ export const TRENCH_CROSSING: BoundaryCrossing = {
   boundaryName: 'Test Trench',
   point: { latitude: 0, longitude: 0 },
   strikeDegrees: 0,
-  subduction: { sinkingPlateName: 'Pacific', dipDirectionDegrees: 270 },
+  subduction: { subductingPlateName: 'Pacific', dipDirectionDegrees: 270 },
 };
 
 export function createEventAt(eastKm: number, depthKm: number | null, northKm = 0) {
