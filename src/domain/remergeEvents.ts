@@ -1,5 +1,11 @@
 import { MAX_PAIR_INTERVAL_MS, mergeReports } from './mergeReports';
-import { countEventsAfter, hasSameEvents, type QuakeEvent, type Report } from './quakeEvent';
+import {
+  countEventsAfter,
+  findEventById,
+  hasSameEvents,
+  type QuakeEvent,
+  type Report,
+} from './quakeEvent';
 import { isSameReport } from './reportEquality';
 import type { TimeRange } from './time';
 
@@ -9,18 +15,25 @@ import type { TimeRange } from './time';
  */
 const INDEPENDENT_GAP_MS = 3 * MAX_PAIR_INTERVAL_MS;
 
+/** The event that has `report`, among those near its time. `events` are sorted newest first. */
+export function findEventOfReport(
+  events: readonly QuakeEvent[],
+  { id, timeUtc }: Pick<Report, 'id' | 'timeUtc'>,
+): QuakeEvent | undefined {
+  const candidates = events.slice(
+    countEventsAfter(events, timeUtc + MAX_PAIR_INTERVAL_MS),
+    countEventsAfter(events, timeUtc - MAX_PAIR_INTERVAL_MS - 1),
+  );
+  return findEventById(candidates, id);
+}
+
 /** The report that `report` is merged with in `events`, which are sorted newest first. */
 export function findPartner(events: readonly QuakeEvent[], report: Report): Report | null {
-  const event = events
-    .slice(
-      countEventsAfter(events, report.timeUtc + MAX_PAIR_INTERVAL_MS),
-      countEventsAfter(events, report.timeUtc - MAX_PAIR_INTERVAL_MS - 1),
-    )
-    .find(candidate => candidate.id === report.id || candidate.mergedWith === report.id);
+  const event = findEventOfReport(events, report);
   if (!event) {
     return null;
   }
-  return event.id === report.id ? event.mergedReport : event;
+  return event.source === report.source ? event.mergedReport : event;
 }
 
 /**

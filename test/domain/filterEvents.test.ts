@@ -33,16 +33,24 @@ describe('magnitude', () => {
   });
 
   it('gives a histogram that predicts the count of any other range', () => {
-    const magnitudes = (max: number) => fc.integer({ min: 25, max }).map(tenths => tenths / 10);
-    const ranges = fc.record({ magMin: magnitudes(89), magMax: fc.option(magnitudes(89)) });
+    const createMagnitudeArbitrary = (max: number) =>
+      fc.integer({ min: 25, max }).map(tenths => tenths / 10);
+    const ranges = fc.record({
+      magMin: createMagnitudeArbitrary(89),
+      magMax: fc.option(createMagnitudeArbitrary(89)),
+    });
     fc.assert(
-      fc.property(fc.array(magnitudes(96), { size: 'medium' }), ranges, (values, range) => {
-        const events = values.map(magnitude => createEvent({ magnitude }));
+      fc.property(
+        fc.array(createMagnitudeArbitrary(96), { size: 'medium' }),
+        ranges,
+        (values, range) => {
+          const events = values.map(magnitude => createEvent({ magnitude }));
 
-        const { bins } = applyCriteria(events, { magMin: 5, magMax: 6 });
+          const { bins } = applyCriteria(events, { magMin: 5, magMax: 6 });
 
-        expect(countEventsInRange(bins, range)).toBe(applyCriteria(events, range).events.length);
-      }),
+          expect(countEventsInRange(bins, range)).toBe(applyCriteria(events, range).events.length);
+        },
+      ),
       { seed: 1 },
     );
   });

@@ -1,3 +1,5 @@
+import type { QuakeEvent } from '../quakeEvent';
+import { findEventOfReport } from '../remergeEvents';
 import { DAY_MS } from '../time';
 import { getReportIds, toAlertReport, type AlertReport } from './alertReport';
 import type { PendingAlert } from './pendingAlerts';
@@ -112,4 +114,20 @@ export function recordWithdrawal(
     );
   }
   return { notifiedEvents, history };
+}
+
+/** Marks a withdrawn entry as sent again when its notified report is back in `events`. */
+export function revertWithdrawals(log: AlertLog, events: readonly QuakeEvent[]): AlertLog {
+  const isRestored = ({ status, report }: HistoryEntry): boolean =>
+    status === 'withdrawn' &&
+    findEventOfReport(events, report) !== undefined &&
+    log.notifiedEvents.some(({ eventId }) => eventId === report.id);
+
+  if (!log.history.some(isRestored)) {
+    return log;
+  }
+  return {
+    ...log,
+    history: log.history.map(entry => (isRestored(entry) ? { ...entry, status: 'sent' } : entry)),
+  };
 }

@@ -5,6 +5,7 @@ import {
   recordDeferredAlerts,
   recordSentAlerts,
   recordWithdrawal,
+  revertWithdrawals,
   type AlertLog,
 } from '@/domain/alerts/alertLog';
 import {
@@ -57,6 +58,7 @@ export class AlertChecker {
     }
 
     const context = getContext();
+    log = revertWithdrawals(log, context.events);
     const alerts = findPendingAlerts({ ...context, log });
     // A deferred alert that is due stays deferred until it is sent, which waives its age limit.
     const deferredAlerts = alerts.filter(alert => !alert.isDue || alert.wasDeferred);

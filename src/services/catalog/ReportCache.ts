@@ -79,11 +79,15 @@ export class ReportCache {
     const dayIndex = getDayIndex(report.timeUtc);
     this.readDay(dayIndex);
     const cached = this.reportsById.get(report.id);
-    if (cached && (cached.updatedUtc > report.updatedUtc || isSameReport(cached, report))) {
+    if (cached && cached.updatedUtc > report.updatedUtc) {
+      return;
+    }
+    // Also for an unchanged report, because a stale response can restore a former id.
+    report.aliasIds.forEach(aliasId => this.removeReport(aliasId));
+    if (cached && isSameReport(cached, report)) {
       return;
     }
     this.removeReport(report.id);
-    report.aliasIds.forEach(aliasId => this.removeReport(aliasId));
 
     const dayReports = this.reportsByDay.get(dayIndex) ?? new Set();
     this.reportsByDay.set(dayIndex, dayReports.add(report));

@@ -114,6 +114,18 @@ it('marks an alert withdrawn when its event is gone from a complete response', a
   expect(alerts.getState().log.history).toMatchObject([{ status: 'withdrawn' }]);
 });
 
+it('marks an alert sent again when its event returns after a wrongly empty response', async () => {
+  const services = await createAlertServices();
+  await runHeadlessCheck(services, [EMSC_REPORT]);
+  services.agency.setFault('EU', 'http204');
+  await runHeadlessCheck(services);
+
+  services.agency.setFault('EU', null);
+  const { alerts } = await runHeadlessCheck(services);
+
+  expect(alerts.getState().log.history).toMatchObject([{ status: 'sent' }]);
+});
+
 it('does not alert when an eight-day-old M4.9 becomes M5.0', async () => {
   const report = createReport({ magnitude: 4.9, timeUtc: NOW_UTC - 8 * DAY_MS });
   const services = await createAlertServices({ reports: [report] });

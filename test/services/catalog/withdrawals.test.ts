@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
+import { formatResponseBody } from '../../../dev/agency/agencyFeatures';
 import { createLoadedCatalog } from '../../support/catalogFixture';
 import { createReport, NOW_UTC } from '../../support/factories';
 
@@ -75,6 +76,20 @@ it('replaces a renamed report without a withdrawal', async () => {
 
   expect(catalog.eventIds).toEqual(['us:ci37603458']);
   expect(catalog.withdrawals).toEqual([]);
+});
+
+it('removes a former id that a stale response restored, at the next poll', async () => {
+  const formerReport = createReport({ id: 'us:us2000k9lf' });
+  const report = { ...formerReport, id: 'us:ci37603458', aliasIds: [formerReport.id] };
+  const catalog = await createLoadedCatalog([report]);
+  const staleBody = formatResponseBody('US', [formerReport]);
+  catalog.interceptBodies((body, url) => (url.includes('/usgs/') ? staleBody : body));
+  await catalog.pollAfter();
+  catalog.interceptBodies(body => body);
+
+  await catalog.pollAfter();
+
+  expect(catalog.eventIds).toEqual([report.id]);
 });
 
 it.each([
