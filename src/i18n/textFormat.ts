@@ -13,6 +13,11 @@ export function formatMagnitude(magnitude: number): string {
   return magnitude.toFixed(1);
 }
 
+/** "Magnitude 4.0", for screen readers. */
+export function formatMagnitudeLabel(magnitude: number): string {
+  return i18n.t('common.magnitudeLabel', { magnitude: formatMagnitude(magnitude) });
+}
+
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

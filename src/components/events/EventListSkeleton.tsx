@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 
-import { EventRowSkeleton } from './EventRow';
+import { EventRowSkeleton } from './EventRowLayout';
 
 export function EventListSkeleton({ rowCount }: { rowCount: number }): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
 
 import { PanelCard } from './PanelCard';
 
@@ -26,14 +25,10 @@ export function EventCard({
   hasChevron = true,
   testID,
 }: EventCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const magnitudeLabel = t('common.magnitudeLabel', {
-    magnitude: formatMagnitude(event.magnitude),
-  });
   return (
     <ScalePressable
-      aria-label={joinDetails(magnitudeLabel, title, detail)}
+      aria-label={joinDetails(formatMagnitudeLabel(event.magnitude), title, detail)}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
       testID={testID}
     >

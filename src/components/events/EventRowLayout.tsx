@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
+
+import { BADGE_SIZE, MagnitudeBadge } from './MagnitudeBadge';
+
+interface EventRowLayoutProps {
+  magnitude: number;
+  /** A string, or nested text. */
+  title: ReactNode;
+  details: string;
+  /** At the end of the `details` line. */
+  trailing?: ReactNode;
+  /** The accessible name, after the magnitude. */
+  label: string;
+  onPress: () => void;
+  testID?: string;
+}
+
+/** One row of a `RowGroup`, with a magnitude badge. */
+export function EventRowLayout({
+  magnitude,
+  title,
+  details,
+  trailing,
+  label,
+  onPress,
+  testID,
+}: EventRowLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ScalePressable
+      aria-label={joinDetails(formatMagnitudeLabel(magnitude), label)}
+      onPress={onPress}
+      style={[styles.row, { backgroundColor: colors.group }]}
+      testID={testID}
+    >
+      <MagnitudeBadge magnitude={magnitude} />
+      <View style={styles.texts}>
+        <AppText variant="row" numberOfLines={3}>
+          {title}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="secondaryText">
+            {details}
+          </AppText>
+          {trailing}
+        </View>
+      </View>
+    </ScalePressable>
+  );
+}
+
+export function EventRowSkeleton(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.row, { backgroundColor: colors.group }]}>
+      <SkeletonBlock width={BADGE_SIZE} height={BADGE_SIZE} borderRadius={radii.badge} />
+      <View style={styles.skeletonTexts}>
+        <SkeletonBlock width="70%" height={spacing.md} />
+        <SkeletonBlock width="45%" height={spacing.sm} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radii.inner,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  skeletonTexts: { flex: 1, gap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
