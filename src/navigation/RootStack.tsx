@@ -1,7 +1,4 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useAlertLifecycle } from '@/hooks/useAlertLifecycle';
@@ -24,37 +21,37 @@ import { SavedLocationsScreen } from '@/screens/SavedLocationsScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TermsScreen } from '@/screens/TermsScreen';
-import { FADE_DURATION_MS } from '@/theme/tokens';
+import { useTheme } from '@/theme/ThemeContext';
 
 import { RouteLayout } from './RouteLayout';
-import { SHEET_ROUTE_NAMES, type RootStackParamList } from './routes';
+import type { RootStackParamList } from './routes';
+import { getScreenOptions } from './screenOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  animationDuration: FADE_DURATION_MS,
-};
-
-function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  return { headerShown: false, ...(SHEET_ROUTE_NAMES.includes(route.name) && SHEET_OPTIONS) };
-}
 
 function renderRouteLayout({ children }: { children: ReactElement }): ReactElement {
   return <RouteLayout>{children}</RouteLayout>;
 }
 
 export function RootStack(): ReactElement {
+  const { colorScheme } = useTheme();
   useAlertLifecycle();
   // With Metro's inline requires, `getComponent` defers a screen's module until it first opens.
   return (
-    <Stack.Navigator screenOptions={getScreenOptions} screenLayout={renderRouteLayout}>
+    <Stack.Navigator
+      screenOptions={props => getScreenOptions(props, colorScheme)}
+      screenLayout={renderRouteLayout}
+    >
       <Stack.Screen name="Globe" component={GlobeScreen} />
       <Stack.Screen name="List" getComponent={() => ListScreen} />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
       <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
-      <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
+      <Stack.Screen
+        name="RuleEditor"
+        getComponent={() => RuleEditorScreen}
+        // From iOS 26 a rightward swipe anywhere goes back, which competes with the slider.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="AlertsHelp" getComponent={() => AlertsHelpScreen} />
       <Stack.Screen name="SavedLocations" getComponent={() => SavedLocationsScreen} />
       <Stack.Screen name="AddLocation" getComponent={() => AddLocationScreen} />

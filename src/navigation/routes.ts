@@ -27,14 +27,18 @@ export type RootStackParamList = {
   Licenses: undefined;
 };
 
-/** Routes that leave the screen beneath them visible. */
-export const SHEET_ROUTE_NAMES: readonly string[] = [
+const SHEET_ROUTE_NAMES: readonly string[] = [
   'Event',
   'Filters',
   'Legend',
   'DataStatus',
   'Safety',
 ] satisfies (keyof RootStackParamList)[];
+
+/** A sheet leaves the screen beneath it visible. */
+export function isSheetRoute({ name }: { name: string }): boolean {
+  return SHEET_ROUTE_NAMES.includes(name);
+}
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GlobeCanvas } from '@/components/globe/GlobeCanvas';
 import { GlobeStatusView } from '@/components/globe/GlobeStatusView';
@@ -25,7 +25,6 @@ export function GlobeScreen(): ReactElement {
   return (
     <ThemeContext value={GLOBE_THEME}>
       <View style={styles.screen}>
-        <StatusBar barStyle="light-content" />
         <BlurTarget>
           <GlobeCanvas />
         </BlurTarget>

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { useSetting } from '@/hooks/useSetting';
 import { ThemeContext } from '@/theme/ThemeContext';
@@ -9,5 +9,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const preference = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preference === 'system' ? systemScheme : preference;
+
+  // Native views follow this: scroll indicators, the refresh spinner, menus and the share sheet.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
+  }, [preference]);
+
   return <ThemeContext value={SCREEN_THEMES[colorScheme]}>{children}</ThemeContext>;
 }

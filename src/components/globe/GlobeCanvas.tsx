@@ -16,7 +16,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { useStrongestEvent } from '@/hooks/useStrongestEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
-import { SHEET_ROUTE_NAMES } from '@/navigation/routes';
+import { isSheetRoute } from '@/navigation/routes';
 
 /** Connects `GlobeView` to the stores. */
 export function GlobeCanvas(): ReactElement {
@@ -29,9 +29,7 @@ export function GlobeCanvas(): ReactElement {
   const platesVisible = useSetting('platesVisible');
   const userPosition = useUserPosition();
   const sheetInsets = useSheetLayout().globeInsets;
-  const isCovered = useNavigationState(({ routes }) =>
-    routes.slice(1).some(route => !SHEET_ROUTE_NAMES.includes(route.name)),
-  );
+  const isCovered = useNavigationState(({ routes }) => !routes.slice(1).every(isSheetRoute));
   const liveScene = useLiveScene();
   const strongestEvent = useStrongestEvent();
   const featuredEvent = useFeltEvent()?.event ?? strongestEvent;

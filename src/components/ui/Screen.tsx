@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
@@ -32,7 +32,7 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenFrameProps>): ReactElement {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { isLandscape } = usePanelLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -43,7 +43,6 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <SafeAreaView
         edges={isFooterVisible ? ['top', 'left', 'right', 'bottom'] : ['top', 'left', 'right']}
         style={styles.fill}
@@ -61,7 +60,9 @@ export function Screen({
             {actions}
           </View>
           <View style={styles.fill}>{children}</View>
-          {isFooterVisible && <View style={styles.footer}>{footer}</View>}
+          {isFooterVisible && (
+            <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>
+          )}
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -78,5 +79,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
 });
