@@ -18,6 +18,7 @@ const DARK_COLORS = {
   /** Tracks, inactive bars and the sheet handle. */
   strongFill: 'rgba(255, 255, 255, 0.2)',
   selectedSegment: 'rgba(255, 255, 255, 0.17)',
+  selectedSegmentEdge: 'rgba(255, 255, 255, 0.1)',
   hairline: 'rgba(255, 255, 255, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   switchThumb: '#FFFFFF',
@@ -40,6 +41,7 @@ const LIGHT_COLORS: ThemeColors = {
   tonalFill: 'rgba(0, 0, 0, 0.05)',
   strongFill: 'rgba(0, 0, 0, 0.16)',
   selectedSegment: '#FFFFFF',
+  selectedSegmentEdge: 'rgba(0, 0, 0, 0.24)',
   hairline: 'rgba(0, 0, 0, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.4)',
   switchThumb: '#FFFFFF',

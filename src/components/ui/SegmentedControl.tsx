@@ -45,7 +45,15 @@ export function SegmentedControl<Value extends string>({
           style={styles.segment}
         >
           {option.value === value && (
-            <View style={[styles.selection, { backgroundColor: colors.selectedSegment }]} />
+            <View
+              style={[
+                styles.selection,
+                {
+                  backgroundColor: colors.selectedSegment,
+                  borderColor: colors.selectedSegmentEdge,
+                },
+              ]}
+            />
           )}
           {isLocked && <LockIcon />}
           <AppText
@@ -83,6 +91,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     marginVertical: 2 * TRACK_INSET,
     borderRadius: radii.round,
+    borderWidth: 1,
   },
   label: { flexShrink: 1 },
 });
