@@ -10,11 +10,11 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useIsGlassSheet } from '@/hooks/useIsGlassSheet';
+import { useSheetBackdrop } from '@/hooks/useSheetBackdrop';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { SHEET_THEMES } from '@/theme/themes';
@@ -35,8 +35,8 @@ interface SheetProps {
   header: ReactNode;
   footer?: ReactNode;
   /**
-   * `content` fits the children, which scroll. `half` opens at half height with no scrim and can
-   * be dragged up. `full` has a fixed height and no scroll view, for children with their own list.
+   * `content` fits the children. `half` opens at half height, leaves the globe undimmed and can be
+   * dragged up. `full` keeps its height when the children change.
    */
   size?: 'content' | 'half' | 'full';
   /** Called with false when a drag starts, and with true each time the sheet stops moving. */
@@ -57,9 +57,10 @@ export function Sheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const theme = SHEET_THEMES[useTheme().colorScheme];
-  const isGlass = useIsGlassSheet();
+  const { isAboveGlobe, isGlass } = useSheetBackdrop();
   const { width, left, top, fullHeight, halfHeight, bottomPadding } = useSheetLayout();
   const [prefersCollapsed, setPrefersCollapsed] = useState(true);
+  const [isScrolledToTop, setIsScrolledToTop] = useState(true);
   const collapsedOffset = size === 'half' ? fullHeight - halfHeight : 0;
   const isCollapsed = prefersCollapsed && collapsedOffset > 0;
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -78,10 +79,11 @@ export function Sheet({
     }
   }
 
-  const { offset, headerGesture, bodyGesture } = useSheetDrag({
+  const { offset, headerGesture, bodyGesture, scrollGesture } = useSheetDrag({
     hiddenOffset: fullHeight,
     collapsedOffset,
     isCollapsed,
+    isScrolledToTop,
     onCollapsedChange: setPrefersCollapsed,
     onRestChange,
     onDismiss: dismissSheet,
@@ -91,19 +93,18 @@ export function Sheet({
     label: t(isCollapsed ? 'common.expand' : 'common.collapse'),
     onPress: () => setPrefersCollapsed(!isCollapsed),
   };
+  const hasScrim = size !== 'half' || !isAboveGlobe;
+  const scrollAction = isScrolledToTop ? 'pan-down' : 'pan-y';
   const bottomStyle = { paddingBottom: bottomPadding };
 
   return (
     <ThemeContext value={theme}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: top }]}>
+      <View style={[styles.container, { paddingTop: top }]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={dismissSheet}
-          style={[
-            StyleSheet.absoluteFill,
-            size !== 'half' && { backgroundColor: theme.colors.scrim },
-          ]}
+          style={[StyleSheet.absoluteFill, hasScrim && { backgroundColor: theme.colors.scrim }]}
         />
         <Animated.View
           onAccessibilityEscape={dismissSheet}
@@ -121,25 +122,28 @@ export function Sheet({
           </GestureDetector>
           <GestureDetector gesture={bodyGesture}>
             <View collapsable={false} style={styles.body}>
-              {size === 'full' ? (
-                children
-              ) : (
+              <GestureDetector
+                gesture={scrollGesture}
+                touchAction={isCollapsed ? 'none' : scrollAction}
+              >
                 <ScrollView
                   ref={scrollView}
                   scrollEnabled={!isCollapsed}
+                  onScroll={event => setIsScrolledToTop(event.nativeEvent.contentOffset.y <= 0)}
                   onScrollBeginDrag={() => onRestChange?.(false)}
                   onScrollEndDrag={() => onRestChange?.(true)}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={[styles.content, !footer && bottomStyle]}
+                  testID="sheet-content"
                 >
                   {children}
                 </ScrollView>
-              )}
+              </GestureDetector>
             </View>
           </GestureDetector>
           {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </ThemeContext>
   );
 }

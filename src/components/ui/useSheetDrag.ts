@@ -1,15 +1,17 @@
 import { useCallback, useEffect } from 'react';
 import {
+  useNativeGesture,
   usePanGesture,
+  type NativeGesture,
   type PanGesture,
-  type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { springs } from '@/theme/tokens';
 
-const ACTIVATION_DISTANCE = 8;
+/** Below the touch slop of a scroll view on both platforms, so that scrolling starts on time. */
+const ACTIVATION_DISTANCE = 6;
 const DISMISS_DISTANCE = 120;
 /** A release is evaluated where its velocity would take the sheet in this time. */
 const PROJECTION_SECONDS = 0.15;
@@ -20,6 +22,7 @@ interface SheetDragOptions {
   /** Offset at half height; 0 for a sheet with one height. */
   collapsedOffset: number;
   isCollapsed: boolean;
+  isScrolledToTop: boolean;
   onCollapsedChange: (isCollapsed: boolean) => void;
   onRestChange?: (isAtRest: boolean) => void;
   onDismiss: () => void;
@@ -29,19 +32,17 @@ interface SheetDrag {
   /** Downward translation from the fully open position. */
   offset: SharedValue<number>;
   headerGesture: PanGesture;
-  /** Enabled only at half height; at full height the body scrolls. */
+  /** At full height it takes only a downward drag from the top of the content. */
   bodyGesture: PanGesture;
-}
-
-/** The worklets Babel plugin rejects a spread in an object that it can trace to a gesture hook. */
-function addEnabledFlag(config: PanGestureConfig, enabled: boolean): PanGestureConfig {
-  return { ...config, enabled };
+  /** For the scroll view, which takes the drags that `bodyGesture` does not. */
+  scrollGesture: NativeGesture;
 }
 
 export function useSheetDrag({
   hiddenOffset,
   collapsedOffset,
   isCollapsed,
+  isScrolledToTop,
   onCollapsedChange,
   onRestChange,
   onDismiss,
@@ -49,11 +50,11 @@ export function useSheetDrag({
   const offset = useSharedValue(hiddenOffset);
   const restOffset = isCollapsed ? collapsedOffset : 0;
 
-  const settleAt = useCallback(
-    (targetOffset: number) => {
+  const animateOffset = useCallback(
+    (targetOffset: number, velocity: number) => {
       'worklet';
       offset.set(
-        withSpring(targetOffset, springs.panel, isFinished => {
+        withSpring(targetOffset, { ...springs.panel, velocity }, isFinished => {
           if (isFinished && onRestChange) {
             scheduleOnRN(onRestChange, true);
           }
@@ -63,39 +64,56 @@ export function useSheetDrag({
     [offset, onRestChange],
   );
 
-  useEffect(() => settleAt(restOffset), [settleAt, restOffset]);
+  useEffect(() => animateOffset(restOffset, 0), [animateOffset, restOffset]);
 
-  const panConfig: PanGestureConfig = {
+  function handleDragStart(): void {
+    'worklet';
+    if (onRestChange) {
+      scheduleOnRN(onRestChange, false);
+    }
+  }
+
+  function handleDragUpdate({ changeY }: { changeY: number }): void {
+    'worklet';
+    offset.set(Math.max(0, offset.get() + changeY));
+  }
+
+  function handleDragEnd({ velocityY }: { velocityY: number }): void {
+    'worklet';
+    const projectedOffset = offset.get() + velocityY * PROJECTION_SECONDS;
+    const canDismiss = isCollapsed || offset.get() > collapsedOffset;
+    if (canDismiss && projectedOffset > collapsedOffset + DISMISS_DISTANCE) {
+      offset.set(withSpring(hiddenOffset, { ...springs.large, velocity: velocityY }));
+      scheduleOnRN(onDismiss);
+      return;
+    }
+    const shouldCollapse = collapsedOffset > 0 && projectedOffset > collapsedOffset / 2;
+    // At offset 0 the sheet has stopped, whatever the velocity of the finger.
+    animateOffset(shouldCollapse ? collapsedOffset : 0, offset.get() > 0 ? velocityY : 0);
+    scheduleOnRN(onCollapsedChange, shouldCollapse);
+  }
+
+  const headerGesture = usePanGesture({
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => {
-      'worklet';
-      if (onRestChange) {
-        scheduleOnRN(onRestChange, false);
-      }
-    },
-    onUpdate: ({ changeY }) => {
-      'worklet';
-      offset.set(Math.max(0, offset.get() + changeY));
-    },
-    onDeactivate: ({ velocityY }) => {
-      'worklet';
-      const projectedOffset = offset.get() + velocityY * PROJECTION_SECONDS;
-      const canDismiss = isCollapsed || offset.get() > collapsedOffset;
-      if (canDismiss && projectedOffset > collapsedOffset + DISMISS_DISTANCE) {
-        offset.set(withSpring(hiddenOffset, springs.large));
-        scheduleOnRN(onDismiss);
-        return;
-      }
-      const shouldCollapse = collapsedOffset > 0 && projectedOffset > collapsedOffset / 2;
-      settleAt(shouldCollapse ? collapsedOffset : 0);
-      scheduleOnRN(onCollapsedChange, shouldCollapse);
-    },
-  };
-  const bodyPanConfig = addEnabledFlag(panConfig, isCollapsed);
+    onActivate: handleDragStart,
+    onUpdate: handleDragUpdate,
+    onDeactivate: handleDragEnd,
+  });
+  const bodyGesture = usePanGesture({
+    testID: 'sheet-body',
+    enabled: isCollapsed || isScrolledToTop,
+    activeOffsetY: isCollapsed ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : ACTIVATION_DISTANCE,
+    failOffsetY: isCollapsed ? -hiddenOffset : -ACTIVATION_DISTANCE,
+    onActivate: handleDragStart,
+    onUpdate: handleDragUpdate,
+    onDeactivate: handleDragEnd,
+  });
+  const scrollGesture = useNativeGesture({
+    requireToFail: bodyGesture,
+    // On Android a slider under the finger could otherwise take over a scroll.
+    disallowInterruption: true,
+    shouldCancelWhenOutside: false,
+  });
 
-  return {
-    offset,
-    headerGesture: usePanGesture(panConfig),
-    bodyGesture: usePanGesture(bodyPanConfig),
-  };
+  return { offset, headerGesture, bodyGesture, scrollGesture };
 }

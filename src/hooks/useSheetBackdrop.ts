@@ -4,13 +4,19 @@ import { TIER_LIMITS } from '@/domain/tiers';
 
 import { useAppStore } from './useAppContext';
 
-/** The blur samples the globe, so only a sheet directly above the Globe screen can be glass. */
-export function useIsGlassSheet(): boolean {
+interface SheetBackdrop {
+  /** The route directly beneath the sheet is the Globe screen. */
+  isAboveGlobe: boolean;
+  /** Requires `isAboveGlobe`, because the blur samples the globe. */
+  isGlass: boolean;
+}
+
+export function useSheetBackdrop(): SheetBackdrop {
   const { key } = useRoute();
   const isAboveGlobe = useNavigationState(state => state.routes[1]?.key === key);
   const hasGlassSheets = useAppStore(
     'entitlement',
     state => TIER_LIMITS[state.tier].hasGlassSheets,
   );
-  return isAboveGlobe && hasGlassSheets;
+  return { isAboveGlobe, isGlass: isAboveGlobe && hasGlassSheets };
 }
