@@ -9,6 +9,7 @@ import type { Report } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatShareText } from '@/i18n/eventFormat';
 import { spacing } from '@/theme/tokens';
@@ -24,7 +25,7 @@ export function EventActions({ report, onFlyToPress }: EventActionsProps): React
   const formatters = useFormatters();
   const openUrl = useOpenUrl();
   const showToast = useAppStore('toast', state => state.showToast);
-  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  const hasGlobe = useHasGlobe();
   const isNarrow = useIsNarrowSheet();
   const pageUrl = getAgencyPageUrl(report);
 

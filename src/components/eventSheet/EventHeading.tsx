@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
 import { AppText } from '@/components/ui/AppText';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatMagnitudeType } from '@/i18n/eventFormat';
@@ -13,12 +14,13 @@ import { formatTimeAgo } from '@/i18n/timeFormat';
 import { spacing } from '@/theme/tokens';
 
 /** A longer name takes a smaller type size, which keeps the actions visible at half height. */
-const MAX_HEADLINE_LENGTH = 18;
+const MAX_HEADLINE_LENGTHS = { regular: 18, narrow: 13 };
 
 export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatPlace, formatPlaceParts } = useFormatters();
   const nowMs = useNowMs();
+  const maxHeadlineLength = MAX_HEADLINE_LENGTHS[useIsNarrowSheet() ? 'narrow' : 'regular'];
 
   const { offset, name } = formatPlaceParts(event.place);
   const magnitudeType = event.magType && formatMagnitudeType(event.magType);
@@ -41,7 +43,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
       <View style={styles.texts}>
         <AppText variant="label" color="secondaryText" isCompact numberOfLines={4}>
           {offset && `${offset}\n`}
-          <AppText variant={name.length > MAX_HEADLINE_LENGTH ? 'section' : 'headline'} isCompact>
+          <AppText variant={name.length > maxHeadlineLength ? 'section' : 'headline'} isCompact>
             {name}
           </AppText>
         </AppText>

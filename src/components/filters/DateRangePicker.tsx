@@ -46,24 +46,26 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
   const [days, setDays] = useState<DayRange | null>(range && toDayRange(range, timeZone));
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const chosenRange = days && toTimeRange(days, timeZone);
-  const error = days !== null || hasSubmitted ? validateDateRange(chosenRange) : null;
-  const summary = chosenRange ? formatDateRange(chosenRange, formatters) : t('filters.dates.limit');
+  const selectedRange = days && toTimeRange(days, timeZone);
+  const error = days !== null || hasSubmitted ? validateDateRange(selectedRange) : null;
+  const summary = selectedRange
+    ? formatDateRange(selectedRange, formatters)
+    : t('filters.dates.limit');
   const detail = days ? formatDayCount(days) : t('filters.dates.firstDayHint');
   // The calendar labels each day with its number alone, and does not expose the selection.
   useAnnouncement(joinDetails(summary, detail));
 
-  function formatDayCount(chosenDays: DayRange): string {
+  function formatDayCount(selectedDays: DayRange): string {
     return joinDetails(
-      t('filters.dates.dayCount', { count: countDays(chosenDays) }),
-      chosenDays.lastDay === null && t('filters.dates.lastDayHint'),
+      t('filters.dates.dayCount', { count: countDays(selectedDays) }),
+      selectedDays.lastDay === null && t('filters.dates.lastDayHint'),
     );
   }
 
   function handleApplyPress(): void {
     setHasSubmitted(true);
-    if (chosenRange && !error) {
-      onConfirm(chosenRange);
+    if (selectedRange && !error) {
+      onConfirm(selectedRange);
       onClose();
     }
   }

@@ -19,7 +19,7 @@ interface MagnitudeHistogramProps {
   range: MagnitudeRange;
 }
 
-/** Each bar stands over its value on the slider below. */
+/** Each bar is aligned with its magnitude on the slider below. */
 export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -35,7 +35,7 @@ export function MagnitudeSection({
 }: MagnitudeSectionProps): ReactElement {
   const { t } = useTranslation();
   const { tier } = useProAccess();
-  const [isTyping, setIsTyping] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const values = [range.magMin, range.magMax ?? MAX_SCALE_MAGNITUDE];
   const [from, to] = values.map(formatScaleMagnitude);
 
@@ -51,7 +51,7 @@ export function MagnitudeSection({
         <SectionHeader title={t('filters.magnitude.title')} />
         <ScalePressable
           aria-label={t('filters.magnitude.edit', { from, to })}
-          onPress={() => setIsTyping(true)}
+          onPress={() => setIsDialogVisible(true)}
           style={styles.value}
         >
           <AppText variant="row">{t('filters.range', { from, to })}</AppText>
@@ -69,8 +69,12 @@ export function MagnitudeSection({
         testID="magnitude-slider"
       />
       <MagnitudeAxis freeMinimum={FREE_MIN_FILTER_MAGNITUDE} />
-      {isTyping && (
-        <MagnitudeDialog range={range} onConfirm={onCommit} onClose={() => setIsTyping(false)} />
+      {isDialogVisible && (
+        <MagnitudeDialog
+          range={range}
+          onConfirm={onCommit}
+          onClose={() => setIsDialogVisible(false)}
+        />
       )}
     </View>
   );

@@ -21,7 +21,7 @@ export function PeriodSection(): ReactElement {
   const { tier, runWithPro } = useProAccess();
   const criteria = useActiveFilter();
   const changeFilter = useFilterChange();
-  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const customRange = getCustomRange(criteria);
 
   const options = PERIODS.map(period => ({
@@ -32,7 +32,7 @@ export function PeriodSection(): ReactElement {
 
   function handlePeriodChange(period: Period): void {
     if (period === 'custom') {
-      runWithPro('customRange', () => setIsChoosingDates(true));
+      runWithPro('customRange', () => setIsPickerVisible(true));
     } else {
       changeFilter({ period, fromUtc: null, toUtc: null });
     }
@@ -52,15 +52,15 @@ export function PeriodSection(): ReactElement {
             icon="calendar"
             title={t('filters.dates.title')}
             value={formatDateRange(customRange, formatters)}
-            onPress={() => setIsChoosingDates(true)}
+            onPress={() => setIsPickerVisible(true)}
           />
         </RowGroup>
       )}
-      {isChoosingDates && (
+      {isPickerVisible && (
         <DateRangePicker
           range={customRange}
           onConfirm={range => changeFilter({ period: 'custom', ...range })}
-          onClose={() => setIsChoosingDates(false)}
+          onClose={() => setIsPickerVisible(false)}
         />
       )}
     </Section>

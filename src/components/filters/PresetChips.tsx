@@ -19,7 +19,7 @@ export function PresetChips(): ReactElement {
   const { tier } = useProAccess();
   const { criteria, presets, deletePreset } = useAppStore('filter', state => state);
   const changeFilter = useFilterChange();
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSaveDialogVisible, setIsSaveDialogVisible] = useState(false);
   const [presetToDelete, setPresetToDelete] = useState<FilterPreset | null>(null);
 
   function handleDeleteConfirm(preset: FilterPreset): void {
@@ -39,7 +39,7 @@ export function PresetChips(): ReactElement {
           icon="plus"
           label={t('filters.presets.save')}
           isOutlined
-          onPress={() => setIsSaving(true)}
+          onPress={() => setIsSaveDialogVisible(true)}
         />
         {presets.map(preset => (
           <RemovableChip
@@ -53,7 +53,7 @@ export function PresetChips(): ReactElement {
           />
         ))}
       </ScrollView>
-      {isSaving && <SavePresetDialog onClose={() => setIsSaving(false)} />}
+      {isSaveDialogVisible && <SavePresetDialog onClose={() => setIsSaveDialogVisible(false)} />}
       {presetToDelete && (
         <Dialog
           title={t('filters.presets.deleteTitle', { name: presetToDelete.name })}

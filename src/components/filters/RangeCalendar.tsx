@@ -3,8 +3,9 @@ import utc from 'dayjs/plugin/utc';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
+import DateTimePicker, { type CalendarComponents, type DateType } from 'react-native-ui-datepicker';
 
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import type { DayRange } from '@/domain/dayRange';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
@@ -24,9 +25,15 @@ const FULL_GRID_HEIGHT = WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget;
 /** The month and year buttons, with the picker's own padding. */
 const HEADER_HEIGHT = 64;
 
-const COMPONENTS = {
+const COMPONENTS: CalendarComponents = {
   IconPrev: <Icon name="chevron-left" />,
   IconNext: <Icon name="chevron-right" />,
+  MonthSelector: ({ text, isOpen, onPress }) => (
+    <Chip label={text} isSelected={isOpen} onPress={onPress} />
+  ),
+  YearSelector: ({ year, yearRange, isOpen, onPress }) => (
+    <Chip label={isOpen ? yearRange : year} isSelected={isOpen} onPress={onPress} />
+  ),
 };
 
 interface RangeCalendarProps {

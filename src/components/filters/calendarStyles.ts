@@ -39,20 +39,9 @@ export function createCalendarStyles(
     alignItems: 'center',
     justifyContent: 'center',
   } as const;
-  const selector = {
-    ...button,
-    ...cell,
-    paddingHorizontal: spacing.md,
-    backgroundColor: colors.tonalFill,
-  };
-  const selectorLabel = getTextStyle('button');
 
   return {
     header: { paddingLeft: spacing.xs },
-    month_selector: selector,
-    month_selector_label: selectorLabel,
-    year_selector: selector,
-    year_selector_label: selectorLabel,
     button_prev: button,
     button_next: button,
     weekday_label: getTextStyle('caption', colors.secondaryText),

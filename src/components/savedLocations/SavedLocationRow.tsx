@@ -23,7 +23,7 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
   const { id, name } = location;
   const affectedRules = findRulesUsingLocation(rules, id);
 
-  function deleteWithUndo(): void {
+  function deleteLocationWithUndo(): void {
     deleteLocation(id);
     showToast({
       message: t('savedLocations.deleted', { name }),
@@ -41,7 +41,9 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
               icon="trash-2"
               variant="plain"
               label={t('savedLocations.deleteLabel', { name })}
-              onPress={affectedRules.length > 0 ? () => setIsConfirming(true) : deleteWithUndo}
+              onPress={
+                affectedRules.length > 0 ? () => setIsConfirming(true) : deleteLocationWithUndo
+              }
             />
           </View>
         }
@@ -57,7 +59,7 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
           })}
           confirmLabel={t('common.delete')}
           isDestructive
-          onConfirm={deleteWithUndo}
+          onConfirm={deleteLocationWithUndo}
           onCancel={() => setIsConfirming(false)}
         />
       )}

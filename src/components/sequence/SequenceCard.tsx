@@ -16,6 +16,7 @@ import {
 } from '@/domain/sequence';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
@@ -41,7 +42,7 @@ export function SequenceCard({
   const { isPro, runWithPro } = useProAccess();
   const nowMs = useNowMs();
   const setMode = useAppStore('globe', state => state.setMode);
-  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  const hasGlobe = useHasGlobe();
 
   const { mainshock, radiusKm } = sequence;
   const role = getSequenceRole(sequence, event);

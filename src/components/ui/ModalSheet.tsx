@@ -48,7 +48,7 @@ export function ModalSheet({
           style={[styles.sheet, isFullHeight && styles.fill, sheetStyle]}
         >
           <View style={styles.mainColumn}>
-            <View style={styles.header}>
+            <View style={[styles.header, !sideColumn && styles.paddedHeader]}>
               <AppText role="heading" variant="title" isCompact style={styles.fill}>
                 {title}
               </AppText>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.sm,
-    paddingTop: spacing.lg,
     paddingLeft: spacing.lg,
   },
+  paddedHeader: { paddingTop: spacing.lg },
 });

@@ -15,7 +15,7 @@ const MARMARA_MAINSHOCK = {
   timeUtc: NOW_UTC - 15 * MINUTE_MS,
 };
 
-function renderInIstanbul() {
+function renderAppInIstanbul() {
   return renderApp({
     location: ISTANBUL,
     reports: [
@@ -28,7 +28,7 @@ function renderInIstanbul() {
 
 describe('the card on the Globe', () => {
   it('leads with the felt event, ahead of its aftershock and a stronger distant event', async () => {
-    await renderInIstanbul();
+    await renderAppInIstanbul();
 
     expect(screen.getByTestId('felt-event')).toHaveAccessibleName(
       'Magnitude 6.2 · Moderate shaking here · Estimated · 15 min ago · 68 km away',
@@ -36,7 +36,7 @@ describe('the card on the Globe', () => {
   });
 
   it('ignores the display filter', async () => {
-    const { stores } = await renderInIstanbul();
+    const { stores } = await renderAppInIstanbul();
 
     await act(() => stores.filter.getState().updateFilter({ magMin: 7 }));
 
@@ -44,7 +44,7 @@ describe('the card on the Globe', () => {
   });
 
   it('has the safety steps one tap away', async () => {
-    await renderInIstanbul();
+    await renderAppInIstanbul();
 
     await pressButton('Safety steps');
 
