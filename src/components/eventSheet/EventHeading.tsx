@@ -9,7 +9,7 @@ import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatMagnitudeType } from '@/i18n/eventFormat';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
 import { formatTimeAgo } from '@/i18n/timeFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -31,7 +31,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
     t(`common.agency.${event.source}`),
   );
   const label = joinDetails(
-    t('common.magnitudeLabel', { magnitude: formatMagnitude(event.magnitude) }),
+    formatMagnitudeLabel(event.magnitude),
     magnitudeType,
     formatPlace(event.place),
     details,

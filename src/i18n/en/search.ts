@@ -9,7 +9,7 @@ export const search = {
   cachedResultCount: '{{count, number}} in the past 30 days',
   rangeResultCount: '{{count, number}} on the chosen dates',
   upTo: 'up to',
-  noEvents: 'No earthquakes',
+  noEvents: 'None in this filter',
   strongest: 'strongest magnitude {{magnitude}}',
   start: {
     title: 'Find a place',
