@@ -55,6 +55,7 @@ test('acceptance check 10: markers appear in time order, and dragging to the sta
   await expect.poll(() => getMarkedSides(page)).toEqual({ west: true, east: false });
 
   await page.getByRole('button', { name: 'Speed' }).click();
+  await page.getByRole('radio', { name: '1 day' }).click();
   await page.getByRole('button', { name: 'Play', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Play again' })).toBeVisible();
   await expect.poll(() => getMarkedSides(page)).toEqual({ west: true, east: true });

@@ -24,6 +24,11 @@ defineScene('playback-windows', async ({ page }) => {
   await page.getByRole('button', { name: 'Time window' }).click();
 });
 
+defineScene('playback-speeds', async ({ page }) => {
+  await openPlayback(page);
+  await page.getByRole('button', { name: 'Speed' }).click();
+});
+
 defineScene('playback-month-ended', async ({ page }) => {
   await openPlayback(page);
   await selectWindow(page, 'Month');

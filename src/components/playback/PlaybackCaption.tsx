@@ -25,7 +25,7 @@ export function PlaybackCaption({
   steppedEvent,
 }: PlaybackCaptionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatPlace } = useFormatters();
+  const { formatPlaceParts } = useFormatters();
   const playHaptic = useHaptics();
   const passingEvent = usePassingEvent(timeline, player);
 
@@ -45,7 +45,7 @@ export function PlaybackCaption({
     <GlassPanel borderRadius={radii.card} style={styles.caption}>
       <EventCard
         event={event}
-        title={formatPlace(event.place)}
+        title={formatPlaceParts(event.place).name}
         detail={joinDetails(player.hasEnded && t('globe.strongest'), time)}
       />
     </GlassPanel>

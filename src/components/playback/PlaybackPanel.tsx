@@ -7,7 +7,7 @@ import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 import { EmptyTimeline } from './EmptyTimeline';
@@ -15,10 +15,11 @@ import { PlaybackNotes } from './PlaybackNotes';
 import type { PlaybackProps } from './playbackProps';
 import { Scrubber } from './Scrubber';
 import { SettingButton } from './SettingButton';
+import { SpeedPicker } from './SpeedPicker';
 import { TransportControls } from './TransportControls';
 import { WindowPicker } from './WindowPicker';
 
-/** The player's height, which the picker and the empty state keep so that the globe stays still. */
+/** The player's height, which the pickers and the empty state keep so that the globe stays still. */
 const MIN_PANEL_HEIGHT = 199;
 
 interface PlaybackPanelProps extends PlaybackProps {
@@ -39,37 +40,43 @@ export function PlaybackPanel({
   const { t } = useTranslation();
   const { formatPlace } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const closePicker = useCallback(() => setIsPickerOpen(false), []);
+  const [visiblePicker, setVisiblePicker] = useState<'speed' | 'window' | null>(null);
+  const closePicker = useCallback(() => setVisiblePicker(null), []);
   const { unit, count } = player.speed;
+  const speedName = t(`playback.speedNames.${unit}`, { count });
   const windowName = t(`playback.windowNames.${window}`);
 
-  function openPicker(): void {
+  function handleWindowPress(): void {
     player.pausePlayback();
-    setIsPickerOpen(true);
-  }
-
-  function handleWindowSelect(selectedWindow: PlaybackWindow): void {
-    closePicker();
-    onWindowSelect(selectedWindow);
+    setVisiblePicker('window');
   }
 
   function goToEvent({ timeUtc, latitude, longitude, magnitude, place }: QuakeEvent): void {
     player.seekToTime(timeUtc);
     controller?.flyTo({ target: { latitude, longitude } });
-    const magnitudeLabel = t('common.magnitudeLabel', { magnitude: formatMagnitude(magnitude) });
-    AccessibilityInfo.announceForAccessibility(joinDetails(magnitudeLabel, formatPlace(place)));
+    AccessibilityInfo.announceForAccessibility(
+      joinDetails(formatMagnitudeLabel(magnitude), formatPlace(place)),
+    );
   }
 
-  if (isPickerOpen) {
+  if (visiblePicker) {
     return (
       <GlassPanel style={styles.panel}>
-        <WindowPicker
-          windows={windows}
-          selectedWindow={window}
-          onSelect={handleWindowSelect}
-          onClose={closePicker}
-        />
+        {visiblePicker === 'speed' ? (
+          <SpeedPicker
+            range={timeline.range}
+            selectedValue={player.speed}
+            onSelect={player.setSpeed}
+            onClose={closePicker}
+          />
+        ) : (
+          <WindowPicker
+            windows={windows}
+            selectedValue={window}
+            onSelect={onWindowSelect}
+            onClose={closePicker}
+          />
+        )}
       </GlassPanel>
     );
   }
@@ -83,14 +90,14 @@ export function PlaybackPanel({
       <View style={styles.controls}>
         <SettingButton
           text={t(`playback.speeds.${unit}`, { count })}
-          label={t(`playback.speedLabels.${unit}`, { count })}
-          onPress={player.cycleSpeed}
+          label={t('playback.speedLabel', { name: speedName })}
+          onPress={() => setVisiblePicker('speed')}
         />
         <TransportControls timeline={timeline} player={player} onStep={goToEvent} />
         <SettingButton
           text={window === 'since1900' ? t('playback.since1900Short') : windowName}
           label={t('playback.windowLabel', { name: windowName })}
-          onPress={openPicker}
+          onPress={handleWindowPress}
         />
       </View>
       <PlaybackNotes timeline={timeline} window={window} isFiltered={isFiltered} />

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { ModeTopBar } from '@/components/globe/ModeTopBar';
 import { PlatesButton } from '@/components/globe/PlatesButton';
+import { formatPlayedCount, formatPlayheadTime } from '@/i18n/playbackFormat';
 
 import type { PlaybackProps } from './playbackProps';
-import { formatPlayheadTime, formatPlayedCount } from './playheadText';
 
 export function PlaybackTopBar({ timeline, player }: PlaybackProps): ReactElement {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { AdjustableView } from '@/components/ui/AdjustableView';
 import { clamp } from '@/domain/math';
+import { formatPlayedCount, formatPlayheadTime } from '@/i18n/playbackFormat';
 
 import type { PlaybackProps } from './playbackProps';
-import { formatPlayedCount, formatPlayheadTime } from './playheadText';
 
 /** Presents `children` to screen readers as a slider, whose step is one second of playback. */
 export function ScrubberAdjustable({

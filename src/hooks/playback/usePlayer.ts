@@ -11,7 +11,7 @@ import {
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useStore, type StoreApi } from 'zustand';
 
-import { getDefaultSpeed, getNextSpeed, type PlaybackSpeed } from '@/domain/playback/playbackSpeed';
+import { getDefaultSpeed, type PlaybackSpeed } from '@/domain/playback/playbackSpeed';
 import { SECOND_MS, type TimeRange } from '@/domain/time';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 
@@ -30,7 +30,7 @@ export interface Player {
   pausePlayback: () => void;
   /** Pauses at `timeUtc`. */
   seekToTime: (timeUtc: number) => void;
-  cycleSpeed: () => void;
+  setSpeed: (speed: PlaybackSpeed) => void;
 }
 
 /** A new `range` object rewinds the playhead and restores the default speed. */
@@ -90,6 +90,6 @@ export function usePlayer(
       pausePlayback();
       playheadUtc.set(timeUtc);
     },
-    cycleSpeed: () => setSpeedChoice({ range, speed: getNextSpeed(range, speed) }),
+    setSpeed: nextSpeed => setSpeedChoice({ range, speed: nextSpeed }),
   };
 }

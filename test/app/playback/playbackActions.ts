@@ -54,6 +54,11 @@ export async function selectWindow(name: string) {
   await settlePlayback();
 }
 
+export async function selectSpeed(name: string) {
+  await pressButton(/^Speed/);
+  await pressControl('radio', new RegExp(`^${name},`));
+}
+
 /** Drags from the middle of the scrubber past one of its ends. */
 export async function dragScrubberTo(end: 'start' | 'end') {
   await fireEvent(screen.getByRole('adjustable', { name: 'Timeline' }).parent!, 'layout', {

@@ -9,6 +9,7 @@ import {
   getMarkerIds,
   openPlayback,
   playForSeconds,
+  selectSpeed,
   settlePlayback,
 } from './playbackActions';
 
@@ -55,10 +56,22 @@ describe('playing', () => {
     );
   });
 
-  it('plays a day a second at the next speed', async () => {
+  it('lists the three speeds with the play time of each', async () => {
     await openPlayback(REPORTS);
 
     await pressButton('Speed, 6 hours per second');
+
+    expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
+      '1 hour, per second, 3 min in total',
+      '6 hours, per second, 28 s in total',
+      '1 day, per second, 7 s in total',
+    ]);
+  });
+
+  it('plays at the selected speed', async () => {
+    await openPlayback(REPORTS);
+
+    await selectSpeed('1 day');
     await playForSeconds(1.2);
 
     expect(getMarkerIds()).toEqual(['us:first', 'us:second']);
@@ -179,7 +192,7 @@ describe('at the end', () => {
   it('stops and names the strongest event', async () => {
     await openPlayback(REPORTS);
 
-    await pressButton(/^Speed/);
+    await selectSpeed('1 day');
     await playForSeconds(8);
 
     expect(

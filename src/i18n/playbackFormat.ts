@@ -1,7 +1,10 @@
 import { getTimeScale } from '@/domain/playback/playbackSpeed';
 import { countEventsUntil, type Timeline } from '@/domain/playback/timeline';
-import { i18n } from '@/i18n/i18n';
-import { formatZonedTime } from '@/i18n/timeFormat';
+
+import { i18n } from './i18n';
+import { formatZonedTime } from './timeFormat';
+
+const SECONDS_PER_MINUTE = 60;
 
 /** As precise as can be read at the timeline's speeds. */
 export function formatPlayheadTime({ range }: Timeline, playheadUtc: number): string {
@@ -22,4 +25,11 @@ export function formatPlayedCount({ events }: Timeline, playheadUtc: number): st
     played: countEventsUntil(events, playheadUtc),
     count: events.length,
   });
+}
+
+/** "28 s in total", or whole minutes from one minute. */
+export function formatPlayTime(seconds: number): string {
+  return seconds < SECONDS_PER_MINUTE
+    ? i18n.t('playback.playTime.seconds', { count: Math.ceil(seconds) })
+    : i18n.t('playback.playTime.minutes', { count: Math.round(seconds / SECONDS_PER_MINUTE) });
 }

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
+
+interface PickerOption<Value> {
+  value: Value;
+  name: string;
+  /** One line each, below the name. */
+  details: readonly string[];
+}
+
+export interface PickerProps<Value> {
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+  /** Also called before `onSelect`. */
+  onClose: () => void;
+}
+
+interface OptionPickerProps<Value> extends PickerProps<Value> {
+  title: string;
+  options: readonly PickerOption<Value>[];
+}
+
+/** Replaces the player's controls in the panel. */
+export function OptionPicker<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: OptionPickerProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  useAndroidBackButton(onClose);
+  useAnnouncement(title);
+
+  function renderOption({ value, name, details }: PickerOption<Value>): ReactElement {
+    const isSelected = value === selectedValue;
+    return (
+      <ScalePressable
+        key={name}
+        role="radio"
+        aria-label={[name, ...details].join(', ')}
+        aria-checked={isSelected}
+        onPress={() => {
+          onClose();
+          onSelect(value);
+        }}
+        style={[styles.option, { backgroundColor: isSelected ? colors.accent : colors.tonalFill }]}
+      >
+        <AppText variant="row" color={isSelected ? 'onAccent' : 'text'} align="center">
+          {name}
+        </AppText>
+        <AppText variant="caption" color={isSelected ? 'onAccent' : 'secondaryText'} align="center">
+          {details.join('\n')}
+        </AppText>
+      </ScalePressable>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="section">
+          {title}
+        </AppText>
+        <IconButton icon="x" variant="small" label={t('common.close')} onPress={onClose} />
+      </View>
+      <View role="radiogroup" aria-label={title} style={styles.options}>
+        {options.map(renderOption)}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: spacing.xs,
+    paddingRight: spacing.xs,
+    paddingLeft: spacing.lg + spacing.xs,
+  },
+  options: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  // Three to a row.
+  option: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+  },
+});
