@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GlobeCanvas } from '@/components/globe/GlobeCanvas';
 import { GlobeStatusView } from '@/components/globe/GlobeStatusView';
+import { StatusBarScrim } from '@/components/globe/StatusBarScrim';
 import { HomeOverlay } from '@/components/home/HomeOverlay';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
@@ -28,6 +29,7 @@ export function GlobeScreen(): ReactElement {
         <BlurTarget>
           <GlobeCanvas />
         </BlurTarget>
+        <StatusBarScrim />
         <GlobeStatusView />
         <View style={[styles.overlay, hasSelection && styles.hidden]}>
           {modeKind === 'live' && <HomeOverlay />}

@@ -35,7 +35,7 @@ export function LegendScreen(): ReactElement {
               <Path d={LINE_PATH} fill={color} stroke={color} strokeWidth={1.25} {...pathProps} />
             </SymbolRow>
           ))}
-          <SymbolRow title={t('globe.legend.user')}>
+          <SymbolRow {...t('globe.legend.user', { returnObjects: true })}>
             <Circle r={6} fill={USER_POSITION_COLOR} stroke="white" strokeWidth={2} />
           </SymbolRow>
         </RowGroup>

@@ -95,6 +95,9 @@ export const GLOBE_THEME: Theme = {
 
 export const SPACE_COLOR = '#000000';
 
+export const STATUS_BAR_GRADIENT =
+  'linear-gradient(rgba(0, 0, 0, 0.7), rgba(0, 0, 0, 0.55) 40%, transparent)';
+
 export const GLASS_EDGE_COLORS = {
   side: 'rgba(255, 255, 255, 0.12)',
   top: 'rgba(255, 255, 255, 0.16)',

@@ -37,7 +37,13 @@ export function Dialog({
   return (
     <ModalLayer theme={theme} onRequestClose={onCancel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.center}>
-        <View style={[styles.dialog, { backgroundColor: theme.colors.background }]} testID="dialog">
+        <View
+          style={[
+            styles.dialog,
+            { backgroundColor: theme.colors.background, borderColor: theme.colors.strongFill },
+          ]}
+          testID="dialog"
+        >
           <AppText role="heading" variant="section">
             {title}
           </AppText>
@@ -70,6 +76,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xl,
     borderRadius: radii.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
   button: { flexGrow: 1 },

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useSheetLayout } from '@/hooks/useSheetLayout';
@@ -7,9 +6,8 @@ import { useTheme } from '@/theme/ThemeContext';
 import { SHEET_THEMES } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { SheetHeader } from './SheetHeader';
 
 interface ModalSheetProps {
   title: string;
@@ -30,7 +28,6 @@ export function ModalSheet({
   onClose,
   children,
 }: PropsWithChildren<ModalSheetProps>): ReactElement {
-  const { t } = useTranslation();
   const theme = SHEET_THEMES[useTheme().colorScheme];
   const { width, left, top } = useSheetLayout();
   const sheetStyle = {
@@ -47,13 +44,8 @@ export function ModalSheet({
           onAccessibilityEscape={onClose}
           style={[styles.sheet, isFullHeight && styles.fill, sheetStyle]}
         >
-          <View style={styles.mainColumn}>
-            <View style={[styles.header, !sideColumn && styles.paddedHeader]}>
-              <AppText role="heading" variant="title" isCompact style={styles.fill}>
-                {title}
-              </AppText>
-              <IconButton icon="x" variant="small" label={t('common.close')} onPress={onClose} />
-            </View>
+          <View style={[styles.mainColumn, { paddingTop: sideColumn ? spacing.sm : spacing.lg }]}>
+            <SheetHeader title={title} onClose={onClose} />
             {children}
           </View>
           {sideColumn && <View style={styles.sideColumn}>{sideColumn}</View>}
@@ -74,11 +66,4 @@ const styles = StyleSheet.create({
   },
   mainColumn: { flex: 2 },
   sideColumn: { flex: 3 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.sm,
-    paddingLeft: spacing.lg,
-  },
-  paddedHeader: { paddingTop: spacing.lg },
 });

@@ -30,5 +30,5 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  bar: { height: spacing.xs, borderRadius: radii.round },
+  bar: { minWidth: spacing.md, height: spacing.xs, borderRadius: radii.round },
 });

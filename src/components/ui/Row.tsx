@@ -71,8 +71,9 @@ export function Row({
   );
 
   if (!onPress) {
+    // A screen reader cannot reach a control inside an accessible view.
     return (
-      <View style={style} {...viewProps}>
+      <View accessible={!trailing} style={style} {...viewProps}>
         {content}
       </View>
     );

@@ -141,7 +141,11 @@ export function Sheet({
               </GestureDetector>
             </View>
           </GestureDetector>
-          {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, bottomStyle, { borderColor: theme.colors.hairline }]}>
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </View>
     </ThemeContext>
@@ -156,6 +160,11 @@ const styles = StyleSheet.create({
   surface: { ...StyleSheet.absoluteFill, bottom: -2 * radii.sheet },
   header: { paddingTop: spacing.lg + spacing.xs },
   body: { flexGrow: 1, flexShrink: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+  },
 });

@@ -12,12 +12,15 @@ interface SheetHeaderProps {
   title?: string;
   /** Controls before the close button. */
   actions?: ReactNode;
+  /** By default, the close button goes back. */
+  onClose?: () => void;
 }
 
 /** A sheet's `title`, or custom `children`, and its close button. */
 export function SheetHeader({
   title,
   actions,
+  onClose,
   children,
 }: PropsWithChildren<SheetHeaderProps>): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +35,12 @@ export function SheetHeader({
         )}
       </View>
       {actions}
-      <IconButton icon="x" variant="small" label={t('common.close')} onPress={navigation.goBack} />
+      <IconButton
+        icon="x"
+        variant="small"
+        label={t('common.close')}
+        onPress={onClose ?? navigation.goBack}
+      />
     </View>
   );
 }

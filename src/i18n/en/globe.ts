@@ -74,6 +74,6 @@ export const globe = {
     transform: { title: 'Transform boundary', subtitle: 'Plates slide past each other' },
     fault: { title: 'Major fault', subtitle: 'An approximate trace' },
     linesNote: 'Zoom in to see the patterns and the faults.',
-    user: 'Your approximate location',
+    user: { title: 'Your location', subtitle: 'Approximate, and only if you allow it' },
   },
 } as const;
