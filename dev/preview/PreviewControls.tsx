@@ -24,7 +24,7 @@ interface PreviewControlsProps extends PreviewHandle {
   options: PreviewOptions;
 }
 
-/** Plays the part of the world outside the app: the agencies, the store and the OS. */
+/** Sets the state of the fake agencies, store and operating system. */
 export function PreviewControls({
   services,
   stores,

@@ -15,6 +15,7 @@ body,
 .phone {
   position: relative;
   display: flex;
+  flex-direction: column;
   height: 100%;
   /* Unlike `hidden`, this cannot be scrolled by focusing the lower part of a half-open sheet. */
   overflow: clip;
@@ -32,16 +33,12 @@ body,
 }
 
 .data-label {
-  position: absolute;
-  bottom: 0;
-  left: 50%;
-  translate: -50%;
-  padding: 0 8px;
-  border-radius: 6px 6px 0 0;
-  background: #000;
-  color: #8e8e96;
-  font: 9px/11px system-ui;
-  pointer-events: none;
+  /* Above the lower part of a half-open sheet, which overflows the app. */
+  z-index: 1;
+  background: #2c2c31;
+  color: #ededef;
+  font: 12px/20px system-ui;
+  text-align: center;
 }
 
 .controls {
@@ -50,26 +47,42 @@ body,
 
 /* A desktop window shows a phone-sized frame. Touch devices of any size fill the page. */
 @media (min-width: 760px) and (min-height: 500px) and (pointer: fine) {
-  #root {
-    display: flex;
-    align-items: center;
-    justify-content: center;
-    gap: 40px;
+  html {
+    display: grid;
+    place-items: center;
     background: #232327;
   }
 
-  .phone {
+  /* The body is the frame, because react-native-web appends each Modal to it, in fixed position. */
+  body {
+    contain: layout;
     width: 390px;
-    height: min(844px, 100% - 32px);
+    height: min(844px, 100vh - 32px);
+    margin-right: 300px;
+    overflow: visible;
     border-radius: 24px;
     outline: 6px solid #0a0a0c;
   }
 
+  #root {
+    overflow: visible;
+    background: none;
+  }
+
+  .phone,
+  [aria-modal] {
+    overflow: clip;
+    border-radius: 24px;
+  }
+
   .controls {
+    position: absolute;
+    inset-block: 0;
+    left: calc(100% + 40px);
     display: grid;
+    align-content: safe center;
     gap: 12px;
     width: 260px;
-    max-height: 100%;
     overflow-y: auto;
     color: #ededef;
     color-scheme: dark;

@@ -24,12 +24,19 @@ const test = e2eTest.extend<DeviceOptions>({
   hasLargestText: [false, { option: true }],
 });
 
+/** Runs in the page, so that the app has the device's full height from its first layout. */
+function hideDataLabel(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('.data-label { display: none }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Captures until two consecutive screenshots are equal, so that tiles and layout have settled. */
 async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     await page.waitForTimeout(CAPTURE_INTERVAL_MS);
-    const image = await page.screenshot({ path: filePath, style: '.data-label { display: none }' });
+    const image = await page.screenshot({ path: filePath });
     if (previousImage?.equals(image)) {
       return;
     }
@@ -45,6 +52,7 @@ export function defineScene(
   test(name, async ({ page, agency, agencyUrl, safeAreaInsets, hasLargestText }, { project }) => {
     const cdpSession = await page.context().newCDPSession(page);
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await page.addInitScript(hideDataLabel);
     await setUpScene({ page, agency, agencyUrl });
     if (hasLargestText) {
       await page.waitForTimeout(CAPTURE_INTERVAL_MS);
