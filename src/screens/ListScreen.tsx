@@ -33,7 +33,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
     [navigation],
   );
 
-  async function handlePull(): Promise<void> {
+  async function handleRefresh(): Promise<void> {
     setIsPullRefreshing(true);
     await refresh();
     setIsPullRefreshing(false);
@@ -85,7 +85,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
         }
         ListEmptyComponent={ListPlaceholder}
         refreshing={isPullRefreshing}
-        onRefresh={handlePull}
+        onRefresh={handleRefresh}
         testID="event-list"
       />
     </Screen>

@@ -15,7 +15,7 @@ import { useWindowSelection } from '@/hooks/playback/useWindowSelection';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { ReplaySequence } from '@/store/globeStore';
 
-/** Starts afresh with each `setMode`, since an Event sheet can begin a replay during Playback. */
+/** Remounts on each `setMode`, since an Event sheet can begin a replay during Playback. */
 export function PlaybackScreen(): ReactElement {
   const mode = useAppStore('globe', state => state.mode);
   const [session, setSession] = useState({ mode, key: 0 });

@@ -38,7 +38,7 @@ describe('the slice', () => {
 
     await openDepthView();
 
-    expect(screen.getByRole('heading')).toHaveTextContent(/^Peru–Chile Trench/);
+    expect(screen.getByRole('heading', { name: /^Peru–Chile Trench/ })).toBeVisible();
   });
 
   it('holds the past year of events', async () => {
@@ -185,6 +185,6 @@ describe('loading the year', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Past year · down to 300 km')).toBeVisible();
+    expect(await screen.findByText('Past year, down to 300 km')).toBeVisible();
   });
 });

@@ -26,7 +26,7 @@ export function ToastBar({ message, action, onDismiss }: ToastBarProps): ReactEl
   return (
     <ThemeContext value={TOAST_THEME}>
       <View style={[styles.container, { top }]}>
-        <View style={styles.toast} testID="toast">
+        <View style={styles.toast}>
           <View style={styles.content}>
             <AppText role="alert" isCompact>
               {message}

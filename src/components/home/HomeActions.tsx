@@ -8,18 +8,19 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatLockedLabel } from '@/i18n/lockedLabel';
 import { sizes, spacing } from '@/theme/tokens';
 
-interface ActionProps {
+interface ActionButtonProps {
   name: 'list' | 'search' | 'filters' | 'playback';
   icon: IconName;
   isLocked?: boolean;
   onPress: () => void;
 }
 
-function Action({ name, icon, isLocked = false, onPress }: ActionProps): ReactElement {
+function ActionButton({ name, icon, isLocked = false, onPress }: ActionButtonProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`globe.controls.${name}`);
   return (
@@ -44,19 +45,19 @@ export function HomeActions(): ReactElement {
   const navigation = useNavigation();
   const { isPro, runWithPro } = useProAccess();
   const setMode = useAppStore('globe', state => state.setMode);
-  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  const hasGlobe = useHasGlobe();
   return (
     <View style={styles.actions}>
-      <Action name="list" icon="list" onPress={() => navigation.navigate('List')} />
-      <Action
+      <ActionButton name="list" icon="list" onPress={() => navigation.navigate('List')} />
+      <ActionButton
         name="search"
         icon="search"
         isLocked={!isPro}
         onPress={() => runWithPro('search', () => navigation.navigate('Search'))}
       />
-      <Action name="filters" icon="sliders" onPress={() => navigation.navigate('Filters')} />
+      <ActionButton name="filters" icon="sliders" onPress={() => navigation.navigate('Filters')} />
       {hasGlobe && (
-        <Action
+        <ActionButton
           name="playback"
           icon="play-circle"
           isLocked={!isPro}

@@ -55,7 +55,6 @@ export function HomeCard(): ReactElement | null {
         formatTimeAgo(strongestEvent.timeUtc, nowMs),
         formatDepth(strongestEvent.depthKm),
       )}
-      testID="strongest-event"
     />
   );
 }

@@ -10,7 +10,7 @@ import { useProAccess } from '@/hooks/useProAccess';
 import { useUserPosition } from '@/hooks/useUserPosition';
 
 const ZOOM_FACTOR = 1.8;
-const SURROUNDINGS_SPAN_KM = 2000;
+const USER_VIEW_SPAN_KM = 2000;
 
 export function HomeControls(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function HomeControls(): ReactElement {
   async function flyToUser(): Promise<void> {
     const target = userPosition ?? (await requestLocation());
     if (target && controller) {
-      const distanceKm = controller.getDistanceToFitKm(SURROUNDINGS_SPAN_KM, SURROUNDINGS_SPAN_KM);
+      const distanceKm = controller.getDistanceToFitKm(USER_VIEW_SPAN_KM, USER_VIEW_SPAN_KM);
       controller.flyTo({ target, distanceKm });
     }
   }

@@ -5,7 +5,8 @@ import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
 import { GlassPanel } from '@/components/ui/GlassPanel';
-import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useServices } from '@/hooks/useAppContext';
+import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useProAccess } from '@/hooks/useProAccess';
 import { spacing } from '@/theme/tokens';
 
@@ -19,7 +20,7 @@ import { HomeTopBar } from './HomeTopBar';
 export function HomeOverlay(): ReactElement {
   const { AdSlot } = useServices();
   const { isPro, openPaywall } = useProAccess();
-  const hasGlobe = useAppStore('globe', state => state.status !== 'unsupported');
+  const hasGlobe = useHasGlobe();
   return (
     <GlobeOverlay
       topBar={<HomeTopBar />}
@@ -32,7 +33,9 @@ export function HomeOverlay(): ReactElement {
       controls={hasGlobe && <HomeControls />}
     >
       <GlassPanel style={styles.panel}>
-        <HomeSummary />
+        <View style={styles.summary}>
+          <HomeSummary />
+        </View>
         <FilterLoadStatus />
         <HomeCard />
         <HomeActions />
@@ -45,4 +48,5 @@ export function HomeOverlay(): ReactElement {
 const styles = StyleSheet.create({
   notices: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   panel: { gap: spacing.xs, padding: spacing.sm },
+  summary: { paddingHorizontal: spacing.sm },
 });

@@ -34,8 +34,8 @@ export function EmptyTimeline({ window, isFiltered }: EmptyTimelineProps): React
       {loadState?.hasFailed ? (
         <PanelCard
           leading={<IconDisc icon="cloud-off" />}
-          title={t('playback.error.title')}
-          detail={t('playback.error.message')}
+          title={t('list.error.title')}
+          detail={t('list.error.message')}
           trailing={<Chip label={t('common.retry')} onPress={loadState.retryLoad} />}
         />
       ) : (

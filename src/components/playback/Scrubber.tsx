@@ -67,6 +67,6 @@ export function Scrubber({ timeline, player, onPinPress }: ScrubberProps): React
 
 const styles = StyleSheet.create({
   touchArea: { paddingHorizontal: TRACK_INSET },
-  // The pins stand in the padding.
+  // The pins are positioned in the padding.
   timeline: { paddingTop: sizes.touchTarget },
 });

@@ -13,13 +13,12 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: ButtonAction;
-  testID?: string;
 }
 
 /** A notice that sits in the flow of a screen. */
-export function Banner({ icon, title, message, action, testID }: BannerProps): ReactElement {
+export function Banner({ icon, title, message, action }: BannerProps): ReactElement {
   return (
-    <Card style={styles.banner} testID={testID}>
+    <Card style={styles.banner}>
       <Icon name={icon} />
       <View style={styles.content}>
         <View accessible role="alert" style={styles.texts}>

@@ -20,7 +20,6 @@ interface ChipProps {
   isLocked?: boolean;
   /** An outline marks an action; a fill marks a choice. */
   isOutlined?: boolean;
-  testID?: string;
 }
 
 export function Chip({
@@ -30,7 +29,6 @@ export function Chip({
   isSelected = false,
   isLocked = false,
   isOutlined = false,
-  testID,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const restColor = isLocked ? 'secondaryText' : 'text';
@@ -44,7 +42,6 @@ export function Chip({
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={styles.target}
-      testID={testID}
     >
       <View style={[styles.chip, surfaceStyle]}>
         {icon && <Icon name={icon} size={15} color={contentColor} />}

@@ -6,8 +6,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 const SAMPLE_INTERVAL_MS = 250;
 
 /**
- * Copies `playheadUtc` from the UI thread into a store: at once after a rest, then at most every
- * `SAMPLE_INTERVAL_MS`. Only the components that select from the store render.
+ * Copies `playheadUtc` from the UI thread into a store, throttled to `SAMPLE_INTERVAL_MS`, on the
+ * leading and trailing edges. Only the components that select from the store render.
  */
 export function useSampledPlayhead(
   playheadUtc: SharedValue<number>,

@@ -5,7 +5,7 @@ export const depth = {
   presets: { tonga: 'Tonga', japan: 'Japan', chile: 'Chile' },
   subtitle: 'A {{thickness}} slice, at true scale',
   periods: { year: 'Past year', cache: 'Past 30 days' },
-  maxDepth: 'down to {{depth}}',
+  maxDepth: '{{periodName}}, down to {{depth}}',
   loading: 'Loading the past year…',
   failed: 'Can’t reach USGS. Showing cached earthquakes.',
   captions: {

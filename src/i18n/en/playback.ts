@@ -75,8 +75,4 @@ export const playback = {
     message: 'Try a longer time window.',
     filteredMessage: 'None in this window match your filters.',
   },
-  error: {
-    title: 'No earthquakes loaded',
-    message: 'Check your connection and try again.',
-  },
 } as const;

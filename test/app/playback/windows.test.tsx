@@ -66,7 +66,7 @@ describe('windows', () => {
     SOURCES.forEach(source => services.agency.setFault(source, 'offline'));
     await mountApp(services);
     await pressButton('Playback');
-    await screen.findByText('No earthquakes loaded');
+    await screen.findByText('Couldn’t load earthquakes');
     SOURCES.forEach(source => services.agency.setFault(source, null));
 
     await pressButton('Retry');
