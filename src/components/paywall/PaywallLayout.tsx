@@ -11,7 +11,7 @@ import { GLOBE_THEME, SPACE_COLOR } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 interface PaywallLayoutProps {
-  /** Below `children`, or beside them in landscape. */
+  /** Stays in view below `children`, or beside them in landscape. */
   panel: ReactNode;
 }
 
@@ -52,17 +52,14 @@ export function PaywallLayout({
       >
         <ScrollView bounces={false} style={styles.fill} contentContainerStyle={styles.content}>
           {children}
-          {!isLandscape && <View style={styles.panel}>{panel}</View>}
         </ScrollView>
-        {isLandscape && (
-          <ScrollView
-            bounces={false}
-            style={styles.sideColumn}
-            contentContainerStyle={[styles.content, styles.panel]}
-          >
-            {panel}
-          </ScrollView>
-        )}
+        <ScrollView
+          bounces={false}
+          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+          contentContainerStyle={[styles.content, styles.panelContent]}
+        >
+          {panel}
+        </ScrollView>
       </View>
     </View>
   );
@@ -80,8 +77,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   content: { flexGrow: 1 },
-  sideColumn: { flex: 1, marginTop: spacing.sm + sizes.touchTarget },
-  panel: {
+  // Scrolls only with large text.
+  bottomPanel: { flexGrow: 0, maxHeight: '72%' },
+  sidePanel: { flex: 1, marginTop: spacing.sm + sizes.touchTarget },
+  panelContent: {
     width: '100%',
     maxWidth: sizes.maxPanelWidth,
     alignSelf: 'center',
