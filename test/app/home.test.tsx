@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 
+import { MINUTE_MS } from '@/domain/time';
 import type { GlobeViewProps } from '@/globe/globeView.types';
 
 import { ListGlobeView } from '../../dev/fakes/ListGlobeView';
 import { UnsupportedGlobeView } from '../../dev/fakes/UnsupportedGlobeView';
 import { leaveAndReturnToApp } from '../support/appState';
 import { createTestServices } from '../support/createTestServices';
-import { createReport } from '../support/factories';
+import { createReport, NOW_UTC } from '../support/factories';
 import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
 const PANAMA = { latitude: 7.4, longitude: -80.6 };
@@ -28,6 +29,24 @@ it('turns the globe to the strongest event at launch', async () => {
   const { stores } = await renderApp({ reports: REPORTS });
 
   expect(stores.globe.getState().idlePose?.target).toEqual(PANAMA);
+});
+
+it.each([
+  [2.5, 'us:felt'],
+  [6, 'us:strongest'],
+])('with a minimum magnitude of %p, the globe features %s', async (magMin, expectedId) => {
+  const GlobeView = jest.fn(ListGlobeView);
+  const reports = [
+    createReport({ id: 'us:felt', magnitude: 5.8, timeUtc: NOW_UTC - MINUTE_MS, ...PANAMA }),
+    createReport({ id: 'us:strongest', magnitude: 7 }),
+  ];
+  const { stores } = await launchApp(createTestServices({ reports, location: PANAMA }), {
+    GlobeView,
+  });
+
+  await act(() => stores.filter.getState().updateFilter({ magMin }));
+
+  expect(GlobeView.mock.lastCall![0].featuredEvent?.id).toBe(expectedId);
 });
 
 it('moves the camera closer on Zoom in', async () => {

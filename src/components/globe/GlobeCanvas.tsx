@@ -6,7 +6,7 @@ import { getDistanceKm } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useActiveRegion } from '@/hooks/useActiveFilter';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
-import { useFeltEvent } from '@/hooks/useFeltEvent';
+import { useFeaturedEvent } from '@/hooks/useFeaturedEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLaunchCamera } from '@/hooks/useLaunchCamera';
@@ -14,7 +14,6 @@ import { useLiveScene } from '@/hooks/useLiveScene';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useSetting } from '@/hooks/useSetting';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
-import { useStrongestEvent } from '@/hooks/useStrongestEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { isSheetRoute } from '@/navigation/routes';
 
@@ -31,8 +30,7 @@ export function GlobeCanvas(): ReactElement {
   const sheetInsets = useSheetLayout().globeInsets;
   const isCovered = useNavigationState(({ routes }) => !routes.slice(1).every(isSheetRoute));
   const liveScene = useLiveScene();
-  const strongestEvent = useStrongestEvent();
-  const featuredEvent = useFeltEvent()?.event ?? strongestEvent;
+  const featuredEvent = useFeaturedEvent();
   const regionBox = useActiveRegion()?.bbox ?? null;
   const globe = useAppStore('globe', state => state);
   const { modeScene, selectedEvent } = globe;
