@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { Region } from '@/domain/mapFeatures';
 
@@ -9,7 +9,7 @@ export function useShowRegion(): (region: Region) => void {
   const navigation = useNavigation();
   const changeFilter = useFilterChange();
   return region => {
-    navigation.dispatch(StackActions.popTo('Globe'));
+    navigation.navigate('Globe', undefined, { pop: true });
     changeFilter({ regionId: region.id });
   };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { EventActions } from '@/components/eventSheet/EventActions';
 import { EventDetails } from '@/components/eventSheet/EventDetails';
@@ -30,6 +30,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
   const displayedEvent = match && getDisplayedEvent(match.event, filter);
   const isLoading = !match && !missingReason;
   useGlobeSelection(displayedEvent);
+  useEffect(() => sheet.current?.collapseSheet(), [eventId]);
 
   function handleFlyToPress(event: QuakeEvent): void {
     sheet.current?.collapseSheet();
@@ -37,7 +38,6 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
   }
 
   function showEvent(event: QuakeEvent, otherEventIds?: string[]): void {
-    sheet.current?.collapseSheet();
     navigation.setParams({ eventId: event.id, nearbyEventIds: otherEventIds });
   }
 

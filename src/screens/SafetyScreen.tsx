@@ -19,7 +19,7 @@ export function SafetyScreen(): ReactElement {
   const notes = t(`safety.${topic}.notes`, { returnObjects: true });
 
   return (
-    <Sheet size="full" header={<SheetHeader title={t('safety.title')} />} testID="safety-sheet">
+    <Sheet size="full" header={<SheetHeader title={t('safety.title')} />}>
       <SegmentedControl
         label={t('safety.topicLabel')}
         options={TOPICS.map(value => ({ value, label: t(`safety.${value}.label`) }))}

@@ -52,7 +52,6 @@ export function DepthSection({ range, onChange, onCommit }: DepthSectionProps): 
         formatValue={formatScaleDepth}
         onChange={([depthMinKm, depthMaxKm]) => onChange({ depthMinKm, depthMaxKm })}
         onCommit={([depthMinKm, depthMaxKm]) => onCommit({ depthMinKm, depthMaxKm })}
-        testID="depth-slider"
       />
     </View>
   );

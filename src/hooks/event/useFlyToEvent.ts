@@ -1,7 +1,8 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import { useStores } from '@/hooks/useAppContext';
+import { useSheetBackdrop } from '@/hooks/useSheetBackdrop';
 
 /** A camera that is already nearer keeps its distance. */
 const MAX_CAMERA_DISTANCE_KM = 4500;
@@ -10,10 +11,10 @@ const MAX_CAMERA_DISTANCE_KM = 4500;
 export function useFlyToEvent(): (event: QuakeEvent) => void {
   const navigation = useNavigation();
   const { globe } = useStores();
-  const isOverGlobe = useNavigationState(state => state.routes.at(-2)?.name === 'Globe');
+  const { isAboveGlobe } = useSheetBackdrop();
 
   return ({ id, latitude, longitude, depthKm }) => {
-    if (!isOverGlobe) {
+    if (!isAboveGlobe) {
       // A new Event route, because iOS cannot remove a modal from beneath another.
       navigation.navigate('Globe', undefined, { pop: true });
       navigation.navigate('Event', { eventId: id });

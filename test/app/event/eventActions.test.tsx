@@ -135,6 +135,16 @@ it('clears the selection when the sheet closes', async () => {
   expect(stores.globe.getState().selectedEvent).toBeNull();
 });
 
+it('returns to half height when a notification opens another event', async () => {
+  const otherReport = createReport({ latitude: -33, longitude: -72 });
+  const { services } = await renderEventSheet({}, { reports: [otherReport] });
+  await pressButton('Show more');
+
+  await act(() => services.notifier.tapNotification({ eventId: otherReport.id }));
+
+  expect(screen.getByRole('button', { name: 'Show more' })).toBeOnTheScreen();
+});
+
 it('switches between the markers under one tap', async () => {
   const reports = [
     createReport({ magnitude: 5.1 }),
