@@ -8,6 +8,7 @@ import { combineDayResults, filterByDay, type DayResult } from '@/domain/filterB
 import type { FilterResult } from '@/domain/filterEvents';
 import { compareNewestFirst } from '@/domain/mergeReports';
 import { hasSameEvents, type QuakeEvent } from '@/domain/quakeEvent';
+import { MINUTE_MS } from '@/domain/time';
 
 import type { CatalogStore } from './catalogStore';
 import type { CustomRangeStore } from './customRangeStore';
@@ -59,10 +60,12 @@ export function createFilteredEventsStore({
 }: FilteredEventsDependencies): FilteredEventsStore {
   function readInputs(): FilterInputs {
     const { events, fetchStates, getNowMs } = catalog.getState();
+    const referenceTimeUtc = getReferenceTimeUtc(fetchStates, getNowMs());
     return {
       loadedEvents: customRange.getState().events ?? events,
       criteria: filter.getState().criteria,
-      referenceTimeUtc: getReferenceTimeUtc(fetchStates, getNowMs()),
+      // In whole minutes, so that the responses of one refresh share a result.
+      referenceTimeUtc: Math.floor(referenceTimeUtc / MINUTE_MS) * MINUTE_MS,
     };
   }
 
