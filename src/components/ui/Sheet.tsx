@@ -24,6 +24,9 @@ import { SheetHandle } from './SheetHandle';
 import { SurfaceFill } from './SurfaceFill';
 import { useSheetDrag } from './useSheetDrag';
 
+/** With a longer interval, the scroll event that reaches the top can be dropped. */
+const FRAME_INTERVAL_MS = 16;
+
 export interface SheetController {
   /** Returns to half height and scrolls to the top. */
   collapseSheet: () => void;
@@ -130,6 +133,7 @@ export function Sheet({
                   ref={scrollView}
                   scrollEnabled={!isCollapsed}
                   onScroll={event => setIsScrolledToTop(event.nativeEvent.contentOffset.y <= 0)}
+                  scrollEventThrottle={FRAME_INTERVAL_MS}
                   onScrollBeginDrag={() => onRestChange?.(false)}
                   onScrollEndDrag={() => onRestChange?.(true)}
                   keyboardShouldPersistTaps="handled"
