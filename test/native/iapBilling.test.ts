@@ -91,6 +91,15 @@ describe('purchasePlan', () => {
     expect(request.google.subscriptionOffers).toEqual([{ sku: YEARLY, offerToken: 'base-token' }]);
   });
 
+  it('requests nothing while the purchase of another plan is pending', async () => {
+    iap.getAvailablePurchases.mockResolvedValue([
+      { ...PENDING_PURCHASE, productId: PRODUCT_IDS.monthly },
+    ]);
+
+    await expect(billing.purchasePlan('yearly')).resolves.toBe('pending');
+    expect(iap.requestPurchase).not.toHaveBeenCalled();
+  });
+
   it('removes its listeners afterwards', async () => {
     respondToPurchase('update', PURCHASE);
 

@@ -62,6 +62,11 @@ async function acknowledgePurchases(): Promise<void> {
   await Promise.all(unacknowledged.map(finishPurchase));
 }
 
+/** Only Google Play lists a purchase that is still waiting for payment. */
+async function hasPendingPurchase(): Promise<boolean> {
+  return (await getAvailablePurchases()).some(({ purchaseState }) => purchaseState === 'pending');
+}
+
 function subscribeToPurchases(listener: (purchase: Purchase) => void): () => void {
   const subscription = purchaseUpdatedListener(purchase => {
     if (purchase.purchaseState === 'purchased') {
@@ -94,6 +99,10 @@ export function createIapBilling(clock: Clock): Billing {
     loadPlans: async () => (await queryStore(fetchStoreOffers)).map(offer => offer.plan),
 
     async purchasePlan(planId) {
+      // Google Play treats the plans as unrelated products, and would charge for both.
+      if (await queryStore(hasPendingPurchase)) {
+        return 'pending';
+      }
       const offer = (await queryStore(fetchStoreOffers)).find(({ plan }) => plan.id === planId);
       return offer ? purchaseOffer(offer) : 'refused';
     },
