@@ -1,6 +1,6 @@
 import { xhrHttpClient } from '@/native/xhrHttpClient';
 
-const URL = 'https://agency.test/query';
+const REQUEST_URL = 'https://agency.test/query';
 const TIMEOUT_MS = 10_000;
 
 class FakeXMLHttpRequest {
@@ -23,7 +23,7 @@ class FakeXMLHttpRequest {
 }
 
 function startRequest(signal?) {
-  const response = xhrHttpClient.fetchText(URL, { timeoutMs: TIMEOUT_MS, signal });
+  const response = xhrHttpClient.fetchText(REQUEST_URL, { timeoutMs: TIMEOUT_MS, signal });
   return { response, request: FakeXMLHttpRequest.latest };
 }
 

@@ -66,7 +66,7 @@ async function displayNotification(request: NotificationRequest): Promise<void> 
 export function createNotifeeNotifier(storage: KeyValueStorage): Notifier {
   const promptHint = createStoredHint(storage, 'notifier.prompt');
 
-  function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
+  function getPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
     switch (authorizationStatus) {
       case AuthorizationStatus.NOT_DETERMINED:
         return 'undetermined';
@@ -79,11 +79,11 @@ export function createNotifeeNotifier(storage: KeyValueStorage): Notifier {
   }
 
   return {
-    getPermissionStatus: async () => toPermission(await notifee.getNotificationSettings()),
+    getPermissionStatus: async () => getPermission(await notifee.getNotificationSettings()),
     async requestPermission() {
       const settings = await notifee.requestPermission({ badge: false, carPlay: false });
       promptHint.setValue('shown');
-      return toPermission(settings);
+      return getPermission(settings);
     },
     async getBlockedChannels() {
       const blockedFlags = await Promise.all(
