@@ -1,4 +1,4 @@
-// SVG fragments of the app icon. The globe is centred on the origin, with a radius of 100.
+// SVG fragments of the app icon. The globe is centered on the origin, with a radius of 100.
 import { COAST_FIELD } from '@/globe/map/assetFormats';
 
 import { projectMap } from './globeProjection';
