@@ -144,15 +144,16 @@ defineScene('event-withdrawn', async fixtures => {
   await fixtures.page.evaluate(() => window.preview.stores.catalog.getState().refresh());
 });
 
-for (const [name, fault] of [
-  ['loading', 'hang'],
-  ['offline', 'http500'],
-  ['not-found', null],
+for (const [name, fault, expectedRole] of [
+  ['loading', 'hang', 'progressbar'],
+  ['offline', 'http500', 'heading'],
+  ['not-found', null, 'heading'],
 ] as const) {
   defineScene(`event-${name}`, async ({ page, agency, agencyUrl }) => {
     agency.setFault('US', fault);
     await navigateToApp(page, { agencyUrl, globe: 'list' });
     await openEvent(page, 'us:missing');
+    await page.getByTestId('event-sheet').getByRole(expectedRole).waitFor();
   });
 }
 

@@ -18,16 +18,13 @@ import type { TimeRange } from '@/domain/time';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useIsShortSheet } from '@/hooks/useIsShortSheet';
 import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { formatDateRange } from '@/i18n/filterFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 import { RangeCalendar } from './RangeCalendar';
-
-/** In landscape, a shorter sheet has the calendar beside the other controls. */
-const MIN_SINGLE_COLUMN_HEIGHT = 480;
 
 interface DateRangePickerProps {
   range: TimeRange | null;
@@ -39,8 +36,8 @@ interface DateRangePickerProps {
 export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { isLandscape } = usePanelLayout();
-  const { fullHeight, bottomPadding } = useSheetLayout();
+  const hasTwoColumns = useIsShortSheet();
+  const { bottomPadding } = useSheetLayout();
   const timeZone = useAppStore('time', state => state.timeZone);
   const today = useAppStore('time', state => getCalendarDay(state.nowMs, state.timeZone));
   const [days, setDays] = useState<DayRange | null>(range && toDayRange(range, timeZone));
@@ -70,7 +67,6 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
     }
   }
 
-  const hasTwoColumns = isLandscape && fullHeight < MIN_SINGLE_COLUMN_HEIGHT;
   const calendar = <RangeCalendar days={days} maxDay={today} onChange={setDays} />;
   return (
     <ModalSheet

@@ -6,11 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { SLIDER_INSET } from '@/components/ui/Slider';
 import type { MagnitudeRange } from '@/domain/filter';
 import { isBinInRange, type MagnitudeBin } from '@/domain/magnitudeHistogram';
+import { useIsShortSheet } from '@/hooks/useIsShortSheet';
 import { getMagnitudeColor } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
-const HEIGHT = 72;
+const REGULAR_HEIGHT = 72;
+/** Keeps the next section in view, which shows that the sheet scrolls. */
+const SHORT_HEIGHT = 24;
 const BAR_WIDTH = 3;
 const MIN_BAR_HEIGHT = 4;
 
@@ -23,12 +26,13 @@ interface MagnitudeHistogramProps {
 export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const height = useIsShortSheet() ? SHORT_HEIGHT : REGULAR_HEIGHT;
   const maxEventCount = Math.max(...bins.map(bin => bin.eventCount));
 
   function getBarStyle(bin: MagnitudeBin): ViewStyle {
     return {
       // Counts fall tenfold per magnitude, so a linear scale would hide the strong events.
-      height: Math.max(MIN_BAR_HEIGHT, HEIGHT * Math.sqrt(bin.eventCount / maxEventCount)),
+      height: Math.max(MIN_BAR_HEIGHT, height * Math.sqrt(bin.eventCount / maxEventCount)),
       backgroundColor: isBinInRange(bin, range)
         ? getMagnitudeColor(bin.magnitude)
         : colors.strongFill,
@@ -37,15 +41,15 @@ export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): Re
 
   if (maxEventCount === 0) {
     return (
-      <View style={[styles.histogram, styles.empty]}>
-        <AppText variant="caption" color="secondaryText">
+      <View style={[styles.histogram, styles.empty, { height }]}>
+        <AppText variant="caption" color="secondaryText" isCompact>
           {t('filters.magnitude.emptyHistogram')}
         </AppText>
       </View>
     );
   }
   return (
-    <View style={styles.histogram} aria-hidden>
+    <View style={[styles.histogram, { height }]} aria-hidden>
       {bins.map(bin => (
         <View key={bin.magnitude} style={[styles.bar, bin.eventCount > 0 && getBarStyle(bin)]} />
       ))}
@@ -55,7 +59,6 @@ export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): Re
 
 const styles = StyleSheet.create({
   histogram: {
-    height: HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
