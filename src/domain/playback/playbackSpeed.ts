@@ -57,9 +57,3 @@ export function getDefaultSpeed(range: TimeRange): PlaybackSpeed {
     getDeviation(speed) < getDeviation(best) ? speed : best,
   );
 }
-
-/** The next faster speed for `range`, or the slowest after the fastest. */
-export function getNextSpeed(range: TimeRange, speed: PlaybackSpeed): PlaybackSpeed {
-  const speeds = getPlaybackSpeeds(range);
-  return speeds[(speeds.indexOf(speed) + 1) % speeds.length];
-}
