@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '@/hooks/useAppContext';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
@@ -14,11 +14,13 @@ import { sizes, spacing } from '@/theme/tokens';
 
 /** The part of the control row's height that the globe avoids; its limb fits between the ends. */
 const CONTROLS_INSET = 36;
+/** A notice of three lines, with the gaps above and below it. */
+const NOTICE_ROW_HEIGHT = 88;
 
 interface GlobeOverlayProps {
   /** One row, spread to both ends. */
   topBar: ReactNode;
-  /** Floats below the top bar without moving the globe. */
+  /** Below the top bar, without moving the globe. In landscape, above the panel if it fits. */
   notices?: ReactNode;
   /** One row, spread to both ends, above the panel or beside it. */
   controls?: ReactNode;
@@ -34,6 +36,7 @@ export function GlobeOverlay({
   controls,
   children,
 }: PropsWithChildren<GlobeOverlayProps>): ReactElement {
+  const frame = useSafeAreaFrame();
   const safeArea = useSafeAreaInsets();
   const { isLandscape, panelWidth } = usePanelLayout();
   const setInsets = useAppStore('globe', state => state.setInsets);
@@ -44,6 +47,11 @@ export function GlobeOverlay({
   const bottom = Math.max(safeArea.bottom, spacing.md);
   const left = safeArea.left + spacing.lg;
   const controlsInset = controls && panelWidth === null ? CONTROLS_INSET : 0;
+  const heightAbovePanel = frame.height - top - sizes.touchTarget - panelHeight - bottom;
+  const landscapeNoticesStyle =
+    heightAbovePanel >= NOTICE_ROW_HEIGHT
+      ? { width: panelWidth }
+      : { left: (panelWidth ?? 0) + spacing.sm };
 
   useEffect(() => {
     // The height is 0 before the first layout and while the overlay is hidden.
@@ -65,9 +73,7 @@ export function GlobeOverlay({
   return (
     <View style={[styles.overlay, { top, right, bottom, left }]}>
       <View style={styles.row}>{topBar}</View>
-      <View style={[styles.notices, isLandscape && { left: (panelWidth ?? 0) + spacing.sm }]}>
-        {notices}
-      </View>
+      <View style={[styles.notices, isLandscape && landscapeNoticesStyle]}>{notices}</View>
       <View style={panelWidth === null ? styles.stackedFooter : styles.wideFooter}>
         <View style={[styles.row, panelWidth !== null && styles.wideControls]}>{controls}</View>
         <ScrollView

@@ -26,7 +26,7 @@ export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): R
   const count = useFilteredEvents().length;
   const filterSummary = useFilterSummary();
   const status = useCatalogStatus();
-  const { isCountKnown } = useResultState();
+  const { isCountKnown, notice } = useResultState();
   const startsWithDayHeader = sortOrder === 'newest' && count > 0;
   return (
     <View style={[styles.header, !startsWithDayHeader && styles.spaced]}>
@@ -39,12 +39,14 @@ export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): R
         <Banner {...describeCatalogStatus(status, t)} />
       )}
       <FilterLoadStatus />
-      <SegmentedControl
-        label={t('list.sortLabel')}
-        options={SORT_ORDERS.map(value => ({ value, label: t(`list.sort.${value}`) }))}
-        value={sortOrder}
-        onChange={onSortOrderChange}
-      />
+      {!notice && (
+        <SegmentedControl
+          label={t('list.sortLabel')}
+          options={SORT_ORDERS.map(value => ({ value, label: t(`list.sort.${value}`) }))}
+          value={sortOrder}
+          onChange={onSortOrderChange}
+        />
+      )}
     </View>
   );
 }
