@@ -4,6 +4,7 @@ import { App } from '@/App';
 import { createStores } from '@/store/createStores';
 
 import { NotificationBanners } from '../notifications/NotificationBanners';
+import { emulatePhoneDrags } from './emulatePhoneDrags';
 import { PreviewControls } from './PreviewControls';
 import { createPreviewHandle } from './previewHandle';
 import { parsePreviewOptions } from './previewOptions';
@@ -14,6 +15,7 @@ const options = parsePreviewOptions(window.location.search);
 const services = createPreviewServices(options);
 const stores = createStores(services);
 window.preview = createPreviewHandle(services, stores);
+emulatePhoneDrags();
 
 createRoot(document.getElementById('root')!).render(
   <>

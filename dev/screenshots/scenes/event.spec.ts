@@ -7,6 +7,7 @@ import { openGlobeWithMarker } from '../../../test/e2e/support/globeMarker';
 import { navigateToApp, openApp } from '../../../test/e2e/support/openApp';
 import { createReport } from '../../../test/support/factories';
 import { defineScene, type SceneFixtures } from '../defineScene';
+import { expandSheet } from '../expandSheet';
 
 const SENDAI = '38.27,140.87';
 
@@ -51,15 +52,6 @@ async function openReport(
   await openEvent(page, report.id);
   await page.getByRole('button', { name: 'Fly to' }).waitFor();
   return report;
-}
-
-async function expandSheet(page: Page): Promise<void> {
-  await page.getByText(/among the loaded earthquakes/).waitFor();
-  const handle = page.getByRole('button', { name: 'Show more' });
-  // A sheet in landscape has only one height.
-  if (await handle.isVisible()) {
-    await handle.click();
-  }
 }
 
 async function showSequence(page: Page): Promise<void> {

@@ -5,6 +5,7 @@ import { getWindowRange } from '@/domain/playback/playbackWindow';
 import { openPlayback, seekToFraction } from '../../../test/e2e/support/playbackActions';
 import { createSampleReports } from '../../agency/sample/sampleCatalog';
 import { defineScene } from '../defineScene';
+import { expandSheet } from '../expandSheet';
 
 async function selectWindow(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Time window' }).click();
@@ -46,7 +47,7 @@ defineScene('playback-sequence', async ({ page }) => {
   await openPlayback(page);
   await page.getByRole('button', { name: 'Go to magnitude 8' }).click();
   await page.getByRole('button', { name: /^Magnitude 8/ }).click();
-  await page.getByRole('button', { name: 'Show more' }).click();
+  await expandSheet(page);
   await page.getByRole('button', { name: /^Replay/ }).click();
   await expect(page.getByRole('button', { name: 'Time window, Sequence' })).toBeVisible();
   await seekToFraction(page, 0.75);

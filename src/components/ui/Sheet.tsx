@@ -97,7 +97,6 @@ export function Sheet({
     onPress: () => setPrefersCollapsed(!isCollapsed),
   };
   const hasScrim = size !== 'half' || !isAboveGlobe;
-  const scrollAction = isScrolledToTop ? 'pan-down' : 'pan-y';
   const bottomStyle = { paddingBottom: bottomPadding };
 
   return (
@@ -125,10 +124,7 @@ export function Sheet({
           </GestureDetector>
           <GestureDetector gesture={bodyGesture}>
             <View collapsable={false} style={styles.body}>
-              <GestureDetector
-                gesture={scrollGesture}
-                touchAction={isCollapsed ? 'none' : scrollAction}
-              >
+              <GestureDetector gesture={scrollGesture}>
                 <ScrollView
                   ref={scrollView}
                   scrollEnabled={!isCollapsed}

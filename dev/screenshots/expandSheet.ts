@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+/** Opens the Event sheet fully, once its sequence has loaded. */
+export async function expandSheet(page: Page): Promise<void> {
+  await page.getByText(/among the loaded earthquakes/).waitFor();
+  const handle = page.getByRole('button', { name: 'Show more' });
+  // A sheet in landscape has only one height.
+  if (await handle.isVisible()) {
+    await handle.click();
+  }
+}
