@@ -46,7 +46,8 @@ export function GlobeOverlay({
   const right = safeArea.right + spacing.lg;
   const bottom = Math.max(safeArea.bottom, spacing.md);
   const left = safeArea.left + spacing.lg;
-  const controlsInset = controls && panelWidth === null ? CONTROLS_INSET : 0;
+  const isStacked = !isLandscape && (panelWidth === null || !controls);
+  const controlsInset = controls && isStacked ? CONTROLS_INSET : 0;
   const heightAbovePanel = frame.height - top - sizes.touchTarget - panelHeight - bottom;
   const landscapeNoticesStyle =
     heightAbovePanel >= NOTICE_ROW_HEIGHT
@@ -74,13 +75,13 @@ export function GlobeOverlay({
     <View style={[styles.overlay, { top, right, bottom, left }]}>
       <View style={styles.row}>{topBar}</View>
       <View style={[styles.notices, isLandscape && landscapeNoticesStyle]}>{notices}</View>
-      <View style={panelWidth === null ? styles.stackedFooter : styles.wideFooter}>
-        <View style={[styles.row, panelWidth !== null && styles.wideControls]}>{controls}</View>
+      <View style={isStacked ? styles.stackedFooter : styles.wideFooter}>
+        <View style={[styles.row, !isStacked && styles.wideControls]}>{controls}</View>
         <ScrollView
           alwaysBounceVertical={false}
           showsVerticalScrollIndicator={false}
           onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
-          style={[styles.panel, { width: panelWidth ?? undefined }]}
+          style={[styles.panel, isStacked && styles.centered, { width: panelWidth ?? '100%' }]}
           contentContainerStyle={styles.panelContent}
         >
           {children}
@@ -122,5 +123,6 @@ const styles = StyleSheet.create({
   },
   wideControls: { flex: 1, flexWrap: 'wrap' },
   panel: { flexGrow: 0, maxHeight: '100%' },
+  centered: { alignSelf: 'center' },
   panelContent: { gap: spacing.sm },
 });
