@@ -1,5 +1,6 @@
 import type { Position } from '@/domain/mapFeatures';
 
+import { isSamePosition } from './isSamePosition';
 import type { PolygonFeature } from './readPolygonFeatures';
 
 interface ClassifiedEdges {
@@ -36,7 +37,7 @@ function appendEdge(polylines: Position[][], start: Position, end: Position): vo
 /** Relies on neighboring polygons having identical vertices along their common edges. */
 export function classifyEdges(features: readonly PolygonFeature[]): ClassifiedEdges {
   const edges = getRings(features)
-    .map(ring => ring.filter((position, index) => String(position) !== String(ring[index - 1])))
+    .map(ring => ring.filter((position, index) => !isSamePosition(position, ring[index - 1])))
     .flatMap(ring => ring.slice(1).map((end, index) => ({ start: ring[index], end })))
     .filter(({ start, end }) => !isCutEdge(start, end))
     .map(({ start, end }) => ({ start, end, key: getEdgeKey(start, end) }));

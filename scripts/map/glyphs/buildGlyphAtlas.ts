@@ -48,7 +48,7 @@ function packGlyphs(characters: readonly string[]): PackedGlyph[] {
   });
 }
 
-function describeGlyph({ character, left, top, width, height, x, y }: PackedGlyph): Glyph {
+function getGlyphMetrics({ character, left, top, width, height, x, y }: PackedGlyph): Glyph {
   return {
     advanceEm: roundTo(measureAdvanceEm(character), EM_DECIMALS),
     quadEm: {
@@ -94,7 +94,7 @@ export async function buildGlyphAtlas(
     glyphMetrics: {
       capHeightEm: roundTo(measureCapHeightEm(), EM_DECIMALS),
       glyphs: Object.fromEntries(
-        packedGlyphs.map(glyph => [glyph.character, describeGlyph(glyph)]),
+        packedGlyphs.map(glyph => [glyph.character, getGlyphMetrics(glyph)]),
       ),
       kerningEm: measureKerning(texts),
     },

@@ -49,7 +49,7 @@ function fillLand({ samples, width }: Raster, rings: readonly Position[][]): voi
 }
 
 /** Lowers the distance of each texel near the edge, keeping its sign. */
-function stampEdge(field: Raster, start: TexelPoint, end: TexelPoint): void {
+function writeEdgeDistances(field: Raster, start: TexelPoint, end: TexelPoint): void {
   const edgeX = end.x - start.x;
   const edgeY = end.y - start.y;
   const firstColumn = Math.ceil(Math.min(start.x, end.x) - rangeTexels);
@@ -77,6 +77,6 @@ export function buildCoastField(
   const field = { samples, width, channelCount: 1 };
   fillLand(field, getRings(land));
   const coastlines = classifyEdges(land).outerPolylines;
-  forEachEdge(coastlines, width, (start, end) => stampEdge(field, start, end));
+  forEachEdge(coastlines, width, (start, end) => writeEdgeDistances(field, start, end));
   return field;
 }

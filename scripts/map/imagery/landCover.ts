@@ -1,5 +1,7 @@
 import { MathUtils } from 'three/webgpu';
 
+import { lerp } from '@/domain/math';
+
 import {
   blurField,
   createField,
@@ -12,7 +14,7 @@ import {
 import type { Raster } from '../raster/raster';
 import { parseHexColor, RGB_CHANNELS } from './rgb';
 
-const { lerp, smoothstep } = MathUtils;
+const { smoothstep } = MathUtils;
 
 export interface LandCover {
   /** Red, green and blue of the satellite image, with land extended over the water beside it. */

@@ -1,5 +1,6 @@
 import { MathUtils } from 'three/webgpu';
 
+import { clamp } from '@/domain/math';
 import { COAST_FIELD } from '@/globe/map/assetFormats';
 
 import {
@@ -12,7 +13,7 @@ import {
 } from '../raster/field';
 import { getSampleIndex, type Raster } from '../raster/raster';
 
-const { clamp, smoothstep } = MathUtils;
+const { smoothstep } = MathUtils;
 
 const MAX_ICE_SHELF_LATITUDE = -64;
 const ICE_RED_BYTE_RANGE = [110, 170] as const;

@@ -1,5 +1,7 @@
 import { MathUtils } from 'three/webgpu';
 
+import { clamp, lerp } from '@/domain/math';
+
 import {
   createField,
   getRowLatitude,
@@ -12,7 +14,7 @@ import type { Relief } from './relief';
 import { parseHexColor } from './rgb';
 import { removeSeasonalSnow } from './snow';
 
-const { clamp, lerp, smoothstep } = MathUtils;
+const { smoothstep } = MathUtils;
 
 const GAMMA = 0.66;
 const SHARPEN_SIGMA = 2;

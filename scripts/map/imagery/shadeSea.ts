@@ -1,10 +1,12 @@
 import { MathUtils } from 'three/webgpu';
 
+import { clamp } from '@/domain/math';
+
 import { createField, getRowLatitude, type Field, type TexelWindow } from '../raster/field';
 import type { Relief } from './relief';
 import { parseHexColor, RGB_CHANNELS } from './rgb';
 
-const { clamp, mapLinear, smoothstep } = MathUtils;
+const { mapLinear, smoothstep } = MathUtils;
 
 const MAX_DEPTH_M = 9000;
 const SHELF_DEPTH_M = 200;

@@ -1,6 +1,7 @@
 import { MathUtils } from 'three/webgpu';
 
 import { isInsideBox, type BoundingBox } from '@/domain/boundingBox';
+import { clamp } from '@/domain/math';
 
 import {
   createField,
@@ -11,7 +12,7 @@ import {
 } from '../raster/field';
 import { parseHexColor } from './rgb';
 
-const { clamp, inverseLerp, smoothstep } = MathUtils;
+const { inverseLerp, smoothstep } = MathUtils;
 
 const TUNDRA_COLOR = parseHexColor('#1E3013');
 const MAX_REMOVED_RATIO = 0.91;

@@ -4,6 +4,7 @@ import type { PlateBoundary, Position } from '@/domain/mapFeatures';
 import { densifyLine } from '@/globe/map/lines/lineVertices';
 import { toWorldPosition } from '@/globe/worldSpace';
 
+import { isSamePosition } from '../isSamePosition';
 import { NAMED_BOUNDARIES } from '../plates/namedBoundaries';
 import { MAX_ANCHOR_SCALE, type LabelAnchor } from './labelAnchor';
 
@@ -27,7 +28,7 @@ export function joinNamedBoundaries(boundaries: readonly PlateBoundary[]): Named
     const previousRun = runs.at(-1);
     if (
       previousRun?.name === name &&
-      String(previousRun.positions.at(-1)) === String(coordinates[0])
+      isSamePosition(coordinates[0], previousRun.positions.at(-1))
     ) {
       previousRun.positions.push(...coordinates.slice(1));
     } else if (NAMED_BOUNDARIES.some(namedBoundary => namedBoundary.name === name)) {
@@ -40,8 +41,8 @@ export function joinNamedBoundaries(boundaries: readonly PlateBoundary[]): Named
   }));
 }
 
-/** How far a label can reach on each side before the line ends or bends into it, in Earth radii. */
-function getFreeReach(
+/** How far a label can extend on each side before the line ends or bends into it, in Earth radii. */
+function getMaxHalfLength(
   points: readonly Vector3[],
   index: number,
   baseline: Vector3,
@@ -64,13 +65,18 @@ export function createLineAnchors({ name, positions }: NamedLine): LabelAnchor[]
   const halfWidthPoints = HALF_WIDTH_POINTS_PER_CHARACTER * name.length;
   const anchors: LabelAnchor[] = [];
   for (let index = SAMPLES_PER_ANCHOR; index < points.length - 1; index += SAMPLES_PER_ANCHOR) {
-    const chordReach = Math.min(CHORD_HALF_SAMPLE_COUNT, index, points.length - 1 - index);
-    const direction = points[index + chordReach]
+    const chordOffset = Math.min(CHORD_HALF_SAMPLE_COUNT, index, points.length - 1 - index);
+    const direction = points[index + chordOffset]
       .clone()
-      .sub(points[index - chordReach])
+      .sub(points[index - chordOffset])
       .normalize();
-    const reach = getFreeReach(points, index, direction, GAP_POINTS / halfWidthPoints);
-    anchors.push({ ...samples[index], text: name, direction, minScale: halfWidthPoints / reach });
+    const maxHalfLength = getMaxHalfLength(points, index, direction, GAP_POINTS / halfWidthPoints);
+    anchors.push({
+      ...samples[index],
+      text: name,
+      direction,
+      minScale: halfWidthPoints / maxHalfLength,
+    });
   }
   return anchors.filter(anchor => anchor.minScale <= MAX_ANCHOR_SCALE);
 }

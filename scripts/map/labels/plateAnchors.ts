@@ -45,12 +45,12 @@ function createContainmentTest({ outline }: Plate): (point: Coordinates) => bool
   const vertices = outline.map(([longitude, latitude]) => toWorldPosition({ longitude, latitude }));
   const center = vertices.reduce((sum, vertex) => sum.add(vertex), new Vector3()).normalize();
   const rotation = new Quaternion().setFromUnitVectors(center, PROJECTION_AXIS);
-  const project = (vertex: Vector3): Position => {
+  const projectVertex = (vertex: Vector3): Position => {
     const { x, y, z } = vertex.applyQuaternion(rotation);
     return [x / (1 + z), y / (1 + z)];
   };
-  const polygon = [vertices.map(project)];
-  return point => isInsidePolygon(project(toWorldPosition(point)), polygon);
+  const polygon = [vertices.map(projectVertex)];
+  return point => isInsidePolygon(projectVertex(toWorldPosition(point)), polygon);
 }
 
 function selectCandidates(boundaries: readonly PlateBoundary[]): Candidate[] {

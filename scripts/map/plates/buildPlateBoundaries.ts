@@ -2,6 +2,7 @@ import { splitAtAntimeridian } from '@/domain/antimeridian';
 import { isInsideBox } from '@/domain/boundingBox';
 import type { PlateBoundary, Position } from '@/domain/mapFeatures';
 
+import { isSamePosition } from '../isSamePosition';
 import { NAMED_BOUNDARIES } from './namedBoundaries';
 import type { BoundaryStep } from './readBoundarySteps';
 import { getPlateName, type Plate } from './readPlates';
@@ -52,7 +53,7 @@ function isContinuation(run: BoundaryRun, next: BoundaryRun): boolean {
     run.pairCode === next.pairCode &&
     run.properties.name === next.properties.name &&
     run.properties.type === next.properties.type &&
-    String(run.positions.at(-1)) === String(next.positions[0])
+    isSamePosition(next.positions[0], run.positions.at(-1))
   );
 }
 

@@ -60,8 +60,8 @@ export function resampleChannel(
   const getTaps = (origin: number): { first: number; weights: number[] }[] =>
     Array.from({ length: size }, (_, offset) => {
       const position = ((origin + offset + 0.5) * raster.width) / window.worldWidth - 0.5;
-      const whole = Math.floor(position);
-      return { first: whole - 1, weights: getWeights(position - whole) };
+      const sourceIndex = Math.floor(position);
+      return { first: sourceIndex - 1, weights: getWeights(position - sourceIndex) };
     });
   const columnTaps = getTaps(window.left);
   const resampledRows = new Map<number, number[]>();
@@ -87,13 +87,13 @@ export function resampleChannel(
   return field;
 }
 
-function convolve(field: Field, weights: Float32Array, stride: number): Field {
-  const reach = ((weights.length - 1) / 2) * stride;
+function convolveField(field: Field, weights: Float32Array, stride: number): Field {
+  const maxOffset = ((weights.length - 1) / 2) * stride;
   const result = new Float32Array(field.length);
-  for (let index = reach; index < field.length - reach; index++) {
+  for (let index = maxOffset; index < field.length - maxOffset; index++) {
     let sum = 0;
     for (let tap = 0; tap < weights.length; tap++) {
-      sum += weights[tap] * field[index - reach + tap * stride];
+      sum += weights[tap] * field[index - maxOffset + tap * stride];
     }
     result[index] = sum;
   }
@@ -108,7 +108,7 @@ export function blurField(field: Field, sigma: number): Field {
   );
   const total = curve.reduce((sum, value) => sum + value);
   const weights = curve.map(value => value / total);
-  return convolve(convolve(field, weights, 1), weights, Math.sqrt(field.length));
+  return convolveField(convolveField(field, weights, 1), weights, Math.sqrt(field.length));
 }
 
 /** An unsharp mask. */

@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/math';
+
 /** A whole-world equirectangular raster, `width / 2` high, with interleaved channels. */
 export interface Raster<Samples = Uint8Array | Int16Array> {
   samples: Samples;
@@ -11,6 +13,6 @@ export function getSampleIndex(
   column: number,
   row: number,
 ): number {
-  const clampedRow = Math.max(0, Math.min(width / 2 - 1, row));
+  const clampedRow = clamp(row, 0, width / 2 - 1);
   return (clampedRow * width + ((column + width) % width)) * channelCount;
 }

@@ -8,13 +8,19 @@ import { createProvinceLookup, type ProvinceProperties } from '../cities/createP
 import { getCityCoordinates, isCapital } from '../cities/selectCities';
 import { readPolygonFeatures, type PolygonFeature } from '../readPolygonFeatures';
 import { getLandBox } from './landBox';
-import { ALIASES, BOXES, EXCLUDED_COUNTRY_CODES, NAMES, PROVINCE_CODES } from './overrides';
+import {
+  BOX_OVERRIDES,
+  EXCLUDED_COUNTRY_CODES,
+  EXTRA_ALIASES,
+  NAME_OVERRIDES,
+  PROVINCE_CODES,
+} from './overrides';
 import { getSilhouettePath } from './silhouettePath';
 import { ZONES } from './zones';
 
 const MAJOR_CITY_POPULATION = 250_000;
 const MAX_CITY_COUNT = 10;
-/** A wider zone's box takes in cities that nobody would place in that zone. */
+/** A wider zone's box contains cities outside the zone itself. */
 const MAX_LOCAL_ZONE_SPAN_DEGREES = 5;
 
 interface CountryProperties {
@@ -41,17 +47,17 @@ interface RegionSources {
 }
 
 /** The names and geometry of the area with `code`; `sourceNames[0]` is its default name. */
-function describeArea(
+function getRegionFields(
   code: string,
   sourceNames: readonly string[],
   { polygons }: PolygonFeature,
 ): Pick<Region, 'name' | 'aliases' | 'bbox' | 'silhouettePath'> {
-  const name = NAMES[code] ?? sourceNames[0];
-  const aliases = [...new Set([...sourceNames, ...(ALIASES[code] ?? [])])].filter(
+  const name = NAME_OVERRIDES[code] ?? sourceNames[0];
+  const aliases = [...new Set([...sourceNames, ...(EXTRA_ALIASES[code] ?? [])])].filter(
     alias => normalizeSearchText(alias) !== normalizeSearchText(name),
   );
   const outerRings = polygons.map(rings => rings[0]);
-  const bbox = BOXES[code] ?? getLandBox(outerRings);
+  const bbox = BOX_OVERRIDES[code] ?? getLandBox(outerRings);
   return { name, aliases, bbox, silhouettePath: getSilhouettePath(outerRings, bbox) };
 }
 
@@ -69,7 +75,7 @@ function buildCountry(
   return {
     id: `country:${ADM0_A3}`,
     kind: 'country',
-    ...describeArea(ADM0_A3, [NAME_EN, NAME_LONG], feature),
+    ...getRegionFields(ADM0_A3, [NAME_EN, NAME_LONG], feature),
     countryName: null,
     cityNames: getCityNames(cities.filter(city => city.country === ISO_A2_EH)),
   };
@@ -90,7 +96,7 @@ function buildProvince(
   return {
     id: `province:${code}`,
     kind: 'province',
-    ...describeArea(code, sourceNames, feature),
+    ...getRegionFields(code, sourceNames, feature),
     countryName,
     cityNames: getCityNames(provinceCities),
   };

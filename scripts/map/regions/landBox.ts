@@ -2,12 +2,15 @@ import type { BoundingBox } from '@/domain/boundingBox';
 import { wrapLongitude } from '@/domain/geodesy';
 import type { Position } from '@/domain/mapFeatures';
 
+import { roundTo } from '../roundTo';
+
 /** A smaller island further than this from the rest of its region is left out of the box. */
 const MAX_ISLAND_GAP_DEGREES = 3;
 /** An island with at least this fraction of the largest one's extent is kept at any distance. */
 const MAJOR_ISLAND_AREA_RATIO = 0.02;
-/** Takes in coastal earthquakes. */
+/** Includes coastal earthquakes. */
 const MARGIN_DEGREES = 0.3;
+const BOX_DECIMALS = 1;
 
 /** Longitudes are unwrapped, so `west` never exceeds `east`. */
 interface Extent {
@@ -65,10 +68,6 @@ function addNearbyIslands(extent: Extent, islands: readonly Extent[]): Extent {
   return addNearbyIslands(nearby.reduce(mergeExtents, extent), remaining);
 }
 
-function roundDegrees(degrees: number): number {
-  return Number(degrees.toFixed(1));
-}
-
 /** The box around the land in `outerRings`, without small remote islands. */
 export function getLandBox(outerRings: readonly (readonly Position[])[]): BoundingBox {
   const [mainland, ...others] = outerRings
@@ -80,9 +79,9 @@ export function getLandBox(outerRings: readonly (readonly Position[])[]): Boundi
     .reduce(mergeExtents, mainland);
   const { west, south, east, north } = addNearbyIslands(majorExtent, islands);
   return [
-    roundDegrees(wrapLongitude(west - MARGIN_DEGREES)),
-    roundDegrees(south - MARGIN_DEGREES),
-    roundDegrees(wrapLongitude(east + MARGIN_DEGREES)),
-    roundDegrees(north + MARGIN_DEGREES),
+    roundTo(wrapLongitude(west - MARGIN_DEGREES), BOX_DECIMALS),
+    roundTo(south - MARGIN_DEGREES, BOX_DECIMALS),
+    roundTo(wrapLongitude(east + MARGIN_DEGREES), BOX_DECIMALS),
+    roundTo(north + MARGIN_DEGREES, BOX_DECIMALS),
   ];
 }

@@ -30,7 +30,7 @@ export const PROVINCE_CODES = new Set([
 ]);
 
 /** Display names that differ from Natural Earth's English name, which stays as an alias. */
-export const NAMES: Record<string, string> = {
+export const NAME_OVERRIDES: Record<string, string> = {
   BHS: 'Bahamas',
   CHN: 'China',
   CZE: 'Czechia',
@@ -45,7 +45,7 @@ export const NAMES: Record<string, string> = {
   'RU-KAM': 'Kamchatka',
 };
 
-export const ALIASES: Record<string, string[]> = {
+export const EXTRA_ALIASES: Record<string, string[]> = {
   ARE: ['UAE'],
   AUT: ['Österreich'],
   BRA: ['Brasil'],
@@ -76,7 +76,7 @@ export const ALIASES: Record<string, string[]> = {
  * Boxes that the land outline does not give: those that reach out to an offshore trench or fault
  * zone, and those that leave out a large overseas territory.
  */
-export const BOXES: Record<string, BoundingBox> = {
+export const BOX_OVERRIDES: Record<string, BoundingBox> = {
   ATA: [-180, -90, 180, -60],
   ATG: [-62.5, 16.7, -60, 18.5],
   CHL: [-77, -56.5, -66.2, -17.4],

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { MathUtils } from 'three/webgpu';
 
 import { KM_PER_DEGREE } from '@/domain/geodesy';
-import { toRadians } from '@/domain/math';
+import { lerp, toRadians } from '@/domain/math';
 import { MAX_TERRAIN_ELEVATION_M } from '@/globe/map/assetFormats';
 import type { TerrainGrid } from '@/globe/map/terrainGrid';
 
@@ -56,6 +56,6 @@ export function buildRuggednessGrid(elevation: Raster, width: number): Promise<U
       getLandElevationM(elevation, column, row + 1) - getLandElevationM(elevation, column, row - 1);
     const slope = Math.hypot(eastRiseM / Math.cos(toRadians(latitude)), southRiseM) / runM;
     const polarRatio = MathUtils.smoothstep(Math.abs(latitude), ...RUGGEDNESS_FADE_LATITUDES);
-    return MathUtils.lerp(PLAIN_RUGGEDNESS, 1, Math.tanh(slope / RUGGED_SLOPE)) * (1 - polarRatio);
+    return lerp(PLAIN_RUGGEDNESS, 1, Math.tanh(slope / RUGGED_SLOPE)) * (1 - polarRatio);
   });
 }
