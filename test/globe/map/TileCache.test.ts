@@ -26,6 +26,13 @@ function createCache() {
   return { cache, atlas, image, readImage, slotsByVisibleTile, loadTiles };
 }
 
+function failNextUpload(atlas: { uploadImage: jest.Mock }) {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  atlas.uploadImage.mockImplementationOnce(() => {
+    throw new Error('Upload failed');
+  });
+}
+
 describe('TileCache', () => {
   it('reads a tile once while it stays in the atlas', async () => {
     const { loadTiles, readImage } = createCache();
@@ -83,5 +90,34 @@ describe('TileCache', () => {
     await loadTiles([TILES[0]]);
 
     expect(slotsByVisibleTile.has(TILES[0])).toBe(true);
+  });
+
+  it('loads the remaining tiles after a failed read', async () => {
+    const { loadTiles, readImage, slotsByVisibleTile } = createCache();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    readImage.mockRejectedValueOnce(new Error('Read failed'));
+
+    await loadTiles(TILES.slice(0, 6));
+
+    expect([...slotsByVisibleTile.keys()]).toEqual(TILES.slice(1, 6));
+  });
+
+  it('frees the decoded image of a failed upload', async () => {
+    const { loadTiles, atlas, image } = createCache();
+    failNextUpload(atlas);
+
+    await loadTiles([TILES[0]]);
+
+    expect(image.close).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives no two tiles the same slot after a failed upload', async () => {
+    const { loadTiles, atlas, slotsByVisibleTile } = createCache();
+    await loadTiles(TILES.slice(0, SLOT_COUNT));
+    failNextUpload(atlas);
+
+    await loadTiles(TILES.slice(SLOT_COUNT, SLOT_COUNT + 2));
+
+    expect(new Set(slotsByVisibleTile.values()).size).toBe(SLOT_COUNT);
   });
 });

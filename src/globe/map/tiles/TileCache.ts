@@ -17,6 +17,7 @@ export class TileCache {
   private readonly entries = new Map<Tile, CacheEntry>();
   private readonly loadingTiles = new Set<Tile>();
   private readonly fadingEntries = new Map<Tile, CacheEntry>();
+  private readonly freeSlots = Array.from({ length: SLOT_COUNT }, (_, slot) => slot);
   private neededTiles: readonly Tile[] = [];
   private queuedTiles: Tile[] = [];
 
@@ -57,23 +58,29 @@ export class TileCache {
 
   private async loadTile(tile: Tile): Promise<void> {
     this.loadingTiles.add(tile);
+    let image: DecodedImage | undefined;
     try {
-      const image = await this.context.assetReader.readImage(getTilePath(tile));
+      image = await this.context.assetReader.readImage(getTilePath(tile));
       if (this.neededTiles.includes(tile)) {
         this.storeTile(tile, image);
       }
-      image.close();
     } catch (error) {
       // The coarser level stays visible, and the next change of view tries again.
       console.warn(`Map tile ${getTilePath(tile)} failed to load`, error);
     }
+    image?.close();
     this.loadingTiles.delete(tile);
     this.startQueuedLoads();
   }
 
   private storeTile(tile: Tile, image: DecodedImage): void {
-    const slot = this.entries.size < SLOT_COUNT ? this.entries.size : this.evictOldestTile();
+    if (this.freeSlots.length === 0) {
+      this.evictOldestTile();
+    }
+    // The slot stays free if the upload throws.
+    const [slot] = this.freeSlots;
     this.atlas.uploadImage(slot, image);
+    this.freeSlots.shift();
     const entry = { slot, fade: new Fade(this.context) };
     entry.fade.target = 1;
     this.entries.set(tile, entry);
@@ -81,12 +88,11 @@ export class TileCache {
     this.context.requestFrame();
   }
 
-  /** Returns the slot that it frees. */
-  private evictOldestTile(): number {
+  private evictOldestTile(): void {
     const [[tile, { slot }]] = this.entries;
     this.entries.delete(tile);
     this.fadingEntries.delete(tile);
     this.atlas.setPageEntry(tile, slot, 0);
-    return slot;
+    this.freeSlots.push(slot);
   }
 }
