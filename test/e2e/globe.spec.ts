@@ -1,9 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { USER_POSITION_COLOR } from '@/theme/dataColors';
+
 import { test } from './support/fixtures';
 import { findMarker, openGlobeWithMarker } from './support/globeMarker';
 import { installGpuProbe } from './support/gpuProbe';
-import type { Point } from './support/pixels';
+import { captureGlobePixels, filterByColor, type Point } from './support/pixels';
 import { dragFingers } from './support/touches';
 
 const IDLE_SAMPLE_MS = 2000;
@@ -55,6 +57,14 @@ test('acceptance check 2: a tap on a marker gives a haptic tick and opens its sh
     await expect(sheet).toContainText(text);
   }
   expect(await page.evaluate(() => window.preview.services.device.hapticEffects)).toEqual(['tick']);
+});
+
+test('the user dot shows through the featured marker', async ({ page, agency, agencyUrl }) => {
+  await openGlobeWithMarker({ page, agency, agencyUrl }, { location: '41,142.2' });
+
+  await expect
+    .poll(async () => filterByColor(await captureGlobePixels(page), USER_POSITION_COLOR).length)
+    .toBeGreaterThan(30);
 });
 
 test('a drag keeps the marker under the finger', async ({ page, agency, agencyUrl }) => {

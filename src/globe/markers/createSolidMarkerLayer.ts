@@ -1,4 +1,5 @@
 import { uniform } from 'three/tsl';
+import { Vector3 } from 'three/webgpu';
 
 import { runToCompletion } from '@/domain/steps';
 
@@ -9,6 +10,7 @@ import type { Terrain } from '../map/terrain';
 import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
+import { getUserDotPosition } from '../user/userDot';
 import { writeCollapseScales } from './collapseScales';
 import { packMarkers, type MarkerSet } from './markerSet';
 import { MarkerTexture } from './MarkerTexture';
@@ -31,6 +33,8 @@ export function createSolidMarkerLayer(
     permanentCount: uniform(0),
     selectionProgress: uniform(0),
     minHorizonOpacity: uniform(0),
+    userDotPosition: uniform(new Vector3(0, 1, 0)),
+    userDotOpacity: uniform(0),
   };
   const mesh = createSpriteMesh(
     createSolidMarkerShader(markerTexture.getMarkerNodes(), nodes, glyphAtlas, uniforms),
@@ -66,6 +70,12 @@ export function createSolidMarkerLayer(
       setSpriteCount(mesh, events.length);
       nodes.permanentCount.value = permanentEvents.size;
       nodes.minHorizonOpacity.value = scene.kind === 'depth' ? 1 : 0;
+
+      const userDotPosition = getUserDotPosition(content, terrain);
+      nodes.userDotOpacity.value = userDotPosition ? 1 : 0;
+      if (userDotPosition) {
+        nodes.userDotPosition.value = userDotPosition;
+      }
     },
 
     updateFrame({ timeMs }) {

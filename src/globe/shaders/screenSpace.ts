@@ -16,6 +16,15 @@ export function projectToClip(worldPosition: Node<'vec3'>): Node<'vec4'> {
   return cameraProjectionMatrix.mul(cameraViewMatrix.mul(vec4(worldPosition, 1)));
 }
 
+/** Points from the middle of the view, with +x right and +y up. */
+export function projectToPoints(
+  worldPosition: Node<'vec3'>,
+  uniforms: GlobeUniforms,
+): Node<'vec2'> {
+  const clipPosition = projectToClip(worldPosition);
+  return clipPosition.xy.div(clipPosition.w).mul(uniforms.viewportSize).div(2);
+}
+
 /** Moves `clipPosition` on screen by `offsetPoints`, with +x right and +y up. */
 export function offsetClipPosition(
   clipPosition: Node<'vec4'>,

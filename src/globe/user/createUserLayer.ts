@@ -11,6 +11,7 @@ import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { getSurfaceTangent, toWorldPosition } from '../worldSpace';
 import { createUserArc, getDistanceLabels, MAX_LABEL_LENGTH, type UserArc } from './distanceLabel';
+import { getUserDotPosition } from './userDot';
 import { ARC_DOT_SPACING_POINTS, createUserShader } from './userShader';
 
 const USER_DOT_CLEARANCE_POINTS = 8;
@@ -22,7 +23,7 @@ export function createUserLayer(
   glyphAtlas: GlyphAtlas,
 ): GlobeLayer {
   const nodes = {
-    userDirection: uniform(new Vector3()),
+    userDotPosition: uniform(new Vector3()),
     eventDirection: uniform(new Vector3()),
     arcTangent: uniform(new Vector3()),
   };
@@ -40,12 +41,14 @@ export function createUserLayer(
   return {
     object: group,
 
-    setContent({ scene, userPosition, selectedEvent, distanceLabel }) {
-      group.visible = userPosition !== null && scene.kind !== 'depth';
+    setContent(content) {
+      const { userPosition, selectedEvent, distanceLabel } = content;
+      const userDotPosition = getUserDotPosition(content, terrain);
+      group.visible = userDotPosition !== null;
       arc =
         userPosition && selectedEvent && createUserArc(selectedEvent, userPosition, distanceLabel);
-      if (userPosition) {
-        nodes.userDirection.value = toWorldPosition(userPosition);
+      if (userDotPosition) {
+        nodes.userDotPosition.value = userDotPosition;
       }
       if (arc) {
         nodes.eventDirection.value = toWorldPosition(arc.start);

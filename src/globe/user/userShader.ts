@@ -13,6 +13,7 @@ import {
   projectToClip,
 } from '../shaders/screenSpace';
 import { getSpriteCorner, getSpriteIndex, paintOver } from '../shaders/sprites';
+import { USER_DOT_RADIUS_POINTS } from './userDot';
 
 export const ARC_DOT_SPACING_POINTS = 5;
 
@@ -25,7 +26,7 @@ interface Disc {
 // Bottom disc first.
 const USER_DISCS: Disc[] = [
   { radiusPoints: 12, color: USER_POSITION_COLOR, opacity: 0.28 },
-  { radiusPoints: 6.25, color: 'white', opacity: 1 },
+  { radiusPoints: USER_DOT_RADIUS_POINTS, color: 'white', opacity: 1 },
   { radiusPoints: 4.25, color: USER_POSITION_COLOR, opacity: 1 },
 ];
 const ARC_DOT_DISCS: Disc[] = [
@@ -34,7 +35,7 @@ const ARC_DOT_DISCS: Disc[] = [
 ];
 
 interface UserNodes {
-  userDirection: Node<'vec3'>;
+  userDotPosition: Node<'vec3'>;
   eventDirection: Node<'vec3'>;
   /** The unit vector along the surface from the event towards the user. */
   arcTangent: Node<'vec3'>;
@@ -42,16 +43,16 @@ interface UserNodes {
 
 /** Sprite 0 is the user's dot. The others are the dots of the arc, starting at the event. */
 export function createUserShader(
-  { userDirection, eventDirection, arcTangent }: UserNodes,
+  { userDotPosition, eventDirection, arcTangent }: UserNodes,
   terrain: Terrain,
   uniforms: GlobeUniforms,
 ): OverlayShader {
   const spriteIndex = float(getSpriteIndex());
   const arcAngle = spriteIndex.mul(ARC_DOT_SPACING_POINTS).div(uniforms.pointsPerUnit);
   const arcDirection = eventDirection.mul(cos(arcAngle)).add(arcTangent.mul(sin(arcAngle)));
+  const arcPosition = arcDirection.mul(terrain.getRadiusNode(arcDirection));
   const isUserDot = spriteIndex.equal(0);
-  const direction = select(isUserDot, userDirection, arcDirection);
-  const position = direction.mul(terrain.getRadiusNode(direction));
+  const position = select(isUserDot, userDotPosition, arcPosition);
   const radius = select(isUserDot, USER_DISCS[0].radiusPoints, ARC_DOT_DISCS[0].radiusPoints);
   const corner = getSpriteCorner().mul(radius.add(1));
 

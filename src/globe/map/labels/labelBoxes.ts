@@ -3,6 +3,7 @@ import { Vector2, type Vector3 } from 'three/webgpu';
 import type { GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
 import { createUserArc, getDistanceLabels } from '../../user/distanceLabel';
+import { USER_DOT_RADIUS_POINTS } from '../../user/userDot';
 import { toWorldPosition } from '../../worldSpace';
 import type { Terrain } from '../terrain';
 import type { TextLabel } from '../text/createTextBatch';
@@ -12,7 +13,6 @@ import { HORIZONTAL_AXIS, type ScreenBox } from './screenBox';
 /** Room for a city's dot, and for the camera's motion between two placements. */
 const LABEL_MARGIN_POINTS = 5;
 const SOLID_MARKER_HALF_SIZE_POINTS = 17;
-const USER_DOT_HALF_SIZE_POINTS = 6;
 /** A short step along a baseline, in Earth radii. */
 const BASELINE_STEP = 0.001;
 
@@ -56,7 +56,7 @@ export function getObstacleBoxes(
       return [];
     }
     const halfSize =
-      point === userPosition ? USER_DOT_HALF_SIZE_POINTS : SOLID_MARKER_HALF_SIZE_POINTS;
+      point === userPosition ? USER_DOT_RADIUS_POINTS : SOLID_MARKER_HALF_SIZE_POINTS;
     const center = projectToScreen(position, frame);
     return { center, axis: HORIZONTAL_AXIS, halfWidth: halfSize, halfHeight: halfSize };
   });
