@@ -39,7 +39,9 @@ export const TEXT_ATTRIBUTE_SIZES = {
 /** Instance 0 draws every halo and instance 1 every fill, so no halo covers a neighboring glyph. */
 export const TEXT_INSTANCE_COUNT = 2;
 
-const HALO_OPACITY = 0.68;
+const HALO_OPACITY = 0.78;
+/** The halo keeps its full opacity this far from the outline, so pale text is legible on ice. */
+const HALO_SOLID_WIDTH_EM = 0.07;
 
 export function createTextShader(
   atlas: GlyphAtlas,
@@ -61,7 +63,9 @@ export function createTextShader(
 
   const distanceEm = atlas.getDistanceEm(attribute('atlasUv', 'vec2'));
   const fillAlpha = getCoverage(distanceEm.mul(attribute('fontSize', 'float')), uniforms);
-  const haloAlpha = smoothstep(0, GLYPH_FIELD_RANGE_EM, distanceEm).oneMinus().mul(HALO_OPACITY);
+  const haloAlpha = smoothstep(HALO_SOLID_WIDTH_EM, GLYPH_FIELD_RANGE_EM, distanceEm)
+    .oneMinus()
+    .mul(HALO_OPACITY);
   const halo = vec4(color(MAP_SHADOW_COLOR).rgb, haloAlpha);
   const fill = vec4(attribute('textColor', 'vec3'), fillAlpha);
   const paint = mix(halo, fill, varying(float(instanceIndex)));
