@@ -1,5 +1,5 @@
 import { getDistanceKm, wrapLongitude } from '@/domain/geodesy';
-import { clamp, lerp } from '@/domain/math';
+import { lerp } from '@/domain/math';
 import { SECOND_MS } from '@/domain/time';
 
 import type { CameraPose } from '../globeView.types';
@@ -90,7 +90,7 @@ export function getFlightPose(from: CameraPose, to: CameraPose, ratio: number): 
 
 export function getFlightDurationMs(from: CameraPose, to: CameraPose): number {
   const pathMs = getFlightPath(from, to).length * FLIGHT_MS_PER_PATH_UNIT;
-  return clamp(MIN_FLIGHT_MS + pathMs, MIN_FLIGHT_MS, MAX_FLIGHT_MS);
+  return Math.min(MIN_FLIGHT_MS + pathMs, MAX_FLIGHT_MS);
 }
 
 /** Continues a drag released at `point` with `velocity` in points per second; null if too slow. */

@@ -2,9 +2,9 @@ import { BufferGeometry, Group } from 'three/webgpu';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { DepthScene } from '../globeView.types';
-import { createTextBatch } from '../map/text/createTextBatch';
-import type { GlyphAtlas } from '../map/text/glyphAtlas';
-import { createOverlayMesh, disposeMesh, type OverlayMesh } from '../shaders/overlayMesh';
+import { createOverlayMesh, disposeMesh, replaceGeometry } from '../shaders/overlayMesh';
+import { createTextBatch } from '../text/createTextBatch';
+import type { GlyphAtlas } from '../text/glyphAtlas';
 import { createDotGeometry } from './dotGeometry';
 import { createDotShader } from './dotShader';
 import { createGridGeometry } from './gridGeometry';
@@ -12,11 +12,6 @@ import { createGridShader } from './gridShader';
 import { createTextLabels, getSubsurfaceTextOpacity } from './sliceText';
 
 const MAX_GLYPH_COUNT = 256;
-
-function replaceGeometry(mesh: OverlayMesh, geometry: BufferGeometry): void {
-  mesh.geometry.dispose();
-  mesh.geometry = geometry;
-}
 
 /** The hypocenters, grid and labels of a depth scene. Hidden in every other scene. */
 export function createDepthLayer({ uniforms }: LayerContext, glyphAtlas: GlyphAtlas): GlobeLayer {

@@ -1,8 +1,8 @@
 import { attribute, color, mix, varying, vec4 } from 'three/tsl';
 
-import { projectTangent, rotateLeft } from '../map/projectTangent';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
+import { projectTangent, rotateLeft } from '../shaders/projectTangent';
 import { getCoverage, offsetClipPosition, projectToClip } from '../shaders/screenSpace';
 
 const LINE_COLOR = '#BFE0FF';

@@ -1,24 +1,23 @@
 import { LEADER_HEIGHT_KM } from '@/domain/depth/depthFraming';
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import { clamp, toRadians } from '@/domain/math';
+import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
 import type { GlobeFrame } from '../globeLayer';
 import type { DepthLabels, DepthScene, SliceLabel } from '../globeView.types';
-import type { TextLabel } from '../map/text/createTextBatch';
+import type { TextLabel, TextStyle } from '../text/createTextBatch';
 import { getSlicePosition } from './slicePosition';
 
-type TextStyle = Omit<TextLabel, 'text' | 'position'>;
-
-const BOUNDARY_STYLE: TextStyle = { sizePoints: 11.5, color: '#FFFFFF' };
+const BOUNDARY_STYLE: TextStyle = { sizePoints: 11.5, color: 'white' };
 const RULER_STYLE: TextStyle = {
   sizePoints: 10.5,
-  color: '#C9DCF5',
+  color: MAP_LABEL_COLORS.boundary,
   align: 'right',
   offsetPoints: [-6, 0],
 };
 const SLAB_STYLE: TextStyle = { sizePoints: 9, color: '#A9BBD6', trackingEm: 0.17 };
 
-const BOUNDARY_LIFT_POINTS = 10;
+const BOUNDARY_OFFSET_Y_POINTS = 10;
 /** How far the boundary's label extends past its leader on the side of the nearer edge. */
 const BOUNDARY_OVERHANG_POINTS = 22;
 /** Within this fraction of the width from the middle, the boundary's label is centred. */
@@ -29,12 +28,15 @@ const RULER_FADE_POINTS = 3;
 /** Aligns the label inwards, so that a long name stays on screen. */
 function getBoundaryStyle({ slice, labels: { boundary } }: DepthScene): TextStyle {
   if (Math.abs(boundary.acrossKm) < slice.widthKm * CENTERED_LABEL_FRACTION) {
-    return { ...BOUNDARY_STYLE, offsetPoints: [0, BOUNDARY_LIFT_POINTS] };
+    return { ...BOUNDARY_STYLE, offsetPoints: [0, BOUNDARY_OFFSET_Y_POINTS] };
   }
   return {
     ...BOUNDARY_STYLE,
     align: boundary.acrossKm > 0 ? 'right' : 'left',
-    offsetPoints: [Math.sign(boundary.acrossKm) * BOUNDARY_OVERHANG_POINTS, BOUNDARY_LIFT_POINTS],
+    offsetPoints: [
+      Math.sign(boundary.acrossKm) * BOUNDARY_OVERHANG_POINTS,
+      BOUNDARY_OFFSET_Y_POINTS,
+    ],
   };
 }
 

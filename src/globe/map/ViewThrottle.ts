@@ -24,7 +24,7 @@ export class ViewThrottle {
     if (previous?.pose === frame.pose && previous.viewport === frame.viewport) {
       return false;
     }
-    if (previous && frame.isCameraMoving && this.isTooSoon(frame.timeMs - previous.timeMs)) {
+    if (previous && frame.isCameraMoving && this.isThrottled(frame.timeMs - previous.timeMs)) {
       this.skippedFrameCount += 1;
       // A finger that rests on the screen causes no further frame by itself.
       this.requestFrame();
@@ -35,7 +35,7 @@ export class ViewThrottle {
     return true;
   }
 
-  private isTooSoon(elapsedMs: number): boolean {
+  private isThrottled(elapsedMs: number): boolean {
     return elapsedMs < this.intervalMs || this.skippedFrameCount < MIN_SKIPPED_FRAME_COUNT;
   }
 }

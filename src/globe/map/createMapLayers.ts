@@ -1,11 +1,12 @@
 import type { GlobeLayer, LayerContext } from '../globeLayer';
+import { loadGlyphAtlas, type GlyphAtlas } from '../text/glyphAtlas';
 import { Cutaway } from './Cutaway';
 import { createLabelLayer } from './labels/createLabelLayer';
 import { createLineLayer } from './lines/createLineLayer';
 import { createSurfaceLayer } from './surface/createSurfaceLayer';
 import { loadTerrain, type Terrain } from './terrain';
-import { loadGlyphAtlas, type GlyphAtlas } from './text/glyphAtlas';
 
+/** Other layers share `terrain` and `glyphAtlas`. Disposing the renderer frees their textures. */
 interface MapLayers {
   layers: GlobeLayer[];
   terrain: Terrain;

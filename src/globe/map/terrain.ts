@@ -15,7 +15,6 @@ export interface Terrain {
   getRadiusNode(direction: Node<'vec3'>): Node<'float'>;
   /** Coarser than `getRadiusNode`. */
   getRadius(coordinates: Coordinates): number;
-  dispose(): void;
 }
 
 const FULL_HEIGHT_FACING_COSINE = 0.24;
@@ -38,6 +37,5 @@ export async function loadTerrain(context: LayerContext): Promise<Terrain> {
       return getDisplayedRadius(direction, heightSample.r.mul(MAX_TERRAIN_HEIGHT));
     },
     getRadius: coordinates => getTerrainRadius(grid, coordinates),
-    dispose: () => heightTexture.dispose(),
   };
 }

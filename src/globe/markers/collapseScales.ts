@@ -1,6 +1,6 @@
 import type { Steps } from '@/domain/steps';
 
-import { MAX_SCALE, MIN_SCALE } from './markerContact';
+import { MAX_COLLAPSE_SCALE, MIN_COLLAPSE_SCALE } from './markerContact';
 import {
   COLLAPSE_SCALE_OFFSET,
   FLOATS_PER_MARKER,
@@ -48,11 +48,11 @@ export function* writeCollapseScales(
     const scale = buckets.reduce((minScale, bucket) => {
       const tree = treesByBucket.get(bucket);
       return tree ? getTreeClearanceScale(data, marker, tree, minScale) : minScale;
-    }, MIN_SCALE);
+    }, MIN_COLLAPSE_SCALE);
     data[marker + COLLAPSE_SCALE_OFFSET] = scale;
 
     // A marker that is a core at every zoom collapses no other.
-    if (scale < MAX_SCALE) {
+    if (scale < MAX_COLLAPSE_SCALE) {
       buckets.forEach(bucket => {
         const tree = treesByBucket.get(bucket);
         if (tree) {

@@ -7,9 +7,9 @@ import { easeOut } from '../camera/cameraAnimations';
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
-import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
+import type { GlyphAtlas } from '../text/glyphAtlas';
 import { getUserDotPosition } from '../user/userDot';
 import { writeCollapseScales } from './collapseScales';
 import { packMarkers, type MarkerSet } from './markerSet';
@@ -59,9 +59,9 @@ export function createSolidMarkerLayer(
       const permanentEvents = new Set(
         [selectedEvent, featuredEvent].filter(event => event !== null),
       );
-      const passingEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
-      passingEvents.sort((a, b) => b.magnitude - a.magnitude);
-      const events = [...new Set([...permanentEvents, ...passingEvents])];
+      const transientEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
+      transientEvents.sort((a, b) => b.magnitude - a.magnitude);
+      const events = [...new Set([...permanentEvents, ...transientEvents])];
       markers = runToCompletion(packMarkers(events, scene.kind, terrain));
       if (scene.kind === 'playback') {
         runToCompletion(writeCollapseScales(markers, scene.ringDurationMs));

@@ -1,8 +1,8 @@
 import { COLLAPSE_SCALE_OFFSET, RADIUS_OFFSET } from './markerLayout';
 
 // The range of zoom that the camera can reach on any screen, in points per Earth radius.
-export const MIN_SCALE = 50;
-export const MAX_SCALE = 16_000;
+export const MIN_COLLAPSE_SCALE = 50;
+export const MAX_COLLAPSE_SCALE = 16_000;
 
 /** The zoom at which two markers' discs just touch. A marker is an offset into its data. */
 export function getContactScale(
@@ -16,7 +16,7 @@ export function getContactScale(
   const deltaZ = otherData[other + 2] - data[marker + 2];
   const distance = (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ) ** 0.5;
   const scale = (data[marker + RADIUS_OFFSET] + otherData[other + RADIUS_OFFSET]) / distance;
-  return scale < MAX_SCALE ? scale : MAX_SCALE;
+  return scale < MAX_COLLAPSE_SCALE ? scale : MAX_COLLAPSE_SCALE;
 }
 
 /**

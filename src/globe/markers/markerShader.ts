@@ -31,7 +31,7 @@ const MARGIN_POINTS = 1.25;
 const MIN_GLOW_MAGNITUDE = 6;
 const PLAYBACK_COLLAPSE_PROGRESS = 0.7;
 
-/** Cores shrink to this in a crowd, and once past in playback, so that the map stays visible. */
+/** Cores shrink to this in a cluster, and once past in playback, so that the map stays visible. */
 const MIN_CORE_SCALE = 0.62;
 
 // Markers shrink at the very edge of the Earth, where they would stick out into space.

@@ -1,4 +1,4 @@
-import { getClearanceScale, MAX_SCALE } from './markerContact';
+import { getClearanceScale, MAX_COLLAPSE_SCALE } from './markerContact';
 import { RADIUS_OFFSET } from './markerLayout';
 
 const MAX_LEAF_SIZE = 12;
@@ -64,8 +64,8 @@ export function getTreeClearanceScale(
   const scale = getTreeClearanceScale(data, marker, tree.children[isLower ? 0 : 1], minScale);
   const farChild = tree.children[isLower ? 1 : 0];
   const splitDistancePoints = (isLower ? -splitOffset : splitOffset) * scale;
-  const isFarChildInReach = splitDistancePoints < data[marker + RADIUS_OFFSET] + farChild.maxRadius;
-  return isFarChildInReach && scale < MAX_SCALE
+  const isFarChildInRange = splitDistancePoints < data[marker + RADIUS_OFFSET] + farChild.maxRadius;
+  return isFarChildInRange && scale < MAX_COLLAPSE_SCALE
     ? getTreeClearanceScale(data, marker, farChild, scale)
     : scale;
 }

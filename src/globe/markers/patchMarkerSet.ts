@@ -1,7 +1,12 @@
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 
-import { getClearanceScale, getContactScale, MAX_SCALE, MIN_SCALE } from './markerContact';
+import {
+  getClearanceScale,
+  getContactScale,
+  MAX_COLLAPSE_SCALE,
+  MIN_COLLAPSE_SCALE,
+} from './markerContact';
 import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER, RADIUS_OFFSET } from './markerLayout';
 import {
   allocateMarkerSet,
@@ -23,7 +28,7 @@ interface Change {
   maxScale: number;
 }
 
-/** An absent marker counts as having `MAX_SCALE`: neither is a disc at any zoom. */
+/** An absent marker counts as having `MAX_COLLAPSE_SCALE`: neither is a disc at any zoom. */
 function createChange(data: Float32Array, marker: number, otherScale: number): Change {
   const scale = data[marker + COLLAPSE_SCALE_OFFSET];
   const y = data[marker + 1];
@@ -39,9 +44,10 @@ function createChange(data: Float32Array, marker: number, otherScale: number): C
 function isAffected(data: Float32Array, marker: number, changes: readonly Change[]): boolean {
   const collapseScale = data[marker + COLLAPSE_SCALE_OFFSET];
   // The first change is the strongest, so no marker here is larger.
-  const reach = (2 * changes[0].data[changes[0].marker + RADIUS_OFFSET]) / collapseScale;
-  const minY = data[marker + 1] - reach;
-  const maxY = data[marker + 1] + reach;
+  const maxContactDistance =
+    (2 * changes[0].data[changes[0].marker + RADIUS_OFFSET]) / collapseScale;
+  const minY = data[marker + 1] - maxContactDistance;
+  const maxY = data[marker + 1] + maxContactDistance;
   for (let index = 0; index < changes.length; index++) {
     const change = changes[index];
     if (change.y >= minY && change.y <= maxY) {
@@ -83,7 +89,9 @@ export function* patchMarkerSet(
       return null;
     }
     for (; previousIndex < matchIndex; previousIndex++) {
-      changes.push(createChange(previous.data, previousIndex * FLOATS_PER_MARKER, MAX_SCALE));
+      changes.push(
+        createChange(previous.data, previousIndex * FLOATS_PER_MARKER, MAX_COLLAPSE_SCALE),
+      );
     }
 
     if (isAdded) {
@@ -96,12 +104,12 @@ export function* patchMarkerSet(
     previousIndex = isAdded ? previousIndex : matchIndex + 1;
 
     if (isAdded || (changes.length > 0 && isAffected(data, marker, changes))) {
-      const previousScale = isAdded ? MAX_SCALE : data[marker + COLLAPSE_SCALE_OFFSET];
+      const previousScale = isAdded ? MAX_COLLAPSE_SCALE : data[marker + COLLAPSE_SCALE_OFFSET];
       data[marker + COLLAPSE_SCALE_OFFSET] = getClearanceScale(
         data,
         marker,
         strongerMarkers,
-        MIN_SCALE,
+        MIN_COLLAPSE_SCALE,
       );
       changes.push(createChange(data, marker, previousScale));
       yield;

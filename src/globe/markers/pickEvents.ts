@@ -14,7 +14,7 @@ import {
 import type { MarkerSet } from './markerSet';
 import { CORE_RADIUS_RATIO, RING_DURATION_BASE_RADIUS } from './markerStyle';
 
-const FINGER_RADIUS_POINTS = 24;
+const HIT_RADIUS_POINTS = 24;
 const SOLID_MARKER_HIT_RADIUS_POINTS = 14;
 export const MAX_PICKED_EVENT_COUNT = 12;
 
@@ -120,7 +120,5 @@ export function pickEvents(
   const solidEvents = solidMarkers
     ? findEventsWithin(SOLID_MARKER_HIT_RADIUS_POINTS, solidMarkers, request)
     : [];
-  return [
-    ...new Set([...solidEvents, ...findEventsWithin(FINGER_RADIUS_POINTS, markers, request)]),
-  ];
+  return [...new Set([...solidEvents, ...findEventsWithin(HIT_RADIUS_POINTS, markers, request)])];
 }

@@ -37,7 +37,7 @@ const RINGS = [
   { radiusRatio: 0.77, opacity: 0.55, widthPoints: 1.1 },
   { radiusRatio: 0.54, opacity: 0.3, widthPoints: 1 },
 ];
-const WASH_OPACITY = 0.12;
+const FILL_OPACITY = 0.12;
 const FADE_START_PROGRESS = 0.55;
 
 interface PulseNodes {
@@ -96,12 +96,16 @@ export function createRingShader(
   const distance = surfacePosition.distance(epicenter);
   const distancePerPoint = vec2(distance.dFdx(), distance.dFdy()).length().mul(uniforms.pixelRatio);
 
-  const wash = distance.div(outerRadius).pow4().mul(step(distance, outerRadius)).mul(WASH_OPACITY);
+  const fillOpacity = distance
+    .div(outerRadius)
+    .pow4()
+    .mul(step(distance, outerRadius))
+    .mul(FILL_OPACITY);
   const ringsOpacity = RINGS.reduce((total: Node<'float'>, ring) => {
     const offsetPoints = distance.sub(outerRadius.mul(ring.radiusRatio)).div(distancePerPoint);
     const coverage = getCoverage(offsetPoints.abs().sub(ring.widthPoints / 2), uniforms);
     return total.max(coverage.mul(ring.opacity));
-  }, wash);
+  }, fillOpacity);
 
   return {
     vertexNode: projectToClip(corner),

@@ -13,7 +13,6 @@ import type { Node } from 'three/webgpu';
 
 import { MAP_SHADOW_COLOR, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 
-import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import {
@@ -24,8 +23,9 @@ import {
   projectToPoints,
 } from '../shaders/screenSpace';
 import { getSpriteCorner, paintOver } from '../shaders/sprites';
+import type { GlyphAtlas } from '../text/glyphAtlas';
 import { USER_DOT_RADIUS_POINTS } from '../user/userDot';
-import { getFiguresDistanceEm } from './figuresShader';
+import { getMagnitudeTextDistanceEm } from './magnitudeTextShader';
 import {
   getArrivalScale,
   getClearanceRatio,
@@ -35,7 +35,7 @@ import {
 } from './markerEffects';
 import type { MarkerNodes } from './MarkerTexture';
 
-/** The smallest disc that holds legible figures. */
+/** The smallest disc that holds legible digits. */
 const MIN_RADIUS_POINTS = 11.5;
 const OUTLINE_WIDTH_POINTS = 0.9;
 const OUTLINE_OPACITY = 0.75;
@@ -46,7 +46,7 @@ const SELECTION_RING_TRAVEL_POINTS = 10;
 const PLAYBACK_FADE_PROGRESS = { start: 0.8, end: 0.95 };
 
 const FONT_SIZE_RATIO = 0.88;
-/** Thickens the atlas's semibold figures to bold. */
+/** Thickens the atlas's semibold digits to bold. */
 const EMBOLDEN_EM = 0.014;
 const TEXT_HALF_SIZE_EM = vec2(0.72, 0.37);
 /** The text fades out as the user's dot overlaps it by this much. */
@@ -89,14 +89,14 @@ export function createSolidMarkerShader(
   const isPermanent = float(marker.index).lessThan(permanentCount);
   const { start, end } = PLAYBACK_FADE_PROGRESS;
   const expansion = getExpansion(getClearanceRatio(marker, uniforms));
-  const presence = select(
+  const visibility = select(
     isPermanent,
     1,
     smoothstep(start, end, marker.playbackProgress).oneMinus().mul(expansion),
   );
-  const scale = select(isPermanent, 1, getArrivalScale(marker)).mul(mix(0.5, 1, presence));
+  const scale = select(isPermanent, 1, getArrivalScale(marker)).mul(mix(0.5, 1, visibility));
   const discRadius = marker.radius.max(MIN_RADIUS_POINTS).mul(scale);
-  const opacity = getHorizonOpacity(marker.position).max(minHorizonOpacity).mul(presence);
+  const opacity = getHorizonOpacity(marker.position).max(minHorizonOpacity).mul(visibility);
   const corner = getSpriteCorner().mul(discRadius.mul(GLOW_RADIUS_RATIO)).mul(opacity.sign());
 
   const markerColor = varying(marker.color);
@@ -115,7 +115,11 @@ export function createSolidMarkerShader(
   const outlineWidth = mix(OUTLINE_WIDTH_POINTS, SELECTION_RING_OFFSET_POINTS, selection);
   const outlineOpacity = getCoverage(edgeDistance.sub(outlineWidth), uniforms).mul(OUTLINE_OPACITY);
   const fontSize = radius.mul(FONT_SIZE_RATIO);
-  const figuresDistance = getFiguresDistanceEm(marker.magnitude, offset.div(fontSize), atlas)
+  const magnitudeTextDistance = getMagnitudeTextDistanceEm(
+    marker.magnitude,
+    offset.div(fontSize),
+    atlas,
+  )
     .sub(EMBOLDEN_EM)
     .mul(fontSize);
 
@@ -130,12 +134,16 @@ export function createSolidMarkerShader(
   const glow = getGlow(markerColor, offset.length(), radius);
   const outline = paintOver(glow, color(MAP_SHADOW_COLOR).rgb, outlineOpacity);
   const disc = paintOver(outline, markerColor, getCoverage(edgeDistance, uniforms));
-  const figures = paintOver(
+  const magnitudeText = paintOver(
     disc,
     color(ON_MAGNITUDE_COLOR).rgb,
-    getCoverage(figuresDistance, uniforms).mul(textOpacity),
+    getCoverage(magnitudeTextDistance, uniforms).mul(textOpacity),
   );
-  const ring = paintOver(figures, vec3(1), getCoverage(ringDistance, uniforms).mul(selection));
+  const ring = paintOver(
+    magnitudeText,
+    vec3(1),
+    getCoverage(ringDistance, uniforms).mul(selection),
+  );
 
   return {
     vertexNode: offsetClipPosition(projectToClip(marker.position), corner, uniforms),

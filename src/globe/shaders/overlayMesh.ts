@@ -31,6 +31,11 @@ export function createOverlayMesh(
   return mesh;
 }
 
+export function replaceGeometry(mesh: OverlayMesh, geometry: BufferGeometry): void {
+  mesh.geometry.dispose();
+  mesh.geometry = geometry;
+}
+
 export function disposeMesh(mesh: OverlayMesh): void {
   mesh.geometry.dispose();
   mesh.material.dispose();

@@ -5,10 +5,10 @@ import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { Terrain } from '../map/terrain';
-import { createTextBatch } from '../map/text/createTextBatch';
-import type { GlyphAtlas } from '../map/text/glyphAtlas';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
+import { createTextBatch } from '../text/createTextBatch';
+import type { GlyphAtlas } from '../text/glyphAtlas';
 import { getSurfaceTangent, toWorldPosition } from '../worldSpace';
 import { createUserArc, getDistanceLabels, MAX_LABEL_LENGTH, type UserArc } from './distanceLabel';
 import { getUserDotPosition } from './userDot';

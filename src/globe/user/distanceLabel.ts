@@ -12,8 +12,8 @@ import { toRadians } from '@/domain/math';
 import { getUnobscuredSize } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import type { Terrain } from '../map/terrain';
-import type { TextLabel } from '../map/text/createTextBatch';
-import { layoutText } from '../map/text/layoutText';
+import type { TextLabel } from '../text/createTextBatch';
+import { layoutText } from '../text/layoutText';
 import { toWorldPosition } from '../worldSpace';
 
 export const MAX_LABEL_LENGTH = 32;

@@ -8,7 +8,7 @@ import { isOverlapping } from '@/globe/map/labels/screenBox';
 
 import { createFrame, JAPAN_POSE } from './mapFixtures';
 
-const frameArbitrary = fc
+const arbitraryFrame = fc
   .record({
     target: fc.record({
       latitude: fc.integer({ min: -85, max: 85 }),
@@ -58,7 +58,7 @@ describe('placeLabels', () => {
 
   it('never overlaps two labels', () => {
     fc.assert(
-      fc.property(frameArbitrary, frame => {
+      fc.property(arbitraryFrame, frame => {
         const boxes = placeAllKinds(frame).map(label => getLabelBox(label, frame));
 
         expect(
@@ -71,7 +71,7 @@ describe('placeLabels', () => {
 
   it('never places a label past the horizon', () => {
     fc.assert(
-      fc.property(frameArbitrary, frame => {
+      fc.property(arbitraryFrame, frame => {
         const hiddenLabels = placeAllKinds(frame).filter(
           label => label.position.dot(frame.camera.position) < 1,
         );

@@ -7,7 +7,7 @@ import { runToCompletion } from '@/domain/steps';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { GlobeScene } from '@/globe/globeView.types';
 import { buildMarkerSet, type BuiltScene } from '@/globe/markers/buildMarkerSet';
-import { MAX_SCALE, MIN_SCALE } from '@/globe/markers/markerContact';
+import { MAX_COLLAPSE_SCALE, MIN_COLLAPSE_SCALE } from '@/globe/markers/markerContact';
 import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER } from '@/globe/markers/markerLayout';
 import type { MarkerSet } from '@/globe/markers/markerSet';
 
@@ -52,7 +52,7 @@ it('builds a scene with no events', () => {
 });
 
 it('never draws two full discs that overlap', () => {
-  const arbitraryScale = fc.integer({ min: MIN_SCALE, max: 4000 });
+  const arbitraryScale = fc.integer({ min: MIN_COLLAPSE_SCALE, max: 4000 });
   const property = fc.property(arbitraryEvents, arbitraryScale, (events, scale) => {
     const markers = buildMarkers(createLiveScene(events));
 
@@ -74,7 +74,7 @@ it('expands the weaker of two markers at the zoom where they touch', () => {
     buildMarkers(createLiveScene([weaker, stronger])),
   );
 
-  expect(strongerScale).toBe(MIN_SCALE);
+  expect(strongerScale).toBe(MIN_COLLAPSE_SCALE);
   expect(getGap(weaker, stronger, weakerScale)).toBeCloseTo(0);
 });
 
@@ -83,12 +83,12 @@ it('keeps one disc among many events at one position', () => {
 
   const scales = getCollapseScales(buildMarkers(createLiveScene(events)));
 
-  expect(scales.filter(scale => scale < MAX_SCALE)).toHaveLength(1);
+  expect(scales.filter(scale => scale < MAX_COLLAPSE_SCALE)).toHaveLength(1);
 });
 
 it.each([
-  ['a minute', MINUTE_MS, MAX_SCALE],
-  ['a day', DAY_MS, MIN_SCALE],
+  ['a minute', MINUTE_MS, MAX_COLLAPSE_SCALE],
+  ['a day', DAY_MS, MIN_COLLAPSE_SCALE],
 ])(
   'in playback, gives an aftershock %s later the collapse scale of its own time',
   (_, delayMs, expectedScale) => {

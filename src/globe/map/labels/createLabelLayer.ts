@@ -6,10 +6,10 @@ import {
 } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
 import { disposeMesh } from '../../shaders/overlayMesh';
+import { createTextBatch, type TextLabel } from '../../text/createTextBatch';
+import type { GlyphAtlas } from '../../text/glyphAtlas';
 import { Fade } from '../Fade';
 import type { Terrain } from '../terrain';
-import { createTextBatch, type TextLabel } from '../text/createTextBatch';
-import type { GlyphAtlas } from '../text/glyphAtlas';
 import { ViewThrottle } from '../ViewThrottle';
 import { getObstacleBoxes } from './labelBoxes';
 import { CITY_DOT, LABEL_STYLES, type LabelStyle } from './labelStyles';

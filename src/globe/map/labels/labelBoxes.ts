@@ -2,12 +2,12 @@ import { Vector2, type Vector3 } from 'three/webgpu';
 
 import type { GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
+import type { TextLabel } from '../../text/createTextBatch';
+import { layoutText, type TextLayout } from '../../text/layoutText';
 import { createUserArc, getDistanceLabels } from '../../user/distanceLabel';
 import { USER_DOT_RADIUS_POINTS } from '../../user/userDot';
 import { toWorldPosition } from '../../worldSpace';
 import type { Terrain } from '../terrain';
-import type { TextLabel } from '../text/createTextBatch';
-import { layoutText, type TextLayout } from '../text/layoutText';
 import { HORIZONTAL_AXIS, type ScreenBox } from './screenBox';
 
 /** Room for a city's dot, and for the camera's motion between two placements. */

@@ -1,9 +1,7 @@
 import type { LabelKind } from '@/data/mapLabels';
 import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
-import type { TextLabel } from '../text/createTextBatch';
-
-type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
+import type { TextStyle } from '../../text/createTextBatch';
 
 export interface LabelStyle {
   kind: LabelKind;

@@ -3,7 +3,7 @@ import { Vector3 } from 'three/webgpu';
 import { loadLabelAnchors, type LabelKind } from '@/data/mapLabels';
 
 import type { GlobeFrame } from '../../globeLayer';
-import type { TextLabel } from '../text/createTextBatch';
+import type { TextLabel } from '../../text/createTextBatch';
 import { findVisibleAnchors } from './findVisibleAnchors';
 import { getLabelBox } from './labelBoxes';
 import type { LabelStyle } from './labelStyles';

@@ -28,9 +28,10 @@ function isSeparatedAlong(first: ScreenBox, second: ScreenBox, x: number, y: num
 
 /** The separating axis test. */
 export function isOverlapping(first: ScreenBox, second: ScreenBox): boolean {
-  const maxReach = first.halfWidth + first.halfHeight + second.halfWidth + second.halfHeight;
+  const maxCenterDistance =
+    first.halfWidth + first.halfHeight + second.halfWidth + second.halfHeight;
   return !(
-    first.center.distanceToSquared(second.center) > maxReach * maxReach ||
+    first.center.distanceToSquared(second.center) > maxCenterDistance * maxCenterDistance ||
     isSeparatedAlong(first, second, -first.axis.y, first.axis.x) ||
     isSeparatedAlong(first, second, first.axis.x, first.axis.y) ||
     isSeparatedAlong(first, second, -second.axis.y, second.axis.x) ||

@@ -9,7 +9,12 @@ import {
 import type { BoundingBox } from '@/domain/boundingBox';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../../globeLayer';
-import { createOverlayMesh, disposeMesh, type OverlayMesh } from '../../shaders/overlayMesh';
+import {
+  createOverlayMesh,
+  disposeMesh,
+  replaceGeometry,
+  type OverlayMesh,
+} from '../../shaders/overlayMesh';
 import { ASSET_PATHS } from '../assetFormats';
 import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
@@ -65,8 +70,7 @@ export async function createLineLayer(
       outline.visible = outlinedBox !== null;
       if (outlinedBox && outlinedBox !== drawnBox) {
         drawnBox = outlinedBox;
-        outline.geometry.dispose();
-        outline.geometry = createOutlineGeometry(outlinedBox, terrain);
+        replaceGeometry(outline, createOutlineGeometry(outlinedBox, terrain));
       }
     },
 

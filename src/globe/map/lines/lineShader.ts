@@ -3,9 +3,9 @@ import type { Node } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
 import type { OverlayShader } from '../../shaders/overlayMesh';
+import { projectTangent, rotateLeft } from '../../shaders/projectTangent';
 import { getFacingCosine, offsetClipPosition, projectToClip } from '../../shaders/screenSpace';
 import type { Cutaway } from '../Cutaway';
-import { projectTangent, rotateLeft } from '../projectTangent';
 import { getDisplayedRadius } from '../terrain';
 import { LINE_STYLES, type LineStyle } from './lineStyles';
 import { INT16_SCALE, LINE_KINDS, LINE_LENGTH_SCALE } from './lineVertices';

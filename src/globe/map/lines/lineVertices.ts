@@ -42,15 +42,15 @@ export function densifyLine(positions: readonly Position[], maxSegmentKm: number
   const points = corners.slice(0, 1);
   corners.slice(1).forEach((end, index) => {
     const start = corners[index];
-    const interpolate = (ratio: number): Coordinates => ({
+    const interpolatePoint = (ratio: number): Coordinates => ({
       longitude: lerp(start.longitude, end.longitude, ratio),
       latitude: lerp(start.latitude, end.latitude, ratio),
     });
     // Measured through the midpoint, since a segment may span more than half of a parallel.
-    const lengthKm = 2 * getDistanceKm(start, interpolate(0.5));
+    const lengthKm = 2 * getDistanceKm(start, interpolatePoint(0.5));
     const stepCount = Math.ceil(lengthKm / maxSegmentKm);
     for (let step = 1; step <= stepCount; step++) {
-      points.push(interpolate(step / stepCount));
+      points.push(interpolatePoint(step / stepCount));
     }
   });
   return points;

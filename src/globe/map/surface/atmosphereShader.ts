@@ -28,14 +28,14 @@ const HALO_BANDS = [
   { color: '#8CCCFF', opacity: 0.5, falloff: 0.0018 },
   { color: '#2461FF', opacity: 0.34, falloff: 0.0095 },
 ];
-const UNLIT_AIR_BRIGHTNESS = 0.5;
+const UNLIT_ATMOSPHERE_BRIGHTNESS = 0.5;
 
 function getLightCosine(ray: ViewRay): Node<'float'> {
   return ray.surfaceNormal.dot(varying(cameraWorldMatrix.mul(LIGHT_DIRECTION).xyz));
 }
 
-function getAirBrightness(ray: ViewRay): Node<'float'> {
-  return mix(UNLIT_AIR_BRIGHTNESS, 1, getLightCosine(ray).add(0.5).saturate());
+function getAtmosphereBrightness(ray: ViewRay): Node<'float'> {
+  return mix(UNLIT_ATMOSPHERE_BRIGHTNESS, 1, getLightCosine(ray).add(0.5).saturate());
 }
 
 /** Lights `albedo` and covers it with haze, which thickens towards the limb. */
@@ -50,7 +50,11 @@ export function applyAtmosphere(
   const light = mix(farLight, closeLight, closeRatio);
   const hazeExponent = mix(HAZE.farExponent, HAZE.closeExponent, closeRatio);
   const hazeOpacity = ray.facingCosine.oneMinus().saturate().pow(hazeExponent).mul(HAZE.opacity);
-  return mix(albedo.mul(light), color(HAZE.color).rgb.mul(getAirBrightness(ray)), hazeOpacity);
+  return mix(
+    albedo.mul(light),
+    color(HAZE.color).rgb.mul(getAtmosphereBrightness(ray)),
+    hazeOpacity,
+  );
 }
 
 /** The glow of the air outside the limb. */
@@ -60,5 +64,5 @@ export function getHaloColor(ray: ViewRay): Node<'vec3'> {
   const [innerBand, outerBand] = HALO_BANDS.map(band =>
     color(band.color).rgb.mul(limbAngle.div(-band.falloff).exp().mul(band.opacity)),
   );
-  return innerBand.add(outerBand).mul(getAirBrightness(ray));
+  return innerBand.add(outerBand).mul(getAtmosphereBrightness(ray));
 }

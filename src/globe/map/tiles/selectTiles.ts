@@ -66,7 +66,7 @@ export function selectTiles(
   const focalPixels = getFocalLength(viewport) * Math.min(pixelRatio, MAX_IMAGERY_PIXEL_RATIO);
   const cameraRadius = camera.position.length();
 
-  function addsDetail({ bounds, texelsPerUnit }: TileNode): boolean {
+  function isTileNeeded({ bounds, texelsPerUnit }: TileNode): boolean {
     const centerAngle = Math.acos(clamp(bounds.center.dot(camera.position) / cameraRadius, -1, 1));
     const nearestCosine = Math.cos(Math.max(0, centerAngle - bounds.radius));
     const distance = Math.sqrt(cameraRadius ** 2 + 1 - 2 * cameraRadius * nearestCosine);
@@ -76,7 +76,7 @@ export function selectTiles(
   }
 
   function collectNodes(nodes: readonly TileNode[]): TileNode[] {
-    return nodes.filter(addsDetail).flatMap(node => {
+    return nodes.filter(isTileNeeded).flatMap(node => {
       node.children ??= node.level < FINEST_LEVEL ? createChildNodes(node) : [];
       return [node, ...collectNodes(node.children)];
     });

@@ -1,4 +1,4 @@
-import { getGlyph, layoutText } from '@/globe/map/text/layoutText';
+import { getGlyph, layoutText } from '@/globe/text/layoutText';
 
 describe('layoutText', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { cameraProjectionMatrix, cameraViewMatrix, vec2, vec4 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
-import type { GlobeUniforms } from '../shaders/globeUniforms';
+import type { GlobeUniforms } from './globeUniforms';
 
 /** Screen points, with +y up, that `clipPosition` moves per unit of travel along `tangent`. */
 export function projectTangent(

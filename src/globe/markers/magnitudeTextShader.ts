@@ -3,9 +3,9 @@ import type { Node } from 'three/webgpu';
 
 import { loadGlyphMetrics, type Glyph, type Rectangle } from '@/data/glyphMetrics';
 
-import type { GlyphAtlas } from '../map/text/glyphAtlas';
-import { getGlyph } from '../map/text/layoutText';
 import { selectByIndex } from '../shaders/selectByIndex';
+import type { GlyphAtlas } from '../text/glyphAtlas';
+import { getGlyph } from '../text/layoutText';
 
 const DIGITS = [...'0123456789'];
 const MAX_TENTHS = 99;
@@ -37,7 +37,7 @@ function getDigitNodes(digit: Node<'float'>): GlyphNodes {
 }
 
 /** Distance in ems from `positionEm` to the outline of `magnitude`, centred, to one decimal. */
-export function getFiguresDistanceEm(
+export function getMagnitudeTextDistanceEm(
   magnitude: Node<'float'>,
   positionEm: Node<'vec2'>,
   atlas: GlyphAtlas,

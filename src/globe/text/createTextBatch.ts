@@ -7,8 +7,8 @@ import {
   type Vector3,
 } from 'three/webgpu';
 
-import type { GlobeUniforms } from '../../shaders/globeUniforms';
-import { createOverlayMesh, type OverlayMesh } from '../../shaders/overlayMesh';
+import type { GlobeUniforms } from '../shaders/globeUniforms';
+import { createOverlayMesh, type OverlayMesh } from '../shaders/overlayMesh';
 import type { GlyphAtlas } from './glyphAtlas';
 import { layoutText, type TextAlignment } from './layoutText';
 import { createTextShader, TEXT_ATTRIBUTE_SIZES, TEXT_INSTANCE_COUNT } from './textShader';
@@ -27,6 +27,8 @@ export interface TextLabel {
   /** A world-space unit vector that the baseline follows. Without it, the text is horizontal. */
   direction?: Vector3;
 }
+
+export type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
 
 interface TextBatchOptions {
   glyphAtlas: GlyphAtlas;

@@ -13,16 +13,16 @@ import {
 
 import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
 
-import type { GlobeUniforms } from '../../shaders/globeUniforms';
-import type { OverlayShader } from '../../shaders/overlayMesh';
+import { GLYPH_FIELD_RANGE_EM } from '../map/assetFormats';
+import type { GlobeUniforms } from '../shaders/globeUniforms';
+import type { OverlayShader } from '../shaders/overlayMesh';
+import { projectTangent, rotateLeft } from '../shaders/projectTangent';
 import {
   getCoverage,
   getHorizonOpacity,
   offsetClipPosition,
   projectToClip,
-} from '../../shaders/screenSpace';
-import { GLYPH_FIELD_RANGE_EM } from '../assetFormats';
-import { projectTangent, rotateLeft } from '../projectTangent';
+} from '../shaders/screenSpace';
 import type { GlyphAtlas } from './glyphAtlas';
 
 /** Item sizes of the vertex attributes, in their interleaved order. */
