@@ -51,7 +51,7 @@ export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
           <MagnitudeBadge magnitude={magnitude} />
           <View style={styles.texts}>
             <AppText variant="row">{formatValue(magnitude)}</AppText>
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color="secondaryText" isCompact>
               {effects[getMagnitudeClassIndex(magnitude)]}
             </AppText>
           </View>
