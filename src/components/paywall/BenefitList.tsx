@@ -36,7 +36,13 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { maxWidth: '100%', alignSelf: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  list: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flexShrink: 1 },
 });

@@ -10,6 +10,8 @@ import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { GLOBE_THEME, SPACE_COLOR } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
+import { GradientScrim } from './GradientScrim';
+
 interface PaywallLayoutProps {
   /** Stays in view below `children`, or beside them in landscape. */
   panel: ReactNode;
@@ -50,9 +52,12 @@ export function PaywallLayout({
           },
         ]}
       >
-        <ScrollView bounces={false} style={styles.fill} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <View style={styles.fill}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <GradientScrim color={theme.colors.background} style={styles.scrim} />
+        </View>
         <ScrollView
           bounces={false}
           style={isLandscape ? styles.sidePanel : styles.bottomPanel}
@@ -77,16 +82,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   content: { flexGrow: 1 },
+  scrim: { height: spacing.xl },
   // Scrolls only with large text.
   bottomPanel: { flexGrow: 0, maxHeight: '72%' },
-  sidePanel: { flex: 1, marginTop: spacing.sm + sizes.touchTarget },
+  sidePanel: { flex: 1, marginTop: spacing.lg + sizes.touchTarget },
   panelContent: {
     width: '100%',
     maxWidth: sizes.maxPanelWidth,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
 });
