@@ -19,7 +19,8 @@ export function WebGpuSurface({ onReady, onUnsupported }: SurfaceProps): ReactEl
   const canvasRef = useRef<CanvasRef>(null);
 
   useEffect(() => {
-    requestDevice()
+    const deviceRequest = requestDevice();
+    deviceRequest
       .then(device => {
         const context = canvasRef.current?.getContext('webgpu');
         if (context) {
@@ -30,6 +31,10 @@ export function WebGpuSurface({ onReady, onUnsupported }: SurfaceProps): ReactEl
         }
       })
       .catch(onUnsupported);
+    return () => {
+      // three destroys only a device that it requested itself. A rejection is reported above.
+      deviceRequest.then(device => device.destroy()).catch(() => {});
+    };
   }, [onReady, onUnsupported]);
 
   return <Canvas ref={canvasRef} android={ANDROID_OPTIONS} style={styles.canvas} />;
