@@ -19,7 +19,7 @@ function getAgencyId(reportId: string): string {
   return reportId.replace(/^(us|eu):/, '');
 }
 
-export function createUsgsFeature(record: AgencyRecord): object {
+function createUsgsFeature(record: AgencyRecord): object {
   const id = getAgencyId(record.id);
   const network = id.slice(0, 2);
   return {
@@ -62,7 +62,7 @@ function formatEmscTimestamp(timeUtc: number): string {
   return new Date(timeUtc).toISOString().replace(/0{1,2}Z$/, 'Z');
 }
 
-export function createEmscFeature(record: AgencyRecord): object {
+function createEmscFeature(record: AgencyRecord): object {
   const id = getAgencyId(record.id);
   const elevationKm = record.depthKm === null ? null : -record.depthKm;
   return {

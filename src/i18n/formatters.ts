@@ -5,7 +5,7 @@ import { i18n } from './i18n';
 import { formatNumber } from './textFormat';
 import { formatZonedTime, type TimePattern } from './timeFormat';
 
-export interface PlaceParts {
+interface PlaceParts {
   /** "28 mi SE of", or null when the place has no offset. */
   offset: string | null;
   name: string;

@@ -69,9 +69,9 @@ export function createCatalogStore({
       onSync: result => syncListeners.forEach(listener => listener(result)),
     });
 
-    function refreshCatalog(options: { isManual: boolean }): Promise<void> {
+    function refreshCatalog(): Promise<void> {
       lastRefreshAtMs = services.clock.getNowMs();
-      return catalogSync.refresh(options);
+      return catalogSync.refresh();
     }
 
     function loadCachedDays(): Promise<void> {
@@ -82,7 +82,7 @@ export function createCatalogStore({
       let timer: ReturnType<typeof setTimeout> | undefined;
 
       function pollAgencies(): void {
-        refreshCatalog({ isManual: false });
+        refreshCatalog();
         schedulePoll();
       }
 
@@ -119,7 +119,7 @@ export function createCatalogStore({
     return {
       ...catalogSync.getSnapshot(),
       getNowMs: () => catalogSync.getNowMs(),
-      refresh: () => refreshCatalog({ isManual: true }),
+      refresh: refreshCatalog,
       refreshRecent: () => catalogSync.refreshInBackground(),
       startPolling,
       loadCachedDays,

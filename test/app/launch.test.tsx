@@ -84,7 +84,7 @@ it('treats EMSC’s 204 and USGS’s empty list as a success', async () => {
   expect(screen.getByText('No earthquakes match your filters')).toBeVisible();
 });
 
-it('refreshes by hand from the status pill', async () => {
+it('refreshes manually from the status pill', async () => {
   const { services, waitForCatalog } = await renderApp();
   services.agency.publishReports([createReport()]);
 

@@ -8,6 +8,8 @@ import { MemoryStorage } from '../fakes/MemoryStorage';
 import { launchCatalog, runPoll, refreshUntilIdle } from './catalogDriver';
 import { createReport, NOW_UTC } from './factories';
 
+export const RELOAD_INTERVAL_MS = 30 * MINUTE_MS;
+
 /** A catalog store with its agencies, storage and clock. */
 export class CatalogFixture {
   /** The true time. The device's time is ahead of it by `deviceClockErrorMs`. */
@@ -42,6 +44,12 @@ export class CatalogFixture {
 
   refreshManually() {
     return refreshUntilIdle(this.store);
+  }
+
+  /** Refreshes when both agencies' last 24 hours are due to be reloaded in full. */
+  reloadRecent() {
+    this.clock.advanceBy(RELOAD_INTERVAL_MS);
+    return this.refreshManually();
   }
 
   pollAfter(durationMs = MINUTE_MS) {

@@ -77,11 +77,11 @@ export class CatalogSync {
   }
 
   /** Joins an agency's running refresh. Older days continue to load after this resolves. */
-  async refresh({ isManual }: { isManual: boolean }): Promise<void> {
+  async refresh(): Promise<void> {
     const { syncedEvents } = this;
     for (const source of SOURCES) {
       if (!this.runningRefreshes.has(source)) {
-        this.runningRefreshes.set(source, this.refreshAgency(source, isManual));
+        this.runningRefreshes.set(source, this.refreshAgency(source));
       }
     }
     this.publishSnapshot();
@@ -115,11 +115,11 @@ export class CatalogSync {
     yield* this.publishEvents({ isResponseApplied: false });
   }
 
-  private refreshAgency(source: Source, isManual: boolean): Promise<void> {
+  private refreshAgency(source: Source): Promise<void> {
     const agencySync = this.agencySyncs[source];
     const load = async (context: RequestContext): Promise<void> => {
       const cursorUtc = agencySync.getUsableCursorUtc();
-      if (isManual || cursorUtc === null || agencySync.isRecentReloadDue()) {
+      if (cursorUtc === null || agencySync.isRecentReloadDue()) {
         await agencySync.reloadRecent(context);
       }
       await context.runSteps(this.loadCachedDays());

@@ -40,6 +40,7 @@ describe('an open sheet', () => {
     await refreshCatalog();
 
     services.agency.withdrawReport(report.id);
+    services.clock.advanceBy(15 * MINUTE_MS);
     await refreshCatalog();
 
     await expectHeading(/USGS$/);

@@ -56,7 +56,7 @@ describe.each([
     await catalog.refreshManually();
     catalog.agency.setFault(source, fault);
 
-    await catalog.refreshManually();
+    await catalog.reloadRecent();
 
     expect(catalog.state.fetchStates[source].lastError).toContain(expectedError);
     expect(getStatus()).toMatchObject({ kind: 'partial', failedSource: source });

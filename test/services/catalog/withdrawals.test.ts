@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { formatResponseBody } from '../../../dev/agency/agencyFeatures';
-import { createLoadedCatalog } from '../../support/catalogFixture';
+import { createLoadedCatalog, RELOAD_INTERVAL_MS } from '../../support/catalogFixture';
 import { createReport, NOW_UTC } from '../../support/factories';
 
 it('removes a report that USGS marks as deleted, at the next poll', async () => {
@@ -60,7 +60,7 @@ it.each([
   const catalog = await createLoadedCatalog([report, partner]);
   catalog.agency.withdrawReport(report.id);
 
-  await catalog.refreshManually();
+  await catalog.reloadRecent();
 
   expect(catalog.withdrawals).toMatchObject([
     { report: { id: report.id }, partner: { id: partner.id } },
@@ -72,7 +72,7 @@ it('replaces a renamed report without a withdrawal', async () => {
   const catalog = await createLoadedCatalog([report]);
   catalog.agency.publishReports([{ ...report, id: 'us:ci37603458', aliasIds: [report.id] }]);
 
-  await catalog.refreshManually();
+  await catalog.reloadRecent();
 
   expect(catalog.eventIds).toEqual(['us:ci37603458']);
   expect(catalog.withdrawals).toEqual([]);
@@ -100,17 +100,17 @@ it.each([
   const catalog = await createLoadedCatalog([report]);
   catalog.interceptBodies(transformBody);
 
-  await catalog.refreshManually();
+  await catalog.reloadRecent();
 
   expect(catalog.eventIds).toEqual([report.id]);
 });
 
 it('does not withdraw a report whose time was revised to just before the reloaded range', async () => {
-  const report = createReport({ timeUtc: NOW_UTC - DAY_MS + SECOND_MS });
+  const report = createReport({ timeUtc: NOW_UTC + RELOAD_INTERVAL_MS - DAY_MS + SECOND_MS });
   const catalog = await createLoadedCatalog([report]);
   catalog.agency.publishReports([{ ...report, timeUtc: report.timeUtc - 5 * SECOND_MS }]);
 
-  await catalog.refreshManually();
+  await catalog.reloadRecent();
 
   expect(catalog.withdrawals).toEqual([]);
 });
@@ -121,7 +121,7 @@ it('does not withdraw a report that arrived while an older response was in trans
   catalog.interceptBodies(
     body => new Promise(resolve => pendingDeliveries.push(() => resolve(body))),
   );
-  const slowRefresh = catalog.refreshManually();
+  const slowRefresh = catalog.reloadRecent();
   catalog.interceptBodies(body => body);
   catalog.agency.publishReports([createReport()]);
   await catalog.state.refreshRecent();
