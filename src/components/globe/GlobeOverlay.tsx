@@ -20,7 +20,10 @@ const NOTICE_ROW_HEIGHT = 88;
 interface GlobeOverlayProps {
   /** One row, spread to both ends. */
   topBar: ReactNode;
-  /** Below the top bar, without moving the globe. In landscape, above the panel if it fits. */
+  /**
+   * Floats below the top bar without moving the globe. In landscape it is on the side of `controls`
+   * or, without them, above the panel if it fits.
+   */
   notices?: ReactNode;
   /** One row, spread to both ends, above the panel or beside it. */
   controls?: ReactNode;
@@ -50,7 +53,7 @@ export function GlobeOverlay({
   const controlsInset = controls && isStacked ? CONTROLS_INSET : 0;
   const heightAbovePanel = frame.height - top - sizes.touchTarget - panelHeight - bottom;
   const landscapeNoticesStyle =
-    heightAbovePanel >= NOTICE_ROW_HEIGHT
+    !controls && heightAbovePanel >= NOTICE_ROW_HEIGHT
       ? { width: panelWidth }
       : { left: (panelWidth ?? 0) + spacing.sm };
 
