@@ -15,15 +15,13 @@ async function recordRequests(position: Coordinates, placeName: string) {
     reports: [createReport()],
   });
   await act(async () => {
-    stores.savedLocations
-      .getState()
-      .addLocation({
-        ...position,
-        id: placeName,
-        name: placeName,
-        provinceName: null,
-        countryName: '',
-      });
+    stores.savedLocations.getState().addLocation({
+      ...position,
+      id: placeName,
+      name: placeName,
+      provinceName: null,
+      countryName: '',
+    });
     stores.alerts
       .getState()
       .addRule(createRuleInput({ name: placeName, areaType: 'nearMe', radiusKm: 300 }));
