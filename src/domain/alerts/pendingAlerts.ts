@@ -84,14 +84,24 @@ export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
     return getReportIds(report).some(id => notifiedKeys.has(`${rule.id} ${id}`));
   }
 
+  function isRecentEnough(
+    { timeUtc }: AlertReport,
+    rule: AlertRule,
+    deferredRuleIds: string[],
+  ): boolean {
+    return (
+      timeUtc >= rule.activeSinceUtc &&
+      (timeUtc >= nowUtc - MAX_ALERT_AGE_MS || deferredRuleIds.includes(rule.id))
+    );
+  }
+
   function findMatches({ reports, deferredRuleIds }: Candidate): RuleMatch[] {
     const matches: RuleMatch[] = [];
     for (const { rule, area } of activeRules) {
-      const fromUtc = deferredRuleIds.includes(rule.id)
-        ? rule.activeSinceUtc
-        : Math.max(rule.activeSinceUtc, nowUtc - MAX_ALERT_AGE_MS);
       const report = reports.find(
-        other => other.timeUtc >= fromUtc && isMatchingReport(other, rule.magMin, area),
+        other =>
+          isMatchingReport(other, rule.magMin, area) &&
+          isRecentEnough(other, rule, deferredRuleIds),
       );
       if (report && !reports.some(other => isNotified(rule, other))) {
         matches.push({ rule, area, report });
