@@ -1,37 +1,74 @@
-import { KM_PER_DEGREE, type Circle, type Coordinates } from './geodesy';
+import { getDistanceKm, KM_PER_DEGREE, type Circle, type Coordinates } from './geodesy';
 import { toRadians } from './math';
 
 const COLUMN_COUNT = 360;
+const ROW_COUNT = 181;
+/** Bounds are integers in this unit, because without a JIT each read of a fraction allocates. */
+const UNITS_PER_DEGREE = 1000;
+
+interface BoundedCircle<Item> {
+  circle: Item;
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+function toUnits(degrees: number): number {
+  return Math.floor(degrees * UNITS_PER_DEGREE);
+}
+
+function getCellIndex(row: number, column: number): number {
+  return (row + 90) * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT);
+}
 
 /** A spatial index of circles on the sphere, in a grid of one-degree cells. */
 export class CircleIndex<Item extends Circle> {
-  private readonly circlesByCell = new Map<number, Item[]>();
+  private readonly cells = new Array<BoundedCircle<Item>[] | undefined>(ROW_COUNT * COLUMN_COUNT);
 
   addCircle(circle: Item): void {
     const { latitude, longitude } = circle.center;
     const latitudeRadius = circle.radiusKm / KM_PER_DEGREE;
-    const polewardLatitude = Math.min(90, Math.abs(latitude) + latitudeRadius);
+    const south = Math.max(-90, latitude - latitudeRadius);
+    const north = Math.min(90, latitude + latitudeRadius);
+    const polewardLatitude = latitude > 0 ? north : south;
     const longitudeRadius = Math.min(180, latitudeRadius / Math.cos(toRadians(polewardLatitude)));
-    const firstColumn = Math.floor(longitude - longitudeRadius);
-    for (let row = Math.floor(latitude - latitudeRadius); row <= latitude + latitudeRadius; row++) {
-      for (let column = firstColumn; column <= longitude + longitudeRadius; column++) {
-        this.getCell(row, column).push(circle);
+    const west = longitude - longitudeRadius;
+    const east = longitude + longitudeRadius;
+    const crossesAntimeridian = west < -180 || east > 180;
+    const boundedCircle = {
+      circle,
+      south: toUnits(south),
+      north: toUnits(north),
+      west: toUnits(crossesAntimeridian ? -180 : west),
+      east: toUnits(crossesAntimeridian ? 180 : east),
+    };
+    for (let row = Math.floor(south); row <= north; row++) {
+      for (let column = Math.floor(west); column <= east; column++) {
+        (this.cells[getCellIndex(row, column)] ??= []).push(boundedCircle);
       }
     }
   }
 
-  /** A superset of the circles that contain `point`, in the order added. */
-  getCandidates(point: Coordinates): readonly Item[] {
-    return this.getCell(Math.floor(point.latitude), Math.floor(point.longitude));
-  }
-
-  private getCell(row: number, column: number): Item[] {
-    const cellKey = row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT);
-    let circles = this.circlesByCell.get(cellKey);
-    if (!circles) {
-      circles = [];
-      this.circlesByCell.set(cellKey, circles);
+  /** The first circle added that contains `point` and passes `isMatch`. */
+  findCircle<Point extends Coordinates>(
+    point: Point,
+    isMatch: (point: Point, circle: Item) => boolean,
+  ): Item | undefined {
+    const { latitude, longitude } = point;
+    const candidates = this.cells[getCellIndex(Math.floor(latitude), Math.floor(longitude))] ?? [];
+    const y = toUnits(latitude);
+    const x = toUnits(longitude);
+    for (let index = 0; index < candidates.length; index++) {
+      const bounds = candidates[index];
+      if (y < bounds.south || y > bounds.north || x < bounds.west || x > bounds.east) {
+        continue;
+      }
+      const { circle } = bounds;
+      if (isMatch(point, circle) && getDistanceKm(circle.center, point) <= circle.radiusKm) {
+        return circle;
+      }
     }
-    return circles;
+    return undefined;
   }
 }

@@ -93,3 +93,23 @@ export function filterEvents(
 ): QuakeEvent[] {
   return getFilterResult(events, criteria, bounds).events;
 }
+
+/**
+ * Sorts nearly ordered `events` newest first, in place. On such input an insertion sort is several
+ * times faster than `Array.prototype.sort` without a JIT.
+ */
+export function restoreTimeOrder(events: QuakeEvent[]): QuakeEvent[] {
+  let oldestUtc = Infinity;
+  events.forEach((event, eventIndex) => {
+    const { timeUtc } = event;
+    if (timeUtc <= oldestUtc) {
+      oldestUtc = timeUtc;
+      return;
+    }
+    for (let index = eventIndex; index > 0 && events[index - 1].timeUtc < timeUtc; index -= 1) {
+      events[index] = events[index - 1];
+      events[index - 1] = event;
+    }
+  });
+  return events;
+}

@@ -3,6 +3,9 @@ import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE, roundMagnitude } from './magnitude'
 
 const MAGNITUDE_STEP = MAGNITUDE_SCALE.step;
 const LAST_BIN_INDEX = Math.round((MAX_SCALE_MAGNITUDE - MIN_MAGNITUDE) / MAGNITUDE_STEP);
+const BIN_MAGNITUDES = Array.from({ length: LAST_BIN_INDEX + 1 }, (_, binIndex) =>
+  roundMagnitude(MIN_MAGNITUDE + binIndex * MAGNITUDE_STEP),
+);
 
 export interface MagnitudeBin {
   magnitude: number;
@@ -11,10 +14,7 @@ export interface MagnitudeBin {
 
 /** One empty bin per step of the magnitude scale. */
 export function createMagnitudeBins(): MagnitudeBin[] {
-  return Array.from({ length: LAST_BIN_INDEX + 1 }, (_, binIndex) => ({
-    magnitude: roundMagnitude(MIN_MAGNITUDE + binIndex * MAGNITUDE_STEP),
-    eventCount: 0,
-  }));
+  return BIN_MAGNITUDES.map(magnitude => ({ magnitude, eventCount: 0 }));
 }
 
 /** The first and last bins also take the magnitudes beyond the scale. */

@@ -93,9 +93,7 @@ export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]
   const sequenceIndex = new CircleIndex<Sequence>();
 
   function assignEvent(event: QuakeEvent): void {
-    const sequence = sequenceIndex
-      .getCandidates(event)
-      .find(candidate => isInsideCircle(event, candidate) && isInsideTimeWindow(event, candidate));
+    const sequence = sequenceIndex.findCircle(event, isInsideTimeWindow);
     if (sequence) {
       sequence.events.push(event);
       sequences.add(sequence);

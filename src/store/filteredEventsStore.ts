@@ -5,8 +5,7 @@ import { findRegion } from '@/data/regions';
 import { getReferenceTimeUtc } from '@/domain/catalogStatus';
 import { getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
 import { combineDayResults, filterByDay, type DayResult } from '@/domain/filterByDay';
-import type { FilterResult } from '@/domain/filterEvents';
-import { compareNewestFirst } from '@/domain/mergeReports';
+import { restoreTimeOrder, type FilterResult } from '@/domain/filterEvents';
 import { hasSameEvents, type QuakeEvent } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 
@@ -46,7 +45,7 @@ export function applyFilter(
   const { events, bins } = combineDayResults(days);
   // The catalog is in the order of the primary reports, and EMSC's times differ by seconds.
   return {
-    events: criteria.sources.includes('US') ? events : events.sort(compareNewestFirst),
+    events: criteria.sources.includes('US') ? events : restoreTimeOrder(events),
     bins,
     days,
   };

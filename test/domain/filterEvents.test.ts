@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DEFAULT_CRITERIA, getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
-import { getFilterResult } from '@/domain/filterEvents';
+import { getFilterResult, restoreTimeOrder } from '@/domain/filterEvents';
 import { countEventsInRange } from '@/domain/magnitudeHistogram';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
@@ -124,4 +124,10 @@ describe('source', () => {
 
     expect(applyCriteria([mergedEvent], { sources: ['EU'] }).events[0]).toBe(event);
   });
+});
+
+it('restores the newest-first order of events whose times were exchanged', () => {
+  const events = [7, 9, 8, 5, 4, 6].map(timeUtc => createEvent({ timeUtc }));
+
+  expect(restoreTimeOrder(events).map(({ timeUtc }) => timeUtc)).toEqual([9, 8, 7, 6, 5, 4]);
 });

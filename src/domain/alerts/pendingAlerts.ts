@@ -80,31 +80,30 @@ export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
     log.notifiedEvents.map(({ ruleId, eventId }) => `${ruleId} ${eventId}`),
   );
 
-  function isNotified(rule: AlertRule, report: AlertReport): boolean {
-    return getReportIds(report).some(id => notifiedKeys.has(`${rule.id} ${id}`));
-  }
-
-  function isRecentEnough(
-    { timeUtc }: AlertReport,
-    rule: AlertRule,
-    deferredRuleIds: string[],
-  ): boolean {
-    return (
-      timeUtc >= rule.activeSinceUtc &&
-      (timeUtc >= nowUtc - MAX_ALERT_AGE_MS || deferredRuleIds.includes(rule.id))
+  function isNotified(rule: AlertRule, reports: AlertReport[]): boolean {
+    return reports.some(report =>
+      getReportIds(report).some(id => notifiedKeys.has(`${rule.id} ${id}`)),
     );
   }
 
+  const oldestUtc = nowUtc - MAX_ALERT_AGE_MS;
+
   function findMatches({ reports, deferredRuleIds }: Candidate): RuleMatch[] {
     const matches: RuleMatch[] = [];
-    for (const { rule, area } of activeRules) {
-      const report = reports.find(
-        other =>
-          isMatchingReport(other, rule.magMin, area) &&
-          isRecentEnough(other, rule, deferredRuleIds),
-      );
-      if (report && !reports.some(other => isNotified(rule, other))) {
-        matches.push({ rule, area, report });
+    // Indexed loops: without a JIT, an iterator and a closure per rule double the time.
+    for (let ruleIndex = 0; ruleIndex < activeRules.length; ruleIndex += 1) {
+      const { rule, area } = activeRules[ruleIndex];
+      for (let reportIndex = 0; reportIndex < reports.length; reportIndex += 1) {
+        const report = reports[reportIndex];
+        if (
+          isMatchingReport(report, rule.magMin, area) &&
+          report.timeUtc >= rule.activeSinceUtc &&
+          (report.timeUtc >= oldestUtc || deferredRuleIds.includes(rule.id)) &&
+          !isNotified(rule, reports)
+        ) {
+          matches.push({ rule, area, report });
+          break;
+        }
       }
     }
     return matches;

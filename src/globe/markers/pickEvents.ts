@@ -61,8 +61,8 @@ function findEventsWithin(
   const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xw, yw, , ww] = getPickMatrix(request).elements;
   const { x: cameraX, y: cameraY, z: cameraZ } = camera.position;
   // No visible marker is further away than the Earth's centre.
-  const maxClipX = maxDistancePoints * camera.position.length();
-  const minClipX = -maxClipX;
+  const maxClip = maxDistancePoints * camera.position.length();
+  const minClip = -maxClip;
   const focalLength = getFocalLength(viewport);
   const isSubsurface = scene.kind === 'depth';
   const isPlayback = scene.kind === 'playback';
@@ -76,15 +76,16 @@ function findEventsWithin(
     const y = data[offset + 1];
     const z = data[offset + 2];
     const clipX = xx * x + xy * y + xz * z + xw;
-    if (clipX > maxClipX || clipX < minClipX) {
+    if (clipX > maxClip || clipX < minClip) {
+      continue;
+    }
+    const clipY = yx * x + yy * y + yz * z + yw;
+    if (clipY > maxClip || clipY < minClip) {
       continue;
     }
     const viewDepth = wx * x + wy * y + wz * z + ww;
-    const deltaX = clipX / viewDepth;
-    const deltaY = (yx * x + yy * y + yz * z + yw) / viewDepth;
-    const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-    const ageMs = playheadMs - data[offset + TIME_OFFSET];
-    if (distance > maxDistancePoints || viewDepth <= 0 || ageMs < 0) {
+    const distance = Math.sqrt(clipX * clipX + clipY * clipY) / viewDepth;
+    if (distance > maxDistancePoints || viewDepth <= 0) {
       continue;
     }
     const radius = data[offset + RADIUS_OFFSET];
@@ -93,7 +94,8 @@ function findEventsWithin(
       continue;
     }
     const facing = (x * (cameraX - x) + y * (cameraY - y) + z * (cameraZ - z)) / viewDepth;
-    if (facing <= 0 && !isSubsurface) {
+    const ageMs = playheadMs - data[offset + TIME_OFFSET];
+    if (ageMs < 0 || (facing <= 0 && !isSubsurface)) {
       continue;
     }
     const isCore =
