@@ -1,6 +1,6 @@
 import type { RequestListener } from 'node:http';
 
-import { compareNewestFirst } from '@/domain/mergeReports';
+import { compareNewestFirst } from '@/domain/catalog/mergeReports';
 import { SOURCES, type Report, type Source } from '@/domain/quakeEvent';
 import type { Clock } from '@/services/device';
 import type { HttpClient, HttpRequestOptions } from '@/services/httpClient';

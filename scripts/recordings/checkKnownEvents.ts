@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { findFeltEvent } from '@/domain/feltEvent';
+import { findFeltEvent } from '@/domain/event/feltEvent';
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import {
   countEventsInRole,
   findSequence,
   getSequenceRole,
   groupNearbySequences,
-} from '@/domain/sequence';
+} from '@/domain/sequences/sequence';
 import { runToCompletion } from '@/domain/steps';
 import { MINUTE_MS } from '@/domain/time';
 

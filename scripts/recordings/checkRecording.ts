@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { mergeReports } from '@/domain/catalog/mergeReports';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
-import { mergeReports } from '@/domain/mergeReports';
 import { SOURCES, type Report, type Source } from '@/domain/quakeEvent';
 import { AgencyClient } from '@/services/agencies/AgencyClient';
 import { BACKGROUND_CONTEXT } from '@/services/agencies/requestContext';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { AlertLog } from '@/domain/alerts/alertLog';
-import { mergeReports } from '@/domain/mergeReports';
+import { mergeReports } from '@/domain/catalog/mergeReports';
 import { getEventReports, type Report } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createFormatters } from '@/i18n/formatters';

@@ -1,4 +1,4 @@
-import { DEFAULT_CRITERIA, type FilterCriteria, type Period } from './filter';
+import { DEFAULT_CRITERIA, type FilterCriteria, type Period } from './filters/filter';
 import { MIN_MAGNITUDE } from './magnitude';
 import { MINUTE_MS } from './time';
 

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { BoundingBox } from '@/domain/boundingBox';
-import type { DepthSlice } from '@/domain/depthSlice';
+import type { DepthSlice } from '@/domain/depth/depthSlice';
 import type { Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 

@@ -1,4 +1,4 @@
-import { getCatalogStatus, type CatalogStatus } from '@/domain/catalogStatus';
+import { getCatalogStatus, type CatalogStatus } from '@/domain/catalog/catalogStatus';
 
 import { useAppStore } from './useAppContext';
 import { useNowMs } from './useNowMs';

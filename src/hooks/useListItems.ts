@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { insertDayHeaders, type ListItem } from '@/domain/dayHeaders';
-import { sortEvents, type SortOrder } from '@/domain/sortEvents';
+import { insertDayHeaders, type ListItem } from '@/domain/list/dayHeaders';
+import { sortEvents, type SortOrder } from '@/domain/list/sortEvents';
 
+import { useFilteredEvents } from './filters/useFilteredEvents';
 import { useAppStore } from './useAppContext';
-import { useFilteredEvents } from './useFilteredEvents';
 import { useLocationRequest } from './useLocationRequest';
 import { useUserPosition } from './useUserPosition';
 

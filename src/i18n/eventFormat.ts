@@ -1,7 +1,7 @@
-import { getAgencyPageUrl } from '@/domain/agencyPage';
+import { getAgencyPageUrl } from '@/domain/event/agencyPage';
+import type { Shaking } from '@/domain/event/shaking';
 import type { Coordinates } from '@/domain/geodesy';
 import type { Report } from '@/domain/quakeEvent';
-import type { Shaking } from '@/domain/shaking';
 
 import type { Formatters } from './formatters';
 import { i18n } from './i18n';

@@ -4,7 +4,7 @@ import {
   hasDepthLimit,
   MAX_FILTER_DEPTH_KM,
   type FilterCriteria,
-} from '@/domain/filter';
+} from '@/domain/filters/filter';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
 import type { Region } from '@/domain/mapFeatures';
 import type { TimeRange } from '@/domain/time';

@@ -1,4 +1,4 @@
-import { parsePlace } from '@/domain/placeText';
+import { parsePlace } from '@/domain/event/placeText';
 import { convertFromKm, type DistanceUnit } from '@/domain/units';
 
 import { i18n } from './i18n';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { useAlertLifecycle } from '@/hooks/useAlertLifecycle';
+import { useAlertLifecycle } from '@/hooks/alerts/useAlertLifecycle';
 import { AddLocationScreen } from '@/screens/AddLocationScreen';
 import { AlertsHelpScreen } from '@/screens/AlertsHelpScreen';
 import { AlertsScreen } from '@/screens/AlertsScreen';

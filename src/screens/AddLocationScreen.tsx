@@ -11,8 +11,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { City } from '@/domain/mapFeatures';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
-import { useCitySearch } from '@/hooks/useCitySearch';
-import { useSearchListProps } from '@/hooks/useSearchListProps';
+import { useCitySearch } from '@/hooks/search/useCitySearch';
+import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useTheme } from '@/theme/ThemeContext';
 
 export function AddLocationScreen(): ReactElement {

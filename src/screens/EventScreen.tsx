@@ -10,13 +10,13 @@ import { OverlappingEvents } from '@/components/eventSheet/OverlappingEvents';
 import { SequenceSection } from '@/components/sequence/SequenceSection';
 import { Sheet, type SheetController } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
-import { getDisplayedEvent } from '@/domain/eventLookup';
+import { getDisplayedEvent } from '@/domain/event/eventLookup';
+import { getPeakShaking } from '@/domain/event/shaking';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { getPeakShaking } from '@/domain/shaking';
 import { useEventLookup } from '@/hooks/event/useEventLookup';
 import { useFlyToEvent } from '@/hooks/event/useFlyToEvent';
 import { useGlobeSelection } from '@/hooks/event/useGlobeSelection';
-import { useActiveFilter } from '@/hooks/useActiveFilter';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactElement {

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { loadLicenses } from '@/data/licenses';
-import { useScreenScroll } from '@/hooks/useScreenScroll';
+import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { spacing } from '@/theme/tokens';
 
 export function LicensesScreen(): ReactElement {

@@ -9,12 +9,12 @@ import { ListPlaceholder } from '@/components/list/ListPlaceholder';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { isDayHeader, type ListItem } from '@/domain/dayHeaders';
+import { isDayHeader, type ListItem } from '@/domain/list/dayHeaders';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useListItems } from '@/hooks/useListItems';
 import { useProAccess } from '@/hooks/useProAccess';
-import { useScreenScroll } from '@/hooks/useScreenScroll';
 import type { ScreenProps } from '@/navigation/routes';
 
 function getItemType(item: ListItem): string {

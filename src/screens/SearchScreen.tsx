@@ -15,9 +15,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
+import { useSearch } from '@/hooks/search/useSearch';
+import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useSearch } from '@/hooks/useSearch';
-import { useSearchListProps } from '@/hooks/useSearchListProps';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getCustomRange } from '@/domain/filter';
+import { getCustomRange } from '@/domain/filters/filter';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
 import type { RangeRequest } from '@/services/catalog/loadRange';

@@ -6,13 +6,13 @@ import {
   type Filter,
   type FilterCriteria,
   type FilterPreset,
-} from '@/domain/filter';
+} from '@/domain/filters/filter';
 import {
   validateCriteria,
   validatePresetName,
   type FilterError,
   type PresetNameError,
-} from '@/domain/filterValidation';
+} from '@/domain/filters/filterValidation';
 import { getEffectiveCriteria } from '@/domain/tiers';
 import { FILTER_RECORD } from '@/storage/records/filterRecord';
 

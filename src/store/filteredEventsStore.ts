@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { findRegion } from '@/data/regions';
-import { getReferenceTimeUtc } from '@/domain/catalogStatus';
-import { getFilterTimeRange, type FilterCriteria } from '@/domain/filter';
-import { combineDayResults, filterByDay, type DayResult } from '@/domain/filterByDay';
-import { restoreTimeOrder, type FilterResult } from '@/domain/filterEvents';
+import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
+import { getFilterTimeRange, type FilterCriteria } from '@/domain/filters/filter';
+import { combineDayResults, filterByDay, type DayResult } from '@/domain/filters/filterByDay';
+import { restoreTimeOrder, type FilterResult } from '@/domain/filters/filterEvents';
 import { hasSameEvents, type QuakeEvent } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 

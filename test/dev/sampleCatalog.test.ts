@@ -1,5 +1,5 @@
 import { isInsideBox } from '@/domain/boundingBox';
-import { mergeReports } from '@/domain/mergeReports';
+import { mergeReports } from '@/domain/catalog/mergeReports';
 import { DAY_MS } from '@/domain/time';
 
 import { drawHypocenter } from '../../dev/agency/sample/hypocenters';

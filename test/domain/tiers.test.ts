@@ -1,4 +1,4 @@
-import type { FilterCriteria } from '@/domain/filter';
+import type { FilterCriteria } from '@/domain/filters/filter';
 import { getLockedFilterFeature, skipLockedMagnitudes } from '@/domain/tiers';
 
 describe('getLockedFilterFeature', () => {

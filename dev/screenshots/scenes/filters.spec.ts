@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { FilterCriteria } from '@/domain/filter';
+import type { FilterCriteria } from '@/domain/filters/filter';
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 

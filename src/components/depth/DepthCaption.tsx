@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusRow } from '@/components/globe/StatusRow';
 import { Chip } from '@/components/ui/Chip';
 import type { DepthPattern } from '@/domain/depth/depthPattern';
-import { MAX_SHALLOW_DEPTH_KM } from '@/domain/depthClass';
+import { MAX_SHALLOW_DEPTH_KM } from '@/domain/event/depthClass';
 import type { DepthSectionState } from '@/hooks/depth/useDepthSection';
 import { useFormatters } from '@/hooks/useFormatters';
 

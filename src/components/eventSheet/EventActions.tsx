@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { getAgencyPageUrl } from '@/domain/agencyPage';
+import { getAgencyPageUrl } from '@/domain/event/agencyPage';
 import type { Report } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
+import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatShareText } from '@/i18n/eventFormat';
 import { spacing } from '@/theme/tokens';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { RowGroup } from '@/components/ui/RowGroup';
+import { estimateShaking } from '@/domain/event/shaking';
 import type { QuakeEvent, Report } from '@/domain/quakeEvent';
 import { findNearbyLocations } from '@/domain/savedLocation';
-import { estimateShaking } from '@/domain/shaking';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useUserPosition } from '@/hooks/useUserPosition';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { findEpicenterTimeZone } from '@/domain/epicenterTimeZone';
+import { findEpicenterTimeZone } from '@/domain/event/epicenterTimeZone';
 import type { Report } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useAppStore } from '@/hooks/useAppContext';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { getReportedShaking } from '@/domain/event/shaking';
 import type { Report } from '@/domain/quakeEvent';
-import { getReportedShaking } from '@/domain/shaking';
 
 /** The felt reports and impact level from USGS, where they exist. */
 export function EventImpact({ report }: { report: Report }): ReactElement | null {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDepthClass } from '@/domain/depthClass';
+import { getDepthClass } from '@/domain/event/depthClass';
+import type { Shaking } from '@/domain/event/shaking';
 import type { Report } from '@/domain/quakeEvent';
-import type { Shaking } from '@/domain/shaking';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatShakingWithBasis } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';

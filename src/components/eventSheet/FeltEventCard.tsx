@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EventCard } from '@/components/globe/EventCard';
 import { IconButton } from '@/components/ui/IconButton';
-import type { FeltEvent } from '@/domain/feltEvent';
+import type { FeltEvent } from '@/domain/event/feltEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatShaking } from '@/i18n/eventFormat';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { estimateShaking, type Shaking } from '@/domain/event/shaking';
 import { getBearingDegrees, getCompassPoint, getDistanceKm } from '@/domain/geodesy';
 import type { Report } from '@/domain/quakeEvent';
 import type { SavedLocation } from '@/domain/savedLocation';
-import { estimateShaking, type Shaking } from '@/domain/shaking';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatShaking, formatShakingWithBasis } from '@/i18n/eventFormat';
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { findEventsByIds, type EventMatch } from '@/domain/eventLookup';
+import { findEventsByIds, type EventMatch } from '@/domain/event/eventLookup';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatMagnitude, joinDetails } from '@/i18n/textFormat';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/ui/Icon';
-import type { CatalogStatus } from '@/domain/catalogStatus';
+import type { CatalogStatus } from '@/domain/catalog/catalogStatus';
 import { formatAge } from '@/i18n/timeFormat';
 
 interface StatusDescription {

@@ -12,14 +12,14 @@ import {
   toDayRange,
   toTimeRange,
   type DayRange,
-} from '@/domain/dayRange';
-import { validateDateRange } from '@/domain/filterValidation';
+} from '@/domain/filters/dayRange';
+import { validateDateRange } from '@/domain/filters/filterValidation';
 import type { TimeRange } from '@/domain/time';
+import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsShortSheet } from '@/hooks/useIsShortSheet';
-import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { formatDateRange } from '@/i18n/filterFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';

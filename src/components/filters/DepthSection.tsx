@@ -9,7 +9,7 @@ import {
   MAX_FILTER_DEPTH_KM,
   MIN_FILTER_DEPTH_KM,
   type DepthRange,
-} from '@/domain/filter';
+} from '@/domain/filters/filter';
 import { useFormatters } from '@/hooks/useFormatters';
 
 const DEPTH_STEP_KM = 10;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useActiveFilter } from '@/hooks/useActiveFilter';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';

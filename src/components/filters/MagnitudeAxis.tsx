@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { SLIDER_INSET } from '@/components/ui/Slider';
-import { MAGNITUDE_SCALE } from '@/domain/filter';
+import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
 import { getScaleFraction } from '@/domain/sliderScale';
 import { useProAccess } from '@/hooks/useProAccess';

@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldError } from '@/components/ui/FieldError';
 import { TextField } from '@/components/ui/TextField';
-import { parseMagnitudeRange, type MagnitudeRange } from '@/domain/filter';
-import { validateMagnitudeRange, type MagnitudeRangeError } from '@/domain/filterValidation';
+import { parseMagnitudeRange, type MagnitudeRange } from '@/domain/filters/filter';
+import {
+  validateMagnitudeRange,
+  type MagnitudeRangeError,
+} from '@/domain/filters/filterValidation';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
 import { getLockedFilterFeature } from '@/domain/tiers';
 import { useProAccess } from '@/hooks/useProAccess';

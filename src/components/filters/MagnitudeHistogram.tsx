@@ -4,9 +4,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SLIDER_INSET } from '@/components/ui/Slider';
-import type { MagnitudeRange } from '@/domain/filter';
-import { isBinInRange, type MagnitudeBin } from '@/domain/magnitudeHistogram';
-import { useIsShortSheet } from '@/hooks/useIsShortSheet';
+import type { MagnitudeRange } from '@/domain/filters/filter';
+import { isBinInRange, type MagnitudeBin } from '@/domain/filters/magnitudeHistogram';
+import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
 import { getMagnitudeColor } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';

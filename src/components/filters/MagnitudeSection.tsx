@@ -7,9 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Slider, type CommitCause } from '@/components/ui/Slider';
-import { createMagnitudeRange, MAGNITUDE_SCALE, type MagnitudeRange } from '@/domain/filter';
+import {
+  createMagnitudeRange,
+  MAGNITUDE_SCALE,
+  type MagnitudeRange,
+} from '@/domain/filters/filter';
+import type { MagnitudeBin } from '@/domain/filters/magnitudeHistogram';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
-import type { MagnitudeBin } from '@/domain/magnitudeHistogram';
 import { FREE_MIN_FILTER_MAGNITUDE, skipLockedMagnitudes } from '@/domain/tiers';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatScaleMagnitude } from '@/i18n/filterFormat';

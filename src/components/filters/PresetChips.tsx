@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
-import { hasSameCriteria, type FilterPreset } from '@/domain/filter';
+import { hasSameCriteria, type FilterPreset } from '@/domain/filters/filter';
 import { getLockedFilterFeature } from '@/domain/tiers';
+import { useFilterChange } from '@/hooks/filters/useFilterChange';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFilterChange } from '@/hooks/useFilterChange';
 import { useProAccess } from '@/hooks/useProAccess';
 import { spacing } from '@/theme/tokens';
 

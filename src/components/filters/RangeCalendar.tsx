@@ -7,8 +7,8 @@ import DateTimePicker, { type CalendarComponents, type DateType } from 'react-na
 
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
-import type { DayRange } from '@/domain/dayRange';
-import { useSheetLayout } from '@/hooks/useSheetLayout';
+import type { DayRange } from '@/domain/filters/dayRange';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { useTheme } from '@/theme/ThemeContext';
 import { sizes, spacing } from '@/theme/tokens';
 

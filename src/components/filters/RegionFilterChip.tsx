@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActiveRegion } from '@/hooks/useActiveFilter';
-import { useFilterChange } from '@/hooks/useFilterChange';
-import { useShowRegion } from '@/hooks/useShowRegion';
+import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
+import { useFilterChange } from '@/hooks/filters/useFilterChange';
+import { useShowRegion } from '@/hooks/globe/useShowRegion';
 
 import { RemovableChip } from './RemovableChip';
 

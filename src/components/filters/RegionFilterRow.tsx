@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RegionPicker } from '@/components/regions/RegionPicker';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useActiveRegion } from '@/hooks/useActiveFilter';
-import { useFilterChange } from '@/hooks/useFilterChange';
+import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
+import { useFilterChange } from '@/hooks/filters/useFilterChange';
 import { useProAccess } from '@/hooks/useProAccess';
 
 export function RegionFilterRow(): ReactElement {

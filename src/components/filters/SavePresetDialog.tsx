@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import type { PresetNameError } from '@/domain/filterValidation';
-import { useActiveRegion } from '@/hooks/useActiveFilter';
+import type { PresetNameError } from '@/domain/filters/filterValidation';
+import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
+import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFilterSummary } from '@/hooks/useFilterSummary';
 import { joinDetails } from '@/i18n/textFormat';
 
 export function SavePresetDialog({ onClose }: { onClose: () => void }): ReactElement {

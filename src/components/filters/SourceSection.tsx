@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
-import { getSingleSource } from '@/domain/filter';
+import { getSingleSource } from '@/domain/filters/filter';
 import { SOURCES, type Source } from '@/domain/quakeEvent';
-import { useActiveFilter } from '@/hooks/useActiveFilter';
-import { useFilterChange } from '@/hooks/useFilterChange';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
+import { useFilterChange } from '@/hooks/filters/useFilterChange';
 
 export function SourceSection(): ReactElement {
   const { t } = useTranslation();

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { getDistanceKm } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { useActiveRegion } from '@/hooks/useActiveFilter';
+import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
+import { useFeaturedEvent } from '@/hooks/globe/useFeaturedEvent';
+import { useLaunchCamera } from '@/hooks/globe/useLaunchCamera';
+import { useLiveScene } from '@/hooks/globe/useLiveScene';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
-import { useFeaturedEvent } from '@/hooks/useFeaturedEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHaptics } from '@/hooks/useHaptics';
-import { useLaunchCamera } from '@/hooks/useLaunchCamera';
-import { useLiveScene } from '@/hooks/useLiveScene';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useSetting } from '@/hooks/useSetting';
-import { useSheetLayout } from '@/hooks/useSheetLayout';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { isSheetRoute } from '@/navigation/routes';
 

@@ -8,8 +8,8 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useAppStore } from '@/hooks/useAppContext';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { sizes, spacing } from '@/theme/tokens';
 
 /** The part of the control row's height that the globe avoids; its limb fits between the ends. */

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { IconButton } from '@/components/ui/IconButton';
+import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useAppStore } from '@/hooks/useAppContext';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { spacing } from '@/theme/tokens';
 
 const MAX_HEADING_WIDTH = 300;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
-import type { FetchState } from '@/domain/catalogStatus';
+import type { FetchState } from '@/domain/catalog/catalogStatus';
 import { useNowMs } from '@/hooks/useNowMs';
 import { joinDetails } from '@/i18n/textFormat';
 import { formatAge } from '@/i18n/timeFormat';

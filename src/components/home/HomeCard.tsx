@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { FeltEventCard } from '@/components/eventSheet/FeltEventCard';
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
+import { FeltEventCard } from '@/components/eventSheet/FeltEventCard';
 import { EventCard } from '@/components/globe/EventCard';
 import { PanelCard } from '@/components/globe/PanelCard';
 import { Button } from '@/components/ui/Button';
-import { useFeltEvent } from '@/hooks/useFeltEvent';
+import { useFeltEvent } from '@/hooks/event/useFeltEvent';
+import { useResultState } from '@/hooks/filters/useResultState';
+import { useStrongestEvent } from '@/hooks/globe/useStrongestEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
-import { useResultState } from '@/hooks/useResultState';
-import { useStrongestEvent } from '@/hooks/useStrongestEvent';
 import { joinDetails } from '@/i18n/textFormat';
 import { formatTimeAgo } from '@/i18n/timeFormat';
 

@@ -5,8 +5,8 @@ import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
 import { GlassPanel } from '@/components/ui/GlassPanel';
+import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useServices } from '@/hooks/useAppContext';
-import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useProAccess } from '@/hooks/useProAccess';
 import { spacing } from '@/theme/tokens';
 

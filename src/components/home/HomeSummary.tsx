@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { PanelSummary } from '@/components/globe/PanelSummary';
-import { useFilteredEvents } from '@/hooks/useFilteredEvents';
-import { useFilterSummary } from '@/hooks/useFilterSummary';
-import { useResultState } from '@/hooks/useResultState';
+import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
+import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
+import { useResultState } from '@/hooks/filters/useResultState';
 
 export function HomeSummary(): ReactElement {
   const eventCount = useFilteredEvents().length;

@@ -8,11 +8,11 @@ import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
 import { Banner } from '@/components/ui/Banner';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SORT_ORDERS, type SortOrder } from '@/domain/sortEvents';
+import { SORT_ORDERS, type SortOrder } from '@/domain/list/sortEvents';
+import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
+import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
+import { useResultState } from '@/hooks/filters/useResultState';
 import { useCatalogStatus } from '@/hooks/useCatalogStatus';
-import { useFilteredEvents } from '@/hooks/useFilteredEvents';
-import { useFilterSummary } from '@/hooks/useFilterSummary';
-import { useResultState } from '@/hooks/useResultState';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 

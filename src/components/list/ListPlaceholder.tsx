@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useResultState } from '@/hooks/useResultState';
+import { useResultState } from '@/hooks/filters/useResultState';
 
 const SKELETON_ROW_COUNT = 8;
 

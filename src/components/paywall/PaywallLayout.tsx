@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { GLOBE_THEME, SPACE_COLOR } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';

@@ -12,7 +12,7 @@ import { findRegion, loadRegionIndex } from '@/data/regions';
 import type { Region } from '@/domain/mapFeatures';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { searchRegions, type RegionMatch } from '@/domain/search/regionIndex';
-import { useSearchListProps } from '@/hooks/useSearchListProps';
+import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { formatRegionContext } from '@/i18n/filterFormat';
 import { spacing } from '@/theme/tokens';
 

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Slider } from '@/components/ui/Slider';
-import { MAGNITUDE_SCALE } from '@/domain/filter';
+import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { getMagnitudeClassIndex } from '@/domain/magnitude';
 import { TIER_LIMITS } from '@/domain/tiers';
 import { useProAccess } from '@/hooks/useProAccess';

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { resolveArea } from '@/domain/alerts/ruleArea';
 import type { RuleDraft } from '@/domain/alerts/ruleDraft';
 import { getMagnitudesInArea } from '@/domain/alerts/ruleMatching';
+import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useAreaContext } from '@/hooks/useAreaContext';
 import { useFormatters } from '@/hooks/useFormatters';
 
 /** How many of the loaded events the rule would have matched. */

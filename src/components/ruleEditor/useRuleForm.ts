@@ -18,8 +18,8 @@ import {
   type DraftErrors,
   type RuleDraft,
 } from '@/domain/alerts/ruleDraft';
+import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useAreaContext } from '@/hooks/useAreaContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSetting } from '@/hooks/useSetting';
 

@@ -13,10 +13,10 @@ import {
   getSequenceRole,
   trimEarlyForeshocks,
   type Sequence,
-} from '@/domain/sequence';
+} from '@/domain/sequences/sequence';
+import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useHasGlobe } from '@/hooks/useHasGlobe';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatMagnitude, joinDetails } from '@/i18n/textFormat';

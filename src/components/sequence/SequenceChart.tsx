@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { TimelineTickLabels } from '@/components/playback/TimelineTickLabels';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import type { Sequence } from '@/domain/sequence';
-import { layOutSequenceChart } from '@/domain/sequenceChart';
+import type { Sequence } from '@/domain/sequences/sequence';
+import { layOutSequenceChart } from '@/domain/sequences/sequenceChart';
 import { getWallClockMs } from '@/domain/timeZone';
 import { useAppStore } from '@/hooks/useAppContext';
 import { formatMagnitude } from '@/i18n/textFormat';

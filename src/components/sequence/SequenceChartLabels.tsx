@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { ChartPoint, SequenceChartLayout } from '@/domain/sequenceChart';
+import type { ChartPoint, SequenceChartLayout } from '@/domain/sequences/sequenceChart';
 import { formatMagnitude } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';

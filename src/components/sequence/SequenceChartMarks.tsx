@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
-import type { ChartPoint, SequenceChartLayout } from '@/domain/sequenceChart';
+import type { ChartPoint, SequenceChartLayout } from '@/domain/sequences/sequenceChart';
 import { getMagnitudeColor, MAGNITUDE_COLORS, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 

@@ -2,9 +2,9 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
-import type { EventMatch } from '@/domain/eventLookup';
+import type { EventMatch } from '@/domain/event/eventLookup';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { findSequence, groupNearbySequences } from '@/domain/sequence';
+import { findSequence, groupNearbySequences } from '@/domain/sequences/sequence';
 import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
 
 import { SequenceCard } from './SequenceCard';

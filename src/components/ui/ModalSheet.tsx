@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useSheetLayout } from '@/hooks/useSheetLayout';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { useTheme } from '@/theme/ThemeContext';
 import { SHEET_THEMES } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useIsKeyboardVisible } from '@/hooks/layout/useIsKeyboardVisible';
+import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useTheme } from '@/theme/ThemeContext';
 import { sizes, spacing } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useScreenScroll } from '@/hooks/useScreenScroll';
+import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { spacing } from '@/theme/tokens';
 
 import { Screen, type ScreenFrameProps } from './Screen';

@@ -14,8 +14,8 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useSheetBackdrop } from '@/hooks/useSheetBackdrop';
-import { useSheetLayout } from '@/hooks/useSheetLayout';
+import { useSheetBackdrop } from '@/hooks/layout/useSheetBackdrop';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { SHEET_THEMES } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';

@@ -1,5 +1,5 @@
+import { findEventOfReport } from '../catalog/remergeEvents';
 import type { QuakeEvent } from '../quakeEvent';
-import { findEventOfReport } from '../remergeEvents';
 import { DAY_MS } from '../time';
 import { getReportIds, toAlertReport, type AlertReport } from './alertReport';
 import type { PendingAlert } from './pendingAlerts';

@@ -1,6 +1,6 @@
-import { translateSlice, type DepthSlice } from '../depthSlice';
 import type { Coordinates } from '../geodesy';
 import { toRadians } from '../math';
+import { translateSlice, type DepthSlice } from './depthSlice';
 
 export const DEPTH_ANGLES = ['above', 'tilted', 'side'] as const;
 export type DepthAngle = (typeof DEPTH_ANGLES)[number];

@@ -1,7 +1,7 @@
 import { isInsideBox } from '../boundingBox';
-import { getDepthClass } from '../depthClass';
-import { getSliceBox, getSliceOffset, translateSlice, type DepthSlice } from '../depthSlice';
+import { getDepthClass } from '../event/depthClass';
 import type { QuakeEvent } from '../quakeEvent';
+import { getSliceBox, getSliceOffset, translateSlice, type DepthSlice } from './depthSlice';
 
 import type { BoundaryCrossing } from './boundaryCrossing';
 

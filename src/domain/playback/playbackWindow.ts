@@ -1,4 +1,4 @@
-import { DEFAULT_CRITERIA, isDefaultFilter, type FilterCriteria } from '../filter';
+import { DEFAULT_CRITERIA, isDefaultFilter, type FilterCriteria } from '../filters/filter';
 import { SOURCES } from '../quakeEvent';
 import { DAY_MS, YEAR_MS, type TimeRange } from '../time';
 

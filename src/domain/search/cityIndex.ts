@@ -1,6 +1,5 @@
 import { forEachInSteps } from '../forEachInSteps';
 import type { City } from '../mapFeatures';
-import { normalizeSearchText } from '../searchText';
 import type { Steps } from '../steps';
 import {
   correctSpelling,
@@ -8,6 +7,7 @@ import {
   createVocabulary,
   joinSearchTerms,
 } from './queryMatching';
+import { normalizeSearchText } from './searchText';
 
 const MAX_RESULT_COUNT = 20;
 /** Typos are corrected against the largest cities only, since Fuse's cost is linear in them. */

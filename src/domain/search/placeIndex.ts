@@ -1,10 +1,10 @@
 import { isInsideBox } from '../boundingBox';
+import { parsePlace } from '../event/placeText';
 import type { Region } from '../mapFeatures';
-import { parsePlace } from '../placeText';
 import type { QuakeEvent } from '../quakeEvent';
-import { normalizeSearchText } from '../searchText';
 import { joinSearchTerms } from './queryMatching';
 import type { IndexedRegion, RegionIndex } from './regionIndex';
+import { normalizeSearchText } from './searchText';
 
 /** An agency's place name without its distance prefix. Events with the same name share one. */
 export interface IndexedPlace {

@@ -1,12 +1,12 @@
 import { getLongitudeSpan } from '../boundingBox';
 import type { Region } from '../mapFeatures';
-import { normalizeSearchText } from '../searchText';
 import {
   correctSpelling,
   createTextMatcher,
   createVocabulary,
   joinSearchTerms,
 } from './queryMatching';
+import { normalizeSearchText } from './searchText';
 
 export interface IndexedRegion {
   region: Region;

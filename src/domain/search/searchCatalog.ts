@@ -1,11 +1,11 @@
 import { isInsideBox } from '../boundingBox';
 import type { Region } from '../mapFeatures';
 import type { QuakeEvent } from '../quakeEvent';
-import { normalizeSearchText } from '../searchText';
 import type { Steps } from '../steps';
 import { getNamedRegion, type IndexedPlace, type PlaceLookup } from './placeIndex';
 import { correctSpelling, createTextMatcher, createVocabulary } from './queryMatching';
 import { matchRegions, type RegionIndex, type RegionMatch } from './regionIndex';
+import { normalizeSearchText } from './searchText';
 
 const MAX_REGION_MATCH_COUNT = 5;
 

@@ -1,7 +1,7 @@
 import { CatmullRomCurve3, type BufferGeometry, type Vector3 } from 'three/webgpu';
 
 import { LEADER_HEIGHT_KM } from '@/domain/depth/depthFraming';
-import type { DepthSlice } from '@/domain/depthSlice';
+import type { DepthSlice } from '@/domain/depth/depthSlice';
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 
 import type { DepthScene, SlicePoint } from '../globeView.types';

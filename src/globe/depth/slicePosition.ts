@@ -1,6 +1,6 @@
 import type { Vector3 } from 'three/webgpu';
 
-import { getSliceCoordinates, type DepthSlice } from '@/domain/depthSlice';
+import { getSliceCoordinates, type DepthSlice } from '@/domain/depth/depthSlice';
 import { EARTH_RADIUS_KM, type Coordinates } from '@/domain/geodesy';
 
 import type { SlicePoint } from '../globeView.types';

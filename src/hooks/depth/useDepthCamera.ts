@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 
 import { getDepthFraming, type DepthAngle } from '@/domain/depth/depthFraming';
-import type { DepthSlice } from '@/domain/depthSlice';
+import type { DepthSlice } from '@/domain/depth/depthSlice';
 import { useAppStore } from '@/hooks/useAppContext';
 
 /**

@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import type { DepthPattern } from '@/domain/depth/depthPattern';
 import { getRulerTicks } from '@/domain/depth/depthRuler';
 import type { DepthSection } from '@/domain/depth/depthSection';
-import { getSliceOffset, type DepthSlice } from '@/domain/depthSlice';
+import { getSliceOffset, type DepthSlice } from '@/domain/depth/depthSlice';
 import type { DistanceUnit } from '@/domain/units';
 import type { DepthScene, SliceLabel } from '@/globe/globeView.types';
-import { useModeScene } from '@/hooks/useModeScene';
+import { useModeScene } from '@/hooks/globe/useModeScene';
 import { useSetting } from '@/hooks/useSetting';
 import { i18n } from '@/i18n/i18n';
 

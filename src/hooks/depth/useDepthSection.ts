@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { loadPlateBoundaries } from '@/data/plateBoundaries';
 import { findBoundaryCrossing } from '@/domain/depth/boundaryCrossing';
 import { buildDepthSection, getSearchSlice, type DepthSection } from '@/domain/depth/depthSection';
-import { getSliceBox } from '@/domain/depthSlice';
+import { getSliceBox } from '@/domain/depth/depthSlice';
 import type { Coordinates } from '@/domain/geodesy';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import { YEAR_MS } from '@/domain/time';

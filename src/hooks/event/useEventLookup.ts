@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { findEventInLists, type EventMatch } from '@/domain/eventLookup';
+import { findEventInLists, type EventMatch } from '@/domain/event/eventLookup';
 import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
+import { useSheetBackdrop } from '@/hooks/layout/useSheetBackdrop';
 import { useStores } from '@/hooks/useAppContext';
-import { useSheetBackdrop } from '@/hooks/useSheetBackdrop';
 
 /** A camera that is already nearer keeps its distance. */
 const MAX_CAMERA_DISTANCE_KM = 4500;

@@ -1,4 +1,4 @@
-import { useSheetLayout } from '@/hooks/useSheetLayout';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 
 const MIN_REGULAR_SHEET_WIDTH = 370;
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Timeline } from '@/domain/playback/timeline';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { PlaybackScene } from '@/globe/globeView.types';
-import { useModeScene } from '@/hooks/useModeScene';
+import { useModeScene } from '@/hooks/globe/useModeScene';
 
 import type { Player } from './usePlayer';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { getSequenceRadiusKm } from '@/domain/sequence';
+import { getSequenceRadiusKm } from '@/domain/sequences/sequence';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { ReplaySequence } from '@/store/globeStore';
 

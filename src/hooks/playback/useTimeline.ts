@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { filterEvents } from '@/domain/filterEvents';
+import { filterEvents } from '@/domain/filters/filterEvents';
 import { getWindowCriteria } from '@/domain/playback/playbackWindow';
 import { buildTimeline, type Timeline } from '@/domain/playback/timeline';
-import { useActiveFilter, useActiveRegion } from '@/hooks/useActiveFilter';
+import { useActiveFilter, useActiveRegion } from '@/hooks/filters/useActiveFilter';
+import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFilteredEvents } from '@/hooks/useFilteredEvents';
 
 import type { WindowSelection } from './useWindowSelection';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { getReferenceTimeUtc } from '@/domain/catalogStatus';
-import { getCustomRange } from '@/domain/filter';
+import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
+import { getCustomRange } from '@/domain/filters/filter';
 import {
   CACHED_WINDOWS,
   getWindowRange,
@@ -14,9 +14,9 @@ import {
   type PlaybackWindow,
 } from '@/domain/playback/playbackWindow';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { getSequenceRange } from '@/domain/sequence';
+import { getSequenceRange } from '@/domain/sequences/sequence';
 import type { TimeRange } from '@/domain/time';
-import { useActiveFilter } from '@/hooks/useActiveFilter';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useStores } from '@/hooks/useAppContext';
 import { useRangeLoader, type PendingLoad } from '@/hooks/useRangeLoader';
 import type { ReplaySequence } from '@/store/globeStore';

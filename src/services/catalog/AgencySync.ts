@@ -1,4 +1,4 @@
-import type { FetchState } from '@/domain/catalogStatus';
+import type { FetchState } from '@/domain/catalog/catalogStatus';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import type { Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';

@@ -1,4 +1,4 @@
-import type { FetchStates } from '@/domain/catalogStatus';
+import type { FetchStates } from '@/domain/catalog/catalogStatus';
 import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 import type { AgencyServices } from '@/services/agencies/AgencyClient';

@@ -1,4 +1,5 @@
-import { getLastSuccessAt } from '@/domain/catalogStatus';
+import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { findPartner, remergeEvents } from '@/domain/catalog/remergeEvents';
 import {
   getEventReports,
   SOURCES,
@@ -6,7 +7,6 @@ import {
   type Report,
   type Source,
 } from '@/domain/quakeEvent';
-import { findPartner, remergeEvents } from '@/domain/remergeEvents';
 import { runToCompletion, type Steps } from '@/domain/steps';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex } from '@/domain/utcDay';

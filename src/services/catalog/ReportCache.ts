@@ -1,5 +1,5 @@
+import { isSameReport } from '@/domain/catalog/reportEquality';
 import type { Report, Source } from '@/domain/quakeEvent';
-import { isSameReport } from '@/domain/reportEquality';
 import type { Steps } from '@/domain/steps';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex, getDayRange, listDayIndices } from '@/domain/utcDay';

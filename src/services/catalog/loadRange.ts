@@ -1,5 +1,5 @@
 import { isInsideBox, type BoundingBox } from '@/domain/boundingBox';
-import { mergeReportsInSteps } from '@/domain/mergeReports';
+import { mergeReportsInSteps } from '@/domain/catalog/mergeReports';
 import type { QuakeEvent, Report, Source } from '@/domain/quakeEvent';
 import type { Steps } from '@/domain/steps';
 import { DAY_MS, type TimeRange } from '@/domain/time';

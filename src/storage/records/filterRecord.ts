@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { PERIODS, type Filter } from '@/domain/filter';
-import { validateCriteria } from '@/domain/filterValidation';
+import { PERIODS, type Filter } from '@/domain/filters/filter';
+import { validateCriteria } from '@/domain/filters/filterValidation';
 import { SOURCES } from '@/domain/quakeEvent';
 
 import type { RecordDefinition } from '../RecordStorage';

@@ -1,7 +1,7 @@
 import { createNotifiedEvents, type AlertLog } from '@/domain/alerts/alertLog';
 import { getTimeOfDay } from '@/domain/alerts/quietHours';
 import { isActiveRule } from '@/domain/alerts/ruleStatus';
-import { getLastSuccessAt } from '@/domain/catalogStatus';
+import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
 import type { Withdrawal } from '@/services/catalog/EventCache';

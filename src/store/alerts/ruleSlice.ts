@@ -12,7 +12,7 @@ import {
   type RuleStart,
 } from '@/domain/alerts/alertRule';
 import { resolveRules, type ResolvedRule } from '@/domain/alerts/ruleStatus';
-import { getLastSuccessAt } from '@/domain/catalogStatus';
+import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import { ALERT_RULE_RECORD } from '@/storage/records/alertRecords';
 
 import type { AlertsDependencies, AlertsSliceCreator } from '../alertsStore';

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SLIDER_INSET } from '@/components/ui/Slider';
-import { MAGNITUDE_SCALE } from '@/domain/filter';
+import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { getScaleFraction } from '@/domain/sliderScale';
 
 import type { TestServicesOptions } from '../../support/createTestServices';

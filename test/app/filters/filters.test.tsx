@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { DEFAULT_CRITERIA } from '@/domain/filter';
+import { DEFAULT_CRITERIA } from '@/domain/filters/filter';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { createTestServices } from '../../support/createTestServices';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { FilterCriteria } from '@/domain/filter';
+import type { FilterCriteria } from '@/domain/filters/filter';
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 

@@ -1,5 +1,5 @@
 import { buildDepthSection } from '@/domain/depth/depthSection';
-import { getSliceOffset } from '@/domain/depthSlice';
+import { getSliceOffset } from '@/domain/depth/depthSlice';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import { createEventAt, createSlabEvents, TRENCH_CROSSING } from './sectionFixtures';

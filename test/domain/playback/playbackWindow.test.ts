@@ -1,7 +1,7 @@
-import { DEFAULT_CRITERIA } from '@/domain/filter';
+import { DEFAULT_CRITERIA } from '@/domain/filters/filter';
 import { getWindowCriteria, getWindowRange } from '@/domain/playback/playbackWindow';
 import { buildTimeline } from '@/domain/playback/timeline';
-import { getSequenceRange } from '@/domain/sequence';
+import { getSequenceRange } from '@/domain/sequences/sequence';
 import { DAY_MS } from '@/domain/time';
 
 import { createEvent, NOW_UTC } from '../../support/factories';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { MAGNITUDE_SCALE } from '@/domain/filter';
+import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { getScaleFraction } from '@/domain/sliderScale';
 
 export async function dragMinimumMagnitude(page: Page, magnitude: number) {

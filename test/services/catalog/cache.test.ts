@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { mergeReports } from '@/domain/mergeReports';
+import { mergeReports } from '@/domain/catalog/mergeReports';
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 

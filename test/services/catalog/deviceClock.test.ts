@@ -1,4 +1,4 @@
-import { getReferenceTimeUtc } from '@/domain/catalogStatus';
+import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { CatalogFixture, createLoadedCatalog, getIds } from '../../support/catalogFixture';

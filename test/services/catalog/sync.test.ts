@@ -1,4 +1,4 @@
-import { getCatalogStatus } from '@/domain/catalogStatus';
+import { getCatalogStatus } from '@/domain/catalog/catalogStatus';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import {

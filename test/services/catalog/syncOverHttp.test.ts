@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { getCatalogStatus } from '@/domain/catalogStatus';
-import { mergeReports } from '@/domain/mergeReports';
+import { getCatalogStatus } from '@/domain/catalog/catalogStatus';
+import { mergeReports } from '@/domain/catalog/mergeReports';
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 

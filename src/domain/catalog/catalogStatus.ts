@@ -1,0 +1,49 @@
+import { SOURCES, type Source } from '../quakeEvent';
+
+export interface FetchState {
+  source: Source;
+  lastSuccessAt: number | null;
+  /** Technical description of the last failure; null after a success. Not user text. */
+  lastError: string | null;
+}
+
+export type FetchStates = Record<Source, FetchState>;
+
+/** `ageMs` is the time since the last successful refresh. */
+export type CatalogStatus =
+  | { kind: 'loading' }
+  | { kind: 'updated'; ageMs: number }
+  | { kind: 'partial'; ageMs: number; failedSource: Source }
+  | { kind: 'offline'; ageMs: number }
+  | { kind: 'error' };
+
+export function getLastSuccessAt(
+  states: Record<Source, Pick<FetchState, 'lastSuccessAt'>>,
+): number | null {
+  const successTimes = SOURCES.flatMap(source => states[source].lastSuccessAt ?? []);
+  return successTimes.length > 0 ? Math.max(...successTimes) : null;
+}
+
+export function getCatalogStatus(fetchStates: FetchStates, nowMs: number): CatalogStatus {
+  const failedSources = SOURCES.filter(source => fetchStates[source].lastError !== null);
+  const hasEverySourceFailed = failedSources.length === SOURCES.length;
+  const lastSuccessAt = getLastSuccessAt(fetchStates);
+  if (lastSuccessAt === null) {
+    return { kind: hasEverySourceFailed ? 'error' : 'loading' };
+  }
+  const ageMs = Math.max(0, nowMs - lastSuccessAt);
+  if (hasEverySourceFailed) {
+    return { kind: 'offline', ageMs };
+  }
+  return failedSources.length > 0
+    ? { kind: 'partial', ageMs, failedSource: failedSources[0] }
+    : { kind: 'updated', ageMs };
+}
+
+/**
+ * Periods count back from the last successful refresh, so that a day-old cache still shows and
+ * nothing is redrawn between refreshes.
+ */
+export function getReferenceTimeUtc(fetchStates: FetchStates, nowMs: number): number {
+  return getLastSuccessAt(fetchStates) ?? nowMs;
+}

@@ -1,0 +1,79 @@
+import { getDistanceKm, isInsideCircle, type Coordinates } from '../geodesy';
+import { countEventsAfter, type QuakeEvent } from '../quakeEvent';
+import type { SavedLocation } from '../savedLocation';
+import { DAY_MS, HOUR_MS } from '../time';
+import { estimateShaking, MAX_SHAKING_DISTANCE_KM, type Shaking } from './shaking';
+
+/** Rounds to level III, the first that many people indoors notice. */
+const MIN_FELT_INTENSITY = 2.5;
+const MAX_AGE_MS = DAY_MS;
+const RECENT_WINDOW_MS = HOUR_MS;
+
+export interface FeltEvent {
+  event: QuakeEvent;
+  /** Null when the site is the user's position. */
+  savedLocation: SavedLocation | null;
+  distanceKm: number;
+  shaking: Shaking;
+}
+
+interface MonitoredSites {
+  userPosition: Coordinates | null;
+  savedLocations: readonly SavedLocation[];
+}
+
+function createFeltEvent(
+  event: QuakeEvent,
+  site: Coordinates,
+  savedLocation: SavedLocation | null,
+): FeltEvent | null {
+  const shaking = estimateShaking(event, site);
+  if (shaking === null || shaking.intensity < MIN_FELT_INTENSITY) {
+    return null;
+  }
+  return { event, savedLocation, distanceKm: getDistanceKm(site, event), shaking };
+}
+
+function findMostIntense(feltEvents: readonly FeltEvent[]): FeltEvent | null {
+  const maxIntensity = Math.max(...feltEvents.map(({ shaking }) => shaking.intensity));
+  return feltEvents.find(({ shaking }) => shaking.intensity === maxIntensity) ?? null;
+}
+
+/** Prefers the user's position to a saved location, whatever their intensities. */
+function findFeltSite(event: QuakeEvent, sites: MonitoredSites): FeltEvent | null {
+  const { userPosition, savedLocations } = sites;
+  const shakingArea = { center: event, radiusKm: MAX_SHAKING_DISTANCE_KM };
+  const locations = savedLocations.filter(location => isInsideCircle(location, shakingArea));
+  return (
+    (userPosition && createFeltEvent(event, userPosition, null)) ??
+    findMostIntense(locations.flatMap(location => createFeltEvent(event, location, location) ?? []))
+  );
+}
+
+/**
+ * The answer to "what was that?": the most intense shaking of the past day at any site.
+ * Shaking in the past hour takes precedence, unless it followed stronger shaking at the same site
+ * by at most an hour; early aftershocks therefore do not displace their mainshock.
+ * `events` must be ordered newest first.
+ */
+export function findFeltEvent(
+  events: readonly QuakeEvent[],
+  sites: MonitoredSites,
+  nowMs: number,
+): FeltEvent | null {
+  const candidates = events.slice(0, countEventsAfter(events, nowMs - MAX_AGE_MS));
+  const feltEvents = candidates.flatMap(event => findFeltSite(event, sites) ?? []);
+
+  const recent = feltEvents.filter(({ event }) => nowMs - event.timeUtc <= RECENT_WINDOW_MS);
+  if (recent.length === 0) {
+    return findMostIntense(feltEvents);
+  }
+  const latest = recent.find(({ savedLocation }) => savedLocation === null) ?? recent[0];
+  return findMostIntense(
+    feltEvents.filter(
+      ({ event, savedLocation }) =>
+        savedLocation === latest.savedLocation &&
+        latest.event.timeUtc - event.timeUtc <= RECENT_WINDOW_MS,
+    ),
+  );
+}

@@ -1,0 +1,115 @@
+import { isInsideBox, type BoundingBox } from '../boundingBox';
+import { createQuakeEvent, type QuakeEvent, type Source } from '../quakeEvent';
+import type { TimeRange } from '../time';
+import {
+  getSingleSource,
+  hasDepthLimit,
+  MAX_FILTER_DEPTH_KM,
+  MIN_FILTER_DEPTH_KM,
+  type FilterCriteria,
+} from './filter';
+import { createMagnitudeBins, getBinIndex, type MagnitudeBin } from './magnitudeHistogram';
+
+/** The filter's period and region, resolved by the caller. */
+export interface FilterBounds {
+  timeRange: TimeRange;
+  box: BoundingBox | null;
+}
+
+export interface FilterResult {
+  /** The events that match, in their input order. */
+  events: QuakeEvent[];
+  /** The histogram of the events that match every criterion other than magnitude. */
+  bins: MagnitudeBin[];
+}
+
+// Keeps each swapped event's identity stable, so an unchanged result compares equal.
+const swappedEvents = new WeakMap<QuakeEvent, QuakeEvent>();
+
+/** `event` with the report of `source` as its primary, or null when `source` has no report. */
+export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent | null {
+  if (event.source === source) {
+    return event;
+  }
+  if (event.mergedReport === null) {
+    return null;
+  }
+  let swappedEvent = swappedEvents.get(event);
+  if (!swappedEvent) {
+    swappedEvent = createQuakeEvent(event.mergedReport, event);
+    swappedEvents.set(event, swappedEvent);
+  }
+  return swappedEvent;
+}
+
+/**
+ * With a single source, a merged event is tested and returned with that agency's values. An
+ * unknown depth matches only the full depth range.
+ */
+export function getFilterResult(
+  events: readonly QuakeEvent[],
+  criteria: FilterCriteria,
+  { timeRange: { fromUtc, toUtc }, box }: FilterBounds,
+): FilterResult {
+  const source = getSingleSource(criteria);
+  const minMagnitude = criteria.magMin;
+  const maxMagnitude = criteria.magMax ?? Infinity;
+  const isAnyDepth = !hasDepthLimit(criteria);
+  const minDepthKm = criteria.depthMinKm > MIN_FILTER_DEPTH_KM ? criteria.depthMinKm : -Infinity;
+  const maxDepthKm = criteria.depthMaxKm < MAX_FILTER_DEPTH_KM ? criteria.depthMaxKm : Infinity;
+
+  function isDepthInRange(depthKm: number | null): boolean {
+    return depthKm !== null && depthKm >= minDepthKm && depthKm <= maxDepthKm;
+  }
+
+  // One pass fills both results, because reading the events is most of the cost.
+  const matches: QuakeEvent[] = [];
+  const bins = createMagnitudeBins();
+  for (let index = 0; index < events.length; index += 1) {
+    const event = source === null ? events[index] : getEventForSource(events[index], source);
+    if (event === null) {
+      continue;
+    }
+    const { timeUtc, magnitude } = event;
+    if (
+      timeUtc >= fromUtc &&
+      timeUtc <= toUtc &&
+      (isAnyDepth || isDepthInRange(event.depthKm)) &&
+      (box === null || isInsideBox(event, box))
+    ) {
+      bins[getBinIndex(magnitude)].eventCount += 1;
+      if (magnitude >= minMagnitude && magnitude <= maxMagnitude) {
+        matches.push(event);
+      }
+    }
+  }
+  return { events: matches, bins };
+}
+
+export function filterEvents(
+  events: readonly QuakeEvent[],
+  criteria: FilterCriteria,
+  bounds: FilterBounds,
+): QuakeEvent[] {
+  return getFilterResult(events, criteria, bounds).events;
+}
+
+/**
+ * Sorts nearly ordered `events` newest first, in place. On such input an insertion sort is several
+ * times faster than `Array.prototype.sort` without a JIT.
+ */
+export function restoreTimeOrder(events: QuakeEvent[]): QuakeEvent[] {
+  let oldestUtc = Infinity;
+  events.forEach((event, eventIndex) => {
+    const { timeUtc } = event;
+    if (timeUtc <= oldestUtc) {
+      oldestUtc = timeUtc;
+      return;
+    }
+    for (let index = eventIndex; index > 0 && events[index - 1].timeUtc < timeUtc; index -= 1) {
+      events[index] = events[index - 1];
+      events[index - 1] = event;
+    }
+  });
+  return events;
+}

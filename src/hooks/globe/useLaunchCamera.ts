@@ -1,0 +1,32 @@
+import { useEffect, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import type { BoundingBox } from '@/domain/boundingBox';
+import type { Coordinates } from '@/domain/geodesy';
+import { clamp } from '@/domain/math';
+
+import { useAppStore } from '../useAppContext';
+
+/** Keeps the first view near the equator, where the continents are easy to recognise. */
+const MAX_LAUNCH_LATITUDE = 30;
+
+/** Once per launch, shows `box`, or turns to `target` when it loads unless the user moved first. */
+export function useLaunchCamera(target: Coordinates | null, box: BoundingBox | null): void {
+  const controller = useAppStore('globe', state => state.controller);
+  const initialTarget = useRef<Coordinates | null>(null);
+  const isDone = useRef(false);
+
+  useEffect(() => {
+    if (!controller || isDone.current) {
+      return;
+    }
+    initialTarget.current ??= controller.getCameraPose().target;
+    isDone.current = box !== null || target !== null;
+    if (box) {
+      controller.fitBox(box);
+    } else if (target && shallow(controller.getCameraPose().target, initialTarget.current)) {
+      const latitude = clamp(target.latitude, -MAX_LAUNCH_LATITUDE, MAX_LAUNCH_LATITUDE);
+      controller.fitEarth({ latitude, longitude: target.longitude });
+    }
+  }, [controller, target, box]);
+}

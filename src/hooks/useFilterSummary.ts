@@ -1,9 +1,0 @@
-import { formatFilterSummary } from '@/i18n/filterFormat';
-
-import { useActiveFilter } from './useActiveFilter';
-import { useFormatters } from './useFormatters';
-
-/** "Past 24 hours · M2.5+". The region is left to `RegionFilterChip`. */
-export function useFilterSummary(): string {
-  return formatFilterSummary(useActiveFilter(), useFormatters());
-}
