@@ -9,7 +9,7 @@ import { createDotGeometry } from './dotGeometry';
 import { createDotShader } from './dotShader';
 import { createGridGeometry } from './gridGeometry';
 import { createGridShader } from './gridShader';
-import { createTextLabels, getSubsurfaceTextOpacity } from './sliceText';
+import { createTextLabels, getLabelOpacity } from './sliceText';
 
 const MAX_GLYPH_COUNT = 256;
 
@@ -53,10 +53,11 @@ export function createDepthLayer({ uniforms }: LayerContext, glyphAtlas: GlyphAt
 
     updateFrame(frame) {
       if (depthScene) {
-        const opacity = getSubsurfaceTextOpacity(depthScene.labels, frame);
-        // Label 0 is the boundary's, which stays visible.
-        for (let labelIndex = 1; labelIndex < labelCount; labelIndex += 1) {
-          textBatch.setLabelOpacity(labelIndex, opacity);
+        for (let labelIndex = 0; labelIndex < labelCount; labelIndex += 1) {
+          textBatch.setLabelOpacity(
+            labelIndex,
+            getLabelOpacity(labelIndex, depthScene.labels, frame),
+          );
         }
       }
     },

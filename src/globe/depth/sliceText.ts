@@ -25,6 +25,9 @@ const CENTERED_LABEL_FRACTION = 0.15;
 
 const RULER_FADE_POINTS = 3;
 
+/** Below this tilt, a label on the leader would lie over the hypocenters. */
+const MIN_LEADER_TILT_DEGREES = 40;
+
 /** Aligns the label inwards, so that a long name stays on screen. */
 function getBoundaryStyle({ slice, labels: { boundary } }: DepthScene): TextStyle {
   if (Math.abs(boundary.acrossKm) < slice.widthKm * CENTERED_LABEL_FRACTION) {
@@ -40,15 +43,16 @@ function getBoundaryStyle({ slice, labels: { boundary } }: DepthScene): TextStyl
   };
 }
 
-/** The boundary's label first, then those below the surface. */
+/** The boundary's label for the view from above, the same on its leader, then the subsurface ones. */
 export function createTextLabels(scene: DepthScene): TextLabel[] {
   const { boundary, rulerTicks, slab } = scene.labels;
-  const createLabel = (label: SliceLabel, style: TextStyle): TextLabel => ({
+  const createLabel = (label: SliceLabel, style: TextStyle, alongKm = 0): TextLabel => ({
     ...style,
     text: label.text,
-    position: getSlicePosition(scene.slice, label),
+    position: getSlicePosition(scene.slice, label, alongKm),
   });
   return [
+    createLabel({ ...boundary, depthKm: 0 }, getBoundaryStyle(scene), scene.slice.thicknessKm / 2),
     createLabel({ ...boundary, depthKm: -LEADER_HEIGHT_KM }, getBoundaryStyle(scene)),
     ...rulerTicks.map(tick => createLabel(tick, RULER_STYLE)),
     ...(slab ? [createLabel(slab, SLAB_STYLE)] : []),
@@ -56,11 +60,21 @@ export function createTextLabels(scene: DepthScene): TextLabel[] {
 }
 
 /** Falls to 0 as the ruler's labels come to overlap, from above or far away. */
-export function getSubsurfaceTextOpacity(
+function getSubsurfaceTextOpacity(
   { rulerTicks }: DepthLabels,
   { pose, pointsPerUnit }: GlobeFrame,
 ): number {
   const stepUnits = rulerTicks[1].depthKm / EARTH_RADIUS_KM;
   const spacingPoints = stepUnits * pointsPerUnit * Math.sin(toRadians(pose.tiltDegrees));
   return clamp((spacingPoints - RULER_STYLE.sizePoints) / RULER_FADE_POINTS, 0, 1);
+}
+
+/** `labelIndex` is an index into the result of `createTextLabels`. */
+export function getLabelOpacity(
+  labelIndex: number,
+  labels: DepthLabels,
+  frame: GlobeFrame,
+): number {
+  const boundaryOpacities = frame.pose.tiltDegrees < MIN_LEADER_TILT_DEGREES ? [1, 0] : [0, 1];
+  return boundaryOpacities[labelIndex] ?? getSubsurfaceTextOpacity(labels, frame);
 }
