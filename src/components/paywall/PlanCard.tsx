@@ -57,7 +57,7 @@ export function PlanCard({
             <Icon name="check" size={14} color="onAccent" />
           </View>
         ) : (
-          <Icon name="circle" size={CHECK_SIZE} color="secondaryText" />
+          <View style={[styles.check, styles.unchecked, { borderColor: colors.secondaryText }]} />
         )}
       </View>
       <AppText variant="headline" isCompact numberOfLines={1} adjustsFontSizeToFit>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
+  unchecked: { borderWidth: 2 },
   // Sits on the border, because a narrow card has no room for it beside the name.
   saving: {
     position: 'absolute',
