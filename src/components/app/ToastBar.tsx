@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Toast } from '@/store/toastStore';
 import { ThemeContext } from '@/theme/ThemeContext';
@@ -18,14 +19,22 @@ interface ToastBarProps extends Toast {
   onDismiss: () => void;
 }
 
-/** Sits below the top bar, where neither the keyboard nor a main action can be behind it. */
+/**
+ * Sits below the top bar, where neither the keyboard nor a main action can be behind it, and beside
+ * the panel or sheet in landscape.
+ */
 export function ToastBar({ message, action, onDismiss }: ToastBarProps): ReactElement {
   const { t } = useTranslation();
-  const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.lg;
+  const safeArea = useSafeAreaInsets();
+  const { isLandscape, panelWidth } = usePanelLayout();
+  const panelInset = isLandscape ? (panelWidth ?? 0) + spacing.sm : 0;
+  const top = safeArea.top + sizes.touchTarget + spacing.lg;
+  const right = safeArea.right + spacing.lg;
+  const left = safeArea.left + spacing.lg + panelInset;
   useAnnouncement(message);
   return (
     <ThemeContext value={TOAST_THEME}>
-      <View style={[styles.container, { top }]}>
+      <View style={[styles.container, { top, right, left }]}>
         <View style={styles.toast}>
           <View style={styles.content}>
             <AppText role="alert" isCompact>
@@ -49,13 +58,7 @@ export function ToastBar({ message, action, onDismiss }: ToastBarProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    right: spacing.lg,
-    left: spacing.lg,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  container: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     width: '100%',
     maxWidth: sizes.maxPanelWidth,
