@@ -6,13 +6,22 @@ import { RowGroup } from '@/components/ui/RowGroup';
 
 import { EventRowSkeleton } from './EventRowLayout';
 
-export function EventListSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+interface EventListSkeletonProps {
+  rowCount: number;
+  /** Gives each row the height of an `EventCard`. */
+  isCompact?: boolean;
+}
+
+export function EventListSkeleton({
+  rowCount,
+  isCompact = false,
+}: EventListSkeletonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('list.loading')}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_item, index) => (
-          <EventRowSkeleton key={index} />
+          <EventRowSkeleton key={index} isCompact={isCompact} />
         ))}
       </RowGroup>
     </View>

@@ -57,10 +57,10 @@ export function EventRowLayout({
   );
 }
 
-export function EventRowSkeleton(): ReactElement {
+export function EventRowSkeleton({ isCompact }: { isCompact: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.row, { backgroundColor: colors.group }]}>
+    <View style={[styles.row, isCompact && styles.compactRow, { backgroundColor: colors.group }]}>
       <SkeletonBlock width={BADGE_SIZE} height={BADGE_SIZE} borderRadius={radii.badge} />
       <View style={styles.skeletonTexts}>
         <SkeletonBlock width="70%" height={spacing.md} />
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     borderRadius: radii.inner,
   },
+  compactRow: { padding: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
   skeletonTexts: { flex: 1, gap: spacing.sm },
   details: {

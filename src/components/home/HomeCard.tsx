@@ -44,7 +44,7 @@ export function HomeCard(): ReactElement | null {
     return null;
   }
   if (!strongestEvent) {
-    return isLoading ? <EventListSkeleton rowCount={1} /> : null;
+    return isLoading ? <EventListSkeleton rowCount={1} isCompact /> : null;
   }
   return (
     <EventCard
