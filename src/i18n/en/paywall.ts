@@ -35,12 +35,12 @@ export const paywall = {
     yearly: {
       name: 'Yearly',
       subscribe: 'Subscribe for {{price}} a year',
-      renewal: 'Renews yearly until you cancel in your store account.',
+      renewal: 'Renews yearly until you cancel in the store.',
     },
     monthly: {
       name: 'Monthly',
       subscribe: 'Subscribe for {{price}} a month',
-      renewal: 'Renews monthly until you cancel in your store account.',
+      renewal: 'Renews monthly until you cancel in the store.',
     },
   },
   purchasing: 'Waiting for the store',
