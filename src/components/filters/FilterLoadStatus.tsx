@@ -16,10 +16,10 @@ function LoadProgress({ label, progress }: { label: string; progress: number }):
   return (
     <Card style={styles.card}>
       <View style={styles.labels} aria-hidden>
-        <AppText variant="label" style={styles.label}>
+        <AppText variant="label" isCompact style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="label" color="secondaryText">
+        <AppText variant="label" color="secondaryText" isCompact>
           {t('filters.dates.percentage', { percentage: Math.round(progress * 100) })}
         </AppText>
       </View>
