@@ -90,7 +90,7 @@ export function findPendingAlerts(query: AlertQuery): PendingAlert[] {
 
   function findMatches({ reports, deferredRuleIds }: Candidate): RuleMatch[] {
     const matches: RuleMatch[] = [];
-    // Indexed loops: without a JIT, an iterator and a closure per rule double the time.
+    // Indexed loops: without a JIT, an iterator and a closure are allocated for each rule.
     for (let ruleIndex = 0; ruleIndex < activeRules.length; ruleIndex += 1) {
       const { rule, area } = activeRules[ruleIndex];
       for (let reportIndex = 0; reportIndex < reports.length; reportIndex += 1) {

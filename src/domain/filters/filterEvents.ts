@@ -95,8 +95,8 @@ export function filterEvents(
 }
 
 /**
- * Sorts nearly ordered `events` newest first, in place. On such input an insertion sort is several
- * times faster than `Array.prototype.sort` without a JIT.
+ * Sorts nearly ordered `events` newest first, in place. On such input an insertion sort needs about
+ * one comparison per event.
  */
 export function restoreTimeOrder(events: QuakeEvent[]): QuakeEvent[] {
   let oldestUtc = Infinity;

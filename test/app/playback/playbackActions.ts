@@ -23,7 +23,7 @@ export function settlePlayback() {
   return advanceSeconds(SETTLE_SECONDS);
 }
 
-/** Unlike `renderApp`, it runs on fake timers, which every helper here needs. */
+/** Unlike `renderApp`, it runs on fake timers, which every function here needs. */
 export async function launchProApp(reports: Report[]) {
   const app = await mountApp(createTestServices({ tier: 'pro', reports }));
   await waitFor(() =>
