@@ -44,7 +44,7 @@ export const playback = {
     year: 'Year',
     since1900: 'Since 1900',
     custom: 'Dates',
-    sequence: 'Sequence',
+    sequence: 'Series',
   },
   since1900Short: '1900+',
   windowDetails: {
