@@ -61,7 +61,11 @@ export function PaywallLayout({
         <ScrollView
           bounces={false}
           style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-          contentContainerStyle={[styles.content, styles.panelContent]}
+          contentContainerStyle={[
+            styles.content,
+            styles.panelContent,
+            isLandscape && styles.sidePanelContent,
+          ]}
         >
           {panel}
         </ScrollView>
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
   // Scrolls only with large text.
   bottomPanel: { flexGrow: 0, maxHeight: '72%' },
   sidePanel: { flex: 1, marginTop: spacing.lg + sizes.touchTarget },
+  sidePanelContent: { gap: spacing.sm },
   panelContent: {
     width: '100%',
     maxWidth: sizes.maxPanelWidth,
