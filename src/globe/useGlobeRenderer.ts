@@ -1,5 +1,7 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState, PixelRatio } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { PixelRatio } from 'react-native';
+
+import { useIsForeground } from '@/lifecycle/useIsForeground';
 
 import type { CameraState } from './camera/CameraState';
 import type { AssetReader, DrawingSurface, SurfaceProps } from './globePlatform';
@@ -20,15 +22,6 @@ interface GlobeRendererState {
   surfaceProps: SurfaceProps | null;
 }
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-function isAppVisible(): boolean {
-  return AppState.currentState !== 'background';
-}
-
 /** Owns the renderer: pauses it while unseen, and replaces it after a device loss. */
 export function useGlobeRenderer(
   cameraState: CameraState,
@@ -38,7 +31,7 @@ export function useGlobeRenderer(
   const [surface, setSurface] = useState<DrawingSurface | null>(null);
   const [renderer, setRenderer] = useState<GlobeRenderer | null>(null);
   const [failure, setFailure] = useState<'deviceLost' | 'unsupported' | null>(null);
-  const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible) && !isCovered;
+  const isVisible = useIsForeground() && !isCovered;
   const handleUnsupported = useCallback(() => setFailure('unsupported'), []);
 
   useEffect(() => {

@@ -1,19 +1,10 @@
-import { useEffect, useEffectEvent, useState, type EffectCallback } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, type EffectCallback } from 'react';
+
+import { useIsForeground } from '@/lifecycle/useIsForeground';
 
 /** Runs `effect` at launch and on each return to the app, and its cleanup in the background. */
 export function useForegroundEffect(effect: EffectCallback): void {
-  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
+  const isForeground = useIsForeground();
   const runEffect = useEffectEvent(effect);
-
-  useEffect(() => {
-    // iOS reports `inactive` under system prompts, which is still the foreground.
-    const subscription = AppState.addEventListener('change', state =>
-      setIsForeground(state !== 'background'),
-    );
-    setIsForeground(AppState.currentState !== 'background');
-    return () => subscription.remove();
-  }, []);
-
   useEffect(() => (isForeground ? runEffect() : undefined), [isForeground]);
 }
