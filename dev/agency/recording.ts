@@ -3,7 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { SOURCES, type Report, type Source } from '@/domain/quakeEvent';
-import { runToCompletion } from '@/domain/steps';
+import { runToCompletion } from '@/scheduling/steps';
 import { parseResponse } from '@/services/agencies/parseResponse';
 
 const FILE_NAMES: Record<Source, string> = { US: 'usgs.json.gz', EU: 'emsc.json.gz' };

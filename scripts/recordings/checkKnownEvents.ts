@@ -8,8 +8,8 @@ import {
   getSequenceRole,
   groupNearbySequences,
 } from '@/domain/sequences/sequence';
-import { runToCompletion } from '@/domain/steps';
 import { MINUTE_MS } from '@/domain/time';
+import { runToCompletion } from '@/scheduling/steps';
 
 const KAMCHATKA_FORESHOCK_ID = 'us:us7000qdyl';
 const KAMCHATKA_MAINSHOCK_ID = 'us:us6000qw60';

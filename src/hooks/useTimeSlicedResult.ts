@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { Steps } from '@/domain/steps';
-import { runInTimeSlices } from '@/domain/timeSlicing';
+import type { Steps } from '@/scheduling/steps';
+import { runInTimeSlices } from '@/scheduling/timeSlicing';
 
 /**
  * Runs `createSteps()` between frames whenever that function changes. Returns the last completed

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { SOURCES } from '@/domain/quakeEvent';
 import { TIER_LIMITS, type Tier } from '@/domain/tiers';
 import { getElapsedMs } from '@/domain/time';
-import { runInTimeSlices } from '@/domain/timeSlicing';
+import { runInTimeSlices } from '@/scheduling/timeSlicing';
 import {
   CatalogSync,
   type CatalogServices,

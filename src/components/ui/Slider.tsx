@@ -7,16 +7,16 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
 import {
   findNearestThumbIndex,
   getScaleFraction,
   getScaleValue,
   moveThumb,
   type SliderScale,
-} from '@/domain/sliderScale';
-import { useTheme } from '@/theme/ThemeContext';
-import { radii, sizes, spacing } from '@/theme/tokens';
-
+} from './sliderScale';
 import { SliderThumb, THUMB_SIZE } from './SliderThumb';
 
 /** Distance from each side of a `Slider` to the end of its scale, for aligning a chart with it. */

@@ -1,7 +1,8 @@
+import type { Steps } from '@/scheduling/steps';
+
 import { getDistanceKm, KM_PER_DEGREE } from '../geodesy';
 import { roundMagnitude } from '../magnitude';
 import { createQuakeEvent, type QuakeEvent, type Report } from '../quakeEvent';
-import type { Steps } from '../steps';
 import { SECOND_MS } from '../time';
 
 /** Reports further apart in time than this are never one event. */

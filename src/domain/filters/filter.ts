@@ -1,6 +1,5 @@
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE, roundMagnitude } from '../magnitude';
 import { SOURCES, type Source } from '../quakeEvent';
-import type { SliderScale } from '../sliderScale';
 import { DAY_MS, HOUR_MS, type TimeRange } from '../time';
 
 export const PERIODS = ['1h', '24h', '7d', '30d', 'custom'] as const;
@@ -18,7 +17,7 @@ const PERIOD_DURATIONS_MS: Record<RelativePeriod, number> = {
 export const MIN_FILTER_DEPTH_KM = 0;
 export const MAX_FILTER_DEPTH_KM = 700;
 
-export const MAGNITUDE_SCALE: SliderScale = {
+export const MAGNITUDE_SCALE = {
   minimum: MIN_MAGNITUDE,
   maximum: MAX_SCALE_MAGNITUDE,
   step: 0.1,

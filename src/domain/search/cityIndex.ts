@@ -1,6 +1,7 @@
-import { forEachInSteps } from '../forEachInSteps';
+import type { Steps } from '@/scheduling/steps';
+import { forEachInSteps } from '@/scheduling/steps';
+
 import type { City } from '../mapFeatures';
-import type { Steps } from '../steps';
 import {
   correctSpelling,
   createTextMatcher,

@@ -1,7 +1,8 @@
+import type { Steps } from '@/scheduling/steps';
+
 import { isInsideBox } from '../boundingBox';
 import type { Region } from '../mapFeatures';
 import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
-import type { Steps } from '../steps';
 import { getNamedRegion, type PlaceLookup } from './placeIndex';
 
 const ACTIVE_REGION_COUNT = 8;

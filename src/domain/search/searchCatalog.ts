@@ -1,7 +1,8 @@
+import type { Steps } from '@/scheduling/steps';
+
 import { isInsideBox } from '../boundingBox';
 import type { Region } from '../mapFeatures';
 import type { QuakeEvent } from '../quakeEvent';
-import type { Steps } from '../steps';
 import { getNamedRegion, type IndexedPlace, type PlaceLookup } from './placeIndex';
 import { correctSpelling, createTextMatcher, createVocabulary } from './queryMatching';
 import { matchRegions, type RegionIndex, type RegionMatch } from './regionIndex';

@@ -1,7 +1,8 @@
-import { forEachInSteps } from '../forEachInSteps';
+import type { Steps } from '@/scheduling/steps';
+import { forEachInSteps } from '@/scheduling/steps';
+
 import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
 import type { QuakeEvent } from '../quakeEvent';
-import type { Steps } from '../steps';
 import { DAY_MS, MINUTE_MS, type TimeRange } from '../time';
 import { CircleIndex } from './CircleIndex';
 

@@ -1,5 +1,5 @@
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/scheduling/steps';
 
 import type { GlobeScene } from '../globeView.types';
 import { writeCollapseScales } from './collapseScales';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/scheduling/steps';
 
 import { MAX_COLLAPSE_SCALE, MIN_COLLAPSE_SCALE } from './markerContact';
 import {

@@ -1,7 +1,7 @@
 import { uniform } from 'three/tsl';
 import { Group } from 'three/webgpu';
 
-import { runInTimeSlices } from '@/domain/timeSlicing';
+import { runInTimeSlices } from '@/scheduling/timeSlicing';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeScene } from '../globeView.types';

@@ -1,7 +1,7 @@
 import { uniform } from 'three/tsl';
 import { Vector3 } from 'three/webgpu';
 
-import { runToCompletion } from '@/domain/steps';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { easeOut } from '../camera/cameraAnimations';
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';

@@ -3,7 +3,7 @@ import { Vector3 } from 'three/webgpu';
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import { getMagnitudeClassIndex, getMarkerRadius } from '@/domain/magnitude';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/scheduling/steps';
 
 import type { GlobeScene } from '../globeView.types';
 import type { Terrain } from '../map/terrain';

@@ -2,9 +2,9 @@ import { MainBundlePath, readFile, readFileAssets } from '@dr.pogodin/react-nati
 import { byteLength, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 
-import type { Steps } from '@/domain/steps';
-import { runInTimeSlices } from '@/domain/timeSlicing';
 import type { AssetReader } from '@/globe/globePlatform';
+import type { Steps } from '@/scheduling/steps';
+import { runInTimeSlices } from '@/scheduling/timeSlicing';
 
 /** A multiple of 4, so that each chunk decodes by itself. */
 const BASE64_CHUNK_LENGTH = 16_384;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Report, Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/scheduling/steps';
 
 import { AgencyError } from './AgencyError';
 import { parseEmscFeature } from './emscParser';

@@ -1,5 +1,5 @@
-import { runToCompletion } from '@/domain/steps';
-import { createTimeSlicer, type StepRunner } from '@/domain/timeSlicing';
+import { runToCompletion } from '@/scheduling/steps';
+import { createTimeSlicer, type StepRunner } from '@/scheduling/timeSlicing';
 
 /** How a load is aborted, and how it runs its work on the JS thread. */
 export interface RequestContext {

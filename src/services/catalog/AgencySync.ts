@@ -1,8 +1,8 @@
 import type { FetchState } from '@/domain/catalog/catalogStatus';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import type { Report, Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
 import { DAY_MS, getElapsedMs, MINUTE_MS, type TimeRange } from '@/domain/time';
+import type { Steps } from '@/scheduling/steps';
 import { AgencyClient, type AgencyServices } from '@/services/agencies/AgencyClient';
 import type { RequestContext } from '@/services/agencies/requestContext';
 import type { SyncState } from '@/storage/CatalogStorage';

@@ -1,6 +1,6 @@
 import type { FetchStates } from '@/domain/catalog/catalogStatus';
 import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/scheduling/steps';
 import type { AgencyServices } from '@/services/agencies/AgencyClient';
 import {
   BACKGROUND_CONTEXT,

@@ -7,9 +7,9 @@ import {
   type Report,
   type Source,
 } from '@/domain/quakeEvent';
-import { runToCompletion, type Steps } from '@/domain/steps';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex } from '@/domain/utcDay';
+import { runToCompletion, type Steps } from '@/scheduling/steps';
 import type { Clock } from '@/services/device';
 import { CatalogStorage, type SyncState } from '@/storage/CatalogStorage';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';

@@ -1,8 +1,8 @@
 import { isSameReport } from '@/domain/catalog/reportEquality';
 import type { Report, Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex, getDayRange, listDayIndices } from '@/domain/utcDay';
+import type { Steps } from '@/scheduling/steps';
 import type { CatalogStorage } from '@/storage/CatalogStorage';
 
 interface ReportCacheListener {

@@ -1,5 +1,5 @@
 import type { Report, Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/scheduling/steps';
 import type { ParsedResponse } from '@/services/agencies/parseResponse';
 
 import type { EventCache } from './EventCache';

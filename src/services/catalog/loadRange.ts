@@ -1,8 +1,8 @@
 import { isInsideBox, type BoundingBox } from '@/domain/boundingBox';
 import { mergeReportsInSteps } from '@/domain/catalog/mergeReports';
 import type { QuakeEvent, Report, Source } from '@/domain/quakeEvent';
-import type { Steps } from '@/domain/steps';
 import { DAY_MS, type TimeRange } from '@/domain/time';
+import type { Steps } from '@/scheduling/steps';
 import { AgencyClient, type AgencyServices } from '@/services/agencies/AgencyClient';
 import type { AgencyQuery } from '@/services/agencies/agencyQuery';
 import { createForegroundContext } from '@/services/agencies/requestContext';

@@ -3,8 +3,8 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SLIDER_INSET } from '@/components/ui/Slider';
+import { getScaleFraction } from '@/components/ui/sliderScale';
 import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
-import { getScaleFraction } from '@/domain/sliderScale';
 
 import type { TestServicesOptions } from '../../support/createTestServices';
 import { pressButton, renderApp } from '../../support/renderApp';

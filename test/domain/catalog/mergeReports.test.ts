@@ -4,8 +4,8 @@ import { mergeReports, mergeReportsInSteps } from '@/domain/catalog/mergeReports
 import { remergeEvents } from '@/domain/catalog/remergeEvents';
 import { getDestination } from '@/domain/geodesy';
 import { getEventReports, SOURCES } from '@/domain/quakeEvent';
-import { runToCompletion } from '@/domain/steps';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { createReport, NOW_UTC } from '../../support/factories';
 

@@ -1,6 +1,6 @@
 import { loadCities } from '@/data/cities';
 import { buildCityIndex, searchCities } from '@/domain/search/cityIndex';
-import { runToCompletion } from '@/domain/steps';
+import { runToCompletion } from '@/scheduling/steps';
 
 const cityIndex = runToCompletion(buildCityIndex(loadCities()));
 

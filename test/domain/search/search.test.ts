@@ -7,7 +7,7 @@ import { findMostActiveRegions } from '@/domain/search/regionActivity';
 import { searchRegions } from '@/domain/search/regionIndex';
 import { buildSearchIndex, searchCatalog } from '@/domain/search/searchCatalog';
 import { normalizeSearchText } from '@/domain/search/searchText';
-import { runToCompletion } from '@/domain/steps';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, createReport } from '../../support/factories';
 

@@ -10,8 +10,8 @@ import {
   groupSequences,
   trimEarlyForeshocks,
 } from '@/domain/sequences/sequence';
-import { runToCompletion } from '@/domain/steps';
 import { DAY_MS } from '@/domain/time';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, NOW_UTC } from '../../support/factories';
 

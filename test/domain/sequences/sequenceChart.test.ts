@@ -1,7 +1,7 @@
 import { groupSequences } from '@/domain/sequences/sequence';
 import { layOutSequenceChart } from '@/domain/sequences/sequenceChart';
-import { runToCompletion } from '@/domain/steps';
 import { MINUTE_MS } from '@/domain/time';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, NOW_UTC } from '../../support/factories';
 

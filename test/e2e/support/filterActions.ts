@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { getScaleFraction } from '@/components/ui/sliderScale';
 import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
-import { getScaleFraction } from '@/domain/sliderScale';
 
 export async function dragMinimumMagnitude(page: Page, magnitude: number) {
   // Hovering waits for the sheet to stop moving.

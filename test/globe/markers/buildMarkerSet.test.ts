@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { EARTH_RADIUS_KM, getDistanceKm } from '@/domain/geodesy';
 import { getMarkerRadius } from '@/domain/magnitude';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { runToCompletion } from '@/domain/steps';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { GlobeScene } from '@/globe/globeView.types';
 import { buildMarkerSet, type BuiltScene } from '@/globe/markers/buildMarkerSet';
 import { MAX_COLLAPSE_SCALE, MIN_COLLAPSE_SCALE } from '@/globe/markers/markerContact';
 import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER } from '@/globe/markers/markerLayout';
 import type { MarkerSet } from '@/globe/markers/markerSet';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, NOW_UTC } from '../../support/factories';
 import { createLiveScene, createPlaybackScene, FLAT_TERRAIN } from '../globeFixtures';

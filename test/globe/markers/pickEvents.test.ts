@@ -1,7 +1,6 @@
 import { PerspectiveCamera } from 'three/webgpu';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { runToCompletion } from '@/domain/steps';
 import { HOUR_MS } from '@/domain/time';
 import { unprojectPoint } from '@/globe/camera/projection';
 import { getViewCenter } from '@/globe/camera/viewport';
@@ -10,6 +9,7 @@ import { buildMarkerSet } from '@/globe/markers/buildMarkerSet';
 import { packMarkers } from '@/globe/markers/markerSet';
 import { MAX_PICKED_EVENT_COUNT, pickEvents } from '@/globe/markers/pickEvents';
 import { applyCameraPose } from '@/globe/renderer/applyCameraPose';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, NOW_UTC } from '../../support/factories';
 import {

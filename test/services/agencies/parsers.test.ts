@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { runToCompletion } from '@/domain/steps';
+import { runToCompletion } from '@/scheduling/steps';
 import { parseResponse } from '@/services/agencies/parseResponse';
 import { decodeReports, encodeReports } from '@/storage/reportRows';
 

@@ -1,4 +1,4 @@
-import { findNearestThumbIndex, moveThumb } from '@/domain/sliderScale';
+import { findNearestThumbIndex, moveThumb } from '@/components/ui/sliderScale';
 
 const SCALE = { minimum: 2.5, maximum: 9, step: 0.1 };
 

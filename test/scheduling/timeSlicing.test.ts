@@ -1,4 +1,4 @@
-import { createTimeSlicer, runInTimeSlices } from '@/domain/timeSlicing';
+import { createTimeSlicer, runInTimeSlices } from '@/scheduling/timeSlicing';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,4 @@
-import { clamp } from './math';
+import { clamp } from '@/domain/math';
 
 export interface SliderScale {
   minimum: number;
