@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { FakeNotifier, type RecordedNotification } from '../../test/fakes/FakeNotifier';
+import { FakeNotifier, type RecordedNotification } from '../fakes/FakeNotifier';
 
 /** Keeps each notification in `tray`, newest first, until it is tapped or dismissed. */
 export class PreviewNotifier extends FakeNotifier {

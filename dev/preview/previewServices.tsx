@@ -4,8 +4,8 @@ import { HouseAd } from '@/components/ads/HouseAd';
 import { AGENCY_URLS } from '@/services/agencies/agencyUrls';
 import type { GlassBackdropProps, Services } from '@/services/services';
 
-import { FakeBackgroundScheduler } from '../../test/fakes/FakeBackgroundScheduler';
 import { getAgencyUrls } from '../agency/agencyUrls';
+import { FakeBackgroundScheduler } from '../fakes/FakeBackgroundScheduler';
 import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';

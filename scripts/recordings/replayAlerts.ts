@@ -8,7 +8,7 @@ import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
 
 import { SeededRandom } from '../../dev/agency/sample/SeededRandom';
-import { FakeNotifier } from '../../test/fakes/FakeNotifier';
+import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
 import { createAlertRule, EMPTY_LOG } from '../../test/support/alertFactories';
 
 const MIN_PUBLICATION_DELAY_MS = 2 * MINUTE_MS;

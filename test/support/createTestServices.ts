@@ -6,12 +6,12 @@ import type { NotificationPermission } from '@/services/notifier';
 import type { Services } from '@/services/services';
 
 import { FakeAgencyServer } from '../../dev/agency/FakeAgencyServer';
+import { FakeBackgroundScheduler } from '../../dev/fakes/FakeBackgroundScheduler';
 import { FakeBilling } from '../../dev/fakes/FakeBilling';
 import { FakeDevice } from '../../dev/fakes/FakeDevice';
 import { FakeLocationProvider, type LocationSetup } from '../../dev/fakes/FakeLocationProvider';
-import { FakeBackgroundScheduler } from '../fakes/FakeBackgroundScheduler';
+import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
 import { FakeClock } from '../fakes/FakeClock';
-import { FakeNotifier } from '../fakes/FakeNotifier';
 import { MemoryStorage } from '../fakes/MemoryStorage';
 
 export interface TestServicesOptions {

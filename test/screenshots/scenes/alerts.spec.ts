@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import type { RuleInput } from '@/domain/alerts/alertRule';
 import type { SavedLocation } from '@/domain/savedLocation';
 
-import { openApp } from '../../../test/e2e/support/openApp';
-import { createRuleInput } from '../../../test/support/alertFactories';
-import { createReport } from '../../../test/support/factories';
-import type { PreviewQuery } from '../../preview/previewOptions';
+import type { PreviewQuery } from '../../../dev/preview/previewOptions';
+import { openApp } from '../../e2e/support/openApp';
+import { createRuleInput } from '../../support/alertFactories';
+import { createReport } from '../../support/factories';
 import { defineScene } from '../defineScene';
 
 const TOKYO = '35.68,139.69';

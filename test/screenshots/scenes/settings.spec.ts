@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from '../../../test/e2e/support/openApp';
-import type { StoreConnection } from '../../fakes/FakeBilling';
-import type { PreviewQuery } from '../../preview/previewOptions';
+import type { StoreConnection } from '../../../dev/fakes/FakeBilling';
+import type { PreviewQuery } from '../../../dev/preview/previewOptions';
+import { openApp } from '../../e2e/support/openApp';
 import { defineScene } from '../defineScene';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { navigateToApp } from '../../../test/e2e/support/openApp';
-import { createRuleInput } from '../../../test/support/alertFactories';
+import { navigateToApp } from '../../e2e/support/openApp';
+import { createRuleInput } from '../../support/alertFactories';
 import { defineScene } from '../defineScene';
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {

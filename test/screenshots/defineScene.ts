@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import type { GlobeInsets } from '@/globe/globeView.types';
 
-import { test as e2eTest, type Fixtures } from '../../test/e2e/support/fixtures';
+import { test as e2eTest, type Fixtures } from '../e2e/support/fixtures';
 import { applyLargestText } from './applyLargestText';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/screenshots');

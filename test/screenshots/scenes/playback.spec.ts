@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { getWindowRange } from '@/domain/playback/playbackWindow';
 
-import { openPlayback, seekToFraction } from '../../../test/e2e/support/playbackActions';
-import { createSampleReports } from '../../agency/sample/sampleCatalog';
+import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
+import { openPlayback, seekToFraction } from '../../e2e/support/playbackActions';
 import { defineScene } from '../defineScene';
 import { expandSheet } from '../expandSheet';
 

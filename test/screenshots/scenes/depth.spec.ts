@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { getWindowRange } from '@/domain/playback/playbackWindow';
 
-import { openApp } from '../../../test/e2e/support/openApp';
-import { createSampleReports } from '../../agency/sample/sampleCatalog';
+import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
+import { openApp } from '../../e2e/support/openApp';
 import { defineScene } from '../defineScene';
 
 async function openSlice(page: Page, presetName: string): Promise<void> {

@@ -4,14 +4,14 @@ import type { FilterCriteria } from '@/domain/filters/filter';
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 
+import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
+import type { PreviewQuery } from '../../../dev/preview/previewOptions';
 import {
   dragMinimumMagnitude,
   pressDialogButtons,
   savePreset,
-} from '../../../test/e2e/support/filterActions';
-import { openApp } from '../../../test/e2e/support/openApp';
-import { createSampleReports } from '../../agency/sample/sampleCatalog';
-import type { PreviewQuery } from '../../preview/previewOptions';
+} from '../../e2e/support/filterActions';
+import { openApp } from '../../e2e/support/openApp';
 import { defineScene } from '../defineScene';
 
 const RANGE_START_UTC = Date.parse('2011-03-09T12:00:00Z');

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { SOURCES, type Source } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 
-import { navigateToApp, openApp } from '../../../test/e2e/support/openApp';
-import { createSampleReports } from '../../agency/sample/sampleCatalog';
+import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
+import { navigateToApp, openApp } from '../../e2e/support/openApp';
 import { defineScene, type SceneFixtures } from '../defineScene';
 
 const SAN_FRANCISCO = '37.77,-122.42';

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import type { Report } from '@/domain/quakeEvent';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
-import { openGlobeWithMarker } from '../../../test/e2e/support/globeMarker';
-import { navigateToApp, openApp } from '../../../test/e2e/support/openApp';
-import { createReport } from '../../../test/support/factories';
+import { openGlobeWithMarker } from '../../e2e/support/globeMarker';
+import { navigateToApp, openApp } from '../../e2e/support/openApp';
+import { createReport } from '../../support/factories';
 import { defineScene, type SceneFixtures } from '../defineScene';
 import { expandSheet } from '../expandSheet';
 
