@@ -22,6 +22,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
+    locale: 'en-GB',
     timezoneId: 'UTC',
   },
   webServer: {

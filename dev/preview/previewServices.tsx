@@ -11,6 +11,7 @@ import { FakeDevice } from '../fakes/FakeDevice';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
 import { fetchHttpClient } from '../fakes/fetchHttpClient';
 import { ListGlobeView } from '../fakes/ListGlobeView';
+import { createLocaleSettings } from '../fakes/localeSettings';
 import { UnsupportedGlobeView } from '../fakes/UnsupportedGlobeView';
 import { PreviewGlobeView } from '../globe/PreviewGlobeView';
 import { PreviewNotifier } from '../notifications/PreviewNotifier';
@@ -49,6 +50,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
     httpClient: fetchHttpClient,
     clock,
     deviceLocale: {
+      getLocaleSettings: () => createLocaleSettings(navigator.language),
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       getDistanceUnit: () => 'km',
     },

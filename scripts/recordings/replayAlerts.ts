@@ -4,12 +4,12 @@ import type { AlertLog } from '@/domain/alerts/alertLog';
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { getEventReports, type Report } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
 
 import { SeededRandom } from '../../dev/agency/sample/SeededRandom';
 import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
 import { createAlertRule, EMPTY_LOG } from '../../test/support/alertFactories';
+import { createTestFormatters } from '../../test/support/createTestFormatters';
 
 const MIN_PUBLICATION_DELAY_MS = 2 * MINUTE_MS;
 const MAX_PUBLICATION_DELAY_MS = 40 * MINUTE_MS;
@@ -61,7 +61,7 @@ async function replayAlerts(reports: readonly Report[], seed: number): Promise<R
     updatedUtc:
       report.timeUtc + random.drawUniform(MIN_PUBLICATION_DELAY_MS, MAX_PUBLICATION_DELAY_MS),
   }));
-  const formatters = createFormatters({ units: 'km', timeZone: 'UTC' });
+  const formatters = createTestFormatters();
   const notifier = new FakeNotifier();
   const alertedIds: string[] = [];
   let log = EMPTY_LOG;

@@ -11,11 +11,11 @@ import type { TimeRange } from '@/domain/time';
 
 import type { Formatters } from './formatters';
 import { i18n } from './i18n';
-import { formatMagnitude, joinDetails } from './textFormat';
+import { joinDetails } from './textFormat';
 import type { TimePattern } from './timeFormat';
 
 /** "4.5", or "9.0+" at the open end of the scale. */
-export function formatScaleMagnitude(magnitude: number): string {
+export function formatScaleMagnitude(magnitude: number, { formatMagnitude }: Formatters): string {
   const value = formatMagnitude(magnitude);
   return magnitude === MAX_SCALE_MAGNITUDE ? i18n.t('filters.openEnded', { value }) : value;
 }
@@ -45,7 +45,10 @@ export function formatDateRange(
   return i18n.t('filters.summary.dateRange', { from, to });
 }
 
-function formatMagnitudeSummary({ magMin, magMax }: FilterCriteria): string {
+function formatMagnitudeSummary(
+  { magMin, magMax }: FilterCriteria,
+  { formatMagnitude }: Formatters,
+): string {
   const from = formatMagnitude(magMin);
   return magMax === null
     ? i18n.t('filters.summary.minMagnitude', { from })
@@ -68,7 +71,7 @@ export function formatFilterSummary(criteria: FilterCriteria, formatters: Format
   return joinDetails(
     criteria.period !== 'custom' && i18n.t(`filters.summary.period.${criteria.period}`),
     customRange && formatDateRange(customRange, formatters),
-    formatMagnitudeSummary(criteria),
+    formatMagnitudeSummary(criteria, formatters),
     source && i18n.t(`common.agency.${source}`),
     hasDepthLimit(criteria) && formatDepthSummary(criteria, formatters),
   );

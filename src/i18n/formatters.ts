@@ -1,38 +1,42 @@
-import { parsePlace } from '@/domain/event/placeText';
+import type { Coordinates } from '@/domain/geodesy';
 import { convertFromKm, type DistanceUnit } from '@/domain/units';
 
 import { i18n } from './i18n';
-import { formatNumber } from './textFormat';
-import { formatZonedTime, type TimePattern } from './timeFormat';
+import type { Locale } from './locale';
+import { createNumberFormatters, type NumberFormatters } from './numberFormat';
+import { createPlaceFormatters, type PlaceFormatters } from './placeFormat';
+import { createTimeFormatters, type TimeFormatters, type TimePattern } from './timeFormat';
 
-interface PlaceParts {
-  /** "28 mi SE of", or null when the place has no offset. */
-  offset: string | null;
-  name: string;
-}
+const COORDINATE_FRACTION_DIGITS = 3;
 
-interface FormatterOptions {
+export interface FormatterOptions {
+  locale: Locale;
   units: DistanceUnit;
   timeZone: string;
 }
 
-/** Formatting that depends on the units setting or the device's time zone. */
-export interface Formatters {
+/** Formatting that depends on the locale, the units setting or the device's time zone. */
+export interface Formatters extends NumberFormatters, TimeFormatters, PlaceFormatters {
+  locale: Locale;
   /** "km" or "mi". */
   unitLabel: string;
+  /** "Magnitude 4.0", for screen readers. */
+  formatMagnitudeLabel: (magnitude: number) => string;
   /** "3,927", in the user's unit. */
   formatDistanceValue: (distanceKm: number, fractionDigits?: number) => string;
   /** "3,927 km". */
   formatDistance: (distanceKm: number, fractionDigits?: number) => string;
   /** "41 km deep". */
   formatDepth: (depthKm: number | null, fractionDigits?: number) => string;
-  formatPlaceParts: (place: string | null) => PlaceParts;
-  /** "28 mi SE of Honshu, Japan". */
-  formatPlace: (place: string | null) => string;
+  /** "40.998° N, 142.184° E". */
+  formatCoordinates: (coordinates: Coordinates) => string;
   formatDeviceTime: (timeUtc: number, pattern: TimePattern) => string;
 }
 
-export function createFormatters({ units, timeZone }: FormatterOptions): Formatters {
+export function createFormatters({ locale, units, timeZone }: FormatterOptions): Formatters {
+  const numberFormatters = createNumberFormatters(locale);
+  const timeFormatters = createTimeFormatters(locale);
+  const { formatFixedNumber, formatMagnitude, formatNumber } = numberFormatters;
   const unitLabel = i18n.t(`formats.unit.${units}`);
 
   function formatDistanceValue(distanceKm: number, fractionDigits?: number): string {
@@ -53,30 +57,30 @@ export function createFormatters({ units, timeZone }: FormatterOptions): Formatt
       : i18n.t('formats.depth', { distance: formatDistance(depthKm, fractionDigits) });
   }
 
-  function formatPlaceParts(place: string | null): PlaceParts {
-    const { offset, name } = parsePlace(place ?? i18n.t('formats.unknownPlace'));
-    if (!offset) {
-      return { offset: null, name };
-    }
-    const distance = formatDistance(offset.distanceKm);
-    return {
-      offset: i18n.t('formats.placeOffset', { distance, direction: offset.direction }),
-      name,
-    };
-  }
-
-  function formatPlace(place: string | null): string {
-    const { offset, name } = formatPlaceParts(place);
-    return offset ? `${offset} ${name}` : name;
+  function formatCoordinates({ latitude, longitude }: Coordinates): string {
+    return [
+      i18n.t(latitude < 0 ? 'event.coordinates.south' : 'event.coordinates.north', {
+        degrees: formatFixedNumber(Math.abs(latitude), COORDINATE_FRACTION_DIGITS),
+      }),
+      i18n.t(longitude < 0 ? 'event.coordinates.west' : 'event.coordinates.east', {
+        degrees: formatFixedNumber(Math.abs(longitude), COORDINATE_FRACTION_DIGITS),
+      }),
+    ].join(', ');
   }
 
   return {
+    ...numberFormatters,
+    ...timeFormatters,
+    ...createPlaceFormatters(formatDistance),
+    locale,
     unitLabel,
+    formatMagnitudeLabel: magnitude =>
+      i18n.t('common.magnitudeLabel', { magnitude: formatMagnitude(magnitude) }),
     formatDistanceValue,
     formatDistance,
     formatDepth,
-    formatPlaceParts,
-    formatPlace,
-    formatDeviceTime: (timeUtc, pattern) => formatZonedTime(timeUtc, pattern, timeZone),
+    formatCoordinates,
+    formatDeviceTime: (timeUtc, pattern) =>
+      timeFormatters.formatZonedTime(timeUtc, pattern, timeZone),
   };
 }

@@ -1,13 +1,17 @@
 import { getTimeScale } from '@/domain/playback/playbackSpeed';
 import { countEventsUntil, type Timeline } from '@/domain/playback/timeline';
 
+import type { Formatters } from './formatters';
 import { i18n } from './i18n';
-import { formatZonedTime } from './timeFormat';
 
 const SECONDS_PER_MINUTE = 60;
 
 /** As precise as can be read at the timeline's speeds. */
-export function formatPlayheadTime({ range }: Timeline, playheadUtc: number): string {
+export function formatPlayheadTime(
+  { range }: Timeline,
+  playheadUtc: number,
+  { formatZonedTime }: Formatters,
+): string {
   switch (getTimeScale(range)) {
     case 'years':
       return formatZonedTime(playheadUtc, 'monthYear', 'UTC');

@@ -1,24 +1,11 @@
 import { i18n } from './i18n';
 
-const numberFormat = new Intl.NumberFormat(i18n.language);
-
-/** With digit grouping, rounded to at most `fractionDigits`. */
-export function formatNumber(value: number, fractionDigits = 0): string {
-  // Adding 0 converts -0, which would print with a sign.
-  return numberFormat.format(Number(value.toFixed(fractionDigits)) + 0);
-}
-
-/** "4.0", with no prefix. */
-export function formatMagnitude(magnitude: number): string {
-  return magnitude.toFixed(1);
-}
-
-/** "Magnitude 4.0", for screen readers. */
-export function formatMagnitudeLabel(magnitude: number): string {
-  return i18n.t('common.magnitudeLabel', { magnitude: formatMagnitude(magnitude) });
-}
-
-/** Joins the non-empty `parts` with a middle dot. */
+/** Joins the non-empty `parts` with a middle dot. Each part is a phrase that stands alone. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** The accessible name of a control, which says when it needs Pro. */
+export function formatLockedLabel(label: string, isLocked: boolean): string {
+  return isLocked ? i18n.t('common.lockedLabel', { label }) : label;
 }

@@ -4,7 +4,19 @@ export interface Clock {
   getNowMs(): number;
 }
 
+/** The phone's language and region settings. */
+export interface DeviceLocaleSettings {
+  /** BCP 47, such as "es-MX". */
+  languageTag: string;
+  /** ISO 639, such as "es". */
+  languageCode: string;
+  /** ISO 3166, such as "MX". */
+  countryCode: string;
+  uses24HourClock: boolean;
+}
+
 export interface DeviceLocale {
+  getLocaleSettings(): DeviceLocaleSettings;
   /** IANA name, such as "Europe/Rome". It can change while the app runs. */
   getTimeZone(): string;
   getDistanceUnit(): DistanceUnit;

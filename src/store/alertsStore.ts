@@ -14,7 +14,7 @@ export type AlertsStore = StoreApi<AlertsState>;
 export type AlertsSliceCreator<Slice> = StateCreator<AlertsState, [], [], Slice>;
 
 export type AlertsDependencies = StoreDependencies &
-  Pick<Stores, 'catalog' | 'entitlement' | 'location' | 'savedLocations' | 'settings'>;
+  Pick<Stores, 'catalog' | 'entitlement' | 'locale' | 'location' | 'savedLocations'>;
 
 export function createAlertsStore(dependencies: AlertsDependencies): AlertsStore {
   const store = createStore<AlertsState>((...storeApi) => ({

@@ -7,6 +7,7 @@ import { createEntitlementStore, type EntitlementStore } from './entitlementStor
 import { createFilteredEventsStore, type FilteredEventsStore } from './filteredEventsStore';
 import { createFilterStore, type FilterStore } from './filterStore';
 import { createGlobeStore, type GlobeStore } from './globeStore';
+import { createLocaleStore, type LocaleStore } from './localeStore';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createSavedLocationsStore, type SavedLocationsStore } from './savedLocationsStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -22,6 +23,7 @@ export interface Stores {
   filter: FilterStore;
   filteredEvents: FilteredEventsStore;
   globe: GlobeStore;
+  locale: LocaleStore;
   location: LocationStore;
   savedLocations: SavedLocationsStore;
   settings: SettingsStore;
@@ -41,9 +43,19 @@ export function createStores(services: Services): Stores {
   const location = createLocationStore({ ...dependencies, settings });
   const catalog = createCatalogStore({ services, entitlement });
   const time = createTimeStore({ ...dependencies, catalog });
+  const locale = createLocaleStore({ ...dependencies, settings, time });
   const filter = createFilterStore({ ...dependencies, entitlement });
   const customRange = createCustomRangeStore({ catalog, filter });
-  const baseStores = { catalog, entitlement, location, savedLocations, settings, storage, time };
+  const baseStores = {
+    catalog,
+    entitlement,
+    locale,
+    location,
+    savedLocations,
+    settings,
+    storage,
+    time,
+  };
 
   return {
     ...baseStores,

@@ -1,9 +1,11 @@
 import type { Clock, DeviceLocale } from '@/services/device';
 
+import { createLocaleSettings } from '../../dev/fakes/localeSettings';
 import { NOW_UTC } from '../support/factories';
 
 export class FakeClock implements Clock, DeviceLocale {
   timeZone = 'UTC';
+  languageTag = 'en-GB';
 
   constructor(public nowMs = NOW_UTC) {}
 
@@ -13,6 +15,10 @@ export class FakeClock implements Clock, DeviceLocale {
 
   getNowMs() {
     return this.nowMs;
+  }
+
+  getLocaleSettings() {
+    return createLocaleSettings(this.languageTag);
   }
 
   getTimeZone() {

@@ -1,29 +1,30 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { createFormatters } from '@/i18n/formatters';
-import { formatTimeAgo, formatUtcOffset, formatZonedTime } from '@/i18n/timeFormat';
+import { i18n } from '@/i18n/i18n';
+import { formatUtcOffset } from '@/i18n/timeFormat';
 
+import { createTestFormatters } from '../support/createTestFormatters';
 import { NOW_UTC } from '../support/factories';
 
-const metric = createFormatters({ units: 'km', timeZone: 'UTC' });
-const imperial = createFormatters({ units: 'mi', timeZone: 'UTC' });
+const metric = createTestFormatters();
+const imperial = createTestFormatters({ units: 'mi' });
 
 describe('formatPlace', () => {
   it.each(['45 km SE of Honshu, Japan', '45km SE of Honshu, Japan'])(
     'converts %j to miles',
     place => {
-      expect(imperial.formatPlace(place)).toBe('28 mi SE of Honshu, Japan');
+      expect(imperial.formatPlace({ place })).toBe('28 mi SE of Honshu, Japan');
     },
   );
 
   it.each(['South of the Fiji Islands', '<b>{{unit}}</b> $t(common.back)'])(
     'leaves %j unchanged',
     place => {
-      expect(imperial.formatPlace(place)).toBe(place);
+      expect(imperial.formatPlace({ place })).toBe(place);
     },
   );
 
   it('names a null place', () => {
-    expect(metric.formatPlace(null)).toBe('Unnamed location');
+    expect(metric.formatPlace({ place: null })).toBe('Unnamed location');
   });
 });
 
@@ -47,7 +48,7 @@ describe('formatTimeAgo', () => {
     [6 * DAY_MS, '6 days ago'],
     [365 * DAY_MS, '10 Oct 2025'],
   ])('formats an age of %d ms as %j', (ageMs, expected) => {
-    expect(formatTimeAgo(NOW_UTC - ageMs, NOW_UTC)).toBe(expected);
+    expect(metric.formatTimeAgo(NOW_UTC - ageMs, NOW_UTC)).toBe(expected);
   });
 });
 
@@ -62,8 +63,38 @@ describe('zoned times', () => {
   ])('shows %s in %s as %j', (isoTime, timeZone, expected) => {
     const timeUtc = Date.parse(isoTime);
 
-    const clockText = formatZonedTime(timeUtc, 'clock', timeZone);
+    const clockText = metric.formatZonedTime(timeUtc, 'clock', timeZone);
 
     expect(`${clockText} ${formatUtcOffset(timeUtc, timeZone)}`).toBe(expected);
+  });
+});
+
+describe('the phone’s locale', () => {
+  it.each([
+    ['en-US', '15,452 km'],
+    ['tr-TR', '15.452 km'],
+    ['ar-EG', '15,452 km'],
+  ])('gives %s the distance %j', (languageTag, expected) => {
+    expect(createTestFormatters({ languageTag }).formatDistance(15_452)).toBe(expected);
+  });
+
+  it('sets the decimal separator of a magnitude', () => {
+    expect(createTestFormatters({ languageTag: 'it-IT' }).formatMagnitude(6)).toBe('6,0');
+  });
+
+  it('sets the separators of a number inside a string', () => {
+    createTestFormatters({ languageTag: 'de-DE' });
+
+    expect(i18n.t('missingKey', '{{count, number}}', { count: 15_452 })).toBe('15.452');
+  });
+
+  it.each([
+    ['en-US', /^Oct 10, 2026, 12:05\sAM$/],
+    ['en-GB', /^10 Oct 2026, 00:05$/],
+    ['de-DE', /^10 Oct 2026, 00:05$/],
+  ])('gives %s the date order and clock %s', (languageTag, expected) => {
+    const { formatDeviceTime } = createTestFormatters({ languageTag });
+
+    expect(formatDeviceTime(Date.parse('2026-10-10T00:05Z'), 'dateClock')).toMatch(expected);
   });
 });

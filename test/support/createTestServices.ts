@@ -22,6 +22,7 @@ export interface TestServicesOptions {
   notifications?: NotificationPermission;
   nowMs?: number;
   timeZone?: string;
+  languageTag?: string;
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;
@@ -34,9 +35,11 @@ export function createTestServices({
   notifications = 'granted',
   nowMs,
   timeZone = 'UTC',
+  languageTag = 'en-GB',
 }: TestServicesOptions = {}) {
   const clock = new FakeClock(nowMs);
   clock.timeZone = timeZone;
+  clock.languageTag = languageTag;
   const agency = new FakeAgencyServer({ clock });
   agency.publishReports(reports);
   const device = new FakeDevice();

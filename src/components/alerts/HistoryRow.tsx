@@ -24,7 +24,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { formatDeviceTime, formatPlaceParts } = useFormatters();
   const { report, status, ruleName } = entry;
 
-  const placeName = formatPlaceParts(report.place).name;
+  const placeName = formatPlaceParts(report).name;
   const details = joinDetails(formatDeviceTime(report.timeUtc, 'dayMonthClock'), ruleName);
   const statusText = t(`alerts.history.status.${status}`);
 

@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import type { RuleArea } from '@/domain/alerts/ruleArea';
 import type { ResolvedRule } from '@/domain/alerts/ruleStatus';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatMagnitude } from '@/i18n/textFormat';
 import { typography } from '@/theme/tokens';
 
 /** Empty for the areas whose sentence names no place. */
@@ -24,7 +23,7 @@ function getAreaName(area: RuleArea): string {
 /** "M4.0+ within 300 km of me". */
 export function RuleSentence({ rule, area }: Pick<ResolvedRule, 'rule' | 'area'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatMagnitude } = useFormatters();
   return (
     <AppText color="secondaryText">
       <Trans

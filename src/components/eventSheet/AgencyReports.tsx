@@ -14,14 +14,14 @@ import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEve
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatMagnitudeType } from '@/i18n/eventFormat';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 const MIN_EPICENTER_OFFSET_KM = 1;
 
 function ReportRow({ report, note }: { report: Report; note: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatDepth } = useFormatters();
+  const { formatDepth, formatMagnitude } = useFormatters();
   const openUrl = useOpenUrl();
 
   const pageUrl = getAgencyPageUrl(report);

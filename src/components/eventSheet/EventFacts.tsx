@@ -9,7 +9,7 @@ import { findEpicenterTimeZone } from '@/domain/event/epicenterTimeZone';
 import type { Report } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useAppStore } from '@/hooks/useAppContext';
-import { formatCoordinates, formatTimeWithOffset } from '@/i18n/eventFormat';
+import { useFormatters } from '@/hooks/useFormatters';
 import { radii, spacing } from '@/theme/tokens';
 
 function FactRow({ label, value }: { label: string; value: string }): ReactElement {
@@ -27,6 +27,7 @@ function FactRow({ label, value }: { label: string; value: string }): ReactEleme
 /** The origin time in three zones, and the coordinates. */
 export function EventFacts({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
+  const { formatCoordinates, formatTimeWithOffset } = useFormatters();
   const deviceTimeZone = useAppStore('time', state => state.timeZone);
   const epicenterTimeZone = findEpicenterTimeZone(report);
   const { timeUtc } = report;

@@ -9,8 +9,7 @@ import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatMagnitudeType } from '@/i18n/eventFormat';
-import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
-import { formatTimeAgo } from '@/i18n/timeFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 /** A longer name takes a smaller type size, which keeps the actions visible at half height. */
@@ -18,11 +17,11 @@ const MAX_HEADLINE_LENGTHS = { regular: 18, narrow: 13 };
 
 export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const { t } = useTranslation();
-  const { formatPlace, formatPlaceParts } = useFormatters();
+  const { formatMagnitudeLabel, formatPlace, formatPlaceParts, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
   const maxHeadlineLength = MAX_HEADLINE_LENGTHS[useIsNarrowSheet() ? 'narrow' : 'regular'];
 
-  const { offset, name } = formatPlaceParts(event.place);
+  const { offset, name } = formatPlaceParts(event);
   const magnitudeType = event.magType && formatMagnitudeType(event.magType);
   const kindLabel = event.kind !== 'earthquake' && t(`common.eventKind.${event.kind}`);
   const details = joinDetails(
@@ -33,7 +32,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const label = joinDetails(
     formatMagnitudeLabel(event.magnitude),
     magnitudeType,
-    formatPlace(event.place),
+    formatPlace(event),
     details,
   );
 

@@ -10,13 +10,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatShaking } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
-import { formatTimeAgo } from '@/i18n/timeFormat';
 import { spacing } from '@/theme/tokens';
 
 export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
 
   const { event, savedLocation, distanceKm } = feltEvent;

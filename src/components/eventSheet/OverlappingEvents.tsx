@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { findEventsByIds, type EventMatch } from '@/domain/event/eventLookup';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
-import { formatTimeAgo } from '@/i18n/timeFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 const MAX_CHIP_COUNT = 10;
@@ -26,6 +26,7 @@ export function OverlappingEvents({
   onEventPress,
 }: OverlappingEventsProps): ReactElement | null {
   const { t } = useTranslation();
+  const { formatMagnitude, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
   const tappedEvents = useMemo(
     () => findEventsByIds(loadedEvents, eventIds),

@@ -9,7 +9,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { joinDetails } from '@/i18n/textFormat';
-import { formatTimeAgo } from '@/i18n/timeFormat';
 
 import { EventRowLayout } from './EventRowLayout';
 
@@ -20,11 +19,12 @@ interface EventRowProps {
 
 export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement => {
   const { t } = useTranslation();
-  const { formatDepth, formatDistance, formatPlace, formatPlaceParts } = useFormatters();
+  const { formatDepth, formatDistance, formatPlace, formatPlaceParts, formatTimeAgo } =
+    useFormatters();
   const nowMs = useNowMs();
   const userPosition = useUserPosition();
 
-  const { offset, name } = formatPlaceParts(event.place);
+  const { offset, name } = formatPlaceParts(event);
   const details = joinDetails(
     formatTimeAgo(event.timeUtc, nowMs),
     event.kind === 'earthquake' ? formatDepth(event.depthKm) : t(`common.eventKind.${event.kind}`),
@@ -49,7 +49,7 @@ export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement =
         )
       }
       label={joinDetails(
-        formatPlace(event.place),
+        formatPlace(event),
         details,
         distance && t('formats.distanceAway', { distance }),
       )}

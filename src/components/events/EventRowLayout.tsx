@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
-import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -33,6 +34,7 @@ export function EventRowLayout({
   onPress,
   testID,
 }: EventRowLayoutProps): ReactElement {
+  const { formatMagnitudeLabel } = useFormatters();
   const { colors } = useTheme();
   return (
     <ScalePressable

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { getMagnitudeClassIndex } from '@/domain/magnitude';
-import { formatMagnitude } from '@/i18n/textFormat';
+import { useFormatters } from '@/hooks/useFormatters';
 import { getMagnitudeColor, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -23,6 +23,7 @@ export function MagnitudeBadge({
   isLarge = false,
   caption,
 }: MagnitudeBadgeProps): ReactElement {
+  const { formatMagnitude } = useFormatters();
   const { colors } = useTheme();
   // The weakest class is only tinted, so that stronger events stand out in a list.
   const isMinor = getMagnitudeClassIndex(magnitude) === 0;

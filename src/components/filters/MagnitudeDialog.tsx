@@ -12,9 +12,9 @@ import {
 } from '@/domain/filters/filterValidation';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
 import { getLockedFilterFeature } from '@/domain/tiers';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatScaleMagnitude } from '@/i18n/filterFormat';
-import { formatMagnitude } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 interface MagnitudeDialogProps {
@@ -26,10 +26,11 @@ interface MagnitudeDialogProps {
 /** Takes exact values, as an alternative to dragging the slider. */
 export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogProps): ReactElement {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { tier } = useProAccess();
   const [texts, setTexts] = useState({
-    minimum: formatMagnitude(range.magMin),
-    maximum: range.magMax === null ? '' : formatMagnitude(range.magMax),
+    minimum: formatters.formatMagnitude(range.magMin),
+    maximum: range.magMax === null ? '' : formatters.formatMagnitude(range.magMax),
   });
   const [error, setError] = useState<MagnitudeRangeError | 'magnitudeLocked' | null>(null);
 
@@ -62,7 +63,7 @@ export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogPr
         <View style={styles.field}>
           <TextField
             label={t('filters.magnitude.minimumField')}
-            placeholder={formatScaleMagnitude(MIN_MAGNITUDE)}
+            placeholder={formatScaleMagnitude(MIN_MAGNITUDE, formatters)}
             value={texts.minimum}
             inputMode="decimal"
             autoFocus
@@ -73,7 +74,7 @@ export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogPr
         <View style={styles.field}>
           <TextField
             label={t('filters.magnitude.maximumField')}
-            placeholder={formatScaleMagnitude(MAX_SCALE_MAGNITUDE)}
+            placeholder={formatScaleMagnitude(MAX_SCALE_MAGNITUDE, formatters)}
             value={texts.maximum}
             inputMode="decimal"
             selectTextOnFocus

@@ -15,6 +15,7 @@ import {
 import type { MagnitudeBin } from '@/domain/filters/magnitudeHistogram';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
 import { FREE_MIN_FILTER_MAGNITUDE, skipLockedMagnitudes } from '@/domain/tiers';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatScaleMagnitude } from '@/i18n/filterFormat';
 import { sizes, spacing } from '@/theme/tokens';
@@ -38,10 +39,11 @@ export function MagnitudeSection({
   onCommit,
 }: MagnitudeSectionProps): ReactElement {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { tier } = useProAccess();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const values = [range.magMin, range.magMax ?? MAX_SCALE_MAGNITUDE];
-  const [from, to] = values.map(formatScaleMagnitude);
+  const [from, to] = values.map(value => formatScaleMagnitude(value, formatters));
 
   function handleSliderCommit([minimum, maximum]: number[], cause: CommitCause): void {
     const magMin =
@@ -67,7 +69,7 @@ export function MagnitudeSection({
         {...MAGNITUDE_SCALE}
         values={values}
         thumbLabels={[t('filters.magnitude.minimum'), t('filters.magnitude.maximum')]}
-        formatValue={formatScaleMagnitude}
+        formatValue={value => formatScaleMagnitude(value, formatters)}
         onChange={([minimum, maximum]) => onChange(createMagnitudeRange(minimum, maximum))}
         onCommit={handleSliderCommit}
         testID="magnitude-slider"

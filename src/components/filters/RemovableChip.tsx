@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SurfaceFill } from '@/components/ui/SurfaceFill';
-import { formatLockedLabel } from '@/i18n/lockedLabel';
+import { formatLockedLabel } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { opacities, radii, sizes, spacing } from '@/theme/tokens';
 

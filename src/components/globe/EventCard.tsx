@@ -5,7 +5,8 @@ import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/textFormat';
 
 import { PanelCard } from './PanelCard';
 
@@ -25,6 +26,7 @@ export function EventCard({
   hasChevron = true,
   testID,
 }: EventCardProps): ReactElement {
+  const { formatMagnitudeLabel } = useFormatters();
   const navigation = useNavigation();
   return (
     <ScalePressable

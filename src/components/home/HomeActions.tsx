@@ -10,7 +10,7 @@ import { ScalePressable } from '@/components/ui/ScalePressable';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useProAccess } from '@/hooks/useProAccess';
-import { formatLockedLabel } from '@/i18n/lockedLabel';
+import { formatLockedLabel } from '@/i18n/textFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface ActionButtonProps {

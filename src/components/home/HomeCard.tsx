@@ -13,7 +13,6 @@ import { useStrongestEvent } from '@/hooks/globe/useStrongestEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { joinDetails } from '@/i18n/textFormat';
-import { formatTimeAgo } from '@/i18n/timeFormat';
 
 /** On a shorter upright phone, the strongest event's card would leave the globe too little room. */
 const MIN_HEIGHT_FOR_STRONGEST_CARD = 640;
@@ -21,7 +20,7 @@ const MIN_HEIGHT_FOR_STRONGEST_CARD = 640;
 /** A probably felt event; otherwise the strongest event, or why there is none. */
 export function HomeCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDepth, formatPlaceParts } = useFormatters();
+  const { formatDepth, formatPlaceParts, formatTimeAgo } = useFormatters();
   const { width, height } = useSafeAreaFrame();
   const nowMs = useNowMs();
   const feltEvent = useFeltEvent();
@@ -49,7 +48,7 @@ export function HomeCard(): ReactElement | null {
   return (
     <EventCard
       event={strongestEvent}
-      title={formatPlaceParts(strongestEvent.place).name}
+      title={formatPlaceParts(strongestEvent).name}
       detail={joinDetails(
         t('globe.strongest'),
         formatTimeAgo(strongestEvent.timeUtc, nowMs),

@@ -9,7 +9,6 @@ import type { PlanId } from '@/domain/entitlement';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
-import { formatTimeAgo } from '@/i18n/timeFormat';
 
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
 
@@ -17,7 +16,7 @@ export function SubscriptionPanel({ planId }: { planId: PlanId }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { billing } = useServices();
-  const { formatDeviceTime } = useFormatters();
+  const { formatDeviceTime, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
   const { expiresAt, lastVerifiedAt } = useAppStore('entitlement', state => state.entitlement);
   const showToast = useAppStore('toast', state => state.showToast);

@@ -9,7 +9,6 @@ import { usePassingEvent } from '@/hooks/playback/usePassingEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHaptics } from '@/hooks/useHaptics';
 import { joinDetails } from '@/i18n/textFormat';
-import { formatZonedTime } from '@/i18n/timeFormat';
 import { radii, sizes } from '@/theme/tokens';
 
 import type { PlaybackProps } from './playbackProps';
@@ -25,7 +24,7 @@ export function PlaybackCaption({
   steppedEvent,
 }: PlaybackCaptionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatPlaceParts } = useFormatters();
+  const { formatPlaceParts, formatZonedTime } = useFormatters();
   const playHaptic = useHaptics();
   const passingEvent = usePassingEvent(timeline, player);
 
@@ -45,7 +44,7 @@ export function PlaybackCaption({
     <GlassPanel borderRadius={radii.card} style={styles.caption}>
       <EventCard
         event={event}
-        title={formatPlaceParts(event.place).name}
+        title={formatPlaceParts(event).name}
         detail={joinDetails(player.hasEnded && t('globe.strongest'), time)}
       />
     </GlassPanel>

@@ -7,7 +7,7 @@ import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatMagnitudeLabel, joinDetails } from '@/i18n/textFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 import { EmptyTimeline } from './EmptyTimeline';
@@ -38,7 +38,7 @@ export function PlaybackPanel({
   onWindowSelect,
 }: PlaybackPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPlace } = useFormatters();
+  const { formatMagnitudeLabel, formatPlace } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
   const [visiblePicker, setVisiblePicker] = useState<'speed' | 'window' | null>(null);
   const closePicker = useCallback(() => setVisiblePicker(null), []);
@@ -51,11 +51,12 @@ export function PlaybackPanel({
     setVisiblePicker('window');
   }
 
-  function goToEvent({ timeUtc, latitude, longitude, magnitude, place }: QuakeEvent): void {
+  function goToEvent(event: QuakeEvent): void {
+    const { timeUtc, latitude, longitude, magnitude } = event;
     player.seekToTime(timeUtc);
     controller?.flyTo({ target: { latitude, longitude } });
     AccessibilityInfo.announceForAccessibility(
-      joinDetails(formatMagnitudeLabel(magnitude), formatPlace(place)),
+      joinDetails(formatMagnitudeLabel(magnitude), formatPlace(event)),
     );
   }
 

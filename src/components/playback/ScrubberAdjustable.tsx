@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { AdjustableView } from '@/components/ui/AdjustableView';
 import { clamp } from '@/domain/math';
+import { useFormatters } from '@/hooks/useFormatters';
 import { formatPlayedCount, formatPlayheadTime } from '@/i18n/playbackFormat';
 
 import type { PlaybackProps } from './playbackProps';
@@ -15,8 +16,9 @@ export function ScrubberAdjustable({
   children,
 }: PropsWithChildren<PlaybackProps>): ReactElement {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const playheadUtc = useStore(player.sampledPlayhead);
-  const time = formatPlayheadTime(timeline, playheadUtc);
+  const time = formatPlayheadTime(timeline, playheadUtc, formatters);
   const playedCount = formatPlayedCount(timeline, playheadUtc);
 
   function adjustPlayhead(stepCount: number): void {

@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatMagnitude } from '@/i18n/textFormat';
 import { getMagnitudeColor, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
@@ -19,12 +18,12 @@ interface TimelinePinProps {
 
 export function TimelinePin({ event, x, onPress }: TimelinePinProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPlace } = useFormatters();
+  const { formatMagnitude, formatPlace } = useFormatters();
   const magnitude = formatMagnitude(event.magnitude);
   const fill = { backgroundColor: getMagnitudeColor(event.magnitude) };
   return (
     <ScalePressable
-      aria-label={t('playback.goToEvent', { magnitude, place: formatPlace(event.place) })}
+      aria-label={t('playback.goToEvent', { magnitude, place: formatPlace(event) })}
       onPress={onPress}
       style={[styles.target, { left: x - sizes.touchTarget / 2 }]}
     >

@@ -8,7 +8,9 @@ import {
   type TimelineTicks,
 } from '@/domain/playback/timelineTicks';
 import { getRangeFraction, type TimeRange } from '@/domain/time';
-import { formatZonedTime, type TimePattern } from '@/i18n/timeFormat';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Formatters } from '@/i18n/formatters';
+import { type TimePattern } from '@/i18n/timeFormat';
 import { fontScaleLimits, spacing, typography } from '@/theme/tokens';
 
 const MIN_TICK_SPACING = 44;
@@ -23,7 +25,11 @@ const TICK_PATTERNS: Record<TickUnit, TimePattern> = {
 };
 
 /** A day names its month only when that differs from the previous tick's. */
-function formatTick({ unit, timesUtc }: TimelineTicks, index: number): string {
+function formatTick(
+  { unit, timesUtc }: TimelineTicks,
+  index: number,
+  { formatZonedTime }: Formatters,
+): string {
   const isMonthRepeated =
     unit === 'day' &&
     index > 0 &&
@@ -37,6 +43,7 @@ interface TimelineTickLabelsProps {
 }
 
 export function TimelineTickLabels({ range, width }: TimelineTickLabelsProps): ReactElement {
+  const formatters = useFormatters();
   const maxTickCount = Math.floor(width / MIN_TICK_SPACING);
   const ticks = useMemo(() => getTimelineTicks(range, maxTickCount), [range, maxTickCount]);
   return (
@@ -52,7 +59,7 @@ export function TimelineTickLabels({ range, width }: TimelineTickLabelsProps): R
             { left: getRangeFraction(range, timeUtc) * width - LABEL_WIDTH / 2 },
           ]}
         >
-          {formatTick(ticks, index)}
+          {formatTick(ticks, index, formatters)}
         </AppText>
       ))}
     </View>

@@ -12,14 +12,15 @@ import { Slider } from '@/components/ui/Slider';
 import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { getMagnitudeClassIndex } from '@/domain/magnitude';
 import { TIER_LIMITS } from '@/domain/tiers';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
-import { formatMagnitude } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 import type { RuleForm } from './useRuleForm';
 
 export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
   const { tier, isPro, openPaywall } = useProAccess();
   // The thumb follows the finger into the locked range, but the draft does not.
   const [draggedMagnitude, setDraggedMagnitude] = useState<number | null>(null);

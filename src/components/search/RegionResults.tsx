@@ -11,8 +11,9 @@ import { Section } from '@/components/ui/Section';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useShowRegion } from '@/hooks/globe/useShowRegion';
 import type { RegionResult } from '@/hooks/search/useSearch';
+import { useFormatters } from '@/hooks/useFormatters';
 import { formatRegionContext } from '@/i18n/filterFormat';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 interface RegionResultsProps {
@@ -34,6 +35,7 @@ function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
 
 function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
   const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
   const showRegion = useShowRegion();
   const { region, cityName = null, eventCount, maxMagnitude } = result;
   const subtitle = joinDetails(

@@ -19,8 +19,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useProAccess } from '@/hooks/useProAccess';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
-import { formatTimeAgo } from '@/i18n/timeFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 import { SequenceChart } from './SequenceChart';
@@ -38,7 +37,7 @@ export function SequenceCard({
 }: SequenceCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatMagnitude, formatTimeAgo } = useFormatters();
   const { isPro, runWithPro } = useProAccess();
   const nowMs = useNowMs();
   const setMode = useAppStore('globe', state => state.setMode);

@@ -8,7 +8,7 @@ import type { Sequence } from '@/domain/sequences/sequence';
 import { layOutSequenceChart } from '@/domain/sequences/sequenceChart';
 import { getWallClockMs } from '@/domain/timeZone';
 import { useAppStore } from '@/hooks/useAppContext';
-import { formatMagnitude } from '@/i18n/textFormat';
+import { useFormatters } from '@/hooks/useFormatters';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { fontScaleLimits, spacing } from '@/theme/tokens';
 
@@ -28,6 +28,7 @@ function SequencePlot({
   width,
 }: SequenceChartProps & { width: number }): ReactElement {
   const theme = useTheme();
+  const { formatMagnitude } = useFormatters();
   const timeZone = useAppStore('time', state => state.timeZone);
   const plotSize = { width, height: PLOT_HEIGHT };
   const layout = layOutSequenceChart(sequence, selectedEvent, plotSize);

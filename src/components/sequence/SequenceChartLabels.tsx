@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { ChartPoint, SequenceChartLayout } from '@/domain/sequences/sequenceChart';
-import { formatMagnitude } from '@/i18n/textFormat';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -18,6 +18,7 @@ function PeakLabel({
   point: ChartPoint;
   isSelected: boolean;
 }): ReactElement {
+  const { formatMagnitude } = useFormatters();
   const { colors } = useTheme();
   const position = { left: point.x - LABEL_WIDTH / 2, top: point.y - LABEL_HEIGHT - spacing.sm };
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { formatLockedLabel } from '@/i18n/lockedLabel';
+import { formatLockedLabel } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import type { ThemeColors } from '@/theme/themes';
 import { radii, sizes, spacing } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatLockedLabel } from '@/i18n/lockedLabel';
+import { formatLockedLabel } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 

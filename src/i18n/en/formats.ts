@@ -12,19 +12,4 @@ export const formats = {
   hoursAgo: '{{count}} h ago',
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
-  // dayjs format patterns.
-  time: {
-    clock: 'HH:mm',
-    day: 'D',
-    dayMonth: 'D MMM',
-    dayMonthClock: 'D MMM, HH:mm',
-    weekday: 'dddd',
-    weekdayDate: 'dddd D MMMM',
-    date: 'D MMM YYYY',
-    dateClock: 'D MMM YYYY, HH:mm',
-    dateSeconds: 'D MMM YYYY, HH:mm:ss',
-    month: 'MMM',
-    monthYear: 'MMM YYYY',
-    year: 'YYYY',
-  },
 } as const;

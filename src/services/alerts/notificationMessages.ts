@@ -9,7 +9,7 @@ import {
 } from '@/domain/geodesy';
 import type { Formatters } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
-import { formatMagnitude, joinDetails } from '@/i18n/textFormat';
+import { joinDetails } from '@/i18n/textFormat';
 import type { NotificationChannel, NotificationMessage } from '@/services/notifier';
 
 export interface MessageContext {
@@ -47,11 +47,11 @@ export function createAlertMessage(
   alert: PendingAlert,
   context: MessageContext,
 ): NotificationMessage {
-  const { magnitude, place, timeUtc, source } = alert.report;
+  const { magnitude, timeUtc, source } = alert.report;
   return {
     title: i18n.t('notifications.alertTitle', {
-      magnitude: formatMagnitude(magnitude),
-      place: context.formatters.formatPlace(place),
+      magnitude: context.formatters.formatMagnitude(magnitude),
+      place: context.formatters.formatPlace(alert.report),
     }),
     body: joinDetails(
       formatAlertDistance(alert, context),

@@ -2,7 +2,6 @@ import { createNotifiedEvents, type AlertLog } from '@/domain/alerts/alertLog';
 import { getTimeOfDay } from '@/domain/alerts/quietHours';
 import { isActiveRule } from '@/domain/alerts/ruleStatus';
 import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
-import { createFormatters } from '@/i18n/formatters';
 import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
 import type { Withdrawal } from '@/services/catalog/EventCache';
 import { HISTORY_ENTRY_RECORD, NOTIFIED_EVENT_RECORD } from '@/storage/records/alertRecords';
@@ -28,7 +27,7 @@ function readLog(records: RecordStorage, nowUtc: number): AlertLog {
 }
 
 export function createCheckSlice(dependencies: AlertsDependencies): AlertsSliceCreator<CheckSlice> {
-  const { services, records, catalog, location, settings } = dependencies;
+  const { services, records, catalog, locale, location } = dependencies;
   const { clock, deviceLocale, notifier } = services;
 
   /** Never before the last response, so that a clock set back offline makes no event recent. */
@@ -46,7 +45,7 @@ export function createCheckSlice(dependencies: AlertsDependencies): AlertsSliceC
         nowUtc: getNowUtc(),
         // Quiet hours follow the time that the device shows, even when it is wrong.
         timeOfDay: getTimeOfDay(clock.getNowMs(), timeZone),
-        formatters: createFormatters({ units: settings.getState().settings.units, timeZone }),
+        formatters: locale.getState().formatters,
         userPosition: location.getState().position,
       };
     }

@@ -1,0 +1,51 @@
+import { alerts } from './alerts';
+import { alertsHelp } from './alertsHelp';
+import { app } from './app';
+import { common } from './common';
+import { credits } from './credits';
+import { depth } from './depth';
+import { event } from './event';
+import { filters } from './filters';
+import { formats } from './formats';
+import { globe } from './globe';
+import { licenses } from './licenses';
+import { list } from './list';
+import { notifications } from './notifications';
+import { paywall } from './paywall';
+import { playback } from './playback';
+import { privacy } from './privacy';
+import { ruleEditor } from './ruleEditor';
+import { safety } from './safety';
+import { savedLocations } from './savedLocations';
+import { search } from './search';
+import { sequence } from './sequence';
+import { settings } from './settings';
+import { shaking } from './shaking';
+import { terms } from './terms';
+
+export const ENGLISH_STRINGS = {
+  alerts,
+  alertsHelp,
+  app,
+  common,
+  credits,
+  depth,
+  event,
+  filters,
+  formats,
+  globe,
+  licenses,
+  list,
+  notifications,
+  paywall,
+  playback,
+  privacy,
+  ruleEditor,
+  safety,
+  savedLocations,
+  search,
+  sequence,
+  settings,
+  shaking,
+  terms,
+};
