@@ -13,6 +13,7 @@ import { fetchHttpClient } from '../fakes/fetchHttpClient';
 import { ListGlobeView } from '../fakes/ListGlobeView';
 import { createLocaleSettings } from '../fakes/localeSettings';
 import { UnsupportedGlobeView } from '../fakes/UnsupportedGlobeView';
+import { fetchAssetReader } from '../globe/fetchAssetReader';
 import { PreviewGlobeView } from '../globe/PreviewGlobeView';
 import { PreviewNotifier } from '../notifications/PreviewNotifier';
 import { createBrowserStorage } from './browserStorage';
@@ -48,6 +49,8 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
   return {
     agencyUrls: isLive ? AGENCY_URLS : getAgencyUrls(agencyUrl),
     httpClient: fetchHttpClient,
+    assetReader: fetchAssetReader,
+    logError: console.warn,
     clock,
     deviceLocale: {
       getLocaleSettings: () => createLocaleSettings(navigator.language),

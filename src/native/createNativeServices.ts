@@ -8,12 +8,13 @@ import { deviceLocale } from './deviceLocale';
 import { createGeolocationProvider } from './geolocationProvider';
 import { BlurTarget } from './glass/BlurTarget';
 import { GlassBackdrop } from './glass/GlassBackdrop';
+import { bundledAssetReader } from './globe/bundledAssetReader';
 import { NativeGlobeView } from './globe/NativeGlobeView';
 import { haptics } from './haptics';
 import { createInAppBrowser } from './inAppBrowser';
 import { createCacheStorage, createUserStorage } from './mmkvStorage';
 import { createNotifeeNotifier } from './notifications/notifeeNotifier';
-import { clock, sharing, systemSettings } from './systemServices';
+import { clock, logError, sharing, systemSettings } from './systemServices';
 import { xhrHttpClient } from './xhrHttpClient';
 
 export function createNativeServices(): Services {
@@ -22,6 +23,8 @@ export function createNativeServices(): Services {
   return {
     agencyUrls: AGENCY_URLS,
     httpClient: xhrHttpClient,
+    assetReader: bundledAssetReader,
+    logError,
     clock,
     deviceLocale,
     userStorage,

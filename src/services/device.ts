@@ -1,5 +1,8 @@
 import type { DistanceUnit } from '@/domain/units';
 
+/** Records a caught error. `message` names the operation and holds no position or place. */
+export type LogError = (message: string, error: unknown) => void;
+
 export interface Clock {
   getNowMs(): number;
 }

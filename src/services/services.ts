@@ -1,12 +1,21 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Source } from '@/domain/quakeEvent';
+import type { AssetReader } from '@/globe/globePlatform';
 import type { GlobeViewProps } from '@/globe/globeView.types';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 import type { BackgroundScheduler } from './backgroundScheduler';
 import type { Billing } from './billing';
-import type { Clock, DeviceLocale, Haptics, InAppBrowser, Sharing, SystemSettings } from './device';
+import type {
+  Clock,
+  DeviceLocale,
+  Haptics,
+  InAppBrowser,
+  LogError,
+  Sharing,
+  SystemSettings,
+} from './device';
 import type { HttpClient } from './httpClient';
 import type { LocationProvider } from './locationProvider';
 import type { Notifier } from './notifier';
@@ -26,6 +35,8 @@ export interface Services {
   /** FDSN query endpoint of each agency. */
   agencyUrls: Record<Source, string>;
   httpClient: HttpClient;
+  assetReader: Pick<AssetReader, 'readBytes'>;
+  logError: LogError;
   clock: Clock;
   deviceLocale: DeviceLocale;
   /** Settings, presets, rules, saved locations, alert history and the entitlement. */

@@ -1,19 +1,24 @@
 import * as v from 'valibot';
 
-import type { KeyValueStorage } from './keyValueStorage';
+import type { LogError } from '@/services/device';
 
-const FORMAT_VERSION = 1;
+import type { KeyValueStorage } from './keyValueStorage';
 
 const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.number(), data: v.unknown() }),
+  v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() }),
 );
 
 export interface RecordDefinition<Value> {
   key: string;
-  /** For a list, the schema of one item. */
+  /** Of the current version. For a list, `schema` and `migrations` apply to each item. */
   schema: v.GenericSchema<unknown, Value>;
+  /**
+   * The first parses version 1 into version 2, the next version 2 into 3, and so on. The record's
+   * current version is therefore `migrations.length + 1`.
+   */
+  migrations: readonly v.GenericSchema[];
 }
 
 /**
@@ -22,54 +27,99 @@ export interface RecordDefinition<Value> {
  */
 export type StorageIssue = 'unreadable' | 'newerFormat' | 'writeFailed';
 
+interface RecordStorageListener {
+  onIssueChange: (issue: StorageIssue, isActive: boolean) => void;
+  logError: LogError;
+}
+
+/** Stored, because a background launch can be the one that finds a record unreadable. */
+const UNREADABLE_KEYS_RECORD: RecordDefinition<string> = {
+  key: 'unreadableKeys',
+  schema: v.string(),
+  migrations: [],
+};
+
+function getCurrentVersion({ migrations }: RecordDefinition<unknown>): number {
+  return migrations.length + 1;
+}
+
+/** Returns undefined when `data` is not valid for `version`. */
+function parseData<Value>(
+  { schema, migrations }: RecordDefinition<Value>,
+  version: number,
+  data: unknown,
+): Value | undefined {
+  let value = data;
+  for (const step of [...migrations.slice(version - 1), schema]) {
+    const result = v.safeParse(step, value);
+    if (!result.success) {
+      return undefined;
+    }
+    value = result.output;
+  }
+  return value as Value;
+}
+
 /** User records as versioned JSON. No method throws, and no stored value is lost. */
 export class RecordStorage {
   private readonly pendingWrites = new Map<string, string>();
   private readonly readOnlyKeys = new Set<string>();
+  private readonly unreadableKeys = new Set<string>();
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly onIssueChange: (issue: StorageIssue, isActive: boolean) => void,
-  ) {}
+    private readonly listener: RecordStorageListener,
+  ) {
+    this.readList(UNREADABLE_KEYS_RECORD).forEach(key => this.unreadableKeys.add(key));
+    listener.onIssueChange('unreadable', this.unreadableKeys.size > 0);
+  }
 
-  readRecord<Value>({ key, schema }: RecordDefinition<Value>): Value | undefined {
-    const text = this.storage.getString(key);
-    if (text === undefined) {
-      return undefined;
+  hasRecord({ key }: RecordDefinition<unknown>): boolean {
+    return this.storage.getString(key) !== undefined;
+  }
+
+  /** True once a read has found a newer version. Writes are then ignored, so refuse the change. */
+  isReadOnly({ key }: RecordDefinition<unknown>): boolean {
+    return this.readOnlyKeys.has(key);
+  }
+
+  /** True from the read that lost all or part of the record until `dismissUnreadableRecords`. */
+  wasUnreadable({ key }: RecordDefinition<unknown>): boolean {
+    return this.unreadableKeys.has(key);
+  }
+
+  dismissUnreadableRecords(): void {
+    this.unreadableKeys.clear();
+    this.writeList(UNREADABLE_KEYS_RECORD, []);
+  }
+
+  readRecord<Value>(definition: RecordDefinition<Value>): Value | undefined {
+    const envelope = this.readEnvelope(definition);
+    const value = envelope && parseData(definition, envelope.version, envelope.data);
+    if (envelope && value === undefined) {
+      this.backUpValue(definition.key);
     }
-    const envelope = v.safeParse(envelopeSchema, text);
-    if (envelope.success && envelope.output.version > FORMAT_VERSION) {
-      this.readOnlyKeys.add(key);
-      this.onIssueChange('newerFormat', true);
-      return undefined;
-    }
-    const record = envelope.success ? v.safeParse(schema, envelope.output.data) : envelope;
-    if (!record.success) {
-      this.backUpValue(key);
-      return undefined;
-    }
-    return record.output;
+    return value;
   }
 
   /** Returns the valid items. If any item is invalid, the whole stored list is backed up. */
-  readList<Item>({ key, schema }: RecordDefinition<Item>): Item[] {
-    const storedItems = this.readRecord({ key, schema: v.array(v.unknown()) }) ?? [];
-    const items = storedItems.flatMap(storedItem => {
-      const item = v.safeParse(schema, storedItem);
-      return item.success ? [item.output] : [];
-    });
-    if (items.length < storedItems.length) {
-      this.backUpValue(key);
+  readList<Item>(definition: RecordDefinition<Item>): Item[] {
+    const { version, data } = this.readEnvelope(definition) ?? { version: 1, data: [] };
+    const parsedItems = Array.isArray(data)
+      ? data.map(storedItem => parseData(definition, version, storedItem))
+      : [undefined];
+    if (parsedItems.includes(undefined)) {
+      this.backUpValue(definition.key);
     }
-    return items;
+    return parsedItems.filter(item => item !== undefined);
   }
 
-  writeRecord<Value>({ key }: RecordDefinition<Value>, value: NoInfer<Value>): void {
-    this.writeData(key, value);
+  writeRecord<Value>(definition: RecordDefinition<Value>, value: NoInfer<Value>): void {
+    this.writeData(definition, value);
   }
 
-  writeList<Item>({ key }: RecordDefinition<Item>, items: readonly NoInfer<Item>[]): void {
-    this.writeData(key, items);
+  writeList<Item>(definition: RecordDefinition<Item>, items: readonly NoInfer<Item>[]): void {
+    this.writeData(definition, items);
   }
 
   /** Writes in order and stops at the first failure, so a backup always precedes an overwrite. */
@@ -79,15 +129,39 @@ export class RecordStorage {
         this.storage.setString(key, text);
         this.pendingWrites.delete(key);
       }
-    } catch {
-      // The remaining entries stay in pendingWrites for the next flush.
+    } catch (error) {
+      this.listener.logError(
+        `Cannot write user records; ${this.pendingWrites.size} pending`,
+        error,
+      );
     }
-    this.onIssueChange('writeFailed', this.pendingWrites.size > 0);
+    this.listener.onIssueChange('writeFailed', this.pendingWrites.size > 0);
   }
 
-  private writeData(key: string, data: unknown): void {
-    if (!this.readOnlyKeys.has(key)) {
-      this.pendingWrites.set(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+  private readEnvelope(
+    definition: RecordDefinition<unknown>,
+  ): v.InferOutput<typeof envelopeSchema> | undefined {
+    const text = this.storage.getString(definition.key);
+    if (text === undefined) {
+      return undefined;
+    }
+    const envelope = v.safeParse(envelopeSchema, text);
+    if (!envelope.success) {
+      this.backUpValue(definition.key);
+      return undefined;
+    }
+    if (envelope.output.version > getCurrentVersion(definition)) {
+      this.readOnlyKeys.add(definition.key);
+      this.listener.onIssueChange('newerFormat', true);
+      return undefined;
+    }
+    return envelope.output;
+  }
+
+  private writeData(definition: RecordDefinition<unknown>, data: unknown): void {
+    if (!this.isReadOnly(definition)) {
+      const version = getCurrentVersion(definition);
+      this.pendingWrites.set(definition.key, JSON.stringify({ version, data }));
       this.flushPendingWrites();
     }
   }
@@ -98,8 +172,9 @@ export class RecordStorage {
     const backupKeys = this.storage.getAllKeys().filter(storedKey => storedKey.startsWith(prefix));
     if (!backupKeys.some(backupKey => this.storage.getString(backupKey) === text)) {
       this.pendingWrites.set(`${prefix}${backupKeys.length}`, text);
-      this.flushPendingWrites();
-      this.onIssueChange('unreadable', true);
+      this.unreadableKeys.add(key);
+      this.writeList(UNREADABLE_KEYS_RECORD, [...this.unreadableKeys]);
+      this.listener.onIssueChange('unreadable', true);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createDefaultSettings, type Settings } from '@/domain/settings';
-import { SETTINGS_RECORD } from '@/storage/records/settingsRecord';
+import { createSettingsRecord } from '@/storage/records/settingsRecord';
 
 import type { StoreDependencies } from './storeDependencies';
 
@@ -13,14 +13,17 @@ interface SettingsState {
 export type SettingsStore = StoreApi<SettingsState>;
 
 export function createSettingsStore({ services, records }: StoreDependencies): SettingsStore {
+  const defaults = createDefaultSettings(services.deviceLocale.getDistanceUnit());
+  // A location switch that cannot be read may have been off.
+  const fallbacks = { ...defaults, locationEnabled: false };
+  const record = createSettingsRecord(fallbacks);
+
   return createStore<SettingsState>((set, get) => ({
-    settings:
-      records.readRecord(SETTINGS_RECORD) ??
-      createDefaultSettings(services.deviceLocale.getDistanceUnit()),
+    settings: records.hasRecord(record) ? (records.readRecord(record) ?? fallbacks) : defaults,
 
     updateSettings: changes => {
       const settings = { ...get().settings, ...changes };
-      records.writeRecord(SETTINGS_RECORD, settings);
+      records.writeRecord(record, settings);
       set({ settings });
     },
   }));

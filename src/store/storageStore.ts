@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '@/storage/keyValueStorage';
+import type { Services } from '@/services/services';
 import { RecordStorage, type StorageIssue } from '@/storage/RecordStorage';
 
 interface StorageState {
@@ -12,19 +12,28 @@ interface StorageState {
 
 export type StorageStore = StoreApi<StorageState>;
 
-export function createStorageStore(userStorage: KeyValueStorage): StorageStore {
-  return createStore<StorageState>((set, get) => {
+export function createStorageStore({ userStorage, logError }: Services): StorageStore {
+  return createStore<StorageState>(set => {
+    // RecordStorage reports from its constructor, before the store has a state to read.
+    let issues: readonly StorageIssue[] = [];
+
     function setIssue(issue: StorageIssue, isActive: boolean): void {
-      const { issues } = get();
       if (issues.includes(issue) !== isActive) {
-        set({ issues: isActive ? [...issues, issue] : issues.filter(other => other !== issue) });
+        issues = isActive ? [...issues, issue] : issues.filter(other => other !== issue);
+        set({ issues });
       }
     }
 
+    const records = new RecordStorage(userStorage, { onIssueChange: setIssue, logError });
     return {
-      records: new RecordStorage(userStorage, setIssue),
-      issues: [],
-      dismissIssue: issue => setIssue(issue, false),
+      records,
+      issues,
+      dismissIssue: issue => {
+        if (issue === 'unreadable') {
+          records.dismissUnreadableRecords();
+        }
+        setIssue(issue, false);
+      },
     };
   });
 }

@@ -1,3 +1,4 @@
+import { createStores } from '@/store/createStores';
 import { screen } from '@testing-library/react-native';
 
 import type { Stores } from '@/store/createStores';
@@ -52,7 +53,7 @@ describe('stored format 1', () => {
   it('opens with everything that the user made', async () => {
     const { stores } = await launchOffline(USER_ENTRIES);
 
-    expect(getContent(stores)).toEqual(EXPECTED_CONTENT);
+    expect(getContent(stores)).toMatchObject(EXPECTED_CONTENT);
   });
 
   it('has no record that fails validation', async () => {
@@ -88,11 +89,35 @@ describe.each(Object.keys(USER_ENTRIES))('with %s truncated', key => {
   });
 });
 
+describe('a record that a background launch found unreadable', () => {
+  async function launchAfterBackgroundLaunch() {
+    const services = createTestServices();
+    services.userStorage.setString('alertRules', USER_ENTRIES.alertRules.slice(0, -10));
+    createStores(services);
+    return launchApp(services);
+  }
+
+  it('is reported at the next launch', async () => {
+    await launchAfterBackgroundLaunch();
+
+    expect(screen.getByText(/Some saved items couldn’t be read/)).toBeVisible();
+  });
+
+  it('is not reported again once dismissed', async () => {
+    const { services } = await launchAfterBackgroundLaunch();
+
+    await pressButton('Dismiss');
+    await relaunchApp(services);
+
+    expect(screen.queryByText(/Some saved items couldn’t be read/)).toBeNull();
+  });
+});
+
 describe('with records of a newer format', () => {
   const newerEntries = Object.fromEntries(
     Object.entries(USER_ENTRIES).map(([key, text]) => [
       key,
-      text.replace('"version":1', '"version":2'),
+      text.replace('"version":1', '"version":99'),
     ]),
   );
 
@@ -112,7 +137,7 @@ describe('with records of a newer format', () => {
   });
 });
 
-it('saves a change with Retry once full storage has room', async () => {
+it('saves a change with Retry once storage has free space', async () => {
   const { services } = await renderApp();
   services.userStorage.isFull = true;
   await pressControl('switch', 'Plate boundaries');

@@ -4,12 +4,16 @@ import { RecordStorage } from '@/storage/RecordStorage';
 
 import { MemoryStorage } from '../fakes/MemoryStorage';
 
-const NAME_RECORD = { key: 'name', schema: v.string() };
+const NAME_RECORD = { key: 'name', schema: v.string(), migrations: [] };
 
 function createRecords(storedText?: string) {
   const storage = new MemoryStorage(storedText === undefined ? {} : { name: storedText });
   const onIssueChange = jest.fn();
-  return { storage, onIssueChange, records: new RecordStorage(storage, onIssueChange) };
+  return {
+    storage,
+    onIssueChange,
+    records: new RecordStorage(storage, { onIssueChange, logError: jest.fn() }),
+  };
 }
 
 it('writes the format version with the value', () => {
@@ -37,7 +41,9 @@ describe('an unreadable value', () => {
     records.readRecord(NAME_RECORD);
     records.readRecord(NAME_RECORD);
 
-    expect(storage.getAllKeys()).toEqual(['name', 'backup:name:0']);
+    expect(storage.getAllKeys().filter(key => key.startsWith('backup:'))).toEqual([
+      'backup:name:0',
+    ]);
   });
 
   it('does not replace an earlier backup', () => {
@@ -82,7 +88,7 @@ it('never overwrites a newer format', () => {
   expect(onIssueChange).toHaveBeenCalledWith('newerFormat', true);
 });
 
-it('writes the latest value once full storage has room', () => {
+it('writes the latest value once storage has free space', () => {
   const { storage, records } = createRecords();
   storage.isFull = true;
   records.writeRecord(NAME_RECORD, 'Home');
@@ -92,4 +98,45 @@ it('writes the latest value once full storage has room', () => {
   records.flushPendingWrites();
 
   expect(records.readRecord(NAME_RECORD)).toBe('Work');
+});
+
+describe('a record with migrations', () => {
+  const record = {
+    key: 'name',
+    schema: v.object({ text: v.string(), isPinned: v.boolean() }),
+    migrations: [
+      v.pipe(
+        v.string(),
+        v.transform(text => ({ text })),
+      ),
+      v.pipe(
+        v.looseObject({}),
+        v.transform(item => ({ ...item, isPinned: false })),
+      ),
+    ],
+  };
+
+  it.each([
+    '{"version":1,"data":"Home"}',
+    '{"version":2,"data":{"text":"Home"}}',
+    '{"version":3,"data":{"text":"Home","isPinned":false}}',
+  ])('reads %s as the current version', storedText => {
+    const { records } = createRecords(storedText);
+
+    expect(records.readRecord(record)).toEqual({ text: 'Home', isPinned: false });
+  });
+
+  it('migrates the valid items of a list', () => {
+    const { records } = createRecords('{"version":1,"data":[7,"Home"]}');
+
+    expect(records.readList(record)).toEqual([{ text: 'Home', isPinned: false }]);
+  });
+
+  it('is written with its own version', () => {
+    const { storage, records } = createRecords();
+
+    records.writeList(record, []);
+
+    expect(storage.getString('name')).toBe('{"version":3,"data":[]}');
+  });
 });

@@ -2,7 +2,6 @@ import type { AlertRule } from '@/domain/alerts/alertRule';
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 import { ALERT_RULE_RECORD } from '@/storage/records/alertRecords';
-import { RecordStorage } from '@/storage/RecordStorage';
 import { createStores } from '@/store/createStores';
 
 import { createAlertRule } from './alertFactories';
@@ -20,10 +19,10 @@ export interface AlertServicesOptions extends TestServicesOptions {
 /** The services of an installed app that has verified its entitlement and saved `rules`. */
 export async function createAlertServices({ rules = [{}], ...options }: AlertServicesOptions = {}) {
   const services = createTestServices(options);
-  const { entitlement, location } = createStores(services);
+  const { entitlement, location, storage } = createStores(services);
   await entitlement.getState().verifyEntitlement();
   await location.getState().refreshPosition();
-  new RecordStorage(services.userStorage, () => {}).writeList(
+  storage.getState().records.writeList(
     ALERT_RULE_RECORD,
     rules.map((overrides, index) => createAlertRule({ id: `rule${index}`, ...overrides })),
   );

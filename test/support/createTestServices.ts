@@ -12,6 +12,7 @@ import { FakeDevice } from '../../dev/fakes/FakeDevice';
 import { FakeLocationProvider, type LocationSetup } from '../../dev/fakes/FakeLocationProvider';
 import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
 import { FakeClock } from '../fakes/FakeClock';
+import { fileAssetReader } from '../fakes/fileAssetReader';
 import { MemoryStorage } from '../fakes/MemoryStorage';
 
 export interface TestServicesOptions {
@@ -43,10 +44,15 @@ export function createTestServices({
   const agency = new FakeAgencyServer({ clock });
   agency.publishReports(reports);
   const device = new FakeDevice();
+  const loggedErrors: { message: string; error: unknown }[] = [];
 
   const services = {
     agencyUrls: agency.agencyUrls,
     httpClient: agency.httpClient,
+    assetReader: fileAssetReader,
+    logError: (message: string, error: unknown) => {
+      loggedErrors.push({ message, error });
+    },
     clock,
     deviceLocale: clock,
     userStorage: new MemoryStorage(),
@@ -64,5 +70,5 @@ export function createTestServices({
     BlurTarget: Fragment,
     GlassBackdrop: () => null,
   } satisfies Services;
-  return { ...services, agency, device };
+  return { ...services, agency, device, loggedErrors };
 }

@@ -25,11 +25,13 @@ export const ALERT_RULE_RECORD: RecordDefinition<AlertRule> = {
     activeSinceUtc: v.number(),
     isStartUnverified: v.optional(v.boolean(), false),
   }),
+  migrations: [],
 };
 
 export const NOTIFIED_EVENT_RECORD: RecordDefinition<NotifiedEvent> = {
   key: 'notifiedEvents',
   schema: v.object({ eventId: v.string(), ruleId: v.string(), sentAt: v.number() }),
+  migrations: [],
 };
 
 export const HISTORY_ENTRY_RECORD: RecordDefinition<HistoryEntry> = {
@@ -49,6 +51,7 @@ export const HISTORY_ENTRY_RECORD: RecordDefinition<HistoryEntry> = {
     ruleIds: v.array(v.string()),
     ruleName: v.string(),
   }),
+  migrations: [],
 };
 
 export interface BackgroundCheckRecord {
@@ -60,4 +63,5 @@ export interface BackgroundCheckRecord {
 export const BACKGROUND_CHECK_RECORD: RecordDefinition<BackgroundCheckRecord> = {
   key: 'lastBackgroundCheck',
   schema: v.object({ startedAt: v.number(), stoppedRuleIds: v.array(v.string()) }),
+  migrations: [],
 };

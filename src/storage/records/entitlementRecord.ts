@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { type Entitlement, PLAN_IDS } from '@/domain/entitlement';
+import { PLAN_IDS, type Entitlement } from '@/domain/entitlement';
 
 import type { RecordDefinition } from '../RecordStorage';
 
@@ -12,4 +12,5 @@ export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
     expiresAt: v.nullable(v.number()),
     lastVerifiedAt: v.number(),
   }),
+  migrations: [],
 };

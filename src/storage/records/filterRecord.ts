@@ -26,4 +26,5 @@ export const FILTER_RECORD: RecordDefinition<Filter> = {
     }),
     v.check(filter => validateCriteria(filter) === null),
   ),
+  migrations: [],
 };

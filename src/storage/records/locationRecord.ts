@@ -22,4 +22,5 @@ export const LOCATION_RECORD: RecordDefinition<StoredLocation> = {
       }),
     ),
   }),
+  migrations: [],
 };

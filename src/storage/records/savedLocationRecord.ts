@@ -14,4 +14,5 @@ export const SAVED_LOCATION_RECORD: RecordDefinition<SavedLocation> = {
     latitude: v.number(),
     longitude: v.number(),
   }),
+  migrations: [],
 };

@@ -5,13 +5,17 @@ import { DISTANCE_UNITS } from '@/domain/units';
 
 import type { RecordDefinition } from '../RecordStorage';
 
-export const SETTINGS_RECORD: RecordDefinition<Settings> = {
-  key: 'settings',
-  schema: v.object({
-    units: v.picklist(DISTANCE_UNITS),
-    theme: v.picklist(THEME_PREFERENCES),
-    haptics: v.boolean(),
-    platesVisible: v.boolean(),
-    locationEnabled: v.boolean(),
-  }),
-};
+/** A field that is missing or invalid takes its value from `fallbacks`. */
+export function createSettingsRecord(fallbacks: Settings): RecordDefinition<Settings> {
+  return {
+    key: 'settings',
+    schema: v.object({
+      units: v.fallback(v.picklist(DISTANCE_UNITS), fallbacks.units),
+      theme: v.fallback(v.picklist(THEME_PREFERENCES), fallbacks.theme),
+      haptics: v.fallback(v.boolean(), fallbacks.haptics),
+      platesVisible: v.fallback(v.boolean(), fallbacks.platesVisible),
+      locationEnabled: v.fallback(v.boolean(), fallbacks.locationEnabled),
+    }),
+    migrations: [],
+  };
+}
