@@ -34,15 +34,20 @@ export function formatDateRange(
     return formatDeviceTime(fromUtc, pattern) === formatDeviceTime(toUtc, pattern);
   }
 
+  /** False where the locale's date does not begin with that part, as in "Oct 3, 2026". */
+  function isLeading(pattern: TimePattern): boolean {
+    return formatDeviceTime(fromUtc, 'date').startsWith(formatDeviceTime(fromUtc, pattern));
+  }
+
   const to = formatDeviceTime(toUtc, 'date');
   if (isShared('date')) {
     return to;
   }
-  if (isShared('monthYear')) {
+  if (isShared('monthYear') && isLeading('day')) {
     return i18n.t('filters.summary.dayRange', { from: formatDeviceTime(fromUtc, 'day'), to });
   }
-  const from = formatDeviceTime(fromUtc, isShared('year') ? 'dayMonth' : 'date');
-  return i18n.t('filters.summary.dateRange', { from, to });
+  const fromPattern = isShared('year') && isLeading('dayMonth') ? 'dayMonth' : 'date';
+  return i18n.t('filters.summary.dateRange', { from: formatDeviceTime(fromUtc, fromPattern), to });
 }
 
 function formatMagnitudeSummary(

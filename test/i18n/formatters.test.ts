@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { formatDateRange } from '@/i18n/filterFormat';
 import { i18n } from '@/i18n/i18n';
 import { formatUtcOffset } from '@/i18n/timeFormat';
 
@@ -97,4 +98,13 @@ describe('the phone’s locale', () => {
 
     expect(formatDeviceTime(Date.parse('2026-10-10T00:05Z'), 'dateClock')).toMatch(expected);
   });
+});
+
+it.each([
+  ['en-GB', '3–9 Oct 2026'],
+  ['en-US', 'Oct 3 – Oct 9, 2026'],
+])('shortens a date range in %s to %j', (languageTag, expected) => {
+  const range = { fromUtc: Date.parse('2026-10-03'), toUtc: Date.parse('2026-10-09') };
+
+  expect(formatDateRange(range, createTestFormatters({ languageTag }))).toBe(expected);
 });

@@ -17,6 +17,7 @@ const MESSAGE = { title: 'M4.6', body: '120 km NE of you', channel: 'nearby' } a
 /** Starts a new process with Notifee's own JavaScript, validation included, on a mocked module. */
 function launchNotifier(platform: 'android' | 'ios', storage = new MemoryStorage()) {
   jest.resetModules();
+  require('../support/createTestFormatters').createTestFormatters();
   const { DeviceEventEmitter, NativeModules, Platform } = require('react-native');
   const nativeModule = {
     ANDROID_API_LEVEL: 34,

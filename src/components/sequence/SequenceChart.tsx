@@ -28,7 +28,6 @@ function SequencePlot({
   width,
 }: SequenceChartProps & { width: number }): ReactElement {
   const theme = useTheme();
-  const { formatMagnitude } = useFormatters();
   const timeZone = useAppStore('time', state => state.timeZone);
   const plotSize = { width, height: PLOT_HEIGHT };
   const layout = layOutSequenceChart(sequence, selectedEvent, plotSize);
@@ -51,6 +50,7 @@ function SequencePlot({
 export const SequenceChart = memo(
   ({ sequence, selectedEvent }: SequenceChartProps): ReactElement => {
     const { t } = useTranslation();
+    const { formatMagnitude } = useFormatters();
     const [width, setWidth] = useState(0);
     return (
       <View

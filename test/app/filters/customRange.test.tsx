@@ -64,7 +64,7 @@ it("starts the range at midnight in the device's time zone", async () => {
 it.each([
   [['3'], '3 Oct 2026'],
   [['5', '3'], '3–5 Oct 2026'],
-  [['Prev', '28', 'Next', '2'], '28 Sep – 2 Oct 2026'],
+  [['Prev', '28', 'Next', '2'], '28 Sept – 2 Oct 2026'],
 ])('pressing %j chooses %s', async (buttonNames, expected) => {
   await renderProFilters();
 

@@ -52,7 +52,7 @@ describe('windows', () => {
 
     await selectWindow('Month');
 
-    expect(screen.getByText('10 Sep, 12:00 UTC')).toBeVisible();
+    expect(screen.getByText('10 Sept, 12:00 UTC')).toBeVisible();
   });
 
   it('says when a window has no events', async () => {
