@@ -7,22 +7,26 @@ import { useProAccess } from '../useProAccess';
 
 /**
  * Returns a function that applies `changes` to the active filter and fits the globe to their
- * region. When the tier locks them, it opens the Paywall and changes nothing.
+ * region. Changes that the tier locks apply only after a purchase.
  */
 export function useFilterChange(): (changes: Partial<FilterCriteria>) => void {
   const { filter, globe } = useStores();
-  const { tier, openPaywall } = useProAccess();
+  const { tier, runWithPro } = useProAccess();
 
-  return changes => {
-    const lockedFeature = getLockedFilterFeature(tier, changes);
-    if (lockedFeature) {
-      openPaywall(lockedFeature);
-      return;
-    }
+  function applyChanges(changes: Partial<FilterCriteria>): void {
     filter.getState().updateFilter(changes);
     const region = findRegion(changes.regionId ?? null);
     if (region) {
       globe.getState().controller?.fitBox(region.bbox);
+    }
+  }
+
+  return changes => {
+    const lockedFeature = getLockedFilterFeature(tier, changes);
+    if (lockedFeature) {
+      runWithPro(lockedFeature, () => applyChanges(changes));
+    } else {
+      applyChanges(changes);
     }
   };
 }
