@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
@@ -20,9 +21,12 @@ export function App({ services, stores }: AppContextValue): ReactElement {
             <ThemeProvider>
               <ErrorBoundary
                 FallbackComponent={CrashFallback}
+                onError={error => services.logError('Rendering failed', error)}
                 onReset={() => stores.globe.getState().setMode({ kind: 'live' })}
               >
-                <AppNavigation />
+                <QueryClientProvider client={stores.queryClient}>
+                  <AppNavigation />
+                </QueryClientProvider>
               </ErrorBoundary>
             </ThemeProvider>
           </SafeAreaProvider>

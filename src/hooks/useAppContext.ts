@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore, type ExtractState } from 'zustand';
 
 import type { Services } from '@/services/services';
-import type { Stores } from '@/store/createStores';
+import type { StateStores, Stores } from '@/store/createStores';
 
 export interface AppContextValue {
   services: Services;
@@ -28,7 +28,7 @@ export function useStores(): Stores {
   return useAppContext().stores;
 }
 
-export function useAppStore<Name extends keyof Stores, Selection>(
+export function useAppStore<Name extends keyof StateStores, Selection>(
   storeName: Name,
   selector: (state: ExtractState<Stores[Name]>) => Selection,
 ): Selection {

@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { useStores } from './useAppContext';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -7,6 +9,11 @@ export function useAppLifecycle(): void {
   useForegroundEffect(() => catalog.getState().startPolling());
   useForegroundEffect(() => customRange.getState().startLoading());
   useForegroundEffect(() => time.getState().startTicking());
+  useForegroundEffect(() => {
+    // Failed and stale queries load again on return to the app.
+    focusManager.setFocused(true);
+    return () => focusManager.setFocused(false);
+  });
   useForegroundEffect(() => {
     entitlement.getState().verifyEntitlement();
     location.getState().refreshPosition();

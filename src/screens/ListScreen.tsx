@@ -14,6 +14,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useListItems } from '@/hooks/useListItems';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -23,15 +24,13 @@ function getItemType(item: ListItem): string {
 
 export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const { t } = useTranslation();
+  const openEvent = useOpenEvent();
   const { isPro, runWithPro } = useProAccess();
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const { items, sortOrder, changeSortOrder } = useListItems();
   const refresh = useAppStore('catalog', state => state.refresh);
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
-  const openEvent = useCallback(
-    (event: QuakeEvent) => navigation.navigate('Event', { eventId: event.id }),
-    [navigation],
-  );
+  const handleEventPress = useCallback((event: QuakeEvent) => openEvent(event.id), [openEvent]);
 
   async function handleRefresh(): Promise<void> {
     setIsPullRefreshing(true);
@@ -48,7 +47,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
         isStart={index === 0 || isDayHeader(items[index - 1])}
         isEnd={index === items.length - 1 || isDayHeader(items[index + 1])}
       >
-        <EventRow event={item} onPress={openEvent} />
+        <EventRow event={item} onPress={handleEventPress} />
       </RowGroup>
     );
   }

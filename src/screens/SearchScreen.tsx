@@ -18,6 +18,7 @@ import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
@@ -25,6 +26,7 @@ const SKELETON_ROW_COUNT = 4;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
+  const openEvent = useOpenEvent();
   const [text, setText] = useState('');
   // The field shows each keystroke before the results for it are computed.
   const query = useDeferredValue(text);
@@ -36,9 +38,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   const handleEventPress = useCallback(
     (event: QuakeEvent) => {
       Keyboard.dismiss();
-      navigation.navigate('Event', { eventId: event.id });
+      openEvent(event.id);
     },
-    [navigation],
+    [openEvent],
   );
 
   const field = (

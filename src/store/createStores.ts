@@ -1,7 +1,10 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { Services } from '@/services/services';
 
 import { createAlertsStore, type AlertsStore } from './alertsStore';
 import { createCatalogStore, type CatalogStore } from './catalogStore';
+import { createQueryClient } from './createQueryClient';
 import { createCustomRangeStore, type CustomRangeStore } from './customRangeStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFilteredEventsStore, type FilteredEventsStore } from './filteredEventsStore';
@@ -15,7 +18,7 @@ import { createStorageStore, type StorageStore } from './storageStore';
 import { createTimeStore, type TimeStore } from './timeStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
-export interface Stores {
+export interface StateStores {
   alerts: AlertsStore;
   catalog: CatalogStore;
   customRange: CustomRangeStore;
@@ -32,10 +35,15 @@ export interface Stores {
   toast: ToastStore;
 }
 
+export interface Stores extends StateStores {
+  queryClient: QueryClient;
+}
+
 /** Called once per launch. The UI and the background check share the result. */
 export function createStores(services: Services): Stores {
-  const storage = createStorageStore(services.userStorage);
-  const dependencies = { services, records: storage.getState().records };
+  const storage = createStorageStore(services);
+  const queryClient = createQueryClient(services.logError);
+  const dependencies = { services, records: storage.getState().records, queryClient };
 
   const settings = createSettingsStore(dependencies);
   const entitlement = createEntitlementStore(dependencies);
@@ -64,6 +72,7 @@ export function createStores(services: Services): Stores {
     filter,
     filteredEvents: createFilteredEventsStore({ catalog, customRange, filter }),
     globe: createGlobeStore(entitlement),
+    queryClient,
     toast: createToastStore(),
   };
 }

@@ -1,7 +1,10 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { Services } from '@/services/services';
 import type { RecordStorage } from '@/storage/RecordStorage';
 
 export interface StoreDependencies {
   services: Services;
   records: RecordStorage;
+  queryClient: QueryClient;
 }

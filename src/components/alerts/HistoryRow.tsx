@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
 import type { HistoryEntry } from '@/domain/alerts/alertLog';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { joinDetails } from '@/i18n/textFormat';
 
 import { IconCaption } from './IconCaption';
@@ -20,7 +20,7 @@ const STATUS_ICONS: Record<HistoryEntry['status'], IconName> = {
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openEvent = useOpenEvent();
   const { formatDeviceTime, formatPlaceParts } = useFormatters();
   const { report, status, ruleName } = entry;
 
@@ -39,7 +39,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
       details={details}
       trailing={<IconCaption icon={STATUS_ICONS[status]} text={statusText} />}
       label={joinDetails(placeName, details, statusText)}
-      onPress={() => navigation.navigate('Event', { eventId: report.id })}
+      onPress={() => openEvent(report.id)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
@@ -6,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { joinDetails } from '@/i18n/textFormat';
 
 import { PanelCard } from './PanelCard';
@@ -27,11 +27,11 @@ export function EventCard({
   testID,
 }: EventCardProps): ReactElement {
   const { formatMagnitudeLabel } = useFormatters();
-  const navigation = useNavigation();
+  const openEvent = useOpenEvent();
   return (
     <ScalePressable
       aria-label={joinDetails(formatMagnitudeLabel(event.magnitude), title, detail)}
-      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+      onPress={() => openEvent(event.id)}
       testID={testID}
     >
       <PanelCard
