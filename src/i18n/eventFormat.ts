@@ -1,5 +1,5 @@
 import { getAgencyPageUrl } from '@/domain/event/agencyPage';
-import type { Shaking } from '@/domain/event/shaking';
+import { getLevelIntensity, type IntensityLevel, type Shaking } from '@/domain/event/shaking';
 import type { Report } from '@/domain/quakeEvent';
 
 import type { Formatters } from './formatters';
@@ -20,8 +20,13 @@ export function formatMagnitudeType(magType: string): string {
 }
 
 /** "Moderate shaking". Show the basis beside it, so that an estimate never reads as a fact. */
-export function formatShaking({ level }: Shaking): string {
-  return i18n.t('shaking.description', { strength: i18n.t(`shaking.level.${level}`) });
+export function formatShaking({ level }: Pick<Shaking, 'level'>): string {
+  return i18n.t(`shaking.description.${level}`);
+}
+
+/** "Intensity 8 of 10", since a screen reader spells a Roman numeral. */
+export function formatSpokenIntensity(level: IntensityLevel): string {
+  return i18n.t('shaking.spokenLevel', { intensity: getLevelIntensity(level) });
 }
 
 /** "Moderate shaking · Estimated". */

@@ -3,8 +3,8 @@ type DepthClass = 'shallow' | 'intermediate' | 'deep';
 export const MAX_SHALLOW_DEPTH_KM = 70;
 const MAX_INTERMEDIATE_DEPTH_KM = 300;
 
-/** Depths that an agency assigns when its data do not constrain the depth. */
-const DEFAULT_DEPTHS_KM = [10, 35];
+/** Depths that an agency assigns when its data do not constrain the depth; 33 in older records. */
+const DEFAULT_DEPTHS_KM = [10, 33, 35];
 
 export function getDepthClass(depthKm: number): DepthClass {
   if (depthKm <= MAX_SHALLOW_DEPTH_KM) {

@@ -2,10 +2,12 @@ import { getDistanceKm, isInsideCircle, type Coordinates } from '../geodesy';
 import { countEventsAfter, type QuakeEvent } from '../quakeEvent';
 import type { SavedLocation } from '../savedLocation';
 import { DAY_MS, HOUR_MS } from '../time';
-import { estimateShaking, MAX_SHAKING_DISTANCE_KM, type Shaking } from './shaking';
+import { getIntensityAt, isAtLeastLevel, MAX_SHAKING_DISTANCE_KM, type Shaking } from './shaking';
 
-/** Rounds to level III, the first that many people indoors notice. */
-const MIN_FELT_INTENSITY = 2.5;
+/** The first level that many people indoors notice. */
+export const MIN_FELT_LEVEL = 'III';
+const MIN_DAMAGING_LEVEL = 'VI';
+export const MIN_TSUNAMI_MAGNITUDE = 6.5;
 const MAX_AGE_MS = DAY_MS;
 const RECENT_WINDOW_MS = HOUR_MS;
 
@@ -27,8 +29,8 @@ function createFeltEvent(
   site: Coordinates,
   savedLocation: SavedLocation | null,
 ): FeltEvent | null {
-  const shaking = estimateShaking(event, site);
-  if (shaking === null || shaking.intensity < MIN_FELT_INTENSITY) {
+  const shaking = getIntensityAt(event, site);
+  if (shaking === null || !isAtLeastLevel(shaking, MIN_FELT_LEVEL)) {
     return null;
   }
   return { event, savedLocation, distanceKm: getDistanceKm(site, event), shaking };
@@ -50,10 +52,15 @@ function findFeltSite(event: QuakeEvent, sites: MonitoredSites): FeltEvent | nul
   );
 }
 
+function isHazardous({ event, shaking }: FeltEvent): boolean {
+  return event.magnitude >= MIN_TSUNAMI_MAGNITUDE || isAtLeastLevel(shaking, MIN_DAMAGING_LEVEL);
+}
+
 /**
  * The answer to "what was that?": the most intense shaking of the past day at any site.
  * Shaking in the past hour takes precedence, unless it followed stronger shaking at the same site
- * by at most an hour; early aftershocks therefore do not displace their mainshock.
+ * by at most an hour, or that shaking can have caused damage or a tsunami. Aftershocks therefore
+ * displace only a lesser mainshock, and only after its first hour.
  * `events` must be ordered newest first.
  */
 export function findFeltEvent(
@@ -71,9 +78,10 @@ export function findFeltEvent(
   const latest = recent.find(({ savedLocation }) => savedLocation === null) ?? recent[0];
   return findMostIntense(
     feltEvents.filter(
-      ({ event, savedLocation }) =>
-        savedLocation === latest.savedLocation &&
-        latest.event.timeUtc - event.timeUtc <= RECENT_WINDOW_MS,
+      feltEvent =>
+        feltEvent.savedLocation === latest.savedLocation &&
+        (latest.event.timeUtc - feltEvent.event.timeUtc <= RECENT_WINDOW_MS ||
+          isHazardous(feltEvent)),
     ),
   );
 }

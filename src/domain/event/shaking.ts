@@ -1,12 +1,13 @@
 import { getDistanceKm, type Coordinates } from '../geodesy';
+import { sampleIntensityGrid, type IntensityGrid } from '../impact/intensityGrid';
 import type { Report } from '../quakeEvent';
 import { getDepthClass } from './depthClass';
 
 /** Modified Mercalli levels that people notice, from intensity 2 upward. */
-const INTENSITY_LEVELS = ['II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'] as const;
+export const INTENSITY_LEVELS = ['II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'] as const;
 const FIRST_LEVEL_INTENSITY = 2;
 
-type IntensityLevel = (typeof INTENSITY_LEVELS)[number];
+export type IntensityLevel = (typeof INTENSITY_LEVELS)[number];
 
 /** `modeled` and `reported` come from USGS. `rough` is an estimate outside the fitted range. */
 type ShakingBasis = 'modeled' | 'reported' | 'estimated' | 'rough';
@@ -33,13 +34,27 @@ export function predictIntensity(magnitude: number, hypocentralDistanceKm: numbe
   return 2.085 + 1.428 * magnitude - attenuation + farFieldTerm;
 }
 
-function createShaking(intensity: number | null, basis: ShakingBasis): Shaking | null {
-  if (intensity === null || Math.round(intensity) < FIRST_LEVEL_INTENSITY) {
+/** The nearest level, at most X. Null below level II. */
+export function getIntensityLevel(intensity: number): IntensityLevel | null {
+  const levelIndex = Math.round(intensity) - FIRST_LEVEL_INTENSITY;
+  return INTENSITY_LEVELS[Math.min(levelIndex, INTENSITY_LEVELS.length - 1)] ?? null;
+}
+
+/** 8 for "VIII". */
+export function getLevelIntensity(level: IntensityLevel): number {
+  return INTENSITY_LEVELS.indexOf(level) + FIRST_LEVEL_INTENSITY;
+}
+
+export function isAtLeastLevel(shaking: Shaking | null, level: IntensityLevel): boolean {
+  return shaking !== null && getLevelIntensity(shaking.level) >= getLevelIntensity(level);
+}
+
+export function createShaking(intensity: number | null, basis: ShakingBasis): Shaking | null {
+  if (intensity === null) {
     return null;
   }
-  const levelIndex = Math.round(intensity) - FIRST_LEVEL_INTENSITY;
-  const level = INTENSITY_LEVELS[Math.min(levelIndex, INTENSITY_LEVELS.length - 1)];
-  return { intensity, level, basis };
+  const level = getIntensityLevel(intensity);
+  return level && { intensity, level, basis };
 }
 
 /**
@@ -64,13 +79,43 @@ export function estimateShaking(report: Report, site: Coordinates): Shaking | nu
   return createShaking(intensity, isInFittedRange ? 'estimated' : 'rough');
 }
 
-/** The highest intensity that USGS gives; without one, the estimate at the epicenter. */
-export function getPeakShaking(report: Report): Shaking | null {
-  return (
-    createShaking(report.modeledIntensity, 'modeled') ??
-    getReportedShaking(report) ??
-    estimateShaking(report, report)
+/** USGS gives a peak of 0 for a ShakeMap without land. */
+export function isShakeMapAtSea(report: Report): boolean {
+  return report.modeledIntensity === 0;
+}
+
+/** The ShakeMap's value where `grid` covers `site`, otherwise the estimate. Null below level II. */
+export function getIntensityAt(
+  report: Report,
+  site: Coordinates,
+  grid: IntensityGrid | null = null,
+): Shaking | null {
+  const intensity = grid && !isShakeMapAtSea(report) ? sampleIntensityGrid(grid, site) : null;
+  return intensity === null ? estimateShaking(report, site) : createShaking(intensity, 'modeled');
+}
+
+/** The first of the highest level, so that a tie keeps the better basis. */
+function findHighestLevel(candidates: readonly (Shaking | null)[]): Shaking | null {
+  return candidates.reduce(
+    (highest, shaking) => (shaking && !isAtLeastLevel(highest, shaking.level) ? shaking : highest),
+    null,
   );
+}
+
+/**
+ * The ShakeMap's peak on land, otherwise the higher of the reported and the estimated peak.
+ * It is never below any of `placeShakings`, which are shown beside it.
+ */
+export function getPeakShaking(
+  report: Report,
+  placeShakings: readonly (Shaking | null)[] = [],
+): Shaking | null {
+  const reportedPeak = getReportedShaking(report);
+  const peak =
+    report.modeledIntensity === null
+      ? findHighestLevel([reportedPeak, estimateShaking(report, report)])
+      : (createShaking(report.modeledIntensity, 'modeled') ?? reportedPeak);
+  return peak && findHighestLevel([peak, ...placeShakings]);
 }
 
 /** The highest intensity in the public's felt reports. */

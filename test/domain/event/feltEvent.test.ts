@@ -61,6 +61,21 @@ describe('findFeltEvent', () => {
     );
   });
 
+  it('keeps the M8.8 in Petropavlovsk ahead of an aftershock two hours later', () => {
+    const sites = { userPosition: { latitude: 53.04, longitude: 158.65 }, savedLocations: [] };
+    const epicenter = { latitude: 52.49, longitude: 160.24 };
+    const mainshock = createShock(8.8, 120, epicenter);
+    const events = [createShock(5.7, 5, epicenter), mainshock];
+
+    expect(findFeltEvent(events, sites, NOW_UTC).event).toBe(mainshock);
+  });
+
+  it('keeps damaging shaking ahead of weaker shaking hours later', () => {
+    const mainshock = createShock(5.8, 300, ISTANBUL);
+
+    expect(findFeltEvent([createShock(5, 5), mainshock], SITES, NOW_UTC).event).toBe(mainshock);
+  });
+
   it('returns to the most intense shaking after an hour without any', () => {
     const mainshock = createShock(6.2, 300);
 

@@ -1,4 +1,9 @@
-import { estimateShaking, getPeakShaking, predictIntensity } from '@/domain/event/shaking';
+import {
+  estimateShaking,
+  getIntensityAt,
+  getPeakShaking,
+  predictIntensity,
+} from '@/domain/event/shaking';
 import { getDestination } from '@/domain/geodesy';
 
 import { createReport } from '../../support/factories';
@@ -54,15 +59,59 @@ describe('estimateShaking', () => {
   });
 });
 
+describe('getIntensityAt', () => {
+  const report = createReport({ magnitude: 6, depthKm: 10, latitude: 0.5, longitude: 0.5 });
+  const bounds = { west: 0, east: 1, south: 0, north: 1, columnCount: 2, rowCount: 2 };
+  const grid = { ...bounds, values: Uint8Array.of(80, 90, 80, 90) };
+
+  it('takes the ShakeMap where it covers the site', () => {
+    expect(getIntensityAt(report, { latitude: 0.5, longitude: 0.7 }, grid)).toEqual({
+      intensity: expect.closeTo(8.7),
+      level: 'IX',
+      basis: 'modeled',
+    });
+  });
+
+  it('estimates outside the ShakeMap', () => {
+    expect(getIntensityAt(report, { latitude: 0.5, longitude: 1.1 }, grid).basis).toBe('estimated');
+  });
+
+  it('does not replace a ShakeMap value below level II with an estimate', () => {
+    expect(
+      getIntensityAt(report, report, { ...bounds, values: Uint8Array.of(10, 10, 10, 10) }),
+    ).toBeNull();
+  });
+
+  it('keeps the estimate when the ShakeMap covers only sea', () => {
+    expect(getIntensityAt({ ...report, modeledIntensity: 0 }, report, grid).basis).toBe(
+      'estimated',
+    );
+  });
+});
+
 describe('getPeakShaking', () => {
   it.each([
     [{ modeledIntensity: 8.08, reportedIntensity: 6.2 }, 'VIII', 'modeled'],
-    [{ reportedIntensity: 6.2 }, 'VI', 'reported'],
+    [{ reportedIntensity: 8.2 }, 'VIII', 'reported'],
+    [{ magnitude: 6.2, feltReportCount: 1, reportedIntensity: 2.2 }, 'VII', 'estimated'],
+    [{ modeledIntensity: 0, reportedIntensity: 3.1 }, 'III', 'reported'],
     [{}, 'VII', 'estimated'],
   ])('takes the best available source of %j', (overrides, level, basis) => {
     const report = createReport({ magnitude: 6, depthKm: 10, ...overrides });
 
     expect(getPeakShaking(report)).toMatchObject({ level, basis });
+  });
+
+  it('gives no peak when the ShakeMap covers only sea', () => {
+    expect(getPeakShaking(createReport({ magnitude: 6.1, modeledIntensity: 0 }))).toBeNull();
+  });
+
+  it('is never below the shaking at a place', () => {
+    const placeShaking = { intensity: 5.2, level: 'V', basis: 'estimated' };
+
+    expect(getPeakShaking(createReport({ modeledIntensity: 3.9 }), [null, placeShaking])).toBe(
+      placeShaking,
+    );
   });
 
   it('caps the level at X', () => {
