@@ -3,7 +3,8 @@ import { clamp } from '@/domain/math';
 
 import type { CameraPose } from '../globeView.types';
 
-export const MIN_DISTANCE_KM = 900;
+/** Gives a view 60 km wide on a 19.5:9 phone. The bundled map has no finer detail. */
+export const MIN_DISTANCE_KM = 208;
 export const MAX_DISTANCE_KM = 90_000;
 
 const MAX_SURFACE_TILT_DEGREES = 70;

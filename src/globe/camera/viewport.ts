@@ -36,6 +36,11 @@ export function getPointsPerUnit(distanceKm: number, size: ViewSize): number {
   return (getFocalLength(size) * EARTH_RADIUS_KM) / distanceKm;
 }
 
+/** The ground length across the view's shorter side, at `distanceKm` from the camera. */
+export function getViewWidthKm(distanceKm: number, size: ViewSize): number {
+  return (Math.min(size.width, size.height) * distanceKm) / getFocalLength(size);
+}
+
 /** The centre of the area that the insets leave, where the camera's target is drawn. */
 export function getViewCenter({ width, height, insets }: Viewport): ScreenPoint {
   return {
