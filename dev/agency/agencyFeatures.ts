@@ -10,9 +10,18 @@ const EVENT_TYPES: Record<Source, Record<EventKind, string>> = {
     earthquake: 'earthquake',
     explosion: 'mining explosion',
     landslide: 'landslide',
+    iceQuake: 'ice quake',
+    eruption: 'volcanic eruption',
     other: 'other event',
   },
-  EU: { earthquake: 'ke', explosion: 'km', landslide: 'kl', other: 'kr' },
+  EU: {
+    earthquake: 'ke',
+    explosion: 'km',
+    landslide: 'kl',
+    iceQuake: 'kr',
+    eruption: 'kr',
+    other: 'kr',
+  },
 };
 
 function getAgencyId(reportId: string): string {
@@ -43,7 +52,7 @@ function createUsgsFeature(record: AgencyRecord): object {
       code: id.slice(network.length),
       ids: `,${[...record.aliasIds, record.id].map(getAgencyId).join(',')},`,
       sources: `,${network},`,
-      types: ',origin,phase-data,',
+      types: record.productTypes && `,${record.productTypes.join(',')},`,
       nst: 38,
       dmin: 2.541,
       rms: 0.96,

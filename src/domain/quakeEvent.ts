@@ -3,7 +3,9 @@ import type { Coordinates } from './geodesy';
 export const SOURCES = ['US', 'EU'] as const;
 export type Source = (typeof SOURCES)[number];
 
-export type EventKind = 'earthquake' | 'explosion' | 'landslide' | 'other';
+/** `other` is any remaining type, natural or not. */
+export type EventKind =
+  'earthquake' | 'explosion' | 'landslide' | 'iceQuake' | 'eruption' | 'other';
 
 /** USGS PAGER level. */
 export type ImpactLevel = 'green' | 'yellow' | 'orange' | 'red';
@@ -29,10 +31,12 @@ export interface Report extends Coordinates {
   feltReportCount: number | null;
   /** Highest intensity reported by the public (USGS `cdi`). */
   reportedIntensity: number | null;
-  /** Highest modelled intensity (USGS `mmi`). */
+  /** Highest modelled intensity (USGS `mmi`); 0 when the ShakeMap covers only sea. */
   modeledIntensity: number | null;
   impactLevel: ImpactLevel | null;
   reviewStatus: ReviewStatus | null;
+  /** The event's USGS products (`types`), such as "shakemap"; null when unknown. */
+  productTypes: readonly string[] | null;
 }
 
 /** The primary report's fields, and the other agency's report when the two were merged. */
@@ -65,6 +69,7 @@ export function createQuakeEvent(report: Report, partner: Report | null): QuakeE
     modeledIntensity: report.modeledIntensity,
     impactLevel: report.impactLevel,
     reviewStatus: report.reviewStatus,
+    productTypes: report.productTypes,
     mergedWith: partner?.id ?? null,
     mergedReport: partner,
   };

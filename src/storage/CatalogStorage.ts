@@ -71,7 +71,11 @@ export class CatalogStorage {
   /** Returns null when the stored value is corrupt. */
   readDay(source: Source, dayIndex: number): Report[] | null {
     const text = this.storage.getString(getDayKeyPrefix(source) + dayIndex);
-    return text === undefined ? [] : decodeReports(text, source);
+    try {
+      return text === undefined ? [] : decodeReports(text, source);
+    } catch {
+      return null;
+    }
   }
 
   /** Returns false when the write failed, as on a full disk. */

@@ -34,6 +34,7 @@ export function createReport(overrides: Partial<Report> = {}): Report {
     modeledIntensity: null,
     impactLevel: null,
     reviewStatus: null,
+    productTypes: null,
     ...overrides,
   };
 }

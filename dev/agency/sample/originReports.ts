@@ -84,6 +84,7 @@ function createUsgsReport(random: SeededRandom, origin: Origin, place: PlaceDesc
     url: `https://earthquake.usgs.gov/earthquakes/eventpage/${agencyId}`,
     ...drawImpact(random, origin, place),
     reviewStatus: isAutomatic ? 'automatic' : 'reviewed',
+    productTypes: ['origin', 'phase-data'],
   };
 }
 
@@ -109,6 +110,7 @@ function createEmscReport(random: SeededRandom, origin: Origin, place: PlaceDesc
     url: `https://www.seismicportal.eu/eventdetails.html?unid=${agencyId}`,
     ...NO_IMPACT,
     reviewStatus: null,
+    productTypes: null,
   };
 }
 

@@ -1,24 +1,7 @@
 import type { Steps } from '@/scheduling/steps';
 
-import { getDistanceKm, KM_PER_DEGREE } from '../geodesy';
-import { roundMagnitude } from '../magnitude';
 import { createQuakeEvent, type QuakeEvent, type Report } from '../quakeEvent';
-import { SECOND_MS } from '../time';
-
-/** Reports further apart in time than this are never one event. */
-export const MAX_PAIR_INTERVAL_MS = 60 * SECOND_MS;
-const MAX_PAIR_DISTANCE_KM = 0.5 * KM_PER_DEGREE;
-
-/** The agencies' epicentres for a large event can differ by more than `MAX_PAIR_DISTANCE_KM`. */
-const LARGE_EVENT_WINDOW = {
-  minMagnitude: 5,
-  maxMagnitudeDifference: 0.8,
-  maxIntervalMs: 16 * SECOND_MS,
-  maxDistanceKm: 150,
-};
-
-/** Converts distance to seconds in a pair's cost. */
-const P_WAVE_SPEED_KM_PER_SECOND = 8;
+import { getPairCost, MAX_PAIR_INTERVAL_MS } from './pairCost';
 
 const MIN_BATCH_SIZE = 200;
 
@@ -45,17 +28,8 @@ function compareByCost(first: CandidatePair, second: CandidatePair): number {
 }
 
 function createCandidatePair(usgsReport: Report, emscReport: Report): CandidatePair | null {
-  const intervalMs = Math.abs(usgsReport.timeUtc - emscReport.timeUtc);
-  const distanceKm = getDistanceKm(usgsReport, emscReport);
-  const isMatch =
-    distanceKm <= MAX_PAIR_DISTANCE_KM ||
-    (distanceKm <= LARGE_EVENT_WINDOW.maxDistanceKm &&
-      intervalMs <= LARGE_EVENT_WINDOW.maxIntervalMs &&
-      Math.max(usgsReport.magnitude, emscReport.magnitude) >= LARGE_EVENT_WINDOW.minMagnitude &&
-      roundMagnitude(Math.abs(usgsReport.magnitude - emscReport.magnitude)) <=
-        LARGE_EVENT_WINDOW.maxMagnitudeDifference);
-  const cost = intervalMs / SECOND_MS + distanceKm / P_WAVE_SPEED_KM_PER_SECOND;
-  return isMatch ? { usgsReport, emscReport, cost } : null;
+  const cost = getPairCost(usgsReport, emscReport);
+  return cost === null ? null : { usgsReport, emscReport, cost };
 }
 
 function findCandidatePairs(sortedReports: readonly Report[]): CandidatePair[] {

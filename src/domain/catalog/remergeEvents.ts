@@ -6,8 +6,9 @@ import {
   type Report,
 } from '../quakeEvent';
 import type { TimeRange } from '../time';
-import { MAX_PAIR_INTERVAL_MS, mergeReports } from './mergeReports';
-import { isSameReport } from './reportEquality';
+import { mergeReports } from './mergeReports';
+import { MAX_PAIR_INTERVAL_MS } from './pairCost';
+import { isSameReport } from './reportFields';
 
 /**
  * An event's second report is at most one pair interval from the event's time. Events further

@@ -1,4 +1,4 @@
-import { MAX_PAIR_INTERVAL_MS } from '../catalog/mergeReports';
+import { MAX_PAIR_INTERVAL_MS } from '../catalog/pairCost';
 import { countEventsAfter, hasSameEvents, type QuakeEvent } from '../quakeEvent';
 import { getDayIndex, getDayRange } from '../utcDay';
 import type { FilterCriteria } from './filter';

@@ -16,6 +16,12 @@ export const common = {
   agency: { US: 'USGS', EU: 'EMSC' },
   eventCount_one: '{{count, number}} earthquake',
   eventCount_other: '{{count, number}} earthquakes',
-  eventKind: { explosion: 'Explosion', landslide: 'Landslide', other: 'Not a natural earthquake' },
+  eventKind: {
+    explosion: 'Explosion',
+    landslide: 'Landslide',
+    iceQuake: 'Ice quake',
+    eruption: 'Volcanic eruption',
+    other: 'Other seismic event',
+  },
   magnitudeLabel: 'Magnitude {{magnitude}}',
 } as const;

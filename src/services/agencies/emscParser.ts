@@ -5,13 +5,15 @@ import type { EventKind } from '@/domain/quakeEvent';
 
 import { formatEmscRegionName } from './emscRegionName';
 import {
+  createNullableSchema,
   depthKmSchema,
   epochMsSchema,
+  idSchema,
   latitudeSchema,
   longitudeSchema,
   magnitudeSchema,
-  createNullableSchema,
-  textSchema,
+  magnitudeTypeSchema,
+  placeSchema,
   type ParsedFeature,
 } from './featureParser';
 
@@ -45,9 +47,6 @@ function parseTimestamp(timestamp: string): number {
 
 const timestampSchema = v.pipe(v.string(), v.transform(parseTimestamp), epochMsSchema);
 
-// The id becomes part of a URL.
-const idSchema = v.pipe(v.string(), v.regex(/^[\w.-]+$/));
-
 const identitySchema = v.union([
   v.object({ id: idSchema }),
   v.pipe(
@@ -65,8 +64,8 @@ const featureSchema = v.object({
     lastupdate: createNullableSchema(timestampSchema),
     // geometry.coordinates negates the depth; properties.depth is positive down.
     depth: createNullableSchema(depthKmSchema),
-    magtype: createNullableSchema(textSchema),
-    flynn_region: createNullableSchema(textSchema),
+    magtype: createNullableSchema(magnitudeTypeSchema),
+    flynn_region: createNullableSchema(placeSchema),
     evtype: createNullableSchema(v.string()),
   }),
 });
@@ -108,6 +107,7 @@ export function parseEmscFeature(feature: unknown): ParsedFeature {
       modeledIntensity: null,
       impactLevel: null,
       reviewStatus: null,
+      productTypes: null,
     },
   };
 }

@@ -1,7 +1,19 @@
 const LOWERCASE_WORDS = new Set(['OF', 'THE', 'AND', 'DE', 'DEL', 'DO', 'DA']);
 
 /** Abbreviations that EMSC writes without a full stop after each letter. */
-const UPPERCASE_WORDS = new Set(['NE', 'NW', 'SE', 'SW', 'DRC', 'NJ', 'NY', 'PNG', 'UK', 'USA']);
+const UPPERCASE_WORDS = new Set([
+  'NE',
+  'NW',
+  'SE',
+  'SW',
+  'BC',
+  'DRC',
+  'NJ',
+  'NY',
+  'PNG',
+  'UK',
+  'USA',
+]);
 
 /** "OFF E. COAST OF N. ISLAND, N.Z." becomes "Off E. Coast of N. Island, N.Z.". */
 export function formatEmscRegionName(regionName: string): string {

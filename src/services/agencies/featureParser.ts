@@ -8,6 +8,8 @@ export type ParsedFeature =
 
 export type FeatureParser = (feature: unknown) => ParsedFeature;
 
+const MAX_PLACE_LENGTH = 120;
+
 /** The range of `Date`. */
 const MAX_EPOCH_MS = 8.64e15;
 
@@ -26,7 +28,19 @@ export function createNullableSchema<Output>(
   return v.fallback(v.nullable(schema), null);
 }
 
-export const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
+/** Longer text is invalid. */
+export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.maxLength(maxLength), v.trim(), v.nonEmpty());
+}
+
+function truncatePlace(place: string): string {
+  return place.length > MAX_PLACE_LENGTH ? `${place.slice(0, MAX_PLACE_LENGTH - 1)}…` : place;
+}
+
+export const placeSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.transform(truncatePlace));
+/** An id becomes part of a URL. */
+export const idSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
+export const magnitudeTypeSchema = createTextSchema(20);
 export const epochMsSchema = createRangeSchema(-MAX_EPOCH_MS, MAX_EPOCH_MS);
 export const latitudeSchema = createRangeSchema(-90, 90);
 export const longitudeSchema = createRangeSchema(-180, 180);

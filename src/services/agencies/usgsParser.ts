@@ -4,24 +4,32 @@ import { roundMagnitude } from '@/domain/magnitude';
 import type { EventKind } from '@/domain/quakeEvent';
 
 import {
+  createNullableSchema,
+  createRangeSchema,
+  createTextSchema,
   depthKmSchema,
   epochMsSchema,
+  idSchema,
   latitudeSchema,
   longitudeSchema,
   magnitudeSchema,
-  createRangeSchema,
-  createNullableSchema,
-  textSchema,
+  magnitudeTypeSchema,
+  placeSchema,
   type ParsedFeature,
 } from './featureParser';
 
-// USGS writes 0 for "no intensity"; the scale starts at 1.
-const intensitySchema = createRangeSchema(1, 12);
+const MAX_INTENSITY = 12;
+
+/** A list such as ",origin,shakemap,". */
+const listSchema = v.pipe(
+  createTextSchema(1000),
+  v.transform(text => text.split(',').filter(item => item !== '')),
+);
 
 const identitySchema = v.object({
-  id: textSchema,
+  id: idSchema,
   properties: createNullableSchema(
-    v.object({ ids: createNullableSchema(v.string()), status: createNullableSchema(v.string()) }),
+    v.object({ ids: createNullableSchema(listSchema), status: createNullableSchema(v.string()) }),
   ),
 });
 
@@ -33,25 +41,30 @@ const featureSchema = v.object({
     mag: magnitudeSchema,
     time: epochMsSchema,
     updated: createNullableSchema(epochMsSchema),
-    magType: createNullableSchema(textSchema),
-    place: createNullableSchema(textSchema),
+    magType: createNullableSchema(magnitudeTypeSchema),
+    place: createNullableSchema(placeSchema),
     type: createNullableSchema(v.string()),
-    url: createNullableSchema(v.pipe(v.string(), v.regex(/^https:\/\/\S+$/))),
+    url: createNullableSchema(v.pipe(v.string(), v.regex(/^https:\/\/\S{1,300}$/))),
+    types: createNullableSchema(listSchema),
     felt: createNullableSchema(createRangeSchema(1, Number.MAX_SAFE_INTEGER)),
-    cdi: createNullableSchema(intensitySchema),
-    mmi: createNullableSchema(intensitySchema),
+    // A `cdi` of 0 means that nobody reported; the scale starts at 1.
+    cdi: createNullableSchema(createRangeSchema(1, MAX_INTENSITY)),
+    mmi: createNullableSchema(createRangeSchema(0, MAX_INTENSITY)),
     alert: createNullableSchema(v.picklist(['green', 'yellow', 'orange', 'red'])),
   }),
 });
 
-function getEventKind(type: string | null): EventKind {
-  if (type === null || /earthquake|induced|not reported/i.test(type)) {
-    return 'earthquake';
-  }
-  if (/explosion|blast/i.test(type)) {
-    return 'explosion';
-  }
-  return /slide/i.test(type) ? 'landslide' : 'other';
+/** The first match applies, so that a "volcanic explosion" is an eruption. */
+const KIND_PATTERNS: { kind: EventKind; pattern: RegExp }[] = [
+  { kind: 'earthquake', pattern: /earthquake|induced|not reported/i },
+  { kind: 'eruption', pattern: /volcanic/i },
+  { kind: 'explosion', pattern: /explosion|blast/i },
+  { kind: 'landslide', pattern: /slide/i },
+  { kind: 'iceQuake', pattern: /ice.?quake/i },
+];
+
+function getEventKind(type: string): EventKind {
+  return KIND_PATTERNS.find(({ pattern }) => pattern.test(type))?.kind ?? 'other';
 }
 
 export function parseUsgsFeature(feature: unknown): ParsedFeature {
@@ -60,9 +73,8 @@ export function parseUsgsFeature(feature: unknown): ParsedFeature {
     return { status: 'skipped', ids: [] };
   }
   const id = `us:${identity.output.id}`;
-  const aliasIds = (identity.output.properties?.ids ?? '')
-    .split(',')
-    .filter(agencyId => agencyId !== '' && agencyId !== identity.output.id)
+  const aliasIds = (identity.output.properties?.ids ?? [])
+    .filter(agencyId => agencyId !== identity.output.id)
     .map(agencyId => `us:${agencyId}`);
   const status = identity.output.properties?.status?.toLowerCase();
   if (status === 'deleted') {
@@ -81,7 +93,7 @@ export function parseUsgsFeature(feature: unknown): ParsedFeature {
       id,
       aliasIds,
       source: 'US',
-      kind: getEventKind(properties.type),
+      kind: getEventKind(properties.type ?? 'earthquake'),
       magnitude: roundMagnitude(properties.mag),
       magType: properties.magType,
       place: properties.place,
@@ -96,6 +108,7 @@ export function parseUsgsFeature(feature: unknown): ParsedFeature {
       modeledIntensity: properties.mmi,
       impactLevel: properties.alert,
       reviewStatus: status === 'automatic' || status === 'reviewed' ? status : null,
+      productTypes: properties.types,
     },
   };
 }

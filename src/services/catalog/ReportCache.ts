@@ -1,4 +1,4 @@
-import { isSameReport } from '@/domain/catalog/reportEquality';
+import { isSameReport } from '@/domain/catalog/reportFields';
 import type { Report, Source } from '@/domain/quakeEvent';
 import type { TimeRange } from '@/domain/time';
 import { getDayIndex, getDayRange, listDayIndices } from '@/domain/utcDay';
