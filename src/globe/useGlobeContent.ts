@@ -1,37 +1,20 @@
 import { useEffect } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { GlobeContent } from './globeView.types';
 import type { GlobeRenderer } from './renderer/createGlobeRenderer';
+import { getSceneTraits } from './sceneTraits';
 
 /** Redraws when a field of `content` changes or the playhead moves, and at no other render. */
 export function useGlobeContent(renderer: GlobeRenderer | null, content: GlobeContent): void {
-  const { scene, selectedEvent, featuredEvent, userPosition } = content;
-  const { distanceLabel, outlinedBox, platesVisible } = content;
-
+  const stableContent = useShallow((value: GlobeContent) => value)(content);
   useEffect(() => {
-    renderer?.setContent({
-      scene,
-      selectedEvent,
-      featuredEvent,
-      userPosition,
-      distanceLabel,
-      outlinedBox,
-      platesVisible,
-    });
-  }, [
-    renderer,
-    scene,
-    selectedEvent,
-    featuredEvent,
-    userPosition,
-    distanceLabel,
-    outlinedBox,
-    platesVisible,
-  ]);
+    renderer?.setContent(stableContent);
+  }, [renderer, stableContent]);
 
-  const playheadUtc = scene.kind === 'playback' ? scene.playheadUtc : null;
+  const playheadUtc = getSceneTraits(content.scene).timeline?.playheadUtc;
   const requestFrame = renderer?.requestFrame;
   useAnimatedReaction(
     () => playheadUtc?.get(),

@@ -76,7 +76,7 @@ function selectCandidates(boundaries: readonly PlateBoundary[]): Candidate[] {
   return selected;
 }
 
-/** Anchors all over each plate, so that its name can show wherever the plate has room in view. */
+/** Anchors all over each plate, so that its name can show wherever enough of the plate is in view. */
 export function createPlateAnchors(
   plates: readonly Plate[],
   boundaries: readonly PlateBoundary[],

@@ -3,6 +3,7 @@ import { forEachInSteps } from '@/scheduling/steps';
 
 import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
 import type { QuakeEvent } from '../quakeEvent';
+import { sortStrongestFirst } from '../sortStrongestFirst';
 import { DAY_MS, MINUTE_MS, type TimeRange } from '../time';
 import { CircleIndex } from './CircleIndex';
 
@@ -60,36 +61,15 @@ function isInsideTimeWindow(
   return delayMs >= -MAX_FORESHOCK_WINDOW_MS && Math.abs(delayMs) <= aftershockWindowMs;
 }
 
-/** Strongest first, then earliest first. A bucket sort needs far fewer comparator calls. */
-function* sortEarthquakes(events: readonly QuakeEvent[]): Steps<QuakeEvent[]> {
-  const buckets = new Map<number, QuakeEvent[]>();
-  yield* forEachInSteps(events, event => {
-    if (event.kind !== 'earthquake') {
-      return;
-    }
-    const bucket = buckets.get(event.magnitude);
-    if (bucket) {
-      bucket.push(event);
-    } else {
-      buckets.set(event.magnitude, [event]);
-    }
-  });
-  let earthquakes: QuakeEvent[] = [];
-  for (const [, bucket] of Array.from(buckets).sort(([first], [second]) => second - first)) {
-    yield;
-    earthquakes = earthquakes.concat(
-      bucket.sort((first, second) => first.timeUtc - second.timeUtc),
-    );
-  }
-  return earthquakes;
-}
-
 /**
  * Assigns each earthquake to the strongest mainshock whose window contains it.
  * An earthquake outside every window is a mainshock. Omits mainshocks that remain alone.
  */
 export function* groupSequences(events: readonly QuakeEvent[]): Steps<Sequence[]> {
-  const earthquakes = yield* sortEarthquakes(events);
+  const earthquakes = yield* sortStrongestFirst(
+    events.filter(event => event.kind === 'earthquake'),
+    (first, second) => first.timeUtc - second.timeUtc,
+  );
   const sequences = new Set<Sequence>();
   const sequenceIndex = new CircleIndex<Sequence>();
 

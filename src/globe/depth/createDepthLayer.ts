@@ -2,6 +2,7 @@ import { BufferGeometry, Group } from 'three/webgpu';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { DepthScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
 import { createOverlayMesh, disposeMesh, replaceGeometry } from '../shaders/overlayMesh';
 import { createTextBatch } from '../text/createTextBatch';
 import type { GlyphAtlas } from '../text/glyphAtlas';
@@ -38,17 +39,16 @@ export function createDepthLayer({ uniforms }: LayerContext, glyphAtlas: GlyphAt
     object: group,
 
     setContent({ scene }) {
-      group.visible = scene.kind === 'depth';
-      if (scene.kind !== 'depth') {
-        depthScene = null;
-      } else if (scene !== depthScene) {
-        depthScene = scene;
-        replaceGeometry(gridMesh, createGridGeometry(scene));
-        replaceGeometry(dotMesh, createDotGeometry(scene));
-        const textLabels = createTextLabels(scene);
+      const { section } = getSceneTraits(scene);
+      group.visible = section !== null;
+      if (section && section !== depthScene) {
+        replaceGeometry(gridMesh, createGridGeometry(section));
+        replaceGeometry(dotMesh, createDotGeometry(section));
+        const textLabels = createTextLabels(section);
         textBatch.setLabels(textLabels);
         labelCount = textLabels.length;
       }
+      depthScene = section;
     },
 
     updateFrame(frame) {

@@ -4,11 +4,11 @@ import { DataTexture, FloatType, RGBAFormat, type Node } from 'three/webgpu';
 import { MAGNITUDE_COLORS } from '@/theme/dataColors';
 
 import type { GlobeScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
 import { selectByIndex } from '../shaders/selectByIndex';
 import { getSpriteIndex } from '../shaders/sprites';
-import { FLOATS_PER_MARKER, MARKERS_PER_TEXTURE_ROW } from './markerLayout';
 import type { MarkerSet } from './markerSet';
-import { RING_DURATION_BASE_RADIUS } from './markerStyle';
+import { FLOATS_PER_MARKER, MARKERS_PER_TEXTURE_ROW, RING_DURATION_BASE_RADIUS } from './markerSet';
 
 const TEXELS_PER_MARKER = 2;
 const FLOATS_PER_ROW = MARKERS_PER_TEXTURE_ROW * FLOATS_PER_MARKER;
@@ -64,9 +64,9 @@ export class MarkerTexture {
   }
 
   updatePlayhead(scene: GlobeScene): void {
-    const isPlayback = scene.kind === 'playback';
-    this.playheadMs.value = isPlayback ? scene.playheadUtc.get() - this.originUtc : 0;
-    this.ringDurationMs.value = isPlayback ? scene.ringDurationMs : 0;
+    const { timeline } = getSceneTraits(scene);
+    this.playheadMs.value = timeline ? timeline.playheadUtc.get() - this.originUtc : 0;
+    this.ringDurationMs.value = timeline?.ringDurationMs ?? 0;
   }
 
   getMarkerNodes(): MarkerNodes {

@@ -1,4 +1,5 @@
 import type { GlobeScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
 
 const PULSE_PERIOD_MS = 1500;
 const PULSE_COUNT = 3;
@@ -10,7 +11,7 @@ export class PulseTimer {
   private startMs = -Infinity;
 
   setScene(scene: GlobeScene, nowMs: number): void {
-    const sinceUtc = scene.kind === 'live' ? scene.pulseSinceUtc : null;
+    const sinceUtc = getSceneTraits(scene).pulseSinceUtc;
     const latestUtc = scene.events[0]?.timeUtc ?? -Infinity;
     if (sinceUtc === null || latestUtc < sinceUtc) {
       this.startMs = -Infinity;

@@ -1,9 +1,18 @@
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { sortStrongestFirst } from '@/domain/sortStrongestFirst';
 import type { Steps } from '@/scheduling/steps';
 
 import type { GlobeScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
 import { writeCollapseScales } from './collapseScales';
-import { EVENTS_PER_STEP, packMarkers, type MarkerSet, type TerrainHeights } from './markerSet';
+import {
+  allocateMarkerSet,
+  EVENTS_PER_STEP,
+  writeMarker,
+  type MarkerSet,
+  type TerrainHeights,
+} from './markerSet';
 import { patchMarkerSet } from './patchMarkerSet';
 
 export interface BuiltScene {
@@ -11,27 +20,19 @@ export interface BuiltScene {
   markers: MarkerSet;
 }
 
-/** A bucket sort, because `Array.prototype.sort` cannot be suspended. Ties keep their order. */
-function* sortStrongestFirst(events: readonly QuakeEvent[]): Steps<QuakeEvent[]> {
-  const buckets = new Map<number, QuakeEvent[]>();
-  for (let index = 0; index < events.length; index++) {
-    const event = events[index];
-    const bucket = buckets.get(event.magnitude);
-    if (bucket) {
-      bucket.push(event);
-    } else {
-      buckets.set(event.magnitude, [event]);
-    }
-    if (index % EVENTS_PER_STEP === 0) {
-      yield;
-    }
-  }
-  const sortedBuckets = [...buckets.values()].sort((a, b) => b[0].magnitude - a[0].magnitude);
-  return ([] as QuakeEvent[]).concat(...sortedBuckets);
+function hasSameMarkers(first: GlobeScene, second: GlobeScene): boolean {
+  const [firstTraits, secondTraits] = [getSceneTraits(first), getSceneTraits(second)];
+  return (
+    first.events === second.events &&
+    firstTraits.section === secondTraits.section &&
+    firstTraits.timeline?.ringDurationMs === secondTraits.timeline?.ringDurationMs
+  );
 }
 
-function getRingDurationMs(scene: GlobeScene): number | null {
-  return scene.kind === 'playback' ? scene.ringDurationMs : null;
+/** True when the markers are on the terrain, and only their positions decide which collapse. */
+function isPatchable(scene: GlobeScene): boolean {
+  const { timeline, section } = getSceneTraits(scene);
+  return !timeline && !section && scene.events.length > 0;
 }
 
 /** The markers of `scene`, reusing as much of `previous` as still holds. */
@@ -40,27 +41,37 @@ export function* buildMarkerSet(
   terrain: TerrainHeights,
   previous: BuiltScene | null = null,
 ): Steps<MarkerSet> {
-  const ringDurationMs = getRingDurationMs(scene);
-  const reusable =
-    previous?.scene.kind === scene.kind && previous.scene.events.length > 0 ? previous : null;
-  if (
-    reusable?.scene.events === scene.events &&
-    getRingDurationMs(reusable.scene) === ringDurationMs
-  ) {
-    return reusable.markers;
+  if (previous && hasSameMarkers(previous.scene, scene)) {
+    return previous.markers;
   }
-
   const events = yield* sortStrongestFirst(scene.events);
-  if (reusable && scene.kind === 'live') {
-    const patchedMarkers = yield* patchMarkerSet(reusable.markers, events, terrain);
-    if (patchedMarkers) {
-      return patchedMarkers;
+  const patchedMarkers =
+    previous && isPatchable(previous.scene) && isPatchable(scene)
+      ? yield* patchMarkerSet(previous.markers, events, terrain)
+      : null;
+  return patchedMarkers ?? (yield* packMarkers(events, scene, terrain));
+}
+
+/** Markers in the order of `events`: at the hypocentre in a section, otherwise on the terrain. */
+export function* packMarkers(
+  events: readonly QuakeEvent[],
+  scene: GlobeScene,
+  terrain: TerrainHeights,
+): Steps<MarkerSet> {
+  const { timeline, section } = getSceneTraits(scene);
+  const markers = allocateMarkerSet(events, events[0]?.timeUtc ?? 0);
+  for (let index = 0; index < events.length; index++) {
+    const event = events[index];
+    const worldRadius = section
+      ? 1 - (event.depthKm ?? 0) / EARTH_RADIUS_KM
+      : terrain.getRadius(event);
+    writeMarker(markers, index, worldRadius);
+    if (index % EVENTS_PER_STEP === 0) {
+      yield;
     }
   }
-
-  const markers = yield* packMarkers(events, scene.kind, terrain);
-  if (scene.kind !== 'depth') {
-    yield* writeCollapseScales(markers, ringDurationMs);
+  if (!section) {
+    yield* writeCollapseScales(markers, timeline?.ringDurationMs ?? null);
   }
   return markers;
 }

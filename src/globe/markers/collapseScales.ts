@@ -1,14 +1,14 @@
 import type { Steps } from '@/scheduling/steps';
 
 import { MAX_COLLAPSE_SCALE, MIN_COLLAPSE_SCALE } from './markerContact';
+import type { MarkerSet } from './markerSet';
 import {
   COLLAPSE_SCALE_OFFSET,
   FLOATS_PER_MARKER,
   RADIUS_OFFSET,
+  RING_DURATION_BASE_RADIUS,
   TIME_OFFSET,
-} from './markerLayout';
-import type { MarkerSet } from './markerSet';
-import { RING_DURATION_BASE_RADIUS } from './markerStyle';
+} from './markerSet';
 import {
   createMarkerTree,
   getTreeClearanceScale,
@@ -19,10 +19,10 @@ import {
 const MARKERS_PER_STEP = 40;
 const SINGLE_TIME_BUCKET = [0];
 
-/** The intervals of `ringDurationMs` in which playback draws `marker` at full size. */
-function getTimeBuckets(data: Float32Array, marker: number, ringDurationMs: number): number[] {
-  const start = data[marker + TIME_OFFSET] / ringDurationMs;
-  const end = start + data[marker + RADIUS_OFFSET] / RING_DURATION_BASE_RADIUS;
+/** The intervals of `ringDurationMs` in which playback draws the marker at `offset` in full. */
+function getTimeBuckets(data: Float32Array, offset: number, ringDurationMs: number): number[] {
+  const start = data[offset + TIME_OFFSET] / ringDurationMs;
+  const end = start + data[offset + RADIUS_OFFSET] / RING_DURATION_BASE_RADIUS;
   const buckets = [];
   for (let bucket = Math.floor(start); bucket < end; bucket++) {
     buckets.push(bucket);
@@ -41,24 +41,24 @@ export function* writeCollapseScales(
 ): Steps {
   const treesByBucket = new Map<number, MarkerTree>();
   for (let index = 0; index < events.length; index++) {
-    const marker = index * FLOATS_PER_MARKER;
+    const offset = index * FLOATS_PER_MARKER;
     const buckets = ringDurationMs
-      ? getTimeBuckets(data, marker, ringDurationMs)
+      ? getTimeBuckets(data, offset, ringDurationMs)
       : SINGLE_TIME_BUCKET;
     const scale = buckets.reduce((minScale, bucket) => {
       const tree = treesByBucket.get(bucket);
-      return tree ? getTreeClearanceScale(data, marker, tree, minScale) : minScale;
+      return tree ? getTreeClearanceScale(data, offset, tree, minScale) : minScale;
     }, MIN_COLLAPSE_SCALE);
-    data[marker + COLLAPSE_SCALE_OFFSET] = scale;
+    data[offset + COLLAPSE_SCALE_OFFSET] = scale;
 
     // A marker that is a core at every zoom collapses no other.
     if (scale < MAX_COLLAPSE_SCALE) {
       buckets.forEach(bucket => {
         const tree = treesByBucket.get(bucket);
         if (tree) {
-          insertMarker(data, marker, tree);
+          insertMarker(data, offset, tree);
         } else {
-          treesByBucket.set(bucket, createMarkerTree(data, [marker]));
+          treesByBucket.set(bucket, createMarkerTree(data, [offset]));
         }
       });
     }

@@ -6,6 +6,7 @@ import { runInTimeSlices } from '@/scheduling/timeSlicing';
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeScene } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
+import { getSceneTraits } from '../sceneTraits';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { buildMarkerSet, type BuiltScene } from './buildMarkerSet';
@@ -69,8 +70,9 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
       }
       const { scene, markers } = displayed;
       const pulseProgress = isMotionReduced ? null : pulseTimer.getProgress(timeMs);
-      const hasRings = scene.kind === 'playback' || pulseProgress !== null;
-      setSpriteCount(markerMesh, scene.kind === 'depth' ? 0 : scene.events.length);
+      const { timeline, section } = getSceneTraits(scene);
+      const hasRings = timeline !== null || pulseProgress !== null;
+      setSpriteCount(markerMesh, section ? 0 : scene.events.length);
       setSpriteCount(ringMesh, hasRings ? scene.events.length : 0);
       markerTexture.updatePlayhead(scene);
       if (pulseProgress !== null) {

@@ -1,18 +1,20 @@
 import { uniform } from 'three/tsl';
 import { Vector3 } from 'three/webgpu';
 
+import { compareStrongestFirst } from '@/domain/quakeEvent';
 import { runToCompletion } from '@/scheduling/steps';
 
 import { easeOut } from '../camera/cameraAnimations';
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
+import { getSceneTraits } from '../sceneTraits';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
 import { getUserDotPosition } from '../user/userDot';
-import { writeCollapseScales } from './collapseScales';
-import { packMarkers, type MarkerSet } from './markerSet';
+import { packMarkers } from './buildMarkerSet';
+import { type MarkerSet } from './markerSet';
 import { MarkerTexture } from './MarkerTexture';
 import { createSolidMarkerShader } from './solidMarkerShader';
 
@@ -59,17 +61,14 @@ export function createSolidMarkerLayer(
       const permanentEvents = new Set(
         [selectedEvent, featuredEvent].filter(event => event !== null),
       );
-      const transientEvents = scene.kind === 'playback' ? [...scene.largeEvents] : [];
-      transientEvents.sort((a, b) => b.magnitude - a.magnitude);
+      const { timeline, section } = getSceneTraits(scene);
+      const transientEvents = [...(timeline?.largeEvents ?? [])].sort(compareStrongestFirst);
       const events = [...new Set([...permanentEvents, ...transientEvents])];
-      markers = runToCompletion(packMarkers(events, scene.kind, terrain));
-      if (scene.kind === 'playback') {
-        runToCompletion(writeCollapseScales(markers, scene.ringDurationMs));
-      }
+      markers = runToCompletion(packMarkers(events, scene, terrain));
       markerTexture.setMarkers(markers);
       setSpriteCount(mesh, events.length);
       nodes.permanentCount.value = permanentEvents.size;
-      nodes.minHorizonOpacity.value = scene.kind === 'depth' ? 1 : 0;
+      nodes.minHorizonOpacity.value = section ? 1 : 0;
 
       const userDotPosition = getUserDotPosition(content, terrain);
       nodes.userDotOpacity.value = userDotPosition ? 1 : 0;

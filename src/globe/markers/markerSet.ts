@@ -1,21 +1,28 @@
 import { Vector3 } from 'three/webgpu';
 
-import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import { getMagnitudeClassIndex, getMarkerRadius } from '@/domain/magnitude';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import type { Steps } from '@/scheduling/steps';
 
-import type { GlobeScene } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
 import { toWorldPosition } from '../worldSpace';
-import {
-  COLOR_INDEX_OFFSET,
-  FLOATS_PER_MARKER,
-  MAGNITUDE_OFFSET,
-  MARKERS_PER_TEXTURE_ROW,
-  RADIUS_OFFSET,
-  TIME_OFFSET,
-} from './markerLayout';
+
+/** A marker is two RGBA texels of a float texture. */
+export const FLOATS_PER_MARKER = 8;
+export const MARKERS_PER_TEXTURE_ROW = 256;
+
+// Offsets within a marker. Its world position is at 0, 1 and 2.
+export const RADIUS_OFFSET = 3;
+export const MAGNITUDE_OFFSET = 4;
+export const COLOR_INDEX_OFFSET = 5;
+/** Milliseconds after the set's `originUtc`: a 32-bit float cannot hold an epoch time. */
+export const TIME_OFFSET = 6;
+/** The zoom, in points per Earth radius, below which the marker shows only its core. */
+export const COLLAPSE_SCALE_OFFSET = 7;
+
+export const CORE_RADIUS_RATIO = 0.32;
+
+/** The radius, in points, of a marker whose rings last exactly the scene's `ringDurationMs`. */
+export const RING_DURATION_BASE_RADIUS = 6;
 
 export const EVENTS_PER_STEP = 200;
 
@@ -48,23 +55,4 @@ export function writeMarker(markers: MarkerSet, index: number, worldRadius: numb
   data[offset + MAGNITUDE_OFFSET] = magnitude;
   data[offset + COLOR_INDEX_OFFSET] = getMagnitudeClassIndex(magnitude);
   data[offset + TIME_OFFSET] = timeUtc - originUtc;
-}
-
-/** Markers in the order of `events`: at the hypocentre in a depth scene, else on the terrain. */
-export function* packMarkers(
-  events: readonly QuakeEvent[],
-  sceneKind: GlobeScene['kind'],
-  terrain: TerrainHeights,
-): Steps<MarkerSet> {
-  const markers = allocateMarkerSet(events, events[0]?.timeUtc ?? 0);
-  for (let index = 0; index < events.length; index++) {
-    const event = events[index];
-    const worldRadius =
-      sceneKind === 'depth' ? 1 - (event.depthKm ?? 0) / EARTH_RADIUS_KM : terrain.getRadius(event);
-    writeMarker(markers, index, worldRadius);
-    if (index % EVENTS_PER_STEP === 0) {
-      yield;
-    }
-  }
-  return markers;
 }

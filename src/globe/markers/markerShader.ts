@@ -20,7 +20,7 @@ import {
   getGlow,
   GLOW_RADIUS_RATIO,
 } from './markerEffects';
-import { CORE_RADIUS_RATIO } from './markerStyle';
+import { CORE_RADIUS_RATIO } from './markerSet';
 import type { MarkerNodes } from './MarkerTexture';
 
 const BACKING_OPACITY = 0.5;

@@ -1,5 +1,5 @@
 import { getClearanceScale, MAX_COLLAPSE_SCALE } from './markerContact';
-import { RADIUS_OFFSET } from './markerLayout';
+import { RADIUS_OFFSET } from './markerSet';
 
 const MAX_LEAF_SIZE = 12;
 
@@ -7,22 +7,22 @@ const MAX_LEAF_SIZE = 12;
 export interface MarkerTree {
   maxRadius: number;
   /** Empty once the node is split. */
-  markers: number[];
+  offsets: number[];
   axis: number;
   splitValue: number;
   children: [lower: MarkerTree, upper: MarkerTree] | null;
 }
 
-export function createMarkerTree(data: Float32Array, markers: number[]): MarkerTree {
-  const maxRadius = data[markers[0] + RADIUS_OFFSET];
-  return { maxRadius, markers, axis: 0, splitValue: 0, children: null };
+export function createMarkerTree(data: Float32Array, offsets: number[]): MarkerTree {
+  const maxRadius = data[offsets[0] + RADIUS_OFFSET];
+  return { maxRadius, offsets, axis: 0, splitValue: 0, children: null };
 }
 
 /** Splits `leaf` at the middle of its longest side. */
 function splitLeaf(data: Float32Array, leaf: MarkerTree): void {
   let maxExtent = 0;
   for (let axis = 0; axis < 3; axis++) {
-    const values = leaf.markers.map(marker => data[marker + axis]);
+    const values = leaf.offsets.map(offset => data[offset + axis]);
     const minimum = Math.min(...values);
     const extent = Math.max(...values) - minimum;
     if (extent > maxExtent) {
@@ -31,20 +31,20 @@ function splitLeaf(data: Float32Array, leaf: MarkerTree): void {
       leaf.splitValue = minimum + extent / 2;
     }
   }
-  const lowerMarkers = leaf.markers.filter(marker => data[marker + leaf.axis] < leaf.splitValue);
-  const upperMarkers = leaf.markers.filter(marker => data[marker + leaf.axis] >= leaf.splitValue);
-  leaf.children = [createMarkerTree(data, lowerMarkers), createMarkerTree(data, upperMarkers)];
-  leaf.markers = [];
+  const lowerOffsets = leaf.offsets.filter(offset => data[offset + leaf.axis] < leaf.splitValue);
+  const upperOffsets = leaf.offsets.filter(offset => data[offset + leaf.axis] >= leaf.splitValue);
+  leaf.children = [createMarkerTree(data, lowerOffsets), createMarkerTree(data, upperOffsets)];
+  leaf.offsets = [];
 }
 
-/** `marker` must not be at the same position as one in `tree`. */
-export function insertMarker(data: Float32Array, marker: number, tree: MarkerTree): void {
+/** The marker at `offset` must not be at the same position as one in `tree`. */
+export function insertMarker(data: Float32Array, offset: number, tree: MarkerTree): void {
   let node = tree;
   while (node.children) {
-    node = node.children[data[marker + node.axis] < node.splitValue ? 0 : 1];
+    node = node.children[data[offset + node.axis] < node.splitValue ? 0 : 1];
   }
-  node.markers.push(marker);
-  if (node.markers.length > MAX_LEAF_SIZE) {
+  node.offsets.push(offset);
+  if (node.offsets.length > MAX_LEAF_SIZE) {
     splitLeaf(data, node);
   }
 }
@@ -52,20 +52,20 @@ export function insertMarker(data: Float32Array, marker: number, tree: MarkerTre
 /** `getClearanceScale` against every marker in `tree`. */
 export function getTreeClearanceScale(
   data: Float32Array,
-  marker: number,
+  offset: number,
   tree: MarkerTree,
   minScale: number,
 ): number {
   if (!tree.children) {
-    return getClearanceScale(data, marker, tree.markers, minScale);
+    return getClearanceScale(data, offset, tree.offsets, minScale);
   }
-  const splitOffset = data[marker + tree.axis] - tree.splitValue;
-  const isLower = splitOffset < 0;
-  const scale = getTreeClearanceScale(data, marker, tree.children[isLower ? 0 : 1], minScale);
+  const splitDelta = data[offset + tree.axis] - tree.splitValue;
+  const isLower = splitDelta < 0;
+  const scale = getTreeClearanceScale(data, offset, tree.children[isLower ? 0 : 1], minScale);
   const farChild = tree.children[isLower ? 1 : 0];
-  const splitDistancePoints = (isLower ? -splitOffset : splitOffset) * scale;
-  const isFarChildInRange = splitDistancePoints < data[marker + RADIUS_OFFSET] + farChild.maxRadius;
+  const splitDistancePoints = (isLower ? -splitDelta : splitDelta) * scale;
+  const isFarChildInRange = splitDistancePoints < data[offset + RADIUS_OFFSET] + farChild.maxRadius;
   return isFarChildInRange && scale < MAX_COLLAPSE_SCALE
-    ? getTreeClearanceScale(data, marker, farChild, scale)
+    ? getTreeClearanceScale(data, offset, farChild, scale)
     : scale;
 }

@@ -4,15 +4,17 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import { getFocalLength, type ScreenPoint, type ViewSize } from '../camera/viewport';
 import type { GlobeScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
+import type { MarkerSet } from './markerSet';
 import {
   COLLAPSE_SCALE_OFFSET,
+  CORE_RADIUS_RATIO,
   FLOATS_PER_MARKER,
   MAGNITUDE_OFFSET,
   RADIUS_OFFSET,
+  RING_DURATION_BASE_RADIUS,
   TIME_OFFSET,
-} from './markerLayout';
-import type { MarkerSet } from './markerSet';
-import { CORE_RADIUS_RATIO, RING_DURATION_BASE_RADIUS } from './markerStyle';
+} from './markerSet';
 
 const HIT_RADIUS_POINTS = 24;
 const SOLID_MARKER_HIT_RADIUS_POINTS = 14;
@@ -64,10 +66,10 @@ function findEventsWithin(
   const maxClip = maxDistancePoints * camera.position.length();
   const minClip = -maxClip;
   const focalLength = getFocalLength(viewport);
-  const isSubsurface = scene.kind === 'depth';
-  const isPlayback = scene.kind === 'playback';
-  const playheadMs = isPlayback ? Math.fround(scene.playheadUtc.get() - originUtc) : Infinity;
-  const ringMsPerPoint = isPlayback ? scene.ringDurationMs / RING_DURATION_BASE_RADIUS : Infinity;
+  const { timeline, section } = getSceneTraits(scene);
+  const isSubsurface = section !== null;
+  const playheadMs = timeline ? Math.fround(timeline.playheadUtc.get() - originUtc) : Infinity;
+  const ringMsPerPoint = timeline ? timeline.ringDurationMs / RING_DURATION_BASE_RADIUS : Infinity;
   const matches: Match[] = [];
   let maxCost = Infinity;
 

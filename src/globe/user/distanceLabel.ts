@@ -21,7 +21,7 @@ export const MAX_LABEL_LENGTH = 32;
 const FONT_SIZE_POINTS = 11.5;
 const GAP_POINTS = 7;
 
-/** A shorter arc has no room for the label between its two ends. */
+/** A shorter arc has no space for the label between its two ends. */
 const MIN_ARC_POINTS = 56;
 
 /** The label of a long arc stays within this share of the view from the event. */

@@ -2,6 +2,7 @@ import type { Vector3 } from 'three/webgpu';
 
 import type { GlobeContent } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
+import { getSceneTraits } from '../sceneTraits';
 import { toWorldPosition } from '../worldSpace';
 
 /** The opaque part of the dot, without its halo. */
@@ -12,7 +13,7 @@ export function getUserDotPosition(
   { scene, userPosition }: GlobeContent,
   terrain: Terrain,
 ): Vector3 | null {
-  return userPosition && scene.kind !== 'depth'
+  return userPosition && getSceneTraits(scene).hasAnnotations
     ? toWorldPosition(userPosition, terrain.getRadius(userPosition))
     : null;
 }

@@ -7,8 +7,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { GlobeScene } from '@/globe/globeView.types';
 import { buildMarkerSet, type BuiltScene } from '@/globe/markers/buildMarkerSet';
 import { MAX_COLLAPSE_SCALE, MIN_COLLAPSE_SCALE } from '@/globe/markers/markerContact';
-import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER } from '@/globe/markers/markerLayout';
 import type { MarkerSet } from '@/globe/markers/markerSet';
+import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER } from '@/globe/markers/markerSet';
 import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, NOW_UTC } from '../../support/factories';

@@ -5,8 +5,7 @@ import { HOUR_MS } from '@/domain/time';
 import { unprojectPoint } from '@/globe/camera/projection';
 import { getViewCenter } from '@/globe/camera/viewport';
 import type { DepthScene, GlobeScene } from '@/globe/globeView.types';
-import { buildMarkerSet } from '@/globe/markers/buildMarkerSet';
-import { packMarkers } from '@/globe/markers/markerSet';
+import { buildMarkerSet, packMarkers } from '@/globe/markers/buildMarkerSet';
 import { MAX_PICKED_EVENT_COUNT, pickEvents } from '@/globe/markers/pickEvents';
 import { applyCameraPose } from '@/globe/renderer/applyCameraPose';
 import { runToCompletion } from '@/scheduling/steps';
@@ -36,7 +35,7 @@ function tapScene(
   const camera = new PerspectiveCamera();
   applyCameraPose(camera, pose, VIEWPORT);
   const markers = runToCompletion(buildMarkerSet(scene, FLAT_TERRAIN));
-  const solidMarkers = runToCompletion(packMarkers(solidEvents, scene.kind, FLAT_TERRAIN));
+  const solidMarkers = runToCompletion(packMarkers(solidEvents, scene, FLAT_TERRAIN));
   return pickEvents(markers, { point, scene, camera, viewport: VIEWPORT }, solidMarkers);
 }
 

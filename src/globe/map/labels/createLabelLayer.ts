@@ -5,6 +5,7 @@ import {
   type LayerContext,
 } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
+import { getSceneTraits } from '../../sceneTraits';
 import { disposeMesh } from '../../shaders/overlayMesh';
 import { createTextBatch, type TextLabel } from '../../text/createTextBatch';
 import type { GlyphAtlas } from '../../text/glyphAtlas';
@@ -26,9 +27,9 @@ interface ShownLabel {
 }
 
 function getEnabledStyles({ scene, platesVisible }: GlobeContent): LabelStyle[] {
-  return scene.kind === 'depth'
-    ? []
-    : LABEL_STYLES.filter(style => platesVisible || !style.isTectonic);
+  return getSceneTraits(scene).hasAnnotations
+    ? LABEL_STYLES.filter(style => platesVisible || !style.isTectonic)
+    : [];
 }
 
 /** The leading labels whose glyphs fit the text batch. */

@@ -10,7 +10,7 @@ import { toWorldPosition } from '../../worldSpace';
 import type { Terrain } from '../terrain';
 import { HORIZONTAL_AXIS, type ScreenBox } from './screenBox';
 
-/** Room for a city's dot, and for the camera's motion between two placements. */
+/** Space for a city's dot, and for the camera's motion between two placements. */
 const LABEL_MARGIN_POINTS = 5;
 const SOLID_MARKER_HALF_SIZE_POINTS = 17;
 /** A short step along a baseline, in Earth radii. */
