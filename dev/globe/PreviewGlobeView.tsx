@@ -9,7 +9,12 @@ import { fetchAssetReader } from './fetchAssetReader';
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 const CONTAINER_STYLE = { position: 'absolute', inset: 0 } as const;
 
-const GlobeView = createGlobeView({ Surface: CanvasSurface, assetReader: fetchAssetReader });
+const GlobeView = createGlobeView({
+  Surface: CanvasSurface,
+  assetReader: fetchAssetReader,
+  maxPixelRatio: 3,
+  logError: console.error,
+});
 
 /** The app's globe on a browser canvas. A mouse cannot pinch, so its wheel zooms. */
 export function PreviewGlobeView({ ref, ...props }: GlobeViewProps): ReactElement {

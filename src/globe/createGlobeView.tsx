@@ -26,10 +26,8 @@ import { useGlobeRenderer } from './useGlobeRenderer';
 
 const FADE_IN_DURATION_MS = 600;
 
-export function createGlobeView({
-  Surface,
-  assetReader,
-}: GlobePlatform): ComponentType<GlobeViewProps> {
+export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeViewProps> {
+  const { Surface } = platform;
   return function GlobeView({
     ref,
     accessibility,
@@ -45,7 +43,7 @@ export function createGlobeView({
     const [hasLayout, setHasLayout] = useState(false);
     const controller = useMemo(() => createGlobeController(camera), [camera]);
     const isMotionReduced = useReducedMotion();
-    const { renderer, status, surfaceProps } = useGlobeRenderer(camera, assetReader, isCovered);
+    const { renderer, status, surfaceProps } = useGlobeRenderer(camera, platform, isCovered);
     useGlobeContent(renderer, content);
     useImperativeHandle(ref, () => controller, [controller]);
 

@@ -1,7 +1,9 @@
 import type { Object3D, PerspectiveCamera, WebGPURenderer } from 'three/webgpu';
 
-import type { Viewport } from './camera/viewport';
-import type { AssetReader } from './globePlatform';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+
+import type { ScreenPoint, Viewport } from './camera/viewport';
+import type { GlobePlatform } from './globePlatform';
 import type { CameraPose, GlobeContent } from './globeView.types';
 import type { GlobeUniforms } from './shaders/globeUniforms';
 
@@ -13,14 +15,16 @@ export const RENDER_ORDER = {
   depthSection: 40,
   rings: 50,
   markers: 60,
-  user: 70,
-  solidMarkers: 80,
+  solidMarkers: 70,
+  user: 80,
 } as const;
 
-export interface LayerContext {
+/** Between these view widths, lines become bands and collapsed markers grow. */
+export const CLOSE_RANGE_WIDTHS_KM = [280, 320] as const;
+
+export interface LayerContext extends Pick<GlobePlatform, 'assetReader' | 'logError'> {
   renderer: WebGPURenderer;
   uniforms: GlobeUniforms;
-  assetReader: AssetReader;
   isMotionReduced: boolean;
   /** Schedules one frame. A layer that animates calls it again from `updateFrame`. */
   requestFrame(): void;
@@ -35,6 +39,10 @@ export interface GlobeFrame {
   viewport: Viewport;
   /** Screen points that one Earth radius spans at the camera's target. */
   pointsPerUnit: number;
+  /** The ground that the view's shorter side spans at the camera's target. */
+  viewWidthKm: number;
+  /** Multiplies terrain heights: 1 on the satellite picture, and 0 on the flat vector map. */
+  terrainScale: number;
   /** False in the last frame of every gesture and animation. */
   isCameraMoving: boolean;
   /** Monotonic, from `performance.now()`. */
@@ -48,5 +56,17 @@ export interface GlobeLayer {
   setContent?(content: GlobeContent): void;
   /** Called before each frame is drawn. */
   updateFrame?(frame: GlobeFrame): void;
+  /** The events that the layer draws near `point`, best match first. A later layer's come first. */
+  pickEvents?(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
+  /** Called when the view is covered or the app is in the background. Stops any loading. */
+  pause?(): void;
   dispose(): void;
+}
+
+export interface LayerDefinition {
+  /** For error messages. */
+  name: string;
+  /** Called in each frame until it first returns true. The layer is then created, and kept. */
+  isNeeded(content: GlobeContent, frame: GlobeFrame): boolean;
+  createLayer(): GlobeLayer | Promise<GlobeLayer>;
 }

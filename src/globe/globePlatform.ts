@@ -30,4 +30,7 @@ export interface GlobePlatform {
   /** Fills its parent. It is mounted again after a device loss. */
   Surface: ComponentType<SurfaceProps>;
   assetReader: AssetReader;
+  /** The most pixels per point that are drawn. A higher ratio costs fill rate. */
+  maxPixelRatio: number;
+  logError: (message: string, error: unknown) => void;
 }

@@ -4,13 +4,10 @@ import { PixelRatio } from 'react-native';
 import { useIsForeground } from '@/lifecycle/useIsForeground';
 
 import type { CameraState } from './camera/CameraState';
-import type { AssetReader, DrawingSurface, SurfaceProps } from './globePlatform';
+import type { DrawingSurface, GlobePlatform, SurfaceProps } from './globePlatform';
 import type { GlobeStatus } from './globeView.types';
 import type { GlobeRenderer } from './renderer/createGlobeRenderer';
 import { loadGlobeRenderer } from './renderer/loadGlobeRenderer';
-
-/** Denser screens look no sharper, and cost fill rate. */
-const MAX_PIXEL_RATIO = 3;
 
 /** Keeps a device that is lost at once from being requested again in a tight loop. */
 const DEVICE_RETRY_DELAY_MS = 250;
@@ -25,7 +22,7 @@ interface GlobeRendererState {
 /** Owns the renderer: pauses it while unseen, and replaces it after a device loss. */
 export function useGlobeRenderer(
   cameraState: CameraState,
-  assetReader: AssetReader,
+  { assetReader, maxPixelRatio, logError }: GlobePlatform,
   isCovered: boolean,
 ): GlobeRendererState {
   const [surface, setSurface] = useState<DrawingSurface | null>(null);
@@ -50,10 +47,11 @@ export function useGlobeRenderer(
       }
     }
 
-    const pixelRatio = Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
+    const pixelRatio = Math.min(PixelRatio.get(), maxPixelRatio);
     loadGlobeRenderer({
       surface,
       assetReader,
+      logError,
       cameraState,
       pixelRatio,
       onDeviceLost: handleDeviceLost,
@@ -68,7 +66,7 @@ export function useGlobeRenderer(
       })
       .catch((error: unknown) => {
         if (isCurrent) {
-          console.error('The globe renderer failed to start', error);
+          logError('The globe renderer failed to start', error);
           setFailure('unsupported');
         }
       });
@@ -78,7 +76,7 @@ export function useGlobeRenderer(
       createdRenderer?.dispose();
       setRenderer(null);
     };
-  }, [surface, assetReader, cameraState]);
+  }, [surface, assetReader, maxPixelRatio, logError, cameraState]);
 
   useEffect(() => {
     cameraState.requestFrame = renderer?.requestFrame ?? null;

@@ -7,7 +7,7 @@ import { CameraState } from '@/globe/camera/CameraState';
 import { createGlobeController } from '@/globe/camera/createGlobeController';
 import type { Viewport } from '@/globe/camera/viewport';
 import { createGestureActions } from '@/globe/gestures/createGestureActions';
-import type { CameraPose, LiveScene, PlaybackScene } from '@/globe/globeView.types';
+import type { CameraPose, GlobeContent, LiveScene, PlaybackScene } from '@/globe/globeView.types';
 
 const FRAME_MS = 16;
 
@@ -25,6 +25,19 @@ export function createPose(overrides: Partial<CameraPose> = {}): CameraPose {
 
 export function createLiveScene(events: QuakeEvent[]): LiveScene {
   return { kind: 'live', events, pulseSinceUtc: null };
+}
+
+export function createContent(overrides: Partial<GlobeContent> = {}): GlobeContent {
+  return {
+    scene: createLiveScene([]),
+    selectedEvent: null,
+    featuredEvent: null,
+    userPosition: null,
+    distanceLabel: null,
+    outlinedBox: null,
+    platesVisible: true,
+    ...overrides,
+  };
 }
 
 export function createPlaybackScene(

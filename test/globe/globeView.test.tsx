@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { PixelRatio } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { NO_INSETS } from '@/globe/camera/viewport';
@@ -11,7 +12,7 @@ import { loadGlobeRenderer } from '@/globe/renderer/loadGlobeRenderer';
 import { globe as globeStrings } from '@/i18n/en/globe';
 
 import { setAppState } from '../support/appState';
-import { createLiveScene, VIEWPORT } from './globeFixtures';
+import { createContent, VIEWPORT } from './globeFixtures';
 
 jest.mock('@/globe/renderer/loadGlobeRenderer');
 
@@ -47,16 +48,15 @@ async function renderGlobe(Surface = WorkingSurface) {
     renderers.push(new FakeRenderer(options));
     return renderers.at(-1)!;
   });
-  const GlobeView = createGlobeView({ Surface, assetReader: {} as AssetReader });
+  const GlobeView = createGlobeView({
+    Surface,
+    assetReader: {} as AssetReader,
+    maxPixelRatio: 2,
+    logError: jest.fn(),
+  });
   const props: GlobeViewProps = {
     accessibility: globeStrings.accessibility,
-    scene: createLiveScene([]),
-    selectedEvent: null,
-    featuredEvent: null,
-    userPosition: null,
-    distanceLabel: null,
-    outlinedBox: null,
-    platesVisible: true,
+    ...createContent(),
     isCovered: false,
     isTiltEnabled: false,
     insets: NO_INSETS,
@@ -98,6 +98,14 @@ it('reports a phone with no GPU adapter as unsupported', async () => {
   const { onStatusChange } = await renderGlobe(SurfaceWithoutAdapter);
 
   expect(onStatusChange).toHaveBeenLastCalledWith('unsupported');
+});
+
+it('caps the pixel ratio at the platform’s limit', async () => {
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3.5);
+
+  const { renderers } = await renderGlobe();
+
+  expect(renderers[0].options.pixelRatio).toBe(2);
 });
 
 it('draws nothing for a render that changes no content', async () => {

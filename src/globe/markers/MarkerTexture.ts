@@ -1,17 +1,18 @@
-import { color, int, ivec2, texture, uniform, vec4 } from 'three/tsl';
-import { DataTexture, FloatType, RGBAFormat, type Node } from 'three/webgpu';
+import { int, ivec2, texture, uniform } from 'three/tsl';
+import { type Node } from 'three/webgpu';
 
 import { MAGNITUDE_COLORS } from '@/theme/dataColors';
 
-import type { GlobeScene } from '../globeView.types';
-import { getSceneTraits } from '../sceneTraits';
-import { selectByIndex } from '../shaders/selectByIndex';
+import type { SceneTraits } from '../sceneTraits';
+import type { GlobeUniforms } from '../shaders/globeUniforms';
+import { createFloatTexture, createLookupTable, toColorCell } from '../shaders/lookupTable';
+import { applyTerrainScale } from '../shaders/screenSpace';
 import { getSpriteIndex } from '../shaders/sprites';
 import type { MarkerSet } from './markerSet';
-import { FLOATS_PER_MARKER, MARKERS_PER_TEXTURE_ROW, RING_DURATION_BASE_RADIUS } from './markerSet';
+import { allocateMarkerSet, MARKERS_PER_TEXTURE_ROW, RING_DURATION_BASE_RADIUS } from './markerSet';
 
 const TEXELS_PER_MARKER = 2;
-const FLOATS_PER_ROW = MARKERS_PER_TEXTURE_ROW * FLOATS_PER_MARKER;
+const TEXTURE_WIDTH = MARKERS_PER_TEXTURE_ROW * TEXELS_PER_MARKER;
 
 /** The marker that the current vertex belongs to. */
 export interface MarkerNodes {
@@ -29,44 +30,44 @@ export interface MarkerNodes {
   playbackProgress: Node<'float'>;
 }
 
-function createDataTexture(data: Float32Array): DataTexture {
-  const width = MARKERS_PER_TEXTURE_ROW * TEXELS_PER_MARKER;
-  const dataTexture = new DataTexture(
-    data,
-    width,
-    data.length / FLOATS_PER_ROW,
-    RGBAFormat,
-    FloatType,
+interface Playhead {
+  timeUtc: number;
+  ringDurationMs: number;
+}
+
+export function readPlayhead(timeline: SceneTraits['timeline']): Playhead | null {
+  return (
+    timeline && { timeUtc: timeline.playheadUtc.get(), ringDurationMs: timeline.ringDurationMs }
   );
-  dataTexture.needsUpdate = true;
-  return dataTexture;
 }
 
 function getClassColor(colorIndex: Node<'float'>): Node<'vec3'> {
-  const classColors = MAGNITUDE_COLORS.map(hex => vec4(color(hex).rgb, 1));
-  return selectByIndex(colorIndex, classColors).rgb;
+  return createLookupTable(MAGNITUDE_COLORS.map(hex => [toColorCell(hex)]))(colorIndex, 0).rgb;
 }
 
 /** A `MarkerSet` on the GPU, with the playhead that its times are compared to. */
 export class MarkerTexture {
-  private readonly textureNode = texture(createDataTexture(new Float32Array(FLOATS_PER_ROW)));
+  private markers = allocateMarkerSet([], 0);
+  private readonly textureNode = texture(createFloatTexture(this.markers.data, TEXTURE_WIDTH));
   private readonly lastIndex = uniform(0);
   private readonly playheadMs = uniform(0);
   /** 0 outside playback. */
   private readonly ringDurationMs = uniform(0);
-  private originUtc = 0;
 
-  setMarkers({ events, data, originUtc }: MarkerSet): void {
-    this.textureNode.value.dispose();
-    this.textureNode.value = createDataTexture(data);
-    this.lastIndex.value = events.length - 1;
-    this.originUtc = originUtc;
+  constructor(private readonly uniforms: GlobeUniforms) {}
+
+  setMarkers(markers: MarkerSet): void {
+    if (markers !== this.markers) {
+      this.markers = markers;
+      this.textureNode.value.dispose();
+      this.textureNode.value = createFloatTexture(markers.data, TEXTURE_WIDTH);
+      this.lastIndex.value = markers.events.length - 1;
+    }
   }
 
-  updatePlayhead(scene: GlobeScene): void {
-    const { timeline } = getSceneTraits(scene);
-    this.playheadMs.value = timeline ? timeline.playheadUtc.get() - this.originUtc : 0;
-    this.ringDurationMs.value = timeline?.ringDurationMs ?? 0;
+  setPlayhead(playhead: Playhead | null): void {
+    this.playheadMs.value = playhead ? playhead.timeUtc - this.markers.originUtc : 0;
+    this.ringDurationMs.value = playhead?.ringDurationMs ?? 0;
   }
 
   getMarkerNodes(): MarkerNodes {
@@ -81,7 +82,7 @@ export class MarkerTexture {
     const durationMs = this.ringDurationMs.mul(radius).div(RING_DURATION_BASE_RADIUS).max(1);
     return {
       index,
-      position: firstTexel.xyz,
+      position: applyTerrainScale(firstTexel.xyz, this.uniforms),
       radius,
       magnitude: secondTexel.x,
       color: getClassColor(secondTexel.y),

@@ -7,35 +7,54 @@ import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer'
 import type { GlobeScene } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
 import { getSceneTraits } from '../sceneTraits';
-import { disposeMesh } from '../shaders/overlayMesh';
+import { disposeMesh, type OverlayMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { buildMarkerSet, type BuiltScene } from './buildMarkerSet';
+import { selectMarkers, type MarkerSet } from './markerSet';
 import { createMarkerShader } from './markerShader';
-import { MarkerTexture } from './MarkerTexture';
+import { MarkerTexture, readPlayhead } from './MarkerTexture';
+import { pickEvents } from './pickEvents';
 import { PulseTimer } from './PulseTimer';
 import { createRingShader } from './ringShader';
 
-interface MarkerLayer extends GlobeLayer {
-  getDisplayedScene(): BuiltScene | null;
-}
-
-/** The markers and rings of the scene's events. A depth scene's are built only for picking. */
-export function createMarkerLayer(context: LayerContext, terrain: Terrain): MarkerLayer {
+/** The markers and rings of the scene's events. A section's are built only for picking. */
+export function createMarkerLayer(context: LayerContext, terrain: Terrain): GlobeLayer {
   const { uniforms, requestFrame, isMotionReduced } = context;
-  const markerTexture = new MarkerTexture();
+  const markerTexture = new MarkerTexture(uniforms);
+  const ringTexture = new MarkerTexture(uniforms);
   const pulseTimer = new PulseTimer();
-  const pulse = { sinceMs: uniform(0), progress: uniform(0) };
+  const pulseProgress = uniform(0);
   const markerMesh = createSpriteMesh(
     createMarkerShader(markerTexture.getMarkerNodes(), uniforms),
     RENDER_ORDER.markers,
   );
-  const ringMesh = createSpriteMesh(
-    createRingShader(markerTexture.getMarkerNodes(), pulse, uniforms),
-    RENDER_ORDER.rings,
-  );
+  const group = new Group().add(markerMesh);
+  let ringMesh: OverlayMesh | null = null;
   let displayed: BuiltScene | null = null;
   let pendingScene: GlobeScene | null = null;
   let isBuilding = false;
+
+  function showRings(markers: MarkerSet): void {
+    if (!ringMesh && markers.events.length > 0) {
+      const shader = createRingShader(ringTexture.getMarkerNodes(), pulseProgress, uniforms);
+      ringMesh = createSpriteMesh(shader, RENDER_ORDER.rings);
+      group.add(ringMesh);
+    }
+    if (ringMesh) {
+      ringTexture.setMarkers(markers);
+      setSpriteCount(ringMesh, markers.events.length);
+    }
+  }
+
+  function showScene(scene: GlobeScene, markers: MarkerSet): void {
+    const { timeline, section } = getSceneTraits(scene);
+    const pulsingEvents = isMotionReduced ? [] : pulseTimer.setScene(scene, performance.now());
+    displayed = { scene, markers };
+    markerTexture.setMarkers(markers);
+    setSpriteCount(markerMesh, section ? 0 : markers.events.length);
+    showRings(timeline ? markers : selectMarkers(markers, pulsingEvents));
+    requestFrame();
+  }
 
   /** A build is never abandoned for a newer scene, so a stream of updates cannot starve the view. */
   async function buildPendingScenes(): Promise<void> {
@@ -43,19 +62,13 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
     while (pendingScene) {
       const scene = pendingScene;
       pendingScene = null;
-      const markers = await runInTimeSlices(buildMarkerSet(scene, terrain, displayed));
-      if (markers !== displayed?.markers) {
-        markerTexture.setMarkers(markers);
-      }
-      displayed = { scene, markers };
-      pulseTimer.setScene(scene, performance.now());
-      requestFrame();
+      showScene(scene, await runInTimeSlices(buildMarkerSet(scene, terrain, displayed)));
     }
     isBuilding = false;
   }
 
   return {
-    object: new Group().add(markerMesh, ringMesh),
+    object: group,
 
     setContent({ scene }) {
       pendingScene = scene;
@@ -65,30 +78,27 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Mark
     },
 
     updateFrame({ timeMs }) {
-      if (!displayed) {
-        return;
-      }
-      const { scene, markers } = displayed;
-      const pulseProgress = isMotionReduced ? null : pulseTimer.getProgress(timeMs);
-      const { timeline, section } = getSceneTraits(scene);
-      const hasRings = timeline !== null || pulseProgress !== null;
-      setSpriteCount(markerMesh, section ? 0 : scene.events.length);
-      setSpriteCount(ringMesh, hasRings ? scene.events.length : 0);
-      markerTexture.updatePlayhead(scene);
-      if (pulseProgress !== null) {
-        pulse.progress.value = pulseProgress;
-        pulse.sinceMs.value = pulseTimer.sinceUtc - markers.originUtc;
+      const timeline = displayed && getSceneTraits(displayed.scene).timeline;
+      // Reading a shared value blocks on the UI thread, so it is read once for both textures.
+      const playhead = readPlayhead(timeline);
+      markerTexture.setPlayhead(playhead);
+      ringTexture.setPlayhead(playhead);
+      const progress = pulseTimer.getProgress(timeMs);
+      if (progress !== null) {
+        pulseProgress.value = progress;
         requestFrame();
+      } else if (ringMesh && !timeline) {
+        ringMesh.visible = false;
       }
     },
 
-    getDisplayedScene: () => displayed,
+    pickEvents: (point, frame) => (displayed ? pickEvents(displayed, point, frame) : []),
 
     dispose() {
       pendingScene = null;
-      disposeMesh(markerMesh);
-      disposeMesh(ringMesh);
+      [markerMesh, ringMesh].filter(mesh => mesh !== null).forEach(disposeMesh);
       markerTexture.dispose();
+      ringTexture.dispose();
     },
   };
 }

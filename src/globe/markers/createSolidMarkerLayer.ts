@@ -1,5 +1,4 @@
 import { uniform } from 'three/tsl';
-import { Vector3 } from 'three/webgpu';
 
 import { compareStrongestFirst } from '@/domain/quakeEvent';
 import { runToCompletion } from '@/scheduling/steps';
@@ -12,31 +11,26 @@ import { getSceneTraits } from '../sceneTraits';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
-import { getUserDotPosition } from '../user/userDot';
 import { packMarkers } from './buildMarkerSet';
 import { type MarkerSet } from './markerSet';
-import { MarkerTexture } from './MarkerTexture';
+import { MarkerTexture, readPlayhead } from './MarkerTexture';
+import { pickEvents } from './pickEvents';
 import { createSolidMarkerShader } from './solidMarkerShader';
 
 const SELECTION_DURATION_MS = 280;
-
-interface SolidMarkerLayer extends GlobeLayer {
-  getMarkers(): MarkerSet | undefined;
-}
+const HIT_RADIUS_POINTS = 14;
 
 /** The selected and featured events, and each large event of a playback as it passes. */
 export function createSolidMarkerLayer(
   { uniforms, requestFrame, isMotionReduced }: LayerContext,
   terrain: Terrain,
   glyphAtlas: GlyphAtlas,
-): SolidMarkerLayer {
-  const markerTexture = new MarkerTexture();
+): GlobeLayer {
+  const markerTexture = new MarkerTexture(uniforms);
   const nodes = {
     permanentCount: uniform(0),
     selectionProgress: uniform(0),
     minHorizonOpacity: uniform(0),
-    userDotPosition: uniform(new Vector3(0, 1, 0)),
-    userDotOpacity: uniform(0),
   };
   const mesh = createSpriteMesh(
     createSolidMarkerShader(markerTexture.getMarkerNodes(), nodes, glyphAtlas, uniforms),
@@ -48,8 +42,6 @@ export function createSolidMarkerLayer(
 
   return {
     object: mesh,
-
-    getMarkers: () => markers,
 
     setContent(nextContent) {
       const { scene, selectedEvent, featuredEvent } = nextContent;
@@ -69,25 +61,24 @@ export function createSolidMarkerLayer(
       setSpriteCount(mesh, events.length);
       nodes.permanentCount.value = permanentEvents.size;
       nodes.minHorizonOpacity.value = section ? 1 : 0;
-
-      const userDotPosition = getUserDotPosition(content, terrain);
-      nodes.userDotOpacity.value = userDotPosition ? 1 : 0;
-      if (userDotPosition) {
-        nodes.userDotPosition.value = userDotPosition;
-      }
     },
 
     updateFrame({ timeMs }) {
       if (!content) {
         return;
       }
-      markerTexture.updatePlayhead(content.scene);
+      markerTexture.setPlayhead(readPlayhead(getSceneTraits(content.scene).timeline));
       const progress = Math.min(1, (timeMs - selectionStartMs) / SELECTION_DURATION_MS);
       nodes.selectionProgress.value = content.selectedEvent ? easeOut(progress) : 0;
       if (progress < 1) {
         requestFrame();
       }
     },
+
+    pickEvents: (point, frame) =>
+      content && markers
+        ? pickEvents({ scene: content.scene, markers }, point, frame, HIT_RADIUS_POINTS)
+        : [],
 
     dispose() {
       disposeMesh(mesh);

@@ -1,13 +1,13 @@
-import { float, varying, vec2, vec4 } from 'three/tsl';
+import { float, varying, vec2 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
-import { loadGlyphMetrics, type Glyph, type Rectangle } from '@/data/glyphMetrics';
+import { loadGlyphMetrics, type Rectangle } from '@/data/glyphMetrics';
 
-import { selectByIndex } from '../shaders/selectByIndex';
+import { createLookupTable, type TableCell } from '../shaders/lookupTable';
 import type { GlyphAtlas } from '../text/glyphAtlas';
 import { getGlyph } from '../text/layoutText';
 
-const DIGITS = [...'0123456789'];
+const CHARACTERS = [...'0123456789.'];
 const MAX_TENTHS = 99;
 
 /** Rectangles are (left, top, right, bottom). */
@@ -17,23 +17,23 @@ interface GlyphNodes {
   uv: Node<'vec4'>;
 }
 
-function toVectorNode({ left, top, right, bottom }: Rectangle): Node<'vec4'> {
-  return vec4(left, top, right, bottom);
+function toRectangleCell({ left, top, right, bottom }: Rectangle): TableCell {
+  return [left, top, right, bottom];
 }
 
-function toGlyphNodes({ advanceEm, quadEm, uv }: Glyph): GlyphNodes {
-  return { advanceEm: float(advanceEm), quadEm: toVectorNode(quadEm), uv: toVectorNode(uv) };
-}
-
-function getDigitNodes(digit: Node<'float'>): GlyphNodes {
-  const glyphs = DIGITS.map(getGlyph).map(toGlyphNodes);
-  const selectField = (getField: (glyph: GlyphNodes) => Node<'vec4'>): Node<'vec4'> =>
-    varying(selectByIndex(digit, glyphs.map(getField)));
-  return {
-    advanceEm: selectField(glyph => vec4(glyph.advanceEm)).x,
-    quadEm: selectField(glyph => glyph.quadEm),
-    uv: selectField(glyph => glyph.uv),
-  };
+function createGlyphTable(): (characterIndex: Node<'float'>) => GlyphNodes {
+  const readCell = createLookupTable(
+    CHARACTERS.map(getGlyph).map(({ advanceEm, quadEm, uv }): TableCell[] => [
+      [advanceEm, 0, 0, 0],
+      toRectangleCell(quadEm),
+      toRectangleCell(uv),
+    ]),
+  );
+  return characterIndex => ({
+    advanceEm: readCell(characterIndex, 0).x,
+    quadEm: readCell(characterIndex, 1),
+    uv: readCell(characterIndex, 2),
+  });
 }
 
 /** Distance in ems from `positionEm` to the outline of `magnitude`, centred, to one decimal. */
@@ -42,10 +42,11 @@ export function getMagnitudeTextDistanceEm(
   positionEm: Node<'vec2'>,
   atlas: GlyphAtlas,
 ): Node<'float'> {
-  const totalTenths = magnitude.mul(10).round().min(MAX_TENTHS).toInt();
-  const units = getDigitNodes(float(totalTenths.div(10)));
-  const point = toGlyphNodes(getGlyph('.'));
-  const tenths = getDigitNodes(float(totalTenths.mod(10)));
+  const totalTenths = varying(magnitude).mul(10).round().min(MAX_TENTHS).toInt();
+  const readGlyph = createGlyphTable();
+  const units = readGlyph(float(totalTenths.div(10)));
+  const point = readGlyph(float(CHARACTERS.indexOf('.')));
+  const tenths = readGlyph(float(totalTenths.mod(10)));
 
   function getGlyphDistanceEm({ quadEm, uv }: GlyphNodes, penX: Node<'float'>): Node<'float'> {
     const fromPen = positionEm.sub(vec2(penX, -loadGlyphMetrics().capHeightEm / 2));

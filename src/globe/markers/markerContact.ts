@@ -2,7 +2,7 @@ import { COLLAPSE_SCALE_OFFSET, RADIUS_OFFSET } from './markerSet';
 
 // The range of zoom that the camera can reach on any screen, in points per Earth radius.
 export const MIN_COLLAPSE_SCALE = 50;
-export const MAX_COLLAPSE_SCALE = 16_000;
+export const MAX_COLLAPSE_SCALE = 250_000;
 
 /** The zoom at which the discs of the markers at `offset` and `otherOffset` just touch. */
 export function getContactScale(

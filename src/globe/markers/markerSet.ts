@@ -32,7 +32,7 @@ const scratchPosition = new Vector3();
 export interface MarkerSet {
   /** Topmost first. */
   events: readonly QuakeEvent[];
-  /** Parallel to `events`, as in markerLayout.ts, and padded to whole texture rows. */
+  /** Parallel to `events`, and padded to whole texture rows. */
   data: Float32Array;
   originUtc: number;
 }
@@ -55,4 +55,15 @@ export function writeMarker(markers: MarkerSet, index: number, worldRadius: numb
   data[offset + MAGNITUDE_OFFSET] = magnitude;
   data[offset + COLOR_INDEX_OFFSET] = getMagnitudeClassIndex(magnitude);
   data[offset + TIME_OFFSET] = timeUtc - originUtc;
+}
+
+/** The markers of `events`, all of which are in `source`. */
+export function selectMarkers(source: MarkerSet, events: readonly QuakeEvent[]): MarkerSet {
+  const markers = allocateMarkerSet(events, source.originUtc);
+  events.forEach((event, index) => {
+    const sourceOffset = source.events.indexOf(event) * FLOATS_PER_MARKER;
+    const values = source.data.subarray(sourceOffset, sourceOffset + FLOATS_PER_MARKER);
+    markers.data.set(values, index * FLOATS_PER_MARKER);
+  });
+  return markers;
 }

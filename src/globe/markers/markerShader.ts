@@ -3,6 +3,7 @@ import type { Node } from 'three/webgpu';
 
 import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
 
+import { CLOSE_RANGE_WIDTHS_KM } from '../globeLayer';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import {
@@ -33,6 +34,7 @@ const PLAYBACK_COLLAPSE_PROGRESS = 0.7;
 
 /** Cores shrink to this in a cluster, and once past in playback, so that the map stays visible. */
 const MIN_CORE_SCALE = 0.62;
+const MIN_DOT_RADIUS_POINTS = { close: 2, far: 1.5 };
 
 // Markers shrink at the very edge of the Earth, where they would stick out into space.
 const LIMB_FACING_COSINE = 0.36;
@@ -57,9 +59,18 @@ export function createMarkerShader(marker: MarkerNodes, uniforms: GlobeUniforms)
     1,
     smoothstep(0, LIMB_FACING_COSINE, getFacingCosine(marker.position)),
   );
-  const fullRadius = marker.radius.mul(getArrivalScale(marker)).mul(limbScale);
+  const scale = getArrivalScale(marker).mul(limbScale);
+  const fullRadius = marker.radius.mul(scale);
+  const minDotRadius = mix(
+    MIN_DOT_RADIUS_POINTS.close,
+    MIN_DOT_RADIUS_POINTS.far,
+    smoothstep(...CLOSE_RANGE_WIDTHS_KM, uniforms.viewWidthKm),
+  );
   const coreScale = mix(MIN_CORE_SCALE, 1, clearanceRatio.mul(recency));
-  const coreRadius = fullRadius.mul(CORE_RADIUS_RATIO).mul(coreScale);
+  const coreRadius = fullRadius
+    .mul(CORE_RADIUS_RATIO)
+    .mul(coreScale)
+    .max(minDotRadius.mul(scale).mul(expansion.oneMinus()));
   const discRadius = mix(coreRadius, fullRadius, expansion);
   const glowAmount = step(MIN_GLOW_MAGNITUDE, marker.magnitude).mul(expansion);
   const opacity = getHorizonOpacity(marker.position);

@@ -1,11 +1,11 @@
-import { Matrix4, Vector3, type PerspectiveCamera } from 'three/webgpu';
+import { Matrix4, Vector3 } from 'three/webgpu';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
-import { getFocalLength, type ScreenPoint, type ViewSize } from '../camera/viewport';
-import type { GlobeScene } from '../globeView.types';
+import { getFocalLength, type ScreenPoint } from '../camera/viewport';
+import type { GlobeFrame } from '../globeLayer';
 import { getSceneTraits } from '../sceneTraits';
-import type { MarkerSet } from './markerSet';
+import type { BuiltScene } from './buildMarkerSet';
 import {
   COLLAPSE_SCALE_OFFSET,
   CORE_RADIUS_RATIO,
@@ -17,18 +17,10 @@ import {
 } from './markerSet';
 
 const HIT_RADIUS_POINTS = 24;
-const SOLID_MARKER_HIT_RADIUS_POINTS = 14;
 export const MAX_PICKED_EVENT_COUNT = 12;
 
 /** Each unit of magnitude counts as being this much nearer to the tap. */
 const POINTS_PER_MAGNITUDE = 1.5;
-
-interface PickRequest {
-  point: ScreenPoint;
-  scene: GlobeScene;
-  camera: PerspectiveCamera;
-  viewport: ViewSize;
-}
 
 interface Match {
   index: number;
@@ -45,7 +37,10 @@ function insertMatch(matches: Match[], match: Match): number {
 }
 
 /** Projects a world position to its offset from `point`, in points. */
-function getPickMatrix({ point, camera, viewport: { width, height } }: PickRequest): Matrix4 {
+function getPickMatrix(
+  point: ScreenPoint,
+  { camera, viewport: { width, height } }: GlobeFrame,
+): Matrix4 {
   return new Matrix4()
     .makeTranslation(width / 2 - point.x, height / 2 - point.y, 0)
     .scale(new Vector3(width / 2, -height / 2, 1))
@@ -53,14 +48,19 @@ function getPickMatrix({ point, camera, viewport: { width, height } }: PickReque
     .multiply(camera.matrixWorldInverse);
 }
 
-function findEventsWithin(
-  maxDistancePoints: number,
-  { events, data, originUtc }: MarkerSet,
-  request: PickRequest,
+/** The visible markers within `maxDistancePoints` of `point`: nearest first, favouring the stronger. */
+export function pickEvents(
+  { scene, markers: { events, data, originUtc } }: BuiltScene,
+  point: ScreenPoint,
+  frame: GlobeFrame,
+  maxDistancePoints = HIT_RADIUS_POINTS,
 ): QuakeEvent[] {
-  const { scene, camera, viewport } = request;
+  const { camera, viewport, terrainScale } = frame;
   // Scalars, not Vector3: without a JIT, a method call for each marker would triple the time.
-  const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xw, yw, , ww] = getPickMatrix(request).elements;
+  const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xw, yw, , ww] = getPickMatrix(
+    point,
+    frame,
+  ).elements;
   const { x: cameraX, y: cameraY, z: cameraZ } = camera.position;
   // No visible marker is further away than the Earth's centre.
   const maxClip = maxDistancePoints * camera.position.length();
@@ -68,15 +68,22 @@ function findEventsWithin(
   const focalLength = getFocalLength(viewport);
   const { timeline, section } = getSceneTraits(scene);
   const isSubsurface = section !== null;
+  const isLowered = terrainScale < 1 && !isSubsurface;
   const playheadMs = timeline ? Math.fround(timeline.playheadUtc.get() - originUtc) : Infinity;
   const ringMsPerPoint = timeline ? timeline.ringDurationMs / RING_DURATION_BASE_RADIUS : Infinity;
   const matches: Match[] = [];
   let maxCost = Infinity;
 
   for (let index = 0, offset = 0; index < events.length; index++, offset += FLOATS_PER_MARKER) {
-    const x = data[offset];
-    const y = data[offset + 1];
-    const z = data[offset + 2];
+    let x = data[offset];
+    let y = data[offset + 1];
+    let z = data[offset + 2];
+    if (isLowered) {
+      const ratio = terrainScale + (1 - terrainScale) / (x * x + y * y + z * z) ** 0.5;
+      x *= ratio;
+      y *= ratio;
+      z *= ratio;
+    }
     const clipX = xx * x + xy * y + xz * z + xw;
     if (clipX > maxClip || clipX < minClip) {
       continue;
@@ -110,19 +117,4 @@ function findEventsWithin(
     }
   }
   return matches.map(match => events[match.index]);
-}
-
-/**
- * The visible markers within a finger's width of the tap: nearest first, favouring the stronger.
- * `solidMarkers` cover the others, so one that is hit comes first.
- */
-export function pickEvents(
-  markers: MarkerSet,
-  request: PickRequest,
-  solidMarkers?: MarkerSet,
-): QuakeEvent[] {
-  const solidEvents = solidMarkers
-    ? findEventsWithin(SOLID_MARKER_HIT_RADIUS_POINTS, solidMarkers, request)
-    : [];
-  return [...new Set([...solidEvents, ...findEventsWithin(HIT_RADIUS_POINTS, markers, request)])];
 }

@@ -28,6 +28,9 @@ const MAGNITUDES_PER_DOUBLING = 1.5;
 /** From far away, rings still reach this many marker radii. */
 const MIN_MARKER_RADIUS_RATIO = 4;
 
+/** At close range, rings of their true size would leave the view at once. */
+const MAX_RADIUS_POINTS = 160;
+
 // The rings of a collapsed marker are small and faint, so that a swarm does not hide the map.
 const COLLAPSED_MARKER_RADIUS_RATIO = 0.9;
 const COLLAPSED_OPACITY = 0.22;
@@ -39,12 +42,6 @@ const RINGS = [
 ];
 const FILL_OPACITY = 0.12;
 const FADE_START_PROGRESS = 0.55;
-
-interface PulseNodes {
-  /** Markers from this time on pulse; relative to the set's `originUtc`. */
-  sinceMs: Node<'float'>;
-  progress: Node<'float'>;
-}
 
 /** A corner of a triangle that faces the camera and hides a ball of `radius` around `center`. */
 function getBillboardCorner(center: Node<'vec3'>, radius: Node<'float'>): Node<'vec3'> {
@@ -58,20 +55,20 @@ function getBillboardCorner(center: Node<'vec3'>, radius: Node<'float'>): Node<'
 }
 
 /**
- * Three rings that expand from an epicentre, in playback and when a recent event pulses. Each
+ * Three rings that expand from an epicentre, in playback and when a new event pulses. Each
  * fragment is traced to the sphere, so the rings follow it with no geometry of their own.
  */
 export function createRingShader(
   marker: MarkerNodes,
-  pulse: PulseNodes,
+  pulseProgress: Node<'float'>,
   uniforms: GlobeUniforms,
 ): OverlayShader {
-  const pulseProgress = pulse.progress.mul(step(pulse.sinceMs, marker.timeMs));
   const progress = select(marker.isPlayback, marker.playbackProgress, pulseProgress).saturate();
   const doublings = marker.magnitude.sub(REFERENCE_MAGNITUDE).div(MAGNITUDES_PER_DOUBLING);
   const unitsPerPoint = marker.position.distance(cameraPosition).div(uniforms.focalLength);
   const fullRadius = exp2(doublings)
     .mul(REFERENCE_RADIUS_KM / EARTH_RADIUS_KM)
+    .min(unitsPerPoint.mul(MAX_RADIUS_POINTS))
     .max(marker.radius.mul(MIN_MARKER_RADIUS_RATIO).mul(unitsPerPoint));
   const collapsedRadius = marker.radius.mul(COLLAPSED_MARKER_RADIUS_RATIO).mul(unitsPerPoint);
   const expansion = getExpansion(getClearanceRatio(marker, uniforms));

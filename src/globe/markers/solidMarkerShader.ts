@@ -6,11 +6,11 @@ import {
   smoothstep,
   unpremultiplyAlpha,
   varying,
-  vec2,
   vec3,
 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
+import { getMarkerRadius } from '@/domain/magnitude';
 import { MAP_SHADOW_COLOR, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 
 import type { GlobeUniforms } from '../shaders/globeUniforms';
@@ -20,11 +20,9 @@ import {
   getHorizonOpacity,
   offsetClipPosition,
   projectToClip,
-  projectToPoints,
 } from '../shaders/screenSpace';
 import { getSpriteCorner, paintOver } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
-import { USER_DOT_RADIUS_POINTS } from '../user/userDot';
 import { getMagnitudeTextDistanceEm } from './magnitudeTextShader';
 import {
   getArrivalScale,
@@ -48,9 +46,6 @@ const PLAYBACK_FADE_PROGRESS = { start: 0.8, end: 0.95 };
 const FONT_SIZE_RATIO = 0.88;
 /** Thickens the atlas's semibold digits to bold. */
 const EMBOLDEN_EM = 0.014;
-const TEXT_HALF_SIZE_EM = vec2(0.72, 0.37);
-/** The text fades out as the user's dot overlaps it by this much. */
-const TEXT_FADE_OVERLAP_POINTS = [0.75, 1.75] as const;
 
 interface SolidMarkerNodes {
   /** Markers before this index are always drawn; the others only while their rings expand. */
@@ -59,30 +54,20 @@ interface SolidMarkerNodes {
   selectionProgress: Node<'float'>;
   /** 1 in the depth view, where markers show through the Earth. */
   minHorizonOpacity: Node<'float'>;
-  userDotPosition: Node<'vec3'>;
-  /** 0 while the user's dot is not drawn. */
-  userDotOpacity: Node<'float'>;
 }
 
-/** 1 when the user's dot, at `dotOffset` from the marker, leaves the magnitude illegible. */
-function getTextOcclusion(dotOffset: Node<'vec2'>, fontSize: Node<'float'>): Node<'float'> {
-  const textDistance = dotOffset.abs().sub(TEXT_HALF_SIZE_EM.mul(fontSize)).max(0).length();
-  return smoothstep(...TEXT_FADE_OVERLAP_POINTS, float(USER_DOT_RADIUS_POINTS).sub(textDistance));
+/** The radius of a solid marker, with its outline or its selection ring. */
+export function getSolidMarkerRadiusPoints(magnitude: number, isSelected: boolean): number {
+  const edgeWidth = isSelected
+    ? SELECTION_RING_OFFSET_POINTS + SELECTION_RING_WIDTH_POINTS
+    : OUTLINE_WIDTH_POINTS;
+  return Math.max(getMarkerRadius(magnitude), MIN_RADIUS_POINTS) + edgeWidth;
 }
 
-/**
- * An opaque disc with the magnitude on it, and a white ring around the selected one. It is
- * transparent over the user's dot, but covers that dot's halo and arc.
- */
+/** An opaque disc with the magnitude on it, and a white ring around the selected one. */
 export function createSolidMarkerShader(
   marker: MarkerNodes,
-  {
-    permanentCount,
-    selectionProgress,
-    minHorizonOpacity,
-    userDotPosition,
-    userDotOpacity,
-  }: SolidMarkerNodes,
+  { permanentCount, selectionProgress, minHorizonOpacity }: SolidMarkerNodes,
   atlas: GlyphAtlas,
   uniforms: GlobeUniforms,
 ): OverlayShader {
@@ -123,21 +108,13 @@ export function createSolidMarkerShader(
     .sub(EMBOLDEN_EM)
     .mul(fontSize);
 
-  const dotOffset = varying(
-    projectToPoints(userDotPosition, uniforms).sub(projectToPoints(marker.position, uniforms)),
-  );
-  const dotOpacity = varying(getHorizonOpacity(userDotPosition).mul(userDotOpacity));
-  const dotDistance = offset.distance(dotOffset).sub(USER_DOT_RADIUS_POINTS);
-  const dotMask = getCoverage(dotDistance, uniforms).mul(dotOpacity).oneMinus();
-  const textOpacity = getTextOcclusion(dotOffset, fontSize).mul(dotOpacity).oneMinus();
-
   const glow = getGlow(markerColor, offset.length(), radius);
   const outline = paintOver(glow, color(MAP_SHADOW_COLOR).rgb, outlineOpacity);
   const disc = paintOver(outline, markerColor, getCoverage(edgeDistance, uniforms));
   const magnitudeText = paintOver(
     disc,
     color(ON_MAGNITUDE_COLOR).rgb,
-    getCoverage(magnitudeTextDistance, uniforms).mul(textOpacity),
+    getCoverage(magnitudeTextDistance, uniforms),
   );
   const ring = paintOver(
     magnitudeText,
@@ -147,6 +124,6 @@ export function createSolidMarkerShader(
 
   return {
     vertexNode: offsetClipPosition(projectToClip(marker.position), corner, uniforms),
-    fragmentNode: unpremultiplyAlpha(ring.mul(varying(opacity)).mul(dotMask)),
+    fragmentNode: unpremultiplyAlpha(ring.mul(varying(opacity))),
   };
 }

@@ -1,21 +1,24 @@
-import { PerspectiveCamera, Scene } from 'three/webgpu';
+import { PerspectiveCamera } from 'three/webgpu';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import type { CameraState } from '../camera/CameraState';
-import { getFocalLength, getPointsPerUnit, type ScreenPoint } from '../camera/viewport';
+import { getFocalLength, type ScreenPoint } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
-import type { AssetReader, DrawingSurface } from '../globePlatform';
+import type { DrawingSurface, GlobePlatform } from '../globePlatform';
 import type { GlobeContent } from '../globeView.types';
+import { Cutaway } from '../map/Cutaway';
+import { createSurfaceLayer } from '../map/surface/createSurfaceLayer';
+import { loadTerrain } from '../map/terrain';
 import { createGlobeUniforms } from '../shaders/globeUniforms';
-import { applyCameraPose } from './applyCameraPose';
-import { createLayers } from './createLayers';
+import { createFrame } from './createFrame';
 import { FrameScheduler } from './FrameScheduler';
-import { createThreeRenderer, renderSingleFrame } from './threeRenderer';
+import { createLayerDefinitions } from './layerDefinitions';
+import { LayerStack } from './LayerStack';
+import { createFrameRenderer, createThreeRenderer } from './threeRenderer';
 
-export interface GlobeRendererOptions {
+export interface GlobeRendererOptions extends Pick<GlobePlatform, 'assetReader' | 'logError'> {
   surface: DrawingSurface;
-  assetReader: AssetReader;
   cameraState: CameraState;
   pixelRatio: number;
   onDeviceLost: () => void;
@@ -35,6 +38,7 @@ export interface GlobeRenderer {
 export async function createGlobeRenderer({
   surface,
   assetReader,
+  logError,
   cameraState,
   pixelRatio,
   onDeviceLost,
@@ -44,29 +48,19 @@ export async function createGlobeRenderer({
   const { requestFrame } = scheduler;
   const uniforms = createGlobeUniforms();
   uniforms.pixelRatio.value = pixelRatio;
-  const { layers, pickEvents } = await createLayers({
-    renderer,
-    uniforms,
-    assetReader,
-    isMotionReduced: cameraState.isMotionReduced,
-    requestFrame,
-  });
-  const scene = new Scene().add(...layers.map(layer => layer.object));
+  const { isMotionReduced } = cameraState;
+  const context = { renderer, uniforms, assetReader, logError, isMotionReduced, requestFrame };
+  const terrain = await loadTerrain(context);
+  const cutaway = new Cutaway(context);
+  const layerStack = new LayerStack(
+    context,
+    await createSurfaceLayer(context, terrain, cutaway),
+    createLayerDefinitions(context, terrain, cutaway),
+  );
+  const renderFrame = createFrameRenderer(renderer, requestFrame);
   const camera = new PerspectiveCamera();
   camera.coordinateSystem = renderer.coordinateSystem;
-
-  function getFrame(): GlobeFrame {
-    const { pose, viewport, isMoving } = cameraState;
-    applyCameraPose(camera, pose, viewport);
-    return {
-      camera,
-      pose,
-      viewport,
-      pointsPerUnit: getPointsPerUnit(pose.distanceKm, viewport),
-      isCameraMoving: isMoving,
-      timeMs: performance.now(),
-    };
-  }
+  const getFrame = (): GlobeFrame => createFrame(camera, cameraState, performance.now());
 
   function drawFrame(): void {
     cameraState.advanceTo(performance.now());
@@ -82,23 +76,32 @@ export async function createGlobeRenderer({
       renderer.setDrawingBufferSize(width, height, pixelRatio);
     }
     uniforms.pointsPerUnit.value = frame.pointsPerUnit;
-    layers.forEach(layer => layer.updateFrame?.(frame));
-    renderSingleFrame(renderer, scene, camera);
+    uniforms.viewWidthKm.value = frame.viewWidthKm;
+    uniforms.terrainScale.value = frame.terrainScale;
+    layerStack.updateFrame(frame);
+    renderFrame(layerStack.scene, camera);
     surface.presentFrame();
   }
 
   return {
     requestFrame,
-    pause: () => scheduler.pause(),
+    pause: () => {
+      scheduler.pause();
+      layerStack.getLayers().forEach(layer => layer.pause?.());
+    },
     resume: () => scheduler.resume(),
     setContent: content => {
-      layers.forEach(layer => layer.setContent?.(content));
+      layerStack.setContent(content);
       requestFrame();
     },
-    pickEvents: point => pickEvents(point, getFrame()),
+    pickEvents: point => {
+      const frame = getFrame();
+      const layers = layerStack.getLayers().reverse();
+      return [...new Set(layers.flatMap(layer => layer.pickEvents?.(point, frame) ?? []))];
+    },
     dispose: () => {
       scheduler.pause();
-      layers.forEach(layer => layer.dispose());
+      layerStack.dispose();
       renderer.dispose();
     },
   };

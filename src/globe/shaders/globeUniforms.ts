@@ -11,6 +11,12 @@ export interface GlobeUniforms {
   focalLength: UniformNode<'float', number>;
   /** Screen points that one Earth radius spans at the camera's target. */
   pointsPerUnit: UniformNode<'float', number>;
+  /** As in `GlobeFrame`. */
+  viewWidthKm: UniformNode<'float', number>;
+  /** As in `GlobeFrame`. */
+  terrainScale: UniformNode<'float', number>;
+  /** Multiplies the satellite picture, which is dimmed under overlays that it would obscure. */
+  imageryBrightness: UniformNode<'float', number>;
 }
 
 export function createGlobeUniforms(): GlobeUniforms {
@@ -19,5 +25,8 @@ export function createGlobeUniforms(): GlobeUniforms {
     pixelRatio: uniform(1).setGroup(renderGroup),
     focalLength: uniform(1).setGroup(renderGroup),
     pointsPerUnit: uniform(1).setGroup(renderGroup),
+    viewWidthKm: uniform(1).setGroup(renderGroup),
+    terrainScale: uniform(1).setGroup(renderGroup),
+    imageryBrightness: uniform(1).setGroup(renderGroup),
   };
 }

@@ -2,6 +2,7 @@ import {
   cameraPosition,
   cameraProjectionMatrix,
   cameraViewMatrix,
+  mix,
   smoothstep,
   vec4,
 } from 'three/tsl';
@@ -16,13 +17,13 @@ export function projectToClip(worldPosition: Node<'vec3'>): Node<'vec4'> {
   return cameraProjectionMatrix.mul(cameraViewMatrix.mul(vec4(worldPosition, 1)));
 }
 
-/** Points from the middle of the view, with +x right and +y up. */
-export function projectToPoints(
+/** Lowers `worldPosition` with the terrain under it. A position below sea level stays. */
+export function applyTerrainScale(
   worldPosition: Node<'vec3'>,
   uniforms: GlobeUniforms,
-): Node<'vec2'> {
-  const clipPosition = projectToClip(worldPosition);
-  return clipPosition.xy.div(clipPosition.w).mul(uniforms.viewportSize).div(2);
+): Node<'vec3'> {
+  const radius = worldPosition.length();
+  return worldPosition.mul(mix(1, radius, uniforms.terrainScale).div(radius).min(1));
 }
 
 /** Moves `clipPosition` on screen by `offsetPoints`, with +x right and +y up. */

@@ -18,6 +18,7 @@ import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import { projectTangent, rotateLeft } from '../shaders/projectTangent';
 import {
+  applyTerrainScale,
   getCoverage,
   getHorizonOpacity,
   offsetClipPosition,
@@ -48,7 +49,8 @@ export function createTextShader(
   uniforms: GlobeUniforms,
   isOnSurface: boolean,
 ): OverlayShader {
-  const position = attribute('position', 'vec3');
+  const anchorPosition = attribute('position', 'vec3');
+  const position = isOnSurface ? applyTerrainScale(anchorPosition, uniforms) : anchorPosition;
   const anchor = projectToClip(position);
   const worldBaseline = attribute('baselineDirection', 'vec3');
   const labelOffset = attribute('labelOffset', 'vec2');

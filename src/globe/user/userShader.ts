@@ -7,6 +7,7 @@ import type { Terrain } from '../map/terrain';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import {
+  applyTerrainScale,
   getCoverage,
   getHorizonOpacity,
   offsetClipPosition,
@@ -16,6 +17,9 @@ import { getSpriteCorner, getSpriteIndex, paintOver } from '../shaders/sprites';
 import { USER_DOT_RADIUS_POINTS } from './userDot';
 
 export const ARC_DOT_SPACING_POINTS = 5;
+
+/** WGSL allows `sin` an error of 2^-11, which is 3 km. Below this angle, the angle is more exact. */
+const SMALL_ANGLE_RADIANS = 0.1;
 
 interface Disc {
   radiusPoints: number;
@@ -36,6 +40,10 @@ const ARC_DOT_DISCS: Disc[] = [
 
 interface UserNodes {
   userDotPosition: Node<'vec3'>;
+  /** In points, with +y up. */
+  userDotOffset: Node<'vec2'>;
+  /** From the event to where the arc leaves its marker. */
+  arcStartPoints: Node<'float'>;
   eventDirection: Node<'vec3'>;
   /** The unit vector along the surface from the event towards the user. */
   arcTangent: Node<'vec3'>;
@@ -43,16 +51,20 @@ interface UserNodes {
 
 /** Sprite 0 is the user's dot. The others are the dots of the arc, starting at the event. */
 export function createUserShader(
-  { userDotPosition, eventDirection, arcTangent }: UserNodes,
+  { userDotPosition, userDotOffset, arcStartPoints, eventDirection, arcTangent }: UserNodes,
   terrain: Terrain,
   uniforms: GlobeUniforms,
 ): OverlayShader {
   const spriteIndex = float(getSpriteIndex());
-  const arcAngle = spriteIndex.mul(ARC_DOT_SPACING_POINTS).div(uniforms.pointsPerUnit);
-  const arcDirection = eventDirection.mul(cos(arcAngle)).add(arcTangent.mul(sin(arcAngle)));
+  const arcAngle = spriteIndex
+    .mul(ARC_DOT_SPACING_POINTS)
+    .add(arcStartPoints)
+    .div(uniforms.pointsPerUnit);
+  const arcSine = select(arcAngle.lessThan(SMALL_ANGLE_RADIANS), arcAngle, sin(arcAngle));
+  const arcDirection = eventDirection.mul(cos(arcAngle)).add(arcTangent.mul(arcSine)).normalize();
   const arcPosition = arcDirection.mul(terrain.getRadiusNode(arcDirection));
   const isUserDot = spriteIndex.equal(0);
-  const position = select(isUserDot, userDotPosition, arcPosition);
+  const position = select(isUserDot, applyTerrainScale(userDotPosition, uniforms), arcPosition);
   const radius = select(isUserDot, USER_DISCS[0].radiusPoints, ARC_DOT_DISCS[0].radiusPoints);
   const corner = getSpriteCorner().mul(radius.add(1));
 
@@ -69,7 +81,11 @@ export function createUserShader(
   );
 
   return {
-    vertexNode: offsetClipPosition(projectToClip(position), corner, uniforms),
+    vertexNode: offsetClipPosition(
+      projectToClip(position),
+      corner.add(userDotOffset.mul(float(isUserDot))),
+      uniforms,
+    ),
     fragmentNode: unpremultiplyAlpha(dot.mul(varying(getHorizonOpacity(position)))),
   };
 }

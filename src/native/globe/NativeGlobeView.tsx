@@ -1,8 +1,10 @@
 import { lazy, Suspense, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { createGlobeView } from '@/globe/createGlobeView';
 import type { SurfaceProps } from '@/globe/globePlatform';
 
+import { logError } from '../systemServices';
 import { bundledAssetReader } from './bundledAssetReader';
 
 // Importing react-native-webgpu starts its GPU runtime, which a background launch does not need.
@@ -21,4 +23,7 @@ function LazySurface(props: SurfaceProps): ReactElement {
 export const NativeGlobeView = createGlobeView({
   Surface: LazySurface,
   assetReader: bundledAssetReader,
+  logError,
+  // Many Android phones pair a dense screen with a slow GPU.
+  maxPixelRatio: Platform.OS === 'android' ? 2 : 3,
 });

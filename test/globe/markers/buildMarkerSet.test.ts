@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { EARTH_RADIUS_KM, getDistanceKm } from '@/domain/geodesy';
+import { EARTH_RADIUS_KM, getDestination, getDistanceKm } from '@/domain/geodesy';
 import { getMarkerRadius } from '@/domain/magnitude';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
@@ -12,7 +12,7 @@ import { COLLAPSE_SCALE_OFFSET, FLOATS_PER_MARKER } from '@/globe/markers/marker
 import { runToCompletion } from '@/scheduling/steps';
 
 import { createEvent, NOW_UTC } from '../../support/factories';
-import { createLiveScene, createPlaybackScene, FLAT_TERRAIN } from '../globeFixtures';
+import { createLiveScene, createPlaybackScene, FLAT_TERRAIN, VIEWPORT } from '../globeFixtures';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
 
@@ -76,6 +76,20 @@ it('expands the weaker of two markers at the zoom where they touch', () => {
 
   expect(strongerScale).toBe(MIN_COLLAPSE_SCALE);
   expect(getGap(weaker, stronger, weakerScale)).toBeCloseTo(0);
+});
+
+it('draws aftershocks 2 km apart as separate discs in a view 60 km wide', () => {
+  const aftershocks = [0, 2, 4].map(distanceKm =>
+    createEvent({
+      ...getDestination({ latitude: 40.83, longitude: 28.2 }, 90, distanceKm),
+      magnitude: 4,
+    }),
+  );
+
+  const scales = getCollapseScales(buildMarkers(createLiveScene(aftershocks)));
+
+  expect(Math.max(...scales)).toBeLessThan((VIEWPORT.width / 60) * EARTH_RADIUS_KM);
+  expect(getGap(aftershocks[0], aftershocks[1], Math.max(...scales))).toBeCloseTo(0, 1);
 });
 
 it('keeps one disc among many events at one position', () => {

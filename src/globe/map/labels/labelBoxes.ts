@@ -1,7 +1,8 @@
-import { Vector2, type Vector3 } from 'three/webgpu';
+import { Vector2 } from 'three/webgpu';
 
 import type { GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
+import { isAboveHorizon, projectDirection, projectToScreen } from '../../projectToScreen';
 import type { TextLabel } from '../../text/createTextBatch';
 import { layoutText, type TextLayout } from '../../text/layoutText';
 import { createUserArc, getDistanceLabels } from '../../user/distanceLabel';
@@ -13,15 +14,8 @@ import { HORIZONTAL_AXIS, type ScreenBox } from './screenBox';
 /** Space for a city's dot, and for the camera's motion between two placements. */
 const LABEL_MARGIN_POINTS = 5;
 const SOLID_MARKER_HALF_SIZE_POINTS = 17;
-/** A short step along a baseline, in Earth radii. */
-const BASELINE_STEP = 0.001;
 
 const layoutsByLabel = new WeakMap<TextLabel, TextLayout>();
-
-function projectToScreen(position: Vector3, { camera, viewport }: GlobeFrame): Vector2 {
-  const { x, y } = position.clone().project(camera);
-  return new Vector2(((x + 1) * viewport.width) / 2, ((y + 1) * viewport.height) / 2);
-}
 
 /** The box in which the text shader draws a centered `label`, with a margin. */
 export function getLabelBox(label: TextLabel, frame: GlobeFrame): ScreenBox {
@@ -29,11 +23,7 @@ export function getLabelBox(label: TextLabel, frame: GlobeFrame): ScreenBox {
   const layout = layoutsByLabel.get(label) ?? layoutText(text, 'center', trackingEm);
   layoutsByLabel.set(label, layout);
   const anchor = projectToScreen(position, frame);
-  const axis = direction
-    ? projectToScreen(position.clone().addScaledVector(direction, BASELINE_STEP), frame)
-        .sub(anchor)
-        .normalize()
-    : HORIZONTAL_AXIS;
+  const axis = direction ? projectDirection(position, direction, frame) : HORIZONTAL_AXIS;
   const normal = new Vector2(-axis.y, axis.x);
   return {
     center: anchor.addScaledVector(axis, offsetPoints[0]).addScaledVector(normal, offsetPoints[1]),
@@ -52,7 +42,7 @@ export function getObstacleBoxes(
   const { selectedEvent, featuredEvent, userPosition, distanceLabel } = content;
   const boxes = [selectedEvent, featuredEvent, userPosition].flatMap(point => {
     const position = point && toWorldPosition(point, terrain.getRadius(point));
-    if (!position || position.dot(frame.camera.position) < 1) {
+    if (!position || !isAboveHorizon(position, frame)) {
       return [];
     }
     const halfSize =

@@ -1,0 +1,54 @@
+import { createDepthLayer } from '../depth/createDepthLayer';
+import type { LayerContext, LayerDefinition } from '../globeLayer';
+import type { Cutaway } from '../map/Cutaway';
+import { createLabelLayer } from '../map/labels/createLabelLayer';
+import { createLineLayer } from '../map/lines/createLineLayer';
+import type { Terrain } from '../map/terrain';
+import { createMarkerLayer } from '../markers/createMarkerLayer';
+import { createSolidMarkerLayer } from '../markers/createSolidMarkerLayer';
+import { getSceneTraits } from '../sceneTraits';
+import { loadGlyphAtlas, type GlyphAtlas } from '../text/glyphAtlas';
+import { createUserLayer } from '../user/createUserLayer';
+
+/** Every layer above the surface, in the order in which they are created at launch. */
+export function createLayerDefinitions(
+  context: LayerContext,
+  terrain: Terrain,
+  cutaway: Cutaway,
+): LayerDefinition[] {
+  let glyphAtlas: Promise<GlyphAtlas> | undefined;
+  const getGlyphAtlas = (): Promise<GlyphAtlas> => (glyphAtlas ??= loadGlyphAtlas(context));
+
+  return [
+    {
+      name: 'marker',
+      isNeeded: ({ scene }) => scene.events.length > 0,
+      createLayer: () => createMarkerLayer(context, terrain),
+    },
+    {
+      name: 'solid marker',
+      isNeeded: ({ scene, selectedEvent }) => scene.events.length > 0 || selectedEvent !== null,
+      createLayer: async () => createSolidMarkerLayer(context, terrain, await getGlyphAtlas()),
+    },
+    {
+      name: 'user',
+      isNeeded: ({ userPosition }) => userPosition !== null,
+      createLayer: async () => createUserLayer(context, terrain, await getGlyphAtlas()),
+    },
+    {
+      name: 'line',
+      isNeeded: () => true,
+      createLayer: () => createLineLayer(context, terrain, cutaway),
+    },
+    {
+      name: 'label',
+      isNeeded: () => true,
+      createLayer: async () => createLabelLayer(context, terrain, await getGlyphAtlas()),
+    },
+    {
+      name: 'depth',
+      isNeeded: ({ scene }) => getSceneTraits(scene).section !== null,
+      createLayer: async () => createDepthLayer(context, await getGlyphAtlas()),
+    },
+  ];
+}
