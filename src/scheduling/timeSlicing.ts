@@ -1,9 +1,26 @@
 import type { Steps } from './steps';
 
 /** Leaves most of a 16 ms frame to the globe, which draws on the JS thread. */
-const TIME_SLICE_MS = 4;
+const DRAWING_SLICE_MS = 4;
+/** On a phone a zero timer fires at the next display frame, so the rest of each frame is idle. */
+const IDLE_SLICE_MS = 14;
+/** The globe counts as drawing for this long after a frame. */
+const DRAWING_TIMEOUT_MS = 100;
+
+let lastFrameUtc = -Infinity;
 
 export type StepRunner = <Result>(steps: Steps<Result>) => Promise<Result>;
+
+/** The globe calls this for each frame that it draws, which shortens the time slices. */
+export function recordDrawnFrame(): void {
+  lastFrameUtc = Date.now();
+}
+
+function hasSliceEnded(sliceStartUtc: number): boolean {
+  const nowUtc = Date.now();
+  const isDrawing = nowUtc - lastFrameUtc < DRAWING_TIMEOUT_MS;
+  return nowUtc - sliceStartUtc >= (isDrawing ? DRAWING_SLICE_MS : IDLE_SLICE_MS);
+}
 
 export function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
@@ -11,12 +28,12 @@ export function yieldToEventLoop(): Promise<void> {
 
 /** Consecutive runs share one time slice, so that short runs cannot add up to a long task. */
 export function createTimeSlicer(signal?: AbortSignal): StepRunner {
-  let sliceStartMs = Date.now();
+  let sliceStartUtc = Date.now();
   return async steps => {
     for (;;) {
-      if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+      if (hasSliceEnded(sliceStartUtc)) {
         await yieldToEventLoop();
-        sliceStartMs = Date.now();
+        sliceStartUtc = Date.now();
       }
       signal?.throwIfAborted();
       const step = steps.next();
@@ -28,7 +45,7 @@ export function createTimeSlicer(signal?: AbortSignal): StepRunner {
 }
 
 /**
- * Runs `steps`, yielding to the event loop after every `TIME_SLICE_MS`. Rejects once `signal`
+ * Runs `steps`, yielding to the event loop after each time slice. Rejects once `signal`
  * aborts. Android suspends JS timers in the background, so use `runToCompletion` there.
  */
 export function runInTimeSlices<Result>(

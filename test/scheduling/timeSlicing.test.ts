@@ -1,6 +1,9 @@
-import { createTimeSlicer, runInTimeSlices } from '@/scheduling/timeSlicing';
+import { createTimeSlicer, recordDrawnFrame, runInTimeSlices } from '@/scheduling/timeSlicing';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  recordDrawnFrame();
+});
 afterEach(() => jest.useRealTimers());
 
 function* createSteps(stepDurationsMs) {
@@ -22,6 +25,14 @@ it('resumes long work in a later task', async () => {
   await jest.runAllTimersAsync();
 
   await expect(result).resolves.toBe('result');
+});
+
+it('uses most of each frame once the globe has stopped drawing', () => {
+  jest.advanceTimersByTime(1000);
+
+  runInTimeSlices(createSteps([4, 4, 4]));
+
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 it('counts consecutive runs towards one time slice', async () => {
