@@ -36,9 +36,10 @@ function readLicense(directory: string): PackageLicense {
 const declaredDirectories = [...Object.keys(dependencies), ...ASSET_PACKAGES].map(
   name => `node_modules/${name}`,
 );
-const bundledDirectories = PLATFORMS.flatMap(
-  platform => buildReleaseBundle(platform).modulePaths,
-).flatMap(modulePath => modulePath.match(PACKAGE_DIRECTORY_PATTERN) ?? []);
+const bundledDirectories = PLATFORMS.flatMap(platform => {
+  const { polyfillPaths, modulePaths } = buildReleaseBundle(platform);
+  return [...polyfillPaths, ...modulePaths];
+}).flatMap(modulePath => modulePath.match(PACKAGE_DIRECTORY_PATTERN) ?? []);
 
 const licenseByName = new Map(
   [...new Set([...bundledDirectories, ...declaredDirectories])]

@@ -1,8 +1,8 @@
-import { XMLParser } from 'fast-xml-parser';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { XMLParser } from 'fast-xml-parser';
 
 export const APP_ID = 'com.quakeglass.app';
 
@@ -27,14 +27,15 @@ export function listFiles(directory: string): string[] {
 
 /** The directory is removed when the process exits. */
 export function createTemporaryDirectory(): string {
-  const directory = mkdtempSync(path.join(tmpdir(), 'quakeglass-'));
+  const directory = mkdtempSync(path.join(realpathSync(tmpdir()), 'quakeglass-'));
   process.once('exit', () => rmSync(directory, { recursive: true }));
   return directory;
 }
 
 /** Returns the standard output. On failure, the error message holds the standard error. */
-export function runCommand(command: string, commandArguments: string[]): string {
+export function runCommand(command: string, commandArguments: string[], cwd = '.'): string {
   return execFileSync(command, commandArguments, {
+    cwd,
     encoding: 'utf8',
     maxBuffer: Infinity,
     stdio: 'pipe',

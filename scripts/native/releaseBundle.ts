@@ -1,25 +1,29 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory, type Platform, runCommand } from './projectFiles';
+import { createTemporaryDirectory, runCommand, type Platform } from './projectFiles';
 
 interface IndexSourceMap {
   sections: { map: { sources: string[] } }[];
 }
 
-interface ReleaseBundle {
-  /** In a temporary directory. */
+export interface ReleaseBundle {
   bundlePath: string;
   /** Relative to the project root. */
+  polyfillPaths: string[];
+  /** Relative to the project root. A path's index is its module id in the bundle. */
   modulePaths: string[];
+  /** The directory that the native projects package. */
+  assetDirectory: string;
 }
 
-export function buildReleaseBundle(platform: Platform): ReleaseBundle {
+/** Writes the bundle to a temporary directory. */
+export function buildReleaseBundle(platform: Platform, projectDirectory = '.'): ReleaseBundle {
   const outputDirectory = createTemporaryDirectory();
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
 
-  runCommand('npx', [
+  const commandArguments = [
     'react-native',
     'bundle',
     `--platform=${platform}`,
@@ -30,14 +34,22 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
-  ]);
+  ];
+  runCommand('npx', commandArguments, projectDirectory);
 
   const { sections }: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const modulePaths = sections
+  const sourcePaths = sections
     .flatMap(section => section.map.sources)
-    .map(source => path.relative(process.cwd(), source));
-  if (!modulePaths.includes('index.js')) {
+    .map(source => path.relative(projectDirectory, source));
+  // Metro's polyfills, which have no module id, precede the entry file.
+  const entryIndex = sourcePaths.indexOf('index.js');
+  if (entryIndex < 0) {
     throw new Error(`The sources of ${sourceMapPath} do not include index.js`);
   }
-  return { bundlePath, modulePaths };
+  return {
+    bundlePath,
+    polyfillPaths: sourcePaths.slice(0, entryIndex),
+    modulePaths: sourcePaths.slice(entryIndex),
+    assetDirectory: path.resolve(projectDirectory, 'assets'),
+  };
 }
