@@ -2,7 +2,7 @@ import type { BackgroundScheduler } from '@/services/backgroundScheduler';
 
 /** Runs the background check on demand instead of on the OS's schedule. */
 export class FakeBackgroundScheduler implements BackgroundScheduler {
-  /** False simulates iOS with Background App Refresh switched off. */
+  /** False simulates an OS setting that forbids background work. */
   isAllowed = true;
 
   private scheduledCheck: (() => Promise<void>) | null = null;

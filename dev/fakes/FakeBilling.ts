@@ -21,6 +21,7 @@ interface StoreAccount {
   entitlement: StoreEntitlement;
   /** False from a reinstall until the next restore or purchase. */
   isSyncedToDevice: boolean;
+  pendingPlanId?: PlanId;
 }
 
 const ACCOUNT_KEY = 'storeAccount';
@@ -43,7 +44,6 @@ export class FakeBilling implements Billing {
   private readonly stalledRequests: (() => void)[] = [];
   private account: StoreAccount;
   private connection: StoreConnection = 'reachable';
-  private pendingPlanId: PlanId | null = null;
 
   constructor({ clock, tier, storage }: FakeBillingOptions) {
     this.clock = clock;
@@ -65,7 +65,9 @@ export class FakeBilling implements Billing {
     if (this.purchaseOutcome === 'purchased') {
       this.completePurchase(planId);
     } else if (this.purchaseOutcome === 'pending') {
-      this.pendingPlanId = planId;
+      this.updateAccount({ pendingPlanId: planId });
+    } else if (this.purchaseOutcome === 'refused') {
+      this.declinePendingPurchase();
     }
     return this.purchaseOutcome;
   }
@@ -79,6 +81,11 @@ export class FakeBilling implements Billing {
   async getCurrentEntitlement(): Promise<StoreEntitlement> {
     await this.connect();
     return this.account.isSyncedToDevice ? this.account.entitlement : NO_SUBSCRIPTION;
+  }
+
+  async isPurchasePending(): Promise<boolean> {
+    await this.connect();
+    return this.account.pendingPlanId !== undefined;
   }
 
   subscribeToPurchases(listener: () => void): () => void {
@@ -97,7 +104,7 @@ export class FakeBilling implements Billing {
   }
 
   setEntitlement(entitlement: StoreEntitlement): void {
-    this.saveAccount({ entitlement, isSyncedToDevice: true });
+    this.updateAccount({ entitlement, isSyncedToDevice: true });
   }
 
   /** `free` expires a subscription. The app sees the change at its next verification. */
@@ -107,14 +114,19 @@ export class FakeBilling implements Billing {
 
   /** Does nothing unless a purchase is pending. */
   approvePendingPurchase(): void {
-    if (this.pendingPlanId) {
-      this.completePurchase(this.pendingPlanId);
+    if (this.account.pendingPlanId) {
+      this.completePurchase(this.account.pendingPlanId);
     }
+  }
+
+  /** Emits no event, like the real stores. The app sees it at its next verification. */
+  declinePendingPurchase(): void {
+    this.updateAccount({ pendingPlanId: undefined });
   }
 
   /** The account keeps its subscription, but reports it only after `restorePurchases`. */
   simulateReinstall(): void {
-    this.saveAccount({ ...this.account, isSyncedToDevice: false });
+    this.updateAccount({ isSyncedToDevice: false });
   }
 
   private async connect(): Promise<void> {
@@ -127,7 +139,7 @@ export class FakeBilling implements Billing {
   }
 
   private completePurchase(planId: PlanId): void {
-    this.pendingPlanId = null;
+    this.updateAccount({ pendingPlanId: undefined });
     this.setEntitlement(this.createSubscription(planId));
     this.purchaseListeners.forEach(listener => listener());
   }
@@ -136,8 +148,8 @@ export class FakeBilling implements Billing {
     return { isPro: true, plan: planId, expiresAt: this.clock.getNowMs() + PERIOD_MS[planId] };
   }
 
-  private saveAccount(account: StoreAccount): void {
-    this.account = account;
-    this.storage?.setString(ACCOUNT_KEY, JSON.stringify(account));
+  private updateAccount(change: Partial<StoreAccount>): void {
+    this.account = { ...this.account, ...change };
+    this.storage?.setString(ACCOUNT_KEY, JSON.stringify(this.account));
   }
 }

@@ -2,6 +2,7 @@ import type {
   HapticEffect,
   Haptics,
   InAppBrowser,
+  SharedFile,
   Sharing,
   SystemSettings,
 } from '@/services/device';
@@ -11,6 +12,9 @@ export class FakeDevice implements Haptics, InAppBrowser, Sharing, SystemSetting
   readonly hapticEffects: HapticEffect[] = [];
   readonly openedUrls: string[] = [];
   readonly sharedTexts: string[] = [];
+  readonly sharedFiles: SharedFile[] = [];
+  /** True from `openUrl` until `closeBrowser`. */
+  isBrowserOpen = false;
   settingsOpenCount = 0;
 
   constructor(private readonly onCall?: (description: string) => void) {}
@@ -22,12 +26,22 @@ export class FakeDevice implements Haptics, InAppBrowser, Sharing, SystemSetting
 
   async openUrl(url: string): Promise<void> {
     this.openedUrls.push(url);
+    this.isBrowserOpen = true;
     this.onCall?.(`In-app browser: ${url}`);
+  }
+
+  async closeBrowser(): Promise<void> {
+    this.isBrowserOpen = false;
   }
 
   async shareText(text: string): Promise<void> {
     this.sharedTexts.push(text);
     this.onCall?.(`Share sheet: ${text}`);
+  }
+
+  async shareFile(file: SharedFile): Promise<void> {
+    this.sharedFiles.push(file);
+    this.onCall?.(`Share sheet: ${file.fileName}`);
   }
 
   async openAppSettings(): Promise<void> {

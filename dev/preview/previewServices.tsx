@@ -7,7 +7,6 @@ import type { GlassBackdropProps, Services } from '@/services/services';
 import { getAgencyUrls } from '../agency/agencyUrls';
 import { FakeBackgroundScheduler } from '../fakes/FakeBackgroundScheduler';
 import { FakeBilling } from '../fakes/FakeBilling';
-import { FakeDevice } from '../fakes/FakeDevice';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
 import { fetchHttpClient } from '../fakes/fetchHttpClient';
 import { ListGlobeView } from '../fakes/ListGlobeView';
@@ -17,6 +16,7 @@ import { fetchAssetReader } from '../globe/fetchAssetReader';
 import { PreviewGlobeView } from '../globe/PreviewGlobeView';
 import { PreviewNotifier } from '../notifications/PreviewNotifier';
 import { createBrowserStorage } from './browserStorage';
+import { PreviewDevice } from './PreviewDevice';
 import type { PreviewOptions } from './previewOptions';
 
 const GLOBE_VIEWS = {
@@ -28,7 +28,7 @@ const GLOBE_VIEWS = {
 export interface PreviewServices extends Services {
   backgroundScheduler: FakeBackgroundScheduler;
   billing: FakeBilling;
-  device: FakeDevice;
+  device: PreviewDevice;
   locationProvider: FakeLocationProvider;
   notifier: PreviewNotifier;
 }
@@ -45,7 +45,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
   const { agencyUrl = `${window.location.origin}/agency`, tier } = options;
   const isLive = agencyUrl === 'live';
   const clock = { getNowMs: () => Date.now() };
-  const device = new FakeDevice(showDeviceCall);
+  const device = new PreviewDevice(showDeviceCall);
   return {
     agencyUrls: isLive ? AGENCY_URLS : getAgencyUrls(agencyUrl),
     httpClient: fetchHttpClient,

@@ -17,6 +17,12 @@ export interface Entitlement extends StoreEntitlement {
   lastVerifiedAt: number;
 }
 
+/** A purchase whose payment awaits approval. */
+export interface PendingPurchase {
+  planId: PlanId;
+  requestedUtc: number;
+}
+
 /** `unverified`: the last response was Pro, but it is older than the grace period. */
 export type SubscriptionStatus = 'none' | 'active' | 'expired' | 'unverified';
 

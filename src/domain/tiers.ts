@@ -17,6 +17,12 @@ export type ProFeature =
   | 'depthView'
   | 'moreRules'
   | 'lowAlertMagnitude'
+  | 'feltAlerts'
+  | 'history'
+  | 'placeHistory'
+  | 'townPage'
+  | 'trends'
+  | 'export'
   | 'noAds';
 
 interface TierLimits {

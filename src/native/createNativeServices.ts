@@ -5,16 +5,17 @@ import type { Services } from '@/services/services';
 import { createBackgroundFetchScheduler } from './background/backgroundFetchScheduler';
 import { createIapBilling } from './billing/iapBilling';
 import { deviceLocale } from './deviceLocale';
+import { bundledAssetReader } from './files/bundledAssetReader';
 import { createGeolocationProvider } from './geolocationProvider';
 import { BlurTarget } from './glass/BlurTarget';
 import { GlassBackdrop } from './glass/GlassBackdrop';
-import { bundledAssetReader } from './globe/bundledAssetReader';
 import { NativeGlobeView } from './globe/NativeGlobeView';
 import { haptics } from './haptics';
 import { createInAppBrowser } from './inAppBrowser';
 import { createCacheStorage, createUserStorage } from './mmkvStorage';
 import { createNotifeeNotifier } from './notifications/notifeeNotifier';
-import { clock, logError, sharing, systemSettings } from './systemServices';
+import { sharing } from './sharing';
+import { clock, logError, systemSettings } from './systemServices';
 import { xhrHttpClient } from './xhrHttpClient';
 
 export function createNativeServices(): Services {
@@ -31,8 +32,8 @@ export function createNativeServices(): Services {
     cacheStorage: createCacheStorage(),
     locationProvider: createGeolocationProvider(),
     notifier: createNotifeeNotifier(userStorage),
-    backgroundScheduler: createBackgroundFetchScheduler(),
-    billing: createIapBilling(clock),
+    backgroundScheduler: createBackgroundFetchScheduler(logError),
+    billing: createIapBilling({ clock, logError }),
     haptics,
     inAppBrowser: createInAppBrowser(),
     sharing,

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { CheckoutPanel } from '@/components/paywall/CheckoutPanel';
+import { FEATURE_PROMOTIONS, FeatureHeader } from '@/components/paywall/FeatureHeader';
 import { PaywallHeader, type PaywallHeaderProps } from '@/components/paywall/PaywallHeader';
 import { PaywallLayout } from '@/components/paywall/PaywallLayout';
 import { SubscriptionPanel } from '@/components/paywall/SubscriptionPanel';
@@ -12,8 +13,8 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { feature } = route.params;
   const { isPro } = useProAccess();
+  const lockedFeature = isPro ? undefined : route.params.feature;
   const [wasProOnOpen] = useState(isPro);
   const planId = useAppStore('entitlement', state => state.entitlement.plan);
 
@@ -26,17 +27,19 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
         taglineIcon: 'check-circle',
       };
     }
-    return feature
-      ? { title, tagline: t(`paywall.feature.${feature}`), taglineIcon: 'lock' }
-      : { title, tagline: t('paywall.tagline') };
+    return { title, tagline: t('paywall.tagline') };
   }
 
   return (
     <PaywallLayout
       panel={isPro && planId ? <SubscriptionPanel planId={planId} /> : <CheckoutPanel />}
     >
-      <PaywallHeader {...getHeader()} />
-      <BenefitList />
+      {lockedFeature ? (
+        <FeatureHeader feature={lockedFeature} />
+      ) : (
+        <PaywallHeader {...getHeader()} />
+      )}
+      <BenefitList featuredId={lockedFeature && FEATURE_PROMOTIONS[lockedFeature].benefitId} />
     </PaywallLayout>
   );
 }

@@ -1,4 +1,4 @@
-import type { PlanId, StoreEntitlement } from '@/domain/entitlement';
+import type { PendingPurchase, PlanId, StoreEntitlement } from '@/domain/entitlement';
 import type { Plan } from '@/domain/plans';
 
 /** `pending`: the payment awaits approval, as with Ask to Buy or a cash payment. */
@@ -13,6 +13,8 @@ export interface Billing {
   restorePurchases(): Promise<StoreEntitlement>;
   /** Never prompts. */
   getCurrentEntitlement(): Promise<StoreEntitlement>;
+  /** False once the payment has been declined or has timed out. */
+  isPurchasePending(purchase: PendingPurchase): Promise<boolean>;
   /** Calls `listener` on each completed purchase, approvals and renewals included. */
   subscribeToPurchases(listener: () => void): () => void;
   /** Opens the store's page for changing or canceling the subscription. */

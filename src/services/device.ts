@@ -33,10 +33,25 @@ export interface Haptics {
 
 export interface InAppBrowser {
   openUrl(url: string): Promise<void>;
+  /**
+   * Closes the page, if one is open, and never rejects. Await it before navigating without a tap
+   * in the app: a modal route that replaces the browser on iOS leaves it unable to open again.
+   */
+  closeBrowser(): Promise<void>;
 }
 
+export interface SharedFile {
+  /** With its extension, and without a directory. */
+  fileName: string;
+  mimeType: string;
+  /** Encoded as UTF-8. */
+  text: string;
+}
+
+/** The system's share sheet. Each promise also resolves when the user cancels. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }
 
 export interface SystemSettings {

@@ -13,6 +13,8 @@ export function createQueryClient(logError: LogError): QueryClient {
       queries: {
         // The agency clients retry each request themselves.
         retry: false,
+        // A request's own failure tells that the device is offline.
+        networkMode: 'always',
         staleTime: Infinity,
         // Results hold thousands of events, which a deep comparison would visit in one task.
         structuralSharing: false,

@@ -2,19 +2,23 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   applyStoreEntitlement,
-  type Entitlement,
   getSubscriptionStatus,
   getTier,
   INITIAL_ENTITLEMENT,
+  type Entitlement,
+  type PendingPurchase,
   type PlanId,
   type StoreEntitlement,
   type SubscriptionStatus,
 } from '@/domain/entitlement';
 import type { Tier } from '@/domain/tiers';
+import { getElapsedMs, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { PurchaseOutcome } from '@/services/billing';
-import { ENTITLEMENT_RECORD } from '@/storage/records/entitlementRecord';
+import { ENTITLEMENT_RECORD, PENDING_PURCHASE_RECORD } from '@/storage/records/entitlementRecord';
 
 import type { StoreDependencies } from './storeDependencies';
+
+const VERIFICATION_INTERVAL_MS = HOUR_MS;
 
 export type PurchaseResult = PurchaseOutcome | 'unreachable';
 export type RestoreResult = 'restored' | 'nothingToRestore' | 'unreachable';
@@ -27,9 +31,10 @@ interface EntitlementSnapshot {
 
 /** No action rejects. */
 interface EntitlementState extends EntitlementSnapshot {
-  /** The plan of a purchase, made since launch, that awaits approval. */
-  pendingPlanId: PlanId | null;
+  pendingPurchase: PendingPurchase | null;
   verifyEntitlement: () => Promise<void>;
+  /** Verifies now, hourly, and when the grace period ends. Returns the function that stops it. */
+  startVerifying: () => () => void;
   purchasePlan: (planId: PlanId) => Promise<PurchaseResult>;
   restorePurchases: () => Promise<RestoreResult>;
 }
@@ -37,12 +42,21 @@ interface EntitlementState extends EntitlementSnapshot {
 export type EntitlementStore = StoreApi<EntitlementState>;
 
 export function createEntitlementStore({
-  services: { billing, clock },
+  services: { billing, clock, logError },
   records,
 }: StoreDependencies): EntitlementStore {
   // Revisions keep a slow verification from overwriting a purchase that completed meanwhile.
   let revision = 0;
   let appliedRevision = 0;
+  let lastAttemptUtc = 0;
+
+  /** Resolves with null when the store is unreachable. */
+  function catchStoreError<Result>(request: Promise<Result>): Promise<Result | null> {
+    return request.catch(error => {
+      logError('App store request failed', error);
+      return null;
+    });
+  }
 
   function createSnapshot(entitlement: Entitlement): EntitlementSnapshot {
     const nowMs = clock.getNowMs();
@@ -54,6 +68,21 @@ export function createEntitlementStore({
   }
 
   const store = createStore<EntitlementState>((set, get) => {
+    function savePendingPurchase(pendingPurchase: PendingPurchase | null): void {
+      if (pendingPurchase !== get().pendingPurchase) {
+        records.writeRecord(PENDING_PURCHASE_RECORD, pendingPurchase);
+        set({ pendingPurchase });
+      }
+    }
+
+    async function verifyPendingPurchase(): Promise<void> {
+      const purchase = get().pendingPurchase;
+      const isPending = purchase && (await catchStoreError(billing.isPurchasePending(purchase)));
+      if (isPending === false && purchase === get().pendingPurchase) {
+        savePendingPurchase(null);
+      }
+    }
+
     function applyResponse(response: StoreEntitlement, responseRevision = ++revision): void {
       if (responseRevision < appliedRevision) {
         return;
@@ -61,45 +90,64 @@ export function createEntitlementStore({
       appliedRevision = responseRevision;
       const entitlement = applyStoreEntitlement(get().entitlement, response, clock.getNowMs());
       records.writeRecord(ENTITLEMENT_RECORD, entitlement);
-      const pendingPlanId = response.isPro ? null : get().pendingPlanId;
-      set({ ...createSnapshot(entitlement), pendingPlanId });
+      set(createSnapshot(entitlement));
+      if (response.isPro) {
+        savePendingPurchase(null);
+      }
     }
 
     return {
       ...createSnapshot(records.readRecord(ENTITLEMENT_RECORD) ?? INITIAL_ENTITLEMENT),
-      pendingPlanId: null,
+      pendingPurchase: records.readRecord(PENDING_PURCHASE_RECORD) ?? null,
 
       verifyEntitlement: async () => {
         const requestRevision = ++revision;
-        const response = await billing.getCurrentEntitlement().catch(() => null);
+        lastAttemptUtc = clock.getNowMs();
+        const response = await catchStoreError(billing.getCurrentEntitlement());
         if (response) {
           applyResponse(response, requestRevision);
+          await verifyPendingPurchase();
         } else {
           // The grace period can have ended since the last snapshot.
           set(createSnapshot(get().entitlement));
         }
       },
 
+      startVerifying: () => {
+        get().verifyEntitlement();
+        const intervalId = setInterval(() => {
+          const { entitlement, status, verifyEntitlement } = get();
+          const nowMs = clock.getNowMs();
+          const hasGraceEnded = getSubscriptionStatus(entitlement, nowMs) !== status;
+          if (hasGraceEnded || getElapsedMs(lastAttemptUtc, nowMs) >= VERIFICATION_INTERVAL_MS) {
+            verifyEntitlement();
+          }
+        }, MINUTE_MS);
+        return () => clearInterval(intervalId);
+      },
+
       purchasePlan: async planId => {
-        const { pendingPlanId } = get();
+        const { pendingPurchase } = get();
         // Approval would leave two subscriptions. The pending plan itself can be requested again,
-        // because the app store does not report a declined approval.
-        if (pendingPlanId !== null && pendingPlanId !== planId) {
+        // because the App Store does not report a declined approval.
+        if (pendingPurchase && pendingPurchase.planId !== planId) {
           return 'pending';
         }
-        const result = await billing.purchasePlan(planId).catch(() => 'unreachable' as const);
+        const result = await catchStoreError(billing.purchasePlan(planId));
         if (result === 'pending') {
-          set({ pendingPlanId: planId });
+          savePendingPurchase({ planId, requestedUtc: clock.getNowMs() });
+        } else if (result === 'refused') {
+          savePendingPurchase(null);
         } else if (result === 'purchased') {
           // Pro unlocks at once, even if the verification that supplies `expiresAt` fails.
           applyResponse({ isPro: true, plan: planId, expiresAt: null });
           get().verifyEntitlement();
         }
-        return result;
+        return result ?? 'unreachable';
       },
 
       restorePurchases: async () => {
-        const response = await billing.restorePurchases().catch(() => null);
+        const response = await catchStoreError(billing.restorePurchases());
         if (!response) {
           return 'unreachable';
         }

@@ -20,6 +20,12 @@ async function renderPaywall(options?) {
   return services;
 }
 
+async function requestPendingMonthlyPlan(billing) {
+  billing.purchaseOutcome = 'pending';
+  await pressControl('radio', /^Monthly/);
+  await pressButton(/^Subscribe/);
+}
+
 it('acceptance check 12: Restore unlocks Pro and removes the ad after a reinstall', async () => {
   const { billing } = await renderPaywall();
   await pressButton(SUBSCRIBE_LABEL);
@@ -41,7 +47,15 @@ describe('Paywall', () => {
 
     await pressButton(/See Pro/);
 
-    expect(screen.getByText('An ad-free globe comes with Pro')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Just you and the planet' })).toBeOnTheScreen();
+  });
+
+  it('lists first the benefit of the feature that opened it', async () => {
+    await launchApp(createTestServices(), { AdSlot: HouseAd });
+
+    await pressButton(/See Pro/);
+
+    expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(/No ads/);
   });
 
   it('preselects the yearly plan, with its monthly price and saving', async () => {
@@ -100,9 +114,7 @@ describe('Paywall', () => {
 
   it('offers only the pending plan when it is opened again', async () => {
     const { billing } = await renderPaywall();
-    billing.purchaseOutcome = 'pending';
-    await pressControl('radio', /^Monthly/);
-    await pressButton(/^Subscribe/);
+    await requestPendingMonthlyPlan(billing);
 
     await pressButton('Close');
     await pressButton(/^Subscription/);
@@ -119,6 +131,17 @@ describe('Paywall', () => {
     await act(async () => billing.approvePendingPurchase());
 
     expect(screen.getByRole('heading', { name: 'Welcome to Pro' })).toBeOnTheScreen();
+  });
+
+  it('offers both plans again once a pending purchase is declined', async () => {
+    const { billing } = await renderPaywall();
+    await requestPendingMonthlyPlan(billing);
+
+    billing.declinePendingPurchase();
+    await leaveAndReturnToApp();
+
+    expect(screen.queryByText('Waiting for approval')).toBeNull();
+    expect(screen.getByRole('radio', { name: /^Yearly/ })).toBeEnabled();
   });
 
   it('says when there is nothing to restore', async () => {
@@ -145,6 +168,16 @@ describe('Paywall', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/subscription has ended/);
   });
+});
+
+it('shows a pending purchase in Settings after a restart', async () => {
+  const services = await renderPaywall();
+  await requestPendingMonthlyPlan(services.billing);
+
+  await relaunchApp(services);
+  await pressButton('Settings');
+
+  expect(screen.getByRole('button', { name: /^Subscription.*approv/ })).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,92 +1,91 @@
-import BackgroundFetch from 'react-native-background-fetch';
+import { AppState, NativeModules, Platform } from 'react-native';
 
-import { createBackgroundFetchScheduler } from '@/native/background/backgroundFetchScheduler';
+import { FakeBackgroundFetchModule } from './fakes/FakeBackgroundFetchModule';
 
-jest.mock('react-native-background-fetch', () => ({
-  configure: jest.fn(),
-  registerHeadlessTask: jest.fn(),
-  stop: jest.fn(),
-  finish: jest.fn(),
-}));
+const fetchModule = new FakeBackgroundFetchModule();
+NativeModules.RNBackgroundFetch = fetchModule;
+const { createBackgroundFetchScheduler } = require('@/native/background/backgroundFetchScheduler');
 
-const library = jest.mocked(BackgroundFetch);
+const logError = jest.fn();
+const runEndlessCheck = () => new Promise(() => {});
 
-async function startScheduler(runCheck = jest.fn()) {
-  const scheduler = createBackgroundFetchScheduler();
+async function launchScheduler(appState, runCheck = jest.fn()) {
+  AppState.currentState = appState;
+  const scheduler = createBackgroundFetchScheduler(logError);
   await scheduler.startChecks(runCheck);
-  const [config, handleEvent, handleTimeout] = library.configure.mock.calls[0];
-  const [runHeadlessTask] = library.registerHeadlessTask.mock.calls[0];
-  return { scheduler, runCheck, config, handleEvent, handleTimeout, runHeadlessTask };
+  return scheduler;
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
-});
+async function runTaskAfterReboot(runCheck) {
+  await launchScheduler('active');
+  fetchModule.rebootDevice();
+  fetchModule.startTask();
+  await launchScheduler('background', runCheck);
+  await fetchModule.deliverTaskEvent();
+}
 
-it('schedules a check every 15 minutes that survives termination and reboot', async () => {
-  const { config } = await startScheduler();
-
-  expect(config).toEqual({
-    minimumFetchInterval: 15,
-    stopOnTerminate: false,
-    startOnBoot: true,
-    enableHeadless: true,
+describe.each(['android', 'ios'])('on %s', platform => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    // Each launch registers the headless task again, and AppRegistry warns of that.
+    jest.spyOn(console, 'warn').mockImplementation();
+    Object.assign(fetchModule, new FakeBackgroundFetchModule());
   });
-});
 
-it('finishes the task only after the check has settled', async () => {
-  const { handleEvent } = await startScheduler();
+  it('runs the check in a background launch', async () => {
+    const runCheck = jest.fn();
 
-  const task = handleEvent('task');
-  expect(library.finish).not.toHaveBeenCalled();
-  await task;
+    await runTaskAfterReboot(runCheck);
 
-  expect(library.finish).toHaveBeenCalledWith('task');
-});
+    expect(runCheck).toHaveBeenCalledTimes(1);
+  });
 
-it('finishes the task when the check rejects', async () => {
-  const { handleEvent } = await startScheduler(jest.fn().mockRejectedValue(new Error('Failed')));
+  it('keeps the task of a background launch running during the check', async () => {
+    await runTaskAfterReboot(runEndlessCheck);
 
-  await expect(handleEvent('task')).rejects.toThrow('Failed');
+    expect(fetchModule.isTaskRunning).toBe(true);
+  });
 
-  expect(library.finish).toHaveBeenCalledWith('task');
-});
+  it('finishes the task after the check', async () => {
+    await runTaskAfterReboot(jest.fn());
 
-it('finishes the task when the OS reports a timeout', async () => {
-  const { handleTimeout } = await startScheduler();
+    expect(fetchModule.isTaskRunning).toBe(false);
+  });
 
-  handleTimeout?.('task');
+  it('logs a failed check and finishes its task', async () => {
+    const error = new Error('Failed');
 
-  expect(library.finish).toHaveBeenCalledWith('task');
-});
+    await runTaskAfterReboot(jest.fn().mockRejectedValue(error));
 
-it('runs the check in the headless task', async () => {
-  const { runHeadlessTask, runCheck } = await startScheduler();
+    expect(logError).toHaveBeenLastCalledWith(expect.any(String), error);
+    expect(fetchModule.isTaskRunning).toBe(false);
+  });
 
-  await runHeadlessTask({ taskId: 'task', timeout: false });
+  it('finishes the task when the OS reports a timeout', async () => {
+    await runTaskAfterReboot(runEndlessCheck);
 
-  expect(runCheck).toHaveBeenCalledTimes(1);
-});
+    await fetchModule.deliverTaskEvent({ timeout: true });
 
-it('finishes a headless timeout without running the check', async () => {
-  const { runHeadlessTask, runCheck } = await startScheduler();
+    expect(fetchModule.isTaskRunning).toBe(false);
+  });
 
-  await runHeadlessTask({ taskId: 'task', timeout: true });
+  it('asks for a check every 15 minutes', async () => {
+    await launchScheduler('active');
 
-  expect(runCheck).not.toHaveBeenCalled();
-  expect(library.finish).toHaveBeenCalledWith('task');
-});
+    expect(fetchModule.scheduledConfig.minimumFetchInterval).toBe(15);
+  });
 
-it('rejects when iOS forbids background refresh', async () => {
-  library.configure.mockRejectedValueOnce(new Error('1'));
+  it('rejects when the OS forbids background work', async () => {
+    fetchModule.isAllowedByOs = false;
 
-  await expect(createBackgroundFetchScheduler().startChecks(jest.fn())).rejects.toThrow();
-});
+    await expect(launchScheduler('active')).rejects.toThrow();
+  });
 
-it('cancels the schedule when stopped', async () => {
-  const { scheduler } = await startScheduler();
+  it('cancels the schedule when stopped', async () => {
+    const scheduler = await launchScheduler('active');
 
-  await scheduler.stopChecks();
+    await scheduler.stopChecks();
 
-  expect(library.stop).toHaveBeenCalledWith();
+    expect(fetchModule.scheduledConfig).toBeNull();
+  });
 });

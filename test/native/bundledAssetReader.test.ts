@@ -1,26 +1,27 @@
-import { readFile, readFileAssets } from '@dr.pogodin/react-native-fs';
-import { Platform } from 'react-native';
+import { NativeModules } from 'react-native';
 
-import { bundledAssetReader } from '@/native/globe/bundledAssetReader';
+import { FakeAppFilesModule } from './fakes/FakeAppFilesModule';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  MainBundlePath: '/Quakeglass.app',
-  readFile: jest.fn(),
-  readFileAssets: jest.fn(),
-}));
+const appFiles = new FakeAppFilesModule();
+appFiles.assets.set('map/first.bin', [1, 2]).set('map/second.bin', [255]);
+NativeModules.AppFiles = appFiles;
+const { readBytes } = require('@/native/files/bundledAssetReader').bundledAssetReader;
 
-/** Spans several decoding chunks, and needs base64 padding. */
-const BYTES = Buffer.from(Array.from({ length: 40_000 }, (_, index) => index % 251));
+// Android stops JS timers in the background.
+jest.useFakeTimers();
 
-it.each([
-  ['android', readFileAssets, 'map/terrain.bin'],
-  ['ios', readFile, '/Quakeglass.app/map/terrain.bin'],
-] as const)('reads an asset’s bytes on %s', async (platform, readBase64, expectedPath) => {
-  jest.replaceProperty(Platform, 'OS', platform);
-  jest.mocked(readBase64).mockResolvedValue(BYTES.toString('base64'));
+it('gives concurrent reads their own bytes, with no timer running', async () => {
+  const buffers = await Promise.all([readBytes('first.bin'), readBytes('second.bin')]);
 
-  const bytes = await bundledAssetReader.readBytes('terrain.bin');
+  expect(buffers.map(buffer => [...new Uint8Array(buffer)])).toEqual([[1, 2], [255]]);
+});
 
-  expect(readBase64).toHaveBeenCalledWith(expectedPath, 'base64');
-  expect(BYTES.equals(Buffer.from(bytes))).toBe(true);
+it('leaves no buffer in the native module', async () => {
+  await readBytes('first.bin');
+
+  expect(appFiles.buffers.size).toBe(0);
+});
+
+it('rejects with the path of a missing asset', async () => {
+  await expect(readBytes('missing.bin')).rejects.toThrow('map/missing.bin');
 });

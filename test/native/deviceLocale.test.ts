@@ -1,27 +1,37 @@
-import { getCountry, getTimeZone, usesMetricSystem } from 'react-native-localize';
+import { NativeModules } from 'react-native';
 
-import { deviceLocale } from '@/native/deviceLocale';
+const settings = { country: 'MX', isMetric: true, timeZone: 'America/Mexico_City' };
 
-jest.mock('react-native-localize', () => ({
-  getCountry: jest.fn(),
-  getTimeZone: jest.fn(),
-  usesMetricSystem: jest.fn(),
-}));
+NativeModules.RNLocalize = {
+  getLocales: () => [
+    { languageTag: 'es-MX', languageCode: 'es' },
+    { languageTag: 'en-US', languageCode: 'en' },
+  ],
+  getCountry: () => settings.country,
+  getTimeZone: () => settings.timeZone,
+  usesMetricSystem: () => settings.isMetric,
+  uses24HourClock: () => true,
+};
+const { deviceLocale } = require('@/native/deviceLocale');
+
+it('takes the first of the preferred languages', () => {
+  expect(deviceLocale.getLocaleSettings().languageTag).toBe('es-MX');
+});
 
 it.each([
   { country: 'JP', isMetric: true, expectedUnit: 'km' },
   { country: 'US', isMetric: false, expectedUnit: 'mi' },
   { country: 'GB', isMetric: true, expectedUnit: 'mi' },
 ])('uses $expectedUnit in $country', ({ country, isMetric, expectedUnit }) => {
-  getCountry.mockReturnValue(country);
-  usesMetricSystem.mockReturnValue(isMetric);
+  Object.assign(settings, { country, isMetric });
 
   expect(deviceLocale.getDistanceUnit()).toBe(expectedUnit);
 });
 
 it('follows a time zone change', () => {
-  getTimeZone.mockReturnValueOnce('Europe/Rome').mockReturnValueOnce('Asia/Tokyo');
   deviceLocale.getTimeZone();
+
+  settings.timeZone = 'Asia/Tokyo';
 
   expect(deviceLocale.getTimeZone()).toBe('Asia/Tokyo');
 });

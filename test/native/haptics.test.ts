@@ -1,15 +1,25 @@
-import { trigger } from 'react-native-haptic-feedback';
+import { readdirSync, readFileSync } from 'node:fs';
+import { NativeModules } from 'react-native';
 
-import { haptics } from '@/native/haptics';
+let playedType;
+NativeModules.RNHapticFeedback = { trigger: type => (playedType = type) };
+const { haptics } = require('@/native/haptics');
 
-jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+function readNativeSource(platform) {
+  const directory = `node_modules/react-native-haptic-feedback/${platform}`;
+  return readdirSync(directory, { recursive: true })
+    .filter(filePath => /\.(java|mm)$/.test(filePath))
+    .map(filePath => readFileSync(`${directory}/${filePath}`, 'utf8'))
+    .join();
+}
 
-it.each([
-  ['tick', 'impactLight'],
-  ['impact', 'impactHeavy'],
-  ['success', 'notificationSuccess'],
-])('plays %s as %s', (effect, expectedType) => {
-  haptics.playEffect(effect);
+// The native code reports no error for a type that it does not know.
+describe.each(['android', 'ios'])('the %s module', platform => {
+  it.each(['tick', 'impact', 'success'])('implements the type that %s plays', effect => {
+    playedType = undefined;
 
-  expect(trigger).toHaveBeenLastCalledWith(expectedType);
+    haptics.playEffect(effect);
+
+    expect(readNativeSource(platform)).toContain(`"${playedType}"`);
+  });
 });

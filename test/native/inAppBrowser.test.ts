@@ -1,39 +1,95 @@
-import { Linking } from 'react-native';
-import NativeBrowser from 'react-native-inappbrowser-reborn';
-
-import { createInAppBrowser } from '@/native/inAppBrowser';
-
-jest.mock('react-native-inappbrowser-reborn', () => ({ isAvailable: jest.fn(), open: jest.fn() }));
+import { Linking, NativeModules } from 'react-native';
 
 const PAGE_URL = 'https://earthquake.usgs.gov/earthquakes/eventpage/us7000abcd';
 
+/** The iOS module, which settles `open` only through its own `close` or Done button. */
+const browserModule = {
+  hasCustomTabs: true,
+  presentedControllers: [],
+  resolveOpen: null,
+  isAvailable: async () => browserModule.hasCustomTabs,
+  async open({ url }) {
+    if (this.resolveOpen) {
+      throw new Error('Another InAppBrowser is already being presented.');
+    }
+    this.presentedControllers.push(url);
+    return new Promise(resolve => (this.resolveOpen = resolve));
+  },
+  close() {
+    setTimeout(() => {
+      this.presentedControllers.pop();
+      this.resolveOpen?.({ type: 'dismiss' });
+      this.resolveOpen = null;
+    });
+  },
+};
+NativeModules.RNInAppBrowser = browserModule;
+const { createInAppBrowser } = require('@/native/inAppBrowser');
+
+let browser;
+
+async function tapLink() {
+  browser.openUrl(PAGE_URL);
+  await jest.runAllTimersAsync();
+}
+
 beforeEach(() => {
-  jest.clearAllMocks();
-  NativeBrowser.isAvailable.mockResolvedValue(true);
+  jest.useFakeTimers();
+  Object.assign(browserModule, {
+    hasCustomTabs: true,
+    presentedControllers: [],
+    resolveOpen: null,
+  });
+  browser = createInAppBrowser();
 });
 
 it('opens one browser for a double tap', async () => {
-  const browser = createInAppBrowser();
+  await Promise.all([tapLink(), tapLink()]);
 
-  await Promise.all([browser.openUrl(PAGE_URL), browser.openUrl(PAGE_URL)]);
+  expect(browserModule.presentedControllers).toEqual([PAGE_URL]);
+});
 
-  expect(NativeBrowser.open.mock.calls).toEqual([[PAGE_URL]]);
+it('resolves closeBrowser only after the dismissal', async () => {
+  await tapLink();
+
+  const controllerCount = browser
+    .closeBrowser()
+    .then(() => browserModule.presentedControllers.length);
+  await jest.runAllTimersAsync();
+
+  await expect(controllerCount).resolves.toBe(0);
+});
+
+it('opens a link again after closeBrowser', async () => {
+  await tapLink();
+  await Promise.all([browser.closeBrowser(), jest.runAllTimersAsync()]);
+
+  await tapLink();
+
+  expect(browserModule.presentedControllers).toEqual([PAGE_URL]);
+});
+
+it("does not dismiss the app's own modal when no page is open", async () => {
+  browserModule.presentedControllers.push('Paywall');
+
+  await Promise.all([browser.closeBrowser(), jest.runAllTimersAsync()]);
+
+  expect(browserModule.presentedControllers).toEqual(['Paywall']);
 });
 
 it('opens again after a failure', async () => {
-  const browser = createInAppBrowser();
-  NativeBrowser.open.mockRejectedValueOnce(new Error('No activity'));
+  jest.spyOn(browserModule, 'open').mockRejectedValueOnce(new Error('No activity'));
   await expect(browser.openUrl(PAGE_URL)).rejects.toThrow('No activity');
 
-  await browser.openUrl(PAGE_URL);
+  await tapLink();
 
-  expect(NativeBrowser.open).toHaveBeenCalledTimes(2);
+  expect(browserModule.presentedControllers).toEqual([PAGE_URL]);
 });
 
 it('uses the default browser on a device without Custom Tabs', async () => {
-  NativeBrowser.isAvailable.mockResolvedValue(false);
+  browserModule.hasCustomTabs = false;
 
-  await createInAppBrowser().openUrl(PAGE_URL);
+  await browser.openUrl(PAGE_URL);
 
   expect(Linking.openURL).toHaveBeenCalledWith(PAGE_URL);
 });

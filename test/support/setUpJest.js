@@ -12,3 +12,8 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: timer => clearInterval(timer),
 });
+
+// By default a query's result renders after a zero timer, which `act` does not wait for.
+require('@tanstack/react-query').notifyManager.setScheduler(notify =>
+  Promise.resolve().then(notify),
+);

@@ -8,29 +8,44 @@ import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/theme/tokens';
 
 const BENEFITS = [
-  { key: 'playback', icon: 'play-circle' },
-  { key: 'depth', icon: 'box' },
-  { key: 'filters', icon: 'sliders' },
-  { key: 'alerts', icon: 'bell' },
-  { key: 'refresh', icon: 'zap' },
-  { key: 'glass', icon: 'droplet' },
+  { id: 'playback', icon: 'play-circle' },
+  { id: 'depth', icon: 'box' },
+  { id: 'history', icon: 'clock' },
+  { id: 'trends', icon: 'bar-chart-2' },
+  { id: 'filters', icon: 'sliders' },
+  { id: 'alerts', icon: 'bell' },
+  { id: 'noAds', icon: 'zap' },
 ] as const;
 
-export function BenefitList(): ReactElement {
+export type BenefitId = (typeof BENEFITS)[number]['id'];
+
+interface BenefitListProps {
+  /** Comes first, and dims the others. */
+  featuredId?: BenefitId;
+}
+
+export function BenefitList({ featuredId }: BenefitListProps): ReactElement {
   const { t } = useTranslation();
   // In landscape the column runs under the notch, so that the artwork reaches the edge.
   const paddingHorizontal = Math.max(spacing.lg, useSafeAreaInsets().left);
+  const benefits = [
+    ...BENEFITS.filter(({ id }) => id === featuredId),
+    ...BENEFITS.filter(({ id }) => id !== featuredId),
+  ];
 
   return (
     <View role="list" style={[styles.list, { paddingHorizontal }]}>
-      {BENEFITS.map(({ key, icon }) => (
-        <View key={key} role="listitem" style={styles.benefit}>
-          <Icon name={icon} />
-          <AppText variant="row" style={styles.text}>
-            {t(`paywall.benefit.${key}`)}
-          </AppText>
-        </View>
-      ))}
+      {benefits.map(({ id, icon }) => {
+        const color = featuredId && id !== featuredId ? 'secondaryText' : 'text';
+        return (
+          <View key={id} accessible role="listitem" style={styles.benefit}>
+            <Icon name={icon} size={18} color={color} />
+            <AppText variant="row" color={color} style={styles.text}>
+              {t(`paywall.benefit.${id}`)}
+            </AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -39,7 +54,7 @@ const styles = StyleSheet.create({
   list: {
     maxWidth: '100%',
     alignSelf: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
   },

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,20 +7,21 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { PLAN_IDS, type PlanId } from '@/domain/entitlement';
 import { getSavingPercent } from '@/domain/plans';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
 import { PaywallNotice } from './PaywallNotice';
 import { PlanCard, PlanCardSkeleton } from './PlanCard';
 import { useCheckout } from './useCheckout';
-import { usePlans } from './usePlans';
 
 export function CheckoutPanel(): ReactElement {
   const { t } = useTranslation();
-  const { plans, hasFailed, loadPlans } = usePlans();
+  const { billing } = useServices();
+  const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.loadPlans() });
+  const plans = plansQuery.data ?? [];
   const { activeOperation, notice, startPurchase, startRestore } = useCheckout();
-  const pendingPlanId = useAppStore('entitlement', state => state.pendingPlanId);
+  const pendingPlanId = useAppStore('entitlement', state => state.pendingPurchase?.planId);
   const [pressedPlanId, setPressedPlanId] = useState<PlanId>('yearly');
   const selectedPlanId = pendingPlanId ?? pressedPlanId;
   const selectedPlan = plans.find(plan => plan.id === selectedPlanId) ?? plans.at(0);
@@ -35,12 +37,12 @@ export function CheckoutPanel(): ReactElement {
     </PaywallLinks>
   );
 
-  if (hasFailed) {
+  if (plansQuery.isError) {
     return (
       <>
         {notice && notice !== 'unreachable' && <PaywallNotice kind={notice} />}
         <PaywallNotice kind="unreachable" />
-        <Button variant="filled" label={t('common.retry')} onPress={loadPlans} />
+        <Button variant="filled" label={t('common.retry')} onPress={() => plansQuery.refetch()} />
         {links}
       </>
     );
@@ -61,7 +63,7 @@ export function CheckoutPanel(): ReactElement {
             plan={plan}
             savingPercent={getSavingPercent(plan, plans)}
             isSelected={plan === selectedPlan}
-            isDisabled={(isBusy || pendingPlanId !== null) && plan !== selectedPlan}
+            isDisabled={(isBusy || pendingPlanId !== undefined) && plan !== selectedPlan}
             onPress={() => setPressedPlanId(plan.id)}
           />
         ))}

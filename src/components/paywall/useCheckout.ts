@@ -21,8 +21,8 @@ export function useCheckout(): Checkout {
   const playHaptic = useHaptics();
   const purchasePlan = useAppStore('entitlement', state => state.purchasePlan);
   const restorePurchases = useAppStore('entitlement', state => state.restorePurchases);
-  const statusNotice = useAppStore('entitlement', ({ pendingPlanId, status }) => {
-    if (pendingPlanId !== null) {
+  const statusNotice = useAppStore('entitlement', ({ pendingPurchase, status }) => {
+    if (pendingPurchase) {
       return 'pending';
     }
     return status === 'expired' || status === 'unverified' ? status : null;
@@ -40,7 +40,8 @@ export function useCheckout(): Checkout {
     setActiveOperation(null);
     if (result === 'purchased' || result === 'restored') {
       playHaptic('success');
-    } else {
+    } else if (result !== 'pending') {
+      // `statusNotice` shows a pending purchase, for as long as it is pending.
       setResultNotice(result);
     }
   }

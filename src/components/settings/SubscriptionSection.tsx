@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,7 @@ function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();
   const { openPaywall } = useProAccess();
   const status = useAppStore('entitlement', state =>
-    state.pendingPlanId ? 'pending' : state.status,
+    state.pendingPurchase ? 'pending' : state.status,
   );
   const statusText = t(`settings.subscription.${status}`);
 

@@ -5,30 +5,91 @@ export const paywall = {
   welcomeTitle: 'Welcome to Pro',
   welcomeTagline: 'Everything is unlocked. Thank you.',
   feature: {
-    longPeriod: 'The past 7 and 30 days come with Pro',
-    customRange: 'Custom dates come with Pro',
-    lowMagnitude: 'Minimums of M2.6 to 4.4 come with Pro',
-    regionFilter: 'Filtering by region comes with Pro',
-    search: 'Search comes with Pro',
-    playback: 'Playback comes with Pro',
-    sequenceReplay: 'Aftershock replay comes with Pro',
-    tilt: 'Tilting the globe comes with Pro',
-    depthView: 'The depth view comes with Pro',
-    moreRules: 'More alerts come with Pro',
-    lowAlertMagnitude: 'Alerts below M5.0 come with Pro',
-    noAds: 'An ad-free globe comes with Pro',
+    longPeriod: {
+      title: 'See the whole month',
+      message: 'Show the past 7 or 30 days on the globe and in the list.',
+    },
+    customRange: {
+      title: 'Choose any dates',
+      message: 'Look up the earthquakes of a past day, week or month.',
+    },
+    lowMagnitude: {
+      title: 'Set your own minimum',
+      message: 'Start the filter at any magnitude from M2.5, in steps of 0.1.',
+    },
+    regionFilter: {
+      title: 'Follow one region',
+      message: 'Narrow the globe and the list to a country or an earthquake zone.',
+    },
+    search: {
+      title: 'Search the planet',
+      message: 'Find a town, a region or an earthquake by name.',
+    },
+    playback: {
+      title: 'Watch time unfold',
+      message: 'Replay a day, a month or a century of earthquakes on the globe.',
+    },
+    sequenceReplay: {
+      title: 'Replay the aftershocks',
+      message: 'Watch a sequence spread, one earthquake after another.',
+    },
+    tilt: {
+      title: 'Tilt the globe',
+      message: 'Lower the view and look along the mountains and trenches.',
+    },
+    depthView: {
+      title: 'Look beneath the surface',
+      message: 'See earthquakes at their true depth, tracing a sinking plate.',
+    },
+    history: {
+      title: 'See how it ranks in history',
+      message: 'Compare this earthquake with the largest recorded nearby since 1900.',
+    },
+    placeHistory: {
+      title: 'Know a place’s past',
+      message: 'See its whole month, and the largest earthquakes nearby since 1900.',
+    },
+    townPage: {
+      title: 'Check on any town',
+      message: 'See recent and past earthquakes near any town you search for.',
+    },
+    trends: {
+      title: 'Is this month unusual?',
+      message: 'Compare recent earthquake counts with their usual range.',
+    },
+    export: {
+      title: 'Take the data with you',
+      message: 'Export the list or Trends as a CSV file for any spreadsheet.',
+    },
+    moreRules: {
+      title: 'Watch more places',
+      message: 'Keep up to 10 alerts: for home, for family and for the big ones.',
+    },
+    lowAlertMagnitude: {
+      title: 'Hear about smaller ones',
+      message: 'Set alerts for any magnitude from M2.5.',
+    },
+    feltAlerts: {
+      title: 'Anything you could feel',
+      message: 'Get an alert when even light shaking is likely where you are.',
+    },
+    noAds: {
+      title: 'Just you and the planet',
+      message: 'Remove the ads, and get new earthquakes every minute.',
+    },
   },
   benefit: {
     playback: 'Replay a day, a month or a century',
     depth: 'Tilt the globe and look beneath it',
-    filters: 'Every filter, plus region search',
-    alerts: 'Up to 10 alerts, from M2.5',
-    refresh: 'Updates every minute, with no ads',
-    glass: 'The full glass design',
+    history: 'Any town, with history since 1900',
+    trends: 'Trends, and export to a spreadsheet',
+    filters: 'Every filter, plus search',
+    alerts: '10 alerts, for anything you could feel',
+    noAds: 'No ads, faster updates, glass design',
   },
   plansLabel: 'Plans',
   loadingPlans: 'Loading prices',
-  saving: 'Save {{percent}}%',
+  saving: 'Save {{percent, number}}%',
   pricePerMonth: '{{price, currency}} a month',
   billedMonthly: 'Billed monthly',
   plan: {

@@ -1,9 +1,11 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
 
 import {
   BACKGROUND_CHECK_INTERVAL_MINUTES,
   type BackgroundScheduler,
 } from '@/services/backgroundScheduler';
+import type { LogError } from '@/services/device';
 
 // No network constraint: an alert that quiet hours deferred is due even when the device is offline.
 const FETCH_CONFIG: BackgroundFetchConfig = {
@@ -14,7 +16,7 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
 };
 
 /** Call while index.js is evaluated: Android starts the headless task directly afterwards. */
-export function createBackgroundFetchScheduler(): BackgroundScheduler {
+export function createBackgroundFetchScheduler(logError: LogError): BackgroundScheduler {
   let scheduledCheck: (() => Promise<void>) | null = null;
 
   function finishTask(taskId: string): void {
@@ -24,6 +26,8 @@ export function createBackgroundFetchScheduler(): BackgroundScheduler {
   async function runTask(taskId: string): Promise<void> {
     try {
       await scheduledCheck?.();
+    } catch (error) {
+      logError('The background check failed', error);
     } finally {
       // The OS throttles an app that leaves a task unfinished.
       finishTask(taskId);
@@ -37,8 +41,16 @@ export function createBackgroundFetchScheduler(): BackgroundScheduler {
   return {
     async startChecks(runCheck) {
       scheduledCheck = runCheck;
-      // `configure` also starts the schedule. On iOS it rejects if Background App Refresh is off.
-      await BackgroundFetch.configure(FETCH_CONFIG, runTask, finishTask);
+      // On Android `configure` replaces the persisted job, which ends the running task and its wake
+      // lock. iOS needs the call in a background launch too, because it attaches the listener.
+      if (Platform.OS === 'ios' || AppState.currentState !== 'background') {
+        await BackgroundFetch.configure(FETCH_CONFIG, runTask, finishTask);
+      }
+      // Android's `configure` resolves even when the app's battery use is restricted.
+      const status = await BackgroundFetch.status();
+      if (status !== BackgroundFetch.STATUS_AVAILABLE) {
+        throw new Error(`Background fetch is unavailable: status is ${status}`);
+      }
     },
     async stopChecks() {
       scheduledCheck = null;

@@ -1,26 +1,30 @@
+import { Platform } from 'react-native';
 import {
-  type ActiveSubscription,
   deepLinkToSubscriptions,
   finishTransaction,
   getActiveSubscriptions,
   getAvailablePurchases,
   initConnection,
   isUserCancelledError,
-  type Purchase,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   restorePurchases,
+  type ActiveSubscription,
+  type Purchase,
 } from 'react-native-iap';
 
 import { NO_SUBSCRIPTION, PLAN_IDS, type StoreEntitlement } from '@/domain/entitlement';
-import { SECOND_MS } from '@/domain/time';
+import { DAY_MS, getElapsedMs, SECOND_MS } from '@/domain/time';
 import type { Billing } from '@/services/billing';
-import type { Clock } from '@/services/device';
+import type { Services } from '@/services/services';
 
 import { purchaseOffer } from './purchaseOffer';
 import { fetchStoreOffers, PRODUCT_IDS } from './storeProducts';
 
 const ANDROID_PACKAGE_NAME = 'com.quakeglass.app';
 const QUERY_TIMEOUT_MS = 10 * SECOND_MS;
+/** The App Store deletes an unanswered Ask to Buy request, and never reports a declined one. */
+const ASK_TO_BUY_TIMEOUT_MS = DAY_MS;
 
 async function connectToStore(): Promise<void> {
   // `initConnection` is idempotent, so each operation calls it and a failed connection is retried.
@@ -43,27 +47,8 @@ function queryStore<Result>(query: () => Promise<Result>): Promise<Result> {
   });
 }
 
-async function finishPurchase(purchase: Purchase): Promise<void> {
-  try {
-    await finishTransaction({ purchase, isConsumable: false });
-  } catch {
-    // The App Store delivers it again, and `acknowledgePurchases` retries on Google Play.
-  }
-}
-
-/** Google Play refunds a purchase that is not acknowledged within three days. */
-async function acknowledgePurchases(): Promise<void> {
-  const unacknowledged = (await getAvailablePurchases()).filter(
-    purchase =>
-      purchase.purchaseState === 'purchased' &&
-      'isAcknowledgedAndroid' in purchase &&
-      purchase.isAcknowledgedAndroid === false,
-  );
-  await Promise.all(unacknowledged.map(finishPurchase));
-}
-
 /** Only Google Play lists a purchase that is still waiting for payment. */
-async function hasPendingPurchase(): Promise<boolean> {
+async function isPendingPurchaseListed(): Promise<boolean> {
   return (await getAvailablePurchases()).some(({ purchaseState }) => purchaseState === 'pending');
 }
 
@@ -81,8 +66,37 @@ function isEntitled({ isActive, renewalInfoIOS }: ActiveSubscription, nowMs: num
   return isActive || (renewalInfoIOS?.gracePeriodExpirationDate ?? 0) > nowMs;
 }
 
-export function createIapBilling(clock: Clock): Billing {
+export function createIapBilling({
+  clock,
+  logError,
+}: Pick<Services, 'clock' | 'logError'>): Billing {
   subscribeToPurchases(finishPurchase);
+  // While there is no listener, iOS buffers errors and would replay them to the next purchase.
+  purchaseErrorListener(error => {
+    if (!isUserCancelledError(error)) {
+      logError('The app store reported an error', error);
+    }
+  });
+
+  async function finishPurchase(purchase: Purchase): Promise<void> {
+    try {
+      await finishTransaction({ purchase, isConsumable: false });
+    } catch (error) {
+      // The App Store delivers it again, and `acknowledgePurchases` retries on Google Play.
+      logError(`Cannot finish the purchase of ${purchase.productId}`, error);
+    }
+  }
+
+  /** Google Play refunds a purchase that is not acknowledged within three days. */
+  async function acknowledgePurchases(): Promise<void> {
+    const unacknowledged = (await getAvailablePurchases()).filter(
+      purchase =>
+        purchase.purchaseState === 'purchased' &&
+        'isAcknowledgedAndroid' in purchase &&
+        purchase.isAcknowledgedAndroid === false,
+    );
+    await Promise.all(unacknowledged.map(finishPurchase));
+  }
 
   async function fetchEntitlement(): Promise<StoreEntitlement> {
     await acknowledgePurchases();
@@ -100,7 +114,7 @@ export function createIapBilling(clock: Clock): Billing {
 
     async purchasePlan(planId) {
       // Google Play treats the plans as unrelated products, and would charge for both.
-      if (await queryStore(hasPendingPurchase)) {
+      if (await queryStore(isPendingPurchaseListed)) {
         return 'pending';
       }
       const offer = (await queryStore(fetchStoreOffers)).find(({ plan }) => plan.id === planId);
@@ -121,6 +135,11 @@ export function createIapBilling(clock: Clock): Billing {
     },
 
     getCurrentEntitlement: () => queryStore(fetchEntitlement),
+
+    isPurchasePending: async ({ requestedUtc }) =>
+      Platform.OS === 'android'
+        ? queryStore(isPendingPurchaseListed)
+        : getElapsedMs(requestedUtc, clock.getNowMs()) < ASK_TO_BUY_TIMEOUT_MS,
 
     subscribeToPurchases,
 

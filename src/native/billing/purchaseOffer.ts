@@ -1,9 +1,10 @@
+import { Platform } from 'react-native';
 import {
   ErrorCode,
-  type EventSubscription,
   purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
+  type EventSubscription,
 } from 'react-native-iap';
 
 import type { PurchaseOutcome } from '@/services/billing';
@@ -44,12 +45,19 @@ export function purchaseOffer({ plan, offerToken }: StoreOffer): Promise<Purchas
 
     // The outcome arrives through the listeners, not as the result of `requestPurchase`.
     subscriptions.push(
-      purchaseErrorListener(handleError),
-      purchaseUpdatedListener(({ productId, purchaseState }) => {
-        if (productId === sku) {
-          resolve(purchaseState === 'purchased' ? 'purchased' : 'pending');
+      purchaseErrorListener(({ code, productId }) => {
+        // On iOS a product query that fails meanwhile also emits an error, with no product.
+        const isQueryError = Platform.OS === 'ios' && code === ErrorCode.QueryProduct;
+        if (productId ? productId === sku : !isQueryError) {
+          handleError({ code });
         }
       }),
+      // The App Store can respond with a transaction that it has already delivered, or with that
+      // of the group's other plan. The app has no other products.
+      purchaseUpdatedListener(
+        ({ purchaseState }) => resolve(purchaseState === 'purchased' ? 'purchased' : 'pending'),
+        { dedupeTransactionIOS: false },
+      ),
     );
     requestPurchase({
       type: 'subs',

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { createGlobeView } from '@/globe/createGlobeView';
 import type { SurfaceProps } from '@/globe/globePlatform';
 
+import { bundledAssetReader } from '../files/bundledAssetReader';
 import { logError } from '../systemServices';
-import { bundledAssetReader } from './bundledAssetReader';
 
 // Importing react-native-webgpu starts its GPU runtime, which a background launch does not need.
 const WebGpuSurface = lazy(async () => ({

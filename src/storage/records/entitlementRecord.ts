@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { PLAN_IDS, type Entitlement } from '@/domain/entitlement';
+import { PLAN_IDS, type Entitlement, type PendingPurchase } from '@/domain/entitlement';
 
 import type { RecordDefinition } from '../RecordStorage';
 
@@ -12,5 +12,11 @@ export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
     expiresAt: v.nullable(v.number()),
     lastVerifiedAt: v.number(),
   }),
+  migrations: [],
+};
+
+export const PENDING_PURCHASE_RECORD: RecordDefinition<PendingPurchase | null> = {
+  key: 'pendingPurchase',
+  schema: v.nullable(v.object({ planId: v.picklist(PLAN_IDS), requestedUtc: v.number() })),
   migrations: [],
 };

@@ -11,10 +11,6 @@
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
     <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
 
-    <!-- Merged in by react-native-fs, which only reads bundled assets here. WRITE implies READ. -->
-    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
-    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
-
     <!-- The location permission would otherwise make Google Play require the hardware. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
