@@ -26,6 +26,8 @@ export interface GlobeController {
   /** Animates along the shorter arc; omitted fields keep their value. A gesture interrupts it. */
   flyTo(pose: Partial<CameraPose>): void;
   fitBox(box: BoundingBox): void;
+  /** Flies to `pose`, and fits a rectangle that faces the camera until the user zooms. */
+  fitExtent(widthKm: number, heightKm: number, pose: Partial<CameraPose>): void;
   /** Fits the whole Earth, north up and untilted, centred on `target` when given. */
   fitEarth(target?: Coordinates): void;
   /** `factor` above 1 zooms in. */

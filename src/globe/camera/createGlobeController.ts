@@ -36,6 +36,8 @@ export function createGlobeController(camera: CameraState): GlobeController {
         getBoxFitDistanceKm(box, viewport),
       ),
 
+    fitExtent: (widthKm, heightKm, pose) =>
+      startFlight(pose, viewport => getExtentFitDistanceKm(widthKm, heightKm, viewport)),
     fitEarth: (target = camera.finalPose.target) =>
       startFlight({ ...TOP_DOWN_VIEW, target }, getEarthFitDistanceKm),
 
