@@ -33,6 +33,10 @@ export class FakeGlobeController implements GlobeController {
     this.flyTo({ target: getBoxCenter(box) });
   }
 
+  fitExtent(widthKm: number, heightKm: number, pose: Partial<CameraPose>): void {
+    this.flyTo({ ...pose, distanceKm: this.getDistanceToFitKm(widthKm, heightKm) });
+  }
+
   fitEarth(target: Coordinates = this.pose.target): void {
     this.flyTo({ ...WHOLE_EARTH_POSE, target });
   }

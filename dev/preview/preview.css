@@ -100,3 +100,14 @@ body,
     overflow-wrap: anywhere;
   }
 }
+
+/* A covered screen keeps its layout on a phone. With `display: none`, a list would measure 0. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Screen-reader focus draws no ring on a phone. */
+.phone [tabindex='-1'] {
+  outline: none;
+}

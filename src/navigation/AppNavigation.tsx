@@ -5,11 +5,16 @@ import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 
 import { RootStack } from './RootStack';
 
+/** The globe is beneath the navigator, and each screen paints its own background. */
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: 'transparent' },
+};
+
 export function AppNavigation(): ReactElement {
   useAppLifecycle();
-  // Each screen paints its own background. The navigator's shows only behind the globe's black.
   return (
-    <NavigationContainer theme={DarkTheme}>
+    <NavigationContainer theme={NAVIGATION_THEME}>
       <RootStack />
     </NavigationContainer>
   );

@@ -1,15 +1,15 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
+import { ToastHost } from '@/components/app/ToastHost';
 import { useAlertLifecycle } from '@/hooks/alerts/useAlertLifecycle';
 import { AddLocationScreen } from '@/screens/AddLocationScreen';
 import { AlertsHelpScreen } from '@/screens/AlertsHelpScreen';
 import { AlertsScreen } from '@/screens/AlertsScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { DataStatusScreen } from '@/screens/DataStatusScreen';
-import { EventScreen } from '@/screens/EventScreen';
 import { FiltersScreen } from '@/screens/FiltersScreen';
-import { GlobeScreen } from '@/screens/GlobeScreen';
 import { LegendScreen } from '@/screens/LegendScreen';
 import { LicensesScreen } from '@/screens/LicensesScreen';
 import { ListScreen } from '@/screens/ListScreen';
@@ -23,15 +23,30 @@ import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TermsScreen } from '@/screens/TermsScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
-import { RouteLayout } from './RouteLayout';
-import type { RootStackParamList } from './routes';
+import { GLOBE_ROUTE_NAMES, isGlobeRoute, type RootStackParamList } from './routes';
 import { getScreenOptions } from './screenOptions';
+import { StackLayout } from './StackLayout';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-function renderRouteLayout({ children }: { children: ReactElement }): ReactElement {
-  return <RouteLayout>{children}</RouteLayout>;
+type NavigatorProps = Required<ComponentProps<typeof Stack.Navigator>>;
+
+/** The focused route hosts the toast, because iOS presents modal routes above the root view. */
+function RouteToastHost(): ReactElement | null {
+  const route = useRoute();
+  return useIsFocused() && !isGlobeRoute(route) ? <ToastHost /> : null;
 }
+
+const renderRouteLayout: NavigatorProps['screenLayout'] = ({ children }) => (
+  <>
+    {children}
+    <RouteToastHost />
+  </>
+);
+
+const renderStackLayout: NavigatorProps['layout'] = ({ state, descriptors, children }) => (
+  <StackLayout entries={state.routes.map(({ key }) => descriptors[key])}>{children}</StackLayout>
+);
 
 export function RootStack(): ReactElement {
   const { colorScheme } = useTheme();
@@ -40,9 +55,15 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={props => getScreenOptions(props, colorScheme)}
+      layout={renderStackLayout}
       screenLayout={renderRouteLayout}
     >
-      <Stack.Screen name="Globe" component={GlobeScreen} />
+      {GLOBE_ROUTE_NAMES.map(name => (
+        <Stack.Screen key={name} name={name}>
+          {() => null}
+        </Stack.Screen>
+      ))}
+
       <Stack.Screen name="List" getComponent={() => ListScreen} />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
       <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
@@ -62,7 +83,6 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
       <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
 
-      <Stack.Screen name="Event" getComponent={() => EventScreen} />
       <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />
       <Stack.Screen name="Legend" getComponent={() => LegendScreen} />
       <Stack.Screen name="DataStatus" getComponent={() => DataStatusScreen} />

@@ -17,7 +17,7 @@ export type RootStackParamList = {
   AlertsHelp: undefined;
   SavedLocations: undefined;
   AddLocation: undefined;
-  Safety: undefined;
+  Safety: { topic?: 'during' | 'after' | 'coast' } | undefined;
   Settings: undefined;
   /** `feature` is the locked feature that opened it. Shows the subscription status on Pro. */
   Paywall: { feature?: ProFeature };
@@ -27,17 +27,53 @@ export type RootStackParamList = {
   Licenses: undefined;
 };
 
+interface NamedRoute {
+  name: string;
+}
+
+interface PanelTraits {
+  /** A panel opened by a tap on the globe replaces this one; otherwise it opens above it. */
+  isTransient: boolean;
+}
+
+/** Panels leave the globe interactive. `PANELS` in StackLayout.tsx has their components. */
+const PANEL_TRAITS = {
+  Event: { isTransient: true },
+} satisfies Partial<Record<keyof RootStackParamList, PanelTraits>>;
+
+export type PanelName = keyof typeof PANEL_TRAITS;
+
+export const GLOBE_ROUTE_NAMES = ['Globe', ...(Object.keys(PANEL_TRAITS) as PanelName[])] as const;
+
 const SHEET_ROUTE_NAMES: readonly string[] = [
-  'Event',
   'Filters',
   'Legend',
   'DataStatus',
   'Safety',
 ] satisfies (keyof RootStackParamList)[];
 
-/** A sheet leaves the screen beneath it visible. */
-export function isSheetRoute({ name }: { name: string }): boolean {
+export function isPanelRoute(route: NamedRoute): route is { name: PanelName } {
+  return route.name in PANEL_TRAITS;
+}
+
+export function isTransientPanel(route: NamedRoute): boolean {
+  return isPanelRoute(route) && PANEL_TRAITS[route.name].isTransient;
+}
+
+/** The Globe screen or one of its panels. */
+export function isGlobeRoute(route: NamedRoute): boolean {
+  return route.name === 'Globe' || isPanelRoute(route);
+}
+
+/** A modal sheet, which dims the route beneath it. */
+export function isSheetRoute({ name }: NamedRoute): boolean {
   return SHEET_ROUTE_NAMES.includes(name);
+}
+
+/** The last of `routes` that is not a modal sheet. */
+export function getVisibleScreen<Route extends NamedRoute>(routes: readonly Route[]): Route {
+  const screens = routes.filter(route => !isSheetRoute(route));
+  return screens[screens.length - 1];
 }
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,18 +1,15 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
 import type { ColorScheme } from '@/theme/themes';
-import { FADE_DURATION_MS } from '@/theme/tokens';
 
-import { isSheetRoute, type RootStackParamList, type ScreenProps } from './routes';
-
-/** Screens whose top is dark in both colour schemes. */
-const DARK_ROUTE_NAMES: readonly (keyof RootStackParamList)[] = ['Globe', 'Paywall'];
-
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  animationDuration: FADE_DURATION_MS,
-};
+import {
+  getVisibleScreen,
+  isGlobeRoute,
+  isPanelRoute,
+  isSheetRoute,
+  type RootStackParamList,
+  type ScreenProps,
+} from './routes';
 
 export function getScreenOptions(
   { navigation, route }: ScreenProps<keyof RootStackParamList>,
@@ -23,8 +20,8 @@ export function getScreenOptions(
   const routesUpToIndex = routes.slice(0, routeIndex + 1);
 
   // A sheet starts below the status bar, so the screen beneath it determines the style.
-  const [topScreen] = routesUpToIndex.filter(candidate => !isSheetRoute(candidate)).slice(-1);
-  const isTopDark = colorScheme === 'dark' || DARK_ROUTE_NAMES.includes(topScreen.name);
+  const screen = getVisibleScreen(routesUpToIndex);
+  const isTopDark = colorScheme === 'dark' || isGlobeRoute(screen) || screen.name === 'Paywall';
 
   return {
     headerShown: false,
@@ -33,6 +30,8 @@ export function getScreenOptions(
     // iOS would push a card beneath an open sheet. The default there is a page sheet, whose frame
     // differs from the window's, so the safe area and the keyboard offset would be wrong.
     presentation: routesUpToIndex.some(isSheetRoute) ? 'fullScreenModal' : 'card',
-    ...(isSheetRoute(route) && SHEET_OPTIONS),
+    // Sheets and panels animate their own entry.
+    ...(isSheetRoute(route) && { presentation: 'transparentModal', animation: 'none' }),
+    ...(isPanelRoute(route) && { animation: 'none' }),
   };
 }

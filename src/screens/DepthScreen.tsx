@@ -2,9 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { createDepthScene } from '@/components/depth/createDepthScene';
 import { DepthCaption } from '@/components/depth/DepthCaption';
 import { DepthPresetPicker } from '@/components/depth/DepthPresetPicker';
 import { DepthSummary } from '@/components/depth/DepthSummary';
+import { useDepthCamera } from '@/components/depth/useDepthCamera';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
 import { ModeTopBar } from '@/components/globe/ModeTopBar';
 import { GlassPanel } from '@/components/ui/GlassPanel';
@@ -13,11 +15,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { DEPTH_ANGLES, type DepthAngle } from '@/domain/depth/depthFraming';
 import { getDepthPattern } from '@/domain/depth/depthPattern';
 import { DEPTH_PRESET_TARGETS, type DepthPreset } from '@/domain/depth/depthPresets';
-import { useDepthCamera } from '@/hooks/depth/useDepthCamera';
-import { useDepthScene } from '@/hooks/depth/useDepthScene';
 import { useDepthSection } from '@/hooks/depth/useDepthSection';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSetting } from '@/hooks/useSetting';
 import { spacing } from '@/theme/tokens';
 
 export function DepthScreen(): ReactElement {
@@ -32,11 +33,13 @@ export function DepthScreen(): ReactElement {
   const sectionState = useDepthSection(preset ? DEPTH_PRESET_TARGETS[preset] : entryTarget);
   const { section, status } = sectionState;
   const pattern = useMemo(() => getDepthPattern(section), [section]);
-  useDepthScene(section, pattern);
+  const units = useSetting('units');
+  const scene = useMemo(() => createDepthScene(section, pattern, units), [section, pattern, units]);
   const frameSlice = useDepthCamera(section.slice, angle);
 
   return (
     <GlobeOverlay
+      scene={scene}
       topBar={
         <ModeTopBar
           title={

@@ -1,54 +1,69 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useContext, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
-import { EventActions } from '@/components/eventSheet/EventActions';
-import { EventDetails } from '@/components/eventSheet/EventDetails';
+import { EventBody } from '@/components/eventSheet/EventBody';
 import { EventHeading } from '@/components/eventSheet/EventHeading';
 import { EventBodySkeleton, EventHeadingSkeleton } from '@/components/eventSheet/EventSkeleton';
-import { EventTiles } from '@/components/eventSheet/EventTiles';
 import { MissingEvent } from '@/components/eventSheet/MissingEvent';
-import { OverlappingEvents } from '@/components/eventSheet/OverlappingEvents';
-import { SequenceSection } from '@/components/sequence/SequenceSection';
-import { Sheet, type SheetController } from '@/components/ui/Sheet';
+import { ModeContentContext } from '@/components/globe/globeContexts';
+import { GlobePanel } from '@/components/globe/GlobePanel';
+import type { SheetController } from '@/components/ui/SheetFrame';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getDisplayedEvent } from '@/domain/event/eventLookup';
-import { getPeakShaking } from '@/domain/event/shaking';
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import { getDistanceKm } from '@/domain/geodesy';
+import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import { useEventLookup } from '@/hooks/event/useEventLookup';
-import { useFlyToEvent } from '@/hooks/event/useFlyToEvent';
-import { useGlobeSelection } from '@/hooks/event/useGlobeSelection';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useUserPosition } from '@/hooks/useUserPosition';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactElement {
-  const { eventId, nearbyEventIds } = route.params;
-  const { match, missingReason, retryLookup } = useEventLookup(eventId);
+/** A camera that is already nearer keeps its distance. */
+const MAX_FLY_TO_DISTANCE_KM = 4500;
+
+export function EventScreen(): ReactElement {
+  const { eventId, nearbyEventIds } = useRoute<ScreenProps<'Event'>['route']>().params;
+  const { scene } = useContext(ModeContentContext);
+  const { match, missingReason, retryLookup } = useEventLookup(eventId, scene?.events);
   const filter = useActiveFilter();
-  const flyToEvent = useFlyToEvent();
+  const userPosition = useUserPosition();
+  const { formatDistance } = useFormatters();
+  const openEvent = useOpenEvent();
+  const controller = useAppStore('globe', state => state.controller);
   const sheet = useRef<SheetController>(null);
   const [isSheetAtRest, setIsSheetAtRest] = useState(false);
 
-  const displayedEvent = match && getDisplayedEvent(match.event, filter);
+  const event = useMemo(() => match && getDisplayedEvent(match.event, filter), [match, filter]);
+  const distanceLabel = userPosition && event && formatDistance(getDistanceKm(userPosition, event));
   const isLoading = !match && !missingReason;
-  useGlobeSelection(displayedEvent);
   useEffect(() => sheet.current?.collapseSheet(), [eventId]);
 
-  function handleFlyToPress(event: QuakeEvent): void {
+  function flyToEvent({ id, latitude, longitude, depthKm }: QuakeEvent): void {
     sheet.current?.collapseSheet();
-    flyToEvent(event);
-  }
-
-  function showEvent(event: QuakeEvent, otherEventIds?: string[]): void {
-    navigation.setParams({ eventId: event.id, nearbyEventIds: otherEventIds });
+    const target = { latitude, longitude };
+    // A notification can open an event that is outside the depth view's slice.
+    if (scene?.kind === 'depth' && findEventById(scene.events, id)) {
+      controller?.flyTo({ target, targetDepthKm: depthKm ?? 0 });
+    } else {
+      controller?.flyTo({
+        target,
+        targetDepthKm: 0,
+        distanceKm: Math.min(controller.getCameraPose().distanceKm, MAX_FLY_TO_DISTANCE_KM),
+      });
+    }
   }
 
   return (
-    <Sheet
+    <GlobePanel
       ref={sheet}
       size={missingReason ? 'content' : 'half'}
+      content={{ selectedEvent: event, distanceLabel }}
       header={
         <SheetHeader>
           {isLoading && <EventHeadingSkeleton />}
-          {displayedEvent && <EventHeading event={displayedEvent} />}
+          {event && <EventHeading event={event} />}
         </SheetHeader>
       }
       onRestChange={setIsSheetAtRest}
@@ -56,33 +71,16 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
     >
       {isLoading && <EventBodySkeleton />}
       {missingReason && <MissingEvent reason={missingReason} onRetry={retryLookup} />}
-      {displayedEvent && (
-        <>
-          <EventTiles report={displayedEvent} peakShaking={getPeakShaking(match.event)} />
-          <EventActions
-            report={displayedEvent}
-            onFlyToPress={() => handleFlyToPress(displayedEvent)}
-          />
-          {nearbyEventIds && (
-            <OverlappingEvents
-              {...match}
-              eventIds={nearbyEventIds}
-              onEventPress={event => showEvent(event, [eventId, ...nearbyEventIds])}
-            />
-          )}
-          <EventDetails
-            event={match.event}
-            displayedReport={displayedEvent}
-            sequenceSection={
-              <SequenceSection
-                {...match}
-                isSheetAtRest={isSheetAtRest}
-                onMainshockPress={showEvent}
-              />
-            }
-          />
-        </>
+      {match && event && (
+        <EventBody
+          match={match}
+          displayedEvent={event}
+          nearbyEventIds={nearbyEventIds}
+          isSheetAtRest={isSheetAtRest}
+          onFlyToPress={() => flyToEvent(event)}
+          onEventPress={({ id }, otherEventIds) => openEvent(id, otherEventIds)}
+        />
       )}
-    </Sheet>
+    </GlobePanel>
   );
 }

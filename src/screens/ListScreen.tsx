@@ -6,6 +6,7 @@ import { EventRow } from '@/components/events/EventRow';
 import { DayHeader } from '@/components/list/DayHeader';
 import { ListHeader } from '@/components/list/ListHeader';
 import { ListPlaceholder } from '@/components/list/ListPlaceholder';
+import { useListItems } from '@/components/list/useListItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +14,6 @@ import { isDayHeader, type ListItem } from '@/domain/list/dayHeaders';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useListItems } from '@/hooks/useListItems';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 import type { ScreenProps } from '@/navigation/routes';
@@ -36,6 +36,12 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
     setIsPullRefreshing(true);
     await refresh();
     setIsPullRefreshing(false);
+  }
+
+  // FlashList keeps the first visible key in place when `items` change. No key outlives a change of
+  // order, and the first is constant, so that a list at its top shows new events.
+  function getItemKey(item: ListItem, index: number): string {
+    return index === 0 ? sortOrder : `${sortOrder}:${isDayHeader(item) ? item : item.id}`;
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<ListItem>): ReactElement {
@@ -71,14 +77,12 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
         </>
       }
     >
-      {/* No keyExtractor: index keys keep the cells in reading order after a sort. */}
       <FlashList
         {...scrollProps}
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}
-        // Anchoring would follow the first visible row to its new index after a sort or a filter.
-        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={getItemKey}
         ListHeaderComponent={
           <ListHeader sortOrder={sortOrder} onSortOrderChange={changeSortOrder} />
         }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
@@ -7,26 +7,17 @@ import { PlaybackCaption } from '@/components/playback/PlaybackCaption';
 import { PlaybackPanel } from '@/components/playback/PlaybackPanel';
 import { PlaybackTopBar } from '@/components/playback/PlaybackTopBar';
 import { findEventAtTime } from '@/domain/playback/timeline';
-import { usePlaybackScene } from '@/hooks/playback/usePlaybackScene';
+import type { PlaybackScene } from '@/globe/globeView.types';
 import { usePlayer } from '@/hooks/playback/usePlayer';
 import { useSequenceCamera } from '@/hooks/playback/useSequenceCamera';
 import { useTimeline } from '@/hooks/playback/useTimeline';
 import { useWindowSelection } from '@/hooks/playback/useWindowSelection';
 import { useAppStore } from '@/hooks/useAppContext';
-import type { ReplaySequence } from '@/store/globeStore';
 
-/** Remounts on each `setMode`, since an Event sheet can begin a replay during Playback. */
+const RING_SECONDS = 1.2;
+
 export function PlaybackScreen(): ReactElement {
-  const mode = useAppStore('globe', state => state.mode);
-  const [session, setSession] = useState({ mode, key: 0 });
-  if (session.mode !== mode) {
-    setSession({ mode, key: session.key + 1 });
-  }
-  const sequence = mode.kind === 'playback' ? mode.sequence : undefined;
-  return <PlaybackOverlay key={session.key} sequence={sequence} />;
-}
-
-function PlaybackOverlay({ sequence }: { sequence?: ReplaySequence }): ReactElement {
+  const sequence = useAppStore('globe', state => state.mode.sequence);
   const { windows, selection, selectWindow, pendingLoad, cancelLoad } =
     useWindowSelection(sequence);
   const { timeline, isFiltered } = useTimeline(selection);
@@ -34,11 +25,21 @@ function PlaybackOverlay({ sequence }: { sequence?: ReplaySequence }): ReactElem
   const steppedEvent = useStore(player.sampledPlayhead, timeUtc =>
     findEventAtTime(timeline, timeUtc),
   );
-  usePlaybackScene(timeline, player, steppedEvent);
+  const scene = useMemo<PlaybackScene>(
+    () => ({
+      kind: 'playback',
+      events: timeline.events,
+      largeEvents: steppedEvent ? [steppedEvent] : timeline.largeEvents,
+      playheadUtc: player.playheadUtc,
+      ringDurationMs: RING_SECONDS * player.speed.timelineMsPerSecond,
+    }),
+    [timeline, steppedEvent, player.playheadUtc, player.speed.timelineMsPerSecond],
+  );
   useSequenceCamera(selection.window === 'sequence' ? sequence : undefined);
 
   return (
     <GlobeOverlay
+      scene={scene}
       topBar={<PlaybackTopBar timeline={timeline} player={player} />}
       notices={
         <>

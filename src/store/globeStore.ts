@@ -2,14 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { hasProFeatures } from '@/domain/tiers';
-import type {
-  CameraPose,
-  DepthScene,
-  GlobeController,
-  GlobeInsets,
-  GlobeStatus,
-  PlaybackScene,
-} from '@/globe/globeView.types';
+import type { CameraPose, GlobeController, GlobeStatus } from '@/globe/globeView.types';
 
 import type { EntitlementStore } from './entitlementStore';
 
@@ -18,8 +11,14 @@ export interface ReplaySequence {
   events: readonly QuakeEvent[];
 }
 
-type GlobeMode =
-  { kind: 'live' } | { kind: 'playback'; sequence?: ReplaySequence } | { kind: 'depth' };
+/** `MODES` in GlobeScreen.tsx has the component of each kind. */
+export type ModeKind = 'live' | 'playback' | 'depth';
+
+interface GlobeMode {
+  kind: ModeKind;
+  /** Playback replays it in place of a time window. */
+  sequence?: ReplaySequence;
+}
 
 interface GlobeState {
   status: GlobeStatus;
@@ -27,19 +26,12 @@ interface GlobeState {
   /** The pose at which the camera last came to rest. */
   idlePose: CameraPose | null;
   mode: GlobeMode;
-  /** What the playback or depth mode draws; null draws the live events. */
-  modeScene: PlaybackScene | DepthScene | null;
-  /** The area that the current mode's panels cover. */
-  insets: GlobeInsets;
-  /** The event whose sheet is open. */
-  selectedEvent: QuakeEvent | null;
+  /** Changes on each `setMode`, so that a replay started during Playback remounts the mode. */
+  modeKey: number;
   setStatus: (status: GlobeStatus) => void;
   setController: (controller: GlobeController | null) => void;
   setIdlePose: (idlePose: CameraPose) => void;
   setMode: (mode: GlobeMode) => void;
-  setModeScene: (modeScene: PlaybackScene | DepthScene | null) => void;
-  setInsets: (insets: GlobeInsets) => void;
-  setSelectedEvent: (selectedEvent: QuakeEvent | null) => void;
 }
 
 export type GlobeStore = StoreApi<GlobeState>;
@@ -50,16 +42,11 @@ export function createGlobeStore(entitlement: EntitlementStore): GlobeStore {
     controller: null,
     idlePose: null,
     mode: { kind: 'live' },
-    modeScene: null,
-    insets: { top: 0, right: 0, bottom: 0, left: 0 },
-    selectedEvent: null,
+    modeKey: 0,
     setStatus: status => set({ status }),
     setController: controller => set({ controller }),
     setIdlePose: idlePose => set({ idlePose }),
-    setMode: mode => set({ mode, modeScene: null }),
-    setModeScene: modeScene => set({ modeScene }),
-    setInsets: insets => set({ insets }),
-    setSelectedEvent: selectedEvent => set({ selectedEvent }),
+    setMode: mode => set(({ modeKey }) => ({ mode, modeKey: modeKey + 1 })),
   }));
 
   entitlement.subscribe(({ tier }, previousState) => {

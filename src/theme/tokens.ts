@@ -42,4 +42,6 @@ export const springs = {
 } as const;
 
 export const FADE_DURATION_MS = 160;
+/** A panel's spring and a screen's transition have both ended after this time. */
+export const TRANSITION_DURATION_MS = 400;
 export const PRESSED_SCALE = 0.97;

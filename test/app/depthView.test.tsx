@@ -5,7 +5,8 @@ import type { Report } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 
 import { createReport, NOW_UTC } from '../support/factories';
-import { pressButton, pressControl, renderApp } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/renderApp';
+import { renderWithGlobeProps } from '../support/renderWithGlobeProps';
 
 const CHILE_TRENCH = { latitude: -23, longitude: -71.3 };
 
@@ -21,7 +22,7 @@ const SLAB_REPORTS = Array.from({ length: 12 }, (_, index) =>
 );
 
 async function launchOverChile(reports: Report[] = SLAB_REPORTS) {
-  const app = await renderApp({ tier: 'pro', reports });
+  const app = await renderWithGlobeProps({ tier: 'pro', reports });
   const controller = app.stores.globe.getState().controller!;
   await act(() => controller.flyTo({ target: CHILE_TRENCH }));
   return { ...app, controller };
@@ -58,12 +59,12 @@ describe('the slice', () => {
   });
 
   it('has a ruler in the user’s units', async () => {
-    const { stores } = await launchOverChile();
+    const { stores, getGlobeProps } = await launchOverChile();
     await act(() => stores.settings.getState().updateSettings({ units: 'mi' }));
 
     await openDepthView();
 
-    expect(stores.globe.getState().modeScene).toMatchObject({
+    expect(getGlobeProps().scene).toMatchObject({
       labels: { rulerTicks: ['0', '50', '100', '150', '200 mi'].map(text => ({ text })) },
     });
   });
@@ -73,13 +74,13 @@ describe('the slice', () => {
     ['Japan', 'Japan Trench'],
     ['Chile', 'Peru–Chile Trench'],
   ])('moves to %s in one press', async (presetName, boundaryName) => {
-    const { stores } = await renderApp({ tier: 'pro' });
+    const { getGlobeProps } = await renderWithGlobeProps({ tier: 'pro' });
     await openDepthView();
 
     await pressButton(presetName);
     await screen.findByText('Past year');
 
-    expect(stores.globe.getState().modeScene).toMatchObject({
+    expect(getGlobeProps().scene).toMatchObject({
       labels: { boundary: { text: boundaryName } },
     });
   });

@@ -1,68 +1,108 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useMemo, useReducer, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallow } from 'zustand/shallow';
 
-import { getDistanceKm } from '@/domain/geodesy';
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
+import { HOUR_MS } from '@/domain/time';
+import type { GlobeContent, LiveScene } from '@/globe/globeView.types';
+import { useFeltEvent } from '@/hooks/event/useFeltEvent';
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
-import { useFeaturedEvent } from '@/hooks/globe/useFeaturedEvent';
-import { useLaunchCamera } from '@/hooks/globe/useLaunchCamera';
-import { useLiveScene } from '@/hooks/globe/useLiveScene';
-import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
-import { useAppStore, useServices } from '@/hooks/useAppContext';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
+import { useStrongestEvent } from '@/hooks/globe/useStrongestEvent';
+import { useAppStore, useServices, useStores } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useSetting } from '@/hooks/useSetting';
 import { useUserPosition } from '@/hooks/useUserPosition';
-import { isSheetRoute } from '@/navigation/routes';
+import { getVisibleScreen, isGlobeRoute } from '@/navigation/routes';
+import { STATUS_BAR_GRADIENT } from '@/theme/themes';
 
-/** Connects `GlobeView` to the stores. */
-export function GlobeCanvas(): ReactElement {
+import { CanvasPortalContext, type CanvasProps } from './globeContexts';
+import { GlobeStatusView } from './GlobeStatusView';
+import { useLaunchCamera } from './useLaunchCamera';
+
+/** The filtered events. Those of the last hour pulse after each refresh. */
+function useLiveScene(): LiveScene {
+  const events = useFilteredEvents();
+  const refreshedUtc = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
+  const pulseSinceUtc = refreshedUtc === null ? null : refreshedUtc - HOUR_MS;
+  return useMemo(() => ({ kind: 'live', events, pulseSinceUtc }), [events, pulseSinceUtc]);
+}
+
+/** The felt event if it is among `events`, otherwise the strongest. */
+function useFeaturedEvent(events: readonly QuakeEvent[]): QuakeEvent | null {
+  const feltEvent = useFeltEvent()?.event;
+  const strongestEvent = useStrongestEvent();
+  return useMemo(
+    () => (feltEvent && findEventById(events, feltEvent.id)) ?? strongestEvent,
+    [events, feltEvent, strongestEvent],
+  );
+}
+
+function useLiveContent(): GlobeContent {
+  const scene = useLiveScene();
+  return {
+    scene,
+    selectedEvent: null,
+    featuredEvent: useFeaturedEvent(scene.events),
+    userPosition: useUserPosition(),
+    distanceLabel: null,
+    outlinedBox: useActiveRegion()?.bbox ?? null,
+    platesVisible: useSetting('platesVisible'),
+  };
+}
+
+/** The app's one `GlobeView`. `children` override its content through `useCanvasPortal`. */
+export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { GlobeView } = useServices();
-  const { formatDistance } = useFormatters();
+  const { BlurTarget, GlobeView } = useServices();
+  const { setController, setIdlePose, setStatus } = useStores().globe.getState();
+  const safeArea = useSafeAreaInsets();
   const playHaptic = useHaptics();
+  const openEvent = useOpenEvent();
   const { isPro } = useProAccess();
-  const platesVisible = useSetting('platesVisible');
-  const userPosition = useUserPosition();
-  const sheetInsets = useSheetLayout().globeInsets;
-  const isCovered = useNavigationState(({ routes }) => !routes.slice(1).every(isSheetRoute));
-  const liveScene = useLiveScene();
-  const featuredEvent = useFeaturedEvent();
-  const regionBox = useActiveRegion()?.bbox ?? null;
-  const globe = useAppStore('globe', state => state);
-  const { modeScene, selectedEvent } = globe;
-  useLaunchCamera(featuredEvent, regionBox);
+  const isCovered = useNavigationState(({ routes }) => !isGlobeRoute(getVisibleScreen(routes)));
+  const liveContent = useLiveContent();
+  const [canvasProps, setCanvasProps] = useReducer(
+    (current: CanvasProps, next: CanvasProps) => (shallow(current, next) ? current : next),
+    { insets: safeArea },
+  );
+  useLaunchCamera(canvasProps.selectedEvent ?? liveContent.featuredEvent, liveContent.outlinedBox);
 
-  function openEventSheet([event, ...nearbyEvents]: QuakeEvent[]): void {
+  function handleEventsPress(events: QuakeEvent[]): void {
+    const [eventId, ...nearbyEventIds] = events.map(({ id }) => id);
     playHaptic('tick');
-    navigation.navigate('Event', {
-      eventId: event.id,
-      nearbyEventIds: nearbyEvents.map(({ id }) => id),
-    });
+    openEvent(eventId, nearbyEventIds);
   }
 
   return (
-    <GlobeView
-      ref={globe.setController}
-      accessibility={t('globe.accessibility', { returnObjects: true })}
-      scene={modeScene ?? liveScene}
-      selectedEvent={selectedEvent}
-      featuredEvent={modeScene ? null : featuredEvent}
-      userPosition={userPosition}
-      distanceLabel={
-        userPosition && selectedEvent && formatDistance(getDistanceKm(userPosition, selectedEvent))
-      }
-      outlinedBox={regionBox}
-      platesVisible={platesVisible}
-      isCovered={isCovered}
-      isTiltEnabled={isPro}
-      insets={selectedEvent ? sheetInsets : globe.insets}
-      onEventsPress={openEventSheet}
-      onCameraIdle={globe.setIdlePose}
-      onStatusChange={globe.setStatus}
-    />
+    <>
+      <BlurTarget>
+        <GlobeView
+          ref={setController}
+          {...liveContent}
+          {...canvasProps}
+          accessibility={t('globe.accessibility', { returnObjects: true })}
+          isCovered={isCovered}
+          isTiltEnabled={isPro}
+          onEventsPress={handleEventsPress}
+          onCameraIdle={setIdlePose}
+          onStatusChange={setStatus}
+        />
+      </BlurTarget>
+      <View style={[styles.statusBarScrim, { height: 2 * safeArea.top }]} />
+      <GlobeStatusView insets={canvasProps.insets} />
+      <CanvasPortalContext value={setCanvasProps}>{children}</CanvasPortalContext>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the white status bar legible over ice and desert. Its lower half fades out.
+  statusBarScrim: { backgroundImage: STATUS_BAR_GRADIENT, pointerEvents: 'none' },
+});

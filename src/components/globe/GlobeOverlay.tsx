@@ -1,16 +1,19 @@
 import {
-  useEffect,
+  useContext,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { GlobeScene } from '@/globe/globeView.types';
 import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
-import { useAppStore } from '@/hooks/useAppContext';
 import { sizes, spacing } from '@/theme/tokens';
+
+import { ModeContentContext, PanelsContext, useCanvasPortal } from './globeContexts';
 
 /** The part of the control row's height that the globe avoids; its limb fits between the ends. */
 const CONTROLS_INSET = 36;
@@ -18,6 +21,8 @@ const CONTROLS_INSET = 36;
 const NOTICE_ROW_HEIGHT = 88;
 
 interface GlobeOverlayProps {
+  /** Drawn in place of the live events. It must be memoized. */
+  scene?: GlobeScene;
   /** One row, spread to both ends. */
   topBar: ReactNode;
   /**
@@ -30,10 +35,11 @@ interface GlobeOverlayProps {
 }
 
 /**
- * Lays out a mode's controls over the globe and reports the area that they cover. `children` form
- * the panel: at the bottom when upright, at the left in landscape.
+ * Lays out a mode's controls over the globe, and centres the globe in the remaining area. `children`
+ * are at the bottom when upright, at the left in landscape. An open `GlobePanel` hides them all.
  */
 export function GlobeOverlay({
+  scene,
   topBar,
   notices,
   controls,
@@ -42,7 +48,7 @@ export function GlobeOverlay({
   const frame = useSafeAreaFrame();
   const safeArea = useSafeAreaInsets();
   const { isLandscape, panelWidth } = usePanelLayout();
-  const setInsets = useAppStore('globe', state => state.setInsets);
+  const panels = useContext(PanelsContext);
   const [panelHeight, setPanelHeight] = useState(0);
 
   const top = safeArea.top + spacing.sm;
@@ -57,12 +63,8 @@ export function GlobeOverlay({
       ? { width: panelWidth }
       : { left: (panelWidth ?? 0) + spacing.sm };
 
-  useEffect(() => {
-    // The height is 0 before the first layout and while the overlay is hidden.
-    if (panelHeight === 0) {
-      return;
-    }
-    setInsets(
+  const insets = useMemo(
+    () =>
       isLandscape
         ? { top, right, bottom, left: left + (panelWidth ?? 0) }
         : {
@@ -71,31 +73,44 @@ export function GlobeOverlay({
             bottom: bottom + panelHeight + controlsInset,
             left: 0,
           },
-    );
-  }, [setInsets, isLandscape, top, right, bottom, left, panelWidth, panelHeight, controlsInset]);
+    [isLandscape, top, right, bottom, left, panelWidth, panelHeight, controlsInset],
+  );
+  const content = useMemo(() => (scene ? { scene, featuredEvent: null } : {}), [scene]);
+  const isInFront = useCanvasPortal({ ...content, insets });
+
+  function handlePanelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The height is 0 while the overlay is hidden.
+    if (layout.height > 0) {
+      setPanelHeight(layout.height);
+    }
+  }
 
   return (
-    <View style={[styles.overlay, { top, right, bottom, left }]}>
-      <View style={styles.row}>{topBar}</View>
-      <View style={[styles.notices, isLandscape && landscapeNoticesStyle]}>{notices}</View>
-      <View style={isStacked ? styles.stackedFooter : styles.wideFooter}>
-        <View style={[styles.row, !isStacked && styles.wideControls]}>{controls}</View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          showsVerticalScrollIndicator={false}
-          onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
-          style={[styles.panel, isStacked && styles.centered, { width: panelWidth ?? '100%' }]}
-          contentContainerStyle={styles.panelContent}
-        >
-          {children}
-        </ScrollView>
+    <>
+      <View style={[styles.overlay, { top, right, bottom, left }, !isInFront && styles.hidden]}>
+        <View style={styles.row}>{topBar}</View>
+        <View style={[styles.notices, isLandscape && landscapeNoticesStyle]}>{notices}</View>
+        <View style={isStacked ? styles.stackedFooter : styles.wideFooter}>
+          <View style={[styles.row, !isStacked && styles.wideControls]}>{controls}</View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            showsVerticalScrollIndicator={false}
+            onLayout={handlePanelLayout}
+            style={[styles.panel, isStacked && styles.centered, { width: panelWidth ?? '100%' }]}
+            contentContainerStyle={styles.panelContent}
+          >
+            {children}
+          </ScrollView>
+        </View>
       </View>
-    </View>
+      <ModeContentContext value={content}>{panels}</ModeContentContext>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { StateMessage } from '@/components/ui/StateMessage';
+import type { GlobeInsets } from '@/globe/globeView.types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTheme } from '@/theme/ThemeContext';
 
 /** Takes the globe's area while it loads, and on a phone that cannot draw it. */
-export function GlobeStatusView(): ReactElement | null {
+export function GlobeStatusView({ insets }: { insets: GlobeInsets }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const status = useAppStore('globe', state => state.status);
-  const insets = useAppStore('globe', state => state.insets);
   if (status === 'ready') {
     return null;
   }

@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useCallback, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppStore } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
@@ -25,15 +26,13 @@ export function ModeTopBar({
 }: PropsWithChildren<ModeTopBarProps>): ReactElement {
   const setMode = useAppStore('globe', state => state.setMode);
   const { isLandscape } = usePanelLayout();
+  const exitMode = useCallback(() => setMode({ kind: 'live' }), [setMode]);
+  useAndroidBackButton(exitMode);
+
   return (
     <>
       <GlassCapsule>
-        <IconButton
-          icon="x"
-          variant="plain"
-          label={closeLabel}
-          onPress={() => setMode({ kind: 'live' })}
-        />
+        <IconButton icon="x" variant="plain" label={closeLabel} onPress={exitMode} />
       </GlassCapsule>
       <GlassCapsule style={[styles.heading, isLandscape && styles.headingAbovePanel]}>
         <View accessible role="heading" style={styles.texts}>

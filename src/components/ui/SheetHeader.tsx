@@ -16,6 +16,16 @@ interface SheetHeaderProps {
   onClose?: () => void;
 }
 
+export function useDismissSheet(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    // A second tap during the exit transition would otherwise pop the screen beneath.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+}
+
 /** A sheet's `title`, or custom `children`, and its close button. */
 export function SheetHeader({
   title,
@@ -24,7 +34,7 @@ export function SheetHeader({
   children,
 }: PropsWithChildren<SheetHeaderProps>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const dismissSheet = useDismissSheet();
   return (
     <View style={styles.header}>
       <View style={styles.content}>
@@ -39,7 +49,7 @@ export function SheetHeader({
         icon="x"
         variant="small"
         label={t('common.close')}
-        onPress={onClose ?? navigation.goBack}
+        onPress={onClose ?? dismissSheet}
       />
     </View>
   );

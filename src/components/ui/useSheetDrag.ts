@@ -22,6 +22,7 @@ interface SheetDragOptions {
   /** Offset at half height; 0 for a sheet with one height. */
   collapsedOffset: number;
   isCollapsed: boolean;
+  isHidden: boolean;
   isScrolledToTop: boolean;
   onCollapsedChange: (isCollapsed: boolean) => void;
   onRestChange?: (isAtRest: boolean) => void;
@@ -42,13 +43,15 @@ export function useSheetDrag({
   hiddenOffset,
   collapsedOffset,
   isCollapsed,
+  isHidden,
   isScrolledToTop,
   onCollapsedChange,
   onRestChange,
   onDismiss,
 }: SheetDragOptions): SheetDrag {
   const offset = useSharedValue(hiddenOffset);
-  const restOffset = isCollapsed ? collapsedOffset : 0;
+  const openOffset = isCollapsed ? collapsedOffset : 0;
+  const restOffset = isHidden ? hiddenOffset : openOffset;
 
   const animateOffset = useCallback(
     (targetOffset: number, velocity: number) => {

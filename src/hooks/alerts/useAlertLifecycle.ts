@@ -3,10 +3,12 @@ import { useEffect } from 'react';
 
 import { useServices, useStores } from '../useAppContext';
 import { useForegroundEffect } from '../useForegroundEffect';
+import { useOpenEvent } from '../useOpenEvent';
 
 /** Follows the system settings and opens tapped notifications. Call once, above the navigator. */
 export function useAlertLifecycle(): void {
   const navigation = useNavigation();
+  const openEvent = useOpenEvent();
   const { notifier } = useServices();
   const { alerts } = useStores();
 
@@ -21,9 +23,9 @@ export function useAlertLifecycle(): void {
         if (eventId === null) {
           navigation.navigate('Alerts');
         } else {
-          navigation.navigate('Event', { eventId });
+          openEvent(eventId);
         }
       }),
-    [navigation, notifier],
+    [navigation, notifier, openEvent],
   );
 }

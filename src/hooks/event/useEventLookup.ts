@@ -14,11 +14,10 @@ interface EventLookup {
 }
 
 /** Finds the event by any report id, and follows it when its reports change. */
-export function useEventLookup(eventId: string): EventLookup {
+export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEvent[]): EventLookup {
   const { catalog } = useStores();
   const cachedEvents = useAppStore('catalog', state => state.events);
   const rangeEvents = useAppStore('customRange', state => state.events);
-  const sceneEvents = useAppStore('globe', state => state.modeScene?.events);
   const isBackfilling = useAppStore('catalog', state => state.backfillProgress !== null);
   const hasFailedSource = useAppStore('catalog', state =>
     SOURCES.some(source => state.fetchStates[source].lastError !== null),

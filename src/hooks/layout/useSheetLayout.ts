@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { GlobeInsets } from '@/globe/globeView.types';
 import { spacing } from '@/theme/tokens';
 
 import { usePanelLayout } from './usePanelLayout';
@@ -17,8 +15,6 @@ interface SheetLayout {
   halfHeight: number;
   /** Keeps content above the home indicator. */
   bottomPadding: number;
-  /** The area that a sheet at half height covers. */
-  globeInsets: GlobeInsets;
 }
 
 export function useSheetLayout(): SheetLayout {
@@ -26,16 +22,11 @@ export function useSheetLayout(): SheetLayout {
   const safeArea = useSafeAreaInsets();
   const { isLandscape, panelWidth } = usePanelLayout();
 
-  return useMemo(() => {
-    const left = panelWidth === null ? 0 : safeArea.left + spacing.lg;
-    const top = safeArea.top + spacing.sm;
-    const width = panelWidth ?? frame.width;
-    const fullHeight = frame.height - top;
-    const halfHeight = isLandscape ? fullHeight : Math.max(MIN_HALF_HEIGHT, frame.height / 2);
-    const globeInsets = isLandscape
-      ? { ...safeArea, left: left + width }
-      : { ...safeArea, bottom: halfHeight };
-    const bottomPadding = safeArea.bottom + spacing.lg;
-    return { left, top, width, fullHeight, halfHeight, bottomPadding, globeInsets };
-  }, [frame, safeArea, isLandscape, panelWidth]);
+  const left = panelWidth === null ? 0 : safeArea.left + spacing.lg;
+  const top = safeArea.top + spacing.sm;
+  const width = panelWidth ?? frame.width;
+  const fullHeight = frame.height - top;
+  const halfHeight = isLandscape ? fullHeight : Math.max(MIN_HALF_HEIGHT, frame.height / 2);
+  const bottomPadding = safeArea.bottom + spacing.lg;
+  return { left, top, width, fullHeight, halfHeight, bottomPadding };
 }

@@ -19,10 +19,9 @@ export function useSequenceCamera(sequence: ReplaySequence | undefined): void {
     }
     const { latitude, longitude, magnitude } = sequence.mainshock;
     const spanKm = Math.max(MIN_SPAN_KM, SPAN_PER_RADIUS * getSequenceRadiusKm(magnitude));
-    controller.flyTo({
+    controller.fitExtent(spanKm, spanKm, {
       target: { latitude, longitude },
       targetDepthKm: 0,
-      distanceKm: controller.getDistanceToFitKm(spanKm, spanKm),
       headingDegrees: 0,
       tiltDegrees: REPLAY_TILT_DEGREES,
     });

@@ -1,13 +1,9 @@
-import { useMemo } from 'react';
-
 import type { DepthPattern } from '@/domain/depth/depthPattern';
 import { getRulerTicks } from '@/domain/depth/depthRuler';
 import type { DepthSection } from '@/domain/depth/depthSection';
 import { getSliceOffset, type DepthSlice } from '@/domain/depth/depthSlice';
 import type { DistanceUnit } from '@/domain/units';
 import type { DepthScene, SliceLabel } from '@/globe/globeView.types';
-import { useModeScene } from '@/hooks/globe/useModeScene';
-import { useSetting } from '@/hooks/useSetting';
 import { i18n } from '@/i18n/i18n';
 
 // The slab's label sits in the empty wedge under the trench, at these fractions of the trench's
@@ -25,7 +21,7 @@ function createRulerLabels(slice: DepthSlice, units: DistanceUnit): SliceLabel[]
   }));
 }
 
-function createDepthScene(
+export function createDepthScene(
   { crossing, slice, hypocenters }: DepthSection,
   pattern: DepthPattern,
   units: DistanceUnit,
@@ -44,15 +40,10 @@ function createDepthScene(
       slab: slab && {
         text: i18n
           .t('depth.slabLabel', { plate: slab.subduction.subductingPlateName })
-          .toUpperCase(),
+          .toLocaleUpperCase(i18n.language),
         acrossKm: boundaryAcrossKm * SLAB_LABEL_OFFSET_RATIO,
         depthKm: slice.maxDepthKm * SLAB_LABEL_DEPTH_RATIO,
       },
     },
   };
-}
-
-export function useDepthScene(section: DepthSection, pattern: DepthPattern): void {
-  const units = useSetting('units');
-  useModeScene(useMemo(() => createDepthScene(section, pattern, units), [section, pattern, units]));
 }

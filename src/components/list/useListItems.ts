@@ -1,12 +1,16 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { insertDayHeaders, type ListItem } from '@/domain/list/dayHeaders';
 import { sortEvents, type SortOrder } from '@/domain/list/sortEvents';
-
-import { useFilteredEvents } from './filters/useFilteredEvents';
-import { useAppStore } from './useAppContext';
-import { useLocationRequest } from './useLocationRequest';
-import { useUserPosition } from './useUserPosition';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useDelayedValue } from '@/hooks/useDelayedValue';
+import { useLocationRequest } from '@/hooks/useLocationRequest';
+import { useUserPosition } from '@/hooks/useUserPosition';
+import { getVisibleScreen } from '@/navigation/routes';
+import { TRANSITION_DURATION_MS } from '@/theme/tokens';
 
 interface ListItems {
   items: readonly ListItem[];
@@ -15,8 +19,23 @@ interface ListItems {
   changeSortOrder: (sortOrder: SortOrder) => Promise<void>;
 }
 
-export function useListItems(): ListItems {
+/**
+ * The filtered events, held while another screen or a panel covers the List. Android detaches a
+ * covered screen, and a detached scroll view does not anchor its rows.
+ */
+function useEventsWhileVisible(): readonly QuakeEvent[] {
   const events = useFilteredEvents();
+  const isVisible = useNavigationState(({ routes }) => getVisibleScreen(routes).name === 'List');
+  const isAttached = useDelayedValue(isVisible, TRANSITION_DURATION_MS) && isVisible;
+  const [heldEvents, setHeldEvents] = useState(events);
+  if (isAttached && heldEvents !== events) {
+    setHeldEvents(events);
+  }
+  return heldEvents;
+}
+
+export function useListItems(): ListItems {
+  const events = useEventsWhileVisible();
   const timeZone = useAppStore('time', state => state.timeZone);
   const userPosition = useUserPosition();
   const requestLocation = useLocationRequest();

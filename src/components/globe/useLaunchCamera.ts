@@ -4,8 +4,7 @@ import { shallow } from 'zustand/shallow';
 import type { BoundingBox } from '@/domain/boundingBox';
 import type { Coordinates } from '@/domain/geodesy';
 import { clamp } from '@/domain/math';
-
-import { useAppStore } from '../useAppContext';
+import { useAppStore } from '@/hooks/useAppContext';
 
 /** Keeps the first view near the equator, where the continents are easy to recognise. */
 const MAX_LAUNCH_LATITUDE = 30;

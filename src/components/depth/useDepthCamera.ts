@@ -10,7 +10,6 @@ import { useAppStore } from '@/hooks/useAppContext';
  */
 export function useDepthCamera(slice: DepthSlice, angle: DepthAngle): () => void {
   const controller = useAppStore('globe', state => state.controller);
-  const insets = useAppStore('globe', state => state.insets);
 
   useEffect(() => {
     if (!controller) {
@@ -23,11 +22,10 @@ export function useDepthCamera(slice: DepthSlice, angle: DepthAngle): () => void
 
   const frameSlice = useCallback(() => {
     const { widthKm, heightKm, ...pose } = getDepthFraming(slice, angle);
-    controller?.flyTo({ ...pose, distanceKm: controller.getDistanceToFitKm(widthKm, heightKm) });
+    controller?.fitExtent(widthKm, heightKm, pose);
   }, [controller, slice, angle]);
 
-  // The distance that fits depends on `insets`.
-  useEffect(frameSlice, [frameSlice, insets]);
+  useEffect(frameSlice, [frameSlice]);
 
   return frameSlice;
 }
