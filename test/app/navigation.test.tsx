@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
 import { pressButton, pressControl, renderApp } from '../support/renderApp';
 
-/** `propName` of each native screen, from the bottom of the stack. */
+/** From the bottom of the stack. */
+function getNativeScreens() {
+  return screen.root!.queryAll(({ props }) => 'stackPresentation' in props);
+}
+
 function getScreenProps(propName: string) {
-  return screen
-    .root!.queryAll(({ props }) => 'stackPresentation' in props)
-    .map(({ props }) => props[propName]);
+  return getNativeScreens().map(({ props }) => props[propName]);
 }
 
 beforeEach(() => renderApp());
@@ -28,6 +30,22 @@ it('presents a screen above a sheet as a full-screen modal', async () => {
     'transparentModal',
     'fullScreenModal',
   ]);
+});
+
+describe('the route of a sheet', () => {
+  it('enters without a fade, which would leave its glass flat on iOS', async () => {
+    await pressButton('Filters');
+
+    expect(getScreenProps('stackAnimation')[1]).toBe('none');
+  });
+
+  it('exits with a fade', async () => {
+    await pressButton('Filters');
+
+    await act(() => getNativeScreens()[1].props.onAppear({ nativeEvent: {} }));
+
+    expect(getScreenProps('stackAnimation')[1]).toBe('fade');
+  });
 });
 
 it.each([

@@ -1,16 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useIsKeyboardVisible } from '@/hooks/layout/useIsKeyboardVisible';
 import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useTheme } from '@/theme/ThemeContext';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
 
 export interface ScreenFrameProps {
   /** Shown in the top bar, once the large title has scrolled away. */
@@ -35,8 +47,8 @@ export function Screen({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { isLandscape } = usePanelLayout();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  // In landscape, the keyboard and the footer together leave no room for the focused field.
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  // In landscape, the keyboard and the footer together leave no space for the focused field.
   const isFooterVisible = Boolean(footer) && !(isLandscape && isKeyboardVisible);
   return (
     <KeyboardAvoidingView

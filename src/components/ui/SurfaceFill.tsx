@@ -1,9 +1,21 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useAppContext';
-import { useReducedTransparency } from '@/hooks/useReducedTransparency';
 import { useTheme } from '@/theme/ThemeContext';
+
+function useReducedTransparency(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceTransparencyEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceTransparencyChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
 
 interface SurfaceFillProps {
   isGlass: boolean;
