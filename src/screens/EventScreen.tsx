@@ -12,6 +12,8 @@ import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getDisplayedEvent } from '@/domain/event/eventLookup';
 import { getDistanceKm } from '@/domain/geodesy';
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
+import { getSequenceRadiusKm } from '@/domain/sequences/sequence';
+import { getSceneTraits } from '@/globe/sceneTraits';
 import { useEventLookup } from '@/hooks/event/useEventLookup';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -20,8 +22,7 @@ import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import type { ScreenProps } from '@/navigation/routes';
 
-/** A camera that is already nearer keeps its distance. */
-const MAX_FLY_TO_DISTANCE_KM = 4500;
+const MIN_FLY_TO_SPAN_KM = 100;
 
 export function EventScreen(): ReactElement {
   const { eventId, nearbyEventIds } = useRoute<ScreenProps<'Event'>['route']>().params;
@@ -40,18 +41,19 @@ export function EventScreen(): ReactElement {
   const isLoading = !match && !missingReason;
   useEffect(() => sheet.current?.collapseSheet(), [eventId]);
 
-  function flyToEvent({ id, latitude, longitude, depthKm }: QuakeEvent): void {
+  function flyToEvent({ id, latitude, longitude, depthKm, magnitude }: QuakeEvent): void {
     sheet.current?.collapseSheet();
     const target = { latitude, longitude };
     // A notification can open an event that is outside the depth view's slice.
-    if (scene?.kind === 'depth' && findEventById(scene.events, id)) {
+    if (scene && getSceneTraits(scene).section && findEventById(scene.events, id)) {
       controller?.flyTo({ target, targetDepthKm: depthKm ?? 0 });
-    } else {
-      controller?.flyTo({
-        target,
-        targetDepthKm: 0,
-        distanceKm: Math.min(controller.getCameraPose().distanceKm, MAX_FLY_TO_DISTANCE_KM),
-      });
+    } else if (controller) {
+      const spanKm = Math.max(MIN_FLY_TO_SPAN_KM, 2 * getSequenceRadiusKm(magnitude));
+      const distanceKm = Math.min(
+        controller.getCameraPose().distanceKm,
+        controller.getDistanceToFitKm(spanKm, spanKm),
+      );
+      controller.flyTo({ target, targetDepthKm: 0, distanceKm });
     }
   }
 

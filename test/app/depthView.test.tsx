@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDestination } from '@/domain/geodesy';
 import type { Report } from '@/domain/quakeEvent';
@@ -31,6 +31,8 @@ async function launchOverChile(reports: Report[] = SLAB_REPORTS) {
 async function openDepthView() {
   await pressButton('Depth view');
   await screen.findByText(/^Past year/);
+  // The globe receives the scene one render after the controls.
+  await act(async () => {});
 }
 
 describe('the slice', () => {
@@ -47,7 +49,7 @@ describe('the slice', () => {
 
     await openDepthView();
 
-    expect(screen.getAllByTestId('marker')).toHaveLength(12);
+    await waitFor(() => expect(screen.getAllByTestId('marker')).toHaveLength(12));
   });
 
   it('leaves out an event of unknown depth', async () => {
@@ -89,7 +91,7 @@ describe('the slice', () => {
     await launchOverChile([{ ...createSlabReport(100, 200), place: 'Calama, Chile' }]);
     await openDepthView();
 
-    await fireEvent.press(screen.getByTestId('marker'));
+    await fireEvent.press(await screen.findByTestId('marker'));
 
     expect(await screen.findByTestId('event-sheet')).toHaveTextContent(/Calama, Chile/);
   });

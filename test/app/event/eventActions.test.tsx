@@ -18,13 +18,22 @@ describe('Fly to', () => {
     expect(stores.globe.getState().idlePose.target).toEqual({ latitude: -18, longitude: -179.5 });
   });
 
-  it('never zooms out', async () => {
-    const { stores } = await renderEventSheet();
-    await act(() => stores.globe.getState().controller.flyTo({ distanceKm: 900 }));
+  it('frames the aftershock zone, 112 km wide for an M6.2', async () => {
+    const { stores } = await renderEventSheet({ magnitude: 6.2 });
 
     await pressButton('Fly to');
 
-    expect(stores.globe.getState().idlePose.distanceKm).toBe(900);
+    const { controller, idlePose } = stores.globe.getState();
+    expect(idlePose.distanceKm / controller.getDistanceToFitKm(112, 112)).toBeCloseTo(1, 1);
+  });
+
+  it('never zooms out', async () => {
+    const { stores } = await renderEventSheet();
+    await act(() => stores.globe.getState().controller.flyTo({ distanceKm: 80 }));
+
+    await pressButton('Fly to');
+
+    expect(stores.globe.getState().idlePose.distanceKm).toBe(80);
   });
 
   it('is absent on a phone that cannot draw the globe', async () => {
