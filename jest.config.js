@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  'kdbush',
   'nanoid',
   'three',
 ];

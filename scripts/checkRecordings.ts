@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { listRecordedSources } from '../dev/agency/recording';
 import { checkRecording } from './recordings/checkRecording';
+import { checkRegionRule } from './recordings/checkRegionRule';
 
 function findRecordings(directory: string): string[] {
   const entryNames = existsSync(directory) ? readdirSync(directory) : [];
@@ -25,6 +26,7 @@ async function checkRecordings(directory: string | undefined): Promise<void> {
     for (const line of await checkRecording(recordingDirectory)) {
       console.log(`  ${line}`);
     }
+    console.log(`  ${checkRegionRule(recordingDirectory)}`);
   }
 }
 

@@ -13,10 +13,10 @@ import { getTerrainRadius, type TerrainGrid } from '@/globe/map/terrainGrid';
 import { FINEST_LEVEL, getLevelWidth } from '@/globe/map/tiles/tileGrid';
 
 import type { SourcePaths } from './buildOptions';
-import { buildCityTable } from './cities/buildCityTable';
 import { selectCities } from './cities/selectCities';
 import { classifyEdges } from './classifyEdges';
 import { FAULT_TRACES } from './faults/faultTraces';
+import { buildGazetteerFiles } from './gazetteer/buildGazetteerFiles';
 import { buildGlyphAtlas } from './glyphs/buildGlyphAtlas';
 import { bakeImagery } from './imagery/bakeImagery';
 import { buildCoastField } from './imagery/buildCoastField';
@@ -33,7 +33,7 @@ import { readPlates } from './plates/readPlates';
 import { encodeGrayImage } from './raster/encodeGrayImage';
 import { readColorRaster, readElevationRaster } from './raster/readRasters';
 import { readPolygonFeatures } from './readPolygonFeatures';
-import { buildRegions } from './regions/buildRegions';
+import { buildRegionFiles } from './regions/buildRegionFiles';
 import { buildGrain } from './terrain/buildGrain';
 import { buildRuggednessGrid, buildTerrainGrid } from './terrain/terrainGrids';
 
@@ -51,18 +51,7 @@ async function readTerrain({ elevation }: SourcePaths): Promise<TerrainGrid> {
 }
 
 async function buildDataFiles(paths: SourcePaths): Promise<OutputFile[]> {
-  const cities = selectCities(allCities);
-  const cityTable = buildCityTable(cities, readPolygonFeatures(paths.provinces));
-  const regions = buildRegions({
-    countriesPath: paths.countries,
-    provincesPath: paths.provinces,
-    cities,
-  });
-  return [
-    createDataFile('plateBoundaries', { plateBoundaries: readBoundaries(paths) }),
-    createDataFile('cities', { cityTable }),
-    createDataFile('regions', { regions }),
-  ];
+  return [createDataFile('plateBoundaries', { plateBoundaries: readBoundaries(paths) })];
 }
 
 async function buildTerrainFiles(paths: SourcePaths): Promise<OutputFile[]> {
@@ -138,6 +127,8 @@ async function buildImageryFiles(paths: SourcePaths): Promise<OutputFile[]> {
 /** Each part depends on the source files only, so it can be built by itself. */
 export const BUILD_PARTS: Record<string, (paths: SourcePaths) => Promise<OutputFile[]>> = {
   data: buildDataFiles,
+  regions: buildRegionFiles,
+  gazetteer: buildGazetteerFiles,
   terrain: buildTerrainFiles,
   lines: buildLineFiles,
   labels: buildLabelFiles,

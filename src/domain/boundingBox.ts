@@ -1,4 +1,5 @@
-import { wrapLongitude, type Coordinates } from './geodesy';
+import { KM_PER_DEGREE, wrapLongitude, type Circle, type Coordinates } from './geodesy';
+import { toDegrees, toRadians } from './math';
 
 /** `minLongitude` exceeds `maxLongitude` when the box crosses the 180° meridian. */
 export type BoundingBox = readonly [
@@ -28,4 +29,18 @@ export function getBoxCenter(box: BoundingBox): Coordinates {
     latitude: (minLatitude + maxLatitude) / 2,
     longitude: wrapLongitude(minLongitude + getLongitudeSpan(box) / 2),
   };
+}
+
+export function getCircleBox({ center, radiusKm }: Circle): BoundingBox {
+  const { latitude, longitude } = center;
+  const radiusDegrees = radiusKm / KM_PER_DEGREE;
+  const south = latitude - radiusDegrees;
+  const north = latitude + radiusDegrees;
+  if (south <= -90 || north >= 90) {
+    return [-180, Math.max(south, -90), 180, Math.min(north, 90)];
+  }
+  const halfSpan = toDegrees(
+    Math.asin(Math.sin(toRadians(radiusDegrees)) / Math.cos(toRadians(latitude))),
+  );
+  return [wrapLongitude(longitude - halfSpan), south, wrapLongitude(longitude + halfSpan), north];
 }

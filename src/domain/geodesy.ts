@@ -16,12 +16,12 @@ export interface Circle {
 }
 
 // prettier-ignore
-const COMPASS_POINTS = [
+export const COMPASS_POINTS = [
   'N', 'NNE', 'NE', 'ENE', 'E', 'ESE', 'SE', 'SSE',
   'S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW',
 ] as const;
 
-type CompassPoint = (typeof COMPASS_POINTS)[number];
+export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** Wraps `longitude` into [-180, 180). */
 export function wrapLongitude(longitude: number): number {

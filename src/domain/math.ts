@@ -15,3 +15,18 @@ export function toDegrees(radians: number): number {
 export function lerp(from: number, to: number, ratio: number): number {
   return from + (to - from) * ratio;
 }
+
+/** Binary search: the first index below `count` that fails `isBefore`, or else `count`. */
+export function findPartitionIndex(count: number, isBefore: (index: number) => boolean): number {
+  let low = 0;
+  let high = count;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isBefore(middle)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}

@@ -1,21 +1,75 @@
 import { getDistanceKm, type Coordinates } from './geodesy';
-import type { City } from './mapFeatures';
+import type { Town } from './geography/TownTable';
 
 export const MAX_SAVED_LOCATION_COUNT = 20;
+export const MAX_LOCATION_NAME_LENGTH = 40;
 
 const NEARBY_RADIUS_KM = 1000;
+/** About 100 m. */
+const ID_DECIMAL_COUNT = 3;
 
 export interface SavedLocation extends Coordinates {
-  /** Derived from the city, so a city that is deleted and saved again keeps its id. */
+  /** Derived from the town or position, so a place that is deleted and saved again keeps its id. */
   id: string;
+  /** The user can change it. */
   name: string;
+  /** Absent for a place that was entered as coordinates, whose province and country are null. */
+  townName?: string;
   provinceName: string | null;
-  countryName: string;
+  countryName: string | null;
 }
 
-export function createSavedLocation(city: City): SavedLocation {
-  const { id, name, provinceName, countryName, latitude, longitude } = city;
-  return { id: `city:${id}`, name, provinceName, countryName, latitude, longitude };
+export type LocationNameError = 'emptyName' | 'longName' | 'duplicateName';
+
+export function createSavedLocation(town: Town): SavedLocation {
+  const { id, name, provinceName, countryName, latitude, longitude } = town;
+  return { id: `city:${id}`, name, townName: name, provinceName, countryName, latitude, longitude };
+}
+
+export function createLocationAt(
+  { latitude, longitude }: Coordinates,
+  name: string,
+): SavedLocation {
+  const id = `point:${latitude.toFixed(ID_DECIMAL_COUNT)},${longitude.toFixed(ID_DECIMAL_COUNT)}`;
+  return { id, name, provinceName: null, countryName: null, latitude, longitude };
+}
+
+export function normalizeLocationName(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+export function findNameError(
+  name: string,
+  otherLocations: readonly SavedLocation[],
+): LocationNameError | null {
+  if (name === '') {
+    return 'emptyName';
+  }
+  if (Array.from(name).length > MAX_LOCATION_NAME_LENGTH) {
+    return 'longName';
+  }
+  const isDuplicate = otherLocations.some(other => other.name.toLowerCase() === name.toLowerCase());
+  return isDuplicate ? 'duplicateName' : null;
+}
+
+function getDistinctName(location: SavedLocation, namesakes: readonly SavedLocation[]): string {
+  const areaKey = (['countryName', 'provinceName'] as const).find(
+    key =>
+      location[key] && namesakes.every(other => other === location || other[key] !== location[key]),
+  );
+  return areaKey
+    ? `${location.name}, ${location[areaKey]}`
+    : `${location.name} (${namesakes.indexOf(location) + 1})`;
+}
+
+/** Adds the country, the province or else a number to each name that several locations share. */
+export function distinguishNamesakes(locations: readonly SavedLocation[]): SavedLocation[] {
+  return locations.map(location => {
+    const namesakes = locations.filter(other => other.name === location.name);
+    return namesakes.length > 1
+      ? { ...location, name: getDistinctName(location, namesakes) }
+      : location;
+  });
 }
 
 export function isLocationSaved(locations: readonly SavedLocation[], locationId: string): boolean {

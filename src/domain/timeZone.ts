@@ -51,3 +51,12 @@ export function getStartOfDayUtc(timeUtc: number, timeZone: string): number {
   const dayIndex = Math.floor(getWallClockMs(timeUtc, timeZone) / DAY_MS);
   return getUtcFromWallClock(dayIndex * DAY_MS, timeZone);
 }
+
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getWallClockFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -6,7 +6,6 @@ import {
   type FilterCriteria,
 } from '@/domain/filters/filter';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
-import type { Region } from '@/domain/mapFeatures';
 import type { TimeRange } from '@/domain/time';
 
 import type { Formatters } from './formatters';
@@ -18,11 +17,6 @@ import type { TimePattern } from './timeFormat';
 export function formatScaleMagnitude(magnitude: number, { formatMagnitude }: Formatters): string {
   const value = formatMagnitude(magnitude);
   return magnitude === MAX_SCALE_MAGNITUDE ? i18n.t('filters.openEnded', { value }) : value;
-}
-
-/** The city for which a search found `region`, or else a province's country. */
-export function formatRegionContext(region: Region, cityName: string | null): string | null {
-  return cityName === null ? region.countryName : i18n.t('search.includesCity', { cityName });
 }
 
 /** "3–9 Oct 2026", "28 Sep – 9 Oct 2026": the first date omits what it shares with the second. */

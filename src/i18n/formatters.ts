@@ -4,7 +4,7 @@ import { convertFromKm, type DistanceUnit } from '@/domain/units';
 import { i18n } from './i18n';
 import type { Locale } from './locale';
 import { createNumberFormatters, type NumberFormatters } from './numberFormat';
-import { createPlaceFormatters, type PlaceFormatters } from './placeFormat';
+import { createPlaceFormatters, type GazetteerSource, type PlaceFormatters } from './placeFormat';
 import { createTimeFormatters, type TimeFormatters, type TimePattern } from './timeFormat';
 
 const COORDINATE_FRACTION_DIGITS = 3;
@@ -33,7 +33,10 @@ export interface Formatters extends NumberFormatters, TimeFormatters, PlaceForma
   formatDeviceTime: (timeUtc: number, pattern: TimePattern) => string;
 }
 
-export function createFormatters({ locale, units, timeZone }: FormatterOptions): Formatters {
+export function createFormatters(
+  { locale, units, timeZone }: FormatterOptions,
+  gazetteerSource: GazetteerSource,
+): Formatters {
   const numberFormatters = createNumberFormatters(locale);
   const timeFormatters = createTimeFormatters(locale);
   const { formatFixedNumber, formatMagnitude, formatNumber } = numberFormatters;
@@ -71,7 +74,7 @@ export function createFormatters({ locale, units, timeZone }: FormatterOptions):
   return {
     ...numberFormatters,
     ...timeFormatters,
-    ...createPlaceFormatters(formatDistance),
+    ...createPlaceFormatters(locale.language, gazetteerSource, formatDistance),
     locale,
     unitLabel,
     formatMagnitudeLabel: magnitude =>

@@ -42,7 +42,7 @@ export function SavedLocationsScreen({ navigation }: ScreenProps<'SavedLocations
       footer={
         isAtLocationLimit(locations) ? (
           <AppText color="secondaryText" align="center">
-            {t('savedLocations.limitReached', { limit: MAX_SAVED_LOCATION_COUNT })}
+            {t('savedLocations.errors.limitReached', { limit: MAX_SAVED_LOCATION_COUNT })}
           </AppText>
         ) : (
           <Button icon="plus" variant="filled" {...addAction} />

@@ -1,13 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { EventRow } from '@/components/events/EventRow';
-import { NoSearchResults } from '@/components/search/NoSearchResults';
+import { PlaceResults } from '@/components/search/PlaceResults';
 import { RegionResults } from '@/components/search/RegionResults';
-import { AppText } from '@/components/ui/AppText';
+import {
+  CorrectionNote,
+  NoSearchResults,
+  TownLoadFailure,
+} from '@/components/search/SearchNotices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -15,25 +19,69 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
+import { EMPTY_RESULTS, hasResults, type SearchResults } from '@/domain/search/searchCatalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
-import { useAppStore } from '@/hooks/useAppContext';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
-import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_ROW_COUNT = 4;
 
-export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+interface PlacesAndRegionsProps {
+  query: string;
+  results: SearchResults | null;
+  onClear: () => void;
+}
+
+function PlacesAndRegions({ query, results, onClear }: PlacesAndRegionsProps): ReactElement {
+  const { t } = useTranslation();
+  if (!results) {
+    return <EventListSkeleton rowCount={SKELETON_ROW_COUNT} />;
+  }
+  if (!hasResults(results)) {
+    return query === '' ? (
+      <StateMessage
+        icon="map"
+        title={t('search.start.title')}
+        message={t('search.start.message')}
+      />
+    ) : (
+      <NoSearchResults query={query} onClear={onClear} />
+    );
+  }
+  const { correction, coordinates, regions, towns, isTownQuery } = results;
+  const places = (
+    <PlaceResults coordinates={coordinates} towns={towns} query={correction ?? query} />
+  );
+  return (
+    <>
+      {correction && (
+        <View style={styles.correction}>
+          <CorrectionNote correction={correction} />
+        </View>
+      )}
+      {isTownQuery && places}
+      {regions.length > 0 && (
+        <RegionResults
+          title={t(query === '' ? 'search.mostActive' : 'search.regions')}
+          results={regions}
+        />
+      )}
+      {!isTownQuery && places}
+    </>
+  );
+}
+
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const openEvent = useOpenEvent();
   const [text, setText] = useState('');
   // The field shows each keystroke before the results for it are computed.
-  const query = useDeferredValue(text);
-  const { status, correction, regions, events } = useSearch(query);
+  const query = useDeferredValue(text.trim());
+  const { results, retryTownLoad } = useSearch(query);
   const listProps = useSearchListProps<QuakeEvent>(query);
-  const isRangeLoaded = useAppStore('customRange', state => state.status === 'loaded');
-  const isEmpty = regions.length === 0 && events.length === 0;
+  const { events, hiddenEvents } = results ?? EMPTY_RESULTS;
+  const listedEvents = useMemo(() => events.concat(hiddenEvents), [events, hiddenEvents]);
 
   const handleEventPress = useCallback(
     (event: QuakeEvent) => {
@@ -42,6 +90,28 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
     },
     [openEvent],
   );
+
+  function renderEvent({ item, index }: ListRenderItemInfo<QuakeEvent>): ReactElement {
+    const isHidden = index >= events.length;
+    const group = isHidden ? hiddenEvents : events;
+    return (
+      <>
+        {item === group[0] && (
+          <View style={styles.groupHeader}>
+            <SectionHeader
+              title={t(index === 0 ? 'search.earthquakes' : 'search.otherEarthquakes')}
+              detail={t(isHidden ? 'search.hiddenCount' : 'search.filteredCount', {
+                count: group.length,
+              })}
+            />
+          </View>
+        )}
+        <RowGroup isStart={item === group[0]} isEnd={item === group.at(-1)}>
+          <EventRow event={item} onPress={handleEventPress} />
+        </RowGroup>
+      </>
+    );
+  }
 
   const field = (
     <SearchField
@@ -54,53 +124,19 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
     />
   );
 
-  const header = (
-    <View style={styles.header}>
-      {status === 'indexing' && <EventListSkeleton rowCount={SKELETON_ROW_COUNT} />}
-      {status === 'suggestions' && isEmpty && (
-        <StateMessage
-          icon="map"
-          title={t('search.start.title')}
-          message={t('search.start.message')}
-        />
-      )}
-      {status === 'results' && isEmpty && (
-        <NoSearchResults query={query} onClear={() => setText('')} />
-      )}
-      {correction && !isEmpty && (
-        <AppText color="secondaryText" style={styles.correction}>
-          {t('search.correction', { correction })}
-        </AppText>
-      )}
-      {regions.length > 0 && (
-        <RegionResults
-          title={t(status === 'results' ? 'search.regions' : 'search.mostActive')}
-          results={regions}
-        />
-      )}
-      {events.length > 0 && (
-        <SectionHeader
-          title={t('search.earthquakes')}
-          detail={t(isRangeLoaded ? 'search.rangeResultCount' : 'search.cachedResultCount', {
-            count: events.length,
-          })}
-        />
-      )}
-    </View>
-  );
-
   return (
     <Screen barContent={field}>
       <FlashList
         {...listProps}
-        data={events}
+        data={listedEvents}
         keyExtractor={event => event.id}
-        renderItem={({ item, index }) => (
-          <RowGroup isStart={index === 0} isEnd={index === events.length - 1}>
-            <EventRow event={item} onPress={handleEventPress} />
-          </RowGroup>
-        )}
-        ListHeaderComponent={header}
+        renderItem={renderEvent}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {retryTownLoad && <TownLoadFailure onRetry={retryTownLoad} />}
+            <PlacesAndRegions query={query} results={results} onClear={() => setText('')} />
+          </View>
+        }
       />
     </Screen>
   );
@@ -108,5 +144,6 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
 
 const styles = StyleSheet.create({
   correction: { marginBottom: -spacing.md },
-  header: { gap: spacing.xl, paddingVertical: spacing.sm },
+  header: { gap: spacing.xl, paddingTop: spacing.sm },
+  groupHeader: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
 });

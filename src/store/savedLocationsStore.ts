@@ -1,43 +1,72 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isAtLocationLimit, isLocationSaved, type SavedLocation } from '@/domain/savedLocation';
+import {
+  distinguishNamesakes,
+  findNameError,
+  isAtLocationLimit,
+  isLocationSaved,
+  type LocationNameError,
+  type SavedLocation,
+} from '@/domain/savedLocation';
 import { SAVED_LOCATION_RECORD } from '@/storage/records/savedLocationRecord';
 
 import type { StoreDependencies } from './storeDependencies';
 
-type AddLocationResult = 'added' | 'duplicate' | 'limitReached';
+export type SavedLocationError = LocationNameError | 'duplicate' | 'limitReached' | 'readOnly';
 
 interface SavedLocationsState {
-  /** In the order added. */
+  /** In the order added. No two have the same name. */
   locations: readonly SavedLocation[];
-  addLocation: (location: SavedLocation) => AddLocationResult;
-  deleteLocation: (locationId: string) => void;
+  addLocation: (location: SavedLocation) => SavedLocationError | null;
+  renameLocation: (locationId: string, name: string) => SavedLocationError | null;
+  /** Returns a function that saves the location again. */
+  deleteLocation: (locationId: string) => () => void;
 }
 
 export type SavedLocationsStore = StoreApi<SavedLocationsState>;
 
 export function createSavedLocationsStore({ records }: StoreDependencies): SavedLocationsStore {
   return createStore<SavedLocationsState>((set, get) => {
-    function setLocations(locations: readonly SavedLocation[]): void {
+    let storedLocations: readonly SavedLocation[] = records.readList(SAVED_LOCATION_RECORD);
+
+    function writeLocations(locations: readonly SavedLocation[]): 'readOnly' | null {
+      if (records.isReadOnly(SAVED_LOCATION_RECORD)) {
+        return 'readOnly';
+      }
+      storedLocations = locations;
       records.writeList(SAVED_LOCATION_RECORD, locations);
-      set({ locations });
+      set({ locations: distinguishNamesakes(locations) });
+      return null;
     }
 
-    return {
-      locations: records.readList(SAVED_LOCATION_RECORD),
-      addLocation: location => {
-        const { locations } = get();
-        if (isLocationSaved(locations, location.id)) {
-          return 'duplicate';
-        }
-        if (isAtLocationLimit(locations)) {
-          return 'limitReached';
-        }
-        setLocations([...locations, location]);
-        return 'added';
-      },
-      deleteLocation: locationId =>
-        setLocations(get().locations.filter(location => location.id !== locationId)),
-    };
+    function addLocation(location: SavedLocation): SavedLocationError | null {
+      if (isLocationSaved(storedLocations, location.id)) {
+        return 'duplicate';
+      }
+      if (isAtLocationLimit(storedLocations)) {
+        return 'limitReached';
+      }
+      // Only a place that was entered as coordinates starts with a name that the user typed.
+      const nameError =
+        location.countryName === null ? findNameError(location.name, get().locations) : null;
+      return nameError ?? writeLocations([...storedLocations, location]);
+    }
+
+    function renameLocation(locationId: string, name: string): SavedLocationError | null {
+      const otherLocations = get().locations.filter(({ id }) => id !== locationId);
+      const renamedLocations = storedLocations.map(location =>
+        location.id === locationId ? { ...location, name } : location,
+      );
+      return findNameError(name, otherLocations) ?? writeLocations(renamedLocations);
+    }
+
+    function deleteLocation(locationId: string): () => void {
+      const deletedLocations = storedLocations.filter(({ id }) => id === locationId);
+      writeLocations(storedLocations.filter(({ id }) => id !== locationId));
+      return () => deletedLocations.forEach(addLocation);
+    }
+
+    const locations = distinguishNamesakes(storedLocations);
+    return { locations, addLocation, renameLocation, deleteLocation };
   });
 }

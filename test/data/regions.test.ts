@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { findRegion, loadRegions } from '@/data/regions';
 import { getLongitudeSpan, isInsideBox } from '@/domain/boundingBox';
 
@@ -6,6 +8,14 @@ function isInsideRegion(regionId: string, latitude: number, longitude: number) {
 }
 
 describe('bundled regions', () => {
+  it('keeps the 384 ids that stored rules and presets can hold', () => {
+    const ids = loadRegions().map(region => region.id);
+
+    expect(createHash('md5').update(ids.sort().join()).digest('hex')).toBe(
+      'a47b442ab13e481a39b5803e44bfaad5',
+    );
+  });
+
   it('have unique ids', () => {
     const ids = loadRegions().map(region => region.id);
 

@@ -4,6 +4,7 @@ import { activateLocale } from '@/i18n/i18n';
 import { resolveLocale } from '@/i18n/locale';
 
 import { createLocaleSettings } from '../../dev/fakes/localeSettings';
+import { loadGazetteer } from '../../dev/gazetteerFiles';
 
 interface TestFormatterOptions {
   languageTag?: string;
@@ -17,5 +18,8 @@ export function createTestFormatters({
 }: TestFormatterOptions = {}) {
   const locale = resolveLocale(createLocaleSettings(languageTag));
   activateLocale(locale);
-  return createFormatters({ locale, units, timeZone: 'UTC' });
+  return createFormatters(
+    { locale, units, timeZone: 'UTC' },
+    { gazetteer: loadGazetteer(locale.language) },
+  );
 }

@@ -2,11 +2,10 @@ import type { BoundingBox } from '@/domain/boundingBox';
 
 // Every table is keyed by Natural Earth's ADM0_A3 code (countries) or ISO 3166-2 code (provinces).
 
-/** Bases, buffer zones, uninhabited reefs and areas that another entry's box covers. */
+/** Uninhabited reefs and disputed areas, which are not regions. */
 // prettier-ignore
 export const EXCLUDED_COUNTRY_CODES = new Set([
-  'ATC', 'BJN', 'BRI', 'BRT', 'CLP', 'CNM', 'CSI', 'CYN', 'ESB', 'IOA', 'KAB', 'KAS', 'PGA', 'SCR',
-  'SER', 'SOL', 'SPI', 'UMI', 'USG', 'WSB',
+  'ATC', 'BJN', 'BRT', 'CLP', 'CSI', 'KAS', 'PGA', 'SCR', 'SER', 'SPI', 'UMI',
 ]);
 
 /** Seismically active provinces. Every US state is included too, since USGS names places by state. */
@@ -29,17 +28,8 @@ export const PROVINCE_CODES = new Set([
   'RU-KAM', 'RU-SAK',
 ]);
 
-/** Display names that differ from Natural Earth's English name, which stays as an alias. */
+/** Province names that differ from Natural Earth's English name, which stays as an alias. */
 export const NAME_OVERRIDES: Record<string, string> = {
-  BHS: 'Bahamas',
-  CHN: 'China',
-  CZE: 'Czechia',
-  FSM: 'Micronesia',
-  GMB: 'Gambia',
-  TLS: 'Timor-Leste',
-  TUR: 'Türkiye',
-  USA: 'United States',
-  VIR: 'U.S. Virgin Islands',
   'JP-01': 'Hokkaido',
   'JP-47': 'Okinawa',
   'RU-KAM': 'Kamchatka',
@@ -56,10 +46,10 @@ export const EXTRA_ALIASES: Record<string, string[]> = {
   ESP: ['España'],
   FJI: ['Fiji Islands'],
   GBR: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
-  GRC: ['Hellas', 'Ελλάδα'],
+  GRC: ['Hellas'],
   HRV: ['Hrvatska'],
   ITA: ['Italia'],
-  JPN: ['Nippon', '日本'],
+  JPN: ['Nippon'],
   MEX: ['MX'],
   MMR: ['Burma'],
   NLD: ['Holland'],

@@ -1,5 +1,6 @@
 import { isInsideBox, type BoundingBox } from '@/domain/boundingBox';
-import { SILHOUETTE_SIZE, type Position } from '@/domain/mapFeatures';
+import { SILHOUETTE_SIZE } from '@/domain/geography/region';
+import type { Position } from '@/domain/mapFeatures';
 import { toRadians } from '@/domain/math';
 
 type Point = readonly [x: number, y: number];

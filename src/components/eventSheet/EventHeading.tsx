@@ -21,7 +21,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const nowMs = useNowMs();
   const maxHeadlineLength = MAX_HEADLINE_LENGTHS[useIsNarrowSheet() ? 'narrow' : 'regular'];
 
-  const { offset, name } = formatPlaceParts(event);
+  const { prefix, name, suffix } = formatPlaceParts(event);
   const magnitudeType = event.magType && formatMagnitudeType(event.magType);
   const kindLabel = event.kind !== 'earthquake' && t(`common.eventKind.${event.kind}`);
   const details = joinDetails(
@@ -41,10 +41,11 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
       <MagnitudeBadge magnitude={event.magnitude} caption={magnitudeType} isLarge />
       <View style={styles.texts}>
         <AppText variant="label" color="secondaryText" isCompact numberOfLines={4}>
-          {offset && `${offset}\n`}
+          {prefix && `${prefix.trimEnd()}\n`}
           <AppText variant={name.length > maxHeadlineLength ? 'section' : 'headline'} isCompact>
             {name}
           </AppText>
+          {suffix}
         </AppText>
         <AppText color={kindLabel ? 'text' : 'secondaryText'} isCompact>
           {details}

@@ -17,6 +17,14 @@ interface EventRowProps {
   onPress: (event: QuakeEvent) => void;
 }
 
+function OffsetText({ text }: { text: string }): ReactElement | null {
+  return text === '' ? null : (
+    <AppText color="secondaryText" style={styles.offset}>
+      {text}
+    </AppText>
+  );
+}
+
 export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement => {
   const { t } = useTranslation();
   const { formatDepth, formatDistance, formatPlace, formatPlaceParts, formatTimeAgo } =
@@ -24,7 +32,7 @@ export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement =
   const nowMs = useNowMs();
   const userPosition = useUserPosition();
 
-  const { offset, name } = formatPlaceParts(event);
+  const { prefix, name, suffix, isPending } = formatPlaceParts(event);
   const details = joinDetails(
     formatTimeAgo(event.timeUtc, nowMs),
     event.kind === 'earthquake' ? formatDepth(event.depthKm) : t(`common.eventKind.${event.kind}`),
@@ -35,10 +43,13 @@ export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement =
     <EventRowLayout
       magnitude={event.magnitude}
       title={
-        <>
-          {offset && <AppText color="secondaryText" style={styles.offset}>{`${offset} `}</AppText>}
-          {name}
-        </>
+        !isPending && (
+          <>
+            <OffsetText text={prefix} />
+            {name}
+            <OffsetText text={suffix} />
+          </>
+        )
       }
       details={details}
       trailing={

@@ -13,7 +13,7 @@ import { BADGE_SIZE, MagnitudeBadge } from './MagnitudeBadge';
 
 interface EventRowLayoutProps {
   magnitude: number;
-  /** A string, or nested text. */
+  /** A string, or nested text. A skeleton stands in for an empty one. */
   title: ReactNode;
   details: string;
   /** At the end of the `details` line. */
@@ -45,9 +45,15 @@ export function EventRowLayout({
     >
       <MagnitudeBadge magnitude={magnitude} />
       <View style={styles.texts}>
-        <AppText variant="row" numberOfLines={3}>
-          {title}
-        </AppText>
+        {title ? (
+          <AppText variant="row" numberOfLines={3}>
+            {title}
+          </AppText>
+        ) : (
+          <View style={styles.pendingTitle}>
+            <SkeletonBlock width="70%" height={spacing.md} />
+          </View>
+        )}
         <View style={styles.details}>
           <AppText variant="caption" color="secondaryText">
             {details}
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
   },
   compactRow: { padding: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
+  pendingTitle: { paddingVertical: spacing.xs },
   skeletonTexts: { flex: 1, gap: spacing.sm },
   details: {
     flexDirection: 'row',

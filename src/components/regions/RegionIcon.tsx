@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
-import { SILHOUETTE_SIZE, type Region } from '@/domain/mapFeatures';
+import { SILHOUETTE_SIZE, type Region } from '@/domain/geography/region';
 import { useTheme } from '@/theme/ThemeContext';
 
-const ICON_SIZE = 36;
+export const REGION_ICON_SIZE = 36;
 
 /** In silhouette units. The stroke rounds the corners and keeps narrow islands visible. */
 const STROKE_WIDTH = 2;
@@ -19,7 +19,7 @@ export function RegionIcon({ region }: { region?: Region }): ReactElement {
   return (
     <View style={styles.icon} aria-hidden>
       {region?.silhouettePath ? (
-        <Svg width={ICON_SIZE} height={ICON_SIZE} viewBox={VIEW_BOX}>
+        <Svg width={REGION_ICON_SIZE} height={REGION_ICON_SIZE} viewBox={VIEW_BOX}>
           <Path
             d={region.silhouettePath}
             fill={colors.secondaryText}
@@ -37,5 +37,10 @@ export function RegionIcon({ region }: { region?: Region }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  icon: { width: ICON_SIZE, height: ICON_SIZE, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    width: REGION_ICON_SIZE,
+    height: REGION_ICON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

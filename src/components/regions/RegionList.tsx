@@ -3,19 +3,20 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NoSearchResults } from '@/components/search/NoSearchResults';
+import { CorrectionNote, NoSearchResults } from '@/components/search/SearchNotices';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
-import { Section } from '@/components/ui/Section';
 import { findRegion, loadRegionIndex } from '@/data/regions';
-import type { Region } from '@/domain/mapFeatures';
+import type { Region } from '@/domain/geography/region';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { searchRegions, type RegionMatch } from '@/domain/search/regionIndex';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
-import { formatRegionContext } from '@/i18n/filterFormat';
+import { useTownIndex } from '@/hooks/search/useTownIndex';
+import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
+import { formatRegionContext } from './formatRegionContext';
 import { RegionIcon } from './RegionIcon';
 
 export interface RegionListProps {
@@ -28,17 +29,27 @@ export interface RegionListProps {
 export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchRegions(loadRegionIndex(), deferredQuery), [deferredQuery]);
+  const deferredQuery = useDeferredValue(query.trim());
+  const formatters = useFormatters();
+  const regionIndex = loadRegionIndex(formatters.locale.language);
+  const { townIndex } = useTownIndex();
+  const { matches, correction } = useMemo(
+    () =>
+      deferredQuery === ''
+        ? { matches: regionIndex.entries, correction: null }
+        : searchRegions(regionIndex, townIndex, deferredQuery),
+    [regionIndex, townIndex, deferredQuery],
+  );
   const listProps = useSearchListProps<RegionMatch>(deferredQuery);
   const selectedRegion = findRegion(selectedRegionId);
 
-  function renderRow({ region, cityName }: RegionMatch): ReactElement {
+  function renderRow(match: RegionMatch): ReactElement {
+    const { region } = match;
     return (
       <RadioRow
-        title={region.name}
+        title={formatters.formatRegionName(region)}
         leading={<RegionIcon region={region} />}
-        subtitle={formatRegionContext(region, cityName) ?? undefined}
+        subtitle={formatRegionContext(match, formatters)}
         isSelected={region.id === selectedRegionId}
         onPress={() => onSelect(region)}
       />
@@ -47,22 +58,21 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
 
   const hasPinnedRows = deferredQuery === '' && Boolean(onClear ?? selectedRegion);
   const header = (
-    <View style={styles.header}>
-      <Section footnote={matches.length > 0 ? t('search.regionExtent') : undefined}>
-        {hasPinnedRows && (
-          <RowGroup>
-            {onClear && (
-              <RadioRow
-                title={t('search.regionPicker.worldwide')}
-                leading={<RegionIcon />}
-                isSelected={!selectedRegion}
-                onPress={onClear}
-              />
-            )}
-            {selectedRegion && renderRow({ region: selectedRegion, cityName: null })}
-          </RowGroup>
-        )}
-      </Section>
+    <View style={(hasPinnedRows || correction !== null) && styles.header}>
+      {correction && <CorrectionNote correction={correction} />}
+      {hasPinnedRows && (
+        <RowGroup>
+          {onClear && (
+            <RadioRow
+              title={t('search.regionPicker.worldwide')}
+              leading={<RegionIcon />}
+              isSelected={!selectedRegion}
+              onPress={onClear}
+            />
+          )}
+          {selectedRegion && renderRow({ region: selectedRegion })}
+        </RowGroup>
+      )}
     </View>
   );
 
@@ -81,7 +91,7 @@ export function RegionList({ selectedRegionId, onSelect, onClear }: RegionListPr
         data={matches}
         keyExtractor={match => match.region.id}
         renderItem={({ item, index }) => (
-          <RowGroup isStart={index === 0} isEnd={index === matches.length - 1}>
+          <RowGroup isStart={index === 0} isEnd={item === matches?.at(-1)}>
             {renderRow(item)}
           </RowGroup>
         )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ModalSheet } from '@/components/ui/ModalSheet';
-import type { Region } from '@/domain/mapFeatures';
+import type { Region } from '@/domain/geography/region';
 
 import { RegionList, type RegionListProps } from './RegionList';
 

@@ -4,39 +4,58 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { findRulesUsingLocation } from '@/domain/alerts/alertRule';
 import type { SavedLocation } from '@/domain/savedLocation';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
-import { LocationRow } from './LocationRow';
+import { LocationNameDialog } from './LocationNameDialog';
 
 /** Deleting asks first when a rule uses the location, and can be undone in either case. */
 export function SavedLocationRow({ location }: { location: SavedLocation }): ReactElement {
   const { t } = useTranslation();
-  const addLocation = useAppStore('savedLocations', state => state.addLocation);
+  const { formatCoordinates, formatTownArea } = useFormatters();
+  const renameLocation = useAppStore('savedLocations', state => state.renameLocation);
   const deleteLocation = useAppStore('savedLocations', state => state.deleteLocation);
   const showToast = useAppStore('toast', state => state.showToast);
   const rules = useAppStore('alerts', state => state.rules);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isRenaming, setIsRenaming] = useState(false);
 
-  const { id, name } = location;
+  const { id, name, townName } = location;
   const affectedRules = findRulesUsingLocation(rules, id);
 
+  function formatPosition(): string {
+    if (townName === undefined) {
+      return formatCoordinates(location);
+    }
+    const area = formatTownArea({ ...location, name: townName });
+    return name.startsWith(townName) ? area : t('formats.placeInArea', { place: townName, area });
+  }
+
   function deleteLocationWithUndo(): void {
-    deleteLocation(id);
+    const restoreLocation = deleteLocation(id);
     showToast({
       message: t('savedLocations.deleted', { name }),
-      action: { label: t('savedLocations.undo'), onPress: () => addLocation(location) },
+      action: { label: t('savedLocations.undo'), onPress: restoreLocation },
     });
   }
 
   return (
     <>
-      <LocationRow
-        location={location}
+      <Row
+        title={name}
+        subtitle={formatPosition()}
         trailing={
-          <View style={styles.deleteButton}>
+          <View style={styles.buttons}>
+            <IconButton
+              icon="edit-2"
+              variant="plain"
+              label={t('savedLocations.renameLabel', { name })}
+              onPress={() => setIsRenaming(true)}
+            />
             <IconButton
               icon="trash-2"
               variant="plain"
@@ -48,6 +67,15 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
           </View>
         }
       />
+      {isRenaming && (
+        <LocationNameDialog
+          title={t('savedLocations.nameDialog.renameTitle')}
+          message={formatPosition()}
+          initialName={name}
+          onSave={newName => renameLocation(id, newName)}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
       {isConfirming && (
         <Dialog
           title={t('savedLocations.deleteTitle', { name })}
@@ -69,5 +97,5 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
 
 const styles = StyleSheet.create({
   // Aligns the icon, not its touch target, with the row's padding.
-  deleteButton: { marginRight: -spacing.md },
+  buttons: { flexDirection: 'row', marginRight: -spacing.md },
 });

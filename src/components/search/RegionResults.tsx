@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
+import { formatRegionContext } from '@/components/regions/formatRegionContext';
 import { RegionIcon } from '@/components/regions/RegionIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import type { RegionResult } from '@/domain/search/searchCatalog';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useShowRegion } from '@/hooks/globe/useShowRegion';
-import type { RegionResult } from '@/hooks/search/useSearch';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatRegionContext } from '@/i18n/filterFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -35,15 +35,17 @@ function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
 
 function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
   const { t } = useTranslation();
-  const { formatMagnitude } = useFormatters();
+  const formatters = useFormatters();
   const showRegion = useShowRegion();
-  const { region, cityName = null, eventCount, maxMagnitude } = result;
+  const { region, eventCount, maxMagnitude } = result;
+  const name = formatters.formatRegionName(region);
   const subtitle = joinDetails(
     eventCount > 0 ? t('common.eventCount', { count: eventCount }) : t('search.noEvents'),
-    formatRegionContext(region, cityName),
+    formatRegionContext(result, formatters),
   );
   const strongestLabel =
-    maxMagnitude !== null && t('search.strongest', { magnitude: formatMagnitude(maxMagnitude) });
+    maxMagnitude !== null &&
+    t('search.strongest', { magnitude: formatters.formatMagnitude(maxMagnitude) });
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -52,9 +54,9 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
 
   return (
     <Row
-      title={region.name}
+      title={name}
       subtitle={subtitle}
-      aria-label={joinDetails(region.name, subtitle, strongestLabel)}
+      aria-label={joinDetails(name, subtitle, strongestLabel)}
       leading={<RegionIcon region={region} />}
       trailing={maxMagnitude === null ? undefined : <MaxMagnitude magnitude={maxMagnitude} />}
       onPress={handlePress}
@@ -68,7 +70,7 @@ export function RegionResults({ title, results }: RegionResultsProps): ReactElem
   const { t } = useTranslation();
   const filterSummary = useFilterSummary();
   return (
-    <Section title={title} detail={filterSummary} footnote={t('search.regionExtent')}>
+    <Section title={title} detail={filterSummary}>
       <RowGroup>
         {results.map(result => (
           <RegionResultRow key={result.region.id} result={result} />

@@ -15,6 +15,8 @@ export interface RowProps extends Pick<
   'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > {
   title: string;
+  /** Styled text that is drawn in place of `title`, which stays the accessible name. */
+  titleContent?: ReactNode;
   subtitle?: string;
   /** Secondary text at the end of the row. */
   value?: string;
@@ -31,6 +33,7 @@ export interface RowProps extends Pick<
 /** One row of a `RowGroup`. */
 export function Row({
   title,
+  titleContent = title,
   subtitle,
   value,
   icon,
@@ -51,7 +54,7 @@ export function Row({
       {leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText variant="row">{title}</AppText>
+          <AppText variant="row">{titleContent}</AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" color="secondaryText">
               {subtitle}

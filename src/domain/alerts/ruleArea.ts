@@ -1,6 +1,5 @@
-import { isInsideBox } from '../boundingBox';
 import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
-import type { Region } from '../mapFeatures';
+import { isReportInRegion, type Region } from '../geography/region';
 import type { SavedLocation } from '../savedLocation';
 import type { RuleCriteria } from './alertRule';
 
@@ -50,7 +49,7 @@ export function isInsideArea(point: Coordinates, area: RuleArea): boolean {
     case 'circle':
       return isInsideCircle(point, area);
     case 'region':
-      return isInsideBox(point, area.region.bbox);
+      return isReportInRegion(point, area.region);
     case 'anywhere':
       return true;
   }

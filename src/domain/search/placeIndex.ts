@@ -1,7 +1,4 @@
-import { isInsideBox } from '../boundingBox';
 import { parsePlace } from '../event/placeText';
-import type { Region } from '../mapFeatures';
-import type { QuakeEvent } from '../quakeEvent';
 import { joinSearchTerms } from './queryMatching';
 import type { IndexedRegion, RegionIndex } from './regionIndex';
 import { normalizeSearchText } from './searchText';
@@ -10,11 +7,7 @@ import { normalizeSearchText } from './searchText';
 export interface IndexedPlace {
   /** Normalized: "ridgecrest ca". */
   name: string;
-  /** The normalized text before the first comma: "ridgecrest". */
-  locality: string;
-  /** The regions that the end of the name can refer to; usually one. */
-  regions: readonly Region[];
-  /** The normalized name and every name of `regions`, so that "california" finds ", CA". */
+  /** The normalized name and every name of the region that ends it, so "california" finds ", CA". */
   text: string;
 }
 
@@ -44,8 +37,6 @@ export function createPlaceLookup(regionIndex: RegionIndex): PlaceLookup {
     const entries = findNamedRegions(normalizedName.split(' '), regionIndex);
     const place = {
       name: normalizedName,
-      locality: normalizeSearchText(name.split(',')[0]),
-      regions: entries.map(entry => entry.region),
       text: joinSearchTerms([normalizedName].concat(entries.map(entry => entry.text))),
     };
     placesByName.set(name, place);
@@ -56,9 +47,4 @@ export function createPlaceLookup(regionIndex: RegionIndex): PlaceLookup {
     const name = placeText === null ? '' : parsePlace(placeText).name;
     return placesByName.get(name) ?? indexPlace(name);
   };
-}
-
-/** The region that `place` names. The position of `event` decides between namesakes. */
-export function getNamedRegion({ regions }: IndexedPlace, event: QuakeEvent): Region | undefined {
-  return regions.length > 1 ? regions.find(region => isInsideBox(event, region.bbox)) : regions[0];
 }

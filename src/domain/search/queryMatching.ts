@@ -5,6 +5,7 @@ export const MAX_QUERY_LENGTH = 60;
 /** Allows one edit in a word of 4 to 6 letters, and two in a word of 7 to 9. */
 const MAX_EDIT_RATIO = 0.3;
 const MIN_CORRECTED_WORD_LENGTH = 4;
+const MAX_LENGTH_DIFFERENCE = 1;
 
 /** Joins normalized `terms` with a space before every word, as `createTextMatcher` expects. */
 export function joinSearchTerms(terms: readonly string[]): string {
@@ -41,22 +42,36 @@ function findClosestWord(word: string, candidates: readonly string[]): string | 
   return closest?.item;
 }
 
-function correctWord(word: string, vocabulary: readonly string[]): string {
-  if (word.length < MIN_CORRECTED_WORD_LENGTH || vocabulary.some(other => other.startsWith(word))) {
+/** Undefined when `word` starts no word of `vocabulary` and is close to none. */
+function correctWord(word: string, vocabulary: readonly string[]): string | undefined {
+  // Fuse's cost is linear in the candidates. A wrong first letter leaves the next two intact.
+  const [first, second, third] = word;
+  const similarWords = vocabulary.filter(
+    other => other[0] === first || (other[1] === second && other[2] === third),
+  );
+  if (similarWords.some(other => other.startsWith(word))) {
     return word;
   }
-  // Fuse's cost is linear in the candidates. A wrong letter leaves one of the first two intact.
-  const minLength = word.length * (1 - MAX_EDIT_RATIO);
-  const candidates = vocabulary.filter(
-    other => other.length >= minLength && (other[0] === word[0] || other[1] === word[1]),
+  const candidates = similarWords.filter(
+    other => Math.abs(other.length - word.length) <= MAX_LENGTH_DIFFERENCE,
   );
-  return findTransposedWord(word, candidates) ?? findClosestWord(word, candidates) ?? word;
+  return findTransposedWord(word, vocabulary) ?? findClosestWord(word, candidates);
 }
 
-/** Replaces each word that starts no word of `vocabulary` with the closest one, if any is close. */
-export function correctSpelling(normalizedQuery: string, vocabulary: readonly string[]): string {
-  return normalizedQuery
-    .split(' ')
-    .map(word => correctWord(word, vocabulary))
-    .join(' ');
+/** Null when no word needs correcting, or when a word cannot be corrected. */
+export function correctSpelling(
+  normalizedQuery: string,
+  getVocabulary: (word: string) => readonly string[],
+): string | null {
+  const correctedWords: string[] = [];
+  for (const word of normalizedQuery.split(' ')) {
+    const correctedWord =
+      word.length < MIN_CORRECTED_WORD_LENGTH ? word : correctWord(word, getVocabulary(word));
+    if (correctedWord === undefined) {
+      return null;
+    }
+    correctedWords.push(correctedWord);
+  }
+  const correction = correctedWords.join(' ');
+  return correction === normalizedQuery ? null : correction;
 }

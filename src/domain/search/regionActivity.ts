@@ -1,9 +1,9 @@
-import type { Steps } from '@/scheduling/steps';
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
-import { isInsideBox } from '../boundingBox';
-import type { Region } from '../mapFeatures';
+import { getLongitudeSpan } from '../boundingBox';
+import { getBlockIndex } from '../geography/cellMask';
+import { isReportInRegion, type Region } from '../geography/region';
 import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
-import { getNamedRegion, type PlaceLookup } from './placeIndex';
 
 const ACTIVE_REGION_COUNT = 8;
 
@@ -14,41 +14,62 @@ export interface RegionActivity {
   maxMagnitude: number | null;
 }
 
-export function getRegionActivity(region: Region, events: readonly QuakeEvent[]): RegionActivity {
-  const regionEvents = events.filter(event => isInsideBox(event, region.bbox));
-  return {
-    region,
-    eventCount: regionEvents.length,
-    maxMagnitude: findStrongestEvent(regionEvents)?.magnitude ?? null,
-  };
+/** Gives a region's events, in no particular order. */
+export type RegionEventLookup = (region: Region) => readonly QuakeEvent[];
+
+/** Groups `events` by grid block, so that a country or province tests only the events near it. */
+export function* createRegionEventLookup(events: readonly QuakeEvent[]): Steps<RegionEventLookup> {
+  const eventsByBlock: Partial<Record<number, QuakeEvent[]>> = {};
+  const eventsByRegionId: Partial<Record<string, QuakeEvent[]>> = {};
+  yield* forEachInSteps(events, event => (eventsByBlock[getBlockIndex(event)] ??= []).push(event));
+
+  function findEvents(region: Region): QuakeEvent[] {
+    const groups = region.memberCells?.blocks.map(block => eventsByBlock[block] ?? []) ?? [events];
+    return groups.flatMap(group => group.filter(event => isReportInRegion(event, region)));
+  }
+
+  return region => (eventsByRegionId[region.id] ??= findEvents(region));
+}
+
+export function getRegionActivity(region: Region, getEvents: RegionEventLookup): RegionActivity {
+  const events = getEvents(region);
+  const maxMagnitude = findStrongestEvent(events)?.magnitude ?? null;
+  return { region, eventCount: events.length, maxMagnitude };
+}
+
+/** The United States is listed by state, as USGS names its events. */
+function isRanked({ kind, countryCode }: Region): boolean {
+  return kind === (countryCode === 'US' ? 'province' : 'country');
 }
 
 /**
- * The regions that the agencies name most often, with the most events first. Choosing by box
- * would favour the largest boxes and the neighbours of an active region.
+ * The regions with the most events first. An event near a border is in several regions, so a
+ * region is left out when most of its events are in those listed before it.
  */
 export function* findMostActiveRegions(
   events: readonly QuakeEvent[],
-  getPlace: PlaceLookup,
+  regions: readonly Region[],
 ): Steps<RegionActivity[]> {
-  const mentionCounts = new Map<Region, number>();
-  for (const event of events) {
-    const region = getNamedRegion(getPlace(event.place), event);
-    if (region) {
-      mentionCounts.set(region, (mentionCounts.get(region) ?? 0) + 1);
-    }
-    yield;
-  }
-
-  const topMentions = Array.from(mentionCounts)
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .slice(0, ACTIVE_REGION_COUNT);
+  const getEvents = yield* createRegionEventLookup(events);
   const activities: RegionActivity[] = [];
-  for (const [region] of topMentions) {
-    activities.push(getRegionActivity(region, events));
+  for (const region of regions.filter(isRanked)) {
+    activities.push(getRegionActivity(region, getEvents));
     yield;
   }
-  return activities
-    .filter(activity => activity.eventCount > 0)
-    .sort((first, second) => second.eventCount - first.eventCount);
+  // Between equal counts the larger area leads: Italy, not San Marino.
+  const getSize = ({ region }: RegionActivity): number => getLongitudeSpan(region.bbox);
+  activities.sort(
+    (first, second) => second.eventCount - first.eventCount || getSize(second) - getSize(first),
+  );
+
+  const listedActivities: RegionActivity[] = [];
+  const listedEvents = new Set<QuakeEvent>();
+  for (const activity of activities) {
+    const newEvents = getEvents(activity.region).filter(event => !listedEvents.has(event));
+    if (newEvents.length > activity.eventCount / 2) {
+      listedActivities.push(activity);
+      yield* forEachInSteps(newEvents, event => listedEvents.add(event));
+    }
+  }
+  return listedActivities.slice(0, ACTIVE_REGION_COUNT);
 }

@@ -1,67 +1,61 @@
-import { getLongitudeSpan } from '../boundingBox';
-import type { Region } from '../mapFeatures';
-import {
-  correctSpelling,
-  createTextMatcher,
-  createVocabulary,
-  joinSearchTerms,
-} from './queryMatching';
-import { normalizeSearchText } from './searchText';
+import { getLongitudeSpan, isInsideBox } from '../boundingBox';
+import type { Region } from '../geography/region';
+import type { Town } from '../geography/TownTable';
+import { createTextMatcher, createVocabulary, joinSearchTerms } from './queryMatching';
+import { searchAsTyped, type SearchOutcome } from './searchAsTyped';
+import type { TownIndex, TownMatch } from './TownIndex';
 
 export interface IndexedRegion {
   region: Region;
-  /** The normalized name, then the aliases. */
+  /** The normalized name in the index's language, then the English name and the aliases. */
   terms: readonly string[];
   /** `terms`, and those of a province's country. */
   text: string;
-  /** Parallel to `region.cityNames`. */
-  cityTerms: readonly string[];
 }
 
 export interface RegionIndex {
+  /** In the alphabetical order of the index's language. */
   entries: readonly IndexedRegion[];
-  /** A term can name several regions: "georgia". */
+  /** By every term of every language. A term can name several regions: "georgia". */
   entriesByTerm: ReadonlyMap<string, readonly IndexedRegion[]>;
-  /** Every searchable word, for spelling correction. */
+  /** The words of the entries' terms, for spelling correction. */
   vocabulary: readonly string[];
 }
 
 export interface RegionMatch {
   region: Region;
-  /** The city that matched, when the region's own names did not. */
-  cityName: string | null;
+  /** The town that matched, when the region's own names did not. */
+  townName?: string;
 }
 
-const MIN_CITY_QUERY_LENGTH = 3;
+/** A wider zone's box holds towns that are outside the zone itself. */
+const MAX_LOCAL_ZONE_SPAN_DEGREES = 6;
 
-function getTerms({ name, aliases }: Region): string[] {
-  return [name, ...aliases].map(normalizeSearchText);
+function getTerms({ searchTerms }: Region, language: string): string[] {
+  return Array.from(new Set((searchTerms[language] ?? []).concat(searchTerms.en)));
 }
 
-export function createRegionIndex(regions: readonly Region[]): RegionIndex {
-  const termsByRegion = regions.map(getTerms);
-  const termsByName = new Map(regions.map((region, index) => [region.name, termsByRegion[index]]));
-  const entries = regions.map((region, index) => {
-    const terms = termsByRegion[index];
-    const countryTerms = termsByName.get(region.countryName ?? '') ?? [];
-    return {
-      region,
-      terms,
-      text: joinSearchTerms(terms.concat(countryTerms)),
-      cityTerms: region.cityNames.map(normalizeSearchText),
-    };
-  });
+export function createRegionIndex(regions: readonly Region[], language: string): RegionIndex {
+  const termsByCountryCode = new Map(
+    regions
+      .filter(region => region.kind === 'country')
+      .map(country => [country.countryCode, getTerms(country, language)]),
+  );
+  const entries = regions
+    .map(region => {
+      const terms = getTerms(region, language);
+      const countryTerms = termsByCountryCode.get(region.countryCode) ?? [];
+      return { region, terms, text: joinSearchTerms(terms.concat(countryTerms)) };
+    })
+    .sort((first, second) => (first.terms[0] < second.terms[0] ? -1 : 1));
 
   const entriesByTerm = new Map<string, IndexedRegion[]>();
   for (const entry of entries) {
-    for (const term of entry.terms) {
+    for (const term of new Set(Object.values(entry.region.searchTerms).flat())) {
       entriesByTerm.set(term, (entriesByTerm.get(term) ?? []).concat(entry));
     }
   }
-
-  const vocabulary = createVocabulary(
-    termsByRegion.flat().concat(entries.flatMap(entry => entry.cityTerms)),
-  );
+  const vocabulary = createVocabulary(entries.flatMap(entry => entry.terms));
   return { entries, entriesByTerm, vocabulary };
 }
 
@@ -77,34 +71,64 @@ function getMatchRank({ terms }: IndexedRegion, normalizedQuery: string): number
   return conditions.indexOf(true);
 }
 
-/** Regions with a city that starts with `normalizedQuery`, smallest region first. */
-function matchCities(entries: readonly IndexedRegion[], normalizedQuery: string): RegionMatch[] {
-  if (normalizedQuery.length < MIN_CITY_QUERY_LENGTH) {
-    return [];
+function isTownInRegion(town: Town, { id, kind, countryCode, bbox }: Region): boolean {
+  switch (kind) {
+    case 'country':
+      return countryCode === town.countryCode;
+    case 'province':
+      return id === `province:${town.provinceCode}`;
+    case 'zone':
+      return getLongitudeSpan(bbox) <= MAX_LOCAL_ZONE_SPAN_DEGREES && isInsideBox(town, bbox);
   }
+}
+
+/** Smallest region first. */
+function matchByTown({ entries }: RegionIndex, town: Town): RegionMatch[] {
   return entries
-    .flatMap(({ region, cityTerms }) => {
-      const cityIndex = cityTerms.findIndex(term => term.startsWith(normalizedQuery));
-      return cityIndex < 0 ? [] : { region, cityName: region.cityNames[cityIndex] };
-    })
-    .sort(
-      (first, second) => getLongitudeSpan(first.region.bbox) - getLongitudeSpan(second.region.bbox),
-    );
+    .map(entry => entry.region)
+    .filter(region => isTownInRegion(town, region))
+    .sort((first, second) => getLongitudeSpan(first.bbox) - getLongitudeSpan(second.bbox))
+    .map(region => ({ region, townName: town.name }));
 }
 
-/** Regions that match by name, best first, then those that match by a city. */
-export function matchRegions({ entries }: RegionIndex, normalizedQuery: string): RegionMatch[] {
+/**
+ * Regions that match by name, best first. Then those with that exact name in another language,
+ * and those that hold the town of an exact `bestTownMatch`.
+ */
+export function matchRegions(
+  index: RegionIndex,
+  normalizedQuery: string,
+  bestTownMatch: TownMatch | undefined,
+): RegionMatch[] {
   const isMatch = createTextMatcher(normalizedQuery);
-  const nameMatches = entries
-    .filter(entry => isMatch(entry.text))
-    .map(entry => ({ region: entry.region, rank: getMatchRank(entry, normalizedQuery) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ region }) => ({ region, cityName: null }));
-  const otherEntries = entries.filter(entry => !isMatch(entry.text));
-  return [...nameMatches, ...matchCities(otherEntries, normalizedQuery)];
+  const namedRegions = new Set(
+    index.entries
+      .filter(entry => isMatch(entry.text))
+      .map(entry => ({ entry, rank: getMatchRank(entry, normalizedQuery) }))
+      .sort((first, second) => first.rank - second.rank)
+      .map(({ entry }) => entry)
+      .concat(index.entriesByTerm.get(normalizedQuery) ?? [])
+      .map(entry => entry.region),
+  );
+  const townMatches = bestTownMatch?.isExact ? matchByTown(index, bestTownMatch.town) : [];
+  return [
+    ...Array.from(namedRegions, region => ({ region })),
+    ...townMatches.filter(({ region }) => !namedRegions.has(region)),
+  ];
 }
 
-/** `matchRegions` for text as typed. An empty `query` matches every region. */
-export function searchRegions(index: RegionIndex, query: string): RegionMatch[] {
-  return matchRegions(index, correctSpelling(normalizeSearchText(query), index.vocabulary));
+export function searchRegions(
+  index: RegionIndex,
+  townIndex: TownIndex | null,
+  query: string,
+): SearchOutcome<RegionMatch[]> {
+  return searchAsTyped(query, {
+    townIndex,
+    vocabulary: index.vocabulary,
+    findMatches: normalizedQuery => {
+      const bestTownMatch = townIndex?.matchTowns(normalizedQuery, 1)[0];
+      const matches = matchRegions(index, normalizedQuery, bestTownMatch);
+      return matches.length > 0 || bestTownMatch?.isExact ? matches : null;
+    },
+  });
 }

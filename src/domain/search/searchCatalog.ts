@@ -1,110 +1,156 @@
-import type { Steps } from '@/scheduling/steps';
-
-import { isInsideBox } from '../boundingBox';
-import type { Region } from '../mapFeatures';
+import { getCircleBox, isInsideBox } from '../boundingBox';
+import { isNamedFromTowns } from '../event/placeText';
+import { isInsideCircle, type Coordinates } from '../geodesy';
+import { MAX_NAMING_DISTANCE_KM, type Gazetteer } from '../geography/Gazetteer';
+import { isReportInRegion, type Region } from '../geography/region';
+import type { Town } from '../geography/TownTable';
 import type { QuakeEvent } from '../quakeEvent';
-import { getNamedRegion, type IndexedPlace, type PlaceLookup } from './placeIndex';
-import { correctSpelling, createTextMatcher, createVocabulary } from './queryMatching';
+import type { EventIndex, IndexedEvent } from './eventIndex';
+import { parseCoordinates } from './parseCoordinates';
+import { createTextMatcher } from './queryMatching';
+import { getRegionActivity, type RegionActivity } from './regionActivity';
 import { matchRegions, type RegionIndex, type RegionMatch } from './regionIndex';
-import { normalizeSearchText } from './searchText';
+import { searchAsTyped } from './searchAsTyped';
+import type { TownIndex } from './TownIndex';
 
-const MAX_REGION_MATCH_COUNT = 5;
+const MAX_REGION_COUNT = 5;
+const MAX_TOWN_COUNT = 4;
+export const NEARBY_RADIUS_KM = 100;
+/** "Alas" more likely begins "Alaska" than names the town of Alas. "Cali" is the city. */
+const MIN_PROMINENT_POPULATION = 20_000;
 
-/** Dropped from a query that has other words: "earthquakes in Japan". */
-const STOP_WORDS = new Set(['earthquake', 'earthquakes', 'quake', 'quakes', 'in', 'near', 'the']);
-
-interface IndexedEvent {
-  event: QuakeEvent;
-  place: IndexedPlace;
-  /** The other agency's name for the place; `place` when there is none. */
-  mergedPlace: IndexedPlace;
-  namedRegion: Region | undefined;
-}
-
-interface SearchIndex {
+export interface SearchSources {
+  language: string;
+  eventIndex: EventIndex;
   regionIndex: RegionIndex;
-  entries: readonly IndexedEvent[];
-  /** Distinct places. Text is matched against these, which are far fewer than the events. */
-  places: readonly IndexedPlace[];
-  /** Every searchable word, for spelling correction. */
-  vocabulary: readonly string[];
+  /** Each is null when the towns failed to load. */
+  townIndex: TownIndex | null;
+  gazetteer: Gazetteer | null;
 }
 
-interface SearchResults {
-  /** The words that were searched for, when spelling correction changed any. */
+export type RegionResult = RegionActivity & RegionMatch;
+
+export interface SearchResults {
   correction: string | null;
-  regionMatches: RegionMatch[];
-  /** In the order of the index. */
-  events: QuakeEvent[];
+  coordinates: Coordinates | 'outOfRange' | null;
+  regions: readonly RegionResult[];
+  towns: readonly Town[];
+  /** The query names the first of `towns`, and no region. */
+  isTownQuery: boolean;
+  /** Within the active filter, so a region's are those that its `eventCount` counts. */
+  events: readonly QuakeEvent[];
+  hiddenEvents: readonly QuakeEvent[];
 }
 
-export function* buildSearchIndex(
-  events: readonly QuakeEvent[],
-  regionIndex: RegionIndex,
-  getPlace: PlaceLookup,
-): Steps<SearchIndex> {
-  const entries: IndexedEvent[] = [];
-  const distinctPlaces = new Set<IndexedPlace>();
-  for (const event of events) {
-    const place = getPlace(event.place);
-    const mergedPlace = event.mergedReport ? getPlace(event.mergedReport.place) : place;
-    entries.push({ event, place, mergedPlace, namedRegion: getNamedRegion(place, event) });
-    distinctPlaces.add(place).add(mergedPlace);
-    yield;
-  }
-  const places = Array.from(distinctPlaces);
-  const vocabulary = createVocabulary(
-    regionIndex.vocabulary.concat(places.map(place => place.name)),
-  );
-  return { regionIndex, entries, places, vocabulary };
-}
+export const EMPTY_RESULTS: SearchResults = {
+  correction: null,
+  coordinates: null,
+  regions: [],
+  towns: [],
+  isTownQuery: false,
+  events: [],
+  hiddenEvents: [],
+};
 
-function removeStopWords(normalizedQuery: string): string {
-  const words = normalizedQuery.split(' ').filter(word => !STOP_WORDS.has(word));
-  return words.length > 0 ? words.join(' ') : normalizedQuery;
-}
+type EventMatcher = (entry: IndexedEvent) => boolean;
 
-/**
- * A box takes in parts of its neighbours, so the agency's naming decides where it can: an event
- * in "Baja California, Mexico" is not in California.
- */
-function isEventInRegion({ event, namedRegion }: IndexedEvent, region: Region): boolean {
-  if (namedRegion === region || namedRegion?.countryName === region.name) {
-    return true;
-  }
-  const isUndecided =
-    namedRegion === undefined ||
-    namedRegion.kind === 'zone' ||
-    region.kind === 'zone' ||
-    namedRegion.name === region.countryName;
-  return isUndecided && isInsideBox(event, region.bbox);
-}
-
-/** A query that is a region's name matches that region's events; any other matches place text. */
-function matchEvents(index: SearchIndex, normalizedQuery: string): IndexedEvent[] {
-  const regions = index.regionIndex.entriesByTerm.get(normalizedQuery)?.map(({ region }) => region);
-  if (regions) {
-    return index.entries.filter(
-      entry =>
-        entry.place.locality === normalizedQuery ||
-        regions.some(region => isEventInRegion(entry, region)),
-    );
-  }
-  const isMatch = createTextMatcher(normalizedQuery);
-  const places = new Set(index.places.filter(place => isMatch(place.text)));
-  return index.entries.filter(entry => places.has(entry.place) || places.has(entry.mergedPlace));
-}
-
-/** Searches for `query` as typed. */
-export function searchCatalog(index: SearchIndex, query: string): SearchResults {
-  const normalizedQuery = removeStopWords(normalizeSearchText(query));
-  if (normalizedQuery === '') {
-    return { correction: null, regionMatches: [], events: [] };
-  }
-  const correctedQuery = correctSpelling(normalizedQuery, index.vocabulary);
+function findEvents(
+  { filteredEntries, hiddenEntries }: EventIndex,
+  isMatch: EventMatcher,
+): Pick<SearchResults, 'events' | 'hiddenEvents'> {
   return {
-    correction: correctedQuery === normalizedQuery ? null : correctedQuery,
-    regionMatches: matchRegions(index.regionIndex, correctedQuery).slice(0, MAX_REGION_MATCH_COUNT),
-    events: matchEvents(index, correctedQuery).map(entry => entry.event),
+    events: filteredEntries.filter(isMatch).map(entry => entry.event),
+    hiddenEvents: hiddenEntries.filter(isMatch).map(entry => entry.event),
   };
+}
+
+/** The regions that the query names: in full, or else as the start of one region's name. */
+function findNamedRegions(
+  { entries, entriesByTerm }: RegionIndex,
+  normalizedQuery: string,
+  namedTown: Town | null,
+): Region[] {
+  const exactEntries = entriesByTerm.get(normalizedQuery) ?? [];
+  const ownLanguageEntries = exactEntries.filter(({ terms }) => terms.includes(normalizedQuery));
+  const isTownProminent =
+    namedTown?.kind === 'landmark' || (namedTown?.population ?? 0) >= MIN_PROMINENT_POPULATION;
+  if (ownLanguageEntries.length > 0 || isTownProminent) {
+    return ownLanguageEntries.map(entry => entry.region);
+  }
+  const prefixEntries = entries.filter(({ terms }) => terms[0].startsWith(normalizedQuery));
+  const isUniquePrefix = exactEntries.length === 0 && prefixEntries.length === 1;
+  return (isUniquePrefix ? prefixEntries : exactEntries).map(entry => entry.region);
+}
+
+function createPlaceTextMatcher({ places }: EventIndex, normalizedQuery: string): EventMatcher {
+  const isMatch = createTextMatcher(normalizedQuery);
+  const matches = new Set(places.filter(place => isMatch(place.text)));
+  return ({ place, mergedPlace }) => matches.has(place) || matches.has(mergedPlace);
+}
+
+/** Matches the events near `town`, and those farther away whose rows are named after it. */
+function createTownMatcher({ gazetteer, language }: SearchSources, town: Town): EventMatcher {
+  const nearbyCircle = { center: town, radiusKm: NEARBY_RADIUS_KM };
+  const namingBox = getCircleBox({ center: town, radiusKm: MAX_NAMING_DISTANCE_KM });
+  const isNamedAfterTown = gazetteer?.createNamingTest(town) ?? (() => false);
+  return ({ event }) =>
+    isInsideBox(event, namingBox) &&
+    (isInsideCircle(event, nearbyCircle) ||
+      (isNamedFromTowns(event, language) && isNamedAfterTown(event)));
+}
+
+function matchQuery(sources: SearchSources, normalizedQuery: string): SearchResults | null {
+  const { eventIndex, regionIndex, townIndex } = sources;
+  const townMatches = townIndex?.matchTowns(normalizedQuery, MAX_TOWN_COUNT) ?? [];
+  const namedTown = townMatches[0]?.isExact ? townMatches[0].town : null;
+  const namedRegions = findNamedRegions(regionIndex, normalizedQuery, namedTown);
+
+  function createEventMatcher(): EventMatcher {
+    if (namedRegions.length > 0) {
+      return ({ event }) => namedRegions.some(region => isReportInRegion(event, region));
+    }
+    const hasText = createPlaceTextMatcher(eventIndex, normalizedQuery);
+    const isAtTown = namedTown && createTownMatcher(sources, namedTown);
+    return isAtTown ? entry => hasText(entry) || isAtTown(entry) : hasText;
+  }
+
+  const results = {
+    ...EMPTY_RESULTS,
+    regions: matchRegions(regionIndex, normalizedQuery, townMatches[0])
+      // A search for Brazil does not list the United States for its town of Brazil.
+      .filter(({ townName }) => !townName || namedRegions.length === 0)
+      .slice(0, MAX_REGION_COUNT)
+      .map(match => ({ ...match, ...getRegionActivity(match.region, eventIndex.getRegionEvents) })),
+    towns: townMatches.map(match => match.town),
+    isTownQuery: namedTown !== null && namedRegions.length === 0,
+    ...findEvents(eventIndex, createEventMatcher()),
+  };
+  return hasResults(results) ? results : null;
+}
+
+export function hasResults(results: SearchResults): boolean {
+  const { coordinates, regions, towns, events, hiddenEvents } = results;
+  return (
+    coordinates !== null || [regions, towns, events, hiddenEvents].some(list => list.length > 0)
+  );
+}
+
+/** Searches regions, towns and the loaded events for `query` as typed. */
+export function searchCatalog(sources: SearchSources, query: string): SearchResults {
+  const { eventIndex, regionIndex, townIndex } = sources;
+  const coordinates = parseCoordinates(query);
+  if (coordinates === 'outOfRange') {
+    return { ...EMPTY_RESULTS, coordinates };
+  }
+  if (coordinates) {
+    const circle = { center: coordinates, radiusKm: NEARBY_RADIUS_KM };
+    const events = findEvents(eventIndex, ({ event }) => isInsideCircle(event, circle));
+    return { ...EMPTY_RESULTS, ...events, coordinates };
+  }
+  const { matches, correction } = searchAsTyped(query, {
+    townIndex,
+    vocabulary: regionIndex.vocabulary.concat(eventIndex.vocabulary),
+    findMatches: normalizedQuery => matchQuery(sources, normalizedQuery),
+  });
+  return { ...(matches ?? EMPTY_RESULTS), correction };
 }

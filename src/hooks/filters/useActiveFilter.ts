@@ -1,6 +1,6 @@
 import { findRegion } from '@/data/regions';
 import type { FilterCriteria } from '@/domain/filters/filter';
-import type { Region } from '@/domain/mapFeatures';
+import type { Region } from '@/domain/geography/region';
 
 import { useAppStore } from '../useAppContext';
 

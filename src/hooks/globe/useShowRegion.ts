@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Region } from '@/domain/mapFeatures';
+import type { Region } from '@/domain/geography/region';
 
 import { useFilterChange } from '../filters/useFilterChange';
 

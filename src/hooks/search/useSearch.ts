@@ -1,70 +1,55 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import { loadRegionIndex } from '@/data/regions';
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import { loadRegionIndex, loadRegions } from '@/data/regions';
+import { buildEventIndex } from '@/domain/search/eventIndex';
 import { createPlaceLookup } from '@/domain/search/placeIndex';
-import {
-  findMostActiveRegions,
-  getRegionActivity,
-  type RegionActivity,
-} from '@/domain/search/regionActivity';
-import { buildSearchIndex, searchCatalog } from '@/domain/search/searchCatalog';
+import { findMostActiveRegions } from '@/domain/search/regionActivity';
+import { EMPTY_RESULTS, searchCatalog, type SearchResults } from '@/domain/search/searchCatalog';
 
 import { useFilterResultWith } from '../filters/useFilteredEvents';
 import { useAppStore } from '../useAppContext';
+import { useFormatters } from '../useFormatters';
+import { useGazetteer } from '../useGazetteer';
 import { useTimeSlicedResult } from '../useTimeSlicedResult';
-
-export interface RegionResult extends RegionActivity {
-  /** The city for which the search found the region. */
-  cityName?: string | null;
-}
+import { useTownIndex } from './useTownIndex';
 
 interface SearchState {
-  /** `suggestions`: the query is blank, and `regions` are the most active ones. */
-  status: 'indexing' | 'suggestions' | 'results';
-  correction?: string | null;
-  regions: readonly RegionResult[];
-  events: readonly QuakeEvent[];
+  /** Null while the indexes load. For a blank query, `regions` are the most active ones. */
+  results: SearchResults | null;
+  /** Set when the towns failed to load. Regions and events are still searched. */
+  retryTownLoad: (() => void) | null;
 }
 
 const WORLDWIDE = { regionId: null };
 
-/** Searches every loaded event. Region counts follow the active filter, as the globe will. */
+/** Region counts follow the active filter, as the globe will. */
 export function useSearch(query: string): SearchState {
+  const { language } = useFormatters().locale;
   const loadedEvents = useAppStore('filteredEvents', state => state.inputs.loadedEvents);
-  const worldwideEvents = useFilterResultWith(WORLDWIDE).events;
-  const [getPlace] = useState(() => createPlaceLookup(loadRegionIndex()));
+  const filteredEvents = useFilterResultWith(WORLDWIDE).events;
+  const gazetteer = useGazetteer();
+  const { townIndex, hasFailed, retryLoad } = useTownIndex();
+  const regionIndex = loadRegionIndex(language);
+  const getPlace = useMemo(() => createPlaceLookup(regionIndex), [regionIndex]);
 
   const activeRegions = useTimeSlicedResult(
-    useCallback(
-      () => findMostActiveRegions(worldwideEvents, getPlace),
-      [worldwideEvents, getPlace],
-    ),
+    useCallback(() => findMostActiveRegions(filteredEvents, loadRegions()), [filteredEvents]),
   );
-  const index = useTimeSlicedResult(
+  const eventIndex = useTimeSlicedResult(
     useCallback(
-      () => buildSearchIndex(loadedEvents, loadRegionIndex(), getPlace),
-      [loadedEvents, getPlace],
+      () => buildEventIndex({ filteredEvents, loadedEvents }, getPlace),
+      [filteredEvents, loadedEvents, getPlace],
     ),
   );
 
-  const isBlank = query.trim() === '';
   const results = useMemo(() => {
-    if (isBlank || !index) {
-      return null;
+    if (query === '') {
+      return activeRegions && { ...EMPTY_RESULTS, regions: activeRegions };
     }
-    const { correction, regionMatches, events } = searchCatalog(index, query);
-    const regions = regionMatches.map(({ region, cityName }) => ({
-      cityName,
-      ...getRegionActivity(region, worldwideEvents),
-    }));
-    return { correction, regions, events };
-  }, [isBlank, index, query, worldwideEvents]);
+    return eventIndex && (townIndex || hasFailed)
+      ? searchCatalog({ language, eventIndex, regionIndex, townIndex, gazetteer }, query)
+      : null;
+  }, [query, activeRegions, language, eventIndex, regionIndex, townIndex, gazetteer, hasFailed]);
 
-  if (results) {
-    return { status: 'results', ...results };
-  }
-  return isBlank && activeRegions
-    ? { status: 'suggestions', regions: activeRegions, events: [] }
-    : { status: 'indexing', regions: [], events: [] };
+  return { results, retryTownLoad: hasFailed ? retryLoad : null };
 }

@@ -1,6 +1,7 @@
 export const savedLocations = {
   title: 'Saved places',
-  count: '{{count}} of {{limit}} places',
+  count_one: '{{count, number}} of {{limit, number}} places',
+  count_other: '{{count, number}} of {{limit, number}} places',
   add: 'Add a place',
   footnote:
     'Earthquakes near these places show their distance and estimated shaking, and an alert can watch any of them. Your places never leave this phone.',
@@ -18,11 +19,25 @@ export const savedLocations = {
   deleted: '{{name}} deleted',
   undo: 'Undo',
   searchLabel: 'Search for a city',
+  searchPlaceholder: 'Town or coordinates',
   searchPrompt: {
-    title: 'Add a place',
-    message: 'Type a city’s name. The search works offline and needs no location access.',
+    title: 'Any town, anywhere',
+    message: 'Type a town’s name, or coordinates such as 42.63, 13.29. The search works offline.',
+  },
+  renameLabel: 'Rename {{name}}',
+  nameDialog: {
+    addTitle: 'Name this place',
+    renameTitle: 'Rename this place',
+    field: 'Name',
+    placeholder: 'Home',
   },
   saved: 'Saved',
-  duplicate: '{{name}} is already saved.',
-  limitReached: 'You can save up to {{limit}} places. Delete one to add another.',
+  errors: {
+    duplicate: '{{name}} is already saved.',
+    limitReached: 'You can save up to {{limit, number}} places. Delete one to add another.',
+    emptyName: 'Enter a name.',
+    longName: 'Use at most {{maxLength, number}} characters.',
+    duplicateName: 'Another place already has this name.',
+    readOnly: 'Your places were saved by a newer Quakeglass. Update the app to change them.',
+  },
 } as const;

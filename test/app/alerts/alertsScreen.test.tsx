@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { loadCities } from '@/data/cities';
 import { createSavedLocation } from '@/domain/savedLocation';
 import { MINUTE_MS } from '@/domain/time';
 
+import { loadGazetteer } from '../../../dev/gazetteerFiles';
 import { createAlertServices, runHeadlessCheck } from '../../support/alertDriver';
 import { leaveAndReturnToApp } from '../../support/appState';
 import { createReport, NOW_UTC } from '../../support/factories';
@@ -58,7 +58,9 @@ describe('rules', () => {
   });
 
   it('are paused, not lost, when their saved location is deleted', async () => {
-    const savedLocation = createSavedLocation(loadCities()[0]);
+    const savedLocation = createSavedLocation(
+      loadGazetteer().findLargestTownsInBox([-180, -90, 180, 90], 1)[0],
+    );
     const { stores } = await openAlerts({
       rules: [{ areaType: 'savedLocation', savedLocationId: savedLocation.id, radiusKm: 300 }],
     });

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_SAVED_LOCATION_COUNT } from '@/domain/savedLocation';
+import { createStores } from '@/store/createStores';
 
 import { createRuleInput } from '../../support/alertFactories';
+import { createTestServices } from '../../support/createTestServices';
 import { renderEventSheet, withinSheet } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { pressButton, relaunchApp, renderApp } from '../../support/renderApp';
@@ -16,7 +18,6 @@ const TOKYO = {
   longitude: 139.69,
 };
 const TOHOKU = { magnitude: 9.1, latitude: 38.297, longitude: 142.373, depthKm: 29 };
-const INDEXING_TIMEOUT_MS = 20_000;
 
 function saveLocations({ savedLocations }, locations) {
   return act(() => locations.forEach(savedLocations.getState().addLocation));
@@ -34,17 +35,21 @@ async function openSavedLocations(locations = []) {
   return app;
 }
 
-async function addTokyoBySearch() {
+async function addBySearch(query: string) {
   await pressButton('Add a place');
-  await fireEvent.changeText(screen.getByLabelText('Search for a city'), 'tokyo');
-  await screen.findByText('Tokyo', {}, { timeout: INDEXING_TIMEOUT_MS });
-  await pressButton(/^Tokyo, Japan/);
+  await fireEvent.changeText(screen.getByLabelText('Search for a city'), query);
+  await fireEvent.press((await screen.findAllByTestId('town-row'))[0]);
+}
+
+async function saveName(name: string) {
+  await fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressButton('Save');
 }
 
 describe('adding', () => {
   it('keeps a city across a relaunch', async () => {
     const { services } = await openSavedLocations();
-    await addTokyoBySearch();
+    await addBySearch('tokyo');
 
     const { stores } = await relaunchApp(services);
 
@@ -53,12 +58,40 @@ describe('adding', () => {
 
   it('refuses a duplicate', async () => {
     const { stores } = await openSavedLocations();
-    await addTokyoBySearch();
+    await addBySearch('tokyo');
 
-    await addTokyoBySearch();
+    await addBySearch('tokyo');
 
     expect(screen.getByText('Tokyo is already saved.')).toBeOnTheScreen();
     expect(getSavedNames(stores)).toEqual(['Tokyo']);
+  });
+
+  it('tells namesakes apart', async () => {
+    const { stores } = await openSavedLocations();
+
+    await addBySearch('Portland, ME');
+    await addBySearch('Portland, OR');
+
+    expect(getSavedNames(stores)).toEqual(['Portland, Maine', 'Portland, Oregon']);
+  });
+
+  it('keeps named coordinates across a relaunch', async () => {
+    const { services } = await openSavedLocations();
+    await addBySearch('42.63 N 13.29 E');
+    await saveName(' Farm ');
+
+    const { stores } = await relaunchApp(services);
+
+    expect(stores.savedLocations.getState().locations).toMatchObject([
+      { name: 'Farm', latitude: 42.63, longitude: 13.29 },
+    ]);
+  });
+
+  it('is refused when a newer release stored the places', () => {
+    const services = createTestServices();
+    services.userStorage.setString('savedLocations', JSON.stringify({ version: 99, data: [] }));
+
+    expect(createStores(services).savedLocations.getState().addLocation(TOKYO)).toBe('readOnly');
   });
 
   it('states the limit and stops at it', async () => {
@@ -71,6 +104,32 @@ describe('adding', () => {
 
     expect(screen.getByText('20 of 20 places')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Add a place' })).toBeNull();
+  });
+});
+
+describe('renaming', () => {
+  it('shows the new name above the town', async () => {
+    await openSavedLocations();
+    await addBySearch('Amatrice');
+
+    await pressButton('Rename Amatrice');
+    await saveName('Nonna');
+
+    expect(screen.getByText('Nonna')).toBeVisible();
+    expect(screen.getByText('Amatrice, Lazio, Italy')).toBeVisible();
+  });
+
+  it.each([
+    ['  ', 'Enter a name.'],
+    ['home', 'Another place already has this name.'],
+    ['x'.repeat(41), 'Use at most 40 characters.'],
+  ])('refuses %j', async (name, expectedMessage) => {
+    await openSavedLocations([TOKYO, { ...TOKYO, id: 'home', name: 'Home' }]);
+
+    await pressButton('Rename Tokyo');
+    await saveName(name);
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 });
 

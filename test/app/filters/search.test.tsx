@@ -4,6 +4,7 @@ import { findRegion } from '@/data/regions';
 import { getBoxCenter } from '@/domain/boundingBox';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
+import { fileAssetReader } from '../../fakes/fileAssetReader';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { getMarkerIds, renderFilters } from './filterActions';
@@ -68,10 +69,35 @@ it('returns to the most active regions when a search without results is cleared'
   expect(await screen.findByRole('heading', { name: 'Most active' })).toBeOnTheScreen();
 });
 
-it('says that a region extends past its borders', async () => {
-  await renderSearch('united states');
+it.each([
+  ['Kyoto', 35.02, 135.75],
+  ['42.63, 13.29', 42.63, 13.29],
+])('centers the globe on %s', async (query, latitude, longitude) => {
+  const { stores } = await renderSearch(query);
 
-  expect(await screen.findByText(/can include nearby seas and countries/)).toBeOnTheScreen();
+  await fireEvent.press((await screen.findAllByTestId('town-row'))[0]);
+
+  expect(stores.globe.getState().idlePose?.target).toEqual({
+    latitude: expect.closeTo(latitude, 1),
+    longitude: expect.closeTo(longitude, 1),
+  });
+});
+
+it('announces a correction', async () => {
+  await renderSearch('Japn');
+
+  expect(await screen.findByText('Showing results for “japan”')).toBeOnTheScreen();
+});
+
+it('finds towns after Retry when they failed to load', async () => {
+  const readBytes = jest.spyOn(fileAssetReader, 'readBytes').mockRejectedValue(new Error('EIO'));
+  await renderSearch('Kyoto');
+  await screen.findByText('Couldn’t load the list of towns');
+  readBytes.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Kyoto, Japan' })).toBeOnTheScreen();
 });
 
 describe('choosing a region', () => {

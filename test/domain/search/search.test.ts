@@ -2,13 +2,15 @@ import fc from 'fast-check';
 
 import { loadRegionIndex, loadRegions } from '@/data/regions';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { buildEventIndex } from '@/domain/search/eventIndex';
 import { createPlaceLookup } from '@/domain/search/placeIndex';
 import { findMostActiveRegions } from '@/domain/search/regionActivity';
 import { searchRegions } from '@/domain/search/regionIndex';
-import { buildSearchIndex, searchCatalog } from '@/domain/search/searchCatalog';
+import { searchCatalog } from '@/domain/search/searchCatalog';
 import { normalizeSearchText } from '@/domain/search/searchText';
 import { runToCompletion } from '@/scheduling/steps';
 
+import { loadGazetteer, loadTownIndex } from '../../../dev/gazetteerFiles';
 import { createEvent, createReport } from '../../support/factories';
 
 function createEventAt(place: string | null, latitude: number, longitude: number) {
@@ -22,7 +24,7 @@ const EVENTS = {
   pahala: createEventAt('5 km SSW of Pāhala, Hawaii', 19.2, -155.5),
   ridgecrest: createEventAt('10km NE of Ridgecrest, CA', 35.7, -117.6),
   berkeley: createEventAt('2 km ESE of Berkeley, CA', 37.86, -122.25),
-  baja: createEventAt('Baja California, Mexico', 32.4, -115.2),
+  baja: createEventAt('Baja California, Mexico', 32.2, -115.2),
   newMexico: createEventAt('55 km S of Whites City, New Mexico', 31.7, -104.4),
   northIsland: createEventAt('Off E. Coast of N. Island, N.Z.', -37.5, 179.5),
   fiji: createEventAt('Fiji region', -18, -179.5),
@@ -30,11 +32,18 @@ const EVENTS = {
   unnamed: createEventAt(null, -36.1, -72.9),
 };
 
-const regionIndex = loadRegionIndex();
+const regionIndex = loadRegionIndex('en');
+const townIndex = loadTownIndex();
 const getPlace = createPlaceLookup(regionIndex);
 
-function runSearch(query: string, events: QuakeEvent[] = Object.values(EVENTS)) {
-  return searchCatalog(runToCompletion(buildSearchIndex(events, regionIndex, getPlace)), query);
+function runSearch(
+  query: string,
+  filteredEvents: QuakeEvent[] = Object.values(EVENTS),
+  loadedEvents = filteredEvents,
+) {
+  const eventIndex = runToCompletion(buildEventIndex({ filteredEvents, loadedEvents }, getPlace));
+  const gazetteer = loadGazetteer();
+  return searchCatalog({ language: 'en', eventIndex, regionIndex, townIndex, gazetteer }, query);
 }
 
 describe('normalizeSearchText', () => {
@@ -45,6 +54,8 @@ describe('normalizeSearchText', () => {
     ['‘Ohonua', 'ohonua'],
     ['Bío-Bío', 'bio bio'],
     ['N.Z.', 'nz'],
+    ['ΒΌΛΟΣ', 'βολοσ'],
+    ['とるこ', 'トルコ'],
   ])('"%s" becomes "%s"', (text, expected) => {
     expect(normalizeSearchText(text)).toBe(expected);
   });
@@ -69,8 +80,11 @@ describe('searchCatalog', () => {
     [' SAN francisco ', 'San Francisco Bay Area'],
     ['méxico', 'Mexico'],
     ['himalayas', 'Himalaya'],
+    ['Japonya', 'Japan'],
+    ['Giappone', 'Japan'],
+    ['Ελλαδα', 'Greece'],
   ])('"%s" finds %s first', (query, expectedName) => {
-    expect(runSearch(query).regionMatches[0].region.name).toBe(expectedName);
+    expect(runSearch(query).regions[0].region.name).toBe(expectedName);
   });
 
   it.each<[string, (keyof typeof EVENTS)[]]>([
@@ -92,9 +106,63 @@ describe('searchCatalog', () => {
   });
 
   it('finds the region that includes a major city', () => {
-    const [match] = runSearch('tokyo').regionMatches;
+    const [match] = runSearch('tokyo').regions;
 
-    expect(match).toMatchObject({ region: { name: 'Japan' }, cityName: 'Tokyo' });
+    expect(match).toMatchObject({ region: { name: 'Japan' }, townName: 'Tokyo' });
+  });
+
+  it.each(['Brazil', 'Braz'])('counts for "%s" the events that it lists', query => {
+    const acre = createEventAt('Peru-Brazil border region', -8, -71.5);
+    const calama = createEventAt('Antofagasta, Chile', -22, -69);
+
+    const { regions, events } = runSearch(query, [acre, calama]);
+
+    expect(events).toEqual([acre]);
+    expect(regions[0]).toMatchObject({ region: { name: 'Brazil' }, eventCount: 1 });
+  });
+
+  it('lists the events that the filter hides apart from those that it counts', () => {
+    const results = runSearch('japan', [EVENTS.honshu], [EVENTS.honshu, EVENTS.bonin]);
+
+    expect(results).toMatchObject({ events: [EVENTS.honshu], hiddenEvents: [EVENTS.bonin] });
+  });
+
+  it('lists for Santorini only the events near the island', () => {
+    const amorgos = createEventAt('Dodecanese Islands, Greece', 36.6, 25.7);
+
+    expect(runSearch('Santorini', [EVENTS.turkey, amorgos]).events).toEqual([amorgos]);
+  });
+
+  it.each(['Santorini', 'Kyoto', 'Granada', 'Cali'])('leads with the place %s', name => {
+    const { towns, isTownQuery } = runSearch(name);
+
+    expect([towns[0].name, isTownQuery]).toEqual([name, true]);
+  });
+
+  it('finds a distant event by the town that its row is named after', () => {
+    const event = createEvent({
+      source: 'EU',
+      place: 'Nicobar Islands',
+      latitude: 6.6,
+      longitude: 94,
+    });
+
+    expect(runSearch('Banda Aceh', [event]).events).toEqual([event]);
+  });
+
+  it.each([
+    ['Ofunato', createEventAt('20 km E of ?funato, Japan', 39.07, 141.95)],
+    ['Nurdagi', createEventAt('5 km E of Nurda??, Turkey', 37.17, 36.8)],
+    ['South of the Fiji Islands', createEventAt('south of the Fiji Islands', -25, 179)],
+  ])('finds "%s" as the row spells it', (query, event) => {
+    expect(runSearch(query, [event]).events).toEqual([event]);
+  });
+
+  it('finds coordinates and the events near them', () => {
+    expect(runSearch('36.2 N 140.1 E')).toMatchObject({
+      coordinates: { latitude: 36.2, longitude: 140.1 },
+      events: [EVENTS.honshu],
+    });
   });
 
   it("finds a merged event by the other agency's place", () => {
@@ -117,7 +185,7 @@ describe('searchCatalog', () => {
   });
 
   it.each(['xqzzyx', 'Xanadu', '45 km', '(.*[', '...'])('"%s" finds nothing', query => {
-    expect(runSearch(query)).toMatchObject({ regionMatches: [], events: [] });
+    expect(runSearch(query)).toMatchObject({ regions: [], towns: [], events: [] });
   });
 
   it('accepts any text as a query or a place', () => {
@@ -132,14 +200,28 @@ describe('searchCatalog', () => {
 });
 
 describe('searchRegions', () => {
-  it('lists every region for an empty query', () => {
-    expect(searchRegions(regionIndex, '').map(match => match.region)).toEqual(loadRegions());
+  it.each([
+    ['tr', 'Japony'],
+    ['it', 'giapp'],
+    ['ja', '日'],
+  ])('in %s, finds Japan by "%s"', (language, query) => {
+    const { matches } = searchRegions(loadRegionIndex(language), townIndex, query);
+
+    expect(matches?.[0].region.id).toBe('country:JPN');
+  });
+
+  it('finds the state and country of a town on a border', () => {
+    const { matches } = searchRegions(regionIndex, townIndex, 'El Paso');
+
+    expect(matches?.map(({ region }) => region.name)).toEqual(['Texas', 'United States']);
   });
 
   it('finds each region first by its own name', () => {
     const missedNames = loadRegions()
       .map(region => region.name)
-      .filter(name => searchRegions(regionIndex, name)[0].region.name !== name);
+      .filter(
+        name => searchRegions(regionIndex, townIndex, name).matches?.[0].region.name !== name,
+      );
 
     expect(missedNames).toEqual([]);
   });
@@ -147,16 +229,22 @@ describe('searchRegions', () => {
 
 describe('findMostActiveRegions', () => {
   function getActiveRegionIds(events: QuakeEvent[]) {
-    return runToCompletion(findMostActiveRegions(events, getPlace)).map(({ region }) => region.id);
+    return runToCompletion(findMostActiveRegions(events, loadRegions())).map(
+      ({ region }) => region.id,
+    );
   }
 
-  it('ranks the regions that the agencies name, not the boxes that overlap them', () => {
+  it('ranks countries by their event count', () => {
     const events = [EVENTS.turkey, EVENTS.honshu, EVENTS.bonin];
 
     expect(getActiveRegionIds(events)).toEqual(['country:JPN', 'country:TUR']);
   });
 
-  it('tells namesakes apart by position', () => {
+  it('lists one region for an event that is in two', () => {
+    expect(getActiveRegionIds([createEventAt(null, 43.95, 12.5)])).toEqual(['country:ITA']);
+  });
+
+  it('lists the United States by state', () => {
     const event = createEventAt('8 km E of Metter, Georgia', 32.4, -82);
 
     expect(getActiveRegionIds([event])).toEqual(['province:US-GA']);

@@ -1,0 +1,47 @@
+type Landmark = [
+  /** The English name, then other spellings. */
+  names: string[],
+  countryCode: string,
+  latitude: number,
+  longitude: number,
+  translations?: Record<string, string>,
+];
+
+/** Places that people search for and that have no town of their name. Model-written. */
+// prettier-ignore
+export const LANDMARKS: readonly Landmark[] = [
+  [['Santorini', 'Thira', 'Thera', 'Θήρα'], 'GR', 36.41, 25.44, { el: 'Σαντορίνη', ja: 'サントリーニ島' }],
+  [['Cyclades'], 'GR', 37.05, 25.2, { el: 'Κυκλάδες', es: 'Cícladas', it: 'Cicladi', tr: 'Kiklad Adaları', ja: 'キクラデス諸島' }],
+  [['Dodecanese'], 'GR', 36.5, 27.2, { el: 'Δωδεκάνησα', es: 'Dodecaneso', it: 'Dodecaneso', tr: 'On İki Ada', ja: 'ドデカネス諸島' }],
+  [['Kefalonia', 'Cephalonia'], 'GR', 38.22, 20.57, { el: 'Κεφαλονιά', es: 'Cefalonia', it: 'Cefalonia', tr: 'Kefalonya', ja: 'ケファロニア島' }],
+  [['Lesbos', 'Lesvos'], 'GR', 39.21, 26.28, { el: 'Λέσβος', it: 'Lesbo', tr: 'Midilli Adası', ja: 'レスボス島' }],
+  [['Evia', 'Euboea'], 'GR', 38.55, 23.85, { el: 'Εύβοια', es: 'Eubea', it: 'Eubea', tr: 'Eğriboz', ja: 'エヴィア島' }],
+  [['Mount Etna', 'Etna'], 'IT', 37.75, 14.99, { el: 'Αίτνα', es: 'Etna', it: 'Etna', tr: 'Etna', id: 'Gunung Etna', ja: 'エトナ山' }],
+  [['Vesuvius', 'Mount Vesuvius'], 'IT', 40.82, 14.43, { el: 'Βεζούβιος', es: 'Vesubio', it: 'Vesuvio', tr: 'Vezüv', ja: 'ヴェスヴィオ山' }],
+  [['Elba'], 'IT', 42.78, 10.28, { el: 'Έλβα', it: 'Isola d’Elba', ja: 'エルバ島' }],
+  [['Tenerife'], 'ES', 28.29, -16.6, { el: 'Τενερίφη', ja: 'テネリフェ島' }],
+  [['La Palma'], 'ES', 28.66, -17.86, { el: 'Λα Πάλμα', ja: 'ラ・パルマ島' }],
+  [['El Hierro'], 'ES', 27.74, -18, { el: 'Ελ Ιέρο', ja: 'エル・イエロ島' }],
+  [['Gran Canaria'], 'ES', 27.96, -15.59, { el: 'Γκραν Κανάρια', ja: 'グラン・カナリア島' }],
+  [['Lanzarote'], 'ES', 29.04, -13.64, { el: 'Λανθαρότε', ja: 'ランサローテ島' }],
+  [['Mallorca', 'Majorca'], 'ES', 39.62, 2.98, { el: 'Μαγιόρκα', it: 'Maiorca', tr: 'Mayorka', ja: 'マヨルカ島' }],
+  [['Madeira'], 'PT', 32.75, -16.98, { el: 'Μαδέρα', ja: 'マデイラ島' }],
+  [['Reykjanes Peninsula', 'Reykjanes'], 'IS', 63.9, -22.4, { el: 'Χερσόνησος Ρέικιανες', es: 'Península de Reykjanes', it: 'Penisola di Reykjanes', tr: 'Reykjanes Yarımadası', id: 'Semenanjung Reykjanes', ja: 'レイキャネス半島' }],
+  [['Bali'], 'ID', -8.41, 115.19, { el: 'Μπαλί', ja: 'バリ島' }],
+  [['Lombok'], 'ID', -8.58, 116.33, { el: 'Λομπόκ', ja: 'ロンボク島' }],
+  [['Nias'], 'ID', 1.1, 97.55, { el: 'Νίας', ja: 'ニアス島' }],
+  [['Krakatoa', 'Krakatau'], 'ID', -6.1, 105.42, { el: 'Κρακατόα', id: 'Krakatau', ja: 'クラカタウ' }],
+  [['Bohol'], 'PH', 9.83, 124.18, { el: 'Μποχόλ', ja: 'ボホール島' }],
+  [['Tōhoku'], 'JP', 39, 140.9, { el: 'Τοχόκου', ja: '東北' }],
+  [['Shikoku'], 'JP', 33.75, 133.5, { el: 'Σικόκου', tr: 'Şikoku', ja: '四国' }],
+  [['Noto Peninsula'], 'JP', 37.25, 136.92, { el: 'Χερσόνησος Νότο', es: 'Península de Noto', it: 'Penisola di Noto', tr: 'Noto Yarımadası', id: 'Semenanjung Noto', ja: '能登半島' }],
+  [['Tokara Islands', 'Tokara'], 'JP', 29.64, 129.71, { el: 'Νήσοι Τοκάρα', es: 'Islas Tokara', it: 'Isole Tokara', tr: 'Tokara Adaları', id: 'Kepulauan Tokara', ja: 'トカラ列島' }],
+  [['Mount Fuji'], 'JP', 35.36, 138.73, { el: 'Όρος Φούτζι', es: 'Monte Fuji', it: 'Monte Fuji', tr: 'Fuji Dağı', id: 'Gunung Fuji', ja: '富士山' }],
+  [['Big Island', 'Hawaii Island'], 'US', 19.6, -155.5, { el: 'Νήσος Χαβάη', es: 'Isla de Hawái', it: 'Isola di Hawaii', tr: 'Hawaii Adası', id: 'Pulau Hawaii', ja: 'ハワイ島' }],
+  [['Kīlauea'], 'US', 19.41, -155.28, { el: 'Κιλαουέα', ja: 'キラウエア' }],
+  [['Maui'], 'US', 20.8, -156.33, { el: 'Μάουι', ja: 'マウイ島' }],
+  [['Oahu'], 'US', 21.47, -157.98, { el: 'Οάχου', ja: 'オアフ島' }],
+  [['Kauai'], 'US', 22.07, -159.5, { el: 'Καουάι', ja: 'カウアイ島' }],
+  [['Mount St. Helens'], 'US', 46.2, -122.19, { el: 'Όρος Αγία Ελένη', es: 'Monte Santa Helena', it: 'Monte Sant’Elena', tr: 'St. Helens Dağı', id: 'Gunung St. Helens', ja: 'セント・ヘレンズ山' }],
+  [['Vancouver Island'], 'CA', 49.6, -125.5, { el: 'Νήσος Βανκούβερ', es: 'Isla de Vancouver', it: 'Isola di Vancouver', tr: 'Vancouver Adası', id: 'Pulau Vancouver', ja: 'バンクーバー島' }],
+];

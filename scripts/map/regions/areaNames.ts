@@ -1,0 +1,48 @@
+import type { TranslatedName } from '@/domain/geography/region';
+
+import { EXTRA_ALIASES } from './overrides';
+import type { CountryProperties } from './readCountries';
+
+/** The languages, other than English, in which place names are bundled. */
+export const NAME_LANGUAGES = ['es', 'tr', 'ja', 'id', 'it', 'el'];
+
+/** Natural Earth's and the town file's translations: `name_es`, `name_tr` and so on. */
+export type NameColumns = Partial<Record<`name_${string}`, string | null>>;
+
+export interface ProvinceProperties extends NameColumns {
+  name: string;
+  name_en: string;
+  iso_a2: string;
+  iso_3166_2: string;
+  /** GeoNames' code: "US.CA". */
+  gn_a1_code: string;
+  postal: string;
+  type_en: string;
+}
+
+/** CLDR's long names for these read "Hong Kong SAR China" or "Myanmar (Burma)". */
+const SHORT_NAME_COUNTRY_CODES = ['HK', 'MM', 'MO', 'PS'];
+
+export function createTranslatedName(
+  name: string,
+  getTranslation: (language: string) => string | null | undefined,
+): TranslatedName {
+  const entries = NAME_LANGUAGES.map(language => {
+    // The sources write a name as in a sentence: "océano Atlántico".
+    const text = getTranslation(language) || name;
+    return [language, text[0].toLocaleUpperCase(language) + text.slice(1)];
+  });
+  return { name, translations: Object.fromEntries(entries.filter(([, text]) => text !== name)) };
+}
+
+/** From the CLDR data of the running Node. */
+export function getCountryName(countryCode: string): TranslatedName {
+  const style = SHORT_NAME_COUNTRY_CODES.includes(countryCode) ? 'short' : 'long';
+  const getName = (language: string): string =>
+    new Intl.DisplayNames(language, { type: 'region', style }).of(countryCode) ?? countryCode;
+  return createTranslatedName(getName('en'), getName);
+}
+
+export function getCountryAliases({ ADM0_A3, NAME_EN, NAME_LONG }: CountryProperties): string[] {
+  return [NAME_EN, NAME_LONG, ...(EXTRA_ALIASES[ADM0_A3] ?? [])];
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row, type RowProps } from '@/components/ui/Row';
+import type { Coordinates } from '@/domain/geodesy';
+import type { Town } from '@/domain/geography/TownTable';
+import { getTypedLength } from '@/domain/search/searchText';
+import { useFormatters } from '@/hooks/useFormatters';
+
+type PlaceRowProps = Pick<RowProps, 'leading' | 'value' | 'trailing' | 'onPress'>;
+
+interface TownRowProps extends PlaceRowProps {
+  town: Town;
+  /** The part of the name after it is dimmed. */
+  query: string;
+}
+
+export function TownRow({ town, query, ...rowProps }: TownRowProps): ReactElement {
+  const { formatTownArea } = useFormatters();
+  const typedLength = getTypedLength(town.name, query);
+  return (
+    <Row
+      title={town.name}
+      titleContent={
+        <>
+          {town.name.slice(0, typedLength)}
+          <AppText variant="row" color="secondaryText" style={styles.completion}>
+            {town.name.slice(typedLength)}
+          </AppText>
+        </>
+      }
+      subtitle={formatTownArea(town)}
+      testID="town-row"
+      {...rowProps}
+    />
+  );
+}
+
+/** The subtitle says where the position is, which exposes a wrong sign or a swapped pair. */
+export function CoordinatesRow({
+  coordinates,
+  ...rowProps
+}: PlaceRowProps & { coordinates: Coordinates }): ReactElement {
+  const { formatCoordinates, formatPlace } = useFormatters();
+  return (
+    <Row
+      title={formatCoordinates(coordinates)}
+      subtitle={formatPlace({ ...coordinates, source: 'US', place: null })}
+      testID="town-row"
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  completion: { fontWeight: '400' },
+});
