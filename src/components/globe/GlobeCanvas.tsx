@@ -46,13 +46,15 @@ function useFeaturedEvent(events: readonly QuakeEvent[]): QuakeEvent | null {
 
 function useLiveContent(): GlobeContent {
   const scene = useLiveScene();
+  const region = useActiveRegion();
   return {
     scene,
     selectedEvent: null,
     featuredEvent: useFeaturedEvent(scene.events),
     userPosition: useUserPosition(),
     distanceLabel: null,
-    outlinedBox: useActiveRegion()?.bbox ?? null,
+    // Other regions follow their borders, not their box.
+    outlinedBox: region?.kind === 'zone' ? region.bbox : null,
     platesVisible: useSetting('platesVisible'),
   };
 }
@@ -72,7 +74,7 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
     (current: CanvasProps, next: CanvasProps) => (shallow(current, next) ? current : next),
     { insets: safeArea },
   );
-  useLaunchCamera(canvasProps.selectedEvent ?? liveContent.featuredEvent, liveContent.outlinedBox);
+  useLaunchCamera(canvasProps.selectedEvent ?? liveContent.featuredEvent);
 
   function handleEventsPress(events: QuakeEvent[]): void {
     const [eventId, ...nearbyEventIds] = events.map(({ id }) => id);

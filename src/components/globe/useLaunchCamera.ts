@@ -1,16 +1,17 @@
 import { useEffect, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import type { BoundingBox } from '@/domain/boundingBox';
 import type { Coordinates } from '@/domain/geodesy';
 import { clamp } from '@/domain/math';
+import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useAppStore } from '@/hooks/useAppContext';
 
 /** Keeps the first view near the equator, where the continents are easy to recognise. */
 const MAX_LAUNCH_LATITUDE = 30;
 
-/** Once per launch, shows `box`, or turns to `target` when it loads unless the user moved first. */
-export function useLaunchCamera(target: Coordinates | null, box: BoundingBox | null): void {
+/** Once per launch, shows the filter's region, or turns to `target` unless the user moved first. */
+export function useLaunchCamera(target: Coordinates | null): void {
+  const box = useActiveRegion()?.bbox ?? null;
   const controller = useAppStore('globe', state => state.controller);
   const initialTarget = useRef<Coordinates | null>(null);
   const isDone = useRef(false);
