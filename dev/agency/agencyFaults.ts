@@ -2,11 +2,16 @@ import { MAX_RESULT_COUNT } from './fdsnQuery';
 
 export const AGENCY_FAULTS = [
   'http500',
+  'http503',
+  'olderDays503',
   'http429',
+  'retryAfter',
   'http204',
   'garbage',
   'html',
   'halfBody',
+  'textMagnitudes',
+  'oversized',
   'overLimit',
   'hang',
   'offline',
@@ -18,7 +23,12 @@ export interface AgencyResponse {
   status: number;
   contentType: string;
   body: string;
+  /** Further headers, with lowercase names. */
+  headers?: Record<string, string>;
 }
+
+const RETRY_AFTER_SECONDS = 90;
+const OVERSIZED_BODY_LENGTH = 100_000_000;
 
 /** `hang` never responds; `offline` drops the connection. */
 export type AgencyOutcome = AgencyResponse | 'hang' | 'offline';
@@ -38,6 +48,11 @@ export function applyFault(response: AgencyResponse, fault: AgencyFault): Agency
   switch (fault) {
     case 'http500':
       return createTextResponse(500, 'Error 500: Internal Server Error');
+    case 'http503':
+    case 'olderDays503':
+      return createTextResponse(503, 'Error 503: Service Unavailable');
+    case 'retryAfter':
+      return { ...createTextResponse(429), headers: { 'retry-after': `${RETRY_AFTER_SECONDS}` } };
     case 'http429':
       return createTextResponse(429, 'Error 429: Too Many Requests');
     case 'http204':
@@ -48,6 +63,10 @@ export function applyFault(response: AgencyResponse, fault: AgencyFault): Agency
       return { status: 200, contentType: 'text/html', body: '<!doctype html><h1>Sign in</h1>' };
     case 'halfBody':
       return { ...response, status: 200, body: response.body.slice(0, response.body.length / 2) };
+    case 'textMagnitudes':
+      return { ...response, body: response.body.replace(/"mag": ?([\d.]+)/g, '"mag":"$1"') };
+    case 'oversized':
+      return { ...response, status: 200, body: response.body.padEnd(OVERSIZED_BODY_LENGTH) };
     case 'overLimit':
       return createOverLimitResponse(MAX_RESULT_COUNT + 1);
     case 'hang':

@@ -1,10 +1,5 @@
 import type { EventKind, Report, Source } from '@/domain/quakeEvent';
 
-/** A report as an agency stores it. USGS keeps deleted reports searchable. */
-export interface AgencyRecord extends Report {
-  isDeleted?: boolean;
-}
-
 const EVENT_TYPES: Record<Source, Record<EventKind, string>> = {
   US: {
     earthquake: 'earthquake',
@@ -28,7 +23,7 @@ function getAgencyId(reportId: string): string {
   return reportId.replace(/^(us|eu):/, '');
 }
 
-function createUsgsFeature(record: AgencyRecord): object {
+function createUsgsFeature(record: Report): object {
   const id = getAgencyId(record.id);
   const network = id.slice(0, 2);
   return {
@@ -45,7 +40,7 @@ function createUsgsFeature(record: AgencyRecord): object {
       cdi: record.reportedIntensity,
       mmi: record.modeledIntensity,
       alert: record.impactLevel,
-      status: record.isDeleted ? 'deleted' : record.reviewStatus,
+      status: record.reviewStatus,
       tsunami: 0,
       sig: 312,
       net: network,
@@ -71,7 +66,7 @@ function formatEmscTimestamp(timeUtc: number): string {
   return new Date(timeUtc).toISOString().replace(/0{1,2}Z$/, 'Z');
 }
 
-function createEmscFeature(record: AgencyRecord): object {
+function createEmscFeature(record: Report): object {
   const id = getAgencyId(record.id);
   const elevationKm = record.depthKm === null ? null : -record.depthKm;
   return {
@@ -97,7 +92,7 @@ function createEmscFeature(record: AgencyRecord): object {
 }
 
 /** The body of a 200 response. EMSC indents its features and USGS does not. */
-export function formatResponseBody(source: Source, records: readonly AgencyRecord[]): string {
+export function formatResponseBody(source: Source, records: readonly Report[]): string {
   const features = records.map(record =>
     source === 'US'
       ? JSON.stringify(createUsgsFeature(record))

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
 
-import type { Source } from '@/domain/quakeEvent';
+import type { Report, Source } from '@/domain/quakeEvent';
 import { DAY_MS, SECOND_MS, type TimeRange } from '@/domain/time';
-
-import type { AgencyRecord } from './agencyFeatures';
 
 export const MAX_RESULT_COUNT = 20_000;
 
@@ -13,7 +11,6 @@ export interface FdsnQuery extends TimeRange {
   source: Source;
   minMagnitude: number;
   updatedAfterUtc: number;
-  includesDeleted: boolean;
   minLatitude: number;
   maxLatitude: number;
   minLongitude: number;
@@ -61,7 +58,6 @@ const PARAMETER_SCHEMAS = {
   US: v.strictObject({
     ...sharedEntries,
     format: v.literal('geojson'),
-    includedeleted: v.optional(v.picklist(['true', 'false'])),
   }),
   EU: v.strictObject({
     ...sharedEntries,
@@ -78,7 +74,6 @@ export function parseFdsnQuery(source: Source, url: URL, nowMs: number): FdsnQue
     toUtc: parameters.endtime ?? nowMs,
     minMagnitude: parameters.minmagnitude ?? -Infinity,
     updatedAfterUtc: parameters.updatedafter ?? -Infinity,
-    includesDeleted: url.searchParams.get('includedeleted') === 'true',
     minLatitude: parameters.minlatitude ?? -90,
     maxLatitude: parameters.maxlatitude ?? 90,
     minLongitude: parameters.minlongitude ?? -180,
@@ -96,14 +91,13 @@ export function parseFdsnQuery(source: Source, url: URL, nowMs: number): FdsnQue
   return query;
 }
 
-export function isQueryMatch(record: AgencyRecord, query: FdsnQuery): boolean {
+export function isQueryMatch(record: Report, query: FdsnQuery): boolean {
   return (
     record.source === query.source &&
     record.updatedUtc > query.updatedAfterUtc &&
     record.timeUtc >= query.fromUtc &&
     record.timeUtc <= query.toUtc &&
     record.magnitude >= query.minMagnitude &&
-    (query.includesDeleted || !record.isDeleted) &&
     record.latitude >= query.minLatitude &&
     record.latitude <= query.maxLatitude &&
     [record.longitude, record.longitude - 360, record.longitude + 360].some(

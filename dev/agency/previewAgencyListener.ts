@@ -18,6 +18,7 @@ import { createFeaturedReports } from './sample/featuredSequences';
 import { createOriginReports } from './sample/originReports';
 import { createSampleReports } from './sample/sampleCatalog';
 import { SeededRandom } from './sample/SeededRandom';
+import { NETWORK_NAMES, NETWORK_PROFILES } from './SimulatedNetwork';
 
 interface PreviewAgencyOptions {
   /** A recording to serve in place of the sample catalog. */
@@ -28,6 +29,8 @@ const faultRequestSchema = v.object({
   source: v.picklist(SOURCES),
   fault: v.nullable(v.picklist(AGENCY_FAULTS)),
 });
+
+const networkRequestSchema = v.object({ name: v.picklist(NETWORK_NAMES) });
 
 const eventRequestSchema = v.object({
   magnitude: magnitudeSchema,
@@ -65,8 +68,8 @@ function createInjectedReports(request: v.InferOutput<typeof eventRequestSchema>
 }
 
 /**
- * Serves both agencies' endpoints, and two controls that take JSON:
- * POST /control/fault `{source, fault}` and
+ * Serves both agencies' endpoints, and three controls that take JSON:
+ * POST /control/fault `{source, fault}`, POST /control/network `{name}` and
  * POST /control/event `{magnitude, latitude, longitude, depthKm?}`, which happens now.
  */
 export function createPreviewAgencyListener({
@@ -78,17 +81,20 @@ export function createPreviewAgencyListener({
       ? createRecordedCatalog(recordingDirectory)
       : createSampleCatalog(),
   });
+  server.setNetwork(NETWORK_PROFILES.fast);
 
   async function applyControl(request: IncomingMessage): Promise<void> {
     const body = await json(request);
     if (request.url === '/control/fault') {
       const { source, fault } = v.parse(faultRequestSchema, body);
       server.setFault(source, fault);
+    } else if (request.url === '/control/network') {
+      server.setNetwork(NETWORK_PROFILES[v.parse(networkRequestSchema, body).name]);
     } else if (request.url === '/control/event') {
       server.publishReports(createInjectedReports(v.parse(eventRequestSchema, body)));
     } else {
       throw new RangeError(
-        `path must be /control/fault or /control/event, received ${request.url}`,
+        `path must be /control/fault, /control/network or /control/event, received ${request.url}`,
       );
     }
   }

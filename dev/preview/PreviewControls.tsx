@@ -4,6 +4,7 @@ import { getDestination } from '@/domain/geodesy';
 import { SOURCES } from '@/domain/quakeEvent';
 
 import { AGENCY_FAULTS } from '../agency/agencyFaults';
+import { NETWORK_NAMES } from '../agency/SimulatedNetwork';
 import type { LocationSetup } from '../fakes/FakeLocationProvider';
 import { ControlSelect } from './ControlSelect';
 import type { PreviewHandle } from './previewHandle';
@@ -34,9 +35,9 @@ export function PreviewControls({
   const { backgroundScheduler, billing, locationProvider, notifier } = services;
   const isSampleData = options.agencyUrl === undefined;
 
-  async function controlAgency(action: 'fault' | 'event', body: object): Promise<void> {
+  async function controlAgency(action: 'fault' | 'network' | 'event', body: object): Promise<void> {
     await fetch(`/agency/control/${action}`, { method: 'POST', body: JSON.stringify(body) });
-    await stores.catalog.getState().refresh();
+    await stores.catalog.getState().refreshCatalog();
   }
 
   function injectEvent(): void {
@@ -56,6 +57,13 @@ export function PreviewControls({
         initialValue={options.agencyUrl === 'live' ? 'live' : 'sample data'}
         onChange={value => window.location.assign(value === 'live' ? '/?agencyUrl=live' : '/')}
       />
+      {isSampleData && (
+        <ControlSelect
+          label="Network"
+          values={NETWORK_NAMES}
+          onChange={name => controlAgency('network', { name })}
+        />
+      )}
       {isSampleData &&
         SOURCES.map(source => (
           <ControlSelect

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { HouseAd } from '@/components/ads/HouseAd';
 import { AGENCY_URLS } from '@/services/agencies/agencyUrls';
 import type { GlassBackdropProps, Services } from '@/services/services';
+import { waitForDelay } from '@/services/waitForDelay';
 
 import { getAgencyUrls } from '../agency/agencyUrls';
 import { FakeBackgroundScheduler } from '../fakes/FakeBackgroundScheduler';
@@ -49,6 +50,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
   return {
     agencyUrls: isLive ? AGENCY_URLS : getAgencyUrls(agencyUrl),
     httpClient: fetchHttpClient,
+    waitForDelay,
     assetReader: fetchAssetReader,
     logError: console.warn,
     clock,

@@ -3,6 +3,10 @@ import type { Coordinates } from './geodesy';
 export const SOURCES = ['US', 'EU'] as const;
 export type Source = (typeof SOURCES)[number];
 
+export function mapSources<Value>(getValue: (source: Source) => Value): Record<Source, Value> {
+  return { US: getValue('US'), EU: getValue('EU') };
+}
+
 /** `other` is any remaining type, natural or not. */
 export type EventKind =
   'earthquake' | 'explosion' | 'landslide' | 'iceQuake' | 'eruption' | 'other';
@@ -92,6 +96,12 @@ export function findEventById(
     event =>
       hasReportId(event, reportId) ||
       (event.mergedReport !== null && hasReportId(event.mergedReport, reportId)),
+  );
+}
+
+export function compareNewestFirst(first: Report, second: Report): number {
+  return (
+    second.timeUtc - first.timeUtc || Number(first.id > second.id) - Number(first.id < second.id)
   );
 }
 

@@ -11,8 +11,13 @@ export interface TimeRange {
 }
 
 /** Absolute, so that setting the clock back postpones no deadline. */
-export function getElapsedMs(sinceMs: number, nowMs: number): number {
-  return Math.abs(nowMs - sinceMs);
+export function getElapsedMs(sinceUtc: number, nowMs: number): number {
+  return Math.abs(nowMs - sinceUtc);
+}
+
+/** Rounds `timeUtc` down to a multiple of `stepMs`. */
+export function floorTime(timeUtc: number, stepMs: number): number {
+  return Math.floor(timeUtc / stepMs) * stepMs;
 }
 
 export function getDurationMs(range: TimeRange): number {

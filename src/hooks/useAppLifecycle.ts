@@ -1,13 +1,25 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 
-import { useStores } from './useAppContext';
+import { getRangeQueryOptions, resumeRangeQueries } from '@/store/rangeQuery';
+
+import { useAppStore, useStores } from './useAppContext';
 import { useForegroundEffect } from './useForegroundEffect';
 
 /** The work that runs only while the app is in the foreground. */
 export function useAppLifecycle(): void {
-  const { catalog, customRange, entitlement, location, storage, time } = useStores();
+  const { agencyClients, catalog, entitlement, location, queryClient, storage, time } = useStores();
+  const rangeRequest = useAppStore('filteredEvents', state => state.rangeRequest);
+  // Keeps the filter's custom range loaded, whichever screens are mounted.
+  useQuery({ ...getRangeQueryOptions(agencyClients, rangeRequest), notifyOnChangeProps: [] });
   useForegroundEffect(() => catalog.getState().startPolling());
-  useForegroundEffect(() => customRange.getState().startLoading());
+  useForegroundEffect(() =>
+    catalog.subscribe((state, previousState) => {
+      if (state.isRefreshing && !previousState.isRefreshing) {
+        resumeRangeQueries(queryClient);
+      }
+    }),
+  );
+  useForegroundEffect(() => entitlement.getState().startVerifying());
   useForegroundEffect(() => time.getState().startTicking());
   useForegroundEffect(() => {
     // Failed and stale queries load again on return to the app.
@@ -15,7 +27,6 @@ export function useAppLifecycle(): void {
     return () => focusManager.setFocused(false);
   });
   useForegroundEffect(() => {
-    entitlement.getState().verifyEntitlement();
     location.getState().refreshPosition();
     storage.getState().records.flushPendingWrites();
   });

@@ -6,7 +6,7 @@ import {
   type FilterCriteria,
 } from '@/domain/filters/filter';
 import { MAX_SCALE_MAGNITUDE } from '@/domain/magnitude';
-import type { TimeRange } from '@/domain/time';
+import { DAY_MS, getDurationMs, type TimeRange } from '@/domain/time';
 
 import type { Formatters } from './formatters';
 import { i18n } from './i18n';
@@ -44,6 +44,20 @@ export function formatDateRange(
   return i18n.t('filters.summary.dateRange', { from: formatDeviceTime(fromUtc, fromPattern), to });
 }
 
+/** As `formatDateRange`, with clock times when `range` is shorter than two days. */
+export function formatTimeRange(range: TimeRange, formatters: Formatters): string {
+  if (getDurationMs(range) >= 2 * DAY_MS) {
+    return formatDateRange(range, formatters);
+  }
+  const { formatDeviceTime } = formatters;
+  const isOneDay =
+    formatDeviceTime(range.fromUtc, 'date') === formatDeviceTime(range.toUtc, 'date');
+  return i18n.t('filters.summary.dateRange', {
+    from: formatDeviceTime(range.fromUtc, 'dayMonthClock'),
+    to: formatDeviceTime(range.toUtc, isOneDay ? 'clock' : 'dayMonthClock'),
+  });
+}
+
 function formatMagnitudeSummary(
   { magMin, magMax }: FilterCriteria,
   { formatMagnitude }: Formatters,
@@ -63,13 +77,34 @@ function formatDepthSummary(criteria: FilterCriteria, formatters: Formatters): s
   });
 }
 
-/** The period and magnitude, then the source and depth where they are limited. */
-export function formatFilterSummary(criteria: FilterCriteria, formatters: Formatters): string {
-  const customRange = getCustomRange(criteria);
+function formatPeriod(
+  criteria: FilterCriteria,
+  formatters: Formatters,
+  endUtc: number | null,
+): string | null {
+  if (criteria.period === 'custom') {
+    const customRange = getCustomRange(criteria);
+    return customRange && formatDateRange(customRange, formatters);
+  }
+  if (endUtc === null) {
+    return i18n.t(`filters.summary.period.${criteria.period}`);
+  }
+  const time = formatters.formatDeviceTime(endUtc, 'dayMonthClock');
+  return i18n.t(`filters.summary.periodUntil.${criteria.period}`, { time });
+}
+
+/**
+ * The period and magnitude, then the source and depth where they are limited. `endUtc` is the end
+ * of a relative period that does not reach the present.
+ */
+export function formatFilterSummary(
+  criteria: FilterCriteria,
+  formatters: Formatters,
+  endUtc: number | null = null,
+): string {
   const source = getSingleSource(criteria);
   return joinDetails(
-    criteria.period !== 'custom' && i18n.t(`filters.summary.period.${criteria.period}`),
-    customRange && formatDateRange(customRange, formatters),
+    formatPeriod(criteria, formatters, endUtc),
     formatMagnitudeSummary(criteria, formatters),
     source && i18n.t(`common.agency.${source}`),
     hasDepthLimit(criteria) && formatDepthSummary(criteria, formatters),

@@ -1,6 +1,7 @@
 import { HouseAd } from '@/components/ads/HouseAd';
 import { AGENCY_URLS } from '@/services/agencies/agencyUrls';
 import type { Services } from '@/services/services';
+import { waitForDelay } from '@/services/waitForDelay';
 
 import { createBackgroundFetchScheduler } from './background/backgroundFetchScheduler';
 import { createIapBilling } from './billing/iapBilling';
@@ -24,6 +25,7 @@ export function createNativeServices(): Services {
   return {
     agencyUrls: AGENCY_URLS,
     httpClient: xhrHttpClient,
+    waitForDelay,
     assetReader: bundledAssetReader,
     logError,
     clock,

@@ -1,14 +1,22 @@
-import type { HttpClient, HttpRequestOptions, HttpResponse } from '@/services/httpClient';
+import {
+  HttpLimitError,
+  type HttpClient,
+  type HttpRequestOptions,
+  type HttpResponse,
+} from '@/services/httpClient';
 
-function fetchText(url: string, { timeoutMs, signal }: HttpRequestOptions): Promise<HttpResponse> {
+function fetchText(
+  url: string,
+  { timeoutMs, maxBodyBytes, signal }: HttpRequestOptions,
+): Promise<HttpResponse> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
-    const failRequest = (reason: string): void => {
-      reject(new Error(`GET ${url} ${reason}`));
+    const failRequest = (error: Error): void => {
+      reject(error);
       request.abort();
     };
-    const handleAbort = (): void => failRequest('was aborted');
-    const handleTimeout = (): void => failRequest(`timed out after ${timeoutMs} ms`);
+    const handleAbort = (): void => failRequest(new Error('Request was aborted'));
+    const handleTimeout = (): void => failRequest(new HttpLimitError('timeout', timeoutMs));
 
     if (signal?.aborted) {
       handleAbort();
@@ -21,7 +29,12 @@ function fetchText(url: string, { timeoutMs, signal }: HttpRequestOptions): Prom
     request.open('GET', url);
     request.timeout = timeoutMs;
     request.ontimeout = handleTimeout;
-    request.onerror = () => failRequest('failed with a network error');
+    request.onerror = () => failRequest(new Error('Request failed with a network error'));
+    request.onprogress = ({ loaded, total }) => {
+      if (Math.max(loaded, total) > maxBodyBytes) {
+        failRequest(new HttpLimitError('tooLarge', maxBodyBytes));
+      }
+    };
     request.onload = () =>
       resolve({
         status: request.status,

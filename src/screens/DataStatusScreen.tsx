@@ -17,7 +17,7 @@ export function DataStatusScreen(): ReactElement {
   const intervalMs = useAppStore('entitlement', state => TIER_LIMITS[state.tier].refreshIntervalMs);
   const fetchStates = useAppStore('catalog', state => state.fetchStates);
   const isRefreshing = useAppStore('catalog', state => state.isRefreshing);
-  const refresh = useAppStore('catalog', state => state.refresh);
+  const refreshCatalog = useAppStore('catalog', state => state.refreshCatalog);
   return (
     <Sheet
       header={<SheetHeader title={t('globe.dataStatus.title')} />}
@@ -27,7 +27,7 @@ export function DataStatusScreen(): ReactElement {
           icon="refresh-cw"
           label={t('globe.dataStatus.refresh')}
           isLoading={isRefreshing}
-          onPress={refresh}
+          onPress={refreshCatalog}
         />
       }
     >

@@ -28,13 +28,13 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const { isPro, runWithPro } = useProAccess();
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const { items, sortOrder, changeSortOrder } = useListItems();
-  const refresh = useAppStore('catalog', state => state.refresh);
+  const refreshCatalog = useAppStore('catalog', state => state.refreshCatalog);
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const handleEventPress = useCallback((event: QuakeEvent) => openEvent(event.id), [openEvent]);
 
   async function handleRefresh(): Promise<void> {
     setIsPullRefreshing(true);
-    await refresh();
+    await refreshCatalog();
     setIsPullRefreshing(false);
   }
 

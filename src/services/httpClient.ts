@@ -1,6 +1,8 @@
 export interface HttpRequestOptions {
   /** Covers the whole exchange, the response body included. */
   timeoutMs: number;
+  /** A longer body, after decompression, is abandoned while it arrives. */
+  maxBodyBytes: number;
   signal?: AbortSignal;
 }
 
@@ -10,7 +12,23 @@ export interface HttpResponse {
   getHeader(name: string): string | null;
 }
 
+/** A request exceeded `timeoutMs` or `maxBodyBytes`, whose value is `limit`. */
+export class HttpLimitError extends Error {
+  override readonly name = 'HttpLimitError';
+
+  constructor(
+    readonly reason: 'timeout' | 'tooLarge',
+    limit: number,
+  ) {
+    super(
+      reason === 'timeout'
+        ? `Request timed out after ${limit} ms`
+        : `Response body exceeds ${limit} bytes`,
+    );
+  }
+}
+
 export interface HttpClient {
-  /** Resolves for every HTTP status. Rejects on a network failure, a timeout or an abort. */
+  /** Resolves for every HTTP status. Rejects on a network failure, an exceeded limit or an abort. */
   fetchText(url: string, options: HttpRequestOptions): Promise<HttpResponse>;
 }

@@ -35,6 +35,8 @@ export interface Services {
   /** FDSN query endpoint of each agency. */
   agencyUrls: Record<Source, string>;
   httpClient: HttpClient;
+  /** The wait between retries. Rejects when `signal` aborts. */
+  waitForDelay: (delayMs: number, signal?: AbortSignal) => Promise<void>;
   assetReader: Pick<AssetReader, 'readBytes'>;
   logError: LogError;
   clock: Clock;

@@ -1,36 +1,19 @@
-import * as v from 'valibot';
-
 import type { Report, Source } from '@/domain/quakeEvent';
 
+import {
+  decodeManifest,
+  EMPTY_MANIFEST,
+  encodeManifest,
+  type CacheManifest,
+} from './cacheManifest';
 import type { KeyValueStorage } from './keyValueStorage';
-import { decodeReports, encodeReports } from './reportRows';
-
-/** Increment on any change to the manifest or to the report rows. */
-const CACHE_FORMAT_VERSION = 1;
+import { decodeReports } from './reportRows';
 
 const MANIFEST_KEY = 'manifest';
 
-const syncStateSchema = v.object({
-  lastSuccessAt: v.nullable(v.number()),
-  /** Every change up to this agency timestamp is in the cache. */
-  cursorUtc: v.nullable(v.number()),
-  /** When each day was last loaded in full, by day index. */
-  dayLoadedAt: v.record(v.string(), v.optional(v.number())),
-});
-
-const manifestSchema = v.object({
-  formatVersion: v.literal(CACHE_FORMAT_VERSION),
-  clockOffsetMs: v.number(),
-  syncStates: v.object({ US: syncStateSchema, EU: syncStateSchema }),
-});
-
-const storedManifestSchema = v.pipe(v.string(), v.parseJson(), manifestSchema);
-
-export type SyncState = v.InferOutput<typeof syncStateSchema>;
-type CacheManifest = Omit<v.InferOutput<typeof manifestSchema>, 'formatVersion'>;
-
-function createSyncState(): SyncState {
-  return { lastSuccessAt: null, cursorUtc: null, dayLoadedAt: {} };
+/** The agencies' time minus the device's, as of the last refresh. */
+export function readClockOffsetMs(storage: KeyValueStorage): number {
+  return decodeManifest(storage.getString(MANIFEST_KEY))?.clockOffsetMs ?? 0;
 }
 
 function getDayKeyPrefix(source: Source): string {
@@ -39,23 +22,25 @@ function getDayKeyPrefix(source: Source): string {
 
 /** The cache's stored form: a manifest, and one key per agency and UTC day. */
 export class CatalogStorage {
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly logError: (message: string, error: unknown) => void,
+  ) {}
 
-  /** Drops the whole cache when the manifest is missing, corrupt or of another format version. */
+  /** Drops the whole cache when the manifest is missing, corrupt or of a newer format. */
   openManifest(): CacheManifest {
-    const result = v.safeParse(storedManifestSchema, this.storage.getString(MANIFEST_KEY));
-    if (result.success) {
-      return result.output;
+    const manifest = decodeManifest(this.storage.getString(MANIFEST_KEY));
+    if (manifest === null) {
+      this.storage.getAllKeys().forEach(key => this.storage.removeKey(key));
     }
-    this.storage.getAllKeys().forEach(key => this.storage.removeKey(key));
-    return { clockOffsetMs: 0, syncStates: { US: createSyncState(), EU: createSyncState() } };
+    return manifest ?? EMPTY_MANIFEST;
   }
 
   writeManifest(manifest: CacheManifest): void {
-    this.tryWrite(
-      MANIFEST_KEY,
-      JSON.stringify({ formatVersion: CACHE_FORMAT_VERSION, ...manifest }),
-    );
+    const text = encodeManifest(manifest);
+    if (text !== this.storage.getString(MANIFEST_KEY)) {
+      this.tryWrite(MANIFEST_KEY, text);
+    }
   }
 
   /** Newest first. */
@@ -73,18 +58,15 @@ export class CatalogStorage {
     const text = this.storage.getString(getDayKeyPrefix(source) + dayIndex);
     try {
       return text === undefined ? [] : decodeReports(text, source);
-    } catch {
+    } catch (error) {
+      this.logError(`Cached day ${dayIndex} of source ${source} is corrupt`, error);
       return null;
     }
   }
 
-  /** Returns false when the write failed, as on a full disk. */
-  writeDay(source: Source, dayIndex: number, reports: readonly Report[]): boolean {
-    if (reports.length === 0) {
-      this.removeDay(source, dayIndex);
-      return true;
-    }
-    return this.tryWrite(getDayKeyPrefix(source) + dayIndex, encodeReports(reports));
+  /** `text` is from `encodeReports`. Returns false when the write failed, as on a full disk. */
+  writeDay(source: Source, dayIndex: number, text: string): boolean {
+    return this.tryWrite(getDayKeyPrefix(source) + dayIndex, text);
   }
 
   removeDay(source: Source, dayIndex: number): void {
@@ -95,7 +77,8 @@ export class CatalogStorage {
     try {
       this.storage.setString(key, value);
       return true;
-    } catch {
+    } catch (error) {
+      this.logError(`Writing cache key ${key} failed`, error);
       return false;
     }
   }

@@ -1,5 +1,6 @@
 import { REPORT_FIELDS } from '@/domain/catalog/reportFields';
 import type { Report, Source } from '@/domain/quakeEvent';
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 /** Copies of this share one hidden class. An object that grows key by key becomes a hash table. */
 const BLANK_REPORT = Object.fromEntries<unknown>([
@@ -8,8 +9,12 @@ const BLANK_REPORT = Object.fromEntries<unknown>([
 ]);
 
 /** One array of values per report. Rows take under half the space and parse time of objects. */
-export function encodeReports(reports: readonly Report[]): string {
-  return JSON.stringify(reports.map(report => REPORT_FIELDS.map(({ name }) => report[name])));
+export function* encodeReports(reports: readonly Report[]): Steps<string> {
+  const rows: string[] = [];
+  yield* forEachInSteps(reports, report => {
+    rows.push(JSON.stringify(REPORT_FIELDS.map(({ name }) => report[name])));
+  });
+  return `[${rows.join(',')}]`;
 }
 
 /** Checks types without a schema, which would take longer than all other work at launch. */

@@ -1,64 +1,63 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { LoadedRange } from '@/domain/catalog/coverage';
 import { SOURCES } from '@/domain/quakeEvent';
 import { TIER_LIMITS, type Tier } from '@/domain/tiers';
-import { getElapsedMs } from '@/domain/time';
+import { getElapsedMs, MINUTE_MS } from '@/domain/time';
 import { runInTimeSlices } from '@/scheduling/timeSlicing';
 import {
   CatalogSync,
-  type CatalogServices,
+  type BackgroundRefreshResult,
+  type CatalogDependencies,
   type CatalogSnapshot,
   type SyncResult,
 } from '@/services/catalog/CatalogSync';
-import {
-  loadRange,
-  type RangeLoadOptions,
-  type RangeRequest,
-  type RangeResult,
-} from '@/services/catalog/loadRange';
+
+/** On return to the app, older data is refreshed at once on either tier. */
+const MAX_AGE_ON_RETURN_MS = MINUTE_MS;
 
 interface CatalogState extends CatalogSnapshot {
-  /** The device's time, corrected by the agencies' when the two differ by minutes or more. */
-  getNowMs(): number;
-  /** A manual refresh. Resolves when each agency's last 24 hours are current or have failed. */
-  refresh(): Promise<void>;
-  /** For the background: reloads each agency's last 24 hours and uses no JS timer. */
-  refreshRecent(): Promise<void>;
+  /** The times, sources and magnitudes that `events` holds in full. Usable as a selector. */
+  getLoadedRanges(): readonly LoadedRange[];
+  /** Reloads the last 24 hours, then updates the older days. Resolves as `isRefreshing` ends. */
+  refreshCatalog(): Promise<void>;
+  /** Updates the last 24 hours within 22 s. Uses no JS timer, and never rejects. */
+  refreshInBackground(options?: { isFullReload: boolean }): Promise<BackgroundRefreshResult>;
   /** Refreshes at the tier's interval, at once when due. Returns the function that stops it. */
   startPolling(): () => void;
   /** Resolves when every stored day is in `events`. Foreground only. */
   loadCachedDays(): Promise<void>;
-  loadRange(request: RangeRequest, options?: RangeLoadOptions): Promise<RangeResult>;
-  /** Calls `listener` when a response changes `events`, and at least once per foreground refresh. */
+  /** Calls `listener` when a page changes `events`, and at least once per foreground refresh. */
   subscribeToSyncs(listener: (result: SyncResult) => void): () => void;
+  /** @deprecated Use `stores.clock`. */
+  getNowMs(): number;
+  /** @deprecated Use `refreshCatalog`. */
+  refresh(): Promise<void>;
+  /** @deprecated Use `refreshInBackground`. */
+  refreshRecent(): Promise<unknown>;
 }
 
 export type CatalogStore = StoreApi<CatalogState>;
 
-interface CatalogStoreDependencies {
-  services: CatalogServices;
+interface CatalogStoreDependencies extends CatalogDependencies {
   entitlement: Pick<StoreApi<{ tier: Tier }>, 'getState' | 'subscribe'>;
 }
 
-function hasUnfinishedLoad({
-  isRefreshing,
-  backfillProgress,
-  fetchStates,
-}: CatalogSnapshot): boolean {
-  const hasFailure = SOURCES.some(source => fetchStates[source].lastError !== null);
-  return isRefreshing || backfillProgress !== null || hasFailure;
+function hasUnfinishedLoad({ activities, fetchStates }: CatalogSnapshot): boolean {
+  return SOURCES.some(
+    source => activities[source] !== 'idle' || fetchStates[source].lastError !== null,
+  );
 }
 
-export function createCatalogStore({
-  services,
-  entitlement,
-}: CatalogStoreDependencies): CatalogStore {
+export function createCatalogStore(dependencies: CatalogStoreDependencies): CatalogStore {
+  const { services, entitlement } = dependencies;
   return createStore<CatalogState>((set, get) => {
     const syncListeners = new Set<(result: SyncResult) => void>();
-    let lastRefreshAtMs = -Infinity;
+    /** On the device's clock, which timers follow. */
+    let lastPollUtc = -Infinity;
 
-    const catalogSync = new CatalogSync(services, {
+    const catalogSync = new CatalogSync(dependencies, {
       onSnapshot: snapshot => {
         const { fetchStates } = get();
         const isFetchStateUnchanged = SOURCES.every(source =>
@@ -69,9 +68,8 @@ export function createCatalogStore({
       onSync: result => syncListeners.forEach(listener => listener(result)),
     });
 
-    function refreshCatalog(): Promise<void> {
-      lastRefreshAtMs = services.clock.getNowMs();
-      return catalogSync.refresh();
+    function getPollIntervalMs(): number {
+      return TIER_LIMITS[entitlement.getState().tier].refreshIntervalMs;
     }
 
     function loadCachedDays(): Promise<void> {
@@ -82,35 +80,36 @@ export function createCatalogStore({
       let timer: ReturnType<typeof setTimeout> | undefined;
 
       function pollAgencies(): void {
-        refreshCatalog();
-        schedulePoll();
+        lastPollUtc = services.clock.getNowMs();
+        catalogSync.pollAgencies(getPollIntervalMs());
+        timer = setTimeout(pollAgencies, getPollIntervalMs());
       }
 
-      function schedulePoll(): void {
+      /** Polls at once when the last poll is `maxAgeMs` old. */
+      function schedulePoll(maxAgeMs: number): void {
         clearTimeout(timer);
-        const { refreshIntervalMs } = TIER_LIMITS[entitlement.getState().tier];
-        const elapsedMs = getElapsedMs(lastRefreshAtMs, services.clock.getNowMs());
-        if (elapsedMs >= refreshIntervalMs) {
+        const ageMs = getElapsedMs(lastPollUtc, services.clock.getNowMs());
+        if (ageMs >= maxAgeMs) {
           pollAgencies();
         } else {
-          timer = setTimeout(pollAgencies, refreshIntervalMs - elapsedMs);
+          timer = setTimeout(pollAgencies, getPollIntervalMs() - ageMs);
         }
       }
 
       const unsubscribe = entitlement.subscribe((state, previousState) => {
         if (state.tier !== previousState.tier) {
-          schedulePoll();
+          schedulePoll(getPollIntervalMs());
         }
       });
-      schedulePoll();
+      schedulePoll(MAX_AGE_ON_RETURN_MS);
       loadCachedDays();
 
       return () => {
         unsubscribe();
         clearTimeout(timer);
         if (hasUnfinishedLoad(get())) {
-          // Makes a refresh due when polling starts again.
-          lastRefreshAtMs = -Infinity;
+          // Makes a poll due when polling starts again.
+          lastPollUtc = -Infinity;
         }
         catalogSync.abortForegroundLoads();
       };
@@ -118,16 +117,19 @@ export function createCatalogStore({
 
     return {
       ...catalogSync.getSnapshot(),
-      getNowMs: () => catalogSync.getNowMs(),
-      refresh: refreshCatalog,
-      refreshRecent: () => catalogSync.refreshInBackground(),
+      getLoadedRanges: () => catalogSync.getLoadedRanges(),
+      refreshCatalog: () => catalogSync.refreshManually(),
+      refreshInBackground: options =>
+        catalogSync.refreshInBackground(options?.isFullReload ?? false),
       startPolling,
       loadCachedDays,
-      loadRange: (request, options) => loadRange(services, request, options),
       subscribeToSyncs: listener => {
         syncListeners.add(listener);
         return () => syncListeners.delete(listener);
       },
+      getNowMs: () => dependencies.clock.getNowMs(),
+      refresh: () => catalogSync.refreshManually(),
+      refreshRecent: () => catalogSync.refreshInBackground(true),
     };
   });
 }

@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { createAgencyClients, type AgencyClients } from '@/services/agencies/AgencyClient';
+import { CorrectedClock } from '@/services/CorrectedClock';
 import type { Services } from '@/services/services';
+import { readClockOffsetMs } from '@/storage/CatalogStorage';
 
 import { createAlertsStore, type AlertsStore } from './alertsStore';
 import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createQueryClient } from './createQueryClient';
-import { createCustomRangeStore, type CustomRangeStore } from './customRangeStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFilteredEventsStore, type FilteredEventsStore } from './filteredEventsStore';
 import { createFilterStore, type FilterStore } from './filterStore';
@@ -21,7 +23,6 @@ import { createToastStore, type ToastStore } from './toastStore';
 export interface StateStores {
   alerts: AlertsStore;
   catalog: CatalogStore;
-  customRange: CustomRangeStore;
   entitlement: EntitlementStore;
   filter: FilterStore;
   filteredEvents: FilteredEventsStore;
@@ -36,6 +37,8 @@ export interface StateStores {
 }
 
 export interface Stores extends StateStores {
+  agencyClients: AgencyClients;
+  clock: CorrectedClock;
   queryClient: QueryClient;
 }
 
@@ -43,17 +46,18 @@ export interface Stores extends StateStores {
 export function createStores(services: Services): Stores {
   const storage = createStorageStore(services);
   const queryClient = createQueryClient(services.logError);
-  const dependencies = { services, records: storage.getState().records, queryClient };
+  const clock = new CorrectedClock(services.clock, readClockOffsetMs(services.cacheStorage));
+  const agencyClients = createAgencyClients(services, clock);
+  const dependencies = { services, records: storage.getState().records, clock, queryClient };
 
   const settings = createSettingsStore(dependencies);
   const entitlement = createEntitlementStore(dependencies);
   const savedLocations = createSavedLocationsStore(dependencies);
   const location = createLocationStore({ ...dependencies, settings });
-  const catalog = createCatalogStore({ services, entitlement });
+  const catalog = createCatalogStore({ ...dependencies, agencyClients, entitlement });
   const time = createTimeStore({ ...dependencies, catalog });
   const locale = createLocaleStore({ ...dependencies, settings, time });
   const filter = createFilterStore({ ...dependencies, entitlement });
-  const customRange = createCustomRangeStore({ catalog, filter });
   const baseStores = {
     catalog,
     entitlement,
@@ -68,10 +72,11 @@ export function createStores(services: Services): Stores {
   return {
     ...baseStores,
     alerts: createAlertsStore({ ...dependencies, ...baseStores }),
-    customRange,
     filter,
-    filteredEvents: createFilteredEventsStore({ catalog, customRange, filter }),
+    filteredEvents: createFilteredEventsStore({ ...dependencies, catalog, filter }),
     globe: createGlobeStore(entitlement),
+    agencyClients,
+    clock,
     queryClient,
     toast: createToastStore(),
   };

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   DEFAULT_CRITERIA,
+  hasSameCriteria,
   type Filter,
   type FilterCriteria,
   type FilterPreset,
@@ -64,7 +65,8 @@ export function createFilterStore({
     updateFilter: changes => {
       const criteria = { ...get().criteria, ...changes };
       const error = validateCriteria(criteria);
-      if (error === null) {
+      // A choice that changes nothing keeps the stored criteria that the tier locks.
+      if (error === null && !hasSameCriteria(criteria, get().criteria)) {
         storedCriteria = criteria;
         writeFilters(get().presets);
       }

@@ -1,17 +1,21 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { findRegion } from '@/data/regions';
 import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
-import { getFilterTimeRange, type FilterCriteria } from '@/domain/filters/filter';
-import { combineDayResults, filterByDay, type DayResult } from '@/domain/filters/filterByDay';
-import { restoreTimeOrder, type FilterResult } from '@/domain/filters/filterEvents';
-import { hasSameEvents, type QuakeEvent } from '@/domain/quakeEvent';
-import { MINUTE_MS } from '@/domain/time';
+import { getCustomRange, getFilterTimeRange, type FilterCriteria } from '@/domain/filters/filter';
+import { getFilterResult, type FilterResult } from '@/domain/filters/filterEvents';
+import { MIN_MAGNITUDE } from '@/domain/magnitude';
+import { compareNewestFirst, hasSameEvents, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { floorTime, MINUTE_MS } from '@/domain/time';
+import { CACHE_DURATION_MS } from '@/services/catalog/cacheLimits';
+import type { RangeRequest } from '@/services/catalog/loadRange';
 
 import type { CatalogStore } from './catalogStore';
-import type { CustomRangeStore } from './customRangeStore';
 import type { FilterStore } from './filterStore';
+import { getRangeResult } from './rangeQuery';
+import type { StoreDependencies } from './storeDependencies';
 
 interface FilterInputs {
   /** The custom range's events when it was loaded on demand, and otherwise the catalog's. */
@@ -23,66 +27,81 @@ interface FilterInputs {
 /** `events` is newest first, and stays the same array while it holds the same events. */
 interface FilteredEventsState extends FilterResult {
   inputs: FilterInputs;
-  /** Reused by the next update. */
-  days: readonly DayResult[];
+  /** Set while the filter has a custom range that starts before the cache does. */
+  rangeRequest: RangeRequest | null;
 }
 
 export type FilteredEventsStore = StoreApi<FilteredEventsState>;
 
-interface FilteredEventsDependencies {
+interface FilteredEventsDependencies extends StoreDependencies {
   catalog: CatalogStore;
-  customRange: CustomRangeStore;
   filter: FilterStore;
 }
 
-export function applyFilter(
-  { loadedEvents, criteria, referenceTimeUtc }: FilterInputs,
-  previousDays: readonly DayResult[] = [],
-): Omit<FilteredEventsState, 'inputs'> {
+export function applyFilter({
+  loadedEvents,
+  criteria,
+  referenceTimeUtc,
+}: FilterInputs): FilterResult {
   const timeRange = getFilterTimeRange(criteria, referenceTimeUtc);
   const box = findRegion(criteria.regionId)?.bbox ?? null;
-  const days = filterByDay(loadedEvents, criteria, { timeRange, box }, previousDays);
-  const { events, bins } = combineDayResults(days);
+  const { events, bins } = getFilterResult(loadedEvents, criteria, { timeRange, box });
   // The catalog is in the order of the primary reports, and EMSC's times differ by seconds.
   return {
-    events: criteria.sources.includes('US') ? events : restoreTimeOrder(events),
+    events: criteria.sources.includes('US') ? events : events.sort(compareNewestFirst),
     bins,
-    days,
   };
+}
+
+function getRangeRequest(criteria: FilterCriteria, referenceTimeUtc: number): RangeRequest | null {
+  const range = getCustomRange(criteria);
+  return range && range.fromUtc < referenceTimeUtc - CACHE_DURATION_MS
+    ? { ...range, minMagnitude: MIN_MAGNITUDE, sources: SOURCES }
+    : null;
 }
 
 /** The one filter result that every screen shows. */
 export function createFilteredEventsStore({
   catalog,
-  customRange,
+  clock,
   filter,
+  queryClient,
 }: FilteredEventsDependencies): FilteredEventsStore {
-  function readInputs(): FilterInputs {
-    const { events, fetchStates, getNowMs } = catalog.getState();
-    const referenceTimeUtc = getReferenceTimeUtc(fetchStates, getNowMs());
+  function readInputs(): Omit<FilteredEventsState, keyof FilterResult> {
+    const { events, fetchStates } = catalog.getState();
+    const { criteria } = filter.getState();
+    // In whole minutes, so that the responses of one refresh share a result.
+    const referenceTimeUtc = floorTime(
+      getReferenceTimeUtc(fetchStates, clock.getNowMs()),
+      MINUTE_MS,
+    );
+    const rangeRequest = getRangeRequest(criteria, referenceTimeUtc);
+    const rangeEvents = rangeRequest && getRangeResult(queryClient, rangeRequest)?.events;
     return {
-      loadedEvents: customRange.getState().events ?? events,
-      criteria: filter.getState().criteria,
-      // In whole minutes, so that the responses of one refresh share a result.
-      referenceTimeUtc: Math.floor(referenceTimeUtc / MINUTE_MS) * MINUTE_MS,
+      rangeRequest,
+      inputs: { loadedEvents: rangeEvents ?? events, criteria, referenceTimeUtc },
     };
   }
 
   const store = createStore<FilteredEventsState>(() => {
-    const inputs = readInputs();
-    return { inputs, ...applyFilter(inputs) };
+    const { inputs, rangeRequest } = readInputs();
+    return { inputs, rangeRequest, ...applyFilter(inputs) };
   });
 
   function updateEvents(): void {
     const previous = store.getState();
-    const inputs = readInputs();
+    const { inputs, rangeRequest } = readInputs();
     if (!shallow(inputs, previous.inputs)) {
-      const { events, bins, days } = applyFilter(inputs, previous.days);
-      const isUnchanged = hasSameEvents(events, previous.events);
-      store.setState({ inputs, bins, days, events: isUnchanged ? previous.events : events });
+      const { events, bins } = applyFilter(inputs);
+      store.setState({
+        inputs,
+        bins,
+        events: hasSameEvents(events, previous.events) ? previous.events : events,
+        rangeRequest: replaceEqualDeep(previous.rangeRequest, rangeRequest),
+      });
     }
   }
 
-  [catalog, customRange, filter].forEach(source => source.subscribe(updateEvents));
+  [catalog, filter, queryClient.getQueryCache()].forEach(source => source.subscribe(updateEvents));
   return store;
 }

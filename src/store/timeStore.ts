@@ -18,9 +18,10 @@ export type TimeStore = StoreApi<TimeState>;
 export function createTimeStore({
   services: { deviceLocale },
   catalog,
+  clock,
 }: StoreDependencies & { catalog: CatalogStore }): TimeStore {
   function readTime(): Pick<TimeState, 'nowMs' | 'timeZone'> {
-    return { nowMs: catalog.getState().getNowMs(), timeZone: deviceLocale.getTimeZone() };
+    return { nowMs: clock.getNowMs(), timeZone: deviceLocale.getTimeZone() };
   }
 
   const store = createStore<TimeState>(set => ({

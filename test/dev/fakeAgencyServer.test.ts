@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/domain/time';
 
+import { SimulatedNetwork } from '../../dev/agency/SimulatedNetwork';
 import { CatalogFixture, createReportSeries } from '../support/catalogFixture';
 
 async function fetchStatus(reports, source, queryString) {
@@ -27,4 +28,32 @@ it('refuses a USGS query with over 20,000 matches and no limit', async () => {
   const reports = createReportSeries(20_001, SECOND_MS);
 
   await expect(fetchStatus(reports, 'US', 'format=geojson')).resolves.toBe(400);
+});
+
+describe('on simulated time', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('never answers a USGS query with includedeleted', async () => {
+    const status = fetchStatus([], 'US', 'format=geojson&includedeleted=true');
+
+    jest.advanceTimersByTime(SECOND_MS);
+
+    await expect(status).rejects.toThrow('timed out');
+  });
+
+  it('shares the bandwidth between concurrent responses', async () => {
+    const network = new SimulatedNetwork(
+      { latencyMs: 500, kilobitsPerSecond: 400, failureRate: 0 },
+      1,
+    );
+    const startUtc = Date.now();
+
+    [100_000, 100_000].forEach(byteCount =>
+      network.transferBytes(byteCount, new AbortController().signal),
+    );
+    await jest.runAllTimersAsync();
+
+    expect((Date.now() - startUtc) / SECOND_MS).toBeCloseTo(4.5, 0);
+  });
 });

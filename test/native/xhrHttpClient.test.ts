@@ -23,7 +23,11 @@ class FakeXMLHttpRequest {
 }
 
 function startRequest(signal?) {
-  const response = xhrHttpClient.fetchText(REQUEST_URL, { timeoutMs: TIMEOUT_MS, signal });
+  const response = xhrHttpClient.fetchText(REQUEST_URL, {
+    timeoutMs: TIMEOUT_MS,
+    maxBodyBytes: 1000,
+    signal,
+  });
   return { response, request: FakeXMLHttpRequest.latest };
 }
 
@@ -98,4 +102,16 @@ it('sends nothing when the signal is already aborted', async () => {
 
   await expect(response).rejects.toThrow('aborted');
   expect(request.send).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['declares', { loaded: 10, total: 1001 }],
+  ['reaches', { loaded: 1001, total: -1 }],
+])('aborts a body that %s more than maxBodyBytes', async (_name, progress) => {
+  const { response, request } = startRequest();
+
+  request.onprogress(progress);
+
+  await expect(response).rejects.toMatchObject({ reason: 'tooLarge' });
+  expect(request.abort).toHaveBeenCalled();
 });

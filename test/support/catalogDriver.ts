@@ -1,21 +1,34 @@
 import { createStore } from 'zustand/vanilla';
 
+import { SOURCES } from '@/domain/quakeEvent';
 import type { Tier } from '@/domain/tiers';
-import type { CatalogServices } from '@/services/catalog/CatalogSync';
+import { createAgencyClients } from '@/services/agencies/AgencyClient';
+import type { AgencyServices } from '@/services/agencies/AgencyTransport';
+import type { CatalogDependencies } from '@/services/catalog/CatalogSync';
+import { CorrectedClock } from '@/services/CorrectedClock';
+import { readClockOffsetMs } from '@/storage/CatalogStorage';
 import { createCatalogStore, type CatalogStore } from '@/store/catalogStore';
 
-export function launchCatalog(services: CatalogServices): CatalogStore {
-  const entitlement = createStore<{ tier: Tier }>(() => ({ tier: 'pro' }));
-  return createCatalogStore({ services, entitlement });
+export type CatalogServices = AgencyServices & CatalogDependencies['services'];
+
+export function createCatalogDependencies(services: CatalogServices): CatalogDependencies {
+  const clock = new CorrectedClock(services.clock, readClockOffsetMs(services.cacheStorage));
+  return { services, clock, agencyClients: createAgencyClients(services, clock) };
 }
 
-/** Resolves when no refresh and no first load of older days is running. */
+export function launchCatalog(dependencies: CatalogDependencies, tier: Tier = 'pro'): CatalogStore {
+  return createCatalogStore({ ...dependencies, entitlement: createStore(() => ({ tier })) });
+}
+
+export function isCatalogIdle(store: CatalogStore): boolean {
+  return SOURCES.every(source => store.getState().activities[source] === 'idle');
+}
+
 function waitUntilIdle(store: CatalogStore): Promise<void> {
   return new Promise(resolve => {
     const unsubscribe = store.subscribe(resolveIfIdle);
     function resolveIfIdle(): void {
-      const { isRefreshing, backfillProgress } = store.getState();
-      if (!isRefreshing && backfillProgress === null) {
+      if (isCatalogIdle(store)) {
         unsubscribe();
         resolve();
       }
@@ -25,7 +38,7 @@ function waitUntilIdle(store: CatalogStore): Promise<void> {
 }
 
 export async function refreshUntilIdle(store: CatalogStore): Promise<void> {
-  await store.getState().refresh();
+  await store.getState().refreshCatalog();
   await waitUntilIdle(store);
 }
 

@@ -1,32 +1,45 @@
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 import type { Withdrawal } from '@/services/catalog/EventCache';
+import { loadRange, type RangeRequest } from '@/services/catalog/loadRange';
 
-import { FakeAgencyServer } from '../../dev/agency/FakeAgencyServer';
+import { FakeAgencyServer, type BaseCatalog } from '../../dev/agency/FakeAgencyServer';
 import { FakeClock } from '../fakes/FakeClock';
 import { MemoryStorage } from '../fakes/MemoryStorage';
-import { launchCatalog, runPoll, refreshUntilIdle } from './catalogDriver';
+import {
+  createCatalogDependencies,
+  launchCatalog,
+  refreshUntilIdle,
+  runPoll,
+} from './catalogDriver';
 import { createReport, NOW_UTC } from './factories';
-
-export const RELOAD_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** A catalog store with its agencies, storage and clock. */
 export class CatalogFixture {
   /** The true time. The device's time is ahead of it by `deviceClockErrorMs`. */
   readonly clock = new FakeClock();
   deviceClockErrorMs = 0;
-  readonly agency = new FakeAgencyServer({ clock: this.clock });
+  readonly agency = new FakeAgencyServer({
+    clock: this.clock,
+    baseCatalog: query => this.baseCatalog(query),
+  });
   readonly cacheStorage = new MemoryStorage();
   readonly services = {
     agencyUrls: this.agency.agencyUrls,
     httpClient: this.agency.httpClient,
     cacheStorage: this.cacheStorage,
     clock: { getNowMs: () => this.clock.getNowMs() + this.deviceClockErrorMs },
+    waitForDelay: async () => {},
+    logError: () => {},
   };
   readonly withdrawals: Withdrawal[] = [];
+  dependencies = createCatalogDependencies(this.services);
   store = this.createStore();
 
-  constructor(reports: Report[] = []) {
+  constructor(
+    reports: Report[] = [],
+    private readonly baseCatalog: BaseCatalog = () => [],
+  ) {
     this.agency.publishReports(reports);
   }
 
@@ -39,6 +52,7 @@ export class CatalogFixture {
   }
 
   relaunchApp() {
+    this.dependencies = createCatalogDependencies(this.services);
     this.store = this.createStore();
   }
 
@@ -46,10 +60,15 @@ export class CatalogFixture {
     return refreshUntilIdle(this.store);
   }
 
-  /** Refreshes when both agencies' last 24 hours are due to be reloaded in full. */
-  reloadRecent() {
-    this.clock.advanceBy(RELOAD_INTERVAL_MS);
-    return this.refreshManually();
+  /** Lets `durationMs` pass, and refreshes in a new background process. */
+  checkInBackground(durationMs = 15 * MINUTE_MS) {
+    this.clock.advanceBy(durationMs);
+    this.relaunchApp();
+    return this.state.refreshInBackground();
+  }
+
+  loadRange(request: RangeRequest, options?: Parameters<typeof loadRange>[2]) {
+    return loadRange(this.dependencies.agencyClients, request, options);
   }
 
   pollAfter(durationMs = MINUTE_MS) {
@@ -75,7 +94,7 @@ export class CatalogFixture {
   }
 
   private createStore() {
-    const store = launchCatalog(this.services);
+    const store = launchCatalog(this.dependencies);
     store.getState().subscribeToSyncs(({ withdrawals }) => this.withdrawals.push(...withdrawals));
     return store;
   }

@@ -49,6 +49,7 @@ export function createTestServices({
   const services = {
     agencyUrls: agency.agencyUrls,
     httpClient: agency.httpClient,
+    waitForDelay: async (_delayMs: number) => {},
     assetReader: fileAssetReader,
     logError: (message: string, error: unknown) => {
       loggedErrors.push({ message, error });

@@ -6,6 +6,7 @@ import { createStores } from '@/store/createStores';
 
 import { BlankAdSlot } from '../../dev/fakes/BlankAdSlot';
 import { ListGlobeView } from '../../dev/fakes/ListGlobeView';
+import { isCatalogIdle } from './catalogDriver';
 import {
   createTestServices,
   type TestServices,
@@ -25,10 +26,7 @@ export async function mountApp(services: TestServices, overrides: Partial<Servic
       await stores.catalog.getState().loadCachedDays();
       do {
         await new Promise(resolve => setTimeout(resolve));
-      } while (
-        stores.catalog.getState().isRefreshing ||
-        stores.catalog.getState().backfillProgress !== null
-      );
+      } while (!isCatalogIdle(stores.catalog));
     });
 
   return {
@@ -37,7 +35,7 @@ export async function mountApp(services: TestServices, overrides: Partial<Servic
     waitForCatalog,
     /** Fetches what the agencies have published since. */
     refreshCatalog: async () => {
-      await act(() => stores.catalog.getState().refresh());
+      await act(() => stores.catalog.getState().refreshCatalog());
       await waitForCatalog();
     },
   };

@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { joinDetails } from '@/i18n/textFormat';
 
-/** On a shorter upright phone, the strongest event's card would leave the globe too little room. */
+/** On a shorter upright phone, the strongest event's card would leave the globe too little space. */
 const MIN_HEIGHT_FOR_STRONGEST_CARD = 640;
 
 /** A probably felt event; otherwise the strongest event, or why there is none. */

@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SORT_ORDERS, type SortOrder } from '@/domain/list/sortEvents';
+import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
 import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useResultState } from '@/hooks/filters/useResultState';
@@ -26,7 +27,12 @@ export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): R
   const count = useFilteredEvents().length;
   const filterSummary = useFilterSummary();
   const status = useCatalogStatus();
-  const { isCountKnown, notice } = useResultState();
+  const { isCountKnown, isLoading } = useResultState();
+  const { missingSources } = useFilterCoverage();
+  // FilterLoadStatus names a failed agency once its reports are missing from the period.
+  const hasStatusBanner =
+    status.kind === 'offline' ||
+    (status.kind === 'partial' && !missingSources.includes(status.failedSource));
   const startsWithDayHeader = sortOrder === 'newest' && count > 0;
   return (
     <View style={[styles.header, !startsWithDayHeader && styles.spaced]}>
@@ -35,11 +41,9 @@ export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): R
         subtitle={joinDetails(isCountKnown && t('list.count', { count }), filterSummary)}
       />
       <RegionFilterChip />
-      {(status.kind === 'offline' || status.kind === 'partial') && (
-        <Banner {...describeCatalogStatus(status, t)} />
-      )}
+      {hasStatusBanner && <Banner {...describeCatalogStatus(status, t)} />}
       <FilterLoadStatus />
-      {!notice && (
+      {(count > 0 || isLoading) && (
         <SegmentedControl
           label={t('list.sortLabel')}
           options={SORT_ORDERS.map(value => ({ value, label: t(`list.sort.${value}`) }))}

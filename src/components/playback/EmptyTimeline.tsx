@@ -2,48 +2,43 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CoverageNotice } from '@/components/events/CoverageNotice';
 import { PanelCard } from '@/components/globe/PanelCard';
-import { StatusRow } from '@/components/globe/StatusRow';
 import { Chip } from '@/components/ui/Chip';
 import { IconDisc } from '@/components/ui/IconDisc';
-import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
-import { useWindowLoadState } from '@/hooks/playback/useWindowLoadState';
+import { DEFAULT_CRITERIA } from '@/domain/filters/filter';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useAppStore } from '@/hooks/useAppContext';
+import type { CoverageState } from '@/hooks/useCoverage';
 import { spacing } from '@/theme/tokens';
 
 interface EmptyTimelineProps {
-  window: PlaybackWindow;
+  /** Null for a window that holds its own events. */
+  coverage: CoverageState | null;
   isFiltered: boolean;
 }
 
-/** Takes the scrubber's position while the catalog loads, has failed, or has no match. */
-export function EmptyTimeline({ window, isFiltered }: EmptyTimelineProps): ReactElement {
+/** Takes the scrubber's position while the window loads, has failed, or has no match. */
+export function EmptyTimeline({ coverage, isFiltered }: EmptyTimelineProps): ReactElement {
   const { t } = useTranslation();
-  const loadState = useWindowLoadState(window);
-  const resetFilter = useAppStore('filter', state => state.resetFilter);
+  const { period, fromUtc, toUtc } = useActiveFilter();
+  const updateFilter = useAppStore('filter', state => state.updateFilter);
 
-  if (loadState?.isLoading) {
-    return (
-      <View style={[styles.container, styles.loading]}>
-        <StatusRow message={t('playback.loading.catalog')} progress={loadState.progress} />
-      </View>
-    );
+  /** Keeps the period, which supplies the events of the Dates window. */
+  function handleResetPress(): void {
+    updateFilter({ ...DEFAULT_CRITERIA, period, fromUtc, toUtc });
   }
+
   return (
     <View style={styles.container}>
-      {loadState?.hasFailed ? (
-        <PanelCard
-          leading={<IconDisc icon="cloud-off" />}
-          title={t('list.error.title')}
-          detail={t('list.error.message')}
-          trailing={<Chip label={t('common.retry')} onPress={loadState.retryLoad} />}
-        />
+      {coverage && coverage.status !== 'complete' ? (
+        <CoverageNotice coverage={coverage} />
       ) : (
         <PanelCard
           leading={<IconDisc icon="activity" />}
           title={t('playback.empty.title')}
           detail={t(isFiltered ? 'playback.empty.filteredMessage' : 'playback.empty.message')}
-          trailing={isFiltered && <Chip label={t('common.reset')} onPress={resetFilter} />}
+          trailing={isFiltered && <Chip label={t('common.reset')} onPress={handleResetPress} />}
         />
       )}
     </View>
@@ -52,5 +47,4 @@ export function EmptyTimeline({ window, isFiltered }: EmptyTimelineProps): React
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
-  loading: { paddingHorizontal: spacing.xl },
 });

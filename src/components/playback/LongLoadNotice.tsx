@@ -7,17 +7,17 @@ import { Chip } from '@/components/ui/Chip';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import type { LongWindow } from '@/domain/playback/playbackWindow';
-import type { PendingLoad } from '@/hooks/useRangeLoader';
+import type { PendingLoad } from '@/hooks/playback/useWindowSelection';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface LongLoadNoticeProps {
-  load: PendingLoad<LongWindow>;
+  load: PendingLoad;
   onRetry: (window: LongWindow) => void;
   onCancel: () => void;
 }
 
 export function LongLoadNotice({
-  load: { key: window, status, progress },
+  load: { window, status, progress },
   onRetry,
   onCancel,
 }: LongLoadNoticeProps): ReactElement {

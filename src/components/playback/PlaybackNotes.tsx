@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CoverageNotice } from '@/components/events/CoverageNotice';
 import { AppText } from '@/components/ui/AppText';
 import {
   isCachedWindow,
@@ -14,14 +15,17 @@ import {
   REDUCED_MIN_MAGNITUDE,
   type Timeline,
 } from '@/domain/playback/timeline';
-import { useWindowLoadState } from '@/hooks/playback/useWindowLoadState';
 import { useCatalogStatus } from '@/hooks/useCatalogStatus';
+import type { CoverageState } from '@/hooks/useCoverage';
+import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 interface PlaybackNotesProps {
   timeline: Timeline;
   window: PlaybackWindow;
+  /** Null for a window that holds its own events. */
+  coverage: CoverageState | null;
   isFiltered: boolean;
 }
 
@@ -29,11 +33,15 @@ interface PlaybackNotesProps {
 export function PlaybackNotes({
   timeline,
   window,
+  coverage,
   isFiltered,
-}: PlaybackNotesProps): ReactElement | null {
+}: PlaybackNotesProps): ReactElement {
   const { t } = useTranslation();
-  const loadState = useWindowLoadState(window);
+  const { formatMagnitude } = useFormatters();
   const isOffline = useCatalogStatus().kind === 'offline';
+  // With no events, EmptyTimeline shows the coverage.
+  const coverageStatus = timeline.events.length > 0 ? coverage?.status : undefined;
+  const completeFromMagnitude = coverage?.completeFromMagnitude ?? null;
   const text = joinDetails(
     timeline.hiddenEventCount > 0 &&
       t('playback.notes.reduced', {
@@ -44,18 +52,27 @@ export function PlaybackNotes({
       t('playback.notes.longWindow', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] }),
     isFiltered && t('playback.notes.filtered'),
     isCachedWindow(window) && isOffline && t('globe.status.offline'),
-    loadState?.isLoading && t('playback.notes.backfilling'),
+    coverageStatus === 'loading' && t('playback.notes.backfilling'),
+    completeFromMagnitude !== null &&
+      t('playback.notes.completeFrom', { magnitude: formatMagnitude(completeFromMagnitude) }),
   );
-  if (text === '') {
-    return null;
-  }
   return (
-    <AppText variant="caption" color="secondaryText" align="center" style={styles.notes}>
-      {text}
-    </AppText>
+    <>
+      {coverage && coverageStatus === 'incomplete' && (
+        <View style={styles.notice}>
+          <CoverageNotice coverage={coverage} />
+        </View>
+      )}
+      {text !== '' && (
+        <AppText variant="caption" color="secondaryText" align="center" style={styles.notes}>
+          {text}
+        </AppText>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   notes: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { GlassPanel } from '@/components/ui/GlassPanel';
-import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
+import { isCachedWindow, type PlaybackWindow } from '@/domain/playback/playbackWindow';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import type { TimeRange } from '@/domain/time';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
+import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useCoverage, type CoverageState } from '@/hooks/useCoverage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
@@ -29,6 +33,17 @@ interface PlaybackPanelProps extends PlaybackProps {
   onWindowSelect: (window: PlaybackWindow) => void;
 }
 
+/** Null for a window that holds its own events. */
+function useWindowCoverage(window: PlaybackWindow, range: TimeRange): CoverageState | null {
+  const { sources, magMin } = useActiveFilter();
+  const catalogCoverage = useCoverage({ ...range, sources, minMagnitude: magMin });
+  const filterCoverage = useFilterCoverage();
+  if (window === 'custom') {
+    return filterCoverage;
+  }
+  return isCachedWindow(window) ? catalogCoverage : null;
+}
+
 export function PlaybackPanel({
   timeline,
   player,
@@ -40,6 +55,7 @@ export function PlaybackPanel({
   const { t } = useTranslation();
   const { formatMagnitudeLabel, formatPlace } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
+  const coverage = useWindowCoverage(window, timeline.range);
   const [visiblePicker, setVisiblePicker] = useState<'speed' | 'window' | null>(null);
   const closePicker = useCallback(() => setVisiblePicker(null), []);
   const { unit, count } = player.speed;
@@ -84,9 +100,14 @@ export function PlaybackPanel({
   return (
     <GlassPanel style={styles.panel}>
       {timeline.events.length > 0 ? (
-        <Scrubber timeline={timeline} player={player} onPinPress={goToEvent} />
+        <Scrubber
+          timeline={timeline}
+          player={player}
+          gaps={coverage?.gaps ?? []}
+          onPinPress={goToEvent}
+        />
       ) : (
-        <EmptyTimeline window={window} isFiltered={isFiltered} />
+        <EmptyTimeline coverage={coverage} isFiltered={isFiltered} />
       )}
       <View style={styles.controls}>
         <SettingButton
@@ -101,7 +122,12 @@ export function PlaybackPanel({
           onPress={handleWindowPress}
         />
       </View>
-      <PlaybackNotes timeline={timeline} window={window} isFiltered={isFiltered} />
+      <PlaybackNotes
+        timeline={timeline}
+        window={window}
+        coverage={coverage}
+        isFiltered={isFiltered}
+      />
     </GlassPanel>
   );
 }

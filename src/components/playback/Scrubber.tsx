@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/domain/math';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { getRangeFraction, getTimeAtFraction } from '@/domain/time';
+import { getRangeFraction, getTimeAtFraction, type TimeRange } from '@/domain/time';
 import { sizes, spacing } from '@/theme/tokens';
 
 import type { PlaybackProps } from './playbackProps';
@@ -19,10 +19,12 @@ const TRACK_INSET = spacing.lg + spacing.xs;
 const ACTIVATION_DISTANCE = 4;
 
 interface ScrubberProps extends PlaybackProps {
+  /** The times whose events are not all loaded. */
+  gaps: readonly TimeRange[];
   onPinPress: (event: QuakeEvent) => void;
 }
 
-export function Scrubber({ timeline, player, onPinPress }: ScrubberProps): ReactElement {
+export function Scrubber({ timeline, player, gaps, onPinPress }: ScrubberProps): ReactElement {
   const { range, pinnedEvents } = timeline;
   const { playheadUtc, pausePlayback } = player;
   const [width, setWidth] = useState(0);
@@ -56,7 +58,7 @@ export function Scrubber({ timeline, player, onPinPress }: ScrubberProps): React
             />
           ))}
           <ScrubberAdjustable timeline={timeline} player={player}>
-            <TimelineProgress timeline={timeline} player={player} width={width} />
+            <TimelineProgress timeline={timeline} player={player} gaps={gaps} width={width} />
           </ScrubberAdjustable>
           <TimelineTickLabels range={range} width={width} />
         </View>

@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 export const TRACK_HEIGHT = 4;
 export const CHART_HEIGHT = 50;
 
-const MAX_BAR_HEIGHT = 38;
+export const MAX_BAR_HEIGHT = 38;
 /** The rest of a bucket's width is the gap between bars. */
 const BAR_WIDTH_RATIO = 0.62;
 

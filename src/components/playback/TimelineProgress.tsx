@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/domain/math';
-import { getRangeFraction } from '@/domain/time';
+import { getRangeFraction, type TimeRange } from '@/domain/time';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
 import type { PlaybackProps } from './playbackProps';
 import { CHART_HEIGHT, TimelineChart, TRACK_HEIGHT } from './TimelineChart';
+import { TimelineGap } from './TimelineGap';
 
 const THUMB_SIZE = 18;
 const NEEDLE_WIDTH = 1.5;
 
 interface TimelineProgressProps extends PlaybackProps {
+  gaps: readonly TimeRange[];
   width: number;
 }
 
@@ -21,6 +23,7 @@ interface TimelineProgressProps extends PlaybackProps {
 export function TimelineProgress({
   timeline: { range, bucketCounts },
   player: { playheadUtc },
+  gaps,
   width,
 }: TimelineProgressProps): ReactElement {
   const { colors } = useTheme();
@@ -39,6 +42,9 @@ export function TimelineProgress({
 
   return (
     <View aria-hidden style={styles.chart}>
+      {gaps.map(gap => (
+        <TimelineGap key={gap.fromUtc} gap={gap} range={range} chartWidth={width} />
+      ))}
       <TimelineChart
         bucketCounts={bucketCounts}
         width={width}

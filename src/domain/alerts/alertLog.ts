@@ -1,4 +1,4 @@
-import { findEventOfReport } from '../catalog/remergeEvents';
+import { findEventOfReport } from '../catalog/mergeReports';
 import type { QuakeEvent } from '../quakeEvent';
 import { DAY_MS } from '../time';
 import { getReportIds, toAlertReport, type AlertReport } from './alertReport';

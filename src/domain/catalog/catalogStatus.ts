@@ -1,5 +1,6 @@
 import { SOURCES, type Source } from '../quakeEvent';
 
+/** The outcome of an agency's requests for the last 24 hours. */
 export interface FetchState {
   source: Source;
   lastSuccessAt: number | null;
@@ -8,6 +9,26 @@ export interface FetchState {
 }
 
 export type FetchStates = Record<Source, FetchState>;
+
+/** `refreshing` and `retrying` concern the last 24 hours, before and after a failed attempt. */
+export type SyncActivity = 'idle' | 'refreshing' | 'retrying' | 'loadingOlderDays';
+
+export interface CatalogActivity {
+  activities: Record<Source, SyncActivity>;
+  /** True from a launch until the older days have been read from storage. */
+  hasUnreadDays: boolean;
+}
+
+/** Whether more reports of `sources` are expected without any action by the user. */
+export function isCatalogLoading(
+  { activities, hasUnreadDays }: CatalogActivity,
+  sources: readonly Source[] = SOURCES,
+): boolean {
+  return (
+    hasUnreadDays ||
+    sources.some(source => ['refreshing', 'loadingOlderDays'].includes(activities[source]))
+  );
+}
 
 /** `ageMs` is the time since the last successful refresh. */
 export type CatalogStatus =

@@ -113,6 +113,16 @@ export function getFilterTimeRange(criteria: FilterCriteria, referenceTimeUtc: n
   return { fromUtc: referenceTimeUtc - PERIOD_DURATIONS_MS[criteria.period], toUtc: Infinity };
 }
 
+/** The shortest period of a day or more that reaches back to `timeUtc`, or else the longest. */
+export function findShortestPeriod(
+  timeUtc: number,
+  referenceTimeUtc: number,
+): { period: Exclude<RelativePeriod, '1h'>; fromUtc: number } {
+  const ageMs = referenceTimeUtc - timeUtc;
+  const period = (['24h', '7d'] as const).find(name => ageMs <= PERIOD_DURATIONS_MS[name]) ?? '30d';
+  return { period, fromUtc: referenceTimeUtc - PERIOD_DURATIONS_MS[period] };
+}
+
 export function hasSameCriteria(first: FilterCriteria, second: FilterCriteria): boolean {
   return (
     first.magMin === second.magMin &&

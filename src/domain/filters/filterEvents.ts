@@ -1,5 +1,6 @@
 import { isInsideBox, type BoundingBox } from '../boundingBox';
-import { createQuakeEvent, type QuakeEvent, type Source } from '../quakeEvent';
+import { MAX_PAIR_INTERVAL_MS } from '../catalog/pairCost';
+import { countEventsAfter, createQuakeEvent, type QuakeEvent, type Source } from '../quakeEvent';
 import type { TimeRange } from '../time';
 import {
   getSingleSource,
@@ -43,8 +44,8 @@ export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent
 }
 
 /**
- * With a single source, a merged event is tested and returned with that agency's values. An
- * unknown depth matches only the full depth range.
+ * `events` are sorted newest first. With a single source, a merged event is tested and returned
+ * with that agency's values. An unknown depth matches only the full depth range.
  */
 export function getFilterResult(
   events: readonly QuakeEvent[],
@@ -65,7 +66,8 @@ export function getFilterResult(
   // One pass fills both results, because reading the events is most of the cost.
   const matches: QuakeEvent[] = [];
   const bins = createMagnitudeBins();
-  for (let index = 0; index < events.length; index += 1) {
+  const candidateCount = countEventsAfter(events, fromUtc - MAX_PAIR_INTERVAL_MS - 1);
+  for (let index = 0; index < candidateCount; index += 1) {
     const event = source === null ? events[index] : getEventForSource(events[index], source);
     if (event === null) {
       continue;
@@ -92,24 +94,4 @@ export function filterEvents(
   bounds: FilterBounds,
 ): QuakeEvent[] {
   return getFilterResult(events, criteria, bounds).events;
-}
-
-/**
- * Sorts nearly ordered `events` newest first, in place. On such input an insertion sort needs about
- * one comparison per event.
- */
-export function restoreTimeOrder(events: QuakeEvent[]): QuakeEvent[] {
-  let oldestUtc = Infinity;
-  events.forEach((event, eventIndex) => {
-    const { timeUtc } = event;
-    if (timeUtc <= oldestUtc) {
-      oldestUtc = timeUtc;
-      return;
-    }
-    for (let index = eventIndex; index > 0 && events[index - 1].timeUtc < timeUtc; index -= 1) {
-      events[index] = events[index - 1];
-      events[index - 1] = event;
-    }
-  });
-  return events;
 }

@@ -1,5 +1,4 @@
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '../magnitude';
-import { normalizeSearchText } from '../search/searchText';
 import { DAY_MS, getDurationMs, HOUR_MS, type TimeRange } from '../time';
 import {
   getCustomRange,
@@ -58,6 +57,12 @@ export function validateCriteria(criteria: FilterCriteria): FilterError | null {
   );
 }
 
+/** Ignores case, accents and spacing. Punctuation counts, so "M4.5" is not "M45". */
+function isSameName(first: string, second: string): boolean {
+  const [firstText, secondText] = [first, second].map(name => name.trim().replace(/\s+/g, ' '));
+  return firstText.localeCompare(secondText, 'en', { sensitivity: 'base' }) === 0;
+}
+
 export function validatePresetName(
   name: string,
   presets: readonly FilterPreset[],
@@ -69,7 +74,6 @@ export function validatePresetName(
   if (characterCount > MAX_PRESET_NAME_LENGTH) {
     return 'nameTooLong';
   }
-  const normalizedName = normalizeSearchText(name);
-  const isDuplicate = presets.some(preset => normalizeSearchText(preset.name) === normalizedName);
+  const isDuplicate = presets.some(preset => isSameName(preset.name, name));
   return isDuplicate ? 'nameDuplicate' : null;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { loadPlateBoundaries } from '@/data/plateBoundaries';
 import { findBoundaryCrossing } from '@/domain/depth/boundaryCrossing';
@@ -8,7 +8,7 @@ import type { Coordinates } from '@/domain/geodesy';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import { YEAR_MS } from '@/domain/time';
 import { useStores } from '@/hooks/useAppContext';
-import { useRangeLoader } from '@/hooks/useRangeLoader';
+import { useRangeQuery } from '@/hooks/useCoverage';
 
 export interface DepthSectionState {
   /** Holds the past year once `status` is `loaded`, and the cached events until then. */
@@ -18,42 +18,31 @@ export interface DepthSectionState {
   retryLoad: () => void;
 }
 
+const SECTION_STATUSES = { complete: 'loaded', loading: 'loading', incomplete: 'failed' } as const;
+
 /** The section across the boundary nearest to `target`, which must keep its identity. */
 export function useDepthSection(target: Coordinates): DepthSectionState {
-  const { catalog } = useStores();
-  const { pendingLoad, startLoad } = useRangeLoader<Coordinates>();
+  const { catalog, clock } = useStores();
+  const [toUtc] = useState(() => clock.getNowMs());
   const crossing = useMemo(() => findBoundaryCrossing(loadPlateBoundaries(), target), [target]);
-  // Not subscribed: a refresh would refit the slice and move the camera under the user's finger.
-  const cachedSection = useMemo(
-    () => buildDepthSection(crossing, catalog.getState().events),
-    [crossing, catalog],
+  const box = useMemo(() => getSliceBox(getSearchSlice(crossing)), [crossing]);
+  const { events, coverage } = useRangeQuery({
+    fromUtc: toUtc - YEAR_MS,
+    toUtc,
+    minMagnitude: MIN_MAGNITUDE,
+    sources: ['US'],
+    box,
+  });
+  const yearEvents = coverage.status === 'complete' ? events : null;
+  // Not subscribed to the catalog: a refresh would refit the slice and move the camera mid-gesture.
+  const section = useMemo(
+    () => buildDepthSection(crossing, yearEvents ?? catalog.getState().events),
+    [crossing, yearEvents, catalog],
   );
-  const [yearSection, setYearSection] = useState<DepthSection | null>(null);
-
-  async function loadYear(): Promise<void> {
-    const nowMs = catalog.getState().getNowMs();
-    const loadedRange = await startLoad(target, {
-      fromUtc: nowMs - YEAR_MS,
-      toUtc: nowMs,
-      minMagnitude: MIN_MAGNITUDE,
-      sources: ['US'],
-      box: getSliceBox(getSearchSlice(crossing)),
-    });
-    if (loadedRange) {
-      setYearSection(buildDepthSection(crossing, loadedRange.events));
-    }
-  }
-
-  const handleCrossingChange = useEffectEvent(loadYear);
-  useEffect(() => {
-    handleCrossingChange();
-  }, [crossing]);
-
-  const isLoaded = yearSection?.crossing === crossing;
   return {
-    section: isLoaded ? yearSection : cachedSection,
-    status: isLoaded ? 'loaded' : (pendingLoad?.status ?? 'loading'),
-    progress: pendingLoad?.progress ?? 0,
-    retryLoad: loadYear,
+    section,
+    status: SECTION_STATUSES[coverage.status],
+    progress: coverage.loadedFraction,
+    retryLoad: coverage.retryLoad,
   };
 }

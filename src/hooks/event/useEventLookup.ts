@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { findEventInLists, type EventMatch } from '@/domain/event/eventLookup';
 import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
@@ -17,8 +18,8 @@ interface EventLookup {
 export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEvent[]): EventLookup {
   const { catalog } = useStores();
   const cachedEvents = useAppStore('catalog', state => state.events);
-  const rangeEvents = useAppStore('customRange', state => state.events);
-  const isBackfilling = useAppStore('catalog', state => state.backfillProgress !== null);
+  const rangeEvents = useAppStore('filteredEvents', state => state.inputs.loadedEvents);
+  const isBackfilling = useAppStore('catalog', isCatalogLoading);
   const hasFailedSource = useAppStore('catalog', state =>
     SOURCES.some(source => state.fetchStates[source].lastError !== null),
   );
@@ -38,8 +39,8 @@ export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEven
   const needsRefresh = !match && !lastEvent && refreshedEventId !== eventId;
   useEffect(() => {
     if (needsRefresh) {
-      const { loadCachedDays, refresh } = catalog.getState();
-      Promise.all([loadCachedDays(), refresh()]).then(() => setRefreshedEventId(eventId));
+      const { loadCachedDays, refreshCatalog } = catalog.getState();
+      Promise.all([loadCachedDays(), refreshCatalog()]).then(() => setRefreshedEventId(eventId));
     }
   }, [catalog, eventId, needsRefresh]);
 

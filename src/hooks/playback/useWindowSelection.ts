@@ -18,7 +18,7 @@ import { getSequenceRange } from '@/domain/sequences/sequence';
 import type { TimeRange } from '@/domain/time';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useStores } from '@/hooks/useAppContext';
-import { useRangeLoader, type PendingLoad } from '@/hooks/useRangeLoader';
+import { useRangeQuery } from '@/hooks/useCoverage';
 import type { ReplaySequence } from '@/store/globeStore';
 
 export interface WindowSelection {
@@ -28,19 +28,35 @@ export interface WindowSelection {
   events?: readonly QuakeEvent[];
 }
 
+/** A long window that has not loaded in full. */
+export interface PendingLoad {
+  window: LongWindow;
+  status: 'loading' | 'failed';
+  /** In [0, 1]. */
+  progress: number;
+}
+
 interface WindowSelector {
   windows: readonly PlaybackWindow[];
   selection: WindowSelection;
   /** `selection` changes to a long window only when its load succeeds. */
   selectWindow: (window: PlaybackWindow) => void;
-  pendingLoad: PendingLoad<LongWindow> | null;
+  pendingLoad: PendingLoad | null;
   cancelLoad: () => void;
 }
 
 export function useWindowSelection(sequence: ReplaySequence | undefined): WindowSelector {
-  const { catalog } = useStores();
+  const { catalog, clock } = useStores();
   const criteria = useActiveFilter();
-  const { pendingLoad, startLoad, cancelLoad } = useRangeLoader<LongWindow>();
+  const [openedUtc] = useState(() => clock.getNowMs());
+  const [pendingWindow, setPendingWindow] = useState<LongWindow | null>(null);
+  const rangeQuery = useRangeQuery(
+    pendingWindow && {
+      ...getWindowRange(pendingWindow, openedUtc),
+      minMagnitude: LONG_WINDOW_MIN_MAGNITUDES[pendingWindow],
+      sources: ['US'],
+    },
+  );
 
   // The sequence or the custom date range from which Playback was opened.
   const [entrySelection] = useState<WindowSelection | null>(() => {
@@ -58,29 +74,28 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     () => entrySelection ?? createCachedSelection(criteria.period === '30d' ? 'month' : 'week'),
   );
 
-  function createCachedSelection(window: CachedWindow): WindowSelection {
-    const { fetchStates, getNowMs } = catalog.getState();
-    return { window, range: getWindowRange(window, getReferenceTimeUtc(fetchStates, getNowMs())) };
+  if (pendingWindow && rangeQuery?.coverage.status === 'complete') {
+    const range = getWindowRange(pendingWindow, openedUtc);
+    setSelection({ window: pendingWindow, range, events: rangeQuery.events });
+    setPendingWindow(null);
   }
 
-  async function loadLongWindow(window: LongWindow): Promise<void> {
-    const loadedRange = await startLoad(window, {
-      ...getWindowRange(window, catalog.getState().getNowMs()),
-      minMagnitude: LONG_WINDOW_MIN_MAGNITUDES[window],
-      sources: ['US'],
-    });
-    if (loadedRange) {
-      setSelection({ window, ...loadedRange });
-    }
+  function createCachedSelection(window: CachedWindow): WindowSelection {
+    const toUtc = getReferenceTimeUtc(catalog.getState().fetchStates, clock.getNowMs());
+    return { window, range: getWindowRange(window, toUtc) };
   }
 
   function selectWindow(window: PlaybackWindow): void {
-    cancelLoad();
+    if (window === pendingWindow) {
+      rangeQuery?.coverage.retryLoad();
+      return;
+    }
+    setPendingWindow(null);
     if (window === selection.window) {
       return;
     }
     if (isLongWindow(window)) {
-      loadLongWindow(window);
+      setPendingWindow(window);
     } else if (isCachedWindow(window)) {
       setSelection(createCachedSelection(window));
     } else if (entrySelection) {
@@ -93,5 +108,17 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     ...LONG_WINDOWS,
     ...(entrySelection ? [entrySelection.window] : []),
   ];
-  return { windows, selection, selectWindow, pendingLoad, cancelLoad };
+  const pendingLoad: PendingLoad | null = pendingWindow &&
+    rangeQuery && {
+      window: pendingWindow,
+      status: rangeQuery.coverage.status === 'incomplete' ? 'failed' : 'loading',
+      progress: rangeQuery.coverage.loadedFraction,
+    };
+  return {
+    windows,
+    selection,
+    selectWindow,
+    pendingLoad,
+    cancelLoad: () => setPendingWindow(null),
+  };
 }

@@ -2,6 +2,7 @@ import { alerts } from './alerts';
 import { alertsHelp } from './alertsHelp';
 import { app } from './app';
 import { common } from './common';
+import { coverage } from './coverage';
 import { credits } from './credits';
 import { depth } from './depth';
 import { event } from './event';
@@ -28,6 +29,7 @@ export const ENGLISH_STRINGS = {
   alertsHelp,
   app,
   common,
+  coverage,
   credits,
   depth,
   event,

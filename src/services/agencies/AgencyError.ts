@@ -1,12 +1,19 @@
 import type { Source } from '@/domain/quakeEvent';
 
-/** `unreachable` covers no network and a timeout; `refused`, any other HTTP error status. */
-type AgencyErrorReason = 'unreachable' | 'rateLimited' | 'refused' | 'malformed';
+/** `unavailable` is a 5xx status, and `refused` any other error status except 429. */
+export type AgencyErrorReason =
+  'unreachable' | 'timeout' | 'rateLimited' | 'unavailable' | 'refused' | 'tooLarge' | 'malformed';
 
 export class AgencyError extends Error {
   override readonly name = 'AgencyError';
 
-  constructor(source: Source, reason: AgencyErrorReason, detail: string) {
+  constructor(
+    source: Source,
+    readonly reason: AgencyErrorReason,
+    detail: string,
+    /** The HTTP status, when the response had an error status. */
+    readonly status: number | null = null,
+  ) {
     super(`Request to source ${source} failed (${reason}): ${detail}`);
   }
 }

@@ -1,12 +1,11 @@
 import type { BoundingBox } from '@/domain/boundingBox';
 import type { Source } from '@/domain/quakeEvent';
-import { SECOND_MS, type TimeRange } from '@/domain/time';
+import { floorTime, MINUTE_MS, type TimeRange } from '@/domain/time';
 
 export interface AgencyQuery extends TimeRange {
   minMagnitude: number;
-  /** Asks only for reports that were added, revised or deleted after this time. */
+  /** Asks only for reports that were added or revised after this time. Deletions are not listed. */
   updatedAfterUtc?: number;
-  /** Must not cross the 180° meridian. */
   box?: BoundingBox;
 }
 
@@ -21,17 +20,14 @@ export function formatQueryString(source: Source, query: AgencyQuery, limit: num
   const parameters: Record<string, string | number> = {
     format: RESPONSE_FORMATS[source],
     starttime: formatTimestamp(query.fromUtc),
-    // The next whole second covers `toUtc` whether or not the agency's end bound is inclusive.
-    endtime: formatTimestamp(query.toUtc + SECOND_MS),
-    minmagnitude: query.minMagnitude,
+    endtime: formatTimestamp(query.toUtc),
+    minmagnitude: Number(query.minMagnitude.toFixed(2)),
     orderby: 'time',
     limit,
   };
   if (query.updatedAfterUtc !== undefined) {
-    parameters.updatedafter = formatTimestamp(query.updatedAfterUtc);
-    if (source === 'US') {
-      parameters.includedeleted = 'true';
-    }
+    // USGS's `includedeleted` would list deletions, but makes a search outlast the timeout.
+    parameters.updatedafter = formatTimestamp(floorTime(query.updatedAfterUtc, MINUTE_MS));
   }
   if (query.box) {
     const [minlongitude, minlatitude, maxlongitude, maxlatitude] = query.box;

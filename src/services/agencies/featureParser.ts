@@ -4,7 +4,9 @@ import type { Report } from '@/domain/quakeEvent';
 
 /** A skipped record keeps whatever ids are readable, so that it does not count as withdrawn. */
 export type ParsedFeature =
-  { status: 'valid'; report: Report } | { status: 'deleted' | 'skipped'; ids: string[] };
+  | { status: 'valid'; report: Report }
+  | { status: 'skipped'; ids: string[] }
+  | { status: 'deleted' };
 
 export type FeatureParser = (feature: unknown) => ParsedFeature;
 

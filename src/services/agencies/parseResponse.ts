@@ -10,8 +10,6 @@ import { parseUsgsFeature } from './usgsParser';
 
 export interface ParsedResponse {
   reports: Report[];
-  /** Ids of the records that the agency marked as deleted. */
-  deletedIds: string[];
   /** Ids of the records that failed validation. */
   skippedIds: string[];
   /** A record without a readable id could be any report, so none is known to be absent. */
@@ -28,23 +26,9 @@ const BODY_EXCERPT_LENGTH = 60;
 
 const bodySchema = v.pipe(v.string(), v.parseJson(), v.object({ features: v.array(v.unknown()) }));
 
-export function combineResponses(responses: readonly ParsedResponse[]): ParsedResponse {
-  return responses.reduce(
-    (combined, response) => ({
-      reports: combined.reports.concat(response.reports),
-      deletedIds: combined.deletedIds.concat(response.deletedIds),
-      skippedIds: combined.skippedIds.concat(response.skippedIds),
-      hasUnidentifiedRecord: combined.hasUnidentifiedRecord || response.hasUnidentifiedRecord,
-      recordCount: combined.recordCount + response.recordCount,
-    }),
-    createEmptyResponse(),
-  );
-}
-
 export function createEmptyResponse(): ParsedResponse {
   return {
     reports: [],
-    deletedIds: [],
     skippedIds: [],
     hasUnidentifiedRecord: false,
     recordCount: 0,
@@ -65,12 +49,25 @@ export function* parseResponse(source: Source, body: string): Steps<ParsedRespon
     response.recordCount += 1;
     if (parsed.status === 'valid') {
       response.reports.push(parsed.report);
-    } else if (parsed.status === 'deleted') {
-      response.deletedIds.push(...parsed.ids);
-    } else {
+    } else if (parsed.status === 'skipped') {
       response.skippedIds.push(...parsed.ids);
       response.hasUnidentifiedRecord ||= parsed.ids.length === 0;
     }
   }
   return response;
+}
+
+/** Treats the reports that are dated after `maxTimeUtc` as invalid records. */
+export function skipReportsAfter<Response extends ParsedResponse>(
+  response: Response,
+  maxTimeUtc: number,
+): Response {
+  const futureIds = response.reports
+    .filter(report => report.timeUtc > maxTimeUtc)
+    .map(({ id }) => id);
+  return {
+    ...response,
+    reports: response.reports.filter(report => report.timeUtc <= maxTimeUtc),
+    skippedIds: response.skippedIds.concat(futureIds),
+  };
 }

@@ -78,7 +78,7 @@ export function parseUsgsFeature(feature: unknown): ParsedFeature {
     .map(agencyId => `us:${agencyId}`);
   const status = identity.output.properties?.status?.toLowerCase();
   if (status === 'deleted') {
-    return { status, ids: [id, ...aliasIds] };
+    return { status };
   }
 
   const result = v.safeParse(featureSchema, feature);

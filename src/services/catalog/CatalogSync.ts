@@ -1,179 +1,175 @@
-import type { FetchStates } from '@/domain/catalog/catalogStatus';
-import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
+import type { CatalogActivity, FetchStates } from '@/domain/catalog/catalogStatus';
+import type { LoadedRange } from '@/domain/catalog/coverage';
+import { mapSources, SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
+import { SECOND_MS } from '@/domain/time';
 import type { Steps } from '@/scheduling/steps';
-import type { AgencyServices } from '@/services/agencies/AgencyClient';
-import {
-  BACKGROUND_CONTEXT,
-  createForegroundContext,
-  type RequestContext,
-} from '@/services/agencies/requestContext';
+import type { AgencyClients } from '@/services/agencies/AgencyClient';
+import { BACKGROUND_CONTEXT } from '@/services/agencies/requestContext';
+import type { CorrectedClock } from '@/services/CorrectedClock';
 import type { Services } from '@/services/services';
+import { CatalogStorage } from '@/storage/CatalogStorage';
 
 import { AgencySync } from './AgencySync';
-import { getLoadedDayFraction } from './backfillPlan';
 import { EventCache, type Withdrawal } from './EventCache';
+import { ForegroundSync } from './ForegroundSync';
 
-export type CatalogServices = AgencyServices & Pick<Services, 'cacheStorage'>;
+/** A background check ends within 25 s, and needs the rest of that time to notify. */
+const BACKGROUND_REQUEST_DURATION_MS = 22 * SECOND_MS;
 
-export interface CatalogSnapshot {
+export interface CatalogDependencies {
+  services: Pick<Services, 'cacheStorage' | 'clock' | 'logError'>;
+  agencyClients: AgencyClients;
+  clock: CorrectedClock;
+}
+
+export interface CatalogSnapshot extends CatalogActivity {
   /** Merged, newest first. The array and each event keep their identity until they change. */
   events: readonly QuakeEvent[];
   fetchStates: FetchStates;
+  /** True until each agency's last 24 hours have loaded or have failed once. */
   isRefreshing: boolean;
-  /** From 0 to 1 while older days load for the first time; otherwise null. */
-  backfillProgress: number | null;
 }
 
 export interface SyncResult {
   withdrawals: readonly Withdrawal[];
 }
 
+export interface BackgroundRefreshResult {
+  /** The agencies whose last 24 hours are not up to date. */
+  failedSources: Source[];
+}
+
 interface CatalogSyncListener {
   onSnapshot(snapshot: CatalogSnapshot): void;
   /**
-   * Called after each response that changes the events, and after a foreground refresh that had
-   * none. Follows the `onSnapshot` call whose events reflect `result`.
+   * Called after each page that changes the events, before they are stored, and after a foreground
+   * refresh that had none. Follows the `onSnapshot` call whose events reflect `result`.
    */
   onSync(result: SyncResult): void;
 }
 
 /** Runs each agency's loads independently of the other's, and publishes their results. */
 export class CatalogSync {
+  private readonly services: CatalogDependencies['services'];
   private readonly cache: EventCache;
   private readonly agencySyncs: Record<Source, AgencySync>;
-  private readonly runningRefreshes = new Map<Source, Promise<void>>();
-  private readonly runningBackfills = new Map<Source, { hasMissingDays: boolean }>();
-  private abortController = new AbortController();
+  private readonly foregroundSyncs: Record<Source, ForegroundSync>;
   private publishedEvents: readonly QuakeEvent[];
+  private publishedRanges: readonly LoadedRange[];
   /** The events of the last `onSync` call. */
   private syncedEvents: readonly QuakeEvent[] | null = null;
 
   constructor(
-    services: CatalogServices,
+    { services, agencyClients, clock }: CatalogDependencies,
     private readonly listener: CatalogSyncListener,
   ) {
-    const cache = new EventCache(services.cacheStorage, services.clock);
-    const options = { services, cache, commitChanges: () => this.commitChanges() };
+    const cache = new EventCache(
+      new CatalogStorage(services.cacheStorage, services.logError),
+      clock,
+    );
+    const commitChanges = (): Steps => this.commitChanges();
+    this.services = services;
     this.cache = cache;
-    this.publishedEvents = cache.events;
-    this.agencySyncs = {
-      US: new AgencySync({ ...options, source: 'US' }),
-      EU: new AgencySync({ ...options, source: 'EU' }),
-    };
-  }
-
-  getNowMs(): number {
-    return this.cache.clock.getNowMs();
+    this.publishedEvents = cache.getEvents();
+    this.publishedRanges = cache.getLoadedRanges();
+    this.agencySyncs = mapSources(
+      source => new AgencySync({ client: agencyClients[source], cache, clock, commitChanges }),
+    );
+    this.foregroundSyncs = mapSources(
+      source =>
+        new ForegroundSync({
+          agencySync: this.agencySyncs[source],
+          loadCachedDays: () => this.loadCachedDays(),
+          saveManifest: () => cache.saveManifest(),
+          onChange: () => this.publishSnapshot(),
+          onError: error => this.logFailure(source, error),
+        }),
+    );
   }
 
   getSnapshot(): CatalogSnapshot {
-    const { US, EU } = this.agencySyncs;
+    const activities = mapSources(source => this.foregroundSyncs[source].getActivity());
     return {
       events: this.publishedEvents,
-      fetchStates: { US: US.getFetchState(), EU: EU.getFetchState() },
-      isRefreshing: this.runningRefreshes.size > 0,
-      backfillProgress: this.getBackfillProgress(),
+      fetchStates: mapSources(source => this.cache.syncTrackers[source].getFetchState()),
+      activities,
+      isRefreshing: SOURCES.some(source => activities[source] === 'refreshing'),
+      hasUnreadDays: this.cache.hasUnreadDays(),
     };
   }
 
-  /** Joins an agency's running refresh. Older days continue to load after this resolves. */
-  async refresh(): Promise<void> {
-    const { syncedEvents } = this;
-    for (const source of SOURCES) {
-      if (!this.runningRefreshes.has(source)) {
-        this.runningRefreshes.set(source, this.refreshAgency(source));
+  /** What the published events cover. The array is replaced only before an `onSnapshot` call. */
+  getLoadedRanges(): readonly LoadedRange[] {
+    return this.publishedRanges;
+  }
+
+  /** Reloads the last 24 hours. Older days continue to load after this resolves. */
+  refreshManually(): Promise<void> {
+    return this.refreshInForeground(() => true);
+  }
+
+  /** Asks for changes, or reloads the last 24 hours when that cannot wait for the next poll. */
+  pollAgencies(pollIntervalMs: number): Promise<void> {
+    return this.refreshInForeground(source =>
+      this.agencySyncs[source].isRecentReloadDue(pollIntervalMs),
+    );
+  }
+
+  /** Never joins a foreground refresh, which can be waiting on a suspended timer. */
+  async refreshInBackground(isFullReload: boolean): Promise<BackgroundRefreshResult> {
+    const deadlineUtc = this.services.clock.getNowMs() + BACKGROUND_REQUEST_DURATION_MS;
+    const context = { ...BACKGROUND_CONTEXT, deadlineUtc };
+    const updatedSources = new Set<Source>();
+    const refreshSource = async (source: Source): Promise<void> => {
+      const agencySync = this.agencySyncs[source];
+      try {
+        await agencySync.updateRecent(isFullReload, context);
+        updatedSources.add(source);
+        await agencySync.verifyStrongReports(context);
+      } catch (error) {
+        agencySync.recordFailure(error);
+        this.logFailure(source, error);
       }
-    }
+    };
+    await Promise.all(SOURCES.map(refreshSource));
+    this.cache.saveManifest();
     this.publishSnapshot();
-    await Promise.all(Array.from(this.runningRefreshes.values()));
+    return { failedSources: SOURCES.filter(source => !updatedSources.has(source)) };
+  }
+
+  abortForegroundLoads(): void {
+    SOURCES.forEach(source => this.foregroundSyncs[source].abortTasks());
+  }
+
+  *loadCachedDays(): Steps {
+    yield* this.cache.readAllDays();
+    yield* this.publishEvents({ isPageApplied: false });
+  }
+
+  private async refreshInForeground(isFullReload: (source: Source) => boolean): Promise<void> {
+    const { syncedEvents } = this;
+    await Promise.all(
+      SOURCES.map(source => this.foregroundSyncs[source].refreshRecent(isFullReload(source))),
+    );
     if (this.syncedEvents === syncedEvents) {
       this.listener.onSync({ withdrawals: [] });
     }
   }
 
-  /** Never joins a foreground refresh, which can be waiting on a suspended timer. */
-  async refreshInBackground(): Promise<void> {
-    await Promise.all(
-      Object.values(this.agencySyncs).map(agencySync =>
-        agencySync.reloadRecent(BACKGROUND_CONTEXT).catch(error => agencySync.recordFailure(error)),
-      ),
-    );
-    this.publishSnapshot();
-  }
-
-  /** Abandons the running refreshes and backfills without recording a failure. */
-  abortForegroundLoads(): void {
-    this.abortController.abort();
-    this.abortController = new AbortController();
-    this.runningRefreshes.clear();
-    this.runningBackfills.clear();
-    this.publishSnapshot();
-  }
-
-  *loadCachedDays(): Steps {
-    yield* this.cache.readStoredDays();
-    yield* this.publishEvents({ isResponseApplied: false });
-  }
-
-  private refreshAgency(source: Source): Promise<void> {
-    const agencySync = this.agencySyncs[source];
-    const load = async (context: RequestContext): Promise<void> => {
-      const cursorUtc = agencySync.getUsableCursorUtc();
-      if (cursorUtc === null || agencySync.isRecentReloadDue()) {
-        await agencySync.reloadRecent(context);
-      }
-      await context.runSteps(this.loadCachedDays());
-      if (cursorUtc !== null) {
-        await agencySync.loadChanges(cursorUtc, context);
-      }
-      context.signal?.throwIfAborted();
-      this.startBackfill(source);
-    };
-    return this.runInForeground(source, load, () => this.runningRefreshes.delete(source));
-  }
-
-  private startBackfill(source: Source): void {
-    if (!this.runningBackfills.has(source)) {
-      this.runningBackfills.set(source, { hasMissingDays: this.getLoadedFraction(source) < 1 });
-      this.runInForeground(
-        source,
-        context => this.agencySyncs[source].loadOlderDays(context),
-        () => this.runningBackfills.delete(source),
-      );
-    }
-  }
-
-  /** Never rejects: a failure of `load` becomes the fetch state of `source`. */
-  private async runInForeground(
-    source: Source,
-    load: (context: RequestContext) => Promise<void>,
-    onSettled: () => void,
-  ): Promise<void> {
-    const { signal } = this.abortController;
-    await load(createForegroundContext(signal)).catch(error => {
-      if (!signal.aborted) {
-        this.agencySyncs[source].recordFailure(error);
-      }
-    });
-    if (!signal.aborted) {
-      onSettled();
-      this.publishSnapshot();
-    }
-  }
-
   private *commitChanges(): Steps {
-    yield* this.cache.evictOldEvents();
-    yield* this.publishEvents({ isResponseApplied: true });
+    yield* this.cache.evictEvents();
+    yield* this.publishEvents({ isPageApplied: true });
     yield* this.cache.saveChanges();
   }
 
-  private *publishEvents({ isResponseApplied }: { isResponseApplied: boolean }): Steps {
+  private *publishEvents({ isPageApplied }: { isPageApplied: boolean }): Steps {
     yield* this.cache.mergeChanges();
     const withdrawals = this.cache.takeWithdrawals();
-    this.publishedEvents = this.cache.events;
+    this.publishedEvents = this.cache.getEvents();
+    this.publishedRanges = this.cache.getLoadedRanges();
     this.publishSnapshot();
-    const hasNewEvents = isResponseApplied && this.publishedEvents !== this.syncedEvents;
-    // Steps interleave, so any caller can be the first to publish a response's withdrawals.
+    const hasNewEvents = isPageApplied && this.publishedEvents !== this.syncedEvents;
+    // Steps interleave, so any caller can be the first to publish a page's withdrawals.
     if (hasNewEvents || withdrawals.length > 0) {
       this.syncedEvents = this.publishedEvents;
       this.listener.onSync({ withdrawals });
@@ -184,14 +180,7 @@ export class CatalogSync {
     this.listener.onSnapshot(this.getSnapshot());
   }
 
-  private getBackfillProgress(): number | null {
-    const backfills = Array.from(this.runningBackfills.values());
-    return backfills.some(({ hasMissingDays }) => hasMissingDays)
-      ? (this.getLoadedFraction('US') + this.getLoadedFraction('EU')) / SOURCES.length
-      : null;
-  }
-
-  private getLoadedFraction(source: Source): number {
-    return getLoadedDayFraction(this.cache.syncStates[source], this.getNowMs());
+  private logFailure(source: Source, error: unknown): void {
+    this.services.logError(`Catalog sync of source ${source} failed`, error);
   }
 }

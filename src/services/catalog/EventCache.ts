@@ -1,27 +1,32 @@
 import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
-import { findPartner, remergeEvents } from '@/domain/catalog/remergeEvents';
+import type { LoadedRange } from '@/domain/catalog/coverage';
+import { EventMerger } from '@/domain/catalog/EventMerger';
+import { findEventOfReport } from '@/domain/catalog/mergeReports';
+import { clipRanges, subtractRanges } from '@/domain/catalog/timeRanges';
+import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import {
+  countEventsAfter,
   getEventReports,
+  mapSources,
   SOURCES,
   type QuakeEvent,
   type Report,
   type Source,
 } from '@/domain/quakeEvent';
-import type { TimeRange } from '@/domain/time';
-import { getDayIndex } from '@/domain/utcDay';
-import { runToCompletion, type Steps } from '@/scheduling/steps';
-import type { Clock } from '@/services/device';
-import { CatalogStorage, type SyncState } from '@/storage/CatalogStorage';
-import type { KeyValueStorage } from '@/storage/keyValueStorage';
+import { type TimeRange } from '@/domain/time';
+import { getDayIndex, getDayRange, listDayIndices } from '@/domain/utcDay';
+import { forEachInSteps, runToCompletion, type Steps } from '@/scheduling/steps';
+import type { CorrectedClock } from '@/services/CorrectedClock';
+import type { CatalogStorage } from '@/storage/CatalogStorage';
 
 import {
   CACHE_DURATION_MS,
-  FUTURE_MARGIN_MS,
+  getRecentRange,
   MAX_CACHED_EVENT_COUNT,
-  RECENT_DURATION_MS,
+  planEviction,
 } from './cacheLimits';
-import { CorrectedClock } from './CorrectedClock';
 import { ReportCache } from './ReportCache';
+import { SyncTracker } from './SyncTracker';
 
 export interface Withdrawal {
   report: Report;
@@ -34,32 +39,63 @@ export interface Withdrawal {
  * the generators, so that the agencies' steps can interleave and an abandoned run loses nothing.
  */
 export class EventCache {
-  readonly clock: CorrectedClock;
-  readonly syncStates: Record<Source, SyncState>;
+  readonly syncTrackers: Record<Source, SyncTracker>;
   readonly reportCaches: Record<Source, ReportCache>;
-  /** Newest first. Consistent with the reports whenever `mergeChanges` has just finished. */
-  events: readonly QuakeEvent[] = [];
 
-  private readonly storage: CatalogStorage;
-  private readonly changedRangesByDay = new Map<number, TimeRange>();
-  private withdrawals: Withdrawal[] = [];
+  private readonly merger = new EventMerger();
+  /** The lowest magnitude kept, by day index, on the days that a full cache has reduced. */
+  private readonly magnitudeFloors: Map<number, number>;
+  private readonly withdrawals: Withdrawal[] = [];
+  /** The events lack the stored reports from before this time. */
+  private readFromUtc: number;
 
   /** Reads and merges the 24 hours before the last successful refresh. */
-  constructor(cacheStorage: KeyValueStorage, deviceClock: Clock) {
-    this.storage = new CatalogStorage(cacheStorage);
-    const { clockOffsetMs, syncStates } = this.storage.openManifest();
-    this.clock = new CorrectedClock(deviceClock, clockOffsetMs);
-    this.syncStates = syncStates;
-    this.reportCaches = { US: this.createReportCache('US'), EU: this.createReportCache('EU') };
+  constructor(
+    private readonly storage: CatalogStorage,
+    private readonly clock: CorrectedClock,
+  ) {
+    const { syncStates, magnitudeFloors } = storage.openManifest();
+    this.magnitudeFloors = new Map(magnitudeFloors);
+    this.syncTrackers = mapSources(source => new SyncTracker(source, syncStates[source]));
+    this.reportCaches = mapSources(source => this.createReportCache(source));
 
-    const lastSuccessAt = getLastSuccessAt(syncStates) ?? this.clock.getNowMs();
-    const fromUtc = lastSuccessAt - RECENT_DURATION_MS;
-    runToCompletion(this.readStoredDays(getDayIndex(fromUtc)));
-    // The earlier part of the first day is left to the next `mergeChanges`.
-    this.remergeRange({ fromUtc, toUtc: lastSuccessAt + FUTURE_MARGIN_MS });
+    this.readFromUtc = getRecentRange(getLastSuccessAt(syncStates) ?? clock.getNowMs()).fromUtc;
+    runToCompletion(this.readStoredDays(getDayIndex(this.readFromUtc)));
+    runToCompletion(this.merger.mergeChanges(this.readFromUtc));
   }
 
-  *readStoredDays(firstDayIndex = -Infinity): Steps {
+  /** Newest first. Consistent with the reports whenever `mergeChanges` has just finished. */
+  getEvents(): readonly QuakeEvent[] {
+    return this.merger.events;
+  }
+
+  hasUnreadDays(): boolean {
+    return this.readFromUtc > -Infinity;
+  }
+
+  getLoadedRanges(): LoadedRange[] {
+    const reducedDays = Array.from(this.magnitudeFloors, ([dayIndex, minMagnitude]) => ({
+      ...getDayRange(dayIndex),
+      minMagnitude,
+    }));
+    return SOURCES.flatMap(source => {
+      const { loadedRanges } = this.syncTrackers[source].getState();
+      return clipRanges(loadedRanges, { fromUtc: this.readFromUtc, toUtc: Infinity })
+        .flatMap(range => [
+          ...subtractRanges([{ ...range, minMagnitude: MIN_MAGNITUDE }], reducedDays),
+          ...clipRanges(reducedDays, range),
+        ])
+        .map(range => ({ ...range, source }));
+    });
+  }
+
+  /** The lowest magnitude that the cache keeps anywhere in `range`. */
+  getMinMagnitude(range: TimeRange): number {
+    const floors = listDayIndices(range).map(dayIndex => this.magnitudeFloors.get(dayIndex));
+    return Math.min(...floors.map(floor => floor ?? MIN_MAGNITUDE));
+  }
+
+  *readStoredDays(firstDayIndex: number): Steps {
     for (const reportCache of Object.values(this.reportCaches)) {
       for (const dayIndex of reportCache.listUnreadDays()) {
         if (dayIndex >= firstDayIndex) {
@@ -70,9 +106,29 @@ export class EventCache {
     }
   }
 
+  *readAllDays(): Steps {
+    yield* this.readStoredDays(-Infinity);
+    yield* this.mergeChanges();
+    this.readFromUtc = -Infinity;
+  }
+
+  upsertReport(report: Report): void {
+    if (this.isBelowFloor(report)) {
+      this.removeReport(report);
+    } else {
+      this.reportCaches[report.source].upsertReport(report);
+    }
+  }
+
+  /** Does nothing when `report` has been replaced, since that version is newer than the caller's. */
   withdrawReport(report: Report): void {
-    this.withdrawals.push({ report, partner: findPartner(this.events, report) });
-    this.reportCaches[report.source].removeReport(report.id);
+    if (this.reportCaches[report.source].findReport(report.id) !== report) {
+      return;
+    }
+    const event = findEventOfReport(this.getEvents(), report);
+    const partner = event && getEventReports(event).find(({ source }) => source !== report.source);
+    this.withdrawals.push({ report, partner: partner ?? null });
+    this.removeReport(report);
   }
 
   /** Returns the withdrawals since the previous call. */
@@ -81,65 +137,89 @@ export class EventCache {
   }
 
   *mergeChanges(): Steps {
-    // A Map iterator also visits the entries that are added while this generator is suspended.
-    for (const [dayIndex, changedRange] of this.changedRangesByDay) {
-      this.changedRangesByDay.delete(dayIndex);
-      this.remergeRange(changedRange);
-      yield;
+    // The other agency's steps can add reports while this run is suspended.
+    while (this.merger.hasPendingChanges()) {
+      yield* this.merger.mergeChanges();
     }
   }
 
   /** Call only after a successful response, which has verified the clock. */
-  *evictOldEvents(): Steps {
+  *evictEvents(): Steps {
+    const nowUtc = this.clock.getNowMs();
+    yield* this.evictEventsBefore(nowUtc - CACHE_DURATION_MS);
     yield* this.mergeChanges();
-    const cutoffUtc = this.clock.getNowMs() - CACHE_DURATION_MS;
-    for (const source of SOURCES) {
-      this.reportCaches[source].removeUnreadDaysBefore(getDayIndex(cutoffUtc));
-    }
-    const { events } = this;
-    for (let index = events.length - 1; index >= 0; index -= 1) {
-      if (index < MAX_CACHED_EVENT_COUNT && events[index].timeUtc >= cutoffUtc) {
-        break;
-      }
-      for (const { source, id } of getEventReports(events[index])) {
-        this.reportCaches[source].removeReport(id);
-      }
-      yield;
+    if (this.getEvents().length > MAX_CACHED_EVENT_COUNT) {
+      yield* this.evictWeakestEvents(nowUtc);
     }
   }
 
-  /** Writes the manifest last, so that a stored cursor is never ahead of the stored reports. */
   *saveChanges(): Steps {
     for (const source of SOURCES) {
       yield* this.reportCaches[source].saveDays();
     }
+    this.saveManifest();
+  }
+
+  /** Waits for every day to be saved, so that a stored cursor is never ahead of the reports. */
+  saveManifest(): void {
     if (!SOURCES.some(source => this.reportCaches[source].hasUnsavedDays())) {
-      const { clock, syncStates } = this;
-      this.storage.writeManifest({ clockOffsetMs: clock.offsetMs, syncStates });
+      this.storage.writeManifest({
+        clockOffsetMs: this.clock.offsetMs,
+        syncStates: mapSources(source => this.syncTrackers[source].getState()),
+        magnitudeFloors: Array.from(this.magnitudeFloors),
+      });
     }
   }
 
-  private remergeRange(changedRange: TimeRange): void {
-    const { US, EU } = this.reportCaches;
-    this.events = remergeEvents(this.events, changedRange, range =>
-      US.getReports(range).concat(EU.getReports(range)),
+  private *evictEventsBefore(cutoffUtc: number): Steps {
+    const firstDayIndex = getDayIndex(cutoffUtc);
+    for (const source of SOURCES) {
+      this.reportCaches[source].removeUnreadDaysBefore(firstDayIndex);
+      this.syncTrackers[source].removeRange({ fromUtc: -Infinity, toUtc: cutoffUtc - 1 });
+    }
+    for (const dayIndex of this.magnitudeFloors.keys()) {
+      if (dayIndex < firstDayIndex) {
+        this.magnitudeFloors.delete(dayIndex);
+      }
+    }
+    yield* this.mergeChanges();
+    const events = this.getEvents();
+    yield* this.removeReports(events.slice(countEventsAfter(events, cutoffUtc - 1)), () => true);
+  }
+
+  private *evictWeakestEvents(nowUtc: number): Steps {
+    const { minMagnitude, toUtc } = planEviction(this.getEvents(), nowUtc);
+    for (const dayIndex of listDayIndices({ fromUtc: nowUtc - CACHE_DURATION_MS, toUtc })) {
+      const floor = this.magnitudeFloors.get(dayIndex) ?? MIN_MAGNITUDE;
+      this.magnitudeFloors.set(dayIndex, Math.max(floor, minMagnitude));
+    }
+    yield* this.removeReports(this.getEvents(), report => this.isBelowFloor(report));
+  }
+
+  private removeReports(
+    events: readonly QuakeEvent[],
+    isMatch: (report: Report) => boolean,
+  ): Steps {
+    return forEachInSteps(events, event =>
+      getEventReports(event)
+        .filter(isMatch)
+        .forEach(report => this.removeReport(report)),
     );
+  }
+
+  private removeReport({ source, id }: Report): void {
+    this.reportCaches[source].removeReport(id);
+  }
+
+  private isBelowFloor({ magnitude, timeUtc }: Report): boolean {
+    return magnitude < (this.magnitudeFloors.get(getDayIndex(timeUtc)) ?? -Infinity);
   }
 
   private createReportCache(source: Source): ReportCache {
     return new ReportCache(source, this.storage, {
-      onReportsChanged: range => this.addChangedRange(range),
-      onCorruptDay: dayIndex => delete this.syncStates[source].dayLoadedAt[dayIndex],
-    });
-  }
-
-  /** `range` lies within one UTC day. */
-  private addChangedRange(range: TimeRange): void {
-    const dayIndex = getDayIndex(range.fromUtc);
-    const pendingRange = this.changedRangesByDay.get(dayIndex) ?? range;
-    this.changedRangesByDay.set(dayIndex, {
-      fromUtc: Math.min(pendingRange.fromUtc, range.fromUtc),
-      toUtc: Math.max(pendingRange.toUtc, range.toUtc),
+      onReportAdded: report => this.merger.addReport(report),
+      onReportRemoved: report => this.merger.removeReport(report),
+      onCorruptDay: dayIndex => this.syncTrackers[source].recordCorruptRange(getDayRange(dayIndex)),
     });
   }
 }

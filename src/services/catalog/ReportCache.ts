@@ -1,12 +1,14 @@
 import { isSameReport } from '@/domain/catalog/reportFields';
 import type { Report, Source } from '@/domain/quakeEvent';
 import type { TimeRange } from '@/domain/time';
-import { getDayIndex, getDayRange, listDayIndices } from '@/domain/utcDay';
+import { getDayIndex, listDayIndices } from '@/domain/utcDay';
 import type { Steps } from '@/scheduling/steps';
 import type { CatalogStorage } from '@/storage/CatalogStorage';
+import { encodeReports } from '@/storage/reportRows';
 
 interface ReportCacheListener {
-  onReportsChanged(range: TimeRange): void;
+  onReportAdded(report: Report): void;
+  onReportRemoved(report: Report): void;
   onCorruptDay(dayIndex: number): void;
 }
 
@@ -15,7 +17,9 @@ export class ReportCache {
   private readonly reportsById = new Map<string, Report>();
   private readonly reportsByDay = new Map<number, Set<Report>>();
   private readonly unreadDays: Set<number>;
-  private readonly unsavedDays = new Set<number>();
+  /** The number of the latest change to each day that differs from its stored form. */
+  private readonly unsavedDays = new Map<number, number>();
+  private changeCount = 0;
 
   constructor(
     private readonly source: Source,
@@ -56,7 +60,7 @@ export class ReportCache {
     }
     const storedReports = this.storage.readDay(this.source, dayIndex);
     if (storedReports === null) {
-      this.unsavedDays.add(dayIndex);
+      this.markUnsaved(dayIndex);
       this.listener.onCorruptDay(dayIndex);
       return;
     }
@@ -65,13 +69,13 @@ export class ReportCache {
       if (this.reportsById.has(report.id)) {
         // A revision moved the report to another day before this one was read.
         dayReports.delete(report);
-        this.unsavedDays.add(dayIndex);
+        this.markUnsaved(dayIndex);
       } else {
         this.reportsById.set(report.id, report);
+        this.listener.onReportAdded(report);
       }
     });
     this.reportsByDay.set(dayIndex, dayReports);
-    this.listener.onReportsChanged(getDayRange(dayIndex));
   }
 
   /** Replaces any older version of `report`, also one under a former id or on another day. */
@@ -92,7 +96,8 @@ export class ReportCache {
     const dayReports = this.reportsByDay.get(dayIndex) ?? new Set();
     this.reportsByDay.set(dayIndex, dayReports.add(report));
     this.reportsById.set(report.id, report);
-    this.markChanged(report);
+    this.markUnsaved(dayIndex);
+    this.listener.onReportAdded(report);
   }
 
   removeReport(id: string): void {
@@ -107,7 +112,8 @@ export class ReportCache {
       this.reportsByDay.delete(dayIndex);
     }
     this.reportsById.delete(id);
-    this.markChanged(report);
+    this.markUnsaved(dayIndex);
+    this.listener.onReportRemoved(report);
   }
 
   removeUnreadDaysBefore(firstDayIndex: number): void {
@@ -122,18 +128,34 @@ export class ReportCache {
   /** Stops at a failed write; the next call tries the remaining days again. */
   *saveDays(): Steps {
     // Oldest first, so that evictions free space before additions need it.
-    for (const dayIndex of Array.from(this.unsavedDays).sort((first, second) => first - second)) {
-      yield;
-      const reports = Array.from(this.reportsByDay.get(dayIndex) ?? []);
-      if (!this.storage.writeDay(this.source, dayIndex, reports)) {
-        return;
+    const dayIndices = Array.from(this.unsavedDays.keys()).sort((first, second) => first - second);
+    for (const dayIndex of dayIndices) {
+      const changeNumber = this.unsavedDays.get(dayIndex);
+      if (changeNumber === undefined) {
+        continue;
       }
-      this.unsavedDays.delete(dayIndex);
+      const text = yield* encodeReports(Array.from(this.reportsByDay.get(dayIndex) ?? []));
+      yield;
+      // While this run was suspended, another one can have saved or changed the day.
+      if (this.unsavedDays.get(dayIndex) === changeNumber) {
+        if (!this.writeDay(dayIndex, text)) {
+          return;
+        }
+        this.unsavedDays.delete(dayIndex);
+      }
     }
   }
 
-  private markChanged({ timeUtc }: Report): void {
-    this.unsavedDays.add(getDayIndex(timeUtc));
-    this.listener.onReportsChanged({ fromUtc: timeUtc, toUtc: timeUtc });
+  private writeDay(dayIndex: number, text: string): boolean {
+    if (this.reportsByDay.get(dayIndex)?.size) {
+      return this.storage.writeDay(this.source, dayIndex, text);
+    }
+    this.storage.removeDay(this.source, dayIndex);
+    return true;
+  }
+
+  private markUnsaved(dayIndex: number): void {
+    this.changeCount += 1;
+    this.unsavedDays.set(dayIndex, this.changeCount);
   }
 }

@@ -1,30 +1,30 @@
 import { isInsideBox, type BoundingBox } from '@/domain/boundingBox';
-import { mergeReportsInSteps } from '@/domain/catalog/mergeReports';
-import type { QuakeEvent, Report, Source } from '@/domain/quakeEvent';
-import { DAY_MS, type TimeRange } from '@/domain/time';
-import type { Steps } from '@/scheduling/steps';
-import { AgencyClient, type AgencyServices } from '@/services/agencies/AgencyClient';
-import type { AgencyQuery } from '@/services/agencies/agencyQuery';
+import { findGaps, type LoadedRange, type ReportScope } from '@/domain/catalog/coverage';
+import { EventMerger } from '@/domain/catalog/EventMerger';
+import { clipRanges, splitRange } from '@/domain/catalog/timeRanges';
+import { getEventReports, type QuakeEvent, type Report, type Source } from '@/domain/quakeEvent';
+import { DAY_MS } from '@/domain/time';
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
+import type { AgencyClients, ReportPage } from '@/services/agencies/AgencyClient';
 import { createForegroundContext } from '@/services/agencies/requestContext';
 
-export interface RangeRequest extends TimeRange {
-  minMagnitude: number;
-  sources: readonly Source[];
+export interface RangeRequest extends ReportScope {
   /** May cross the 180° meridian. */
   box?: BoundingBox;
 }
 
-export interface RangeLoadOptions {
-  signal?: AbortSignal;
-  /** Receives a fraction that rises to 1. */
-  onProgress?: (fraction: number) => void;
-}
-
 export interface RangeResult {
   /** Merged, newest first. */
-  events: QuakeEvent[];
-  /** The agency whose reports are missing from `events` because a request to it failed. */
-  failedSource: Source | null;
+  events: readonly QuakeEvent[];
+  loadedRanges: readonly LoadedRange[];
+}
+
+interface RangeLoadOptions {
+  signal?: AbortSignal;
+  /** An earlier result for the same magnitudes and box. Only the times that it lacks are loaded. */
+  previousResult?: RangeResult;
+  /** Receives the result so far after each page. */
+  onPage?: (result: RangeResult) => void;
 }
 
 /** Bounds the agency's search time. The page size bounds the transfer time. */
@@ -33,94 +33,82 @@ const MAX_QUERY_DURATION_MS = 10 * 366 * DAY_MS;
 /** A box can be centred on the user, so requests carry only the grid cells that it touches. */
 const BOX_GRID_DEGREES = 5;
 
-/** FDSN defines longitudes in [-180, 180], so a box across the meridian takes two queries. */
-function getQueryBoxes(box: BoundingBox): BoundingBox[] {
-  const [west, south, east, north] = box.map((degrees, index) => {
-    const roundOutward = index < 2 ? Math.floor : Math.ceil;
-    return roundOutward(degrees / BOX_GRID_DEGREES) * BOX_GRID_DEGREES;
-  });
-  if (box[0] <= box[2]) {
-    return [[west, south, east, north]];
-  }
+/** USGS takes a box across the 180° meridian as one whose east bound exceeds 180. */
+function getQueryBox([west, south, east, north]: BoundingBox): BoundingBox {
+  const roundDown = (degrees: number): number =>
+    Math.floor(degrees / BOX_GRID_DEGREES) * BOX_GRID_DEGREES;
+  const roundUp = (degrees: number): number => -roundDown(-degrees);
   return [
-    [west, south, 180, north],
-    [-180, south, east, north],
+    roundDown(west),
+    roundDown(south),
+    roundUp(west <= east ? east : east + 360),
+    roundUp(north),
   ];
 }
 
-function planQueries({ fromUtc, toUtc, minMagnitude, box }: RangeRequest): AgencyQuery[] {
-  const queries: AgencyQuery[] = [];
-  for (let endUtc = toUtc; endUtc > fromUtc; endUtc -= MAX_QUERY_DURATION_MS) {
-    const startUtc = Math.max(fromUtc, endUtc - MAX_QUERY_DURATION_MS);
-    for (const queryBox of box ? getQueryBoxes(box) : [undefined]) {
-      queries.push({ fromUtc: startUtc, toUtc: endUtc, minMagnitude, box: queryBox });
-    }
-  }
-  return queries;
-}
-
-/** Queries overlap and exceed `request`, so this removes duplicates and the excess. */
-function* selectEvents(request: RangeRequest, batches: Report[][]): Steps<QuakeEvent[]> {
-  const { fromUtc, toUtc, box } = request;
-  const reportsById = new Map<string, Report>();
-  for (const reports of batches) {
-    for (const report of reports) {
-      if (
-        report.timeUtc >= fromUtc &&
-        report.timeUtc <= toUtc &&
-        (!box || isInsideBox(report, box))
-      ) {
-        reportsById.set(report.id, report);
-      }
-      yield;
-    }
-  }
-  return yield* mergeReportsInSteps(Array.from(reportsById.values()));
+export function isRangeLoaded(request: RangeRequest, result: RangeResult | undefined): boolean {
+  const loadedRanges = result?.loadedRanges ?? [];
+  return request.sources.every(source => findGaps(loadedRanges, source, request).length === 0);
 }
 
 /**
- * Loads the events of `request` without touching the cache. Rejects with `AgencyError` when every
- * source fails, and with the abort reason when `signal` aborts.
+ * Loads the events of `request`, newest first, without touching the cache. When a source fails,
+ * the others finish and the load then rejects with its `AgencyError`.
  */
 export async function loadRange(
-  services: AgencyServices,
+  clients: AgencyClients,
   request: RangeRequest,
-  { signal, onProgress }: RangeLoadOptions = {},
+  { signal, previousResult, onPage }: RangeLoadOptions = {},
 ): Promise<RangeResult> {
-  if (!(request.fromUtc < request.toUtc)) {
-    throw new RangeError(
-      `fromUtc must be less than toUtc, received ${request.fromUtc} and ${request.toUtc}`,
-    );
+  const { fromUtc, toUtc, minMagnitude, box } = request;
+  if (!(fromUtc < toUtc)) {
+    throw new RangeError(`fromUtc must be less than toUtc, received ${fromUtc} and ${toUtc}`);
   }
-  const queries = planQueries(request);
-  const completedQueryCounts = request.sources.map(() => 0);
   const context = createForegroundContext(signal);
+  const merger = new EventMerger();
+  const reportIds = new Set<string>();
+  const loadedParts = new Map<LoadedRange, LoadedRange[]>();
 
-  async function loadSource(source: Source, sourceIndex: number): Promise<Report[][]> {
-    const client = new AgencyClient(source, services);
-    const batches: Report[][] = [];
-    for (const [queryIndex, query] of queries.entries()) {
-      const response = await client.fetchReports(query, context, completeFromUtc => {
-        const queryFraction = (query.toUtc - completeFromUtc) / (query.toUtc - query.fromUtc);
-        completedQueryCounts[sourceIndex] = queryIndex + Math.min(1, queryFraction);
-        const completedCount = completedQueryCounts.reduce((sum, count) => sum + count);
-        onProgress?.(completedCount / (queries.length * request.sources.length));
-      });
-      batches.push(response.reports);
+  function getResult(): RangeResult {
+    const previousRanges = previousResult?.loadedRanges ?? [];
+    return { events: merger.events, loadedRanges: previousRanges.concat(...loadedParts.values()) };
+  }
+
+  /** Pages overlap and exceed `request`. */
+  function addReport(report: Report): void {
+    const isInRange = report.timeUtc >= fromUtc && report.timeUtc <= toUtc;
+    if (isInRange && !reportIds.has(report.id) && (!box || isInsideBox(report, box))) {
+      reportIds.add(report.id);
+      merger.addReport(report);
     }
-    return batches;
   }
 
-  const outcomes = await Promise.allSettled(request.sources.map(loadSource));
-  const failures = outcomes.filter(outcome => outcome.status === 'rejected');
-  if (failures.length === outcomes.length) {
-    throw failures[0].reason;
+  function* applyPage({ reports, completeFromUtc }: ReportPage, slice: LoadedRange): Steps {
+    yield* forEachInSteps(reports, addReport);
+    yield* merger.mergeChanges();
+    loadedParts.set(slice, clipRanges([slice], { fromUtc: completeFromUtc, toUtc }));
+    onPage?.(getResult());
   }
-  const batches = outcomes.flatMap(outcome =>
-    outcome.status === 'fulfilled' ? outcome.value : [],
+
+  async function loadSource(source: Source): Promise<void> {
+    const gaps = findGaps(previousResult?.loadedRanges ?? [], source, request);
+    for (const range of gaps.flatMap(gap => splitRange(gap, MAX_QUERY_DURATION_MS))) {
+      const slice = { ...range, source, minMagnitude };
+      const query = { ...slice, box: box && getQueryBox(box) };
+      await clients[source].fetchReports(query, context, page => applyPage(page, slice));
+    }
+  }
+
+  await context.runSteps(
+    forEachInSteps(previousResult?.events ?? [], event =>
+      getEventReports(event).forEach(addReport),
+    ),
   );
-  return {
-    events: await context.runSteps(selectEvents(request, batches)),
-    failedSource: request.sources.find((_, index) => outcomes[index].status === 'rejected') ?? null,
-  };
+  const outcomes = await Promise.allSettled(request.sources.map(loadSource));
+  const failure = outcomes.find(outcome => outcome.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+  await context.runSteps(merger.mergeChanges());
+  return getResult();
 }

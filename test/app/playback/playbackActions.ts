@@ -4,6 +4,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import type { Report } from '@/domain/quakeEvent';
 import { DAY_MS, SECOND_MS } from '@/domain/time';
 
+import { isCatalogIdle } from '../../support/catalogDriver';
 import { createTestServices } from '../../support/createTestServices';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { mountApp, pressButton, pressControl } from '../../support/renderApp';
@@ -26,12 +27,7 @@ export function settlePlayback() {
 /** Unlike `renderApp`, it runs on fake timers, which every function here needs. */
 export async function launchProApp(reports: Report[]) {
   const app = await mountApp(createTestServices({ tier: 'pro', reports }));
-  await waitFor(() =>
-    expect(app.stores.catalog.getState()).toMatchObject({
-      isRefreshing: false,
-      backfillProgress: null,
-    }),
-  );
+  await waitFor(() => expect(isCatalogIdle(app.stores.catalog)).toBe(true));
   return app;
 }
 

@@ -66,7 +66,7 @@ describe('windows', () => {
     SOURCES.forEach(source => services.agency.setFault(source, 'offline'));
     await mountApp(services);
     await pressButton('Playback');
-    await screen.findByText('Couldn’t load earthquakes');
+    await screen.findByText('Couldn’t load this period');
     SOURCES.forEach(source => services.agency.setFault(source, null));
 
     await pressButton('Retry');

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { mergeReports, mergeReportsInSteps } from '@/domain/catalog/mergeReports';
-import { remergeEvents } from '@/domain/catalog/remergeEvents';
+import { EventMerger } from '@/domain/catalog/EventMerger';
+import { mergeReports } from '@/domain/catalog/mergeReports';
+import { getPairCost } from '@/domain/catalog/pairCost';
 import { getDestination } from '@/domain/geodesy';
 import { getEventReports, SOURCES } from '@/domain/quakeEvent';
-import { HOUR_MS, SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time';
 import { runToCompletion } from '@/scheduling/steps';
 
 import { createReport, NOW_UTC } from '../../support/factories';
@@ -24,10 +25,32 @@ function getPairIds(events) {
   return events.map(event => [event.id, event.mergedWith]);
 }
 
-function remergeAt(events, timeUtc, reports) {
-  return remergeEvents(events, { fromUtc: timeUtc, toUtc: timeUtc }, ({ fromUtc, toUtc }) =>
-    reports.filter(report => report.timeUtc >= fromUtc && report.timeUtc <= toUtc),
+function applyChanges(merger, addedReports, removedReports = []) {
+  addedReports.forEach(report => merger.addReport(report));
+  removedReports.forEach(report => merger.removeReport(report));
+  runToCompletion(merger.mergeChanges());
+  return merger.events;
+}
+
+/** The definition of the merge: every candidate pair, lowest cost first, then by id. */
+function pairGreedily(reports) {
+  const sortedReports = reports.toSorted((first, second) => (first.id < second.id ? -1 : 1));
+  const [usgsReports, emscReports] = SOURCES.map(source =>
+    sortedReports.filter(report => report.source === source),
   );
+  const candidates = usgsReports
+    .flatMap(usgs =>
+      emscReports.map(emsc => ({ ids: [usgs.id, emsc.id], cost: getPairCost(usgs, emsc) })),
+    )
+    .filter(({ cost }) => cost !== null)
+    .sort((first, second) => first.cost - second.cost);
+  const pairs = [];
+  for (const { ids } of candidates) {
+    if (!ids.some(id => pairs.flat().includes(id))) {
+      pairs.push(ids);
+    }
+  }
+  return pairs.sort();
 }
 
 // A coarse grid makes equal costs and intervals of exactly 60 s common.
@@ -137,61 +160,60 @@ describe('mergeReports', () => {
     fc.assert(property, { seed: 1 });
   });
 
-  it('gives the same events in batches', () => {
-    const property = fc.property(fc.array(swarm, { minLength: 30, maxLength: 30 }), swarms => {
-      const reports = swarms.flatMap((swarmReports, index) =>
-        swarmReports.map(report => ({ ...report, timeUtc: report.timeUtc + index * HOUR_MS })),
-      );
+  it('pairs lowest cost first', () => {
+    const property = fc.property(swarm, reports => {
+      const pairs = getPairIds(mergeReports(reports).filter(event => event.mergedWith));
 
-      const events = runToCompletion(mergeReportsInSteps(reports));
-
-      expect(getPairIds(events)).toEqual(getPairIds(mergeReports(reports)));
+      expect(pairs.sort()).toEqual(pairGreedily(reports));
     });
-    fc.assert(property, { seed: 1, numRuns: 20 });
+    fc.assert(property, { seed: 1, numRuns: 500 });
   });
 });
 
-describe('remergeEvents', () => {
-  it('equals a full merge after each addition', () => {
-    const property = fc.property(swarm, allReports => {
-      let events = [];
-      allReports.forEach((added, index) => {
-        const reports = allReports.slice(0, index + 1);
-        events = remergeAt(events, added.timeUtc, reports);
-
-        expect(getPairIds(events)).toEqual(getPairIds(mergeReports(reports)));
-      });
-    });
-    fc.assert(property, { seed: 1 });
-  });
-
-  it('equals a full merge once each of several pending changes has been merged', () => {
+describe('EventMerger', () => {
+  it('equals a full merge after any additions and removals', () => {
     const changes = fc.array(swarmReport, { maxLength: 6 });
     const property = fc.property(swarm, changes, changes, (kept, removed, added) => {
-      const reports = [...kept, ...added];
+      const merger = new EventMerger();
+      applyChanges(merger, [...kept, ...removed]);
 
-      const events = [...added, ...removed].reduce(
-        (current, changed) => remergeAt(current, changed.timeUtc, reports),
-        mergeReports([...kept, ...removed]),
-      );
+      const events = applyChanges(merger, added, removed);
 
-      expect(getPairIds(events)).toEqual(getPairIds(mergeReports(reports)));
+      expect(getPairIds(events)).toEqual(getPairIds(mergeReports([...kept, ...added])));
     });
-    fc.assert(property, { seed: 1, numRuns: 2000 });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+
+  it('reads few reports to add one to a swarm of 5,000 pairs in a day', () => {
+    const readReports = new Set();
+    const reports = Array.from({ length: 5000 }).flatMap((_, index) =>
+      SOURCES.map(source => {
+        const report = createReportAt(source, 4, index * 17, 52, 160);
+        return Object.defineProperty(report, 'latitude', {
+          get: () => readReports.add(report) && 52,
+        });
+      }),
+    );
+    const merger = new EventMerger();
+    applyChanges(merger, reports);
+    readReports.clear();
+
+    applyChanges(merger, [createReportAt('US', 4, 40_000, 52, 160)]);
+
+    expect(readReports.size).toBeLessThan(20);
   });
 
   it('keeps the identity of an unchanged neighbouring event', () => {
-    const pair = createPair({});
-    const events = mergeReports(pair);
-    const added = createReportAt('EU', 3, -10, -30, -70);
+    const merger = new EventMerger();
+    const [event] = applyChanges(merger, createPair({}));
 
-    expect(remergeAt(events, added.timeUtc, [...pair, added])[0]).toBe(events[0]);
+    expect(applyChanges(merger, [createReportAt('EU', 3, -10, -30, -70)])[0]).toBe(event);
   });
 
-  it('returns the same array when nothing changed', () => {
-    const pair = createPair({});
-    const events = mergeReports(pair);
+  it('keeps the same array when nothing changed', () => {
+    const merger = new EventMerger();
+    const events = applyChanges(merger, createPair({}));
 
-    expect(remergeAt(events, NOW_UTC, pair)).toBe(events);
+    expect(applyChanges(merger, [])).toBe(events);
   });
 });

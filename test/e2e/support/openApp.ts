@@ -14,7 +14,9 @@ export async function openApp(page: Page, query: PreviewQuery = {}) {
   await navigateToApp(page, query);
   await page.waitForFunction(() => {
     const { catalog, globe } = window.preview.stores;
-    const { isRefreshing, backfillProgress } = catalog.getState();
-    return !isRefreshing && backfillProgress === null && globe.getState().status !== 'loading';
+    const isSettled = Object.values(catalog.getState().activities).every(
+      activity => activity === 'idle' || activity === 'retrying',
+    );
+    return isSettled && globe.getState().status !== 'loading';
   });
 }

@@ -1,4 +1,4 @@
-import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
+import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { CatalogFixture, createLoadedCatalog, getIds } from '../../support/catalogFixture';
@@ -30,7 +30,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
   it('loads the true last 24 hours in the background', async () => {
     const catalog = createCatalog();
 
-    await catalog.state.refreshRecent();
+    await catalog.state.refreshInBackground();
 
     expect(catalog.eventIds.slice(0, 4)).toEqual(getIds(REPORTS.slice(0, 4)));
   });
@@ -40,8 +40,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
     await catalog.refreshManually();
 
-    const { fetchStates, getNowMs } = catalog.state;
-    expect(getReferenceTimeUtc(fetchStates, getNowMs())).toBe(NOW_UTC);
+    expect(getLastSuccessAt(catalog.state.fetchStates)).toBe(NOW_UTC);
   });
 
   it('stays corrected after a relaunch', async () => {
@@ -50,7 +49,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
     catalog.relaunchApp();
 
-    expect(catalog.state.getNowMs()).toBe(NOW_UTC);
+    expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC);
   });
 
   it('loses and withdraws nothing when it goes wrong between polls', async () => {
@@ -72,7 +71,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
     await catalog.refreshManually();
 
-    expect(catalog.state.getNowMs()).toBe(NOW_UTC);
+    expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC);
   });
 });
 
@@ -82,7 +81,7 @@ it('ignores a difference that a cached response could explain', async () => {
 
   await catalog.refreshManually();
 
-  expect(catalog.state.getNowMs()).toBe(NOW_UTC + MINUTE_MS);
+  expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC + MINUTE_MS);
 });
 
 it('ignores the Date header of a captive portal', async () => {
@@ -93,5 +92,5 @@ it('ignores the Date header of a captive portal', async () => {
 
   await catalog.refreshManually();
 
-  expect(catalog.state.getNowMs()).toBe(NOW_UTC + HOUR_MS);
+  expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC + HOUR_MS);
 });

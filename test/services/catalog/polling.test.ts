@@ -1,34 +1,17 @@
-import { createStore } from 'zustand/vanilla';
-
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
-import { createCatalogStore } from '@/store/catalogStore';
 
-import { FakeAgencyServer } from '../../../dev/agency/FakeAgencyServer';
-import { MemoryStorage } from '../../fakes/MemoryStorage';
 import { createReport, NOW_UTC } from '../../support/factories';
+import { advanceMinutes, createTimedCatalog } from '../../support/timedCatalog';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_UTC }));
 afterEach(() => jest.useRealTimers());
 
 function createCatalog(tier) {
-  const clock = { getNowMs: () => Date.now() };
-  const agency = new FakeAgencyServer({ clock });
-  const { agencyUrls, httpClient } = agency;
-  const entitlement = createStore(() => ({ tier }));
-  const services = { clock, agencyUrls, httpClient, cacheStorage: new MemoryStorage() };
-  const store = createCatalogStore({ services, entitlement });
-  return {
-    agency,
-    entitlement,
-    store,
-    startPolling: store.getState().startPolling,
-    getLastPollMinute: () => (store.getState().fetchStates.US.lastSuccessAt - NOW_UTC) / MINUTE_MS,
-  };
-}
-
-function advanceMinutes(minutes) {
-  return jest.advanceTimersByTimeAsync(minutes * MINUTE_MS);
+  const catalog = createTimedCatalog(tier);
+  const getLastPollMinute = () =>
+    (catalog.store.getState().fetchStates.US.lastSuccessAt - NOW_UTC) / MINUTE_MS;
+  return { ...catalog, getLastPollMinute };
 }
 
 it.each([
@@ -66,10 +49,10 @@ it('does not poll in the background', async () => {
 });
 
 it.each([
-  [4, 0],
-  [6, 6],
+  [0.5, 0],
+  [4, 4],
 ])(
-  'on a return after %i minutes the last poll is at minute %i',
+  'on a return after %d minutes the last poll is at minute %i',
   async (minutes, expectedMinute) => {
     const { startPolling, getLastPollMinute } = createCatalog('free');
     const stopPolling = startPolling();
@@ -142,4 +125,32 @@ it('retries a failed agency on return', async () => {
   await advanceMinutes(0);
 
   expect(getLastPollMinute()).toBe(1);
+});
+
+it('shows a new M6.5 at the next poll', async () => {
+  const { agency, store, startPolling } = createCatalog('free');
+  agency.enableUsgsCache();
+  startPolling();
+  await advanceMinutes(2);
+  agency.publishReports([createReport({ magnitude: 6.5, timeUtc: NOW_UTC })]);
+
+  await advanceMinutes(3);
+
+  expect(store.getState().events).toMatchObject([{ magnitude: 6.5 }]);
+});
+
+it('shows a withdrawal within 15 minutes when a return has shifted the polls', async () => {
+  const report = createReport();
+  const { agency, store, startPolling } = createCatalog('free');
+  agency.publishReports([report]);
+  const stopPolling = startPolling();
+  await advanceMinutes(0);
+  agency.withdrawReport(report.id);
+  await advanceMinutes(4);
+  stopPolling();
+
+  startPolling();
+  await advanceMinutes(11);
+
+  expect(store.getState().events).toEqual([]);
 });

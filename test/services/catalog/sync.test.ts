@@ -1,4 +1,6 @@
 import { getCatalogStatus } from '@/domain/catalog/catalogStatus';
+import { getCoverage } from '@/domain/catalog/coverage';
+import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import {
@@ -32,11 +34,17 @@ describe('the first load', () => {
     expect(catalog.eventIds).toEqual(getIds(reports));
   });
 
-  it('reports progress that rises to 1', async () => {
+  it('extends the loaded ranges until they cover the month', async () => {
     const catalog = new CatalogFixture();
+    const month = {
+      fromUtc: NOW_UTC - 30 * DAY_MS,
+      toUtc: NOW_UTC,
+      sources: SOURCES,
+      minMagnitude: 2.5,
+    };
     const fractions = [];
-    catalog.store.subscribe(
-      ({ backfillProgress }) => backfillProgress && fractions.push(backfillProgress),
+    catalog.store.subscribe(state =>
+      fractions.push(getCoverage(state.getLoadedRanges(), month).loadedFraction),
     );
 
     await catalog.refreshManually();
@@ -53,20 +61,27 @@ describe('the first load', () => {
 });
 
 describe('a poll', () => {
-  it('sends one request per agency, for the changes of the whole month', async () => {
+  it('sends one request per agency, for the changes of the last day', async () => {
     const catalog = await createLoadedCatalog([createReport(), createReport({ source: 'EU' })]);
     catalog.takeRequests();
 
     await catalog.pollAfter(MINUTE_MS);
 
-    const changes = { starttime: '2026-09-10T12:01:00', updatedafter: '2026-10-10T11:50:00' };
-    const requests = catalog
-      .takeRequests()
-      .sort((first, second) => first.format.localeCompare(second.format));
-    expect(requests).toMatchObject([
-      { ...changes, format: 'geojson', includedeleted: 'true' },
-      { ...changes, format: 'json' },
-    ]);
+    const changes = { starttime: '2026-10-09T11:45:00', updatedafter: '2026-10-10T11:50:00' };
+    expect(catalog.takeRequests()).toMatchObject([changes, changes]);
+  });
+
+  it('sends the same URLs at any second of a minute, so that USGS can cache them', async () => {
+    const [firstRequests, secondRequests] = await Promise.all(
+      [7, 52].map(async seconds => {
+        const catalog = new CatalogFixture([createReport()]);
+        await catalog.pollAfter(seconds * SECOND_MS);
+        await catalog.pollAfter(5 * MINUTE_MS);
+        return catalog.agency.requestUrls.sort();
+      }),
+    );
+
+    expect(firstRequests).toEqual(secondRequests);
   });
 
   it('keeps the same events array when nothing changed', async () => {
@@ -78,12 +93,12 @@ describe('a poll', () => {
     expect(catalog.state.events).toBe(events);
   });
 
-  it('finds a report that is published weeks late', async () => {
+  it('finds a report that is published weeks late, within 5 minutes', async () => {
     const catalog = await createLoadedCatalog([]);
     const lateReport = createReport({ timeUtc: NOW_UTC - 20 * DAY_MS });
     catalog.agency.publishReports([lateReport]);
 
-    await catalog.pollAfter();
+    await catalog.pollAfter(5 * MINUTE_MS);
 
     expect(catalog.eventIds).toEqual([lateReport.id]);
   });
@@ -110,7 +125,7 @@ describe('a poll', () => {
     await catalog.refreshManually();
     catalog.agency.publishReports([createReport({ timeUtc: NOW_UTC - 3 * DAY_MS })]);
 
-    await catalog.pollAfter();
+    await catalog.pollAfter(5 * MINUTE_MS);
 
     expect(catalog.state.events).toHaveLength(2);
   });
@@ -136,16 +151,19 @@ describe('a poll', () => {
     expect(catalog.state.events).toMatchObject([{ magnitude: 5.1 }]);
   });
 
-  it('reloads the month, without a cursor, after more than 24 hours', async () => {
-    const catalog = await createLoadedCatalog([]);
-    const report = createReport({ timeUtc: NOW_UTC - 20 * DAY_MS });
-    catalog.agency.publishReports([report]);
-    catalog.takeRequests();
+  it('after three days, downloads the missed days but not the unchanged older ones', async () => {
+    const olderReport = createReport({ timeUtc: NOW_UTC - 20 * DAY_MS });
+    const catalog = new CatalogFixture([olderReport]);
+    await catalog.pollAfter(HOUR_MS);
+    const missedReport = createReport({ timeUtc: NOW_UTC + DAY_MS });
+    catalog.agency.publishReports([missedReport]);
+    const bodies = [];
+    catalog.interceptBodies(body => bodies.push(body) && body);
 
-    await catalog.pollAfter(25 * HOUR_MS);
+    await catalog.pollAfter(3 * DAY_MS);
 
-    expect(catalog.takeRequests().filter(request => request.updatedafter)).toEqual([]);
-    expect(catalog.eventIds).toEqual([report.id]);
+    expect(catalog.eventIds).toEqual([missedReport.id, olderReport.id]);
+    expect(bodies.join()).not.toContain(String(olderReport.timeUtc));
   });
 });
 
@@ -155,17 +173,57 @@ describe('a background refresh', () => {
   it('sends one request per agency, for the last 24 hours', async () => {
     const catalog = new CatalogFixture();
 
-    await catalog.state.refreshRecent();
+    await catalog.state.refreshInBackground();
 
-    const lastDay = { starttime: '2026-10-09T11:59:00' };
+    const lastDay = { starttime: '2026-10-09T11:44:00' };
     expect(catalog.takeRequests()).toMatchObject([lastDay, lastDay]);
+  });
+
+  it('asks only for changes after a relaunch', async () => {
+    const catalog = await createLoadedCatalog([]);
+    catalog.takeRequests();
+
+    await catalog.checkInBackground();
+
+    const changes = { updatedafter: '2026-10-10T11:50:00', minmagnitude: '2.5' };
+    expect(catalog.takeRequests()).toMatchObject([changes, changes]);
+  });
+
+  it("reloads each agency's M5+ once an hour", async () => {
+    const catalog = await createLoadedCatalog([]);
+
+    for (let checkIndex = 0; checkIndex < 8; checkIndex += 1) {
+      await catalog.checkInBackground();
+    }
+
+    expect(catalog.takeRequests().filter(request => request.minmagnitude === '4.95')).toHaveLength(
+      4,
+    );
+  });
+
+  it('names the agency that failed', async () => {
+    const catalog = new CatalogFixture();
+    catalog.agency.setFault('EU', 'http503');
+
+    await expect(catalog.checkInBackground()).resolves.toEqual({ failedSources: ['EU'] });
+  });
+
+  it('honours a Retry-After from before a relaunch', async () => {
+    const catalog = new CatalogFixture();
+    catalog.agency.setFault('US', 'retryAfter');
+    await catalog.checkInBackground();
+    catalog.takeRequests();
+
+    await catalog.checkInBackground(MINUTE_MS);
+
+    expect(catalog.takeRequests()).toMatchObject([{ format: 'json' }]);
   });
 
   it('sets no timer, however long its work takes', async () => {
     const catalog = new CatalogFixture(createReportSeries(1000, MINUTE_MS));
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
-    await catalog.state.refreshRecent();
+    await catalog.state.refreshInBackground();
 
     expect(catalog.state.events).toHaveLength(1000);
     expect(setTimeoutSpy).not.toHaveBeenCalled();
@@ -176,7 +234,7 @@ describe('a background refresh', () => {
     catalog.agency.publishReports([createReport({ timeUtc: NOW_UTC - 5 * DAY_MS })]);
     catalog.clock.advanceBy(HOUR_MS);
     catalog.agency.publishReports([createReport()]);
-    await catalog.state.refreshRecent();
+    await catalog.state.refreshInBackground();
 
     await catalog.pollAfter();
 

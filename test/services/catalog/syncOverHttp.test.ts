@@ -31,7 +31,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 function getStatus() {
-  return getCatalogStatus(catalog.state.fetchStates, catalog.state.getNowMs());
+  return getCatalogStatus(catalog.state.fetchStates, catalog.clock.getNowMs());
 }
 
 it('loads a month of the sample catalog', async () => {
@@ -51,12 +51,13 @@ describe.each([
   ['html', 'malformed'],
   ['halfBody', 'malformed'],
   ['offline', 'unreachable'],
+  ['retryAfter', 'Retry-After ends in 90000 ms'],
 ])('the fault %s', (fault, expectedError) => {
   it.each(SOURCES)('sets the error of %s and removes nothing', async source => {
     await catalog.refreshManually();
     catalog.agency.setFault(source, fault);
 
-    await catalog.reloadRecent();
+    await catalog.refreshManually();
 
     expect(catalog.state.fetchStates[source].lastError).toContain(expectedError);
     expect(getStatus()).toMatchObject({ kind: 'partial', failedSource: source });
@@ -108,9 +109,19 @@ describe('an agency that hangs', () => {
     stopPolling();
   });
 
-  it('fails at the 10 s timeout', async () => {
-    await catalog.refreshManually();
+  it('fails at the timeout', async () => {
+    const url = `${catalog.services.agencyUrls.EU}?format=json`;
 
-    expect(catalog.state.fetchStates.EU.lastError).toContain('timed out after 10000 ms');
+    const response = fetchHttpClient.fetchText(url, { timeoutMs: 50, maxBodyBytes: 1000 });
+
+    await expect(response).rejects.toMatchObject({ reason: 'timeout' });
   });
+});
+
+it('abandons a 100 MB body', async () => {
+  catalog.agency.setFault('US', 'oversized');
+
+  await catalog.refreshManually();
+
+  expect(catalog.state.fetchStates.US.lastError).toContain('tooLarge');
 });

@@ -1,54 +1,105 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { getRecentRange } from '@/services/catalog/cacheLimits';
 
 import { formatResponseBody } from '../../../dev/agency/agencyFeatures';
-import { createLoadedCatalog, RELOAD_INTERVAL_MS } from '../../support/catalogFixture';
+import { CatalogFixture, createLoadedCatalog } from '../../support/catalogFixture';
 import { createReport, NOW_UTC } from '../../support/factories';
 
-it('removes a report that USGS marks as deleted, at the next poll', async () => {
-  const report = createReport({ timeUtc: NOW_UTC - 10 * DAY_MS });
-  const catalog = await createLoadedCatalog([report]);
-  catalog.agency.withdrawReport(report.id);
+describe.each(SOURCES)('a report that %s deletes', source => {
+  async function withdrawReport(overrides) {
+    const report = createReport({ source, ...overrides });
+    const catalog = await createLoadedCatalog([report]);
+    catalog.agency.withdrawReport(report.id);
+    return catalog;
+  }
 
-  await catalog.pollAfter();
+  it('is gone after a manual refresh', async () => {
+    const catalog = await withdrawReport({ magnitude: 5.8 });
 
-  expect(catalog.eventIds).toEqual([]);
+    await catalog.refreshManually();
+
+    expect(catalog.eventIds).toEqual([]);
+  });
+
+  it('is gone after a manual refresh that starts during a poll', async () => {
+    const catalog = await withdrawReport({});
+    const poll = catalog.pollAfter();
+
+    await Promise.all([catalog.refreshManually(), poll]);
+
+    expect(catalog.eventIds).toEqual([]);
+  });
+
+  it('is gone within 15 minutes on its first day', async () => {
+    const catalog = await withdrawReport({ timeUtc: NOW_UTC - DAY_MS + MINUTE_MS });
+
+    await catalog.pollAfter(15 * MINUTE_MS);
+
+    expect(catalog.eventIds).toEqual([]);
+  });
+
+  it('is gone within 14 days later on', async () => {
+    const catalog = await withdrawReport({ timeUtc: NOW_UTC - 10 * DAY_MS });
+
+    await catalog.pollAfter(14 * DAY_MS);
+
+    expect(catalog.eventIds).toEqual([]);
+  });
+
+  it('is withdrawn within an hour in the background from M5.0', async () => {
+    const catalog = await withdrawReport({ magnitude: 5 });
+
+    await catalog.checkInBackground(HOUR_MS);
+
+    expect(catalog.withdrawals).toHaveLength(1);
+  });
+
+  it('is withdrawn at any magnitude by a full reload in the background', async () => {
+    const catalog = await withdrawReport({ magnitude: 3 });
+
+    await catalog.state.refreshInBackground({ isFullReload: true });
+
+    expect(catalog.withdrawals).toHaveLength(1);
+  });
 });
 
-it('removes a false M7.0 that is gone from EMSC, within 15 minutes', async () => {
-  const report = createReport({ source: 'EU', magnitude: 7 });
+it('removes a report that was revised to below M2.5, within 15 minutes', async () => {
+  const report = createReport({ magnitude: 2.6 });
   const catalog = await createLoadedCatalog([report]);
-  catalog.agency.withdrawReport(report.id);
+  catalog.agency.publishReports([{ ...report, magnitude: 2.2 }]);
 
   await catalog.pollAfter(15 * MINUTE_MS);
 
   expect(catalog.eventIds).toEqual([]);
 });
 
-it('removes a USGS report that was revised to below M2.5, within 30 minutes', async () => {
-  const report = createReport({ magnitude: 2.6 });
+it('does not withdraw a report that is revised to below M5.0 during a background check', async () => {
+  const report = createReport({ magnitude: 5.1 });
   const catalog = await createLoadedCatalog([report]);
-  catalog.agency.publishReports([{ ...report, magnitude: 2.2 }]);
+  catalog.interceptBodies(body => {
+    catalog.agency.publishReports([{ ...report, magnitude: 4.8 }]);
+    return body;
+  });
 
-  await catalog.pollAfter(30 * MINUTE_MS);
+  await catalog.checkInBackground(HOUR_MS);
 
-  expect(catalog.eventIds).toEqual([]);
+  expect(catalog.state.events).toMatchObject([{ magnitude: 4.8 }]);
 });
 
-it('removes an older EMSC report at the daily reload', async () => {
-  const report = createReport({ source: 'EU', timeUtc: NOW_UTC - 10 * DAY_MS });
-  const catalog = await createLoadedCatalog([report]);
-  catalog.agency.withdrawReport(report.id);
-  // A later change keeps the cursor fresh, so that only the daily reload covers the day.
-  catalog.clock.advanceBy(12 * HOUR_MS);
-  catalog.agency.publishReports([createReport({ source: 'EU' })]);
+it("does not withdraw a report that is newer than USGS's cached response", async () => {
+  const catalog = new CatalogFixture();
+  catalog.agency.enableUsgsCache();
   await catalog.refreshManually();
-  catalog.clock.advanceBy(12 * HOUR_MS);
+  catalog.clock.advanceBy(20 * SECOND_MS);
+  catalog.agency.publishReports([createReport()]);
+  await catalog.state.refreshInBackground();
 
   await catalog.refreshManually();
 
-  await waitFor(() => expect(catalog.eventIds).not.toContain(report.id));
+  expect(catalog.state.events).toHaveLength(1);
 });
 
 it.each([
@@ -60,7 +111,7 @@ it.each([
   const catalog = await createLoadedCatalog([report, partner]);
   catalog.agency.withdrawReport(report.id);
 
-  await catalog.reloadRecent();
+  await catalog.refreshManually();
 
   expect(catalog.withdrawals).toMatchObject([
     { report: { id: report.id }, partner: { id: partner.id } },
@@ -72,7 +123,7 @@ it('replaces a renamed report without a withdrawal', async () => {
   const catalog = await createLoadedCatalog([report]);
   catalog.agency.publishReports([{ ...report, id: 'us:ci37603458', aliasIds: [report.id] }]);
 
-  await catalog.reloadRecent();
+  await catalog.refreshManually();
 
   expect(catalog.eventIds).toEqual(['us:ci37603458']);
   expect(catalog.withdrawals).toEqual([]);
@@ -100,17 +151,17 @@ it.each([
   const catalog = await createLoadedCatalog([report]);
   catalog.interceptBodies(transformBody);
 
-  await catalog.reloadRecent();
+  await catalog.refreshManually();
 
   expect(catalog.eventIds).toEqual([report.id]);
 });
 
 it('does not withdraw a report whose time was revised to just before the reloaded range', async () => {
-  const report = createReport({ timeUtc: NOW_UTC + RELOAD_INTERVAL_MS - DAY_MS + SECOND_MS });
+  const report = createReport({ timeUtc: getRecentRange(NOW_UTC).fromUtc + SECOND_MS });
   const catalog = await createLoadedCatalog([report]);
   catalog.agency.publishReports([{ ...report, timeUtc: report.timeUtc - 5 * SECOND_MS }]);
 
-  await catalog.reloadRecent();
+  await catalog.refreshManually();
 
   expect(catalog.withdrawals).toEqual([]);
 });
@@ -121,10 +172,11 @@ it('does not withdraw a report that arrived while an older response was in trans
   catalog.interceptBodies(
     body => new Promise(resolve => pendingDeliveries.push(() => resolve(body))),
   );
-  const slowRefresh = catalog.reloadRecent();
+  const slowRefresh = catalog.refreshManually();
+  await waitFor(() => expect(pendingDeliveries).toHaveLength(SOURCES.length));
   catalog.interceptBodies(body => body);
   catalog.agency.publishReports([createReport()]);
-  await catalog.state.refreshRecent();
+  await catalog.state.refreshInBackground();
 
   pendingDeliveries.forEach(deliverBody => deliverBody());
   await slowRefresh;

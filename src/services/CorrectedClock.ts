@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@/domain/time';
-import type { Clock } from '@/services/device';
+
+import type { Clock } from './device';
 
 /** Exceeds the age of a cached response (60 s) plus its transfer time. */
 const OFFSET_TOLERANCE_MS = 3 * MINUTE_MS;
@@ -8,7 +9,7 @@ const OFFSET_TOLERANCE_MS = 3 * MINUTE_MS;
 export class CorrectedClock implements Clock {
   constructor(
     private readonly deviceClock: Clock,
-    public offsetMs: number,
+    public offsetMs = 0,
   ) {}
 
   getNowMs(): number {

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { Coverage } from '@/domain/catalog/coverage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { CoverageState } from '@/hooks/useCoverage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatTimeRange } from '@/i18n/filterFormat';
+import { spacing } from '@/theme/tokens';
+
+function LoadProgress({ progress }: { progress: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.progress}>
+      <View style={styles.labels} aria-hidden>
+        <AppText variant="label" isCompact style={styles.label}>
+          {t('coverage.loading')}
+        </AppText>
+        <AppText variant="label" color="secondaryText" isCompact>
+          {t('coverage.percentage', { percentage: Math.round(progress * 100) })}
+        </AppText>
+      </View>
+      <ProgressBar label={t('coverage.loading')} progress={progress} />
+    </Card>
+  );
+}
+
+function useMissingTexts({ missingSources, gaps }: Coverage): { title: string; message: string } {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const dates =
+    gaps.length > 0 &&
+    formatTimeRange({ fromUtc: gaps[gaps.length - 1].fromUtc, toUtc: gaps[0].toUtc }, formatters);
+  if (missingSources.length === 1) {
+    return {
+      title: t('coverage.sourceFailed.title', { agency: t(`common.agency.${missingSources[0]}`) }),
+      message: dates
+        ? t('coverage.sourceFailed.partialMessage', { dates })
+        : t('coverage.sourceFailed.message'),
+    };
+  }
+  return dates
+    ? { title: t('coverage.partial.title'), message: t('coverage.partial.message', { dates }) }
+    : { title: t('coverage.failed.title'), message: t('coverage.failed.message') };
+}
+
+function MissingReports({ coverage }: { coverage: CoverageState }): ReactElement {
+  const { t } = useTranslation();
+  const { title, message } = useMissingTexts(coverage);
+  useAnnouncement(title);
+  return (
+    <Card style={styles.failure}>
+      <View accessible role="alert" style={styles.label}>
+        <AppText variant="row" isCompact>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" isCompact>
+          {message}
+        </AppText>
+      </View>
+      <Button label={t('common.retry')} onPress={coverage.retryLoad} />
+    </Card>
+  );
+}
+
+/** Says what a view lacks: progress, the missing part with Retry, or the magnitudes dropped. */
+export function CoverageNotice({ coverage }: { coverage: CoverageState }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
+  if (coverage.status === 'loading') {
+    return <LoadProgress progress={coverage.loadedFraction} />;
+  }
+  if (coverage.status === 'incomplete') {
+    return <MissingReports coverage={coverage} />;
+  }
+  if (coverage.completeFromMagnitude === null) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" color="secondaryText" style={styles.note}>
+      {t('coverage.reduced', { magnitude: formatMagnitude(coverage.completeFromMagnitude) })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm },
+  failure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  labels: { flexDirection: 'row', gap: spacing.sm },
+  label: { flex: 1 },
+  note: { paddingHorizontal: spacing.sm },
+});
