@@ -44,8 +44,8 @@ export function applyFilter({
   referenceTimeUtc,
 }: FilterInputs): FilterResult {
   const timeRange = getFilterTimeRange(criteria, referenceTimeUtc);
-  const box = findRegion(criteria.regionId)?.bbox ?? null;
-  const { events, bins } = getFilterResult(loadedEvents, criteria, { timeRange, box });
+  const region = findRegion(criteria.regionId) ?? null;
+  const { events, bins } = getFilterResult(loadedEvents, criteria, { timeRange, region });
   // The catalog is in the order of the primary reports, and EMSC's times differ by seconds.
   return {
     events: criteria.sources.includes('US') ? events : events.sort(compareNewestFirst),

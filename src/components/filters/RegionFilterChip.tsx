@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useFilterChange } from '@/hooks/filters/useFilterChange';
 import { useShowRegion } from '@/hooks/globe/useShowRegion';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { RemovableChip } from './RemovableChip';
 
@@ -14,6 +15,7 @@ export function RegionFilterChip({
   isOverGlobe?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { formatRegionName } = useFormatters();
   const region = useActiveRegion();
   const changeFilter = useFilterChange();
   const showRegion = useShowRegion();
@@ -23,8 +25,8 @@ export function RegionFilterChip({
   return (
     <RemovableChip
       icon="map"
-      label={t('filters.region.chip', { name: region.name })}
-      removeLabel={t('filters.region.remove', { name: region.name })}
+      label={formatRegionName(region)}
+      removeLabel={t('filters.region.remove', { name: formatRegionName(region) })}
       isGlass={isOverGlobe}
       onPress={() => showRegion(region)}
       onRemove={() => changeFilter({ regionId: null })}

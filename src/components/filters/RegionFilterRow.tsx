@@ -6,10 +6,12 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useFilterChange } from '@/hooks/filters/useFilterChange';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 
 export function RegionFilterRow(): ReactElement {
   const { t } = useTranslation();
+  const { formatRegionName } = useFormatters();
   const { isPro, runWithPro } = useProAccess();
   const activeRegion = useActiveRegion();
   const changeFilter = useFilterChange();
@@ -20,7 +22,7 @@ export function RegionFilterRow(): ReactElement {
         <Row
           icon="globe"
           title={t('filters.region.title')}
-          value={activeRegion?.name ?? t('search.regionPicker.worldwide')}
+          value={activeRegion ? formatRegionName(activeRegion) : t('search.regionPicker.worldwide')}
           isLocked={!isPro}
           onPress={() => runWithPro('regionFilter', () => setIsPickerVisible(true))}
         />

@@ -7,10 +7,12 @@ import type { PresetNameError } from '@/domain/filters/filterValidation';
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 
 export function SavePresetDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { formatRegionName } = useFormatters();
   const savePreset = useAppStore('filter', state => state.savePreset);
   const summary = useFilterSummary();
   const region = useActiveRegion();
@@ -34,7 +36,7 @@ export function SavePresetDialog({ onClose }: { onClose: () => void }): ReactEle
   return (
     <Dialog
       title={t('filters.presets.save')}
-      message={joinDetails(region?.name, summary)}
+      message={joinDetails(region && formatRegionName(region), summary)}
       confirmLabel={t('common.save')}
       onConfirm={handleConfirm}
       onCancel={onClose}

@@ -1,5 +1,5 @@
-import { isInsideBox, type BoundingBox } from '../boundingBox';
 import { MAX_PAIR_INTERVAL_MS } from '../catalog/pairCost';
+import { isReportInRegion, type Region } from '../geography/region';
 import { countEventsAfter, createQuakeEvent, type QuakeEvent, type Source } from '../quakeEvent';
 import type { TimeRange } from '../time';
 import {
@@ -14,7 +14,7 @@ import { createMagnitudeBins, getBinIndex, type MagnitudeBin } from './magnitude
 /** The filter's period and region, resolved by the caller. */
 export interface FilterBounds {
   timeRange: TimeRange;
-  box: BoundingBox | null;
+  region: Region | null;
 }
 
 export interface FilterResult {
@@ -50,7 +50,7 @@ export function getEventForSource(event: QuakeEvent, source: Source): QuakeEvent
 export function getFilterResult(
   events: readonly QuakeEvent[],
   criteria: FilterCriteria,
-  { timeRange: { fromUtc, toUtc }, box }: FilterBounds,
+  { timeRange: { fromUtc, toUtc }, region }: FilterBounds,
 ): FilterResult {
   const source = getSingleSource(criteria);
   const minMagnitude = criteria.magMin;
@@ -77,7 +77,7 @@ export function getFilterResult(
       timeUtc >= fromUtc &&
       timeUtc <= toUtc &&
       (isAnyDepth || isDepthInRange(event.depthKm)) &&
-      (box === null || isInsideBox(event, box))
+      (region === null || isReportInRegion(event, region))
     ) {
       bins[getBinIndex(magnitude)].eventCount += 1;
       if (magnitude >= minMagnitude && magnitude <= maxMagnitude) {

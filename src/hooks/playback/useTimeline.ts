@@ -16,7 +16,7 @@ interface FilteredTimeline {
 
 export function useTimeline({ window, range, events }: WindowSelection): FilteredTimeline {
   const activeFilter = useActiveFilter();
-  const box = useActiveRegion()?.bbox ?? null;
+  const region = useActiveRegion() ?? null;
   const customRangeEvents = useFilteredEvents();
   const cachedEvents = useAppStore('catalog', state => state.events);
   const candidates = events ?? (window === 'custom' ? customRangeEvents : cachedEvents);
@@ -24,8 +24,8 @@ export function useTimeline({ window, range, events }: WindowSelection): Filtere
   return useMemo(() => {
     const criteria = getWindowCriteria(window, activeFilter);
     const matches = criteria
-      ? filterEvents(candidates, criteria, { timeRange: range, box })
+      ? filterEvents(candidates, criteria, { timeRange: range, region })
       : candidates;
     return { timeline: buildTimeline(matches, range), isFiltered: criteria !== null };
-  }, [window, range, candidates, activeFilter, box]);
+  }, [window, range, candidates, activeFilter, region]);
 }

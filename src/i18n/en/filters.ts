@@ -41,7 +41,6 @@ export const filters = {
   },
   region: {
     title: 'Region',
-    chip: '{{name}} and nearby',
     remove: 'Remove {{name}} from the filter',
   },
   presets: {

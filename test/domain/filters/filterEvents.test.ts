@@ -11,7 +11,7 @@ import { createEvent, createReport, NOW_UTC } from '../../support/factories';
 function applyCriteria(events: QuakeEvent[], changes: Partial<FilterCriteria> = {}) {
   const criteria = { ...DEFAULT_CRITERIA, ...changes };
   const timeRange = getFilterTimeRange(criteria, NOW_UTC);
-  return getFilterResult(events, criteria, { timeRange, box: null });
+  return getFilterResult(events, criteria, { timeRange, region: null });
 }
 
 function isMatch(event: Partial<QuakeEvent>, changes?: Partial<FilterCriteria>) {
