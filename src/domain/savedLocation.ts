@@ -5,6 +5,7 @@ export const MAX_SAVED_LOCATION_COUNT = 20;
 export const MAX_LOCATION_NAME_LENGTH = 40;
 
 const NEARBY_RADIUS_KM = 1000;
+const SAME_TOWN_RADIUS_KM = 5;
 /** About 100 m. */
 const ID_DECIMAL_COUNT = 3;
 
@@ -72,8 +73,18 @@ export function distinguishNamesakes(locations: readonly SavedLocation[]): Saved
   });
 }
 
-export function isLocationSaved(locations: readonly SavedLocation[], locationId: string): boolean {
-  return locations.some(location => location.id === locationId);
+/** Also finds the same town under another id: GeoNames lists some towns twice. */
+export function findSavedLocation(
+  locations: readonly SavedLocation[],
+  location: SavedLocation,
+): SavedLocation | undefined {
+  return locations.find(
+    other =>
+      other.id === location.id ||
+      (other.townName !== undefined &&
+        other.townName === location.townName &&
+        getDistanceKm(other, location) <= SAME_TOWN_RADIUS_KM),
+  );
 }
 
 export function isAtLocationLimit(locations: readonly SavedLocation[]): boolean {

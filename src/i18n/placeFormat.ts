@@ -40,7 +40,7 @@ export interface PlaceFormatters {
   /** "west-southwest". */
   formatSpokenCompassPoint: (bearingDegrees: number) => string;
   formatRegionName: (region: Region) => string;
-  /** "Maine, United States". A province that has the town's own name is left out. */
+  /** "Maine, United States". A province that is named after the town is left out. */
   formatTownArea: (town: AreaNames) => string;
 }
 
@@ -132,7 +132,7 @@ export function createPlaceFormatters(
   }
 
   function formatTownArea({ name, provinceName, countryName }: AreaNames): string {
-    return countryName && provinceName && provinceName !== name
+    return countryName && provinceName && !provinceName.includes(name)
       ? i18n.t('formats.placeInArea', { place: provinceName, area: countryName })
       : (countryName ?? '');
   }

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   distinguishNamesakes,
   findNameError,
+  findSavedLocation,
   isAtLocationLimit,
-  isLocationSaved,
   type LocationNameError,
   type SavedLocation,
 } from '@/domain/savedLocation';
@@ -40,7 +40,7 @@ export function createSavedLocationsStore({ records }: StoreDependencies): Saved
     }
 
     function addLocation(location: SavedLocation): SavedLocationError | null {
-      if (isLocationSaved(storedLocations, location.id)) {
+      if (findSavedLocation(storedLocations, location)) {
         return 'duplicate';
       }
       if (isAtLocationLimit(storedLocations)) {

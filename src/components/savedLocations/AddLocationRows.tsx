@@ -8,7 +8,12 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import type { RowProps } from '@/components/ui/Row';
 import type { Coordinates } from '@/domain/geodesy';
 import type { Town } from '@/domain/geography/TownTable';
-import { createLocationAt, createSavedLocation, type SavedLocation } from '@/domain/savedLocation';
+import {
+  createLocationAt,
+  createSavedLocation,
+  findSavedLocation,
+  type SavedLocation,
+} from '@/domain/savedLocation';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGazetteer } from '@/hooks/useGazetteer';
@@ -38,7 +43,7 @@ function useLocationSaver(location: SavedLocation): LocationSaver {
   const addLocation = useAppStore('savedLocations', state => state.addLocation);
   const savedName = useAppStore(
     'savedLocations',
-    state => state.locations.find(({ id }) => id === location.id)?.name,
+    state => findSavedLocation(state.locations, location)?.name,
   );
   const isSaved = savedName !== undefined;
 

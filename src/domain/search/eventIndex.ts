@@ -57,6 +57,7 @@ export function* buildEventIndex(
     }
   });
   const getRegionEvents = yield* createRegionEventLookup(filteredEvents);
+  yield;
   const places = Array.from(distinctPlaces);
   const vocabulary = createVocabulary(places.map(place => place.name));
   return { filteredEntries, hiddenEntries, getRegionEvents, places, vocabulary };

@@ -15,7 +15,8 @@ export function joinSearchTerms(terms: readonly string[]): string {
 /** Matches a text in which every word of `normalizedQuery` starts a word, in any order. */
 export function createTextMatcher(normalizedQuery: string): (text: string) => boolean {
   const prefixes = normalizedQuery.split(' ').map(word => ` ${word}`);
-  return text => prefixes.every(prefix => text.includes(prefix));
+  // The first test rejects most texts without the cost of a callback.
+  return text => text.includes(prefixes[0]) && prefixes.every(prefix => text.includes(prefix));
 }
 
 /** The distinct words of normalized `texts`. */

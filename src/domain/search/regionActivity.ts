@@ -70,6 +70,7 @@ export function* findMostActiveRegions(
       listedActivities.push(activity);
       yield* forEachInSteps(newEvents, event => listedEvents.add(event));
     }
+    yield;
   }
   return listedActivities.slice(0, ACTIVE_REGION_COUNT);
 }

@@ -3,7 +3,7 @@ import type { Region } from '../geography/region';
 import type { Town } from '../geography/TownTable';
 import { createTextMatcher, createVocabulary, joinSearchTerms } from './queryMatching';
 import { searchAsTyped, type SearchOutcome } from './searchAsTyped';
-import type { TownIndex, TownMatch } from './TownIndex';
+import type { TownIndex } from './TownIndex';
 
 export interface IndexedRegion {
   region: Region;
@@ -93,12 +93,12 @@ function matchByTown({ entries }: RegionIndex, town: Town): RegionMatch[] {
 
 /**
  * Regions that match by name, best first. Then those with that exact name in another language,
- * and those that hold the town of an exact `bestTownMatch`.
+ * and those that hold `town`.
  */
 export function matchRegions(
   index: RegionIndex,
   normalizedQuery: string,
-  bestTownMatch: TownMatch | undefined,
+  town: Town | null,
 ): RegionMatch[] {
   const isMatch = createTextMatcher(normalizedQuery);
   const namedRegions = new Set(
@@ -110,7 +110,7 @@ export function matchRegions(
       .concat(index.entriesByTerm.get(normalizedQuery) ?? [])
       .map(entry => entry.region),
   );
-  const townMatches = bestTownMatch?.isExact ? matchByTown(index, bestTownMatch.town) : [];
+  const townMatches = town ? matchByTown(index, town) : [];
   return [
     ...Array.from(namedRegions, region => ({ region })),
     ...townMatches.filter(({ region }) => !namedRegions.has(region)),
@@ -126,9 +126,16 @@ export function searchRegions(
     townIndex,
     vocabulary: index.vocabulary,
     findMatches: normalizedQuery => {
-      const bestTownMatch = townIndex?.matchTowns(normalizedQuery, 1)[0];
-      const matches = matchRegions(index, normalizedQuery, bestTownMatch);
-      return matches.length > 0 || bestTownMatch?.isExact ? matches : null;
+      const townMatch = townIndex?.matchTowns(normalizedQuery, 1)[0];
+      const matches = matchRegions(
+        index,
+        normalizedQuery,
+        townMatch?.isExact ? townMatch.town : null,
+      );
+      if (matches.length > 0) {
+        return matches;
+      }
+      return townMatch ? matchByTown(index, townMatch.town) : null;
     },
   });
 }

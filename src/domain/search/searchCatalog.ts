@@ -82,10 +82,16 @@ function findNamedRegions(
   return (isUniquePrefix ? prefixEntries : exactEntries).map(entry => entry.region);
 }
 
-function createPlaceTextMatcher({ places }: EventIndex, normalizedQuery: string): EventMatcher {
+/** Null when no place matches. */
+function createPlaceTextMatcher(
+  { places }: EventIndex,
+  normalizedQuery: string,
+): EventMatcher | null {
   const isMatch = createTextMatcher(normalizedQuery);
   const matches = new Set(places.filter(place => isMatch(place.text)));
-  return ({ place, mergedPlace }) => matches.has(place) || matches.has(mergedPlace);
+  return matches.size > 0
+    ? ({ place, mergedPlace }) => matches.has(place) || matches.has(mergedPlace)
+    : null;
 }
 
 /** Matches the events near `town`, and those farther away whose rows are named after it. */
@@ -105,25 +111,26 @@ function matchQuery(sources: SearchSources, normalizedQuery: string): SearchResu
   const namedTown = townMatches[0]?.isExact ? townMatches[0].town : null;
   const namedRegions = findNamedRegions(regionIndex, normalizedQuery, namedTown);
 
-  function createEventMatcher(): EventMatcher {
+  function createEventMatcher(): EventMatcher | null {
     if (namedRegions.length > 0) {
       return ({ event }) => namedRegions.some(region => isReportInRegion(event, region));
     }
     const hasText = createPlaceTextMatcher(eventIndex, normalizedQuery);
     const isAtTown = namedTown && createTownMatcher(sources, namedTown);
-    return isAtTown ? entry => hasText(entry) || isAtTown(entry) : hasText;
+    return hasText && isAtTown ? entry => hasText(entry) || isAtTown(entry) : (hasText ?? isAtTown);
   }
 
+  const isEventMatch = createEventMatcher();
   const results = {
     ...EMPTY_RESULTS,
-    regions: matchRegions(regionIndex, normalizedQuery, townMatches[0])
+    regions: matchRegions(regionIndex, normalizedQuery, namedTown)
       // A search for Brazil does not list the United States for its town of Brazil.
       .filter(({ townName }) => !townName || namedRegions.length === 0)
       .slice(0, MAX_REGION_COUNT)
       .map(match => ({ ...match, ...getRegionActivity(match.region, eventIndex.getRegionEvents) })),
     towns: townMatches.map(match => match.town),
     isTownQuery: namedTown !== null && namedRegions.length === 0,
-    ...findEvents(eventIndex, createEventMatcher()),
+    ...(isEventMatch && findEvents(eventIndex, isEventMatch)),
   };
   return hasResults(results) ? results : null;
 }

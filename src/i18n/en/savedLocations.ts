@@ -22,7 +22,8 @@ export const savedLocations = {
   searchPlaceholder: 'Town or coordinates',
   searchPrompt: {
     title: 'Any town, anywhere',
-    message: 'Type a town’s name, or coordinates such as 42.63, 13.29. The search works offline.',
+    message:
+      'Type a town’s name, or coordinates such as 42.63,\u00a013.29. The search works offline.',
   },
   renameLabel: 'Rename {{name}}',
   nameDialog: {

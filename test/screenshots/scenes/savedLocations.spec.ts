@@ -19,27 +19,35 @@ async function openSavedLocations(page: Page, cityNames: string[]): Promise<void
   await clickButton(page, 'Saved places');
   for (const cityName of cityNames) {
     await searchCity(page, cityName);
-    await clickButton(page, new RegExp(`^${cityName},`));
+    await page.getByTestId('town-row').first().click();
   }
 }
 
 defineScene('places-empty', ({ page }) => openSavedLocations(page, []));
 
 defineScene('places-list', ({ page }) =>
-  openSavedLocations(page, ['Tokyo', 'San Francisco', 'Petropavlovsk-Kamchatsky']),
+  openSavedLocations(page, ['Tokyo', 'Portland, ME', 'Portland, OR', 'Petropavlovsk-Kamchatsky']),
 );
 
 for (const [name, query] of [
   ['start', ''],
-  ['results', 'san jo'],
+  ['results', 'Sant'],
+  ['correction', 'Istnabul'],
+  ['coordinates', '42.7 N 13.2 E'],
+  ['out-of-range', '139.69, 35.68'],
   ['no-results', 'qqqq'],
 ]) {
   defineScene(`places-search-${name}`, async ({ page }) => {
-    await openSavedLocations(page, ['San Jose']);
+    await openSavedLocations(page, ['Santiago']);
     await searchCity(page, query);
     await page.getByRole('progressbar').waitFor({ state: 'hidden' });
   });
 }
+
+defineScene('places-rename', async ({ page }) => {
+  await openSavedLocations(page, ['Amatrice']);
+  await clickButton(page, 'Rename Amatrice');
+});
 
 defineScene('places-delete-watched', async ({ page }) => {
   await openSavedLocations(page, ['Tokyo']);
