@@ -103,6 +103,20 @@ describe('closing a panel', () => {
     expect(screen.getByRole('radio', { name: 'Strongest' })).toBeChecked();
   });
 
+  it('leaves an earlier panel as it was', async () => {
+    const { services, getGlobeProps } = await renderWithGlobeProps({ reports });
+    await pressMarker(japanReport.id);
+    await pressButton('Show more');
+    await act(() => services.notifier.tapNotification({ eventId: null }));
+    await act(() => services.notifier.tapNotification({ eventId: chileReport.id }));
+
+    await pressButton('Close');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Show less' })).toBeVisible();
+    expect(getGlobeProps().selectedEvent.id).toBe(japanReport.id);
+  });
+
   it('returns to Search with its text', async () => {
     await renderApp({ reports, tier: 'pro' });
     await pressButton('Search');

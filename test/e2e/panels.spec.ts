@@ -131,7 +131,7 @@ test.describe('the List', () => {
 
   async function refreshWithNewEvents({ page, agency }: Omit<PageFixtures, 'agencyUrl'>) {
     agency.publishReports([-1, -2, -3].map(index => createRowReport(index, `New ${-index}`)));
-    await page.evaluate(() => window.preview.stores.catalog.getState().refresh());
+    await page.evaluate(() => window.preview.stores.catalog.getState().refreshCatalog());
     await page.waitForFunction(() => window.preview.stores.catalog.getState().events.length === 63);
   }
 
