@@ -2,7 +2,7 @@
 // Fails if any point of a fault trace is over MAX_DISTANCE_KM from the reference's nearest fault.
 
 import type { Position } from '@/domain/mapFeatures';
-import { densifyLine } from '@/globe/map/lines/lineVertices';
+import { densifyLine } from '@/domain/tectonics/boundaryLines';
 
 import { FAULT_TRACES } from './map/faults/faultTraces';
 import { getNearestDistanceKm } from './map/getNearestDistanceKm';
@@ -29,7 +29,7 @@ const referencePoints = readGeoJsonFeatures<LineFeature>(referencePath)
   )
   .flatMap(positions => densifyLine(positions, SAMPLE_SPACING_KM));
 
-for (const { name, positions } of FAULT_TRACES) {
+for (const { id, positions } of FAULT_TRACES) {
   const corners = densifyLine(positions, SEARCH_RADIUS_KM);
   const nearbyPoints = referencePoints.filter(
     point => getNearestDistanceKm(point, corners) < SEARCH_RADIUS_KM,
@@ -39,7 +39,7 @@ for (const { name, positions } of FAULT_TRACES) {
   );
   const farthestKm = Math.max(...distancesKm);
   const isWithinLimit = farthestKm <= MAX_DISTANCE_KM;
-  console.log(`${isWithinLimit ? 'ok  ' : 'FAIL'} ${name}: at most ${farthestKm.toFixed(1)} km`);
+  console.log(`${isWithinLimit ? 'ok  ' : 'FAIL'} ${id}: at most ${farthestKm.toFixed(1)} km`);
   if (!isWithinLimit) {
     process.exitCode = 1;
   }

@@ -1,3 +1,4 @@
+import type { MarkerColorMode } from './markerColoring';
 import type { DistanceUnit } from './units';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -8,10 +9,20 @@ export interface Settings {
   theme: ThemePreference;
   haptics: boolean;
   platesVisible: boolean;
+  plateMotionVisible: boolean;
+  markerColorMode: MarkerColorMode;
   /** The position is used only when this is on and the permission is granted. */
   locationEnabled: boolean;
 }
 
 export function createDefaultSettings(units: DistanceUnit): Settings {
-  return { units, theme: 'system', haptics: true, platesVisible: true, locationEnabled: true };
+  return {
+    units,
+    theme: 'system',
+    haptics: true,
+    platesVisible: true,
+    plateMotionVisible: false,
+    markerColorMode: 'magnitude',
+    locationEnabled: true,
+  };
 }

@@ -35,6 +35,7 @@ export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeVie
     isCovered,
     isTiltEnabled,
     onEventsPress,
+    onBoundaryPress,
     onCameraIdle,
     onStatusChange,
     ...content
@@ -81,9 +82,14 @@ export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeVie
         const events = renderer?.pickEvents(point) ?? [];
         if (events.length > 0) {
           onEventsPress(events);
+          return;
+        }
+        const boundary = renderer?.pickBoundary(point);
+        if (boundary) {
+          onBoundaryPress(boundary);
         }
       },
-      [renderer, onEventsPress],
+      [renderer, onEventsPress, onBoundaryPress],
     );
     const gesture = useGlobeGesture({ camera, isTiltEnabled, onTap: handleTap });
 

@@ -1,6 +1,7 @@
 import type { Object3D, PerspectiveCamera, WebGPURenderer } from 'three/webgpu';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 
 import type { ScreenPoint, Viewport } from './camera/viewport';
 import type { GlobePlatform } from './globePlatform';
@@ -18,6 +19,9 @@ export const RENDER_ORDER = {
   solidMarkers: 70,
   user: 80,
 } as const;
+
+/** Between these view widths, the terrain gives way to the flat vector map. */
+export const TERRAIN_FADE_WIDTHS_KM = [500, 900] as const;
 
 /** Between these view widths, lines become bands and collapsed markers grow. */
 export const CLOSE_RANGE_WIDTHS_KM = [280, 320] as const;
@@ -49,6 +53,10 @@ export interface GlobeFrame {
   timeMs: number;
 }
 
+export function isCloseRange({ viewWidthKm }: GlobeFrame): boolean {
+  return viewWidthKm < (CLOSE_RANGE_WIDTHS_KM[0] + CLOSE_RANGE_WIDTHS_KM[1]) / 2;
+}
+
 /** One part of the scene. Layers are created again, with a new renderer, after a device loss. */
 export interface GlobeLayer {
   object: Object3D;
@@ -58,6 +66,7 @@ export interface GlobeLayer {
   updateFrame?(frame: GlobeFrame): void;
   /** The events that the layer draws near `point`, best match first. A later layer's come first. */
   pickEvents?(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
+  pickBoundary?(point: ScreenPoint, frame: GlobeFrame): BoundaryPoint | null;
   /** Called when the view is covered or the app is in the background. Stops any loading. */
   pause?(): void;
   dispose(): void;

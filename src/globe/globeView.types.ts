@@ -4,7 +4,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { BoundingBox } from '@/domain/boundingBox';
 import type { DepthSlice } from '@/domain/depth/depthSlice';
 import type { Coordinates } from '@/domain/geodesy';
+import type { MarkerColoring } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 
 export interface CameraPose {
   /** The point at the centre of the unobscured area. */
@@ -46,7 +48,7 @@ export interface LiveScene {
   kind: 'live';
   /** Newest first. */
   events: readonly QuakeEvent[];
-  /** When this value changes, events after it pulse for a few seconds. */
+  /** Each event after this time pulses for a few seconds when it first appears. */
   pulseSinceUtc: number | null;
 }
 
@@ -105,6 +107,15 @@ export interface GlobeAccessibility {
   actionLabels: Record<GlobeActionName, string>;
 }
 
+/** Translated labels of plates, boundaries and faults. Lines are separated by `\n`. */
+export interface TectonicText {
+  formatPlateLabel(plateId: string): string;
+  formatShortPlateLabel(plateId: string): string;
+  formatLineLabel(boundaryId: string): string;
+  formatBandLabel(boundaryId: string): string;
+  formatSpeed(speedMmPerYear: number): string;
+}
+
 /** What the layers draw. */
 export interface GlobeContent {
   scene: GlobeScene;
@@ -117,20 +128,25 @@ export interface GlobeContent {
   distanceLabel: string | null;
   outlinedBox: BoundingBox | null;
   platesVisible: boolean;
+  plateMotionVisible: boolean;
+  /** Highlighted along its whole length, with the motion of its two sides at this point. */
+  selectedBoundary: BoundaryPoint | null;
+  /** In playback, ages are measured from the playhead. */
+  markerColoring: MarkerColoring;
+  tectonicText: TectonicText;
 }
 
 export interface GlobeViewProps extends GlobeContent {
   ref?: Ref<GlobeController>;
   accessibility: GlobeAccessibility;
-  /**
-   * True while an opaque screen covers the view. Nothing is drawn and camera moves wait. Android
-   * discards the picture of a covered screen, so uncovering the view draws it again.
-   */
+  /** True while an opaque screen covers the view. Nothing is drawn and camera moves wait. */
   isCovered: boolean;
   isTiltEnabled: boolean;
   insets: GlobeInsets;
   /** `events` are the markers under the tap, best match first; never empty. */
   onEventsPress: (events: QuakeEvent[]) => void;
+  /** Called for a tap on a plate boundary or fault with no marker under it. */
+  onBoundaryPress: (boundary: BoundaryPoint) => void;
   /** Called when the camera comes to rest, not per frame. */
   onCameraIdle: (pose: CameraPose) => void;
   onStatusChange: (status: GlobeStatus) => void;

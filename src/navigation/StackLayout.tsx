@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { ToastHost } from '@/components/app/ToastHost';
 import { PanelsContext } from '@/components/globe/globeContexts';
 import { useDelayedValue } from '@/hooks/useDelayedValue';
+import { BoundaryScreen } from '@/screens/BoundaryScreen';
 import { EventScreen } from '@/screens/EventScreen';
 import { GlobeScreen } from '@/screens/GlobeScreen';
+import { LayersScreen } from '@/screens/LayersScreen';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { TRANSITION_DURATION_MS } from '@/theme/tokens';
 
@@ -15,6 +17,8 @@ import { isGlobeRoute, isPanelRoute, type PanelName } from './routes';
 /** With Metro's inline requires, a panel's module loads when the panel first opens. */
 const PANELS: Record<PanelName, () => ComponentType> = {
   Event: () => EventScreen,
+  Layers: () => LayersScreen,
+  Boundary: () => BoundaryScreen,
 };
 
 type StackEntry = Omit<ComponentProps<typeof NavigationProvider>, 'children'>;

@@ -1,11 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 import type { ProFeature } from '@/domain/tiers';
 
 export type RootStackParamList = {
   Globe: undefined;
   /** `eventId` is any id of the event's reports. `nearbyEventIds` are other markers under the tap. */
   Event: { eventId: string; nearbyEventIds?: string[] };
+  Layers: undefined;
+  Boundary: { boundary: BoundaryPoint };
   List: undefined;
   Filters: undefined;
   Search: undefined;
@@ -39,6 +42,8 @@ interface PanelTraits {
 /** Panels leave the globe interactive. `PANELS` in StackLayout.tsx has their components. */
 const PANEL_TRAITS = {
   Event: { isTransient: true },
+  Layers: { isTransient: true },
+  Boundary: { isTransient: true },
 } satisfies Partial<Record<keyof RootStackParamList, PanelTraits>>;
 
 export type PanelName = keyof typeof PANEL_TRAITS;

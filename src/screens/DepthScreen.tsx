@@ -19,14 +19,16 @@ import { useDepthSection } from '@/hooks/depth/useDepthSection';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSetting } from '@/hooks/useSetting';
+import { formatBoundaryName } from '@/i18n/tectonicFormat';
 import { spacing } from '@/theme/tokens';
 
 export function DepthScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
+  const modeTarget = useAppStore('globe', state => state.mode.target);
   const [entryTarget] = useState(
-    () => controller?.getCameraPose().target ?? DEPTH_PRESET_TARGETS.tonga,
+    () => modeTarget ?? controller?.getCameraPose().target ?? DEPTH_PRESET_TARGETS.tonga,
   );
   const [preset, setPreset] = useState<DepthPreset | null>(null);
   const [angle, setAngle] = useState<DepthAngle>('tilted');
@@ -45,7 +47,7 @@ export function DepthScreen(): ReactElement {
           title={
             preset
               ? t('depth.presetTitle', { name: t(`depth.presets.${preset}`) })
-              : section.crossing.boundaryName
+              : formatBoundaryName(section.crossing.boundaryId)
           }
           subtitle={t('depth.subtitle', { thickness: formatDistance(section.slice.thicknessKm) })}
           closeLabel={t('depth.close')}

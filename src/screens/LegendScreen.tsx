@@ -1,41 +1,92 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
+import { ColorScale } from '@/components/legend/ColorScale';
+import { LineSymbol } from '@/components/legend/LineSymbol';
 import { MarkerSamples } from '@/components/legend/MarkerSamples';
-import { SymbolRow } from '@/components/legend/SymbolRow';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
-import { BOUNDARY_COLORS, FAULT_COLOR, USER_POSITION_COLOR } from '@/theme/dataColors';
-
-const LINE_PATH = 'M-13 7 L13 -7';
-const TEETH_PATH = 'M-9 4.8 L-8.4 -1.2 L-3.7 2 Z M2 -1.1 L2.6 -7.1 L7.3 -3.9 Z';
+import { useSetting } from '@/hooks/useSetting';
+import { BOUNDARY_COLORS, OCEAN_COLOR, USER_POSITION_COLOR } from '@/theme/dataColors';
+import { radii } from '@/theme/tokens';
 
 const LINE_SYMBOLS = [
-  { name: 'convergent', color: BOUNDARY_COLORS.convergent },
-  { name: 'subduction', color: BOUNDARY_COLORS.convergent, d: `${LINE_PATH} ${TEETH_PATH}` },
-  { name: 'divergent', color: BOUNDARY_COLORS.divergent, strokeDasharray: '4 3' },
-  { name: 'transform', color: BOUNDARY_COLORS.transform, strokeDasharray: '1.5 2.5' },
-  { name: 'fault', color: FAULT_COLOR, strokeWidth: 0.75 },
+  { kind: 'convergent', color: BOUNDARY_COLORS.convergent },
+  { kind: 'subduction', color: BOUNDARY_COLORS.convergent },
+  { kind: 'divergent', color: BOUNDARY_COLORS.divergent },
+  { kind: 'transform', color: BOUNDARY_COLORS.transform },
 ] as const;
+const HATCH_PATH =
+  'M-20 -3L-15 -8M-20 4L-8 -8M-17 8L-1 -8M-10 8L6 -8M-3 8L13 -8M4 8L20 -8M11 8L20 -1';
+const ARROW_PATH = 'M-11 5L11 -5M5 -6.5L11 -5L8 0.5';
+
+interface SymbolRowProps {
+  title: string;
+  subtitle?: string;
+}
+
+/** `children` are SVG shapes in a 40-point square centred on the origin. */
+function SymbolRow({ children, ...texts }: PropsWithChildren<SymbolRowProps>): ReactElement {
+  return (
+    <Row
+      leading={
+        <Svg width={40} height={40} viewBox="-20 -20 40 40">
+          <Rect x={-20} y={-20} width={40} height={40} rx={radii.badge} fill={OCEAN_COLOR} />
+          {children}
+        </Svg>
+      }
+      {...texts}
+    />
+  );
+}
 
 export function LegendScreen(): ReactElement {
   const { t } = useTranslation();
+  const colorMode = useSetting('markerColorMode');
+  const texts = t('layers.legend', { returnObjects: true });
   return (
-    <Sheet header={<SheetHeader title={t('globe.legend.title')} />}>
-      <Section title={t('globe.legend.magnitude')} footnote={t('globe.legend.magnitudeNote')}>
+    <Sheet header={<SheetHeader title={texts.title} />}>
+      {colorMode !== 'magnitude' && (
+        <Section title={t(`layers.modes.${colorMode}`)} footnote={texts.notes[colorMode]}>
+          <ColorScale />
+        </Section>
+      )}
+      <Section title={t('layers.modes.magnitude')} footnote={texts.notes.magnitude}>
         <MarkerSamples />
       </Section>
-      <Section title={t('globe.legend.lines')} footnote={t('globe.legend.linesNote')}>
+      <Section title={texts.lines} footnote={texts.linesNote}>
         <RowGroup>
-          {LINE_SYMBOLS.map(({ name, color, ...pathProps }) => (
-            <SymbolRow key={name} {...t(`globe.legend.${name}`, { returnObjects: true })}>
-              <Path d={LINE_PATH} fill={color} stroke={color} strokeWidth={1.25} {...pathProps} />
+          {LINE_SYMBOLS.map(symbol => (
+            <SymbolRow key={symbol.kind} {...texts[symbol.kind]}>
+              <LineSymbol {...symbol} isSlanted />
             </SymbolRow>
           ))}
-          <SymbolRow {...t('globe.legend.user', { returnObjects: true })}>
+          <SymbolRow {...texts.band}>
+            <Rect
+              x={-20}
+              y={-8}
+              width={40}
+              height={16}
+              fill={BOUNDARY_COLORS.transform}
+              opacity={0.12}
+            />
+            <Path d={HATCH_PATH} stroke={BOUNDARY_COLORS.transform} opacity={0.6} />
+          </SymbolRow>
+          <SymbolRow {...texts.motion}>
+            <Path
+              d={ARROW_PATH}
+              fill="none"
+              stroke="white"
+              strokeWidth={1.4}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </SymbolRow>
+          <SymbolRow {...texts.user}>
             <Circle r={6} fill={USER_POSITION_COLOR} stroke="white" strokeWidth={2} />
           </SymbolRow>
         </RowGroup>

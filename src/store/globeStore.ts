@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { hasProFeatures } from '@/domain/tiers';
 import type { CameraPose, GlobeController, GlobeStatus } from '@/globe/globeView.types';
@@ -18,6 +19,8 @@ interface GlobeMode {
   kind: ModeKind;
   /** Playback replays it in place of a time window. */
   sequence?: ReplaySequence;
+  /** The depth view starts here instead of at the camera's target. */
+  target?: Coordinates;
 }
 
 interface GlobeState {

@@ -22,6 +22,8 @@ const EXPECTED_CONTENT = {
     theme: 'dark',
     haptics: false,
     platesVisible: false,
+    plateMotionVisible: false,
+    markerColorMode: 'magnitude',
     locationEnabled: true,
   },
 };

@@ -21,6 +21,7 @@ import {
   TILE_LEVELS,
   TILE_SIZE,
 } from '@/globe/map/tiles/tileGrid';
+import { tectonics } from '@/i18n/en/tectonics';
 
 const ASSET_DIRECTORY = 'assets/map';
 
@@ -89,9 +90,12 @@ describe('bundled map assets', () => {
   });
 
   it('has a glyph for every character of every label', () => {
-    const text = Object.values(loadLabelAnchors())
-      .flatMap(table => table.texts)
-      .join('');
+    const plateNames = Object.values(tectonics.plates).map(name => name.toUpperCase());
+    const text = [
+      ...loadLabelAnchors('city').keys,
+      ...Object.values(tectonics.boundaries),
+      ...plateNames,
+    ].join('');
     const characters = [...new Set(text.replaceAll('\n', ''))];
 
     expect(characters.filter(character => !loadGlyphMetrics().glyphs[character])).toEqual([]);

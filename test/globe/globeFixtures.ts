@@ -8,6 +8,9 @@ import { createGlobeController } from '@/globe/camera/createGlobeController';
 import type { Viewport } from '@/globe/camera/viewport';
 import { createGestureActions } from '@/globe/gestures/createGestureActions';
 import type { CameraPose, GlobeContent, LiveScene, PlaybackScene } from '@/globe/globeView.types';
+import { createTectonicText } from '@/i18n/tectonicFormat';
+
+import { createTestFormatters } from '../support/createTestFormatters';
 
 const FRAME_MS = 16;
 
@@ -36,6 +39,10 @@ export function createContent(overrides: Partial<GlobeContent> = {}): GlobeConte
     distanceLabel: null,
     outlinedBox: null,
     platesVisible: true,
+    plateMotionVisible: false,
+    selectedBoundary: null,
+    markerColoring: { mode: 'magnitude' },
+    tectonicText: createTectonicText(createTestFormatters().locale),
     ...overrides,
   };
 }

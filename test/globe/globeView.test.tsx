@@ -21,6 +21,7 @@ class FakeRenderer {
   setContent = jest.fn();
   requestFrame = () => {};
   pickEvents = () => [];
+  pickBoundary = () => null;
   resume = () => this.setState('running');
   pause = () => this.setState('paused');
   dispose = () => this.setState('disposed');
@@ -61,6 +62,7 @@ async function renderGlobe(Surface = WorkingSurface) {
     isTiltEnabled: false,
     insets: NO_INSETS,
     onEventsPress: jest.fn(),
+    onBoundaryPress: jest.fn(),
     onCameraIdle: jest.fn(),
     onStatusChange: jest.fn(),
   };

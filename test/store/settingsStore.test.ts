@@ -7,6 +7,8 @@ const STORED_SETTINGS = {
   theme: 'dark',
   haptics: false,
   platesVisible: false,
+  plateMotionVisible: true,
+  markerColorMode: 'depth',
   locationEnabled: true,
 };
 

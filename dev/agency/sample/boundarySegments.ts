@@ -1,10 +1,10 @@
 import { loadPlateBoundaries } from '@/data/plateBoundaries';
 import { getBearingDegrees, getDistanceKm, type Coordinates } from '@/domain/geodesy';
-import type { PlateBoundary } from '@/domain/mapFeatures';
 import { toDegrees, toRadians } from '@/domain/math';
+import type { PlateBoundary } from '@/domain/tectonics/boundaryLines';
 
 export interface BoundarySegment {
-  boundaryName: string;
+  boundaryId: string;
   start: Coordinates;
   bearingDegrees: number;
   lengthKm: number;
@@ -15,17 +15,13 @@ export interface BoundarySegment {
 /** A slab follows its trench's trend. Each segment's own normal would scatter the deep events. */
 const DIP_SMOOTHING_RADIUS_KM = 450;
 
-function splitIntoSegments({
-  name,
-  coordinates,
-  subductingSide,
-}: PlateBoundary): BoundarySegment[] {
+function splitIntoSegments({ id, coordinates, subductingSide }: PlateBoundary): BoundarySegment[] {
   const points = coordinates.map(([longitude, latitude]) => ({ latitude, longitude }));
   return points.slice(1).map((end, index) => {
     const start = points[index];
     const bearingDegrees = getBearingDegrees(start, end);
     return {
-      boundaryName: name,
+      boundaryId: id,
       start,
       bearingDegrees,
       lengthKm: getDistanceKm(start, end),

@@ -1,6 +1,7 @@
 import { getDestination, type Coordinates } from '@/domain/geodesy';
-import type { PlateBoundary } from '@/domain/mapFeatures';
 import { toRadians } from '@/domain/math';
+import { parsePlatePairId, type PlateBoundary } from '@/domain/tectonics/boundaryLines';
+import { tectonics } from '@/i18n/en/tectonics';
 
 import { listBoundarySegments, type BoundarySegment } from './boundarySegments';
 import type { SeededRandom } from './SeededRandom';
@@ -19,7 +20,7 @@ const MAX_SHALLOW_DEPTH_KM = 70;
 const BOUNDARY_SPREAD_KM = 28;
 
 const CHILE_ACTIVITY_MIN_LATITUDE = -39;
-const INACTIVE_BOUNDARY_PATTERN = /Yangtze|Amur–Eurasian|North American–Okhotsk|African–Somali/;
+const INACTIVE_BOUNDARY_PATTERN = /YZ|AM-EU|NA-OK|NU-SM/;
 
 /** A slab that reaches the mantle's transition zone has a second peak of activity there. */
 const DEEP_PEAK = { minDepthKm: 480, fraction: 0.35 };
@@ -28,20 +29,20 @@ function isInZone(boundary: PlateBoundary, geometry: ZoneGeometry): boolean {
   switch (geometry.kind) {
     case 'namedBoundary':
       return (
-        boundary.name === geometry.boundaryName &&
+        boundary.id === geometry.boundaryId &&
         (!geometry.slab || (boundary.type === 'convergent' && boundary.subductingSide !== null))
       );
     case 'unnamedBoundaries':
-      return boundary.type === geometry.type && boundary.name.endsWith(' boundary');
+      return boundary.type === geometry.type && parsePlatePairId(boundary.id) !== null;
     case 'cluster':
       return false;
   }
 }
 
-function isActiveSegment({ boundaryName, start }: BoundarySegment): boolean {
-  return boundaryName === 'Peru–Chile Trench'
+function isActiveSegment({ boundaryId, start }: BoundarySegment): boolean {
+  return boundaryId === 'peruChileTrench'
     ? start.latitude > CHILE_ACTIVITY_MIN_LATITUDE
-    : !INACTIVE_BOUNDARY_PATTERN.test(boundaryName);
+    : !INACTIVE_BOUNDARY_PATTERN.test(boundaryId);
 }
 
 const SEGMENTS_BY_ZONE = new Map(
@@ -72,6 +73,14 @@ function drawSlabDepthKm(random: SeededRandom, { deepFraction, maxDepthKm }: Sla
   return MAX_SHALLOW_DEPTH_KM + (maxDepthKm - MAX_SHALLOW_DEPTH_KM) * random.drawUniform() ** 1.6;
 }
 
+/** Agencies write in English, whatever the app's language. */
+function getPlatePairName(boundaryId: string): string {
+  const plateNames: Record<string, string> = tectonics.shortPlates;
+  return `${parsePlatePairId(boundaryId)
+    ?.map(id => plateNames[id])
+    .join('–')} boundary`;
+}
+
 export function drawHypocenter(random: SeededRandom, zone: SeismicZone): Hypocenter {
   const { geometry } = zone;
   if (geometry.kind === 'cluster') {
@@ -95,6 +104,6 @@ export function drawHypocenter(random: SeededRandom, zone: SeismicZone): Hypocen
   return {
     ...getDestination(boundaryPoint, dipBearingDegrees, offsetKm),
     depthKm,
-    regionName: zone.regionName ?? segment.boundaryName,
+    regionName: zone.regionName ?? getPlatePairName(segment.boundaryId),
   };
 }

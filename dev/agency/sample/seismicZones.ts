@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/domain/geodesy';
-import type { BoundaryType } from '@/domain/mapFeatures';
+import type { BoundaryType } from '@/domain/tectonics/boundaryLines';
 
 export interface Slab {
   maxDepthKm: number;
@@ -9,7 +9,7 @@ export interface Slab {
 }
 
 export type ZoneGeometry =
-  | { kind: 'namedBoundary'; boundaryName: string; slab?: Slab }
+  | { kind: 'namedBoundary'; boundaryId: string; slab?: Slab }
   | { kind: 'unnamedBoundaries'; type: BoundaryType }
   | { kind: 'cluster'; center: Coordinates; spreadKm: number; depthKm: number };
 
@@ -24,16 +24,16 @@ export interface SeismicZone {
 }
 
 function createTrench(
-  boundaryName: string,
+  boundaryId: string,
   maxDepthKm: number,
   maxDipDegrees: number,
   deepFraction: number,
 ): ZoneGeometry {
-  return { kind: 'namedBoundary', boundaryName, slab: { maxDepthKm, maxDipDegrees, deepFraction } };
+  return { kind: 'namedBoundary', boundaryId, slab: { maxDepthKm, maxDipDegrees, deepFraction } };
 }
 
-function createBoundary(boundaryName: string): ZoneGeometry {
-  return { kind: 'namedBoundary', boundaryName };
+function createBoundary(boundaryId: string): ZoneGeometry {
+  return { kind: 'namedBoundary', boundaryId };
 }
 
 function createCluster(
@@ -49,46 +49,46 @@ type ZoneRow = [string | null, large: number, small: number, ZoneGeometry];
 
 // Approximate figures, chosen to look plausible. They are not a seismicity model.
 const ZONE_ROWS: ZoneRow[] = [
-  ['Fiji region', 1000, 100, createTrench('Tonga Trench', 670, 54, 0.62)],
-  ['Kermadec Islands region', 600, 500, createTrench('Kermadec Trench', 550, 66, 0.4)],
-  ['New Zealand region', 90, 1100, createTrench('Hikurangi Trough', 280, 60, 0.4)],
-  ['Vanuatu region', 650, 100, createTrench('Vanuatu Trench', 300, 70, 0.35)],
-  ['Solomon Islands', 250, 0, createTrench('South Solomon Trench', 150, 65, 0.2)],
-  ['Papua New Guinea', 480, 0, createTrench('New Britain Trench', 550, 70, 0.35)],
-  ['Papua region, Indonesia', 280, 2000, createTrench('New Guinea Trench', 130, 30, 0.1)],
-  ['south of Java, Indonesia', 800, 5200, createTrench('Sunda Trench', 300, 55, 0.25)],
-  ['Philippine Islands region', 850, 3200, createTrench('Philippine Trench', 200, 55, 0.25)],
-  ['Luzon region, Philippines', 130, 700, createTrench('Manila Trench', 200, 55, 0.15)],
-  ['Ryukyu Islands, Japan', 300, 700, createTrench('Ryukyu Trench', 270, 55, 0.25)],
-  ['south of Shikoku, Japan', 40, 300, createTrench('Nankai Trough', 90, 22, 0.05)],
-  ['Mariana Islands region', 480, 100, createTrench('Mariana Trench', 620, 84, 0.4)],
-  ['Izu Islands, Japan region', 450, 100, createTrench('Izu–Bonin Trench', 540, 60, 0.45)],
-  ['Sea of Japan', 650, 1200, createTrench('Japan Trench', 580, 30, 0.3)],
-  ['Kuril Islands', 750, 500, createTrench('Kuril–Kamchatka Trench', 620, 47, 0.3)],
-  ['Aleutian Islands, Alaska', 600, 4200, createTrench('Aleutian Trench', 240, 52, 0.2)],
-  ['off the coast of Oregon', 30, 200, createTrench('Cascadia Subduction Zone', 80, 20, 0.02)],
-  ['off the coast of Mexico', 650, 9000, createTrench('Middle America Trench', 230, 52, 0.2)],
-  ['off the coast of Ecuador', 130, 400, createTrench('Colombia–Ecuador Trench', 190, 32, 0.3)],
-  ['off the coast of Chile', 1300, 7800, createTrench('Peru–Chile Trench', 300, 29, 0.52)],
-  ['Leeward Islands', 60, 400, createTrench('Lesser Antilles Subduction Zone', 180, 50, 0.2)],
-  ['South Sandwich Islands region', 420, 0, createTrench('South Sandwich Trench', 260, 65, 0.25)],
-  ['central Mediterranean Sea', 170, 3000, createTrench('Hellenic Subduction Zone', 160, 35, 0.1)],
-  ['Mid-Atlantic Ridge', 480, 0, createBoundary('Mid-Atlantic Ridge')],
-  ['East Pacific Rise', 110, 0, createBoundary('East Pacific Rise')],
-  ['Pacific-Antarctic Ridge', 80, 0, createBoundary('Pacific–Antarctic Ridge')],
-  ['southeast Indian Ridge', 110, 0, createBoundary('Southeast Indian Ridge')],
-  ['Southwest Indian Ridge', 90, 0, createBoundary('Southwest Indian Ridge')],
-  ['Mid-Indian Ridge', 80, 0, createBoundary('Central Indian Ridge')],
-  ['Carlsberg Ridge', 70, 0, createBoundary('Carlsberg Ridge')],
-  ['West Chile Rise', 40, 0, createBoundary('Chile Ridge')],
-  ['Macquarie Island region', 50, 0, createBoundary('Macquarie Ridge')],
-  ['East Africa', 110, 100, createBoundary('East African Rift')],
-  ['Gulf of California', 30, 500, createBoundary('Gulf of California Rift')],
-  ['California', 35, 1500, createBoundary('San Andreas Fault')],
-  ['Türkiye', 30, 1300, createBoundary('North Anatolian Fault')],
-  ['eastern Türkiye', 40, 1000, createBoundary('East Anatolian Fault')],
-  ['southern Iran', 190, 300, createBoundary('Zagros Thrust Belt')],
-  ['Nepal', 130, 900, createBoundary('Himalayan Front')],
+  ['Fiji region', 1000, 100, createTrench('tongaTrench', 670, 54, 0.62)],
+  ['Kermadec Islands region', 600, 500, createTrench('kermadecTrench', 550, 66, 0.4)],
+  ['New Zealand region', 90, 1100, createTrench('hikurangiTrough', 280, 60, 0.4)],
+  ['Vanuatu region', 650, 100, createTrench('vanuatuTrench', 300, 70, 0.35)],
+  ['Solomon Islands', 250, 0, createTrench('southSolomonTrench', 150, 65, 0.2)],
+  ['Papua New Guinea', 480, 0, createTrench('newBritainTrench', 550, 70, 0.35)],
+  ['Papua region, Indonesia', 280, 2000, createTrench('newGuineaTrench', 130, 30, 0.1)],
+  ['south of Java, Indonesia', 800, 5200, createTrench('sundaTrench', 300, 55, 0.25)],
+  ['Philippine Islands region', 850, 3200, createTrench('philippineTrench', 200, 55, 0.25)],
+  ['Luzon region, Philippines', 130, 700, createTrench('manilaTrench', 200, 55, 0.15)],
+  ['Ryukyu Islands, Japan', 300, 700, createTrench('ryukyuTrench', 270, 55, 0.25)],
+  ['south of Shikoku, Japan', 40, 300, createTrench('nankaiTrough', 90, 22, 0.05)],
+  ['Mariana Islands region', 480, 100, createTrench('marianaTrench', 620, 84, 0.4)],
+  ['Izu Islands, Japan region', 450, 100, createTrench('izuBoninTrench', 540, 60, 0.45)],
+  ['Sea of Japan', 650, 1200, createTrench('japanTrench', 580, 30, 0.3)],
+  ['Kuril Islands', 750, 500, createTrench('kurilKamchatkaTrench', 620, 47, 0.3)],
+  ['Aleutian Islands, Alaska', 600, 4200, createTrench('aleutianTrench', 240, 52, 0.2)],
+  ['off the coast of Oregon', 30, 200, createTrench('cascadiaSubductionZone', 80, 20, 0.02)],
+  ['off the coast of Mexico', 650, 9000, createTrench('middleAmericaTrench', 230, 52, 0.2)],
+  ['off the coast of Ecuador', 130, 400, createTrench('colombiaEcuadorTrench', 190, 32, 0.3)],
+  ['off the coast of Chile', 1300, 7800, createTrench('peruChileTrench', 300, 29, 0.52)],
+  ['Leeward Islands', 60, 400, createTrench('lesserAntillesSubductionZone', 180, 50, 0.2)],
+  ['South Sandwich Islands region', 420, 0, createTrench('southSandwichTrench', 260, 65, 0.25)],
+  ['central Mediterranean Sea', 170, 3000, createTrench('hellenicSubductionZone', 160, 35, 0.1)],
+  ['Mid-Atlantic Ridge', 480, 0, createBoundary('midAtlanticRidge')],
+  ['East Pacific Rise', 110, 0, createBoundary('eastPacificRise')],
+  ['Pacific-Antarctic Ridge', 80, 0, createBoundary('pacificAntarcticRidge')],
+  ['southeast Indian Ridge', 110, 0, createBoundary('southeastIndianRidge')],
+  ['Southwest Indian Ridge', 90, 0, createBoundary('southwestIndianRidge')],
+  ['Mid-Indian Ridge', 80, 0, createBoundary('centralIndianRidge')],
+  ['Carlsberg Ridge', 70, 0, createBoundary('carlsbergRidge')],
+  ['West Chile Rise', 40, 0, createBoundary('chileRidge')],
+  ['Macquarie Island region', 50, 0, createBoundary('macquarieRidge')],
+  ['East Africa', 110, 100, createBoundary('eastAfricanRift')],
+  ['Gulf of California', 30, 500, createBoundary('gulfOfCaliforniaRift')],
+  ['California', 35, 1500, createBoundary('sanAndreasFault')],
+  ['Türkiye', 30, 1300, createBoundary('northAnatolianFault')],
+  ['eastern Türkiye', 40, 1000, createBoundary('eastAnatolianFault')],
+  ['southern Iran', 190, 300, createBoundary('zagrosThrustBelt')],
+  ['Nepal', 130, 900, createBoundary('himalayanFront')],
   [null, 900, 2500, { kind: 'unnamedBoundaries', type: 'convergent' }],
   [null, 400, 1200, { kind: 'unnamedBoundaries', type: 'transform' }],
   ['Banda Sea', 420, 1000, createCluster(-6.9, 129.2, 110, 140)],

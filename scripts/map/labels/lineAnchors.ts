@@ -1,18 +1,20 @@
 import type { Vector3 } from 'three/webgpu';
 
-import type { PlateBoundary, Position } from '@/domain/mapFeatures';
-import { densifyLine } from '@/globe/map/lines/lineVertices';
+import {
+  densifyLine,
+  type BoundaryLine,
+  type PlateBoundary,
+} from '@/domain/tectonics/boundaryLines';
 import { toWorldPosition } from '@/globe/worldSpace';
+import { tectonics } from '@/i18n/en/tectonics';
 
-import { isSamePosition } from '../isSamePosition';
-import { NAMED_BOUNDARIES } from '../plates/namedBoundaries';
-import { MAX_ANCHOR_SCALE, type LabelAnchor } from './labelAnchor';
+import { joinBoundaries } from '../lines/mapLines';
+import { MAX_ANCHOR_SCALE, type LabelAnchor } from './buildAnchorTable';
 
-interface NamedLine {
-  name: string;
-  positions: readonly Position[];
-}
+type NamedLine = Pick<BoundaryLine, 'id' | 'coordinates'>;
 
+/** The English names give the length of line that a label needs. */
+const NAMES: Record<string, string> = tectonics.boundaries;
 const SAMPLE_SPACING_KM = 10;
 const SAMPLES_PER_ANCHOR = 5;
 /** The baseline is the chord over this many samples on each side of the anchor. */
@@ -23,22 +25,12 @@ const GAP_POINTS = 6;
 
 /** Joins the boundaries of each proper name, with the subducting plate, if any, on the right. */
 export function joinNamedBoundaries(boundaries: readonly PlateBoundary[]): NamedLine[] {
-  const runs: (Pick<PlateBoundary, 'name' | 'subductingSide'> & { positions: Position[] })[] = [];
-  for (const { name, subductingSide, coordinates } of boundaries) {
-    const previousRun = runs.at(-1);
-    if (
-      previousRun?.name === name &&
-      isSamePosition(coordinates[0], previousRun.positions.at(-1))
-    ) {
-      previousRun.positions.push(...coordinates.slice(1));
-    } else if (NAMED_BOUNDARIES.some(namedBoundary => namedBoundary.name === name)) {
-      runs.push({ name, subductingSide, positions: [...coordinates] });
-    }
-  }
-  return runs.map(({ name, subductingSide, positions }) => ({
-    name,
-    positions: subductingSide === 'left' ? positions.reverse() : positions,
-  }));
+  return joinBoundaries(boundaries.filter(({ id }) => id in NAMES)).map(
+    ({ id, subductingSide, coordinates }) => ({
+      id,
+      coordinates: subductingSide === 'left' ? [...coordinates].reverse() : coordinates,
+    }),
+  );
 }
 
 /** How far a label can extend on each side before the line ends or bends into it, in Earth radii. */
@@ -59,10 +51,10 @@ function getMaxHalfLength(
   return Math.min(...limits.map(point => point.distanceTo(anchor)));
 }
 
-export function createLineAnchors({ name, positions }: NamedLine): LabelAnchor[] {
-  const samples = densifyLine(positions, SAMPLE_SPACING_KM);
+export function createLineAnchors({ id, coordinates }: NamedLine): LabelAnchor[] {
+  const samples = densifyLine(coordinates, SAMPLE_SPACING_KM);
   const points = samples.map(sample => toWorldPosition(sample));
-  const halfWidthPoints = HALF_WIDTH_POINTS_PER_CHARACTER * name.length;
+  const halfWidthPoints = HALF_WIDTH_POINTS_PER_CHARACTER * NAMES[id].length;
   const anchors: LabelAnchor[] = [];
   for (let index = SAMPLES_PER_ANCHOR; index < points.length - 1; index += SAMPLES_PER_ANCHOR) {
     const chordOffset = Math.min(CHORD_HALF_SAMPLE_COUNT, index, points.length - 1 - index);
@@ -73,7 +65,7 @@ export function createLineAnchors({ name, positions }: NamedLine): LabelAnchor[]
     const maxHalfLength = getMaxHalfLength(points, index, direction, GAP_POINTS / halfWidthPoints);
     anchors.push({
       ...samples[index],
-      text: name,
+      key: id,
       direction,
       minScale: halfWidthPoints / maxHalfLength,
     });

@@ -1,17 +1,16 @@
 import { Quaternion, Vector3 } from 'three/webgpu';
 
 import { wrapLongitude, type Coordinates } from '@/domain/geodesy';
-import type { PlateBoundary, Position } from '@/domain/mapFeatures';
+import type { Position } from '@/domain/mapFeatures';
 import { toDegrees } from '@/domain/math';
-import { densifyLine } from '@/globe/map/lines/lineVertices';
+import { densifyLine, type PlateBoundary } from '@/domain/tectonics/boundaryLines';
 import { toWorldPosition } from '@/globe/worldSpace';
 
 import { FAULT_TRACES } from '../faults/faultTraces';
 import { getNearestDistanceKm } from '../getNearestDistanceKm';
 import { isInsidePolygon } from '../isInsidePolygon';
-import { getParentPlateCode } from '../plates/plateNames';
-import { getPlateName, type Plate } from '../plates/readPlates';
-import { getScaleToSpan, type LabelAnchor } from './labelAnchor';
+import { getPlateId, getPlateVelocity, type Plate } from '../plates/readPlates';
+import { getScaleToSpan, type LabelAnchor } from './buildAnchorTable';
 
 interface Candidate extends Coordinates {
   /** The distance to the nearest plate boundary. */
@@ -85,20 +84,20 @@ export function createPlateAnchors(
   const anchors = plates.flatMap(plate =>
     candidates.filter(createContainmentTest(plate)).map(candidate => ({
       ...candidate,
-      text: getPlateName(plates, getParentPlateCode(plate.code)).toUpperCase(),
+      key: getPlateId(plate.code),
+      velocity: getPlateVelocity(plate, candidate),
       minScale: getScaleToSpan(candidate.clearanceKm, CLEARANCE_POINTS),
     })),
   );
   const faultPoints = FAULT_TRACES.flatMap(fault => densifyLine(fault.positions, MIN_SPACING_KM));
   return {
-    plate: anchors.map(anchor => ({ ...anchor, text: `${anchor.text}\nPLATE` })),
+    plate: anchors,
     majorPlate: anchors
       .filter(anchor => anchor.clearanceKm >= MAJOR_PLATE_CLEARANCE_KM)
       .filter(anchor => Math.abs(anchor.latitude) < ICE_SHEET_LATITUDE)
       .filter(anchor => getNearestDistanceKm(anchor, faultPoints) >= MAJOR_PLATE_CLEARANCE_KM)
       .map(anchor => ({
         ...anchor,
-        text: anchor.text.replace(' ', '\n'),
         minScale: getScaleToSpan(anchor.clearanceKm, MAJOR_PLATE_CLEARANCE_POINTS),
       })),
   };

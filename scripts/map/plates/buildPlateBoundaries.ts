@@ -1,86 +1,112 @@
 import { splitAtAntimeridian } from '@/domain/antimeridian';
 import { isInsideBox } from '@/domain/boundingBox';
-import type { PlateBoundary, Position } from '@/domain/mapFeatures';
+import {
+  BOUNDARY_TYPES,
+  createPlatePairId,
+  toCoordinates,
+  type BoundaryType,
+  type PlateBoundary,
+} from '@/domain/tectonics/boundaryLines';
 
 import { isSamePosition } from '../isSamePosition';
 import { NAMED_BOUNDARIES } from './namedBoundaries';
 import type { BoundaryStep } from './readBoundarySteps';
-import { getPlateName, type Plate } from './readPlates';
 
-type BoundaryProperties = Omit<PlateBoundary, 'id' | 'coordinates'>;
+const DOMINANT_TYPE_WINDOW_KM = 900;
 
-interface BoundaryRun {
-  pairCode: string;
-  properties: BoundaryProperties;
-  positions: Position[];
+type NamedStep = BoundaryStep & Pick<PlateBoundary, 'id' | 'subductingSide'>;
+
+/** Splits `items` wherever an item does not continue the one before it. */
+export function groupConsecutive<Item>(
+  items: readonly Item[],
+  isContinuation: (previous: Item, item: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && isContinuation(items[index - 1], item)) {
+      groups[groups.length - 1].push(item);
+    } else {
+      groups.push([item]);
+    }
+  });
+  return groups;
 }
 
-function findProperName({
-  leftCode,
-  rightCode,
-  start: [longitude, latitude],
-}: BoundaryStep): Pick<PlateBoundary, 'name' | 'subductingSide'> | null {
+function nameStep(step: BoundaryStep): NamedStep {
+  const { leftPlateId, rightPlateId } = step;
   const subductingSideByPair = new Map<string, PlateBoundary['subductingSide']>([
-    [`${leftCode}>${rightCode}`, 'left'],
-    [`${rightCode}>${leftCode}`, 'right'],
-    [`${leftCode}-${rightCode}`, null],
-    [`${rightCode}-${leftCode}`, null],
+    [`${leftPlateId}>${rightPlateId}`, 'left'],
+    [`${rightPlateId}>${leftPlateId}`, 'right'],
+    [`${leftPlateId}-${rightPlateId}`, null],
+    [`${rightPlateId}-${leftPlateId}`, null],
   ]);
-  for (const { name, platePairs, box } of NAMED_BOUNDARIES) {
+  for (const { id, platePairs, box, type = step.type } of NAMED_BOUNDARIES) {
     const pair = platePairs.find(candidate => subductingSideByPair.has(candidate));
-    if (pair && (!box || isInsideBox({ latitude, longitude }, box))) {
-      return { name, subductingSide: subductingSideByPair.get(pair) ?? null };
+    if (pair && (!box || isInsideBox(toCoordinates(step.start), box))) {
+      return { ...step, id, type, subductingSide: subductingSideByPair.get(pair) ?? null };
     }
   }
-  return null;
+  return { ...step, id: createPlatePairId(leftPlateId, rightPlateId), subductingSide: null };
 }
 
-function getStepProperties(step: BoundaryStep, plates: readonly Plate[]): BoundaryProperties {
-  const leftPlateName = getPlateName(plates, step.leftCode);
-  const rightPlateName = getPlateName(plates, step.rightCode);
-  return {
-    name: `${[leftPlateName, rightPlateName].sort().join('–')} boundary`,
-    type: step.type,
-    leftPlateName,
-    rightPlateName,
-    subductingSide: null,
-    ...findProperName(step),
-  };
-}
-
-function isContinuation(run: BoundaryRun, next: BoundaryRun): boolean {
+function isSameBoundary(previous: NamedStep, step: NamedStep): boolean {
   return (
-    run.pairCode === next.pairCode &&
-    run.properties.name === next.properties.name &&
-    run.properties.type === next.properties.type &&
-    isSamePosition(next.positions[0], run.positions.at(-1))
+    previous.id === step.id &&
+    previous.leftPlateId === step.leftPlateId &&
+    previous.rightPlateId === step.rightPlateId &&
+    isSamePosition(step.start, previous.end)
   );
 }
 
-/** Joins consecutive steps of one name and type into polylines, split at the 180° meridian. */
-export function buildPlateBoundaries(
-  steps: readonly BoundaryStep[],
-  plates: readonly Plate[],
-): PlateBoundary[] {
-  const runs: BoundaryRun[] = [];
-  for (const step of steps) {
-    const stepRun = {
-      pairCode: `${step.leftCode}-${step.rightCode}`,
-      properties: getStepProperties(step, plates),
-      positions: [step.start, step.end],
+/** For each of the consecutive `steps`, the type with the greatest length in the window around it. */
+function getDominantTypes(steps: readonly NamedStep[]): BoundaryType[] {
+  let totalKm = 0;
+  const midpointsKm = steps.map(({ lengthKm }) => (totalKm += lengthKm) - lengthKm / 2);
+  return midpointsKm.map(midpointKm => {
+    const windowSteps = steps.filter(
+      (_, index) => Math.abs(midpointsKm[index] - midpointKm) <= DOMINANT_TYPE_WINDOW_KM / 2,
+    );
+    const lengthsKm = BOUNDARY_TYPES.map(type =>
+      windowSteps.reduce((sum, step) => sum + (step.type === type ? step.lengthKm : 0), 0),
+    );
+    return BOUNDARY_TYPES[lengthsKm.indexOf(Math.max(...lengthsKm))];
+  });
+}
+
+function splitIntoPolylines(steps: readonly NamedStep[]): PlateBoundary[] {
+  const dominantTypes = getDominantTypes(steps);
+  const segments = steps.flatMap((step, index) =>
+    splitAtAntimeridian([step.start, step.end]).map(([start, end]) => ({
+      ...step,
+      start,
+      end,
+      dominantType: dominantTypes[index],
+    })),
+  );
+  const runs = groupConsecutive(
+    segments,
+    (previous, segment) =>
+      isSameBoundary(previous, segment) &&
+      previous.type === segment.type &&
+      previous.dominantType === segment.dominantType,
+  );
+  return runs.map(run => {
+    const [{ id, type, dominantType, leftPlateId, rightPlateId, subductingSide, start }] = run;
+    return {
+      id,
+      type,
+      dominantType,
+      leftPlateId,
+      rightPlateId,
+      subductingSide,
+      coordinates: [start, ...run.map(segment => segment.end)],
+      slipAnglesDegrees: run.map(segment => Math.round(segment.slipAngleDegrees)),
+      speedsMmPerYear: run.map(segment => Math.round(segment.speedMmPerYear)),
     };
-    const previousRun = runs.at(-1);
-    if (previousRun && isContinuation(previousRun, stepRun)) {
-      previousRun.positions.push(step.end);
-    } else {
-      runs.push(stepRun);
-    }
-  }
-  return runs
-    .flatMap(run => splitAtAntimeridian(run.positions).map(positions => ({ ...run, positions })))
-    .map(({ pairCode, properties, positions }, index) => ({
-      id: `${pairCode}-${index}`,
-      ...properties,
-      coordinates: positions,
-    }));
+  });
+}
+
+/** Joins consecutive steps of one boundary and type into polylines, split at the 180° meridian. */
+export function buildPlateBoundaries(steps: readonly BoundaryStep[]): PlateBoundary[] {
+  return groupConsecutive(steps.map(nameStep), isSameBoundary).flatMap(splitIntoPolylines);
 }

@@ -7,12 +7,7 @@ import type { DepthPattern } from '@/domain/depth/depthPattern';
 import { MAX_SHALLOW_DEPTH_KM } from '@/domain/event/depthClass';
 import type { DepthSectionState } from '@/hooks/depth/useDepthSection';
 import { useFormatters } from '@/hooks/useFormatters';
-
-const DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-
-function getDirection(bearingDegrees: number): (typeof DIRECTIONS)[number] {
-  return DIRECTIONS[Math.round((bearingDegrees / 360) * DIRECTIONS.length) % DIRECTIONS.length];
-}
+import { formatBoundaryName, formatPlateName, getOctant } from '@/i18n/tectonicFormat';
 
 interface DepthCaptionProps extends DepthSectionState {
   pattern: DepthPattern;
@@ -32,10 +27,9 @@ export function DepthCaption({
     const depth = formatDistance(MAX_SHALLOW_DEPTH_KM);
     switch (pattern.kind) {
       case 'slab':
-        return t('depth.captions.slab', {
-          plate: pattern.subduction.subductingPlateName,
-          direction: t(`depth.directions.${getDirection(pattern.subduction.dipDirectionDegrees)}`),
-          boundary: section.crossing.boundaryName,
+        return t(`depth.captions.slab.${getOctant(pattern.subduction.dipDirectionDegrees)}`, {
+          plate: formatPlateName(pattern.subduction.subductingPlateId),
+          boundary: formatBoundaryName(section.crossing.boundaryId),
         });
       case 'mixed':
         return t('depth.captions.mixed', { count: pattern.deepEventCount, depth });

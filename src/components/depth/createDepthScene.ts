@@ -5,6 +5,7 @@ import { getSliceOffset, type DepthSlice } from '@/domain/depth/depthSlice';
 import type { DistanceUnit } from '@/domain/units';
 import type { DepthScene, SliceLabel } from '@/globe/globeView.types';
 import { i18n } from '@/i18n/i18n';
+import { formatBoundaryName, formatPlateName } from '@/i18n/tectonicFormat';
 
 // The slab's label sits in the empty wedge under the trench, at these fractions of the trench's
 // offset and of the slice's depth.
@@ -36,10 +37,14 @@ export function createDepthScene(
       slab && slab.trace.map(point => ({ ...point, acrossKm: boundaryAcrossKm + point.acrossKm })),
     labels: {
       rulerTicks: createRulerLabels(slice, units),
-      boundary: { text: crossing.boundaryName, acrossKm: boundaryAcrossKm, depthKm: 0 },
+      boundary: {
+        text: formatBoundaryName(crossing.boundaryId),
+        acrossKm: boundaryAcrossKm,
+        depthKm: 0,
+      },
       slab: slab && {
         text: i18n
-          .t('depth.slabLabel', { plate: slab.subduction.subductingPlateName })
+          .t('depth.slabLabel', { plate: formatPlateName(slab.subduction.subductingPlateId) })
           .toLocaleUpperCase(i18n.language),
         acrossKm: boundaryAcrossKm * SLAB_LABEL_OFFSET_RATIO,
         depthKm: slice.maxDepthKm * SLAB_LABEL_DEPTH_RATIO,

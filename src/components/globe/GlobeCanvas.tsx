@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallow } from 'zustand/shallow';
 
+import { useLayerContent } from '@/components/layers/useLayerContent';
 import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
+import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 import { HOUR_MS } from '@/domain/time';
 import type { GlobeContent, LiveScene } from '@/globe/globeView.types';
 import { useFeltEvent } from '@/hooks/event/useFeltEvent';
@@ -15,9 +17,8 @@ import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
 import { useStrongestEvent } from '@/hooks/globe/useStrongestEvent';
 import { useAppStore, useServices, useStores } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useOpenEvent, useOpenPanel } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
-import { useSetting } from '@/hooks/useSetting';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { getVisibleScreen, isGlobeRoute } from '@/navigation/routes';
 import { STATUS_BAR_GRADIENT } from '@/theme/themes';
@@ -26,7 +27,7 @@ import { CanvasPortalContext, type CanvasProps } from './globeContexts';
 import { GlobeStatusView } from './GlobeStatusView';
 import { useLaunchCamera } from './useLaunchCamera';
 
-/** The filtered events. Those of the last hour pulse after each refresh. */
+/** The filtered events. Those of the last hour pulse when they first appear. */
 function useLiveScene(): LiveScene {
   const events = useFilteredEvents();
   const refreshedUtc = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
@@ -55,7 +56,7 @@ function useLiveContent(): GlobeContent {
     distanceLabel: null,
     // Other regions follow their borders, not their box.
     outlinedBox: region?.kind === 'zone' ? region.bbox : null,
-    platesVisible: useSetting('platesVisible'),
+    ...useLayerContent(),
   };
 }
 
@@ -67,6 +68,7 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
   const safeArea = useSafeAreaInsets();
   const playHaptic = useHaptics();
   const openEvent = useOpenEvent();
+  const openPanel = useOpenPanel();
   const { isPro } = useProAccess();
   const isCovered = useNavigationState(({ routes }) => !isGlobeRoute(getVisibleScreen(routes)));
   const liveContent = useLiveContent();
@@ -82,6 +84,11 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
     openEvent(eventId, nearbyEventIds);
   }
 
+  function handleBoundaryPress(boundary: BoundaryPoint): void {
+    playHaptic('tick');
+    openPanel('Boundary', { boundary });
+  }
+
   return (
     <>
       <BlurTarget>
@@ -93,6 +100,7 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
           isCovered={isCovered}
           isTiltEnabled={isPro}
           onEventsPress={handleEventsPress}
+          onBoundaryPress={handleBoundaryPress}
           onCameraIdle={setIdlePose}
           onStatusChange={setStatus}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MagnitudeLegend } from '@/components/events/MagnitudeLegend';
+import { ColorScale } from '@/components/legend/ColorScale';
 import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { sizes, spacing } from '@/theme/tokens';
@@ -14,7 +14,7 @@ interface PanelSummaryProps {
   detail: string;
 }
 
-/** The heading of a panel over the globe, beside the magnitude colours, which open the Legend. */
+/** The heading of a panel over the globe, beside the marker colours, which open the Legend. */
 export function PanelSummary({ eventCount, detail }: PanelSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function PanelSummary({ eventCount, detail }: PanelSummaryProps): ReactEl
         onPress={() => navigation.navigate('Legend')}
         style={styles.legend}
       >
-        <MagnitudeLegend />
+        <ColorScale isCompact />
       </ScalePressable>
     </View>
   );

@@ -11,7 +11,7 @@ export function PlatesButton(): ReactElement {
   const updateSettings = useAppStore('settings', state => state.updateSettings);
   return (
     <IconButton
-      icon="layers"
+      icon="map"
       variant="plain"
       label={t('globe.controls.plates')}
       isOn={platesVisible}

@@ -4,16 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { IconButton } from '@/components/ui/IconButton';
+import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
+import { useOpenPanel } from '@/hooks/useOpenEvent';
 
 import { StatusPill } from './StatusPill';
 
 export function HomeTopBar(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openPanel = useOpenPanel();
+  const hasGlobe = useHasGlobe();
   return (
     <>
       <StatusPill />
       <GlassCapsule>
+        {hasGlobe && (
+          <IconButton
+            icon="layers"
+            variant="plain"
+            label={t('layers.title')}
+            onPress={() => openPanel('Layers', undefined)}
+            testID="open-layers"
+          />
+        )}
         <IconButton
           icon="bell"
           variant="plain"

@@ -5,16 +5,20 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { getMarkerRadius, MAGNITUDE_CLASS_MINIMUMS } from '@/domain/magnitude';
+import { useSetting } from '@/hooks/useSetting';
 import { getMagnitudeColor, OCEAN_COLOR } from '@/theme/dataColors';
 import { ThemeContext } from '@/theme/ThemeContext';
 import { GLOBE_THEME } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
+import { useClassLabels } from './ColorScale';
+
 /** Each sample is drawn this far above its class's lower bound. */
 const SAMPLE_MAGNITUDE_OFFSET = 0.5;
 
 function MarkerSample({ magnitude }: { magnitude: number }): ReactElement {
-  const color = getMagnitudeColor(magnitude);
+  const color =
+    useSetting('markerColorMode') === 'magnitude' ? getMagnitudeColor(magnitude) : 'white';
   const radius = getMarkerRadius(magnitude);
   return (
     <Svg width={32} height={32} viewBox="-16 -16 32 32">
@@ -24,19 +28,20 @@ function MarkerSample({ magnitude }: { magnitude: number }): ReactElement {
   );
 }
 
-/** One marker of each magnitude class, on the ocean's colour. */
+/** One marker of each magnitude class, on the ocean's colour. White while colour shows another value. */
 export function MarkerSamples(): ReactElement {
   const { t } = useTranslation();
-  const classTexts = t('globe.legend.classes', { returnObjects: true });
+  const ranges = useClassLabels('magnitude');
+  const names = t('layers.legend.magnitudeClasses', { returnObjects: true });
   return (
     <ThemeContext value={GLOBE_THEME}>
       <View style={styles.samples}>
         {MAGNITUDE_CLASS_MINIMUMS.map((minimum, classIndex) => (
           <View key={minimum} accessible style={styles.sample}>
             <MarkerSample magnitude={minimum + SAMPLE_MAGNITUDE_OFFSET} />
-            <AppText variant="label">{classTexts[classIndex].range}</AppText>
+            <AppText variant="label">{ranges[classIndex]}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {classTexts[classIndex].name}
+              {names[classIndex]}
             </AppText>
           </View>
         ))}

@@ -1,6 +1,7 @@
 import { getBearingDegrees, getDistanceKm, type Coordinates } from '../geodesy';
-import type { PlateBoundary, Position } from '../mapFeatures';
+import type { Position } from '../mapFeatures';
 import { toDegrees, toRadians } from '../math';
+import { toCoordinates, type PlateBoundary } from '../tectonics/boundaryLines';
 
 /** The strike is averaged over this distance on either side, which smooths ridge offsets. */
 const STRIKE_RADIUS_KM = 250;
@@ -12,14 +13,14 @@ const MAX_DIP_DEVIATION_DEGREES = 30;
 const TRENCH_HALF_WIDTH_KM = 100;
 
 export interface Subduction {
-  subductingPlateName: string;
+  subductingPlateId: string;
   /** Bearing towards which the plate sinks; perpendicular to the strike. */
   dipDirectionDegrees: number;
 }
 
 /** A point on a plate boundary, through which a slice is cut. */
 export interface BoundaryCrossing {
-  boundaryName: string;
+  boundaryId: string;
   point: Coordinates;
   /** The boundary's trend, in (-90, 90], so a view along it has west on the left. */
   strikeDegrees: number;
@@ -31,10 +32,6 @@ interface BoundaryVertex {
   boundary: PlateBoundary;
   index: number;
   distanceKm: number;
-}
-
-function toCoordinates(position: Position): Coordinates {
-  return { longitude: position[0], latitude: position[1] };
 }
 
 function findNearestVertex(boundary: PlateBoundary, target: Coordinates): BoundaryVertex {
@@ -77,7 +74,7 @@ function getSubduction(
   const isLeftPlateSubducting = subductingSide === 'left';
   const isDipRightOfStrike = isLeftPlateSubducting === isSegmentAlongStrike;
   return {
-    subductingPlateName: isLeftPlateSubducting ? boundary.leftPlateName : boundary.rightPlateName,
+    subductingPlateId: isLeftPlateSubducting ? boundary.leftPlateId : boundary.rightPlateId,
     dipDirectionDegrees: (strikeDegrees + (isDipRightOfStrike ? 90 : 270)) % 360,
   };
 }
@@ -86,14 +83,14 @@ function createCrossing(
   boundaries: readonly PlateBoundary[],
   vertex: BoundaryVertex,
 ): BoundaryCrossing {
-  const boundaryName = vertex.boundary.name;
+  const boundaryId = vertex.boundary.id;
   const point = toCoordinates(vertex.boundary.coordinates[vertex.index]);
   // One boundary is many polylines, since each has a single type.
   const positions = boundaries
-    .filter(boundary => boundary.name === boundaryName)
+    .filter(boundary => boundary.id === boundaryId)
     .flatMap(boundary => boundary.coordinates);
   const strikeDegrees = getStrikeDegrees(positions, point);
-  return { boundaryName, point, strikeDegrees, subduction: getSubduction(vertex, strikeDegrees) };
+  return { boundaryId, point, strikeDegrees, subduction: getSubduction(vertex, strikeDegrees) };
 }
 
 function isInSubductionZone(target: Coordinates, { point, subduction }: BoundaryCrossing): boolean {

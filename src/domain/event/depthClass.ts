@@ -1,7 +1,7 @@
 type DepthClass = 'shallow' | 'intermediate' | 'deep';
 
 export const MAX_SHALLOW_DEPTH_KM = 70;
-const MAX_INTERMEDIATE_DEPTH_KM = 300;
+export const MAX_INTERMEDIATE_DEPTH_KM = 300;
 
 /** Depths that an agency assigns when its data do not constrain the depth; 33 in older records. */
 const DEFAULT_DEPTHS_KM = [10, 33, 35];

@@ -1,5 +1,7 @@
 import { BufferGeometry, Group } from 'three/webgpu';
 
+import type { MarkerColoring } from '@/domain/markerColoring';
+
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { DepthScene } from '../globeView.types';
 import { getSceneTraits } from '../sceneTraits';
@@ -33,22 +35,24 @@ export function createDepthLayer({ uniforms }: LayerContext, glyphAtlas: GlyphAt
   const meshes = [gridMesh, dotMesh, textBatch.mesh];
   const group = new Group().add(...meshes);
   let depthScene: DepthScene | null = null;
+  let coloring: MarkerColoring | null = null;
   let labelCount = 0;
 
   return {
     object: group,
 
-    setContent({ scene }) {
+    setContent({ scene, markerColoring }) {
       const { section } = getSceneTraits(scene);
       group.visible = section !== null;
-      if (section && section !== depthScene) {
+      if (section && (section !== depthScene || markerColoring !== coloring)) {
         replaceGeometry(gridMesh, createGridGeometry(section));
-        replaceGeometry(dotMesh, createDotGeometry(section));
+        replaceGeometry(dotMesh, createDotGeometry(section, markerColoring));
         const textLabels = createTextLabels(section);
         textBatch.setLabels(textLabels);
         labelCount = textLabels.length;
       }
       depthScene = section;
+      coloring = markerColoring;
     },
 
     updateFrame(frame) {

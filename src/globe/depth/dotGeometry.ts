@@ -1,8 +1,9 @@
 import { Color, type BufferGeometry, type Vector3 } from 'three/webgpu';
 
-import { getMagnitudeClassIndex, getMarkerRadius } from '@/domain/magnitude';
+import { getMarkerRadius } from '@/domain/magnitude';
+import { getColorClassIndex, type MarkerColoring } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { MAGNITUDE_COLORS } from '@/theme/dataColors';
+import { MARKER_PALETTES } from '@/theme/dataColors';
 
 import type { DepthScene } from '../globeView.types';
 import { getSlicePosition, getSubsurfacePosition } from './slicePosition';
@@ -31,14 +32,17 @@ function createSpriteVertices(
 }
 
 /** One sprite for each hypocenter, strongest on top, and one where the boundary crosses. */
-export function createDotGeometry({ events, slice, labels }: DepthScene): BufferGeometry {
-  const classColors = MAGNITUDE_COLORS.map(hex => new Color(hex));
+export function createDotGeometry(
+  { events, slice, labels }: DepthScene,
+  coloring: MarkerColoring,
+): BufferGeometry {
+  const classColors = MARKER_PALETTES[coloring.mode].map(hex => new Color(hex));
   const eventVertices = [...events]
     .sort((first, second) => first.magnitude - second.magnitude)
     .flatMap(event =>
       createSpriteVertices(
         getSubsurfacePosition(event, event.depthKm ?? 0),
-        classColors[getMagnitudeClassIndex(event.magnitude)],
+        classColors[getColorClassIndex(event, coloring)],
         getDotRadius(event),
       ),
     );

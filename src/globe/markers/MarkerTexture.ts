@@ -1,9 +1,17 @@
-import { int, ivec2, texture, uniform } from 'three/tsl';
+import { int, ivec2, step, texture, uniform, vec3, vec4 } from 'three/tsl';
 import { type Node } from 'three/webgpu';
 
-import { MAGNITUDE_COLORS } from '@/theme/dataColors';
+import { MAGNITUDE_CLASS_MINIMUMS } from '@/domain/magnitude';
+import {
+  AGE_CLASS_LIMITS_MS,
+  MARKER_COLOR_MODES,
+  type MarkerColoring,
+  type MarkerColorMode,
+} from '@/domain/markerColoring';
+import { MAGNITUDE_COLORS, MARKER_PALETTES } from '@/theme/dataColors';
 
-import type { SceneTraits } from '../sceneTraits';
+import type { GlobeScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import { createFloatTexture, createLookupTable, toColorCell } from '../shaders/lookupTable';
 import { applyTerrainScale } from '../shaders/screenSpace';
@@ -22,36 +30,60 @@ export interface MarkerNodes {
   radius: Node<'float'>;
   magnitude: Node<'float'>;
   color: Node<'vec3'>;
-  /** After the set's `originUtc`. */
-  timeMs: Node<'float'>;
   collapseScale: Node<'float'>;
   isPlayback: Node<'bool'>;
   /** In playback: negative before the event, then 0 to 1 while its rings expand. */
   playbackProgress: Node<'float'>;
 }
 
-interface Playhead {
-  timeUtc: number;
+/** What markers are drawn with in one frame. */
+interface MarkerState {
+  colorMode: MarkerColorMode;
+  /** The time from which ages are measured: the playhead, or the present. */
+  referenceUtc: number;
+  /** 0 outside playback. */
   ringDurationMs: number;
 }
 
-export function readPlayhead(timeline: SceneTraits['timeline']): Playhead | null {
-  return (
-    timeline && { timeUtc: timeline.playheadUtc.get(), ringDurationMs: timeline.ringDurationMs }
+export function readMarkerState(scene: GlobeScene, coloring: MarkerColoring): MarkerState {
+  const { timeline } = getSceneTraits(scene);
+  return {
+    colorMode: coloring.mode,
+    referenceUtc: timeline?.playheadUtc.get() ?? (coloring.mode === 'age' ? coloring.nowUtc : 0),
+    ringDurationMs: timeline?.ringDurationMs ?? 0,
+  };
+}
+
+/** `getColorClassIndex` on the GPU, so that neither a new mode nor the clock rebuilds a set. */
+function getMarkerColor(
+  modeIndex: Node<'float'>,
+  magnitude: Node<'float'>,
+  depthClassIndex: Node<'float'>,
+  ageMs: Node<'float'>,
+): Node<'vec3'> {
+  const [, ...magnitudeLimits] = MAGNITUDE_CLASS_MINIMUMS;
+  const classIndices = vec3(
+    step(vec4(...magnitudeLimits), vec4(magnitude)).dot(vec4(1)),
+    depthClassIndex,
+    step(vec3(...AGE_CLASS_LIMITS_MS), vec3(ageMs)).dot(vec3(1)),
   );
+  const modeMask = vec3(0, 1, 2).sub(modeIndex).abs().oneMinus().max(0);
+  const readColor = createLookupTable(
+    MARKER_COLOR_MODES.map(mode =>
+      MAGNITUDE_COLORS.map((_, index) => toColorCell(MARKER_PALETTES[mode][index] ?? 'black')),
+    ),
+  );
+  return readColor(modeIndex, classIndices.dot(modeMask)).rgb;
 }
 
-function getClassColor(colorIndex: Node<'float'>): Node<'vec3'> {
-  return createLookupTable(MAGNITUDE_COLORS.map(hex => [toColorCell(hex)]))(colorIndex, 0).rgb;
-}
-
-/** A `MarkerSet` on the GPU, with the playhead that its times are compared to. */
+/** A `MarkerSet` on the GPU, with its `MarkerState`. */
 export class MarkerTexture {
   private markers = allocateMarkerSet([], 0);
   private readonly textureNode = texture(createFloatTexture(this.markers.data, TEXTURE_WIDTH));
   private readonly lastIndex = uniform(0);
-  private readonly playheadMs = uniform(0);
-  /** 0 outside playback. */
+  private readonly colorModeIndex = uniform(0);
+  /** After the set's `originUtc`. */
+  private readonly referenceMs = uniform(0);
   private readonly ringDurationMs = uniform(0);
 
   constructor(private readonly uniforms: GlobeUniforms) {}
@@ -65,9 +97,10 @@ export class MarkerTexture {
     }
   }
 
-  setPlayhead(playhead: Playhead | null): void {
-    this.playheadMs.value = playhead ? playhead.timeUtc - this.markers.originUtc : 0;
-    this.ringDurationMs.value = playhead?.ringDurationMs ?? 0;
+  setState({ colorMode, referenceUtc, ringDurationMs }: MarkerState): void {
+    this.colorModeIndex.value = MARKER_COLOR_MODES.indexOf(colorMode);
+    this.referenceMs.value = referenceUtc - this.markers.originUtc;
+    this.ringDurationMs.value = ringDurationMs;
   }
 
   getMarkerNodes(): MarkerNodes {
@@ -78,18 +111,17 @@ export class MarkerTexture {
     const firstTexel = this.textureNode.load(ivec2(column, row));
     const secondTexel = this.textureNode.load(ivec2(column.add(1), row));
     const radius = firstTexel.w;
-    const timeMs = secondTexel.z;
+    const ageMs = this.referenceMs.sub(secondTexel.z);
     const durationMs = this.ringDurationMs.mul(radius).div(RING_DURATION_BASE_RADIUS).max(1);
     return {
       index,
       position: applyTerrainScale(firstTexel.xyz, this.uniforms),
       radius,
       magnitude: secondTexel.x,
-      color: getClassColor(secondTexel.y),
-      timeMs,
+      color: getMarkerColor(this.colorModeIndex, secondTexel.x, secondTexel.y, ageMs),
       collapseScale: secondTexel.w,
       isPlayback: this.ringDurationMs.greaterThan(0),
-      playbackProgress: this.playheadMs.sub(timeMs).div(durationMs),
+      playbackProgress: ageMs.div(durationMs),
     };
   }
 

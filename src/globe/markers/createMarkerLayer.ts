@@ -1,6 +1,7 @@
 import { uniform } from 'three/tsl';
 import { Group } from 'three/webgpu';
 
+import type { MarkerColoring } from '@/domain/markerColoring';
 import { runInTimeSlices } from '@/scheduling/timeSlicing';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
@@ -12,7 +13,7 @@ import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import { buildMarkerSet, type BuiltScene } from './buildMarkerSet';
 import { selectMarkers, type MarkerSet } from './markerSet';
 import { createMarkerShader } from './markerShader';
-import { MarkerTexture, readPlayhead } from './MarkerTexture';
+import { MarkerTexture, readMarkerState } from './MarkerTexture';
 import { pickEvents } from './pickEvents';
 import { PulseTimer } from './PulseTimer';
 import { createRingShader } from './ringShader';
@@ -33,6 +34,7 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Glob
   let displayed: BuiltScene | null = null;
   let pendingScene: GlobeScene | null = null;
   let isBuilding = false;
+  let coloring: MarkerColoring;
 
   function showRings(markers: MarkerSet): void {
     if (!ringMesh && markers.events.length > 0) {
@@ -70,7 +72,8 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Glob
   return {
     object: group,
 
-    setContent({ scene }) {
+    setContent({ scene, markerColoring }) {
+      coloring = markerColoring;
       pendingScene = scene;
       if (!isBuilding) {
         buildPendingScenes();
@@ -78,16 +81,18 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Glob
     },
 
     updateFrame({ timeMs }) {
-      const timeline = displayed && getSceneTraits(displayed.scene).timeline;
-      // Reading a shared value blocks on the UI thread, so it is read once for both textures.
-      const playhead = readPlayhead(timeline);
-      markerTexture.setPlayhead(playhead);
-      ringTexture.setPlayhead(playhead);
+      if (!displayed) {
+        return;
+      }
+      // Reading the playhead blocks on the UI thread, so it is read once for both textures.
+      const state = readMarkerState(displayed.scene, coloring);
+      markerTexture.setState(state);
+      ringTexture.setState(state);
       const progress = pulseTimer.getProgress(timeMs);
       if (progress !== null) {
         pulseProgress.value = progress;
         requestFrame();
-      } else if (ringMesh && !timeline) {
+      } else if (ringMesh && state.ringDurationMs === 0) {
         ringMesh.visible = false;
       }
     },

@@ -13,7 +13,7 @@ import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
 import { packMarkers } from './buildMarkerSet';
 import { type MarkerSet } from './markerSet';
-import { MarkerTexture, readPlayhead } from './MarkerTexture';
+import { MarkerTexture, readMarkerState } from './MarkerTexture';
 import { pickEvents } from './pickEvents';
 import { createSolidMarkerShader } from './solidMarkerShader';
 
@@ -67,7 +67,7 @@ export function createSolidMarkerLayer(
       if (!content) {
         return;
       }
-      markerTexture.setPlayhead(readPlayhead(getSceneTraits(content.scene).timeline));
+      markerTexture.setState(readMarkerState(content.scene, content.markerColoring));
       const progress = Math.min(1, (timeMs - selectionStartMs) / SELECTION_DURATION_MS);
       nodes.selectionProgress.value = content.selectedEvent ? easeOut(progress) : 0;
       if (progress < 1) {

@@ -1,6 +1,7 @@
 import { Vector3 } from 'three/webgpu';
 
-import { getMagnitudeClassIndex, getMarkerRadius } from '@/domain/magnitude';
+import { getMarkerRadius } from '@/domain/magnitude';
+import { getDepthClassIndex } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import type { Terrain } from '../map/terrain';
@@ -13,7 +14,7 @@ export const MARKERS_PER_TEXTURE_ROW = 256;
 // Offsets within a marker. Its world position is at 0, 1 and 2.
 export const RADIUS_OFFSET = 3;
 export const MAGNITUDE_OFFSET = 4;
-export const COLOR_INDEX_OFFSET = 5;
+const DEPTH_CLASS_OFFSET = 5;
 /** Milliseconds after the set's `originUtc`: a 32-bit float cannot hold an epoch time. */
 export const TIME_OFFSET = 6;
 /** The zoom, in points per Earth radius, below which the marker shows only its core. */
@@ -48,12 +49,12 @@ export function allocateMarkerSet(events: readonly QuakeEvent[], originUtc: numb
 /** Writes every field but the collapse scale. `worldRadius` is from the Earth's centre. */
 export function writeMarker(markers: MarkerSet, index: number, worldRadius: number): void {
   const { events, data, originUtc } = markers;
-  const { magnitude, timeUtc } = events[index];
+  const { magnitude, depthKm, timeUtc } = events[index];
   const offset = index * FLOATS_PER_MARKER;
   toWorldPosition(events[index], worldRadius, scratchPosition).toArray(data, offset);
   data[offset + RADIUS_OFFSET] = getMarkerRadius(magnitude);
   data[offset + MAGNITUDE_OFFSET] = magnitude;
-  data[offset + COLOR_INDEX_OFFSET] = getMagnitudeClassIndex(magnitude);
+  data[offset + DEPTH_CLASS_OFFSET] = getDepthClassIndex(depthKm);
   data[offset + TIME_OFFSET] = timeUtc - originUtc;
 }
 

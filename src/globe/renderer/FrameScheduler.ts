@@ -1,3 +1,5 @@
+import { recordDrawnFrame } from '@/scheduling/timeSlicing';
+
 /** Draws on request, at most once a display frame, and holds no callback while idle or paused. */
 export class FrameScheduler {
   private requestId: number | null = null;
@@ -38,6 +40,7 @@ export class FrameScheduler {
       // after each drawn frame lets it be drawn in that frame rather than the next.
       this.scheduleCallback();
       this.drawFrame();
+      recordDrawnFrame();
     }
   };
 }

@@ -2,11 +2,8 @@ import { MathUtils, type PerspectiveCamera } from 'three/webgpu';
 
 import type { CameraState } from '../camera/CameraState';
 import { getPointsPerUnit, getViewWidthKm } from '../camera/viewport';
-import type { GlobeFrame } from '../globeLayer';
+import { TERRAIN_FADE_WIDTHS_KM, type GlobeFrame } from '../globeLayer';
 import { applyCameraPose } from './applyCameraPose';
-
-/** Between these view widths, the terrain gives way to the flat vector map. */
-const TERRAIN_FADE_WIDTHS_KM = [500, 900] as const;
 
 /** Moves `camera` to the state's pose, and describes the view from there. */
 export function createFrame(

@@ -1,6 +1,8 @@
 import { PerspectiveCamera } from 'three/webgpu';
 
+import { lerp } from '@/domain/math';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 
 import type { CameraState } from '../camera/CameraState';
 import { getFocalLength, type ScreenPoint } from '../camera/viewport';
@@ -8,6 +10,7 @@ import type { GlobeFrame } from '../globeLayer';
 import type { DrawingSurface, GlobePlatform } from '../globePlatform';
 import type { GlobeContent } from '../globeView.types';
 import { Cutaway } from '../map/Cutaway';
+import { Fade } from '../map/Fade';
 import { createSurfaceLayer } from '../map/surface/createSurfaceLayer';
 import { loadTerrain } from '../map/terrain';
 import { createGlobeUniforms } from '../shaders/globeUniforms';
@@ -16,6 +19,9 @@ import { FrameScheduler } from './FrameScheduler';
 import { createLayerDefinitions } from './layerDefinitions';
 import { LayerStack } from './LayerStack';
 import { createFrameRenderer, createThreeRenderer } from './threeRenderer';
+
+/** Under the depth and age palettes and a selected boundary, which are paler than the land. */
+const DIMMED_IMAGERY_BRIGHTNESS = 0.7;
 
 export interface GlobeRendererOptions extends Pick<GlobePlatform, 'assetReader' | 'logError'> {
   surface: DrawingSurface;
@@ -29,6 +35,7 @@ export interface GlobeRenderer {
   requestFrame(): void;
   /** The events drawn within a finger's width of `point`, best match first. */
   pickEvents(point: ScreenPoint): QuakeEvent[];
+  pickBoundary(point: ScreenPoint): BoundaryPoint | null;
   /** A new renderer is paused. */
   resume(): void;
   pause(): void;
@@ -57,6 +64,7 @@ export async function createGlobeRenderer({
     await createSurfaceLayer(context, terrain, cutaway),
     createLayerDefinitions(context, terrain, cutaway),
   );
+  const imageryDimming = new Fade(context);
   const renderFrame = createFrameRenderer(renderer, requestFrame);
   const camera = new PerspectiveCamera();
   camera.coordinateSystem = renderer.coordinateSystem;
@@ -78,6 +86,12 @@ export async function createGlobeRenderer({
     uniforms.pointsPerUnit.value = frame.pointsPerUnit;
     uniforms.viewWidthKm.value = frame.viewWidthKm;
     uniforms.terrainScale.value = frame.terrainScale;
+    uniforms.patternPointsPerUnit.value = 2 ** (Math.round(2 * Math.log2(frame.pointsPerUnit)) / 2);
+    uniforms.imageryBrightness.value = lerp(
+      1,
+      DIMMED_IMAGERY_BRIGHTNESS,
+      imageryDimming.advanceTo(frame.timeMs),
+    );
     layerStack.updateFrame(frame);
     renderFrame(layerStack.scene, camera);
     surface.presentFrame();
@@ -91,6 +105,8 @@ export async function createGlobeRenderer({
     },
     resume: () => scheduler.resume(),
     setContent: content => {
+      const { selectedBoundary, markerColoring } = content;
+      imageryDimming.target = selectedBoundary || markerColoring.mode !== 'magnitude' ? 1 : 0;
       layerStack.setContent(content);
       requestFrame();
     },
@@ -99,6 +115,11 @@ export async function createGlobeRenderer({
       const layers = layerStack.getLayers().reverse();
       return [...new Set(layers.flatMap(layer => layer.pickEvents?.(point, frame) ?? []))];
     },
+    pickBoundary: point =>
+      layerStack
+        .getLayers()
+        .map(layer => layer.pickBoundary?.(point, getFrame()))
+        .find(Boolean) ?? null,
     dispose: () => {
       scheduler.pause();
       layerStack.dispose();

@@ -1,11 +1,13 @@
 import { createDepthLayer } from '../depth/createDepthLayer';
 import type { LayerContext, LayerDefinition } from '../globeLayer';
 import type { Cutaway } from '../map/Cutaway';
-import { createLabelLayer } from '../map/labels/createLabelLayer';
+import { createLabelLayer, type LabelPlacement } from '../map/labels/createLabelLayer';
+import { createBandLayer, hasBands } from '../map/lines/createBandLayer';
 import { createLineLayer } from '../map/lines/createLineLayer';
 import type { Terrain } from '../map/terrain';
 import { createMarkerLayer } from '../markers/createMarkerLayer';
 import { createSolidMarkerLayer } from '../markers/createSolidMarkerLayer';
+import { createMotionLayer } from '../motion/createMotionLayer';
 import { getSceneTraits } from '../sceneTraits';
 import { loadGlyphAtlas, type GlyphAtlas } from '../text/glyphAtlas';
 import { createUserLayer } from '../user/createUserLayer';
@@ -16,6 +18,7 @@ export function createLayerDefinitions(
   terrain: Terrain,
   cutaway: Cutaway,
 ): LayerDefinition[] {
+  const labelPlacement: LabelPlacement = { occupiedBoxes: [] };
   let glyphAtlas: Promise<GlyphAtlas> | undefined;
   const getGlyphAtlas = (): Promise<GlyphAtlas> => (glyphAtlas ??= loadGlyphAtlas(context));
 
@@ -43,8 +46,17 @@ export function createLayerDefinitions(
     {
       name: 'label',
       isNeeded: () => true,
-      createLayer: async () => createLabelLayer(context, terrain, await getGlyphAtlas()),
+      createLayer: async () =>
+        createLabelLayer(context, terrain, await getGlyphAtlas(), labelPlacement),
     },
+    {
+      name: 'motion',
+      isNeeded: ({ plateMotionVisible, selectedBoundary }) =>
+        plateMotionVisible || selectedBoundary !== null,
+      createLayer: async () =>
+        createMotionLayer(context, terrain, await getGlyphAtlas(), labelPlacement),
+    },
+    { name: 'band', isNeeded: hasBands, createLayer: () => createBandLayer(context) },
     {
       name: 'depth',
       isNeeded: ({ scene }) => getSceneTraits(scene).section !== null,

@@ -11,6 +11,8 @@ export interface GlobeUniforms {
   focalLength: UniformNode<'float', number>;
   /** Screen points that one Earth radius spans at the camera's target. */
   pointsPerUnit: UniformNode<'float', number>;
+  /** `pointsPerUnit` in half octaves, so that a pattern stays on its ground while zooming. */
+  patternPointsPerUnit: UniformNode<'float', number>;
   /** As in `GlobeFrame`. */
   viewWidthKm: UniformNode<'float', number>;
   /** As in `GlobeFrame`. */
@@ -25,6 +27,7 @@ export function createGlobeUniforms(): GlobeUniforms {
     pixelRatio: uniform(1).setGroup(renderGroup),
     focalLength: uniform(1).setGroup(renderGroup),
     pointsPerUnit: uniform(1).setGroup(renderGroup),
+    patternPointsPerUnit: uniform(1).setGroup(renderGroup),
     viewWidthKm: uniform(1).setGroup(renderGroup),
     terrainScale: uniform(1).setGroup(renderGroup),
     imageryBrightness: uniform(1).setGroup(renderGroup),

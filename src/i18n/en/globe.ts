@@ -52,28 +52,4 @@ export const globe = {
     interval_other: 'Quakeglass checks both every {{count}} minutes while it is open.',
     refresh: 'Refresh now',
   },
-  legend: {
-    title: 'Legend',
-    magnitude: 'Magnitude',
-    magnitudeNote:
-      'Each step up releases about 32 times more energy. Where markers crowd, the weaker ones shrink to a dot.',
-    classes: [
-      { range: '2.5–3.9', name: 'Minor' },
-      { range: '4–4.9', name: 'Light' },
-      { range: '5–5.9', name: 'Moderate' },
-      { range: '6–6.9', name: 'Strong' },
-      { range: '7+', name: 'Major' },
-    ],
-    lines: 'On the map',
-    convergent: {
-      title: 'Convergent boundary',
-      subtitle: 'Plates push into each other',
-    },
-    subduction: { title: 'Subduction zone', subtitle: 'One plate sinks the way the teeth point' },
-    divergent: { title: 'Divergent boundary', subtitle: 'Plates pull apart and new crust forms' },
-    transform: { title: 'Transform boundary', subtitle: 'Plates slide past each other' },
-    fault: { title: 'Major fault', subtitle: 'An approximate trace' },
-    linesNote: 'Zoom in to see the patterns and the faults.',
-    user: { title: 'Your location', subtitle: 'Approximate, and only if you allow it' },
-  },
 } as const;

@@ -9,6 +9,7 @@ import { event } from './event';
 import { filters } from './filters';
 import { formats } from './formats';
 import { globe } from './globe';
+import { layers } from './layers';
 import { licenses } from './licenses';
 import { list } from './list';
 import { notifications } from './notifications';
@@ -22,6 +23,7 @@ import { search } from './search';
 import { sequence } from './sequence';
 import { settings } from './settings';
 import { shaking } from './shaking';
+import { tectonics } from './tectonics';
 import { terms } from './terms';
 
 export const ENGLISH_STRINGS = {
@@ -36,6 +38,7 @@ export const ENGLISH_STRINGS = {
   filters,
   formats,
   globe,
+  layers,
   licenses,
   list,
   notifications,
@@ -49,5 +52,6 @@ export const ENGLISH_STRINGS = {
   sequence,
   settings,
   shaking,
+  tectonics,
   terms,
 };

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { MARKER_COLOR_MODES } from '@/domain/markerColoring';
 import { THEME_PREFERENCES, type Settings } from '@/domain/settings';
 import { DISTANCE_UNITS } from '@/domain/units';
 
@@ -14,6 +15,8 @@ export function createSettingsRecord(fallbacks: Settings): RecordDefinition<Sett
       theme: v.fallback(v.picklist(THEME_PREFERENCES), fallbacks.theme),
       haptics: v.fallback(v.boolean(), fallbacks.haptics),
       platesVisible: v.fallback(v.boolean(), fallbacks.platesVisible),
+      plateMotionVisible: v.fallback(v.boolean(), fallbacks.plateMotionVisible),
+      markerColorMode: v.fallback(v.picklist(MARKER_COLOR_MODES), fallbacks.markerColorMode),
       locationEnabled: v.fallback(v.boolean(), fallbacks.locationEnabled),
     }),
     migrations: [],

@@ -5,10 +5,10 @@ import { createEvent } from '../../support/factories';
 
 /** A trench along the prime meridian, whose slab sinks to the west. */
 export const TRENCH_CROSSING: BoundaryCrossing = {
-  boundaryName: 'Test Trench',
+  boundaryId: 'japanTrench',
   point: { latitude: 0, longitude: 0 },
   strikeDegrees: 0,
-  subduction: { subductingPlateName: 'Pacific', dipDirectionDegrees: 270 },
+  subduction: { subductingPlateId: 'PA', dipDirectionDegrees: 270 },
 };
 
 export function createEventAt(eastKm: number, depthKm: number | null, northKm = 0) {

@@ -1,5 +1,6 @@
+import { densifyLine } from '@/domain/tectonics/boundaryLines';
 import { getBoxOutline } from '@/globe/map/lines/boxOutline';
-import { createLineIndices, densifyLine, encodeLineVertices } from '@/globe/map/lines/lineVertices';
+import { createLineIndices, encodeLineVertices } from '@/globe/map/lines/lineVertices';
 
 // prettier-ignore
 describe('getBoxOutline', () => {
@@ -39,10 +40,9 @@ describe('createLineIndices', () => {
   it('joins the points of each line, and never two lines', () => {
     const vertices = encodeLineVertices(
       [
-        { kind: 'fault', positions: [[0, 0], [0.1, 0]] },
-        { kind: 'fault', positions: [[90, 0], [90.1, 0]] },
+        { kind: 'transform', positions: [[0, 0], [0.1, 0]] },
+        { kind: 'transform', positions: [[90, 0], [90.1, 0]] },
       ],
-      () => 1,
     );
 
     expect([...createLineIndices(vertices)]).toEqual([0, 1, 2, 2, 1, 3, 4, 5, 6, 6, 5, 7]);

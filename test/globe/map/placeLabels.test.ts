@@ -6,6 +6,7 @@ import { LABEL_STYLES } from '@/globe/map/labels/labelStyles';
 import { placeLabels } from '@/globe/map/labels/placeLabels';
 import { isOverlapping } from '@/globe/map/labels/screenBox';
 
+import { createContent, FLAT_TERRAIN } from '../globeFixtures';
 import { createFrame, JAPAN_POSE } from './mapFixtures';
 
 const arbitraryFrame = fc
@@ -26,11 +27,13 @@ function placeAllKinds(
 ) {
   return placeLabels({
     frame,
+    content: createContent(),
+    terrain: FLAT_TERRAIN,
     styles: LABEL_STYLES,
     obstacles: [],
     currentLabels: [],
     ...overrides,
-  });
+  }).labels;
 }
 
 function getTexts(labels: { text: string }[]) {
@@ -48,6 +51,22 @@ describe('placeLabels', () => {
     const labels = placeAllKinds(createFrame({ target: { latitude, longitude }, distanceKm }));
 
     expect(getTexts(labels)).toEqual(expect.arrayContaining(expected));
+  });
+
+  it('adds each plate’s speed while plate motion is on', () => {
+    const frame = createFrame({ target: { latitude: -10, longitude: -85 }, distanceKm: 42_000 });
+
+    const labels = placeAllKinds(frame, { content: createContent({ plateMotionVisible: true }) });
+
+    expect(getTexts(labels)).toContainEqual(expect.stringMatching(/^NAZCA\n[67]\d mm\/yr$/));
+  });
+
+  it('says at close range that a fault is somewhere in its band', () => {
+    const frame = createFrame({ target: { latitude: 40.7, longitude: 28.5 }, distanceKm: 860 });
+
+    expect(getTexts(placeAllKinds(frame))).toContain(
+      'North Anatolian Fault\nsomewhere in this band',
+    );
   });
 
   it('names only major plates on the whole Earth', () => {

@@ -15,9 +15,15 @@ import { ViewThrottle } from '../ViewThrottle';
 import { getObstacleBoxes } from './labelBoxes';
 import { CITY_DOT, LABEL_STYLES, type LabelStyle } from './labelStyles';
 import { placeLabels, type MapLabel } from './placeLabels';
+import type { ScreenBox } from './screenBox';
 
 const PLACEMENT_INTERVAL_MS = 200;
 const MAX_GLYPH_COUNT = 1600;
+
+/** The label layer replaces `occupiedBoxes` at each placement, and later layers avoid them. */
+export interface LabelPlacement {
+  occupiedBoxes: readonly ScreenBox[];
+}
 
 interface ShownLabel {
   label: MapLabel;
@@ -26,9 +32,9 @@ interface ShownLabel {
   fade: Fade;
 }
 
-function getEnabledStyles({ scene, platesVisible }: GlobeContent): LabelStyle[] {
-  return getSceneTraits(scene).hasAnnotations
-    ? LABEL_STYLES.filter(style => platesVisible || !style.isTectonic)
+function getEnabledStyles(content: GlobeContent): LabelStyle[] {
+  return getSceneTraits(content.scene).hasAnnotations
+    ? LABEL_STYLES.filter(style => style.isEnabled(content))
     : [];
 }
 
@@ -46,6 +52,7 @@ export function createLabelLayer(
   context: LayerContext,
   terrain: Terrain,
   glyphAtlas: GlyphAtlas,
+  placement: LabelPlacement,
 ): GlobeLayer {
   const batch = createTextBatch({
     glyphAtlas,
@@ -67,12 +74,16 @@ export function createLabelLayer(
 
   function updatePlacement(frame: GlobeFrame): void {
     const shownByLabel = new Map(shownLabels.map(shown => [shown.label, shown]));
-    const placed = placeLabels({
+    const { labels, occupiedBoxes } = placeLabels({
       frame,
+      content,
+      terrain,
       styles: getEnabledStyles(content),
       obstacles: getObstacleBoxes(content, frame, terrain),
       currentLabels: [...shownByLabel.keys()],
-    }).map(label => shownByLabel.get(label) ?? createShownLabel(label));
+    });
+    placement.occupiedBoxes = occupiedBoxes;
+    const placed = labels.map(label => shownByLabel.get(label) ?? createShownLabel(label));
     const removed = shownLabels.filter(shown => shown.fade.value > 0 && !placed.includes(shown));
     placed.forEach(({ fade }) => (fade.target = 1));
     removed.forEach(({ fade }) => (fade.target = 0));

@@ -11,6 +11,7 @@ export function findVisibleAnchors(
   { positions, minScales }: AnchorTable,
   { camera, viewport, pointsPerUnit }: GlobeFrame,
   minFacingCosine: number,
+  minScaleRatio = 1,
 ): number[] {
   const frustum = getViewFrustum(camera, viewport);
   // Most of the thousands of anchors lie to one side, so those two tests are inlined as scalars.
@@ -21,9 +22,10 @@ export function findVisibleAnchors(
   const leftLimit = -leftPlane.constant;
   const focalLength = getFocalLength(viewport);
   const position = new Vector3();
+  const maxScale = pointsPerUnit / minScaleRatio;
   const indices: number[] = [];
 
-  for (let index = 0, offset = 0; minScales[index] <= pointsPerUnit; index++, offset += 3) {
+  for (let index = 0, offset = 0; minScales[index] <= maxScale; index++, offset += 3) {
     const x = positions[offset];
     const y = positions[offset + 1];
     const z = positions[offset + 2];
@@ -37,7 +39,7 @@ export function findVisibleAnchors(
     const distance = position.distanceTo(camera.position);
     const facingCosine = (position.dot(camera.position) - 1) / distance;
     const localScale = (focalLength / distance) * Math.sqrt(facingCosine);
-    if (facingCosine >= minFacingCosine && localScale >= minScales[index]) {
+    if (facingCosine >= minFacingCosine && localScale >= minScales[index] * minScaleRatio) {
       indices.push(index);
     }
   }

@@ -2,6 +2,7 @@ import { Vector2 } from 'three/webgpu';
 
 import type { GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
+import { getArrowBox, getSlipArrows, getSpeedLabels } from '../../motion/motionArrows';
 import { isAboveHorizon, projectDirection, projectToScreen } from '../../projectToScreen';
 import type { TextLabel } from '../../text/createTextBatch';
 import { layoutText, type TextLayout } from '../../text/layoutText';
@@ -33,7 +34,7 @@ export function getLabelBox(label: TextLabel, frame: GlobeFrame): ScreenBox {
   };
 }
 
-/** What map labels keep clear of: the solid markers, the user's dot and the distance label. */
+/** What map labels keep clear of: the solid markers, the user's dot and a selection's annotations. */
 export function getObstacleBoxes(
   content: GlobeContent,
   frame: GlobeFrame,
@@ -53,6 +54,12 @@ export function getObstacleBoxes(
   if (selectedEvent && userPosition) {
     const arc = createUserArc(selectedEvent, userPosition, distanceLabel);
     boxes.push(...getDistanceLabels(arc, frame, terrain).map(label => getLabelBox(label, frame)));
+  }
+  if (content.selectedBoundary) {
+    boxes.push(
+      ...getSlipArrows(content.selectedBoundary, terrain).map(arrow => getArrowBox(arrow, frame)),
+      ...getSpeedLabels(content, frame, terrain).map(label => getLabelBox(label, frame)),
+    );
   }
   return boxes;
 }

@@ -1,13 +1,13 @@
 import type { LabelKind } from '@/data/mapLabels';
 import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
+import type { GlobeContent } from '../../globeView.types';
 import type { TextStyle } from '../../text/createTextBatch';
 
 export interface LabelStyle {
   kind: LabelKind;
   textStyle: TextStyle;
-  /** Follows the plate overlay's toggle. */
-  isTectonic: boolean;
+  isEnabled: (content: GlobeContent) => boolean;
   /** The camera's points per unit between which the kind shows. */
   minScale: number;
   maxScale: number;
@@ -24,7 +24,17 @@ const LINE_TEXT: TextStyle = {
   color: MAP_LABEL_COLORS.boundary,
   offsetPoints: [0, -11],
 };
-const DEFAULTS = { isTectonic: true, maxScale: Infinity, minFacingCosine: 0.28, maxCount: 8 };
+const DEFAULTS = {
+  isEnabled: (content: GlobeContent) => content.platesVisible,
+  maxScale: Infinity,
+  minFacingCosine: 0.28,
+  maxCount: 8,
+};
+const PLATE_DEFAULTS = {
+  ...DEFAULTS,
+  textStyle: PLATE_TEXT,
+  isEnabled: (content: GlobeContent) => content.platesVisible || content.plateMotionVisible,
+};
 const REGIONAL_SCALE = 430;
 
 export const CITY_DOT = { text: '•', sizePoints: 13, color: MAP_LABEL_COLORS.city };
@@ -33,7 +43,7 @@ const CITY_STYLE: LabelStyle = {
   ...DEFAULTS,
   kind: 'city',
   textStyle: { sizePoints: 10.5, color: MAP_LABEL_COLORS.city, offsetPoints: [0, 10] },
-  isTectonic: false,
+  isEnabled: () => true,
   minScale: REGIONAL_SCALE,
 };
 
@@ -41,17 +51,11 @@ const CITY_STYLE: LabelStyle = {
 export const LABEL_STYLES: readonly LabelStyle[] = [
   { ...CITY_STYLE, maxCount: 4 },
   { ...DEFAULTS, kind: 'boundary', textStyle: LINE_TEXT, minScale: 600 },
+  { ...DEFAULTS, kind: 'fault', textStyle: LINE_TEXT, minScale: 1000 },
+  { ...PLATE_DEFAULTS, kind: 'plate', minScale: REGIONAL_SCALE },
   {
-    ...DEFAULTS,
-    kind: 'fault',
-    textStyle: { ...LINE_TEXT, color: MAP_LABEL_COLORS.fault, offsetPoints: [0, -9] },
-    minScale: 1000,
-  },
-  { ...DEFAULTS, kind: 'plate', textStyle: PLATE_TEXT, minScale: REGIONAL_SCALE },
-  {
-    ...DEFAULTS,
+    ...PLATE_DEFAULTS,
     kind: 'majorPlate',
-    textStyle: PLATE_TEXT,
     minScale: 130,
     maxScale: REGIONAL_SCALE,
     minFacingCosine: 0.62,

@@ -1,3 +1,4 @@
+import { uniform } from 'three/tsl';
 import {
   BufferAttribute,
   BufferGeometry,
@@ -6,9 +7,17 @@ import {
   InterleavedBufferAttribute,
 } from 'three/webgpu';
 
+import { loadBoundaryLines } from '@/data/plateBoundaries';
 import type { BoundingBox } from '@/domain/boundingBox';
 
-import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../../globeLayer';
+import {
+  CLOSE_RANGE_WIDTHS_KM,
+  RENDER_ORDER,
+  type GlobeLayer,
+  type LayerContext,
+} from '../../globeLayer';
+import type { GlobeContent } from '../../globeView.types';
+import { getSceneTraits } from '../../sceneTraits';
 import {
   createOverlayMesh,
   disposeMesh,
@@ -20,68 +29,109 @@ import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
 import { getBoxOutline } from './boxOutline';
 import { createLineShader } from './lineShader';
-import { createLineIndices, encodeLineVertices, LINE_VERTEX_STRIDE } from './lineVertices';
+import {
+  createLineIndices,
+  encodeLineVertices,
+  getBoundaryNumber,
+  LINE_VERTEX_STRIDE,
+  type MapLine,
+} from './lineVertices';
+import { hasFineLines, pickBoundary } from './pickBoundary';
 
-/** From this scale on, the simplification of the coarse lines would show. */
-const FINE_LINES_POINTS_PER_UNIT = 400;
+type LineMeshes = [borders: OverlayMesh, tectonicLines: OverlayMesh];
 
 function createLineGeometry(vertices: Int16Array): BufferGeometry {
   const buffer = new InterleavedBuffer(vertices, LINE_VERTEX_STRIDE);
   return new BufferGeometry()
-    .setAttribute('positionAndKind', new InterleavedBufferAttribute(buffer, 4, 0, true))
+    .setAttribute('directionAndCode', new InterleavedBufferAttribute(buffer, 4, 0, true))
     .setAttribute('tangentAndDistance', new InterleavedBufferAttribute(buffer, 4, 4, true))
     .setIndex(new BufferAttribute(createLineIndices(vertices), 1));
 }
 
-function createOutlineGeometry(box: BoundingBox, terrain: Terrain): BufferGeometry {
-  const lines = getBoxOutline(box).map(positions => ({ kind: 'outline' as const, positions }));
-  return createLineGeometry(encodeLineVertices(lines, terrain.getRadius));
+function createOutlineGeometry(box: BoundingBox): BufferGeometry {
+  const lines = getBoxOutline(box).map((positions): MapLine => ({ kind: 'outline', positions }));
+  return createLineGeometry(encodeLineVertices(lines));
 }
 
 /** Country borders, plate boundaries, faults and the outline of the chosen region. */
 export async function createLineLayer(
-  { assetReader, uniforms }: LayerContext,
+  { assetReader, uniforms, requestFrame, logError }: LayerContext,
   terrain: Terrain,
   cutaway: Cutaway,
 ): Promise<GlobeLayer> {
-  const shader = createLineShader(cutaway, uniforms);
+  const selectedNumber = uniform(-1);
+  const shader = createLineShader(selectedNumber, terrain, cutaway, uniforms);
+  const outline = createOverlayMesh(new BufferGeometry(), shader, RENDER_ORDER.lines + 2);
+  const group = new Group().add(outline);
 
   async function loadMesh(path: string, renderOrder: number): Promise<OverlayMesh> {
     const vertices = new Int16Array(await assetReader.readBytes(path));
     return createOverlayMesh(createLineGeometry(vertices), shader, renderOrder);
   }
 
-  const meshes = await Promise.all([
-    loadMesh(ASSET_PATHS.coarseBorders, RENDER_ORDER.lines),
-    loadMesh(ASSET_PATHS.fineBorders, RENDER_ORDER.lines),
-    loadMesh(ASSET_PATHS.coarseTectonicLines, RENDER_ORDER.lines + 1),
-    loadMesh(ASSET_PATHS.fineTectonicLines, RENDER_ORDER.lines + 1),
-    createOverlayMesh(new BufferGeometry(), shader, RENDER_ORDER.lines + 2),
-  ]);
-  const [coarseBorders, fineBorders, coarseTectonicLines, fineTectonicLines, outline] = meshes;
-  let isOverlayVisible = false;
+  async function loadMeshes(bordersPath: string, tectonicPath: string): Promise<LineMeshes> {
+    const meshes = await Promise.all([
+      loadMesh(bordersPath, RENDER_ORDER.lines),
+      loadMesh(tectonicPath, RENDER_ORDER.lines + 1),
+    ]);
+    group.add(...meshes);
+    return meshes;
+  }
+
+  const coarseMeshes = await loadMeshes(ASSET_PATHS.coarseBorders, ASSET_PATHS.coarseTectonicLines);
+  let fineMeshes: LineMeshes | null = null;
+  let fineLoad: Promise<void> | null = null;
+  let content: GlobeContent;
   let drawnBox: BoundingBox | null = null;
 
-  return {
-    object: new Group().add(...meshes),
+  /** After a failure, the coarse lines stay at every zoom. */
+  async function loadFineMeshes(): Promise<void> {
+    try {
+      fineMeshes = await loadMeshes(ASSET_PATHS.fineBorders, ASSET_PATHS.fineTectonicLines);
+      requestFrame();
+    } catch (error) {
+      logError('The fine map lines failed to load', error);
+    }
+  }
 
-    setContent({ platesVisible, outlinedBox }) {
-      isOverlayVisible = platesVisible;
+  function showMeshes([borders, tectonicLines]: LineMeshes, isVisible: boolean): void {
+    borders.visible = isVisible;
+    tectonicLines.visible = isVisible && content.platesVisible;
+  }
+
+  return {
+    object: group,
+
+    setContent(nextContent) {
+      content = nextContent;
+      const { outlinedBox, selectedBoundary } = content;
+      selectedNumber.value = selectedBoundary
+        ? getBoundaryNumber(loadBoundaryLines(), selectedBoundary.id)
+        : -1;
       outline.visible = outlinedBox !== null;
       if (outlinedBox && outlinedBox !== drawnBox) {
         drawnBox = outlinedBox;
-        replaceGeometry(outline, createOutlineGeometry(outlinedBox, terrain));
+        replaceGeometry(outline, createOutlineGeometry(outlinedBox));
       }
     },
 
-    updateFrame({ pointsPerUnit }) {
-      const isFine = pointsPerUnit >= FINE_LINES_POINTS_PER_UNIT;
-      coarseBorders.visible = !isFine;
-      fineBorders.visible = isFine;
-      coarseTectonicLines.visible = isOverlayVisible && !isFine;
-      fineTectonicLines.visible = isOverlayVisible && isFine;
+    updateFrame(frame) {
+      const hasLines = frame.viewWidthKm > CLOSE_RANGE_WIDTHS_KM[0];
+      const isFine = hasFineLines(frame);
+      if (isFine) {
+        fineLoad ??= loadFineMeshes();
+      }
+      showMeshes(coarseMeshes, hasLines && !(isFine && fineMeshes));
+      if (fineMeshes) {
+        showMeshes(fineMeshes, hasLines && isFine);
+      }
     },
 
-    dispose: () => meshes.forEach(disposeMesh),
+    pickBoundary: (point, frame) =>
+      content.platesVisible && getSceneTraits(content.scene).hasAnnotations
+        ? pickBoundary(point, frame)
+        : null,
+
+    dispose: () => [outline, ...coarseMeshes, ...(fineMeshes ?? [])].forEach(disposeMesh),
   };
 }

@@ -1,15 +1,13 @@
 import { Vector3 } from 'three/webgpu';
 
-import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { Position } from '@/domain/mapFeatures';
-import { lerp } from '@/domain/math';
+import { densifyLine, type BoundaryLine } from '@/domain/tectonics/boundaryLines';
 
 import { toWorldPosition } from '../../worldSpace';
 
 /** The line files store indices into this list, so a change needs a new asset build. */
 export const LINE_KINDS = [
   'border',
-  'fault',
   'convergent',
   'subduction',
   'divergent',
@@ -21,39 +19,26 @@ export type LineKind = (typeof LINE_KINDS)[number];
 
 export interface MapLine {
   kind: LineKind;
+  /** From `getBoundaryNumber`; absent for a line that cannot be selected. */
+  boundaryNumber?: number;
   /** Never crosses the 180° meridian. A subduction line has the overriding plate on its left. */
   positions: readonly Position[];
 }
 
 // A line is a ribbon with two vertices, one for each side, at every point. A vertex is eight
-// normalized 16-bit integers: position (3), side times kind number, tangent (3), distance.
+// normalized 16-bit integers: direction (3), side times code, tangent (3), distance in Earth radii.
 export const LINE_VERTEX_STRIDE = 8;
 export const INT16_SCALE = 32_767;
-/** The world-space length that a stored position or distance of 1 stands for. */
-export const LINE_LENGTH_SCALE = 1.02;
+/** A code is the boundary number times this, plus the kind's index, plus 1. */
+export const KIND_NUMBER_RADIX = 8;
 
 const DISTANCE_OFFSET = 7;
 /** Short enough to follow the curve of the Earth and of the terrain. */
 const DEFAULT_MAX_SEGMENT_KM = 40;
 
-/** Adds evenly spaced points, in longitude and latitude, to each segment over `maxSegmentKm`. */
-export function densifyLine(positions: readonly Position[], maxSegmentKm: number): Coordinates[] {
-  const corners = positions.map(([longitude, latitude]) => ({ longitude, latitude }));
-  const points = corners.slice(0, 1);
-  corners.slice(1).forEach((end, index) => {
-    const start = corners[index];
-    const interpolatePoint = (ratio: number): Coordinates => ({
-      longitude: lerp(start.longitude, end.longitude, ratio),
-      latitude: lerp(start.latitude, end.latitude, ratio),
-    });
-    // Measured through the midpoint, since a segment may span more than half of a parallel.
-    const lengthKm = 2 * getDistanceKm(start, interpolatePoint(0.5));
-    const stepCount = Math.ceil(lengthKm / maxSegmentKm);
-    for (let step = 1; step <= stepCount; step++) {
-      points.push(interpolatePoint(step / stepCount));
-    }
-  });
-  return points;
+/** Identifies a boundary in the line files. `lines` are in the order of `loadBoundaryLines`. */
+export function getBoundaryNumber(lines: readonly BoundaryLine[], boundaryId: string): number {
+  return lines.findIndex(line => line.id === boundaryId) + 1;
 }
 
 /** The mean of the two segments' directions. Its length, below 1 at a corner, sets the miter. */
@@ -67,15 +52,13 @@ function getTangent(points: readonly Vector3[], index: number): Vector3 {
 
 export function encodeLineVertices(
   lines: readonly MapLine[],
-  getRadius: (coordinates: Coordinates) => number,
   maxSegmentKm = DEFAULT_MAX_SEGMENT_KM,
 ): Int16Array {
   const values: number[] = [];
-  const lengthScale = INT16_SCALE / LINE_LENGTH_SCALE;
-  for (const { kind, positions } of lines) {
-    const kindNumber = LINE_KINDS.indexOf(kind) + 1;
+  for (const { kind, boundaryNumber = 0, positions } of lines) {
+    const code = boundaryNumber * KIND_NUMBER_RADIX + LINE_KINDS.indexOf(kind) + 1;
     const points = densifyLine(positions, maxSegmentKm).map(coordinates =>
-      toWorldPosition(coordinates, getRadius(coordinates) * lengthScale),
+      toWorldPosition(coordinates, INT16_SCALE),
     );
     let distance = 0;
     points.forEach((point, index) => {
@@ -84,7 +67,7 @@ export function encodeLineVertices(
       const tangent = getTangent(points, index).multiplyScalar(INT16_SCALE);
       const storedDistance = Math.min(Math.ceil(distance), INT16_SCALE);
       for (const side of [1, -1]) {
-        values.push(x, y, z, side * kindNumber, tangent.x, tangent.y, tangent.z, storedDistance);
+        values.push(x, y, z, side * code, tangent.x, tangent.y, tangent.z, storedDistance);
       }
     });
   }

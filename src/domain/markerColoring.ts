@@ -1,0 +1,32 @@
+import { getDepthClass } from './event/depthClass';
+import { getMagnitudeClassIndex } from './magnitude';
+import type { Report } from './quakeEvent';
+import { DAY_MS, HOUR_MS } from './time';
+
+export const MARKER_COLOR_MODES = ['magnitude', 'depth', 'age'] as const;
+export type MarkerColorMode = (typeof MARKER_COLOR_MODES)[number];
+
+/** Only the age mode holds the time, so the other two cause no frame when the clock advances. */
+export type MarkerColoring = { mode: 'magnitude' | 'depth' } | { mode: 'age'; nowUtc: number };
+
+/** The ages at which the second, third and fourth age classes begin. */
+export const AGE_CLASS_LIMITS_MS = [HOUR_MS, DAY_MS, 7 * DAY_MS] as const;
+
+const DEPTH_CLASSES = ['shallow', 'intermediate', 'deep', 'unknown'];
+
+export function getDepthClassIndex(depthKm: number | null): number {
+  return DEPTH_CLASSES.indexOf(depthKm === null ? 'unknown' : getDepthClass(depthKm));
+}
+
+/** An index into the palette of `coloring.mode`. */
+export function getColorClassIndex(report: Report, coloring: MarkerColoring): number {
+  switch (coloring.mode) {
+    case 'magnitude':
+      return getMagnitudeClassIndex(report.magnitude);
+    case 'depth':
+      return getDepthClassIndex(report.depthKm);
+    case 'age':
+      return AGE_CLASS_LIMITS_MS.filter(limitMs => coloring.nowUtc - report.timeUtc >= limitMs)
+        .length;
+  }
+}

@@ -1,0 +1,49 @@
+import { parsePlatePairId } from '@/domain/tectonics/boundaryLines';
+import type { TectonicText } from '@/globe/globeView.types';
+
+import type { tectonics } from './en/tectonics';
+import { i18n } from './i18n';
+import type { Locale } from './locale';
+
+// The ids come from a JSON module. test/data/plateBoundaries.test.ts checks that each has a name.
+type PlateId = keyof typeof tectonics.plates;
+type NamedBoundaryId = keyof typeof tectonics.boundaries;
+
+const OCTANTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+
+/** Selects one of a sentence's eight translations. `bearingDegrees` must not be negative. */
+export function getOctant(bearingDegrees: number): (typeof OCTANTS)[number] {
+  return OCTANTS[Math.round((bearingDegrees / 360) * OCTANTS.length) % OCTANTS.length];
+}
+
+/** "Pacific Plate". */
+export function formatPlateName(plateId: string): string {
+  return i18n.t(`tectonics.plates.${plateId as PlateId}`);
+}
+
+/** "Pacific". */
+export function formatShortPlateName(plateId: string): string {
+  return i18n.t(`tectonics.shortPlates.${plateId as PlateId}`);
+}
+
+/** "Japan Trench", "Hayward Fault" or "Nazca–Pacific boundary". */
+export function formatBoundaryName(boundaryId: string): string {
+  const plateNames = parsePlatePairId(boundaryId)?.map(formatShortPlateName);
+  return plateNames
+    ? i18n.t('tectonics.platePair', { first: plateNames[0], second: plateNames[1] })
+    : i18n.t(`tectonics.boundaries.${boundaryId as NamedBoundaryId}`);
+}
+
+export function createTectonicText({ language }: Locale): TectonicText {
+  /** Plate names are set in capitals, on at most two lines. */
+  const toMapLabel = (name: string): string =>
+    name.toLocaleUpperCase(language).replace(/ (?=\S+$)/, '\n');
+  return {
+    formatPlateLabel: plateId => toMapLabel(formatPlateName(plateId)),
+    formatShortPlateLabel: plateId => toMapLabel(formatShortPlateName(plateId)),
+    formatLineLabel: formatBoundaryName,
+    formatBandLabel: boundaryId =>
+      `${formatBoundaryName(boundaryId)}\n${i18n.t('tectonics.bandNote')}`,
+    formatSpeed: speed => i18n.t('tectonics.speed', { speed }),
+  };
+}
