@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } f
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { CoverageNotice } from '@/components/events/CoverageNotice';
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { EventRow } from '@/components/events/EventRow';
 import { PlaceResults } from '@/components/search/PlaceResults';
@@ -20,6 +21,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { EMPTY_RESULTS, hasResults, type SearchResults } from '@/domain/search/searchCatalog';
+import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
@@ -79,6 +81,7 @@ export function SearchScreen(): ReactElement {
   // The field shows each keystroke before the results for it are computed.
   const query = useDeferredValue(text.trim());
   const { results, retryTownLoad } = useSearch(query);
+  const coverage = useFilterCoverage();
   const listProps = useSearchListProps<QuakeEvent>(query);
   const { events, hiddenEvents } = results ?? EMPTY_RESULTS;
   const listedEvents = useMemo(() => events.concat(hiddenEvents), [events, hiddenEvents]);
@@ -133,6 +136,7 @@ export function SearchScreen(): ReactElement {
         renderItem={renderEvent}
         ListHeaderComponent={
           <View style={styles.header}>
+            <CoverageNotice coverage={coverage} />
             {retryTownLoad && <TownLoadFailure onRetry={retryTownLoad} />}
             <PlacesAndRegions query={query} results={results} onClear={() => setText('')} />
           </View>

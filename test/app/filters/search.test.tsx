@@ -5,8 +5,9 @@ import { getBoxCenter } from '@/domain/boundingBox';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 import { fileAssetReader } from '../../fakes/fileAssetReader';
+import { createTestServices } from '../../support/createTestServices';
 import { createReport, NOW_UTC } from '../../support/factories';
-import { pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { launchApp, pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { getMarkerIds, renderFilters } from './filterActions';
 
 const fiji = { place: 'Fiji region', latitude: -18 };
@@ -81,6 +82,16 @@ it.each([
     latitude: expect.closeTo(latitude, 1),
     longitude: expect.closeTo(longitude, 1),
   });
+});
+
+it('says that the counts lack an agency that failed', async () => {
+  const services = createTestServices({ reports, tier: 'pro' });
+  services.agency.setFault('EU', 'offline');
+  await launchApp(services);
+
+  await fireEvent.press(screen.getByTestId('open-search'));
+
+  expect(await screen.findByText('EMSC didn’t answer')).toBeOnTheScreen();
 });
 
 it('announces a correction', async () => {

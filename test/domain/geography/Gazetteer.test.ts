@@ -1,5 +1,6 @@
 import { loadRegions } from '@/data/regions';
 import { getDestination, getDistanceKm } from '@/domain/geodesy';
+import { isKnownTimeZone } from '@/domain/timeZone';
 
 import { loadGazetteer } from '../../../dev/gazetteerFiles';
 
@@ -74,6 +75,10 @@ it.each([
   [25, -45, 'Etc/GMT+3'],
 ])('the time zone at %d, %d is %s', (latitude, longitude, expected) => {
   expect(gazetteer.findTimeZone({ latitude, longitude }, loadRegions())).toBe(expected);
+});
+
+it('reports a zone that the OS lacks as unknown', () => {
+  expect(['Asia/Kathmandu', 'America/Nowhere'].map(isKnownTimeZone)).toEqual([true, false]);
 });
 
 it.each([

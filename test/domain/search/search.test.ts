@@ -210,6 +210,13 @@ describe('searchRegions', () => {
     expect(matches?.[0].region.id).toBe('country:JPN');
   });
 
+  it("finds a country by the start of a town's name", () => {
+    expect(searchRegions(regionIndex, townIndex, 'kyot').matches).toContainEqual({
+      region: expect.objectContaining({ name: 'Japan' }),
+      townName: 'Kyoto',
+    });
+  });
+
   it('finds the state and country of a town on a border', () => {
     const { matches } = searchRegions(regionIndex, townIndex, 'El Paso');
 
