@@ -7,7 +7,6 @@ import { createTestFormatters } from '../support/createTestFormatters';
 import { NOW_UTC } from '../support/factories';
 
 const metric = createTestFormatters();
-const imperial = createTestFormatters({ units: 'mi' });
 
 describe('formatDepth', () => {
   it.each([

@@ -67,7 +67,6 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
 
 /** Regions with their event count and strongest magnitude under the active filter. */
 export function RegionResults({ title, results }: RegionResultsProps): ReactElement {
-  const { t } = useTranslation();
   const filterSummary = useFilterSummary();
   return (
     <Section title={title} detail={filterSummary}>

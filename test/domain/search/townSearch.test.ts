@@ -80,7 +80,7 @@ describe('searchTowns', () => {
     const max = table.populations.findIndex(population => population <= 5000) - 1;
     const towns = fc
       .sample(fc.noBias(fc.integer({ min: 0, max })), { numRuns: 1000, seed: 1 })
-      .map(townIndex => table.getTown(townIndex, 'en'));
+      .map(index => table.getTown(index, 'en'));
 
     const missedTowns = towns.filter(({ id, name, countryName }, index) => {
       const text = `${name}, ${countryName}`.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
