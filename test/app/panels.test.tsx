@@ -103,6 +103,16 @@ describe('closing a panel', () => {
     expect(screen.getByRole('radio', { name: 'Strongest' })).toBeChecked();
   });
 
+  it('returns to Home when a tap on a marker replaced the Layers panel', async () => {
+    await renderApp({ reports });
+    await fireEvent.press(screen.getByTestId('open-layers'));
+    await pressMarker(japanReport.id);
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'List' })).toBeVisible();
+  });
+
   it('leaves an earlier panel as it was', async () => {
     const { services, getGlobeProps } = await renderWithGlobeProps({ reports });
     await pressMarker(japanReport.id);

@@ -167,7 +167,7 @@ export function SheetFrame({
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1 },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexBasis: 0 },
   // Extends below the window, which hides the bottom corners and covers the spring's overshoot.
   surface: { ...StyleSheet.absoluteFill, bottom: -2 * radii.sheet },
   header: { paddingTop: spacing.lg + spacing.xs },
