@@ -1,12 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { LineSymbol } from '@/components/legend/LineSymbol';
 import { Row } from '@/components/ui/Row';
 import { findNearestBoundary } from '@/data/plateBoundaries';
 import type { Coordinates } from '@/domain/geodesy';
-import { getBoundaryKind, TRACE_ERROR_KM } from '@/domain/tectonics/boundaryPoint';
+import {
+  getBoundaryKind,
+  TRACE_ERROR_KM,
+  type BoundaryKind,
+} from '@/domain/tectonics/boundaryPoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenPanel } from '@/hooks/useOpenEvent';
 import { formatBoundaryName, getOctant } from '@/i18n/tectonicFormat';
@@ -15,6 +19,45 @@ import { useTheme } from '@/theme/ThemeContext';
 
 const DISTANCE_STEP_KM = 10;
 
+const SIDE_BY_SIDE_BLOCKS = 'M-19 -9h18v18h-18zM1 -9h18v18h-18z';
+const ICON_PATHS = {
+  convergent: {
+    blocks: SIDE_BY_SIDE_BLOCKS,
+    arrows: 'M-15 0h10m-3 -3l3 3l-3 3M15 0h-10m3 -3l-3 3l3 3',
+  },
+  divergent: {
+    blocks: SIDE_BY_SIDE_BLOCKS,
+    arrows: 'M-5 0h-10m3 -3l-3 3l3 3M5 0h10m-3 -3l3 3l-3 3',
+  },
+  transform: {
+    blocks: 'M-13 -15h32v14h-32zM-19 1h32v14h-32z',
+    arrows: 'M-5 -8h16m-3 -3l3 3l-3 3M5 8h-16m3 -3l-3 3l3 3',
+  },
+};
+
+function BoundaryIcon({ kind }: { kind: BoundaryKind }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Svg width={40} height={32} viewBox="-20 -16 40 32">
+      {kind === 'subduction' ? (
+        <LineSymbol kind={kind} color={colors.text} isSlanted />
+      ) : (
+        <>
+          <Path d={ICON_PATHS[kind].blocks} fill={colors.strongFill} />
+          <Path
+            d={ICON_PATHS[kind].arrows}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={1.4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </>
+      )}
+    </Svg>
+  );
+}
+
 /** A row of a `RowGroup`: the plate boundary nearest to `target`. It opens that boundary's card. */
 export function BoundaryRow({
   target: { latitude, longitude },
@@ -22,7 +65,6 @@ export function BoundaryRow({
   target: Coordinates;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDistance } = useFormatters();
   const openPanel = useOpenPanel();
   const boundary = useMemo(
@@ -38,11 +80,7 @@ export function BoundaryRow({
         });
   return (
     <Row
-      leading={
-        <Svg width={40} height={32} viewBox="-20 -16 40 32">
-          <LineSymbol kind={getBoundaryKind(boundary)} color={colors.text} isSlanted />
-        </Svg>
-      }
+      leading={<BoundaryIcon kind={getBoundaryKind(boundary)} />}
       title={formatBoundaryName(id)}
       subtitle={joinDetails(
         offset,

@@ -73,12 +73,12 @@ export const BOUNDARY_DRAWINGS: Record<BoundaryKind, BoundaryDrawing> = {
     plates: [
       {
         path: 'M0 50H84Q148 50 171 20Q168 74 140 96H0Z',
-        arrowPath: 'M154 62H122M128 57L122 62L128 67',
+        arrowPath: 'M155 62H127M133 57L127 62L133 67',
         ...LEFT_FRAMES,
       },
       {
         path: 'M350 50H266Q202 50 179 20Q182 74 210 96H350Z',
-        arrowPath: 'M196 62H228M222 57L228 62L222 67',
+        arrowPath: 'M195 62H223M217 57L223 62L217 67',
         ...RIGHT_FRAMES,
       },
     ],

@@ -1,10 +1,4 @@
-import {
-  getBearingDegrees,
-  getDestination,
-  getDistanceKm,
-  isInsideCircle,
-  type Coordinates,
-} from '../geodesy';
+import { getBearingDegrees, getDestination, getDistanceKm, type Coordinates } from '../geodesy';
 import { clamp, toRadians } from '../math';
 import {
   isPlateBoundary,
@@ -74,14 +68,17 @@ export function findNearestPoint(
   target: Coordinates,
 ): NearestBoundary {
   let nearest = projectOntoSegment(lines[0], 0, target);
-  const searchCircle = { center: target, radiusKm: nearest.distanceKm + MAX_SEGMENT_KM };
   for (const line of lines) {
-    for (let index = 0; index < line.coordinates.length - 1; index++) {
-      if (isInsideCircle(toCoordinates(line.coordinates[index]), searchCircle)) {
+    let index = 0;
+    while (index < line.coordinates.length - 1) {
+      const excessKm =
+        getDistanceKm(target, toCoordinates(line.coordinates[index])) - nearest.distanceKm;
+      if (excessKm < MAX_SEGMENT_KM) {
         const candidate = projectOntoSegment(line, index, target);
         nearest = candidate.distanceKm < nearest.distanceKm ? candidate : nearest;
-        searchCircle.radiusKm = nearest.distanceKm + MAX_SEGMENT_KM;
       }
+      // Skips the segments that are too few to cover `excessKm`.
+      index += Math.max(1, Math.floor(excessKm / MAX_SEGMENT_KM));
     }
   }
   return nearest;

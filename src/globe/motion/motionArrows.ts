@@ -16,8 +16,8 @@ const BASE_LENGTH_POINTS = 7;
 const POINTS_PER_MM_PER_YEAR = 0.26;
 const HALF_WIDTH_POINTS = 4;
 const MIN_SPACING_POINTS = 56;
-const MIN_FACING_COSINE = 0.4;
-const MAX_ARROW_COUNT = 24;
+const MIN_FACING_COSINE = 0.5;
+const MAX_ARROW_COUNT = 20;
 /** An arrow fits at a plate's label anchor at this share of the scale that the name needs. */
 const ANCHOR_SCALE_RATIO = 0.4;
 
@@ -101,6 +101,25 @@ export function getSpeedLabels(
   ];
 }
 
+/** Runs for hundreds of anchors at each placement, so it uses scalars and no callback. */
+function hasNeighbor(
+  positions: number[],
+  index: number,
+  otherIndices: number[],
+  maxDistance: number,
+): boolean {
+  for (let otherIndex = 0; otherIndex < otherIndices.length; otherIndex++) {
+    const otherOffset = 3 * otherIndices[otherIndex];
+    const deltaX = positions[otherOffset] - positions[3 * index];
+    const deltaY = positions[otherOffset + 1] - positions[3 * index + 1];
+    const deltaZ = positions[otherOffset + 2] - positions[3 * index + 2];
+    if (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ < maxDistance * maxDistance) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /**
  * Arrows of plate motion that keep clear of `obstacles` and of each other, by anchor index. Those
  * in `currentArrows` go first, so an arrow stays while it can.
@@ -115,17 +134,17 @@ export function placePlateArrows(
   const visibleIndices = findVisibleAnchors(anchors, frame, MIN_FACING_COSINE, ANCHOR_SCALE_RATIO);
   const keptIndices = visibleIndices.filter(index => currentArrows.has(index));
   const arrows = new Map<number, MotionArrow>();
-  const positions: Vector3[] = [];
+  const placedIndices: number[] = [];
   const minSpacing = MIN_SPACING_POINTS / frame.pointsPerUnit;
 
-  for (const index of new Set([...keptIndices, ...visibleIndices])) {
-    const position = new Vector3().fromArray(anchors.positions, 3 * index);
-    if (
-      arrows.size === MAX_ARROW_COUNT ||
-      positions.some(other => other.distanceTo(position) < minSpacing)
-    ) {
+  for (const index of [...keptIndices, ...visibleIndices]) {
+    if (arrows.size === MAX_ARROW_COUNT) {
+      break;
+    }
+    if (hasNeighbor(anchors.positions, index, placedIndices, minSpacing)) {
       continue;
     }
+    const position = new Vector3().fromArray(anchors.positions, 3 * index);
     const velocity = new Vector3().fromArray(anchors.velocities, 3 * index);
     const arrow = currentArrows.get(index) ?? {
       position: placeOnTerrain(position, terrain),
@@ -136,7 +155,7 @@ export function placePlateArrows(
     const box = getArrowBox(arrow, frame);
     if (!obstacles.some(obstacle => isOverlapping(box, obstacle))) {
       arrows.set(index, arrow);
-      positions.push(position);
+      placedIndices.push(index);
     }
   }
   return arrows;

@@ -14,12 +14,15 @@ export function findVisibleAnchors(
   minScaleRatio = 1,
 ): number[] {
   const frustum = getViewFrustum(camera, viewport);
-  // Most of the thousands of anchors lie to one side, so those two tests are inlined as scalars.
+  // Most of the thousands of anchors face away or lie to one side, so those tests use scalars.
   const [rightPlane, leftPlane] = frustum.planes;
   const { x: rightX, y: rightY, z: rightZ } = rightPlane.normal;
   const { x: leftX, y: leftY, z: leftZ } = leftPlane.normal;
   const rightLimit = -rightPlane.constant;
   const leftLimit = -leftPlane.constant;
+  const { x: cameraX, y: cameraY, z: cameraZ } = camera.position;
+  // No anchor is nearer to the camera than its altitude.
+  const facingLimit = 1 + minFacingCosine * (camera.position.length() - 1);
   const focalLength = getFocalLength(viewport);
   const position = new Vector3();
   const maxScale = pointsPerUnit / minScaleRatio;
@@ -30,6 +33,7 @@ export function findVisibleAnchors(
     const y = positions[offset + 1];
     const z = positions[offset + 2];
     if (
+      x * cameraX + y * cameraY + z * cameraZ < facingLimit ||
       x * rightX + y * rightY + z * rightZ < rightLimit ||
       x * leftX + y * leftY + z * leftZ < leftLimit ||
       !frustum.containsPoint(position.set(x, y, z))

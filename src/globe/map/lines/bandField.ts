@@ -44,7 +44,8 @@ function drawSegment(field: Uint8Array, channel: number, start: Vector3, end: Ve
       const x = column - start.x;
       const y = row - start.y;
       const ratio = clamp((x * deltaX + y * deltaY) / squaredLength, 0, 1);
-      const value = 255 * (1 - Math.hypot(x - ratio * deltaX, y - ratio * deltaY) / RANGE_CELLS);
+      const distance = ((x - ratio * deltaX) ** 2 + (y - ratio * deltaY) ** 2) ** 0.5;
+      const value = 255 * (1 - distance / RANGE_CELLS);
       const offset = (row * FIELD_SIZE + column) * CHANNEL_COUNT + channel;
       if (value > field[offset]) {
         field[offset] = value;
