@@ -1,29 +1,24 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { createGlobeView } from '@/globe/createGlobeView';
-import type { SurfaceProps } from '@/globe/globePlatform';
+import type { GlobeViewProps } from '@/globe/globeView.types';
 
 import { bundledAssetReader } from '../files/bundledAssetReader';
 import { logError } from '../systemServices';
+import { WebGpuSurface } from './WebGpuSurface';
 
-// Importing react-native-webgpu starts its GPU runtime, which a background launch does not need.
-const WebGpuSurface = lazy(async () => ({
-  default: (await import('./WebGpuSurface')).WebGpuSurface,
-}));
-
-function LazySurface(props: SurfaceProps): ReactElement {
-  return (
-    <Suspense>
-      <WebGpuSurface {...props} />
-    </Suspense>
+export function NativeGlobeView(props: GlobeViewProps): ReactElement {
+  // Metro evaluates a named import at its first use. At module scope, this call would start
+  // Reanimated in a background launch too.
+  const [GlobeView] = useState(() =>
+    createGlobeView({
+      Surface: WebGpuSurface,
+      assetReader: bundledAssetReader,
+      logError,
+      // Many Android phones pair a dense screen with a slow GPU.
+      maxPixelRatio: Platform.OS === 'android' ? 2 : 3,
+    }),
   );
+  return <GlobeView {...props} />;
 }
-
-export const NativeGlobeView = createGlobeView({
-  Surface: LazySurface,
-  assetReader: bundledAssetReader,
-  logError,
-  // Many Android phones pair a dense screen with a slow GPU.
-  maxPixelRatio: Platform.OS === 'android' ? 2 : 3,
-});
