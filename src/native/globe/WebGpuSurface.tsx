@@ -4,24 +4,22 @@ import { Canvas, type CanvasRef } from 'react-native-webgpu';
 
 import type { SurfaceProps } from '@/globe/globePlatform';
 
+import { logError } from '../systemServices';
+import { requestGpuDevice } from './requestGpuDevice';
+
 // A blur view cannot sample the default SurfaceView.
 const ANDROID_OPTIONS = { surfaceType: 'TextureView' } as const;
-
-async function requestDevice(): Promise<GPUDevice> {
-  const adapter = await navigator.gpu.requestAdapter();
-  if (!adapter) {
-    throw new Error('navigator.gpu.requestAdapter() returned null');
-  }
-  return adapter.requestDevice();
-}
 
 export function WebGpuSurface({ onReady, onUnsupported }: SurfaceProps): ReactElement {
   const canvasRef = useRef<CanvasRef>(null);
 
   useEffect(() => {
-    const deviceRequest = requestDevice();
+    const deviceRequest = requestGpuDevice();
     deviceRequest
       .then(device => {
+        if (!device) {
+          throw new Error('navigator.gpu.requestAdapter() returned null');
+        }
         const context = canvasRef.current?.getContext('webgpu');
         if (context) {
           onReady({
@@ -30,10 +28,13 @@ export function WebGpuSurface({ onReady, onUnsupported }: SurfaceProps): ReactEl
           });
         }
       })
-      .catch(onUnsupported);
+      .catch(error => {
+        logError('Cannot create the GPU surface', error);
+        onUnsupported();
+      });
     return () => {
       // three destroys only a device that it requested itself. A rejection is reported above.
-      deviceRequest.then(device => device.destroy()).catch(() => {});
+      deviceRequest.then(device => device?.destroy()).catch(() => {});
     };
   }, [onReady, onUnsupported]);
 
