@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
 
@@ -13,6 +13,7 @@ interface PermissionElement {
 }
 
 const MAIN_DIRECTORY = 'android/app/src/main';
+export const SOURCE_DIRECTORY = `${MAIN_DIRECTORY}/java/${APP_ID.replaceAll('.', '/')}`;
 export const MANIFEST_PATH = `${MAIN_DIRECTORY}/AndroidManifest.xml`;
 
 /** Names lose the "android.permission." prefix. */
@@ -71,13 +72,28 @@ export function checkAndroidProject(): void {
     );
   });
 
+  it('minifies the release with R8', () => {
+    assert.match(appGradle, /buildTypes \{\s*release \{[^}]*^\s*minifyEnabled = true/m);
+    assert.ok(appGradle.includes('("proguard-android-optimize.txt"), "proguard-rules.pro"'));
+    assert.ok(existsSync('android/app/proguard-rules.pro'));
+  });
+
+  it('does not shrink resources, since only JS names the notification icon', () => {
+    assert.doesNotMatch(appGradle, /shrinkResources[ =]+true/);
+  });
+
+  it('registers the AppFiles module', () => {
+    const application = readFileSync(`${SOURCE_DIRECTORY}/MainApplication.kt`, 'utf8');
+    assert.ok(application.includes('AppFilesPackage()'));
+  });
+
   it('has the app id and the version of package.json', () => {
     assert.ok(appGradle.includes(`applicationId = "${APP_ID}"`));
     assert.ok(appGradle.includes(`versionName = "${version}"`));
   });
 
   it('starts the registered component', () => {
-    const activityPath = `${MAIN_DIRECTORY}/java/${APP_ID.replaceAll('.', '/')}/MainActivity.kt`;
+    const activityPath = `${SOURCE_DIRECTORY}/MainActivity.kt`;
     assert.ok(readFileSync(activityPath, 'utf8').includes(`"${appName}"`));
   });
 }
