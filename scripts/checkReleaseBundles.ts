@@ -1,8 +1,10 @@
 // Bundles index.js for release on both platforms and compiles each bundle to Hermes bytecode.
+// Then launches the Android bundle with stubbed native modules.
 import { existsSync, statSync } from 'node:fs';
 
-import { PLATFORMS, runCommand } from './native/projectFiles';
-import { buildReleaseBundle } from './native/releaseBundle';
+import { checkLaunches } from './native/checkLaunches';
+import { type Platform, runCommand } from './native/projectFiles';
+import { buildReleaseBundle, type ReleaseBundle } from './native/releaseBundle';
 
 const HERMESC_HOST = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_HOST}/hermesc`;
@@ -15,8 +17,9 @@ function isShadowingJson(modulePath: string): boolean {
   return basePath !== undefined && (existsSync(`${basePath}.ts`) || existsSync(`${basePath}.tsx`));
 }
 
-for (const platform of PLATFORMS) {
-  const { bundlePath, modulePaths } = buildReleaseBundle(platform);
+function buildCheckedBundle(platform: Platform): ReleaseBundle {
+  const bundle = buildReleaseBundle(platform);
+  const { bundlePath, modulePaths } = bundle;
 
   const forbiddenPaths = modulePaths.filter(path => FORBIDDEN_MODULE_PATTERN.test(path));
   if (forbiddenPaths.length > 0) {
@@ -32,4 +35,8 @@ for (const platform of PLATFORMS) {
   runCommand(HERMESC_PATH, ['-O', '-w', '-emit-binary', `-out=${bytecodePath}`, bundlePath]);
   const sizeMegabytes = statSync(bytecodePath).size / BYTES_PER_MEGABYTE;
   console.log(`${platform}: ${sizeMegabytes.toFixed(1)} MB of Hermes bytecode`);
+  return bundle;
 }
+
+buildCheckedBundle('ios');
+checkLaunches(buildCheckedBundle('android'));

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+
+import storedFormat1 from '../../test/fixtures/storedFormat1.json';
+import type { ReleaseBundle } from './releaseBundle';
+import { compileBundle, launchBundle, type LaunchRecord } from './stubRuntime/launchBundle';
+import type { Milestone, StubDevice } from './stubRuntime/stubHost';
+
+// react-native-worklets is absent from the list: Nitro, which MMKV needs, imports it.
+const UI_MODULE_PATTERN =
+  /^(src\/screens|node_modules\/(three|@react-navigation|react-native-(reanimated|gesture-handler|webgpu)))\//;
+
+/** Has alert rules. The agencies report no earthquakes. */
+function createDevice(requestUrls: string[] = []): StubDevice {
+  return {
+    launchUtc: Date.now(),
+    storedValues: { user: { ...storedFormat1.userStorage } },
+    async fetchText(url) {
+      requestUrls.push(url);
+      return { status: 200, body: '{"features":[]}' };
+    },
+  };
+}
+
+function assertMilestone({ milestones, loggedErrors }: LaunchRecord, expected: Milestone): void {
+  assert.deepEqual(loggedErrors, []);
+  assert.ok(
+    milestones.some(({ name }) => name === expected),
+    `The launch did not reach the milestone ${expected}`,
+  );
+}
+
+/** Launches the Android bundle with stubbed native modules, with a screen and without one. */
+export async function checkLaunches(androidBundle: ReleaseBundle): Promise<void> {
+  const bundle = compileBundle(androidBundle);
+
+  assertMilestone(await launchBundle(bundle, createDevice(), 'foreground'), 'framePresented');
+
+  const requestUrls: string[] = [];
+  const headlessLaunch = await launchBundle(bundle, createDevice(requestUrls), 'headless');
+  assertMilestone(headlessLaunch, 'backgroundTaskFinished');
+  assert.ok(requestUrls.length > 0, 'The headless launch sent no request');
+  const uiPaths = headlessLaunch.evaluatedModulePaths.filter(path => UI_MODULE_PATTERN.test(path));
+  assert.ok(uiPaths.length === 0, `The headless launch evaluated ${uiPaths.join(', ')}`);
+}
