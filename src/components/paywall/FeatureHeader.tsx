@@ -83,7 +83,7 @@ export function FeatureHeader({ feature }: { feature: ProFeature }): ReactElemen
         <AppText role="heading" variant="headline" align="center">
           {title}
         </AppText>
-        <AppText color="secondaryText" align="center">
+        <AppText color="secondaryText" align="center" style={styles.message}>
           {t(`paywall.feature.${feature}.message`)}
         </AppText>
       </ThemeContext>
@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.sheet,
     backgroundColor: SPACE_COLOR,
   },
+  message: { maxWidth: 260, alignSelf: 'center' },
   illustration: { flexGrow: 1, minHeight: 104, maxHeight: 320, marginBottom: spacing.sm },
 });

@@ -15,16 +15,17 @@ import { PaywallLink, PaywallLinks } from './PaywallLinks';
 export function SubscriptionPanel({ planId }: { planId: PlanId }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { billing } = useServices();
+  const { billing, logError } = useServices();
   const { formatDeviceTime, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
   const { expiresAt, lastVerifiedAt } = useAppStore('entitlement', state => state.entitlement);
   const showToast = useAppStore('toast', state => state.showToast);
 
   function handleManagePress(): void {
-    billing
-      .openSubscriptionManagement(planId)
-      .catch(() => showToast({ message: t('paywall.notice.unreachable.title') }));
+    billing.openSubscriptionManagement(planId).catch(error => {
+      logError("Cannot open the store's subscription page", error);
+      showToast({ message: t('paywall.notice.unreachable.title') });
+    });
   }
 
   return (

@@ -62,10 +62,12 @@ defineSettingsScene('settings-licenses', async page => {
 defineSettingsScene('paywall', openPaywall);
 defineSettingsScene('paywall-subscribed', openPaywall, { tier: 'pro' });
 
-defineScene('paywall-locked-feature', async ({ page, agencyUrl }) => {
-  await openApp(page, { agencyUrl, globe: 'list' });
-  await page.getByTestId('open-playback').click();
-});
+for (const control of ['playback', 'search', 'depth']) {
+  defineScene(`paywall-locked-${control}`, async ({ page, agencyUrl }) => {
+    await openApp(page, { agencyUrl, globe: 'list' });
+    await page.getByTestId(`open-${control}`).click();
+  });
+}
 
 for (const [name, connection] of [
   ['loading', 'stalled'],
