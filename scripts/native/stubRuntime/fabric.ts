@@ -17,9 +17,17 @@ const FIRST_SCREEN_TEST_ID = 'status-pill';
 export function createFabricUiManager({ eventLoop, recordMilestone }: StubHost): object {
   let dispatchEvent: EventHandler;
 
-  function createNode(_tag: number, _viewName: string, _rootTag: number, props: ViewProps | null, instanceHandle: object): object {
+  function createNode(
+    _tag: number,
+    _viewName: string,
+    _rootTag: number,
+    props: ViewProps | null,
+    instanceHandle: object,
+  ): object {
     if (props?.onLayout) {
-      eventLoop.postTask(() => dispatchEvent(instanceHandle, 'topLayout', { layout: WINDOW_FRAME }));
+      eventLoop.postTask(() =>
+        dispatchEvent(instanceHandle, 'topLayout', { layout: WINDOW_FRAME }),
+      );
     }
     if (props?.testID === FIRST_SCREEN_TEST_ID) {
       recordMilestone('screenRendered');
@@ -50,7 +58,8 @@ export function createRuntimeScheduler(eventLoop: EventLoop): object {
   }
 
   return createStub({
-    unstable_scheduleCallback: (_priority: unknown, callback: SchedulerCallback) => scheduleCallback(callback),
+    unstable_scheduleCallback: (_priority: unknown, callback: SchedulerCallback) =>
+      scheduleCallback(callback),
     unstable_cancelCallback: (id: number) => eventLoop.cancelTask(id),
     unstable_now: () => eventLoop.getElapsedMs(),
   });

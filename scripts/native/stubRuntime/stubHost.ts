@@ -7,7 +7,8 @@ export type AppGlobal = Record<string, any>;
 /** MMKV's content, by instance id and key. */
 export type StoredValues = Record<string, Record<string, string>>;
 
-export type Milestone = 'screenRendered' | 'pipelineCreated' | 'framePresented' | 'backgroundTaskFinished';
+export type Milestone =
+  'screenRendered' | 'pipelineCreated' | 'framePresented' | 'backgroundTaskFinished';
 
 export interface StubDevice {
   launchUtc: number;
@@ -28,9 +29,13 @@ export interface StubHost extends StubDevice {
 function ignoreCall(): void {}
 
 /** An object with `members`, whose every other property is `defaultMethod`. */
-export function createStub(members: object = {}, defaultMethod: () => unknown = ignoreCall): object {
+export function createStub(
+  members: object = {},
+  defaultMethod: () => unknown = ignoreCall,
+): object {
   return new Proxy(members, {
     // With a `then` method, the stub would count as a promise.
-    get: (target, key) => (key in target || key === 'then' ? Reflect.get(target, key) : defaultMethod),
+    get: (target, key) =>
+      key in target || key === 'then' ? Reflect.get(target, key) : defaultMethod,
   });
 }
