@@ -1,32 +1,48 @@
 // Usage: npm run test:recordings -- DIRECTORY
-// DIRECTORY is one recording, or has one in each subdirectory.
+// Checks each recording in DIRECTORY and its subdirectories.
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { listRecordedEventIds } from '../dev/agency/details/recordedDetails';
 import { listRecordedSources } from '../dev/agency/recording';
+import { checkEventDetails } from './recordings/checkEventDetails';
 import { checkRecording } from './recordings/checkRecording';
 import { checkRegionRule } from './recordings/checkRegionRule';
 
-function findRecordings(directory: string): string[] {
-  const entryNames = existsSync(directory) ? readdirSync(directory) : [];
-  return [directory, ...entryNames.map(name => path.join(directory, name))].filter(
-    candidate => listRecordedSources(candidate).length > 0,
-  );
+interface Recording {
+  name: string;
+  /** Returns the lines to print, or throws. */
+  runCheck: () => string[] | Promise<string[]>;
+}
+
+function findRecordings(directory: string): Recording[] {
+  const name = path.basename(directory);
+  if (listRecordedSources(directory).length > 0) {
+    return [
+      {
+        name,
+        runCheck: async () => [...(await checkRecording(directory)), checkRegionRule(directory)],
+      },
+    ];
+  }
+  if (listRecordedEventIds(directory).length > 0) {
+    return [{ name, runCheck: () => checkEventDetails(directory) }];
+  }
+  return readdirSync(directory, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .flatMap(entry => findRecordings(path.join(directory, entry.name)));
 }
 
 async function checkRecordings(directory: string | undefined): Promise<void> {
-  const recordingDirectories = directory === undefined ? [] : findRecordings(directory);
-  if (recordingDirectories.length === 0) {
-    throw new Error(
-      `DIRECTORY or a subdirectory must contain usgs.json.gz or emsc.json.gz, received ${directory}`,
-    );
+  const recordings = directory && existsSync(directory) ? findRecordings(directory) : [];
+  if (recordings.length === 0) {
+    throw new Error(`DIRECTORY must contain a recording, received ${directory}`);
   }
-  for (const recordingDirectory of recordingDirectories) {
-    console.log(path.basename(recordingDirectory));
-    for (const line of await checkRecording(recordingDirectory)) {
+  for (const { name, runCheck } of recordings) {
+    console.log(name);
+    for (const line of await runCheck()) {
       console.log(`  ${line}`);
     }
-    console.log(`  ${checkRegionRule(recordingDirectory)}`);
   }
 }
 

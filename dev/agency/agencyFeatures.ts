@@ -1,3 +1,4 @@
+import { getAgencyId } from '@/domain/event/agencyPage';
 import type { EventKind, Report, Source } from '@/domain/quakeEvent';
 
 const EVENT_TYPES: Record<Source, Record<EventKind, string>> = {
@@ -19,11 +20,9 @@ const EVENT_TYPES: Record<Source, Record<EventKind, string>> = {
   },
 };
 
-function getAgencyId(reportId: string): string {
-  return reportId.replace(/^(us|eu):/, '');
-}
-
-function createUsgsFeature(record: Report): object {
+export function createUsgsFeature(
+  record: Report,
+): Record<string, unknown> & { properties: object } {
   const id = getAgencyId(record.id);
   const network = id.slice(0, 2);
   return {

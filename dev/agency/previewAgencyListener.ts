@@ -12,6 +12,9 @@ import {
 } from '@/services/agencies/featureParser';
 
 import { AGENCY_FAULTS } from './agencyFaults';
+import { createDetailsRoute } from './details/detailsRoute';
+import { listRecordedEventIds, replayRecordedDetails } from './details/recordedDetails';
+import { applyProductDelays, createSampleProducts } from './details/sampleProducts';
 import { FakeAgencyServer, type BaseCatalog } from './FakeAgencyServer';
 import { readShiftedRecording } from './recording';
 import { createFeaturedReports } from './sample/featuredSequences';
@@ -67,6 +70,33 @@ function createInjectedReports(request: v.InferOutput<typeof eventRequestSchema>
   return createOriginReports(new SeededRandom(nowMs), origin);
 }
 
+/** `injectedReports` is read on each request. A recorded catalog gets no invented products. */
+function createServer(
+  injectedReports: readonly Report[],
+  recordingDirectory?: string,
+): FakeAgencyServer {
+  const clock = { getNowMs: Date.now };
+  if (recordingDirectory && listRecordedEventIds(recordingDirectory).length > 0) {
+    const server = new FakeAgencyServer({ clock, baseCatalog: () => injectedReports });
+    replayRecordedDetails(server, recordingDirectory, Date.now());
+    return server;
+  }
+  const catalog = recordingDirectory
+    ? createRecordedCatalog(recordingDirectory)
+    : createSampleCatalog();
+  const server = new FakeAgencyServer({
+    clock,
+    baseCatalog: query => {
+      const reports = catalog(query).concat(injectedReports);
+      return recordingDirectory
+        ? reports
+        : reports.map(report => applyProductDelays(report, Date.now()));
+    },
+  });
+  server.addRoute(createDetailsRoute(recordingDirectory ? () => ({}) : createSampleProducts));
+  return server;
+}
+
 /**
  * Serves both agencies' endpoints, and three controls that take JSON:
  * POST /control/fault `{source, fault}`, POST /control/network `{name}` and
@@ -75,12 +105,8 @@ function createInjectedReports(request: v.InferOutput<typeof eventRequestSchema>
 export function createPreviewAgencyListener({
   recordingDirectory,
 }: PreviewAgencyOptions): RequestListener {
-  const server = new FakeAgencyServer({
-    clock: { getNowMs: Date.now },
-    baseCatalog: recordingDirectory
-      ? createRecordedCatalog(recordingDirectory)
-      : createSampleCatalog(),
-  });
+  const injectedReports: Report[] = [];
+  const server = createServer(injectedReports, recordingDirectory);
   server.setNetwork(NETWORK_PROFILES.fast);
 
   async function applyControl(request: IncomingMessage): Promise<void> {
@@ -91,7 +117,7 @@ export function createPreviewAgencyListener({
     } else if (request.url === '/control/network') {
       server.setNetwork(NETWORK_PROFILES[v.parse(networkRequestSchema, body).name]);
     } else if (request.url === '/control/event') {
-      server.publishReports(createInjectedReports(v.parse(eventRequestSchema, body)));
+      injectedReports.push(...createInjectedReports(v.parse(eventRequestSchema, body)));
     } else {
       throw new RangeError(
         `path must be /control/fault, /control/network or /control/event, received ${request.url}`,

@@ -8,6 +8,7 @@ import { FINEST_LEVEL, getLevelWidth } from '@/globe/map/tiles/tileGrid';
 
 import type { SourcePaths } from './buildOptions';
 import { classifyEdges } from './classifyEdges';
+import { buildCoastFiles } from './coast/buildCoastFiles';
 import { buildGazetteerFiles } from './gazetteer/buildGazetteerFiles';
 import { bakeImagery } from './imagery/bakeImagery';
 import { buildCoastField } from './imagery/buildCoastField';
@@ -65,6 +66,7 @@ export const BUILD_PARTS: Record<string, (paths: SourcePaths) => Promise<OutputF
   terrain: buildTerrainFiles,
   borders: buildBorderFiles,
   plates: buildTectonicFiles,
+  coast: buildCoastFiles,
   labels: buildLabelFiles,
   imagery: buildImageryFiles,
 };

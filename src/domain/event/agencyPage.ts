@@ -10,3 +10,14 @@ const PAGE_URL_PREFIXES: Record<Source, string> = {
 export function getAgencyPageUrl({ source, url }: Report): string | null {
   return url?.startsWith(PAGE_URL_PREFIXES[source]) ? url : null;
 }
+
+/** `reportId` without its source prefix. */
+export function getAgencyId(reportId: string): string {
+  return reportId.slice(reportId.indexOf(':') + 1);
+}
+
+/** USGS's "Did You Feel It?" form; for an EMSC report, its form for unlisted events. */
+export function getFeltReportUrl(report: Report): string {
+  const eventPath = report.source === 'US' ? `${encodeURIComponent(getAgencyId(report.id))}/` : '';
+  return `${PAGE_URL_PREFIXES.US}earthquakes/eventpage/${eventPath}tellus`;
+}

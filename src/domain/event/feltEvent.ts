@@ -1,4 +1,5 @@
 import { getDistanceKm, isInsideCircle, type Coordinates } from '../geodesy';
+import { MIN_TSUNAMI_MAGNITUDE } from '../impact/coastAdvice';
 import { countEventsAfter, type QuakeEvent } from '../quakeEvent';
 import type { SavedLocation } from '../savedLocation';
 import { DAY_MS, HOUR_MS } from '../time';
@@ -7,7 +8,6 @@ import { getIntensityAt, isAtLeastLevel, MAX_SHAKING_DISTANCE_KM, type Shaking }
 /** The first level that many people indoors notice. */
 export const MIN_FELT_LEVEL = 'III';
 const MIN_DAMAGING_LEVEL = 'VI';
-export const MIN_TSUNAMI_MAGNITUDE = 6.5;
 const MAX_AGE_MS = DAY_MS;
 const RECENT_WINDOW_MS = HOUR_MS;
 
