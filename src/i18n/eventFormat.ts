@@ -1,5 +1,7 @@
 import { getAgencyPageUrl } from '@/domain/event/agencyPage';
 import { getLevelIntensity, type IntensityLevel, type Shaking } from '@/domain/event/shaking';
+import { MAX_STATED_PROBABILITY, MIN_STATED_PROBABILITY } from '@/domain/impact/aftershocks';
+import { clamp } from '@/domain/math';
 import type { Report } from '@/domain/quakeEvent';
 
 import type { Formatters } from './formatters';
@@ -10,13 +12,28 @@ import { joinDetails } from './textFormat';
 const MAGNITUDE_TYPE_SPELLINGS = new Map([
   ['mb', 'mb'],
   ['mb_lg', 'mbLg'],
-  ['ml', 'ML'],
+  ['mblg', 'mbLg'],
 ]);
+const MAGNITUDE_SCALES = ['mw', 'mb', 'ms', 'ml', 'md'] as const;
 
-/** "Mww" for "mww". */
+const MILLION = 1_000_000;
+const POPULATION_SIGNIFICANT_DIGITS = 2;
+
+/** "Mww" for "mww". Drops the code of a processing method, as in "ms_vx" or "ml(texnet)". */
 export function formatMagnitudeType(magType: string): string {
-  const lowerCaseType = magType.toLowerCase();
-  return MAGNITUDE_TYPE_SPELLINGS.get(lowerCaseType) ?? lowerCaseType.replace(/^m/, 'M');
+  const code = magType.toLowerCase();
+  const scaleCode = code.replace(/[_(].*/, '');
+  return (
+    MAGNITUDE_TYPE_SPELLINGS.get(code) ??
+    MAGNITUDE_TYPE_SPELLINGS.get(scaleCode) ??
+    scaleCode.replace(/^ml?/, prefix => prefix.toUpperCase())
+  );
+}
+
+/** "moment magnitude" for "mww"; null for a scale that has no name here. */
+export function formatSpokenMagnitudeType(magType: string | null): string | null {
+  const scale = MAGNITUDE_SCALES.find(prefix => magType?.toLowerCase().startsWith(prefix));
+  return scale ? i18n.t(`event.spokenMagnitudeType.${scale}`) : null;
 }
 
 /** "Moderate shaking". Show the basis beside it, so that an estimate never reads as a fact. */
@@ -29,9 +46,40 @@ export function formatSpokenIntensity(level: IntensityLevel): string {
   return i18n.t('shaking.spokenLevel', { intensity: getLevelIntensity(level) });
 }
 
-/** "Moderate shaking · Estimated". */
-export function formatShakingWithBasis(shaking: Shaking): string {
-  return joinDetails(formatShaking(shaking), i18n.t(`shaking.basis.${shaking.basis}`));
+/** "440,000" or "1.6 million". */
+export function formatPopulation(peopleCount: number, { formatNumber }: Formatters): string {
+  const roundedCount = Number(peopleCount.toPrecision(POPULATION_SIGNIFICANT_DIGITS));
+  if (roundedCount < MILLION) {
+    return formatNumber(roundedCount);
+  }
+  return i18n.t('impact.millions', {
+    millions: formatNumber(roundedCount / MILLION, 1),
+    tenThousands: formatNumber(roundedCount / 10_000),
+  });
+}
+
+/** "43%", and "< 1%" or "> 99%" at the extremes, as USGS prints them. */
+export function formatProbability(probability: number, { formatNumber }: Formatters): string {
+  const percent = formatNumber(
+    100 * clamp(probability, MIN_STATED_PROBABILITY, MAX_STATED_PROBABILITY),
+  );
+  if (probability < MIN_STATED_PROBABILITY) {
+    return i18n.t('sequence.forecast.belowPercent', { percent });
+  }
+  return i18n.t(
+    probability > MAX_STATED_PROBABILITY
+      ? 'sequence.forecast.abovePercent'
+      : 'sequence.forecast.percent',
+    { percent },
+  );
+}
+
+/** Names the event, never the position of the user. */
+export function formatSafeMessage(report: Report, formatters: Formatters): string {
+  return i18n.t('safety.safeAfterEvent', {
+    magnitude: formatters.formatMagnitude(report.magnitude),
+    place: formatters.formatPlace(report),
+  });
 }
 
 /** Contains nothing that reveals the position or time zone of the user. */

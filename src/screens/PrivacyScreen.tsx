@@ -16,6 +16,7 @@ export function PrivacyScreen(): ReactElement {
         <TopicRow icon="navigation" {...topics.location} />
         <TopicRow icon="smartphone" {...topics.records} />
         <TopicRow icon="globe" {...topics.agencies} />
+        <TopicRow icon="activity" {...topics.details} />
         <TopicRow icon="credit-card" {...topics.purchases} />
       </RowGroup>
     </ScrollScreen>

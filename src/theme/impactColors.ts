@@ -17,8 +17,20 @@ export const INTENSITY_COLORS: Record<IntensityLevel, { fill: string; numeral: s
   X: { fill: '#FFF7EA', numeral: DARK_NUMERAL },
 };
 
-/** Separates a pale intensity fill from a light surface. */
+/** Separates a pale fill from a light surface. */
 export const INTENSITY_EDGE_COLOR = 'rgba(0, 0, 0, 0.28)';
+
+export const BEACHBALL_COLORS = { compression: '#5E5E68', dilatation: '#F6F6F8' };
+
+/** The faces of a fault block. */
+export const BLOCK_COLORS = {
+  side: '#46464E',
+  sideStratum: '#5A5A63',
+  front: '#66666F',
+  frontStratum: '#80808A',
+  top: '#C9C9D1',
+  arrow: '#111113',
+};
 
 export const IMPACT_LEVEL_COLORS: Record<ImpactLevel, string> = {
   green: '#22A559',

@@ -5,16 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
-import {
-  getBearingDegrees,
-  getCompassPoint,
-  getDistanceKm,
-  type Coordinates,
-} from '@/domain/geodesy';
+import { getBearingDegrees, getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useUserPosition } from '@/hooks/useUserPosition';
+import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -42,7 +38,13 @@ function EnableLocationTile(): ReactElement {
 /** Without a position it renders nothing, unless the permission was never requested. */
 export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDistanceValue, unitLabel } = useFormatters();
+  const {
+    formatCompassPoint,
+    formatDistance,
+    formatDistanceValue,
+    formatSpokenCompassPoint,
+    unitLabel,
+  } = useFormatters();
   const userPosition = useUserPosition();
   const locationStatus = useAppStore('location', state => state.status);
 
@@ -50,12 +52,18 @@ export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactEl
     return locationStatus === 'notRequested' ? <EnableLocationTile /> : null;
   }
   const bearingDegrees = getBearingDegrees(userPosition, epicenter);
+  const distanceKm = getDistanceKm(userPosition, epicenter);
   return (
     <FactTile
+      aria-label={joinDetails(
+        t('event.distance.label'),
+        formatDistance(distanceKm),
+        t('event.distance.fromUser', { direction: formatSpokenCompassPoint(bearingDegrees) }),
+      )}
       label={t('event.distance.label')}
-      value={formatDistanceValue(getDistanceKm(userPosition, epicenter))}
+      value={formatDistanceValue(distanceKm)}
       suffix={unitLabel}
-      caption={t('event.distance.fromUser', { direction: getCompassPoint(bearingDegrees) })}
+      caption={t('event.distance.fromUser', { direction: formatCompassPoint(bearingDegrees) })}
       captionIcon={
         <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
           <Icon name="arrow-up" size={14} />

@@ -4,63 +4,107 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { getAgencyPageUrl } from '@/domain/event/agencyPage';
+import { getAgencyPageUrl, getFeltReportUrl } from '@/domain/event/agencyPage';
+import { MIN_FELT_LEVEL } from '@/domain/event/feltEvent';
+import { isAtLeastLevel, type Shaking } from '@/domain/event/shaking';
 import type { Report } from '@/domain/quakeEvent';
+import { DAY_MS } from '@/domain/time';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
-import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
-import { formatShareText } from '@/i18n/eventFormat';
+import { useShareText } from '@/hooks/useShareText';
+import { formatSafeMessage, formatShareText } from '@/i18n/eventFormat';
 import { spacing } from '@/theme/tokens';
 
+const MIN_SAFE_MESSAGE_LEVEL = 'V';
+const SAFE_MESSAGE_DURATION_MS = 3 * DAY_MS;
+
 interface EventActionsProps {
-  report: Report;
+  event: Report;
+  displayedReport: Report;
+  userShaking: Shaking | null;
+  /** False when another part of the sheet has the filled button. */
+  hasMainAction: boolean;
   onFlyToPress: () => void;
 }
 
-export function EventActions({ report, onFlyToPress }: EventActionsProps): ReactElement {
+export function EventActions({
+  event,
+  displayedReport,
+  userShaking,
+  hasMainAction,
+  onFlyToPress,
+}: EventActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
   const formatters = useFormatters();
+  const nowUtc = useNowMs();
   const openUrl = useOpenUrl();
-  const showToast = useAppStore('toast', state => state.showToast);
+  const shareText = useShareText();
   const hasGlobe = useHasGlobe();
   const isNarrow = useIsNarrowSheet();
-  const pageUrl = getAgencyPageUrl(report);
 
-  function handleSharePress(): void {
-    sharing
-      .shareText(formatShareText(report, formatters))
-      .catch(() => showToast({ message: t('event.shareFailed') }));
-  }
+  const pageUrl = getAgencyPageUrl(displayedReport);
+  const isFelt = isAtLeastLevel(userShaking, MIN_FELT_LEVEL);
+  const hasSafeMessage =
+    isAtLeastLevel(userShaking, MIN_SAFE_MESSAGE_LEVEL) &&
+    nowUtc - event.timeUtc <= SAFE_MESSAGE_DURATION_MS;
+  const mainVariant = hasMainAction ? 'filled' : 'tonal';
 
   return (
-    <View style={styles.actions}>
-      {hasGlobe && (
-        <Button
-          label={t('event.flyTo')}
-          icon={isNarrow ? undefined : 'crosshair'}
-          variant="filled"
-          onPress={onFlyToPress}
-          style={styles.flyToButton}
-        />
+    <View style={styles.rows}>
+      {isFelt && (
+        <View style={styles.row}>
+          <Button
+            label={t('event.feltIt')}
+            icon="activity"
+            variant={mainVariant}
+            onPress={() => openUrl(getFeltReportUrl(event))}
+            style={styles.equalButton}
+          />
+          {hasSafeMessage && (
+            <Button
+              label={t('safety.safe')}
+              icon="message-circle"
+              onPress={() => shareText(formatSafeMessage(displayedReport, formatters))}
+              style={styles.equalButton}
+            />
+          )}
+        </View>
       )}
-      {pageUrl && (
-        <Button
-          label={t('event.openAgencyPage')}
-          variant={hasGlobe ? 'tonal' : 'filled'}
-          onPress={() => openUrl(pageUrl)}
-          style={styles.pageButton}
+      <View style={styles.row}>
+        {hasGlobe && (
+          <Button
+            label={t('event.flyTo')}
+            icon={isNarrow ? undefined : 'crosshair'}
+            variant={isFelt ? 'tonal' : mainVariant}
+            onPress={onFlyToPress}
+            style={styles.flyToButton}
+          />
+        )}
+        {pageUrl && (
+          <Button
+            label={t('event.openAgencyPage')}
+            variant={isFelt || hasGlobe ? 'tonal' : mainVariant}
+            onPress={() => openUrl(pageUrl)}
+            style={styles.pageButton}
+          />
+        )}
+        <IconButton
+          icon="share"
+          label={t('event.share')}
+          onPress={() => shareText(formatShareText(displayedReport, formatters))}
         />
-      )}
-      <IconButton icon="share" label={t('event.share')} onPress={handleSharePress} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rows: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  equalButton: { flex: 1 },
   flyToButton: { flexGrow: 1 },
   pageButton: {
     flexGrow: 1,

@@ -1,14 +1,30 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { SequenceSection } from '@/components/sequence/SequenceSection';
+import { AftershockSection } from '@/components/sequence/AftershockSection';
 import type { EventMatch } from '@/domain/event/eventLookup';
-import { getPeakShaking } from '@/domain/event/shaking';
+import { getIntensityAt, getPeakShaking, MAX_SHAKING_DISTANCE_KM } from '@/domain/event/shaking';
+import { getDistanceKm } from '@/domain/geodesy';
+import type { IntensityGrid } from '@/domain/impact/intensityGrid';
+import { findMainTowns, type TownShaking } from '@/domain/impact/mainTowns';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { findNearbyLocations } from '@/domain/savedLocation';
+import { useCoastAdvice } from '@/hooks/event/useCoastAdvice';
+import { useEventDetails } from '@/hooks/event/useEventDetails';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useGazetteer } from '@/hooks/useGazetteer';
+import { useUserPosition } from '@/hooks/useUserPosition';
 
+import { CoastCard } from './CoastCard';
+import { AboutFigures } from './details/AboutFigures';
+import { MagnitudeDifference } from './details/AgencyReports';
+import { DetailsSection } from './details/DetailsSection';
 import { EventActions } from './EventActions';
-import { EventDetails } from './EventDetails';
 import { EventTiles } from './EventTiles';
+import { ImpactSection } from './impact/ImpactSection';
+import { BoundarySection, MechanismSection } from './mechanism/MechanismSection';
 import { OverlappingEvents } from './OverlappingEvents';
+import { PlacesSection } from './PlacesSection';
+import { ProductStatus } from './ProductStatus';
 
 interface EventBodyProps {
   match: EventMatch;
@@ -21,6 +37,16 @@ interface EventBodyProps {
   onEventPress: (event: QuakeEvent, nearbyEventIds?: string[]) => void;
 }
 
+function useMainTowns({ modeledIntensity }: QuakeEvent, grid: IntensityGrid | null): TownShaking[] {
+  const gazetteer = useGazetteer();
+  return useMemo(
+    () =>
+      gazetteer && grid && modeledIntensity ? findMainTowns(gazetteer, grid, modeledIntensity) : [],
+    [gazetteer, grid, modeledIntensity],
+  );
+}
+
+/** The sheet's sections, in order. A section without data renders nothing. */
 export function EventBody({
   match,
   displayedEvent,
@@ -29,28 +55,67 @@ export function EventBody({
   onFlyToPress,
   onEventPress,
 }: EventBodyProps): ReactElement {
+  const { event } = match;
+  const details = useEventDetails(event);
+  const grid = details.grid.data;
+  const mainTowns = useMainTowns(event, grid);
+  const coastAdvice = useCoastAdvice(event);
+  const userPosition = useUserPosition();
+  const savedLocations = useAppStore('savedLocations', state => state.locations);
+
+  const userShaking = userPosition && getIntensityAt(event, userPosition, grid);
+  const places = findNearbyLocations(savedLocations, event).map(location => ({
+    location,
+    shaking: getIntensityAt(event, location, grid),
+  }));
+  const shownShakings = [userShaking, ...[...places, ...mainTowns].map(site => site.shaking)];
+  const mayConcernUser =
+    !userPosition ||
+    places.length > 0 ||
+    getDistanceKm(userPosition, event) <= MAX_SHAKING_DISTANCE_KM;
+
   return (
     <>
-      <EventTiles report={displayedEvent} peakShaking={getPeakShaking(match.event)} />
-      <EventActions report={displayedEvent} onFlyToPress={onFlyToPress} />
+      {coastAdvice && mayConcernUser && <CoastCard {...coastAdvice} />}
+      <MagnitudeDifference event={event} displayedReport={displayedEvent} />
+      <EventTiles
+        event={event}
+        displayedReport={displayedEvent}
+        peakShaking={getPeakShaking(event, shownShakings)}
+      />
+      <EventActions
+        event={event}
+        displayedReport={displayedEvent}
+        userShaking={userShaking}
+        hasMainAction={!coastAdvice}
+        onFlyToPress={onFlyToPress}
+      />
+      {coastAdvice && !mayConcernUser && <CoastCard {...coastAdvice} />}
       {nearbyEventIds && (
         <OverlappingEvents
           {...match}
           eventIds={nearbyEventIds}
-          onEventPress={event => onEventPress(event, [match.event.id, ...nearbyEventIds])}
+          onEventPress={other => onEventPress(other, [event.id, ...nearbyEventIds])}
         />
       )}
-      <EventDetails
-        event={match.event}
-        displayedReport={displayedEvent}
-        sequenceSection={
-          <SequenceSection
-            {...match}
-            isSheetAtRest={isSheetAtRest}
-            onMainshockPress={onEventPress}
-          />
-        }
+      <PlacesSection
+        epicenter={displayedEvent}
+        userShaking={userShaking}
+        places={places}
+        isMapLoading={details.grid.isLoading}
       />
+      <ProductStatus event={event} details={details} />
+      <BoundarySection event={event} details={details} />
+      <ImpactSection event={event} details={details} mainTowns={mainTowns} />
+      <AftershockSection
+        {...match}
+        forecast={details.forecast}
+        isSheetAtRest={isSheetAtRest}
+        onMainshockPress={onEventPress}
+      />
+      <MechanismSection event={event} details={details} />
+      <DetailsSection event={event} displayedReport={displayedEvent} />
+      <AboutFigures event={event} details={details} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
-import { formatMagnitudeType } from '@/i18n/eventFormat';
+import { formatMagnitudeType, formatSpokenMagnitudeType } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -17,7 +17,8 @@ const MAX_HEADLINE_LENGTHS = { regular: 18, narrow: 13 };
 
 export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const { t } = useTranslation();
-  const { formatMagnitudeLabel, formatPlace, formatPlaceParts, formatTimeAgo } = useFormatters();
+  const { formatMagnitudeLabel, formatPlaceParts, formatSpokenPlace, formatTimeAgo } =
+    useFormatters();
   const nowMs = useNowMs();
   const maxHeadlineLength = MAX_HEADLINE_LENGTHS[useIsNarrowSheet() ? 'narrow' : 'regular'];
 
@@ -31,8 +32,8 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   );
   const label = joinDetails(
     formatMagnitudeLabel(event.magnitude),
-    magnitudeType,
-    formatPlace(event),
+    formatSpokenMagnitudeType(event.magType),
+    formatSpokenPlace(event),
     details,
   );
 

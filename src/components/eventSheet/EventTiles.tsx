@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IntensityBadge } from '@/components/intensity/IntensityBadge';
 import { getDepthClass } from '@/domain/event/depthClass';
-import type { Shaking } from '@/domain/event/shaking';
+import { isShakeMapAtSea, type Shaking } from '@/domain/event/shaking';
 import type { Report } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatShakingWithBasis } from '@/i18n/eventFormat';
+import { formatShaking, formatSpokenIntensity } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -34,25 +35,40 @@ function DepthTile({ depthKm }: Pick<Report, 'depthKm'>): ReactElement {
   );
 }
 
+function PeakShakingTile({ shaking }: { shaking: Shaking }): ReactElement {
+  const { t } = useTranslation();
+  const { level, basis } = shaking;
+  return (
+    <FactTile
+      aria-label={joinDetails(
+        t('shaking.peak'),
+        formatShaking(shaking),
+        formatSpokenIntensity(level),
+        t(`shaking.basis.${basis}`),
+      )}
+      label={t('shaking.peak')}
+      badge={<IntensityBadge level={level} size="tile" />}
+      suffix={t(`shaking.shortBasis.${basis}`)}
+      caption={t(`shaking.level.${level}`)}
+    />
+  );
+}
+
 interface EventTilesProps {
-  report: Report;
+  event: Report;
+  displayedReport: Report;
   peakShaking: Shaking | null;
 }
 
-export function EventTiles({ report, peakShaking }: EventTilesProps): ReactElement {
+export function EventTiles({ event, displayedReport, peakShaking }: EventTilesProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.tiles}>
-      <DepthTile depthKm={report.depthKm} />
-      <DistanceTile epicenter={report} />
-      {peakShaking && (
-        <FactTile
-          aria-label={joinDetails(t('shaking.peak'), formatShakingWithBasis(peakShaking))}
-          label={t('shaking.peak')}
-          value={peakShaking.level}
-          suffix={t(`shaking.shortBasis.${peakShaking.basis}`)}
-          caption={t(`shaking.level.${peakShaking.level}`)}
-        />
+      <DepthTile depthKm={displayedReport.depthKm} />
+      <DistanceTile epicenter={displayedReport} />
+      {peakShaking && <PeakShakingTile shaking={peakShaking} />}
+      {!peakShaking && isShakeMapAtSea(event) && (
+        <FactTile label={t('shaking.peak')} caption={t('shaking.mapAtSea')} />
       )}
     </View>
   );

@@ -9,7 +9,9 @@ import { spacing } from '@/theme/tokens';
 
 interface FactTileProps {
   label: string;
-  value: string;
+  value?: string;
+  /** Takes the place of `value`. */
+  badge?: ReactNode;
   /** Small text after `value`, such as its unit. */
   suffix?: string;
   caption: string;
@@ -21,6 +23,7 @@ interface FactTileProps {
 export function FactTile({
   label,
   value,
+  badge,
   suffix,
   caption,
   captionIcon,
@@ -28,17 +31,31 @@ export function FactTile({
 }: FactTileProps): ReactElement {
   const isNarrow = useIsNarrowSheet();
   return (
-    <Card accessible aria-label={ariaLabel} style={[styles.tile, isNarrow && styles.narrowTile]}>
+    <Card
+      accessible
+      aria-label={ariaLabel}
+      style={[styles.tile, isNarrow && styles.narrowTile, !value && !badge && styles.textTile]}
+    >
       <AppText variant="caption" color="secondaryText">
         {label}
       </AppText>
-      <AppText variant={isNarrow ? 'section' : 'headline'}>
-        {value}
-        {suffix && <AppText variant="caption" style={styles.suffix}>{` ${suffix}`}</AppText>}
-      </AppText>
+      {value !== undefined && (
+        <AppText variant={isNarrow ? 'section' : 'headline'}>
+          {value}
+          {suffix && <AppText variant="caption" style={styles.suffix}>{` ${suffix}`}</AppText>}
+        </AppText>
+      )}
+      {badge && (
+        <View style={styles.caption}>
+          {badge}
+          <AppText variant="caption" color="secondaryText">
+            {suffix}
+          </AppText>
+        </View>
+      )}
       <View style={styles.caption}>
         {captionIcon}
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" style={styles.captionText}>
           {caption}
         </AppText>
       </View>
@@ -47,8 +64,17 @@ export function FactTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: spacing.xxs, padding: spacing.md },
-  narrowTile: { paddingHorizontal: spacing.sm + spacing.xxs },
+  tile: {
+    flexGrow: 1,
+    minWidth: '29%',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    padding: spacing.md,
+  },
+  narrowTile: { minWidth: 0, paddingHorizontal: spacing.sm + spacing.xxs },
+  // Wraps the caption instead of moving the tile to a new line.
+  textTile: { flexBasis: '33%' },
+  captionText: { flexShrink: 1 },
   suffix: { fontWeight: '500', letterSpacing: 0 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

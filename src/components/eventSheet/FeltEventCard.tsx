@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { EventCard } from '@/components/globe/EventCard';
 import { IconButton } from '@/components/ui/IconButton';
+import { getDisplayedEvent } from '@/domain/event/eventLookup';
 import type { FeltEvent } from '@/domain/event/feltEvent';
+import { useCoastAdvice } from '@/hooks/event/useCoastAdvice';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatShaking } from '@/i18n/eventFormat';
@@ -17,6 +20,8 @@ export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactEle
   const navigation = useNavigation();
   const { formatDistance, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
+  const filter = useActiveFilter();
+  const coastAdvice = useCoastAdvice(feltEvent.event);
 
   const { event, savedLocation, distanceKm } = feltEvent;
   const shaking = formatShaking(feltEvent.shaking);
@@ -35,7 +40,7 @@ export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactEle
     <View style={styles.row}>
       <View style={styles.card}>
         <EventCard
-          event={event}
+          event={getDisplayedEvent(event, filter)}
           title={title}
           detail={detail}
           hasChevron={false}
@@ -45,7 +50,7 @@ export function FeltEventCard({ feltEvent }: { feltEvent: FeltEvent }): ReactEle
       <IconButton
         icon="life-buoy"
         label={t('safety.title')}
-        onPress={() => navigation.navigate('Safety')}
+        onPress={() => navigation.navigate('Safety', { topic: coastAdvice ? 'coast' : 'after' })}
       />
     </View>
   );

@@ -16,10 +16,9 @@ const REASON_ICONS: Record<MissingReason, IconName> = {
 interface MissingEventProps {
   reason: MissingReason;
   onRetry: () => void;
-  onClose?: () => void;
 }
 
-export function MissingEvent({ reason, onRetry, onClose }: MissingEventProps): ReactElement {
+export function MissingEvent({ reason, onRetry }: MissingEventProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t(`event.missing.${reason}.title`);
@@ -33,7 +32,7 @@ export function MissingEvent({ reason, onRetry, onClose }: MissingEventProps): R
       action={
         reason === 'unreachable'
           ? { label: t('common.retry'), onPress: onRetry }
-          : { label: t('common.back'), onPress: onClose ?? navigation.goBack }
+          : { label: t('common.back'), onPress: navigation.goBack }
       }
     />
   );

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SectionCard } from '@/components/eventSheet/SheetSection';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import { getAftershockTrend } from '@/domain/impact/aftershocks';
+import { SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import {
   countEventsInRole,
   getSequenceRole,
@@ -16,40 +16,90 @@ import {
 } from '@/domain/sequences/sequence';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useCoverage } from '@/hooks/useCoverage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useProAccess } from '@/hooks/useProAccess';
 import { joinDetails } from '@/i18n/textFormat';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { SequenceChart } from './SequenceChart';
 
 interface SequenceCardProps {
   sequence: Sequence;
   event: QuakeEvent;
+}
+
+/** The trend of the sequence, or else the role of `event` in it, above its chart. */
+export function SequenceCard({ sequence, event }: SequenceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
+  const nowUtc = useNowMs();
+  const coverage = useCoverage({
+    fromUtc: sequence.mainshock.timeUtc,
+    toUtc: nowUtc,
+    sources: SOURCES,
+    minMagnitude: sequence.events[sequence.events.length - 1].magnitude,
+  });
+  // Missing reports would read as a change in activity.
+  const isComplete = coverage.status === 'complete' && coverage.completeFromMagnitude === null;
+  const trend = useMemo(
+    () => isComplete && getAftershockTrend(sequence, nowUtc),
+    [isComplete, sequence, nowUtc],
+  );
+
+  const roleText = t(`sequence.role.${getSequenceRole(sequence, event)}`);
+  const foreshockCount = countEventsInRole(sequence, 'foreshock');
+  const largestAftershock = sequence.events.find(
+    member => getSequenceRole(sequence, member) === 'aftershock',
+  );
+  return (
+    <SectionCard style={styles.card}>
+      <AppText role="heading" variant="row">
+        {trend
+          ? t(`sequence.trend.${trend.period}.${trend.direction}`, {
+              recentCount: trend.recentCount,
+              previousCount: trend.previousCount,
+            })
+          : roleText}
+      </AppText>
+      {trend && (
+        <AppText variant="caption" color="secondaryText">
+          {roleText}
+        </AppText>
+      )}
+      <AppText variant="caption" color="secondaryText">
+        {joinDetails(
+          foreshockCount > 0 && t('sequence.foreshockCount', { count: foreshockCount }),
+          largestAftershock &&
+            t('sequence.largestAftershock', {
+              magnitude: formatMagnitude(largestAftershock.magnitude),
+            }),
+        )}
+      </AppText>
+      <SequenceChart sequence={sequence} selectedEvent={event} />
+    </SectionCard>
+  );
+}
+
+interface SequenceActionsProps extends SequenceCardProps {
   onMainshockPress: (mainshock: QuakeEvent) => void;
 }
 
-export function SequenceCard({
+export function SequenceActions({
   sequence,
   event,
   onMainshockPress,
-}: SequenceCardProps): ReactElement {
+}: SequenceActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance, formatMagnitude, formatTimeAgo } = useFormatters();
+  const { formatMagnitude, formatTimeAgo } = useFormatters();
   const { isPro, runWithPro } = useProAccess();
   const nowMs = useNowMs();
   const setMode = useAppStore('globe', state => state.setMode);
   const hasGlobe = useHasGlobe();
 
-  const { mainshock, radiusKm } = sequence;
-  const role = getSequenceRole(sequence, event);
-
-  function formatRoleCount(countedRole: 'foreshock' | 'aftershock'): string | null {
-    const count = countEventsInRole(sequence, countedRole);
-    return count > 0 ? t(`sequence.${countedRole}Count`, { count }) : null;
-  }
+  const { mainshock } = sequence;
 
   function startReplay(): void {
     navigation.navigate('Globe', undefined, { pop: true });
@@ -60,21 +110,8 @@ export function SequenceCard({
   }
 
   return (
-    <RowGroup>
-      <Card style={styles.card}>
-        <AppText role="heading" variant="section">
-          {t(`sequence.role.${role}`)}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {joinDetails(
-            formatRoleCount('foreshock'),
-            formatRoleCount('aftershock'),
-            t('sequence.radius', { distance: formatDistance(radiusKm) }),
-          )}
-        </AppText>
-        <SequenceChart sequence={sequence} selectedEvent={event} />
-      </Card>
-      {role !== 'mainshock' && (
+    <>
+      {event.id !== mainshock.id && (
         <Row
           icon="target"
           title={t('sequence.mainshockLink', { magnitude: formatMagnitude(mainshock.magnitude) })}
@@ -90,10 +127,10 @@ export function SequenceCard({
           onPress={() => runWithPro('sequenceReplay', startReplay)}
         />
       )}
-    </RowGroup>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xxs, paddingBottom: spacing.md, borderRadius: radii.inner },
+  card: { gap: spacing.xxs, paddingBottom: spacing.md },
 });

@@ -30,6 +30,7 @@ export const event = {
     prompt: 'How far?',
     enableLocation: 'Use my location',
   },
+  feltIt: 'I felt it',
   flyTo: 'Fly to',
   openAgencyPage: 'Open agency page',
   share: 'Share',
@@ -38,6 +39,7 @@ export const event = {
   earthquake: 'Earthquake',
   magnitude: 'M{{magnitude}}',
   overlappingEvents: 'Also here',
+  details: 'Details',
   deviceTime: 'Your time',
   epicenterTime: 'Local time',
   utcTime: 'UTC',
@@ -55,29 +57,14 @@ export const event = {
     reviewed: 'reviewed',
     epicenterOffset: 'Epicentre differs by {{distance}}',
     sameEpicenter: 'Same epicentre',
-    defaultDepth: 'A depth of {{depth}} is often an agency’s default, not a measurement.',
+    magnitudeDifference:
+      '{{otherAgency}} gives M{{otherMagnitude}} and {{agency}} M{{magnitude}} for this same earthquake. Each agency measures it separately.',
   },
-  feltReports: {
-    title_one: '{{count, number}} felt report',
-    title_other: '{{count, number}} felt reports',
-    strongest: 'Strongest shaking reported: {{strength}}',
-    source: 'Sent to USGS by the public',
-  },
-  impact: {
-    footnote:
-      'The impact level is an estimate for shaking alone. It leaves out tsunamis and landslides.',
-    green: { title: 'Green impact level', meaning: 'USGS: casualties and damage are unlikely' },
-    yellow: {
-      title: 'Yellow impact level',
-      meaning: 'USGS: some casualties or damage are possible',
-    },
-    orange: {
-      title: 'Orange impact level',
-      meaning: 'USGS: significant casualties or damage are likely',
-    },
-    red: {
-      title: 'Red impact level',
-      meaning: 'USGS: high casualties or extensive damage are likely',
-    },
+  spokenMagnitudeType: {
+    mw: 'moment magnitude',
+    mb: 'body-wave magnitude',
+    ms: 'surface-wave magnitude',
+    ml: 'local magnitude',
+    md: 'duration magnitude',
   },
 } as const;

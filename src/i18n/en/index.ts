@@ -9,6 +9,7 @@ import { event } from './event';
 import { filters } from './filters';
 import { formats } from './formats';
 import { globe } from './globe';
+import { impact } from './impact';
 import { layers } from './layers';
 import { licenses } from './licenses';
 import { list } from './list';
@@ -38,6 +39,7 @@ export const ENGLISH_STRINGS = {
   filters,
   formats,
   globe,
+  impact,
   layers,
   licenses,
   list,

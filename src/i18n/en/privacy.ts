@@ -18,6 +18,10 @@ export const privacy = {
       title: 'What the agencies see',
       body: 'Earthquakes come straight from USGS and EMSC. Like any website, they see your IP address and what is requested: a period and a magnitude. The depth view also asks USGS for the area on screen, rounded outward to a 5° grid.',
     },
+    details: {
+      title: 'When you open an earthquake',
+      body: 'Its shaking map and impact come from USGS, which then sees which earthquake you opened. Nothing is requested for one that you don’t open. The whole map is downloaded, and the shaking at your places is worked out on this phone.',
+    },
     purchases: {
       title: 'Purchases',
       body: 'Your phone’s app store handles payment under its own privacy policy. Quakeglass learns whether you subscribe, but not your name or card details.',

@@ -1,4 +1,7 @@
 export const sequence = {
+  title: 'Aftershocks',
+  countWithin_one: '{{count, number}} within {{distance}}',
+  countWithin_other: '{{count, number}} within {{distance}}',
   role: {
     foreshock: 'This was a foreshock',
     mainshock: 'This is the mainshock so far',
@@ -6,12 +9,44 @@ export const sequence = {
   },
   foreshockCount_one: '{{count, number}} foreshock',
   foreshockCount_other: '{{count, number}} foreshocks',
-  aftershockCount_one: '{{count, number}} aftershock',
-  aftershockCount_other: '{{count, number}} aftershocks',
-  radius: 'within {{distance}}',
+  largestAftershock: 'Largest aftershock M{{magnitude}}',
   chartLabel: 'Chart of magnitude against time, up to M{{magnitude}}',
   mainshockLink: 'M{{magnitude}} mainshock',
   replay: 'Replay on the globe',
-  isolated: 'No foreshocks or aftershocks among the loaded earthquakes.',
-  footnote: 'Grouped by distance and time among the loaded earthquakes. This is not a forecast.',
+  trend: {
+    week: {
+      rising:
+        'Picking up: {{recentCount, number}} this week, {{previousCount, number}} the week before',
+      falling:
+        'Slowing: {{recentCount, number}} this week, {{previousCount, number}} the week before',
+      level: '{{recentCount, number}} this week, {{previousCount, number}} the week before',
+      noneReported: 'None reported in the past two weeks',
+    },
+    day: {
+      rising:
+        'Picking up: {{recentCount, number}} in the past day, {{previousCount, number}} the day before',
+      falling:
+        'Slowing: {{recentCount, number}} in the past day, {{previousCount, number}} the day before',
+      level: '{{recentCount, number}} in the past day, {{previousCount, number}} the day before',
+      noneReported: 'None reported in the past two days',
+    },
+    sixHours: {
+      rising:
+        'Picking up: {{recentCount, number}} in the past 6 hours, {{previousCount, number}} in the 6 before',
+      falling:
+        'Slowing: {{recentCount, number}} in the past 6 hours, {{previousCount, number}} in the 6 before',
+      level:
+        '{{recentCount, number}} in the past 6 hours, {{previousCount, number}} in the 6 before',
+      noneReported: 'None reported in the past 12 hours',
+    },
+  },
+  forecast: {
+    title: 'Chance of at least one more',
+    period: 'USGS forecast for {{from}} to {{to}}',
+    minMagnitude: 'M{{magnitude}}+',
+    spokenChance: 'Magnitude {{magnitude}} or more: {{chance}}',
+    percent: '{{percent}}%',
+    belowPercent: '< {{percent}}%',
+    abovePercent: '> {{percent}}%',
+  },
 } as const;

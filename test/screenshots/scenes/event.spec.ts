@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Report } from '@/domain/quakeEvent';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
+import { createDetailsRoute } from '../../../dev/agency/details/detailsRoute';
+import { createSampleProducts } from '../../../dev/agency/details/sampleProducts';
 import { openGlobeWithMarker } from '../../e2e/support/globeMarker';
 import { navigateToApp, openApp } from '../../e2e/support/openApp';
 import { createReport } from '../../support/factories';
@@ -10,6 +12,17 @@ import { defineScene, type SceneFixtures } from '../defineScene';
 import { expandSheet } from '../expandSheet';
 
 const SENDAI = '38.27,140.87';
+const OFF_SENDAI = {
+  magnitude: 7.1,
+  place: '29 km ESE of Ishinomaki, Japan',
+  latitude: 38.28,
+  longitude: 141.59,
+};
+const PUBLISHED_PRODUCTS = {
+  modeledIntensity: 7.2,
+  productTypes: ['shakemap', 'losspager', 'oaf', 'moment-tensor'],
+};
+const WHOLE_SHEET_HEIGHT = 2500;
 
 /** Opens the sheet as a notification tap does. */
 function openEvent(page: Page, eventId: string): Promise<void> {
@@ -48,7 +61,8 @@ async function openReport(
 ): Promise<Report> {
   const report = createReport({ timeUtc: Date.now() - 12 * MINUTE_MS, ...overrides });
   agency.publishReports([report]);
-  await openApp(page, { agencyUrl, globe: 'list' });
+  agency.addRoute(createDetailsRoute(createSampleProducts));
+  await openApp(page, { agencyUrl, globe: 'list', location: SENDAI });
   await openEvent(page, report.id);
   await page.getByRole('button', { name: 'Fly to' }).waitFor();
   return report;
@@ -58,6 +72,64 @@ async function showSequence(page: Page): Promise<void> {
   await expandSheet(page);
   await page.getByRole('button', { name: 'Replay on the globe' }).scrollIntoViewIfNeeded();
 }
+
+/** Lengthens the window, so that one picture holds every section. */
+async function showWholeSheet(page: Page): Promise<void> {
+  await page.setViewportSize({ ...page.viewportSize()!, height: WHOLE_SHEET_HEIGHT });
+  await expandSheet(page);
+  await page.waitForFunction(() => window.preview.stores.queryClient.isFetching() === 0);
+}
+
+defineScene('event-whole', async ({ page }) => {
+  await openApp(page, { globe: 'list', location: '53.04,158.65' });
+  await openKamchatkaEvent(page, 8);
+  await showWholeSheet(page);
+});
+
+defineScene('event-ordinary', async fixtures => {
+  await openReport(fixtures, {
+    place: '88 km S of Wonosari, Indonesia',
+    latitude: -8.757,
+    longitude: 110.718,
+  });
+  await expandSheet(fixtures.page);
+});
+
+defineScene('event-coast', async fixtures => {
+  await openReport(fixtures, OFF_SENDAI);
+  await expandSheet(fixtures.page);
+});
+
+defineScene('event-impact-pending', async fixtures => {
+  await openReport(fixtures, { ...OFF_SENDAI, ...PUBLISHED_PRODUCTS });
+  await showWholeSheet(fixtures.page);
+});
+
+for (const [name, expectedText] of [
+  ['loading', 'Loading the map…'],
+  ['failed', 'Can’t load more details'],
+]) {
+  defineScene(`event-details-${name}`, async fixtures => {
+    await fixtures.page.route(
+      /eventid=/,
+      route => name === 'failed' && route.fulfill({ status: 403 }),
+    );
+    await openReport(fixtures, {
+      ...OFF_SENDAI,
+      ...PUBLISHED_PRODUCTS,
+      magnitude: 6.4,
+      impactLevel: 'green',
+    });
+    await fixtures.page.getByText(expectedText).waitFor();
+    await expandSheet(fixtures.page);
+  });
+}
+
+defineScene('event-about-figures', async fixtures => {
+  await openReport(fixtures, { ...OFF_SENDAI, ...PUBLISHED_PRODUCTS, depthKm: 33 });
+  await expandSheet(fixtures.page);
+  await fixtures.page.getByRole('button', { name: 'About these figures' }).click();
+});
 
 defineScene('event-felt-card', ({ page }) => openApp(page, { location: SENDAI }));
 
@@ -73,8 +145,8 @@ defineScene('event-fly-to-hypocenter', async ({ page }) => {
   await page.getByRole('button', { name: 'Tonga' }).click();
   await page.getByText('They trace').waitFor();
   const deepEventId = await page.evaluate(() => {
-    const { events } = window.preview.stores.globe.getState().modeScene!;
-    return events.find(event => event.depthKm! > 400)!.id;
+    const { events } = window.preview.stores.catalog.getState();
+    return events.find(event => event.depthKm! > 400 && Math.abs(event.latitude + 20) < 2)!.id;
   });
   await openEvent(page, deepEventId);
   await page.getByRole('button', { name: 'Fly to' }).click();

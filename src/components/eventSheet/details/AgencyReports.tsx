@@ -5,19 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
 import { getAgencyPageUrl } from '@/domain/event/agencyPage';
-import { isDefaultDepth } from '@/domain/event/depthClass';
 import { getDistanceKm } from '@/domain/geodesy';
+import { roundMagnitude } from '@/domain/magnitude';
 import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
-import { formatMagnitudeType } from '@/i18n/eventFormat';
+import { formatMagnitudeType, formatSpokenMagnitudeType } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 const MIN_EPICENTER_OFFSET_KM = 1;
+const MIN_EXPLAINED_MAGNITUDE_DIFFERENCE = 0.3;
 
 function ReportRow({ report, note }: { report: Report; note: string }): ReactElement {
   const { t } = useTranslation();
@@ -36,9 +35,16 @@ function ReportRow({ report, note }: { report: Report; note: string }): ReactEle
 
   return (
     <Row
-      aria-label={joinDetails(agency, magnitude, magnitudeType, depth, subtitle)}
+      aria-label={joinDetails(
+        agency,
+        magnitude,
+        formatSpokenMagnitudeType(report.magType),
+        depth,
+        subtitle,
+        report.place,
+      )}
       title={agency}
-      subtitle={subtitle}
+      subtitle={report.place ? `${report.place}\n${subtitle}` : subtitle}
       onPress={pageUrl ? () => openUrl(pageUrl) : undefined}
       trailing={
         <>
@@ -64,13 +70,6 @@ export function AgencyReports({ event }: { event: QuakeEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { mergedReport } = event;
-  const defaultDepthKm = getEventReports(event)
-    .flatMap(report => report.depthKm ?? [])
-    .find(isDefaultDepth);
-  const footnote =
-    defaultDepthKm === undefined
-      ? undefined
-      : t('event.report.defaultDepth', { depth: formatDistance(defaultDepthKm, 1) });
 
   function formatEpicenterOffset(offsetKm: number): string {
     return offsetKm < MIN_EPICENTER_OFFSET_KM
@@ -79,20 +78,50 @@ export function AgencyReports({ event }: { event: QuakeEvent }): ReactElement {
   }
 
   return (
-    <Section footnote={footnote}>
-      <RowGroup>
+    <>
+      <ReportRow
+        report={event}
+        note={t(mergedReport ? 'event.report.primary' : 'event.report.onlyReport')}
+      />
+      {mergedReport && (
         <ReportRow
-          report={event}
-          note={t(mergedReport ? 'event.report.primary' : 'event.report.onlyReport')}
+          report={mergedReport}
+          note={formatEpicenterOffset(getDistanceKm(event, mergedReport))}
         />
-        {mergedReport && (
-          <ReportRow
-            report={mergedReport}
-            note={formatEpicenterOffset(getDistanceKm(event, mergedReport))}
-          />
-        )}
-      </RowGroup>
-    </Section>
+      )}
+    </>
+  );
+}
+
+interface MagnitudeDifferenceProps {
+  event: QuakeEvent;
+  displayedReport: Report;
+}
+
+/** Explains a heading that differs from the other agency's figure, which an alert may have given. */
+export function MagnitudeDifference({
+  event,
+  displayedReport,
+}: MagnitudeDifferenceProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
+  const otherReport = getEventReports(event).find(
+    ({ magnitude }) =>
+      roundMagnitude(Math.abs(magnitude - displayedReport.magnitude)) >=
+      MIN_EXPLAINED_MAGNITUDE_DIFFERENCE,
+  );
+  if (!otherReport) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {t('event.report.magnitudeDifference', {
+        agency: t(`common.agency.${displayedReport.source}`),
+        magnitude: formatMagnitude(displayedReport.magnitude),
+        otherAgency: t(`common.agency.${otherReport.source}`),
+        otherMagnitude: formatMagnitude(otherReport.magnitude),
+      })}
+    </AppText>
   );
 }
 
