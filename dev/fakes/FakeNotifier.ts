@@ -1,32 +1,27 @@
-import type { AlertReport } from '@/domain/alerts/alertReport';
-import type { AlertRule } from '@/domain/alerts/alertRule';
+import { createStore } from 'zustand/vanilla';
+
 import type {
+  LocalNotification,
   NotificationChannel,
-  NotificationMessage,
   NotificationPermission,
   NotificationTapListener,
   Notifier,
 } from '@/services/notifier';
 
-export interface RecordedNotification extends NotificationMessage {
-  id: string;
-  /** Null for a summary. */
-  eventId: string | null;
-  ruleName: string | null;
-}
-
 /** Records the notifications that the OS would show. */
 export class FakeNotifier implements Notifier {
-  /** Oldest first. A notification that repeats an id is recorded again. */
-  readonly notifications: RecordedNotification[] = [];
+  /** The notifications that made a sound, oldest first. */
+  readonly notifications: LocalNotification[] = [];
+  /** The displayed notifications, silent ones too, newest first. */
+  readonly tray = createStore<LocalNotification[]>(() => []);
   /** The user's answer when `requestPermission` prompts. */
   promptAnswer: NotificationPermission = 'granted';
   blockedChannels: NotificationChannel[] = [];
-  /** How many of the next `schedule` calls reject. */
+  /** How many of the next `scheduleNotification` calls reject. */
   pendingFailureCount = 0;
 
   private tapListener: NotificationTapListener | null = null;
-  private launchNotification: RecordedNotification | null = null;
+  private launchNotification: LocalNotification | null = null;
 
   constructor(public permission: NotificationPermission = 'granted') {}
 
@@ -45,17 +40,33 @@ export class FakeNotifier implements Notifier {
     return this.blockedChannels;
   }
 
-  scheduleAlert(event: AlertReport, rule: AlertRule, message: NotificationMessage): Promise<void> {
-    return this.acceptNotification({
-      ...message,
-      id: event.id,
-      eventId: event.id,
-      ruleName: rule.name,
-    });
+  async updateChannels(): Promise<void> {}
+
+  async getDisplayedIds(): Promise<string[]> {
+    return this.tray.getState().map(({ id }) => id);
   }
 
-  scheduleSummary(id: string, message: NotificationMessage): Promise<void> {
-    return this.acceptNotification({ ...message, id, eventId: null, ruleName: null });
+  /** Follows Android, which is the stricter of the two platforms. */
+  async scheduleNotification(notification: LocalNotification): Promise<void> {
+    const { id, channel, isSilent } = notification;
+    if (this.pendingFailureCount > 0) {
+      this.pendingFailureCount -= 1;
+      throw new Error(`Simulated failure of notification ${id}`);
+    }
+    // A notification that is not allowed is dropped without an error.
+    if (this.permission !== 'granted' || this.blockedChannels.includes(channel)) {
+      return;
+    }
+    const otherNotifications = this.tray.getState().filter(other => other.id !== id);
+    const isReplacement = otherNotifications.length < this.tray.getState().length;
+    if (channel !== 'silent' && !(isSilent && isReplacement)) {
+      this.notifications.push(notification);
+    }
+    this.tray.setState([notification, ...otherNotifications], true);
+  }
+
+  async cancelNotification(id: string): Promise<void> {
+    this.tray.setState(displayed => displayed.filter(other => other.id !== id), true);
   }
 
   subscribeToTaps(listener: NotificationTapListener): () => void {
@@ -69,23 +80,9 @@ export class FakeNotifier implements Notifier {
   }
 
   /** While the app is closed, the tap is delivered at its next launch. */
-  tapNotification(notification: RecordedNotification): void {
+  tapNotification(notification: LocalNotification): void {
+    this.cancelNotification(notification.id);
     this.launchNotification = this.tapListener ? null : notification;
     this.tapListener?.(notification.eventId);
-  }
-
-  protected displayNotification(notification: RecordedNotification): void {
-    this.notifications.push(notification);
-  }
-
-  private async acceptNotification(notification: RecordedNotification): Promise<void> {
-    if (this.pendingFailureCount > 0) {
-      this.pendingFailureCount -= 1;
-      throw new Error(`Simulated failure of notification ${notification.id}`);
-    }
-    // Like Android, drop a notification that is not allowed without reporting an error.
-    if (this.permission === 'granted' && !this.blockedChannels.includes(notification.channel)) {
-      this.displayNotification(notification);
-    }
   }
 }

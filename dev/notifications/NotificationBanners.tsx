@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { PreviewNotifier } from './PreviewNotifier';
+import type { FakeNotifier } from '../fakes/FakeNotifier';
 import './notificationBanners.css';
 
 /** Stands in for the OS's notification banners. Its parent must be positioned. */
-export function NotificationBanners({ notifier }: { notifier: PreviewNotifier }): ReactElement {
+export function NotificationBanners({ notifier }: { notifier: FakeNotifier }): ReactElement {
   const notifications = useStore(notifier.tray);
 
   return (
@@ -24,7 +24,7 @@ export function NotificationBanners({ notifier }: { notifier: PreviewNotifier })
           <button
             className="notification-dismiss"
             aria-label="Dismiss notification"
-            onClick={() => notifier.dismissNotification(notification)}
+            onClick={() => notifier.cancelNotification(notification.id)}
           >
             ×
           </button>

@@ -9,13 +9,14 @@ import { getAgencyUrls } from '../agency/agencyUrls';
 import { FakeBackgroundScheduler } from '../fakes/FakeBackgroundScheduler';
 import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
+import { FakeNotifier } from '../fakes/FakeNotifier';
 import { fetchHttpClient } from '../fakes/fetchHttpClient';
 import { ListGlobeView } from '../fakes/ListGlobeView';
 import { createLocaleSettings } from '../fakes/localeSettings';
 import { UnsupportedGlobeView } from '../fakes/UnsupportedGlobeView';
 import { fetchAssetReader } from '../globe/fetchAssetReader';
 import { PreviewGlobeView } from '../globe/PreviewGlobeView';
-import { PreviewNotifier } from '../notifications/PreviewNotifier';
+import { BrowserTimePicker } from '../notifications/BrowserTimePicker';
 import { createBrowserStorage } from './browserStorage';
 import { PreviewDevice } from './PreviewDevice';
 import type { PreviewOptions } from './previewOptions';
@@ -31,7 +32,7 @@ export interface PreviewServices extends Services {
   billing: FakeBilling;
   device: PreviewDevice;
   locationProvider: FakeLocationProvider;
-  notifier: PreviewNotifier;
+  notifier: FakeNotifier;
 }
 
 function CssGlassBackdrop({ borderRadius }: GlassBackdropProps): ReactElement {
@@ -63,7 +64,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
     // Separate caches keep sample events out of the live view.
     cacheStorage: createBrowserStorage(isLive ? 'live-cache:' : 'cache:'),
     locationProvider: new FakeLocationProvider(options.location),
-    notifier: new PreviewNotifier(options.notifications),
+    notifier: new FakeNotifier(options.notifications),
     backgroundScheduler: new FakeBackgroundScheduler(),
     billing: new FakeBilling({ clock, tier, storage: createBrowserStorage('store:') }),
     device,
@@ -72,6 +73,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
     sharing: device,
     systemSettings: device,
     GlobeView: GLOBE_VIEWS[options.globe],
+    TimePicker: BrowserTimePicker,
     AdSlot: HouseAd,
     BlurTarget: Fragment,
     GlassBackdrop: CssGlassBackdrop,

@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 
-import type { AlertLog } from '@/domain/alerts/alertLog';
+import type { HistoryEntry } from '@/domain/alerts/alertLog';
 import { mergeReports } from '@/domain/catalog/mergeReports';
-import { getEventReports, type Report } from '@/domain/quakeEvent';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { AlertChecker, type CheckContext } from '@/services/alerts/AlertChecker';
+import { getDistanceKm } from '@/domain/geodesy';
+import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEvent';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { createStores } from '@/store/createStores';
 
 import { SeededRandom } from '../../dev/agency/sample/SeededRandom';
-import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
-import { createAlertRule, EMPTY_LOG } from '../../test/support/alertFactories';
-import { createTestFormatters } from '../../test/support/createTestFormatters';
+import { createAlertServices, getTray } from '../../test/support/alertDriver';
 
 const MIN_PUBLICATION_DELAY_MS = 2 * MINUTE_MS;
 const MAX_PUBLICATION_DELAY_MS = 40 * MINUTE_MS;
@@ -18,33 +17,54 @@ const LOADED_DURATION_MS = DAY_MS + HOUR_MS;
 
 const SEEDS = [1, 2, 3];
 
-const RULE = createAlertRule({ magMin: 5, areaType: 'anywhere', activeSinceUtc: 0 });
+const RULE_MAGNITUDE = 5;
+const MAX_MAINSHOCK_DAY_SOUND_COUNT = 25;
 
 interface ReplayResult {
-  /** Events of the complete recording that match the rule. */
-  matchCount: number;
-  /** Events that the checks notified, alone or in a summary. */
-  alertCount: number;
-  notificationCount: number;
-  missedEventIds: string[];
-  repeatedEventIds: string[];
+  earthquakeCount: number;
+  soundCount: number;
+  mainshockDaySoundCount: number;
 }
 
-/** Decided without the app's matching rules, as an independent expectation. */
-function isExpectedAlert(eventReports: readonly Report[]): boolean {
+function findMainshock(reports: readonly Report[]): Report {
+  return reports.reduce((first, second) => (second.magnitude > first.magnitude ? second : first));
+}
+
+function isDuplicateReport(first: Report, second: Report): boolean {
   return (
-    eventReports.some(report => report.magnitude >= RULE.magMin) &&
-    eventReports.every(report => report.kind === 'earthquake')
+    first.source === second.source &&
+    Math.abs(first.timeUtc - second.timeUtc) <= 5 * SECOND_MS &&
+    Math.abs(first.magnitude - second.magnitude) < 0.55 &&
+    getDistanceKm(first, second) <= 30
   );
+}
+
+/** The reports of each matching earthquake. Decided without the app's alert rules. */
+function listExpectedEarthquakes(events: readonly QuakeEvent[]): Report[][] {
+  const earthquakes: Report[][] = [];
+  for (const reports of events.map(getEventReports)) {
+    if (
+      reports.some(({ magnitude }) => magnitude >= RULE_MAGNITUDE) &&
+      reports.every(({ kind }) => kind === 'earthquake')
+    ) {
+      const original = earthquakes.find(others =>
+        others.some(other => reports.some(report => isDuplicateReport(report, other))),
+      );
+      if (original) {
+        original.push(...reports);
+      } else {
+        earthquakes.push(reports);
+      }
+    }
+  }
+  return earthquakes;
 }
 
 /** Every 15 minutes, and every minute for the 24 hours after the strongest report. */
 function* generateCheckTimes(reports: readonly Report[]): Generator<number> {
   const times = reports.map(report => report.timeUtc);
   const endUtc = Math.max(...times) + MAX_PUBLICATION_DELAY_MS + BACKGROUND_INTERVAL_MS;
-  const mainshock = reports.reduce((first, second) =>
-    second.magnitude > first.magnitude ? second : first,
-  );
+  const mainshock = findMainshock(reports);
   for (let timeUtc = Math.min(...times); timeUtc <= endUtc;) {
     yield timeUtc;
     const sinceMainshockMs = timeUtc - mainshock.timeUtc;
@@ -53,7 +73,10 @@ function* generateCheckTimes(reports: readonly Report[]): Generator<number> {
   }
 }
 
-/** Publishes each of `reports` 2 to 40 minutes late, to an M5.0 anywhere rule. */
+/**
+ * Publishes each of `reports` 2 to 40 minutes late, to an M5.0 anywhere rule. Throws unless each
+ * matching earthquake ends in exactly one notification or summary.
+ */
 async function replayAlerts(reports: readonly Report[], seed: number): Promise<ReplayResult> {
   const random = new SeededRandom(seed);
   const delayedReports = reports.map(report => ({
@@ -61,64 +84,61 @@ async function replayAlerts(reports: readonly Report[], seed: number): Promise<R
     updatedUtc:
       report.timeUtc + random.drawUniform(MIN_PUBLICATION_DELAY_MS, MAX_PUBLICATION_DELAY_MS),
   }));
-  const formatters = createTestFormatters();
-  const notifier = new FakeNotifier();
-  const alertedIds: string[] = [];
-  let log = EMPTY_LOG;
-  let nowUtc = 0;
+  const mainshock = findMainshock(reports);
+  const services = await createAlertServices({
+    rules: [{ magMin: RULE_MAGNITUDE, activeSinceUtc: 0 }],
+  });
+  const { alerts, catalog } = createStores(services);
+  const sounds = services.notifier.notifications;
+  // The history keeps only its latest entries.
+  const entriesById = new Map<string, HistoryEntry>();
+  let mainshockDaySoundCount = 0;
 
-  function getContext(): CheckContext {
+  for (const nowUtc of generateCheckTimes(reports)) {
+    const previousSoundCount = sounds.length;
     const loadedReports = delayedReports.filter(
       report => report.updatedUtc <= nowUtc && report.timeUtc >= nowUtc - LOADED_DURATION_MS,
     );
-    return {
-      events: mergeReports(loadedReports),
-      activeRules: [{ rule: RULE, area: { kind: 'anywhere' }, status: 'active' }],
-      nowUtc,
-      timeOfDay: '12:00',
-      formatters,
-      userPosition: null,
-    };
+    services.clock.advanceBy(nowUtc - services.clock.getNowMs());
+    catalog.setState({ events: mergeReports(loadedReports) });
+    await alerts.getState().checkAlerts();
+    alerts.getState().log.history.forEach(entry => entriesById.set(entry.id, entry));
+    if (nowUtc > mainshock.timeUtc && nowUtc <= mainshock.timeUtc + DAY_MS) {
+      mainshockDaySoundCount += sounds.length - previousSoundCount;
+    }
   }
 
-  function saveLog(nextLog: AlertLog): void {
-    const knownRecords = new Set(log.notifiedEvents);
-    const newRecords = nextLog.notifiedEvents.filter(record => !knownRecords.has(record));
-    alertedIds.push(...newRecords.map(record => record.eventId));
-    log = nextLog;
+  const entries = [...entriesById.values()];
+  const earthquakes = listExpectedEarthquakes(mergeReports(reports));
+  for (const ids of earthquakes.map(earthquake => earthquake.map(({ id }) => id))) {
+    const deliveries = entries
+      .filter(({ id }) => ids.includes(id))
+      .flatMap(entry => entry.delivery ?? []);
+    const soundCount = sounds.filter(({ id }) => ids.includes(id)).length;
+    assert.equal(deliveries.length, 1, `${ids} is in ${deliveries.length} notifications`);
+    assert.equal(soundCount, deliveries[0].kind === 'single' || ids.includes(mainshock.id) ? 1 : 0);
   }
-
-  const checker = new AlertChecker({ notifier, getContext, getLog: () => log, saveLog });
-  for (nowUtc of generateCheckTimes(reports)) {
-    await checker.checkAlerts();
-  }
-
-  const matches = mergeReports(reports)
-    .map(getEventReports)
-    .filter(isExpectedAlert)
-    .map(eventReports => ({
-      id: eventReports[0].id,
-      alertCount: alertedIds.filter(id => eventReports.some(report => report.id === id)).length,
-    }));
-  return {
-    matchCount: matches.length,
-    alertCount: alertedIds.length,
-    notificationCount: notifier.notifications.length,
-    missedEventIds: matches.filter(match => match.alertCount === 0).map(match => match.id),
-    repeatedEventIds: matches.filter(match => match.alertCount > 1).map(match => match.id),
-  };
+  // A summary's title starts with the number of its earthquakes.
+  const displayedCount = getTray(services).reduce(
+    (count, { eventId, title }) => count + (eventId ? 1 : parseInt(title, 10)),
+    0,
+  );
+  assert.equal(displayedCount, earthquakes.length);
+  assert.ok(
+    mainshockDaySoundCount <= MAX_MAINSHOCK_DAY_SOUND_COUNT,
+    `mainshockDaySoundCount is ${mainshockDaySoundCount}`,
+  );
+  return { earthquakeCount: earthquakes.length, soundCount: sounds.length, mainshockDaySoundCount };
 }
 
-/** Throws if a replay of `reports` misses or repeats an event. Returns a summary of the counts. */
+/** Returns a summary of the counts. */
 export async function checkAlertReplay(reports: readonly Report[]): Promise<string> {
   const results: ReplayResult[] = [];
   for (const seed of SEEDS) {
-    const result = await replayAlerts(reports, seed);
-    assert.deepEqual(result.missedEventIds, []);
-    assert.deepEqual(result.repeatedEventIds, []);
-    assert.equal(result.alertCount, result.matchCount);
-    results.push(result);
+    results.push(await replayAlerts(reports, seed));
   }
-  const notificationCounts = results.map(result => result.notificationCount).join(', ');
-  return `${results[0].alertCount} M5.0+ alerts, none missed or repeated (notifications per seed: ${notificationCounts})`;
+  const soundCounts = results.map(
+    result => `${result.soundCount} (${result.mainshockDaySoundCount})`,
+  );
+  return `${results[0].earthquakeCount} M5.0+ earthquakes, each in one notification or summary; sounds per seed (in the day after the strongest): ${soundCounts.join(', ')}`;
 }

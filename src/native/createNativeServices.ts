@@ -17,6 +17,7 @@ import { createCacheStorage, createUserStorage } from './mmkvStorage';
 import { createNotifeeNotifier } from './notifications/notifeeNotifier';
 import { sharing } from './sharing';
 import { clock, logError, systemSettings } from './systemServices';
+import { NativeTimePicker } from './timePicker/NativeTimePicker';
 import { xhrHttpClient } from './xhrHttpClient';
 
 export function createNativeServices(): Services {
@@ -33,7 +34,7 @@ export function createNativeServices(): Services {
     userStorage,
     cacheStorage: createCacheStorage(),
     locationProvider: createGeolocationProvider(),
-    notifier: createNotifeeNotifier(userStorage),
+    notifier: createNotifeeNotifier(userStorage, logError),
     backgroundScheduler: createBackgroundFetchScheduler(logError),
     billing: createIapBilling({ clock, logError }),
     haptics,
@@ -41,6 +42,7 @@ export function createNativeServices(): Services {
     sharing,
     systemSettings,
     GlobeView: NativeGlobeView,
+    TimePicker: NativeTimePicker,
     AdSlot: HouseAd,
     BlurTarget,
     GlassBackdrop,

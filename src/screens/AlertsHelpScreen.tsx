@@ -33,6 +33,7 @@ export function AlertsHelpScreen({ navigation }: ScreenProps<'AlertsHelp'>): Rea
           <TopicRow icon="clock" {...topics.timing} />
           <TopicRow icon="bell" {...topics.once} />
           <TopicRow icon="layers" {...topics.swarms} />
+          <TopicRow icon="activity" {...topics.shaking} />
           <TopicRow icon="moon" {...topics.quietHours} />
           <TopicRow icon="navigation" {...topics.location} />
         </RowGroup>

@@ -1,41 +1,66 @@
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AlertBanners } from '@/components/alerts/AlertBanners';
 import { AlertHistory } from '@/components/alerts/AlertHistory';
 import { DeliveryChecks } from '@/components/alerts/DeliveryChecks';
 import { NewRuleButton } from '@/components/alerts/NewRuleButton';
+import { PresetList } from '@/components/alerts/PresetList';
 import { RuleList } from '@/components/alerts/RuleList';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { isActiveRule, resolveRules } from '@/domain/alerts/ruleStatus';
+import { listHistoryItems } from '@/domain/alerts/historyItems';
+import { isActiveRule } from '@/domain/alerts/ruleStatus';
 import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
-import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatAge } from '@/i18n/timeFormat';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
+/** True for `DOUBLE_TAP_TIMEOUT_MS` after `value` changes. */
+function useIsJustChanged(value: unknown): boolean {
+  const [settledValue, setSettledValue] = useState(value);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setSettledValue(value), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [value]);
+  return value !== settledValue;
+}
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const rules = useAppStore('alerts', state => state.rules);
-  const history = useAppStore('alerts', state => state.log.history);
-  const tier = useAppStore('entitlement', state => state.tier);
+  const hasActiveRule = useAppStore('alerts', state => state.resolvedRules.some(isActiveRule));
+  const log = useAppStore('alerts', state => state.log);
+  const history = useMemo(() => listHistoryItems(log), [log]);
   // A check follows each successful agency response.
-  const checkedAt = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
-  const resolvedRules = resolveRules(rules, tier, useAreaContext());
+  const checkedUtc = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
+  const hasRules = rules.length > 0;
+  // Saving a rule puts another control under the finger, which a double tap would also press.
+  const guardStyle = [styles.group, useIsJustChanged(rules) && styles.inert];
 
-  const checkText =
-    checkedAt === null
+  function formatSubtitle(): string {
+    if (!hasActiveRule) {
+      return t(hasRules ? 'alerts.noneActive' : 'alerts.intro');
+    }
+    return checkedUtc === null
       ? t('alerts.notChecked')
-      : t('alerts.lastChecked', { age: formatAge(nowMs - checkedAt) });
+      : t('alerts.lastChecked', { age: formatAge(nowMs - checkedUtc) });
+  }
 
   return (
     <ScrollScreen
       title={t('alerts.title')}
-      subtitle={resolvedRules.some(isActiveRule) ? checkText : t('alerts.noneActive')}
+      subtitle={formatSubtitle()}
       actions={
         <IconButton
           icon="help-circle"
@@ -43,14 +68,47 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
           onPress={() => navigation.navigate('AlertsHelp')}
         />
       }
-      footer={<NewRuleButton />}
+      footer={
+        hasRules && (
+          <View style={guardStyle}>
+            <NewRuleButton />
+          </View>
+        )
+      }
     >
       <Section footnote={t('alerts.disclaimer')}>
-        <AlertBanners resolvedRules={resolvedRules} />
-        <RuleList resolvedRules={resolvedRules} />
+        <AlertBanners />
+        {hasRules ? (
+          <View style={guardStyle}>
+            <RuleList />
+          </View>
+        ) : (
+          <>
+            <PresetList />
+            <RowGroup>
+              <Row
+                {...t('alerts.presets.custom', { returnObjects: true })}
+                leading={<IconDisc icon="sliders" />}
+                onPress={() => navigation.navigate('RuleEditor', {})}
+                testID="add-rule"
+              />
+            </RowGroup>
+          </>
+        )}
       </Section>
-      {(rules.length > 0 || history.length > 0) && <AlertHistory history={history} />}
-      <DeliveryChecks />
+      {(hasRules || history.length > 0) && <AlertHistory history={history} />}
+      {hasRules && (
+        <View style={[guardStyle, styles.sections]}>
+          <PresetList />
+          <DeliveryChecks />
+        </View>
+      )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  sections: { gap: spacing.xl },
+  inert: { pointerEvents: 'none' },
+});

@@ -7,23 +7,27 @@ import { DiscardGuard } from '@/components/ruleEditor/DiscardGuard';
 import { MagnitudeSection } from '@/components/ruleEditor/MagnitudeSection';
 import { MatchCount } from '@/components/ruleEditor/MatchCount';
 import { QuietHoursSection } from '@/components/ruleEditor/QuietHoursSection';
+import { ReachSection } from '@/components/ruleEditor/ReachSection';
 import { useRuleForm } from '@/components/ruleEditor/useRuleForm';
 import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
-import type { RuleInput } from '@/domain/alerts/alertRule';
-import { useAppStore, useStores } from '@/hooks/useAppContext';
-import { useHaptics } from '@/hooks/useHaptics';
+import { hasCenter } from '@/domain/alerts/alertRule';
+import { toRuleInput } from '@/domain/alerts/ruleDraft';
+import { useRuleNameFormatter } from '@/hooks/alerts/useAreaContext';
+import { useRuleActions } from '@/hooks/alerts/useRuleActions';
+import { useAppStore } from '@/hooks/useAppContext';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'>): ReactElement {
   const { t } = useTranslation();
   const { ruleId } = route.params;
-  const { addRule, updateRule, requestPermission } = useStores().alerts.getState();
-  const playHaptic = useHaptics();
+  const { addRule, updateRule } = useRuleActions();
+  const formatName = useRuleNameFormatter();
   const rule = useAppStore('alerts', state => state.rules.find(({ id }) => id === ruleId));
   const form = useRuleForm(rule);
+  const [isSaving, setIsSaving] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
   // In an effect, so that DiscardGuard has been switched off first.
@@ -33,15 +37,16 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
     }
   }, [isFinished, navigation]);
 
-  function saveRule(input: RuleInput): void {
-    if (rule) {
+  async function saveRule(): Promise<void> {
+    setIsSaving(true);
+    const input = await form.submitDraft();
+    setIsSaving(false);
+    if (input && rule) {
       updateRule(rule.id, input);
-    } else {
-      addRule(input);
+      setIsFinished(true);
+    } else if (input) {
+      addRule(input, () => setIsFinished(true));
     }
-    playHaptic('success');
-    requestPermission();
-    setIsFinished(true);
   }
 
   return (
@@ -51,12 +56,13 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
       scrollViewProps={form.scrollViewProps}
       footer={
         <>
-          <MatchCount draft={form.draft} />
+          <MatchCount criteria={toRuleInput(form.draft)} />
           <Button
             label={t('ruleEditor.save')}
             variant="filled"
             isDisabled={isFinished}
-            onPress={() => form.submitDraft(saveRule)}
+            isLoading={isSaving}
+            onPress={saveRule}
             testID="save-rule"
           />
         </>
@@ -68,13 +74,15 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
           label={t('ruleEditor.name.label')}
           isLabelHidden
           placeholder={t('ruleEditor.name.placeholder')}
-          value={form.draft.name}
+          selectTextOnFocus
+          value={form.draft.name ?? formatName(toRuleInput(form.draft))}
           onChangeText={name => form.updateDraft({ name })}
           testID="rule-name"
         />
       </Section>
-      <MagnitudeSection form={form} />
       <AreaSection form={form} />
+      {hasCenter(form.draft.areaType) && <ReachSection form={form} />}
+      <MagnitudeSection form={form} />
       <QuietHoursSection form={form} />
       <DiscardGuard isEnabled={form.hasChanges && !isFinished} />
     </ScrollScreen>

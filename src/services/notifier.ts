@@ -1,34 +1,40 @@
-import type { AlertReport } from '@/domain/alerts/alertReport';
-import type { AlertRule } from '@/domain/alerts/alertRule';
-
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
-/** On Android, the user sets the sound of each channel or blocks it. */
-export const NOTIFICATION_CHANNELS = ['nearby', 'distant', 'status'] as const;
+/** On Android, the user sets the sound of each channel or blocks it. `silent` starts with none. */
+export const NOTIFICATION_CHANNELS = ['nearby', 'distant', 'silent', 'status'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 export interface NotificationMessage {
   title: string;
   body: string;
   channel: NotificationChannel;
+  ruleName: string | null;
+  /** The report that a tap opens. Null for a notification that is not about one event. */
+  eventId: string | null;
 }
 
-/** `eventId` is a report id, or null for a notification that is not about one event. */
-export type NotificationTapListener = (eventId: string | null) => void;
+export interface LocalNotification extends NotificationMessage {
+  /** Replaces a displayed notification with the same id. */
+  id: string;
+  /** Android honors this only for a replacement. A new notification also needs channel `silent`. */
+  isSilent: boolean;
+}
 
-/**
- * Shows local notifications. Each `schedule` method resolves once the OS has accepted the
- * notification, which replaces any earlier one with the same id.
- */
+export type NotificationTapListener = (eventId: NotificationMessage['eventId']) => void;
+
+/** Shows local notifications. */
 export interface Notifier {
   /** Never prompts. */
   getPermissionStatus(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   getBlockedChannels(): Promise<NotificationChannel[]>;
-  /** The notification's id is `event.id`. */
-  scheduleAlert(event: AlertReport, rule: AlertRule, message: NotificationMessage): Promise<void>;
-  /** A notification about several events, or about the alerts themselves. */
-  scheduleSummary(id: string, message: NotificationMessage): Promise<void>;
+  /** Names the channels in the active language. */
+  updateChannels(): Promise<void>;
+  /** The notifications that the user has neither tapped nor dismissed. */
+  getDisplayedIds(): Promise<string[]>;
+  /** Resolves once the OS has accepted `notification`. */
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
   /** Also delivers the tap that launched the app. Returns the unsubscribe function. */
   subscribeToTaps(listener: NotificationTapListener): () => void;
 }

@@ -30,6 +30,15 @@ export interface GlassBackdropProps {
   colorScheme: 'light' | 'dark';
 }
 
+export interface TimePickerProps {
+  title: string;
+  /** "HH:mm". */
+  timeOfDay: string;
+  uses24HourClock: boolean;
+  onConfirm: (timeOfDay: string) => void;
+  onCancel: () => void;
+}
+
 /** Everything that `App` needs from the platform. The entry point supplies the implementations. */
 export interface Services {
   /** FDSN query endpoint of each agency. */
@@ -54,6 +63,8 @@ export interface Services {
   sharing: Sharing;
   systemSettings: SystemSettings;
   GlobeView: ComponentType<GlobeViewProps>;
+  /** The system's time picker, open while mounted. */
+  TimePicker: ComponentType<TimePickerProps>;
   AdSlot: ComponentType<AdSlotProps>;
   /** Fills its parent and wraps the content that `GlassBackdrop` samples. */
   BlurTarget: ComponentType<PropsWithChildren>;

@@ -122,6 +122,11 @@ export class RecordStorage {
     this.writeData(definition, items);
   }
 
+  /** True while changes exist in memory only. */
+  hasPendingWrites(): boolean {
+    return this.pendingWrites.size > 0;
+  }
+
   /** Writes in order and stops at the first failure, so a backup always precedes an overwrite. */
   flushPendingWrites(): void {
     try {

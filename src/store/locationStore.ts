@@ -11,6 +11,8 @@ interface LocationState {
   status: LocationStatus;
   /** The last known position; null unless `status` is `active`. */
   position: UserLocation | null;
+  /** The device's time zone when `position` was taken, if known. */
+  positionTimeZone: string | null;
   /** Switches location on, prompting for the permission if needed. */
   enableLocation: () => Promise<LocationStatus>;
   /** Switches location off and erases the stored position. */
@@ -24,7 +26,7 @@ interface LocationState {
 export type LocationStore = StoreApi<LocationState>;
 
 export function createLocationStore({
-  services: { locationProvider, clock },
+  services: { locationProvider, clock, deviceLocale, logError },
   records,
   settings,
 }: StoreDependencies & { settings: SettingsStore }): LocationStore {
@@ -34,8 +36,16 @@ export function createLocationStore({
   return createStore<LocationState>((set, get) => {
     function setLocation(status: LocationStatus, position: UserLocation | null = null): void {
       if (status !== get().status || position !== get().position) {
-        records.writeRecord(LOCATION_RECORD, { wasPermissionRequested, position });
-        set({ status, position });
+        const positionTimeZone =
+          position === get().position
+            ? get().positionTimeZone
+            : position && deviceLocale.getTimeZone();
+        records.writeRecord(LOCATION_RECORD, {
+          wasPermissionRequested,
+          position,
+          positionTimeZone,
+        });
+        set({ status, position, positionTimeZone });
       }
     }
 
@@ -60,7 +70,10 @@ export function createLocationStore({
       if (!isPositionAllowed()) {
         return;
       }
-      const fix = await locationProvider.getCurrentPosition().catch(() => null);
+      const fix = await locationProvider.getCurrentPosition().catch(error => {
+        logError('Cannot take a position fix', error);
+        return null;
+      });
       // Location can be switched off while the fix is pending.
       if (isPositionAllowed()) {
         const position = fix
@@ -73,6 +86,7 @@ export function createLocationStore({
     return {
       status: stored?.position ? 'active' : 'notRequested',
       position: stored?.position ?? null,
+      positionTimeZone: stored?.positionTimeZone ?? null,
 
       enableLocation: async () => {
         settings.getState().updateSettings({ locationEnabled: true });

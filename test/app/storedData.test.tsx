@@ -1,7 +1,6 @@
-import { createStores } from '@/store/createStores';
 import { screen } from '@testing-library/react-native';
 
-import type { Stores } from '@/store/createStores';
+import { createStores, type Stores } from '@/store/createStores';
 
 import { MemoryStorage } from '../fakes/MemoryStorage';
 // Written by release 1.0. Never regenerate it: every later release must open it whole.
@@ -30,7 +29,7 @@ const EXPECTED_CONTENT = {
 
 function getContent({ alerts, filter, savedLocations, settings }: Stores) {
   return {
-    alertHistory: alerts.getState().log.history.map(({ report }) => report.place),
+    alertHistory: alerts.getState().log.history.map(({ event }) => event.place),
     alertRules: alerts.getState().rules.map(({ name }) => name),
     filters: filter.getState().presets.map(({ name }) => name),
     savedLocations: savedLocations.getState().locations.map(({ name }) => name),

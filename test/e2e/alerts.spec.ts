@@ -40,7 +40,7 @@ test('acceptance check 8: a rule notifies once, and the notification opens its e
   const epicenter = getDestination({ latitude: 35, longitude: 139 }, 45, 120);
   const report = createReport({ magnitude: 4.6, timeUtc: Date.now(), ...epicenter });
   agency.publishReports([report]);
-  await page.evaluate(() => window.preview.stores.catalog.getState().refresh());
+  await page.evaluate(() => window.preview.stores.catalog.getState().refreshCatalog());
   await expect(page.getByTestId('notification')).toContainText('120 km NE of you');
   await page.getByTestId('notification').click();
   await expect(page.getByTestId('event-sheet')).toContainText('Honshu, Japan');
@@ -65,4 +65,25 @@ test('keeps the focused field and its error above the keyboard', async ({ page, 
 
   await expect(page.getByLabel('Radius')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText(/^Enter a distance/)).toBeInViewport({ ratio: 1 });
+});
+
+test('shows a new rule’s area without scrolling, and keeps a long name inside its row', async ({
+  page,
+  agencyUrl,
+}) => {
+  const name = 'W'.repeat(40);
+  await page.setViewportSize(SMALL_PHONE);
+  await openApp(page, { agencyUrl, globe: 'list' });
+  await page.getByTestId('open-alerts').click();
+  await page.getByTestId('add-rule').click();
+  await expect(page.getByRole('radio', { name: 'Near me', checked: true })).toBeInViewport({
+    ratio: 1,
+  });
+
+  await page.getByTestId('rule-name').fill(name);
+  await page.getByTestId('save-rule').click();
+
+  const switchBox = (await page.getByRole('switch', { name }).boundingBox())!;
+  const nameBox = (await page.getByText(name).boundingBox())!;
+  expect(nameBox.x + nameBox.width).toBeLessThanOrEqual(switchBox.x);
 });

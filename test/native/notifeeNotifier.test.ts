@@ -1,46 +1,41 @@
 import type { Notifier } from '@/services/notifier';
 
+import { AUTHORIZATION, FakeNotifeeModule } from '../fakes/FakeNotifeeModule';
 import { MemoryStorage } from '../fakes/MemoryStorage';
-import { createAlertRule } from '../support/alertFactories';
-import { createReport } from '../support/factories';
 
 // Values that Notifee's native modules send.
-const AUTHORIZATION = { notDetermined: -1, denied: 0, authorized: 1, provisional: 2 };
 const EVENT_TYPE = { dismissed: 0, press: 1 };
 const FOREGROUND_EVENT = 'app.notifee.notification-event';
 const BACKGROUND_EVENT = 'app.notifee.notification-event-background';
 
-const REPORT = createReport({ id: 'us:us7000abcd' });
-const RULE = createAlertRule({ name: 'Home' });
-const MESSAGE = { title: 'M4.6', body: '120 km NE of you', channel: 'nearby' } as const;
+const NOTIFICATION = {
+  id: 'alert',
+  title: 'M4.6',
+  body: '120 km NE of you',
+  channel: 'nearby',
+  ruleName: 'Home',
+  eventId: 'us:us7000abcd',
+  isSilent: false,
+} as const;
 
-/** Starts a new process with Notifee's own JavaScript, validation included, on a mocked module. */
+/** Starts a new process with Notifee's own JavaScript, validation included, on a fake module. */
 function launchNotifier(platform: 'android' | 'ios', storage = new MemoryStorage()) {
   jest.resetModules();
   require('../support/createTestFormatters').createTestFormatters();
   const { DeviceEventEmitter, NativeModules, Platform } = require('react-native');
-  const nativeModule = {
-    ANDROID_API_LEVEL: 34,
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    createChannel: jest.fn().mockResolvedValue(null),
-    displayNotification: jest.fn().mockResolvedValue(null),
-    getInitialNotification: jest.fn().mockResolvedValue(null),
-    getNotificationSettings: jest.fn(),
-    requestPermission: jest.fn().mockResolvedValue({ authorizationStatus: AUTHORIZATION.denied }),
-    isChannelBlocked: jest.fn(),
-  };
+  const nativeModule = new FakeNotifeeModule(platform);
   Platform.OS = platform;
   NativeModules.NotifeeApiModule = nativeModule;
   const { createNotifeeNotifier } = require('@/native/notifications/notifeeNotifier');
-  const notifier: Notifier = createNotifeeNotifier(storage);
+  const notifier: Notifier = createNotifeeNotifier(storage, jest.fn());
 
   return {
     notifier,
     nativeModule,
-    async displayAlert(rule = RULE) {
-      await notifier.scheduleAlert(REPORT, rule, MESSAGE);
-      return nativeModule.displayNotification.mock.lastCall[0];
+    i18n: require('@/i18n/i18n').i18n,
+    async displayAlert(overrides = {}) {
+      await notifier.scheduleNotification({ ...NOTIFICATION, ...overrides });
+      return nativeModule.notificationsById.get(NOTIFICATION.id);
     },
     emitEvent(eventName: string, notification: object, type = EVENT_TYPE.press) {
       DeviceEventEmitter.emit(eventName, { type, detail: { notification } });
@@ -63,9 +58,7 @@ describe('permission', () => {
     ['android', 'denied', 'undetermined'],
   ] as const)('on %s reads %s before any prompt as %s', async (platform, status, expected) => {
     const { notifier, nativeModule } = launchNotifier(platform);
-    nativeModule.getNotificationSettings.mockResolvedValue({
-      authorizationStatus: AUTHORIZATION[status],
-    });
+    nativeModule.authorizationStatus = AUTHORIZATION[status];
 
     expect(await notifier.getPermissionStatus()).toBe(expected);
   });
@@ -74,61 +67,94 @@ describe('permission', () => {
     const storage = new MemoryStorage();
     await launchNotifier('android', storage).notifier.requestPermission();
     const { notifier, nativeModule } = launchNotifier('android', storage);
-    nativeModule.getNotificationSettings.mockResolvedValue({
-      authorizationStatus: AUTHORIZATION.denied,
-    });
+    nativeModule.authorizationStatus = AUTHORIZATION.denied;
 
     expect(await notifier.getPermissionStatus()).toBe('denied');
   });
 
   it('lists the blocked channels', async () => {
     const { notifier, nativeModule } = launchNotifier('android');
-    nativeModule.isChannelBlocked.mockImplementation(async channel => channel === 'distant');
+    await notifier.updateChannels();
+    nativeModule.blockChannel('distant');
 
     expect(await notifier.getBlockedChannels()).toEqual(['distant']);
   });
 });
 
-describe('display', () => {
-  it('uses the report id as the notification id', async () => {
-    expect(await launchNotifier('ios').displayAlert()).toMatchObject({ id: REPORT.id });
+describe.each(['android', 'ios'] as const)('on %s', platform => {
+  it.each([
+    [false, 2],
+    [true, 1],
+  ])('a replacement with isSilent %s makes %d sounds in all', async (isSilent, expectedCount) => {
+    const { displayAlert, nativeModule } = launchNotifier(platform);
+    await displayAlert();
+
+    expect(await displayAlert({ title: 'M8.8', isSilent })).toMatchObject({ title: 'M8.8' });
+    expect(nativeModule.soundCount).toBe(expectedCount);
   });
 
-  it('on Android sets the channel, the icon and the press action', async () => {
+  it('a new summary is displayed without a sound', async () => {
+    const { displayAlert, nativeModule, notifier } = launchNotifier(platform);
+
+    await displayAlert({ channel: 'silent', isSilent: true, ruleName: null, eventId: null });
+
+    expect(await notifier.getDisplayedIds()).toEqual([NOTIFICATION.id]);
+    expect(nativeModule.soundCount).toBe(0);
+  });
+
+  it('an alert still sounds after 60 that were never dismissed', async () => {
+    const { displayAlert, nativeModule } = launchNotifier(platform);
+
+    for (let index = 0; index <= 60; index += 1) {
+      await displayAlert({ id: `alert${index}` });
+    }
+
+    expect(nativeModule.soundCount).toBe(61);
+  });
+
+  it('a cancelled notification is no longer displayed', async () => {
+    const { displayAlert, notifier } = launchNotifier(platform);
+    await displayAlert();
+
+    await notifier.cancelNotification(NOTIFICATION.id);
+
+    expect(await notifier.getDisplayedIds()).toEqual([]);
+  });
+});
+
+describe('display', () => {
+  it('on Android sets the icon and the press action', async () => {
     expect((await launchNotifier('android').displayAlert()).android).toMatchObject({
-      channelId: 'nearby',
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
     });
   });
 
-  it('creates the channel before the notification', async () => {
-    const { displayAlert, nativeModule } = launchNotifier('android');
+  it('renames the channels when the language changes', async () => {
+    const { notifier, nativeModule, i18n } = launchNotifier('android');
+    await notifier.updateChannels();
+    i18n.addResource('es', 'translation', 'notifications.channels.nearby', 'Sismos cercanos');
+    await i18n.changeLanguage('es');
 
-    await displayAlert();
+    await notifier.updateChannels();
 
-    expect(nativeModule.createChannel).toHaveBeenCalledWith(
-      expect.objectContaining({ id: 'nearby', name: 'Nearby earthquakes', sound: 'default' }),
-    );
-    expect(nativeModule.createChannel.mock.invocationCallOrder[0]).toBeLessThan(
-      nativeModule.displayNotification.mock.invocationCallOrder[0],
-    );
+    expect(nativeModule.channelsById.get('nearby').name).toBe('Sismos cercanos');
   });
 
   it.each([
     ['android', '&lt;b>Mum &amp; Dad'],
     ['ios', '<b>Mum & Dad'],
   ] as const)('on %s shows markup in a rule name as text', async (platform, expected) => {
-    const rule = createAlertRule({ name: '<b>Mum & Dad' });
+    const notification = await launchNotifier(platform).displayAlert({ ruleName: '<b>Mum & Dad' });
 
-    expect((await launchNotifier(platform).displayAlert(rule)).subtitle).toBe(expected);
+    expect(notification.subtitle).toBe(expected);
   });
 
-  it('rejects when the OS refuses the notification', async () => {
+  it('rejects when iOS refuses the notification', async () => {
     const { displayAlert, nativeModule } = launchNotifier('ios');
-    nativeModule.displayNotification.mockRejectedValue(new Error('Refused'));
+    nativeModule.authorizationStatus = AUTHORIZATION.denied;
 
-    await expect(displayAlert()).rejects.toThrow('Refused');
+    await expect(displayAlert()).rejects.toThrow('not allowed');
   });
 });
 
@@ -140,16 +166,15 @@ describe('taps', () => {
 
       emitEvent(name, await displayAlert());
 
-      expect((await subscribeToTaps()).mock.calls).toEqual([[REPORT.id]]);
+      expect((await subscribeToTaps()).mock.calls).toEqual([[NOTIFICATION.eventId]]);
     },
   );
 
   it('delivers null for a summary', async () => {
-    const { notifier, nativeModule, emitEvent, subscribeToTaps } = launchNotifier('android');
-    await notifier.scheduleSummary('summary', MESSAGE);
+    const { displayAlert, emitEvent, subscribeToTaps } = launchNotifier('android');
     const listener = await subscribeToTaps();
 
-    emitEvent(FOREGROUND_EVENT, nativeModule.displayNotification.mock.lastCall[0]);
+    emitEvent(FOREGROUND_EVENT, await displayAlert({ eventId: null }));
 
     expect(listener.mock.calls).toEqual([[null]]);
   });
@@ -165,7 +190,7 @@ describe('taps', () => {
   it('delivers once a tap that is both an event and the initial notification', async () => {
     const { displayAlert, emitEvent, subscribeToTaps, nativeModule } = launchNotifier('ios');
     const notification = await displayAlert();
-    nativeModule.getInitialNotification.mockResolvedValue({ notification });
+    nativeModule.initialNotification = { notification };
     const listener = await subscribeToTaps();
 
     emitEvent(FOREGROUND_EVENT, notification);
@@ -188,11 +213,11 @@ describe('taps', () => {
     const notification = await launchNotifier('android', storage).displayAlert();
     function launchFromNotification() {
       const { nativeModule, subscribeToTaps } = launchNotifier('android', storage);
-      nativeModule.getInitialNotification.mockResolvedValue({ notification });
+      nativeModule.initialNotification = { notification };
       return subscribeToTaps();
     }
 
-    expect(await launchFromNotification()).toHaveBeenCalledWith(REPORT.id);
+    expect(await launchFromNotification()).toHaveBeenCalledWith(NOTIFICATION.eventId);
     expect(await launchFromNotification()).not.toHaveBeenCalled();
   });
 });

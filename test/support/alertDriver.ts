@@ -1,8 +1,9 @@
 import type { AlertRule } from '@/domain/alerts/alertRule';
+import { listHistoryItems } from '@/domain/alerts/historyItems';
 import type { Report } from '@/domain/quakeEvent';
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { ALERT_RULE_RECORD } from '@/storage/records/alertRecords';
-import { createStores } from '@/store/createStores';
+import { createStores, type Stores } from '@/store/createStores';
 
 import { createAlertRule } from './alertFactories';
 import {
@@ -43,6 +44,33 @@ export async function runHeadlessCheck(services: TestServices, reports: Report[]
   return stores;
 }
 
+/** Withdraws an M5+ report, and runs the hourly background check that finds out. */
+export function runWithdrawalCheck(services: TestServices, reportId: string) {
+  services.agency.withdrawReport(reportId);
+  services.clock.advanceBy(HOUR_MS);
+  return runHeadlessCheck(services);
+}
+
+/** For a test with many processes, each of which would read the towns to name its events. */
+export function disableTowns(services: TestServices) {
+  services.assetReader = { readBytes: () => Promise.reject(new Error('Assets are disabled')) };
+}
+
+/** The ids of the notifications that made a sound. */
 export function getNotificationIds({ notifier }: TestServices) {
   return notifier.notifications.map(({ id }) => id);
+}
+
+/** The displayed notifications, silent ones too, newest first. */
+export function getTray({ notifier }: TestServices) {
+  return notifier.tray.getState();
+}
+
+export function clearTray({ notifier }: TestServices) {
+  notifier.tray.setState([], true);
+}
+
+/** The rows of the history on the Alerts screen. */
+export function getHistory({ alerts }: Pick<Stores, 'alerts'>) {
+  return listHistoryItems(alerts.getState().log);
 }

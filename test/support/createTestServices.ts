@@ -67,6 +67,7 @@ export function createTestServices({
     sharing: device,
     systemSettings: device,
     GlobeView: () => null,
+    TimePicker: () => null,
     AdSlot: () => null,
     BlurTarget: Fragment,
     GlassBackdrop: () => null,

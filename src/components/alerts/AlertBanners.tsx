@@ -1,83 +1,93 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import type { ResolvedRule } from '@/domain/alerts/ruleStatus';
+import type { AlertIssueKind } from '@/domain/alerts/alertIssues';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
+import { formatIssue } from '@/i18n/alertFormat';
+
+type BannerProps = ComponentProps<typeof Banner>;
 
 /** One banner for each reason why an alert would not arrive. */
-export function AlertBanners({
-  resolvedRules,
-}: {
-  resolvedRules: readonly ResolvedRule[];
-}): ReactElement {
+export function AlertBanners(): ReactElement {
   const { t } = useTranslation();
   const settingsAction = useSystemSettingsAction();
-  const { requestPermission, checkAlerts } = useStores().alerts.getState();
   const requestLocation = useLocationRequest();
-  const permission = useAppStore('alerts', state => state.permission);
-  const blockedChannels = useAppStore('alerts', state => state.blockedChannels);
-  const isBackgroundAllowed = useAppStore('alerts', state => state.isBackgroundAllowed);
-  const hasCheckFailed = useAppStore('alerts', state => state.hasCheckFailed);
+  const { refreshCatalog } = useStores().catalog.getState();
+  const { rules, issues, permission, blockedChannels, hasNotifierFailed, ...commands } =
+    useAppStore('alerts', state => state);
 
-  const isLocationMissing = resolvedRules.some(
-    ({ rule, status }) => status === 'paused' && rule.areaType === 'nearMe',
-  );
+  // A rule's own row explains why it is locked or has no area.
+  const bannersByKind: Partial<Record<AlertIssueKind, Partial<BannerProps>>> = {
+    rulesUnreadable: {},
+    checksFailing: {
+      icon: 'cloud-off',
+      action: { label: t('common.retry'), onPress: refreshCatalog },
+    },
+    locationMissing: {
+      icon: 'navigation',
+      action: { label: t('alerts.banner.useLocation'), onPress: requestLocation },
+    },
+    backgroundBlocked: {
+      ...t(`alerts.banner.background.${Platform.OS === 'ios' ? 'ios' : 'android'}`, {
+        returnObjects: true,
+      }),
+      icon: 'refresh-cw',
+      action: settingsAction,
+    },
+  };
 
   return (
     <>
       {permission === 'denied' && (
         <Banner
           icon="bell-off"
-          title={t('alerts.banner.denied.title')}
-          message={t('alerts.banner.denied.message')}
+          {...t('alerts.issue.notificationsOff', { returnObjects: true })}
           action={settingsAction}
         />
       )}
-      {permission === 'undetermined' && resolvedRules.length > 0 && (
+      {issues
+        .filter(({ kind }) => kind in bannersByKind)
+        .map(issue => (
+          <Banner
+            key={issue.kind}
+            icon="alert-circle"
+            {...formatIssue(issue)}
+            {...bannersByKind[issue.kind]}
+          />
+        ))}
+      {permission === 'undetermined' && rules.length > 0 && (
         <Banner
           icon="bell"
           title={t('alerts.banner.undetermined.title')}
           message={t('alerts.banner.undetermined.message')}
-          action={{ label: t('alerts.banner.undetermined.action'), onPress: requestPermission }}
+          action={{
+            label: t('alerts.banner.undetermined.action'),
+            onPress: commands.requestPermission,
+          }}
         />
       )}
-      {permission === 'granted' && blockedChannels.length > 0 && (
-        <Banner
-          icon="bell-off"
-          title={t('alerts.banner.blockedChannels.title')}
-          message={t('alerts.banner.blockedChannels.message', {
-            channels: blockedChannels
-              .map(channel => t(`notifications.channels.${channel}`))
-              .join(', '),
-          })}
-          action={settingsAction}
-        />
-      )}
-      {!isBackgroundAllowed && (
-        <Banner
-          icon="refresh-cw"
-          title={t('alerts.banner.background.title')}
-          message={t('alerts.banner.background.message')}
-          action={settingsAction}
-        />
-      )}
-      {isLocationMissing && (
-        <Banner
-          icon="navigation"
-          title={t('alerts.banner.location.title')}
-          message={t('alerts.banner.location.message')}
-          action={{ label: t('alerts.banner.location.action'), onPress: requestLocation }}
-        />
-      )}
-      {hasCheckFailed && (
+      {permission === 'granted' &&
+        blockedChannels.map(channel => (
+          <Banner
+            key={channel}
+            icon="bell-off"
+            title={t('alerts.banner.blockedChannel.title', {
+              channel: t(`notifications.channels.${channel}`),
+            })}
+            message={t('alerts.banner.blockedChannel.message')}
+            action={settingsAction}
+          />
+        ))}
+      {hasNotifierFailed && (
         <Banner
           icon="alert-circle"
           title={t('alerts.banner.failure.title')}
           message={t('alerts.banner.failure.message')}
-          action={{ label: t('common.retry'), onPress: checkAlerts }}
+          action={{ label: t('common.retry'), onPress: commands.checkAlerts }}
         />
       )}
     </>

@@ -6,14 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import type { HistoryEntry } from '@/domain/alerts/alertLog';
+import type { HistoryItem } from '@/domain/alerts/historyItems';
 
 import { HistoryRow } from './HistoryRow';
 
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 30;
 
-export function AlertHistory({ history }: { history: readonly HistoryEntry[] }): ReactElement {
+export function AlertHistory({ history }: { history: readonly HistoryItem[] }): ReactElement {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
@@ -32,8 +32,8 @@ export function AlertHistory({ history }: { history: readonly HistoryEntry[] }):
       detail={t('common.eventCount', { count: history.length })}
     >
       <RowGroup>
-        {history.slice(0, rowCount).map(entry => (
-          <HistoryRow key={entry.report.id} entry={entry} />
+        {history.slice(0, rowCount).map(item => (
+          <HistoryRow key={item.event.id} item={item} />
         ))}
       </RowGroup>
       {history.length > rowCount && (

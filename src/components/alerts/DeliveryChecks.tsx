@@ -12,7 +12,10 @@ export function DeliveryChecks(): ReactElement {
   const { t } = useTranslation();
   const settingsAction = useSystemSettingsAction();
   const { formatDeviceTime } = useFormatters();
-  const lastCheck = useAppStore('alerts', state => state.lastBackgroundCheck);
+  const { backgroundSuccessUtc, firstFailureUtc } = useAppStore(
+    'alerts',
+    state => state.checkStatus,
+  );
   const sendTestNotification = useAppStore('alerts', state => state.sendTestNotification);
   const showToast = useAppStore('toast', state => state.showToast);
 
@@ -34,12 +37,19 @@ export function DeliveryChecks(): ReactElement {
           onPress={handleTestPress}
         />
         <Row
-          icon="refresh-cw"
+          icon={firstFailureUtc === null ? 'refresh-cw' : 'alert-circle'}
           title={t('alerts.delivery.backgroundCheck')}
+          subtitle={
+            firstFailureUtc === null
+              ? undefined
+              : t('alerts.delivery.failingSince', {
+                  time: formatDeviceTime(firstFailureUtc, 'dayMonthClock'),
+                })
+          }
           value={
-            lastCheck
-              ? formatDeviceTime(lastCheck.startedAt, 'dayMonthClock')
-              : t('alerts.delivery.noBackgroundCheck')
+            backgroundSuccessUtc === null
+              ? t('alerts.delivery.noBackgroundCheck')
+              : formatDeviceTime(backgroundSuccessUtc, 'dayMonthClock')
           }
         />
       </RowGroup>

@@ -12,10 +12,14 @@ import { useProAccess } from '@/hooks/useProAccess';
 export function NewRuleButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { tier, isPro, openPaywall } = useProAccess();
+  const { tier, isPro, runWithPro } = useProAccess();
   const isAtLimit = useAppStore('alerts', state => isAtRuleLimit(state.rules, tier));
   const isLocked = isAtLimit && !isPro;
   const isDisabled = isAtLimit && isPro;
+
+  function openEditor(): void {
+    navigation.navigate('RuleEditor', {});
+  }
 
   return (
     <>
@@ -30,9 +34,7 @@ export function NewRuleButton(): ReactElement {
         variant={isLocked ? 'tonal' : 'filled'}
         isLocked={isLocked}
         isDisabled={isDisabled}
-        onPress={() =>
-          isLocked ? openPaywall('moreRules') : navigation.navigate('RuleEditor', {})
-        }
+        onPress={() => (isLocked ? runWithPro('moreRules', openEditor) : openEditor())}
         testID="add-rule"
       />
     </>

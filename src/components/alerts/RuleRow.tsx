@@ -2,11 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IntensityBadge } from '@/components/intensity/IntensityBadge';
 import { AppText } from '@/components/ui/AppText';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { Switch } from '@/components/ui/Switch';
-import type { ResolvedRule } from '@/domain/alerts/ruleStatus';
+import { isMagnitudeAllowed, type ResolvedRule } from '@/domain/alerts/ruleStatus';
+import { useRuleNameFormatter } from '@/hooks/alerts/useAreaContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatTimeOfDay } from '@/i18n/alertFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -14,17 +18,19 @@ import { AREA_ICONS } from './areaIcons';
 import { IconCaption } from './IconCaption';
 import { RuleSentence } from './RuleSentence';
 
-interface RuleRowProps {
-  resolvedRule: ResolvedRule;
+interface RuleRowProps extends Pick<ResolvedRule, 'rule' | 'status'> {
   onPress: () => void;
   onSwitch: (isOn: boolean) => void;
 }
 
-export function RuleRow({ resolvedRule, onPress, onSwitch }: RuleRowProps): ReactElement {
+export function RuleRow({ rule, status, onPress, onSwitch }: RuleRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { rule, area, status } = resolvedRule;
+  const formatters = useFormatters();
+  const formatName = useRuleNameFormatter();
+  const name = formatName(rule);
   const { quietStart, quietEnd } = rule;
+  const lockReason = isMagnitudeAllowed(rule, 'free') ? 'lockedByCount' : 'lockedByMagnitude';
   const pauseReason = rule.areaType === 'nearMe' ? 'pausedWithoutLocation' : 'pausedWithoutArea';
 
   return (
@@ -34,14 +40,27 @@ export function RuleRow({ resolvedRule, onPress, onSwitch }: RuleRowProps): Reac
         onPress={onPress}
         style={styles.summary}
       >
-        <IconDisc icon={AREA_ICONS[rule.areaType]} />
+        {rule.intensityMin ? (
+          <IntensityBadge level={rule.intensityMin} />
+        ) : (
+          <IconDisc icon={AREA_ICONS[rule.areaType]} />
+        )}
         <View style={styles.texts}>
-          <AppText variant="row">{rule.name}</AppText>
-          <RuleSentence rule={rule} area={area} />
+          <AppText variant="row">{name}</AppText>
+          <RuleSentence rule={rule} />
           {quietStart !== null && quietEnd !== null && (
-            <IconCaption icon="moon" text={t('alerts.rule.quietHours', { quietStart, quietEnd })} />
+            <IconCaption
+              icon="moon"
+              text={t(
+                `alerts.rule.${rule.hasQuietException ? 'quietHoursWithException' : 'quietHours'}`,
+                {
+                  quietStart: formatTimeOfDay(quietStart, formatters),
+                  quietEnd: formatTimeOfDay(quietEnd, formatters),
+                },
+              )}
+            />
           )}
-          {status === 'locked' && <IconCaption icon="lock" text={t('alerts.rule.locked')} />}
+          {status === 'locked' && <IconCaption icon="lock" text={t(`alerts.rule.${lockReason}`)} />}
           {status === 'paused' && (
             <IconCaption
               icon="pause-circle"
@@ -51,7 +70,7 @@ export function RuleRow({ resolvedRule, onPress, onSwitch }: RuleRowProps): Reac
           )}
         </View>
       </ScalePressable>
-      <Switch label={rule.name} isOn={rule.enabled && status !== 'locked'} onChange={onSwitch} />
+      <Switch label={name} isOn={rule.enabled && status !== 'locked'} onChange={onSwitch} />
     </View>
   );
 }

@@ -3,37 +3,37 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { RuleArea } from '@/domain/alerts/ruleArea';
-import type { ResolvedRule } from '@/domain/alerts/ruleStatus';
+import type { AlertRule } from '@/domain/alerts/alertRule';
+import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatAreaName } from '@/i18n/alertFormat';
 import { typography } from '@/theme/tokens';
 
-/** Empty for the areas whose sentence names no place. */
-function getAreaName(area: RuleArea): string {
-  switch (area.kind) {
-    case 'circle':
-      return area.centerName ?? '';
-    case 'region':
-      return area.region.name;
-    case 'anywhere':
-      return '';
-  }
-}
-
 /** "M4.0+ within 300 km of me". */
-export function RuleSentence({ rule, area }: Pick<ResolvedRule, 'rule' | 'area'>): ReactElement {
+export function RuleSentence({ rule }: { rule: AlertRule }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatMagnitude } = useFormatters();
+  const formatters = useFormatters();
+  const areaName = formatAreaName(rule, useAreaContext(), formatters);
+  const { areaType, intensityMin, magMin, radiusKm } = rule;
+  const shakingKey = areaType === 'nearMe' ? 'shakingNearMe' : 'shakingAtLocation';
+
+  if (areaName === undefined && (areaType === 'savedLocation' || areaType === 'region')) {
+    return <AppText color="secondaryText">{t('alerts.rule.missingArea')}</AppText>;
+  }
   return (
     <AppText color="secondaryText">
       <Trans
-        i18nKey={`alerts.rule.${rule.areaType}`}
+        i18nKey={`alerts.rule.${intensityMin ? shakingKey : areaType}`}
         values={{
-          magnitude: formatMagnitude(rule.magMin),
-          radius: rule.radiusKm === null ? '' : formatDistance(rule.radiusKm),
-          area: area ? getAreaName(area) : t('alerts.rule.missingArea'),
+          magnitude: formatters.formatMagnitude(magMin),
+          radius: radiusKm === null ? '' : formatters.formatDistance(radiusKm),
+          level: intensityMin ?? '',
         }}
-        components={{ strong: <AppText style={styles.strong} /> }}
+        components={{
+          strong: <AppText style={styles.strong} />,
+          // Not among `values`, where markup in a name that the user typed would be parsed.
+          place: <AppText style={styles.strong}>{areaName}</AppText>,
+        }}
       />
     </AppText>
   );

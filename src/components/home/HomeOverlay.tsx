@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertsStoppedNotice } from '@/components/alerts/AlertsStoppedNotice';
 import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
@@ -25,10 +26,13 @@ export function HomeOverlay(): ReactElement {
     <GlobeOverlay
       topBar={<HomeTopBar />}
       notices={
-        <View style={styles.notices}>
-          <RegionFilterChip isOverGlobe />
-          <CompassButton />
-        </View>
+        <>
+          <AlertsStoppedNotice />
+          <View style={styles.notices}>
+            <RegionFilterChip isOverGlobe />
+            <CompassButton />
+          </View>
+        </>
       }
       controls={hasGlobe && <HomeControls />}
     >

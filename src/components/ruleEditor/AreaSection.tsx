@@ -10,15 +10,16 @@ import { FieldError } from '@/components/ui/FieldError';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { findRegion } from '@/data/regions';
-import { AREA_TYPES, hasRadius, type AreaType } from '@/domain/alerts/alertRule';
+import { AREA_TYPES, type AreaType } from '@/domain/alerts/alertRule';
+import { isLocationUnavailable } from '@/domain/alerts/ruleArea';
+import { toRuleInput } from '@/domain/alerts/ruleDraft';
+import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
-import { joinDetails } from '@/i18n/textFormat';
+import { formatAreaName } from '@/i18n/alertFormat';
 
-import { RadiusField } from './RadiusField';
 import { SavedLocationChips } from './SavedLocationChips';
 import type { RuleForm } from './useRuleForm';
 
@@ -26,19 +27,17 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const settingsAction = useSystemSettingsAction();
-  const { formatDistance } = useFormatters();
+  const formatters = useFormatters();
+  const areaContext = useAreaContext();
   const requestLocation = useLocationRequest();
   const locationStatus = useAppStore('location', state => state.status);
-  const savedLocations = useAppStore('savedLocations', state => state.locations);
+  const { savedLocations } = areaContext;
   const [isPickingRegion, setIsPickingRegion] = useState(false);
   const { draft, updateDraft } = form;
 
   const errorMessage = form.getErrorMessage('area');
   const savedLocation = savedLocations.find(({ id }) => id === draft.savedLocationId);
-  const isNearMeDisabled =
-    locationStatus !== 'active' &&
-    locationStatus !== 'locating' &&
-    locationStatus !== 'notRequested';
+  const isNearMeDisabled = isLocationUnavailable(locationStatus);
 
   function selectAreaType(areaType: AreaType): void {
     Keyboard.dismiss();
@@ -63,14 +62,9 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
     if (areaType === 'nearMe' && locationStatus === 'locating') {
       return t('ruleEditor.area.locating');
     }
-    if (areaType !== draft.areaType || areaType === 'anywhere') {
-      return undefined;
-    }
-    return joinDetails(
-      areaType === 'region' && findRegion(draft.regionId)?.name,
-      areaType === 'savedLocation' && savedLocation?.name,
-      hasRadius(areaType) && draft.radiusKm !== null && formatDistance(draft.radiusKm),
-    );
+    return areaType === draft.areaType
+      ? formatAreaName(toRuleInput(draft), areaContext, formatters)
+      : undefined;
   }
 
   return (
@@ -95,7 +89,6 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
         />
       )}
       {errorMessage && <FieldError message={errorMessage} />}
-      {hasRadius(draft.areaType) && <RadiusField form={form} />}
       {isNearMeDisabled && (
         <Banner
           icon="navigation"
@@ -104,7 +97,7 @@ export function AreaSection({ form }: { form: RuleForm }): ReactElement {
           action={
             locationStatus === 'blocked'
               ? settingsAction
-              : { label: t('alerts.banner.location.action'), onPress: requestLocation }
+              : { label: t('alerts.banner.useLocation'), onPress: requestLocation }
           }
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import type { AlertRule } from '@/domain/alerts/alertRule';
+import { useRuleNameFormatter } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
 
 interface DeleteRuleButtonProps {
@@ -14,6 +15,7 @@ interface DeleteRuleButtonProps {
 export function DeleteRuleButton({ rule, onDeleted }: DeleteRuleButtonProps): ReactElement {
   const { t } = useTranslation();
   const deleteRule = useAppStore('alerts', state => state.deleteRule);
+  const formatName = useRuleNameFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleConfirm(): void {
@@ -30,7 +32,7 @@ export function DeleteRuleButton({ rule, onDeleted }: DeleteRuleButtonProps): Re
       />
       {isConfirming && (
         <Dialog
-          title={t('ruleEditor.delete.title', { name: rule.name })}
+          title={t('ruleEditor.delete.title', { name: formatName(rule) })}
           message={t('ruleEditor.delete.message')}
           confirmLabel={t('common.delete')}
           isDestructive

@@ -21,8 +21,8 @@ import type { RuleForm } from './useRuleForm';
 export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
   const { formatMagnitude } = useFormatters();
-  const { tier, isPro, openPaywall } = useProAccess();
-  // The thumb follows the finger into the locked range, but the draft does not.
+  const { tier, isPro, runWithPro } = useProAccess();
+  // The draft changes only on release, so that a cancelled Paywall leaves it as it was.
   const [draggedMagnitude, setDraggedMagnitude] = useState<number | null>(null);
   const magnitude = draggedMagnitude ?? form.draft.magMin;
   // A rule from an expired subscription can be raised through the locked range one step at a time.
@@ -33,15 +33,12 @@ export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
     return t('ruleEditor.magnitude.value', { magnitude: formatMagnitude(value) });
   }
 
-  function handleChange([magMin]: number[]): void {
-    setDraggedMagnitude(magMin);
-    form.updateDraft({ magMin: Math.max(magMin, minAllowedMagnitude) });
-  }
-
   function handleCommit([magMin]: number[]): void {
     setDraggedMagnitude(null);
     if (magMin < minAllowedMagnitude) {
-      openPaywall('lowAlertMagnitude');
+      runWithPro('lowAlertMagnitude', () => form.updateDraft({ magMin }));
+    } else {
+      form.updateDraft({ magMin });
     }
   }
 
@@ -63,8 +60,9 @@ export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
             values={[magnitude]}
             thumbLabels={[t('ruleEditor.magnitude.thumb')]}
             formatValue={formatValue}
-            onChange={handleChange}
+            onChange={([value]) => setDraggedMagnitude(value)}
             onCommit={handleCommit}
+            testID="rule-magnitude"
           />
           <MagnitudeAxis freeMinimum={TIER_LIMITS.free.minRuleMagnitude} />
         </View>

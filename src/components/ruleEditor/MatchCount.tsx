@@ -1,43 +1,34 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import type { RuleCriteria } from '@/domain/alerts/alertRule';
 import { resolveArea } from '@/domain/alerts/ruleArea';
-import type { RuleDraft } from '@/domain/alerts/ruleDraft';
-import { getMagnitudesInArea } from '@/domain/alerts/ruleMatching';
 import { useAreaContext } from '@/hooks/alerts/useAreaContext';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useRuleMatches } from '@/hooks/alerts/useRuleMatches';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatMatchCount } from '@/i18n/alertFormat';
 
 /** How many of the loaded events the rule would have matched. */
-export function MatchCount({ draft }: { draft: RuleDraft }): ReactElement {
+export function MatchCount({ criteria }: { criteria: RuleCriteria }): ReactElement {
   const { t } = useTranslation();
-  const { formatDeviceTime } = useFormatters();
-  const events = useAppStore('catalog', state => state.events);
+  const formatters = useFormatters();
+  const matches = useRuleMatches(criteria);
   const areaContext = useAreaContext();
-  const { magMin, areaType, radiusKm, regionId, savedLocationId } = draft;
 
-  // Independent of `magMin`, so that dragging the slider measures no distances.
-  const magnitudes = useMemo(() => {
-    const area = resolveArea({ areaType, radiusKm, regionId, savedLocationId }, areaContext);
-    return area && getMagnitudesInArea(events, area);
-  }, [events, areaContext, areaType, radiusKm, regionId, savedLocationId]);
-
-  function formatMatchCount(): string {
-    if (magnitudes === null) {
-      return t('ruleEditor.matches.noArea');
+  function formatText(): string {
+    if (matches) {
+      return formatMatchCount(matches, formatters);
     }
-    if (events.length === 0) {
-      return t('ruleEditor.matches.noEvents');
+    if (criteria.areaType === 'nearMe' && areaContext.userPosition === null) {
+      return t('ruleEditor.matches.noPosition');
     }
-    const date = formatDeviceTime(events[events.length - 1].timeUtc, 'dayMonth');
-    const count = magnitudes.filter(magnitude => magnitude >= magMin).length;
-    return t('ruleEditor.matches.count', { count, date });
+    return t(`ruleEditor.matches.${resolveArea(criteria, areaContext) ? 'noEvents' : 'noArea'}`);
   }
 
   return (
     <AppText variant="caption" color="secondaryText" align="center" isCompact>
-      {formatMatchCount()}
+      {formatText()}
     </AppText>
   );
 }

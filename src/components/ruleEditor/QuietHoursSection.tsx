@@ -1,50 +1,32 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from '@/components/ui/FieldError';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TextField } from '@/components/ui/TextField';
-import { parseTimeOfDay } from '@/domain/alerts/quietHours';
-import { spacing } from '@/theme/tokens';
+import { useServices } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatTimeOfDay } from '@/i18n/alertFormat';
 
 import type { RuleForm } from './useRuleForm';
 
-interface TimeFieldProps {
-  form: RuleForm;
-  field: 'quietStart' | 'quietEnd';
-}
+const TIME_FIELDS = [
+  { field: 'quietStart', icon: 'sunset' },
+  { field: 'quietEnd', icon: 'sunrise' },
+] as const;
 
-function TimeField({ form, field }: TimeFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const draftKey = `${field}Text` as const;
-  const text = form.draft[draftKey];
-
-  function setText(nextText: string): void {
-    form.updateDraft({ [draftKey]: nextText });
-  }
-
-  return (
-    <View style={styles.field}>
-      <TextField
-        {...form.getFieldProps(field)}
-        label={t(`ruleEditor.quietHours.${field}`)}
-        // The numeric keypads have no colon and no letters for "pm".
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        value={text}
-        onChangeText={setText}
-        onBlur={() => setText(parseTimeOfDay(text) ?? text)}
-      />
-    </View>
-  );
-}
+type TimeField = (typeof TIME_FIELDS)[number]['field'];
 
 export function QuietHoursSection({ form }: { form: RuleForm }): ReactElement {
   const { t } = useTranslation();
+  const { TimePicker } = useServices();
+  const formatters = useFormatters();
+  const [editedField, setEditedField] = useState<TimeField | null>(null);
+  const { draft, updateDraft } = form;
+  const errorMessage = form.getErrorMessage('quietHours');
+
   return (
     <Section>
       <RowGroup>
@@ -52,21 +34,43 @@ export function QuietHoursSection({ form }: { form: RuleForm }): ReactElement {
           icon="moon"
           title={t('ruleEditor.quietHours.title')}
           subtitle={t('ruleEditor.quietHours.subtitle')}
-          isOn={form.draft.hasQuietHours}
-          onChange={hasQuietHours => form.updateDraft({ hasQuietHours })}
+          isOn={draft.hasQuietHours}
+          onChange={hasQuietHours => updateDraft({ hasQuietHours })}
         />
+        {draft.hasQuietHours && (
+          <>
+            {TIME_FIELDS.map(({ field, icon }) => (
+              <Row
+                key={field}
+                icon={icon}
+                title={t(`ruleEditor.quietHours.${field}`)}
+                value={formatTimeOfDay(draft[field], formatters)}
+                onPress={() => setEditedField(field)}
+              />
+            ))}
+            <SwitchRow
+              icon="activity"
+              title={t('ruleEditor.quietHours.exception.title')}
+              subtitle={t(`ruleEditor.quietHours.exception.${draft.areaType}`)}
+              isOn={draft.hasQuietException}
+              onChange={hasQuietException => updateDraft({ hasQuietException })}
+            />
+          </>
+        )}
       </RowGroup>
-      {form.draft.hasQuietHours && (
-        <View style={styles.fields}>
-          <TimeField form={form} field="quietStart" />
-          <TimeField form={form} field="quietEnd" />
-        </View>
+      {errorMessage && <FieldError message={errorMessage} />}
+      {editedField && (
+        <TimePicker
+          title={t(`ruleEditor.quietHours.${editedField}`)}
+          timeOfDay={draft[editedField]}
+          uses24HourClock={formatters.locale.uses24HourClock}
+          onConfirm={timeOfDay => {
+            updateDraft({ [editedField]: timeOfDay });
+            setEditedField(null);
+          }}
+          onCancel={() => setEditedField(null)}
+        />
       )}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
-  field: { flex: 1 },
-});

@@ -25,7 +25,9 @@ export function SavedLocationChips({
   useEffect(
     () =>
       savedLocations.subscribe((state, previousState) => {
-        const addedLocation = state.locations.find(item => !previousState.locations.includes(item));
+        const addedLocation = state.locations.find(
+          ({ id }) => !previousState.locations.some(other => other.id === id),
+        );
         if (addedLocation) {
           onSelect(addedLocation.id);
         }

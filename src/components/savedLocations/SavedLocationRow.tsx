@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { findRulesUsingLocation } from '@/domain/alerts/alertRule';
 import type { SavedLocation } from '@/domain/savedLocation';
+import { useRuleNameFormatter } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
@@ -18,6 +19,7 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
   const { t } = useTranslation();
   const { formatCoordinates, formatTownArea } = useFormatters();
   const renameLocation = useAppStore('savedLocations', state => state.renameLocation);
+  const formatRuleName = useRuleNameFormatter();
   const deleteLocation = useAppStore('savedLocations', state => state.deleteLocation);
   const showToast = useAppStore('toast', state => state.showToast);
   const rules = useAppStore('alerts', state => state.rules);
@@ -82,7 +84,7 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
           message={t('savedLocations.deleteMessage', {
             count: affectedRules.length,
             ruleNames: affectedRules
-              .map(rule => t('savedLocations.ruleName', { name: rule.name }))
+              .map(rule => t('savedLocations.ruleName', { name: formatRuleName(rule) }))
               .join(', '),
           })}
           confirmLabel={t('common.delete')}

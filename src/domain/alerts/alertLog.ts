@@ -1,133 +1,186 @@
-import { findEventOfReport } from '../catalog/mergeReports';
-import type { QuakeEvent } from '../quakeEvent';
-import { DAY_MS } from '../time';
-import { getReportIds, toAlertReport, type AlertReport } from './alertReport';
-import type { PendingAlert } from './pendingAlerts';
-
-/** Well beyond the 24 h after which an event no longer alerts, to allow for clock changes. */
-const NOTIFIED_EVENT_RETENTION_MS = 3 * DAY_MS;
+import { findEventById, type QuakeEvent, type Report } from '../quakeEvent';
+import { DAY_MS, HOUR_MS } from '../time';
+import { MAX_ALERT_AGE_MS } from './alertRule';
+import {
+  getAlertReport,
+  getMagnitudeDifference,
+  getReportIds,
+  updateTrackedEvent,
+  type TrackedEvent,
+} from './trackedEvent';
 
 export const MAX_HISTORY_LENGTH = 200;
 
-export const HISTORY_STATUSES = ['sent', 'deferred', 'withdrawn'] as const;
+/** Entries this recent stay beyond `MAX_HISTORY_LENGTH`, since summaries and duplicates need them. */
+const RECENT_ENTRY_RETENTION_MS = MAX_ALERT_AGE_MS + HOUR_MS;
+
+/** Well beyond `MAX_ALERT_AGE_MS`, to allow for clock changes. */
+const NOTIFIED_EVENT_RETENTION_MS = 3 * DAY_MS;
+
+const MIN_CORRECTED_DIFFERENCE = 0.3;
+
+/** `single` is a notification for one event. The others are summaries. */
+export const NOTIFICATION_KINDS = ['single', 'swarm', 'quietHours'] as const;
+
+export interface NotificationIdentity {
+  notificationId: string;
+  kind: (typeof NOTIFICATION_KINDS)[number];
+}
+
+export interface Delivery extends NotificationIdentity {
+  sentUtc: number;
+  /** The magnitude when the notification was last written. Null if the event was withdrawn. */
+  magnitude: number | null;
+}
+
+export interface HistoryEntry extends TrackedEvent {
+  notifiedRuleIds: string[];
+  /** Null if the event expired or was withdrawn before it could be sent. */
+  delivery: Delivery | null;
+}
+
+/** A match that waits for the notifier, or for the end of quiet hours. */
+export interface QueuedAlert extends TrackedEvent {
+  pendingRuleIds: string[];
+  /** False while quiet hours defer it for each of `pendingRuleIds`. */
+  isDue: boolean;
+  wasDeferred: boolean;
+}
+
+/** An earthquake is in both lists when one rule has notified it and another is pending. */
+export interface AlertLog {
+  queue: readonly QueuedAlert[];
+  /** Newest event first. */
+  history: readonly HistoryEntry[];
+}
 
 export interface NotifiedEvent {
-  /**
-   * The id of the one report that was notified. Its partner is not recorded: the pair can be
-   * wrong until a later report arrives, and the partner's own event would then never alert.
-   */
   eventId: string;
   ruleId: string;
   sentAt: number;
 }
 
-export interface HistoryEntry {
-  report: AlertReport;
-  status: (typeof HISTORY_STATUSES)[number];
-  ruleIds: string[];
-  /** The rule that the notification names. The entry outlives the rule. */
-  ruleName: string;
+export const EMPTY_LOG: AlertLog = { queue: [], history: [] };
+
+export function compareNewestFirst(first: TrackedEvent, second: TrackedEvent): number {
+  return second.event.timeUtc - first.event.timeUtc;
 }
 
-export interface AlertLog {
-  notifiedEvents: readonly NotifiedEvent[];
-  /** One entry per report, newest event first. */
-  history: readonly HistoryEntry[];
+/** Finds the earthquake by any id of its reports, or by the id that first matched. */
+export function findTrackedEvent(log: AlertLog, reportId: string): TrackedEvent | undefined {
+  return [...log.history, ...log.queue].find(
+    ({ id, event }) => id === reportId || findEventById([event], reportId),
+  );
 }
 
-function createEntry(alert: PendingAlert, status: HistoryEntry['status']): HistoryEntry {
-  const { report, rule, ruleIds } = alert;
-  return { report: toAlertReport(report), status, ruleIds, ruleName: rule.name };
+export function updateLogEvents(log: AlertLog, events: readonly QuakeEvent[]): AlertLog {
+  return {
+    queue: log.queue.map(alert => updateTrackedEvent(alert, events)),
+    history: log.history.map(entry => updateTrackedEvent(entry, events)),
+  };
 }
 
-function upsertEntries(
-  history: readonly HistoryEntry[],
-  entries: readonly HistoryEntry[],
-): HistoryEntry[] {
-  const replacedIds = new Set(entries.flatMap(entry => getReportIds(entry.report)));
-  return [...entries, ...history.filter(entry => !replacedIds.has(entry.report.id))]
-    .sort((first, second) => second.report.timeUtc - first.report.timeUtc)
-    .filter((entry, index) => index < MAX_HISTORY_LENGTH || entry.status === 'deferred');
+export function recordWithdrawals(log: AlertLog, reports: readonly Report[]): AlertLog {
+  const withdrawnIds = new Set(reports.flatMap(getReportIds));
+  function markEvent<Tracked extends TrackedEvent>(tracked: Tracked): Tracked {
+    return withdrawnIds.has(tracked.reportId) ? { ...tracked, isWithdrawn: true } : tracked;
+  }
+  return { queue: log.queue.map(markEvent), history: log.history.map(markEvent) };
 }
 
-/** One record per rule of each sent entry in `entries`. */
-export function createNotifiedEvents(
-  entries: readonly HistoryEntry[],
-  sentAt: number,
-): NotifiedEvent[] {
-  return entries
-    .filter(entry => entry.status === 'sent')
-    .flatMap(({ report, ruleIds }) =>
-      ruleIds.map(ruleId => ({ eventId: report.id, ruleId, sentAt })),
-    );
+function createUnsentEntry(alert: QueuedAlert): HistoryEntry {
+  const { id, reportId, event, firstMagnitude, isWithdrawn, rule } = alert;
+  const tracked = { id, reportId, event, firstMagnitude, isWithdrawn, rule };
+  return { ...tracked, notifiedRuleIds: [], delivery: null };
+}
+
+/** Moves `alerts` from the queue to the history, as the entries that `createEntry` returns. */
+function moveToHistory(
+  log: AlertLog,
+  alerts: readonly QueuedAlert[],
+  nowUtc: number,
+  createEntry: (alert: QueuedAlert, previousEntry: HistoryEntry | undefined) => HistoryEntry,
+): AlertLog {
+  const movedIds = new Set(alerts.map(({ id }) => id));
+  const entriesById = new Map(log.history.map(entry => [entry.id, entry]));
+  // The queue's copies are newer than `alerts` if a withdrawal arrived in the meantime.
+  for (const alert of log.queue.filter(({ id }) => movedIds.has(id))) {
+    entriesById.set(alert.id, createEntry(alert, entriesById.get(alert.id)));
+  }
+  const isRecent = ({ delivery, event }: HistoryEntry): boolean =>
+    nowUtc - (delivery?.sentUtc ?? event.timeUtc) <= RECENT_ENTRY_RETENTION_MS;
+  return {
+    queue: log.queue.filter(({ id }) => !movedIds.has(id)),
+    history: [...entriesById.values()]
+      .sort(compareNewestFirst)
+      .filter((entry, index) => index < MAX_HISTORY_LENGTH || isRecent(entry)),
+  };
+}
+
+export function recordUnsentAlerts(
+  log: AlertLog,
+  alerts: readonly QueuedAlert[],
+  nowUtc: number,
+): AlertLog {
+  return alerts.length === 0
+    ? log
+    : moveToHistory(log, alerts, nowUtc, (alert, entry) => entry ?? createUnsentEntry(alert));
+}
+
+function getCurrentMagnitude(tracked: TrackedEvent): number | null {
+  return tracked.isWithdrawn ? null : getAlertReport(tracked).magnitude;
+}
+
+export function recordSentAlerts(
+  log: AlertLog,
+  alerts: readonly QueuedAlert[],
+  { notificationId, kind }: NotificationIdentity,
+  nowUtc: number,
+): AlertLog {
+  return moveToHistory(log, alerts, nowUtc, (alert, entry) => {
+    const sentUtc = (kind === 'swarm' && entry?.delivery?.sentUtc) || nowUtc;
+    return {
+      ...createUnsentEntry(alert),
+      notifiedRuleIds: [...new Set([...(entry?.notifiedRuleIds ?? []), ...alert.pendingRuleIds])],
+      delivery: { notificationId, kind, sentUtc, magnitude: getAlertReport(alert).magnitude },
+    };
+  });
 }
 
 /** Also prunes the records that are too old to prevent a repeat. */
-export function recordSentAlerts(
-  log: AlertLog,
-  alerts: readonly PendingAlert[],
+export function addNotifiedEvents(
+  notifiedEvents: readonly NotifiedEvent[],
+  alerts: readonly QueuedAlert[],
   nowUtc: number,
-): AlertLog {
-  const entries = alerts.map(alert => createEntry(alert, 'sent'));
-  return {
-    notifiedEvents: [
-      ...log.notifiedEvents.filter(({ sentAt }) => nowUtc - sentAt <= NOTIFIED_EVENT_RETENTION_MS),
-      ...createNotifiedEvents(entries, nowUtc),
-    ],
-    history: upsertEntries(log.history, entries),
-  };
+): NotifiedEvent[] {
+  return [
+    ...notifiedEvents.filter(({ sentAt }) => nowUtc - sentAt <= NOTIFIED_EVENT_RETENTION_MS),
+    ...alerts.flatMap(({ reportId, pendingRuleIds }) =>
+      pendingRuleIds.map(ruleId => ({ eventId: reportId, ruleId, sentAt: nowUtc })),
+    ),
+  ];
 }
 
-/** Replaces the deferred entries, so an event that no longer matches a rule stops waiting. */
-export function recordDeferredAlerts(log: AlertLog, alerts: readonly PendingAlert[]): AlertLog {
-  const otherEntries = log.history.filter(entry => entry.status !== 'deferred');
-  if (alerts.length === 0 && otherEntries.length === log.history.length) {
-    return log;
+/** True if the event was withdrawn, restored or revised by 0.3 since its notification was written. */
+export function needsCorrection(entry: HistoryEntry): boolean {
+  if (entry.delivery === null) {
+    return false;
   }
-  const entries = alerts.map(alert => createEntry(alert, 'deferred'));
-  return { ...log, history: upsertEntries(otherEntries, entries) };
+  const magnitude = getCurrentMagnitude(entry);
+  return magnitude === null || entry.delivery.magnitude === null
+    ? magnitude !== entry.delivery.magnitude
+    : getMagnitudeDifference(magnitude, entry.delivery.magnitude) >= MIN_CORRECTED_DIFFERENCE;
 }
 
-/** Moves the records of the withdrawn `report` to `partner`, or marks its entry withdrawn. */
-export function recordWithdrawal(
-  log: AlertLog,
-  report: AlertReport,
-  partner: AlertReport | null,
-): AlertLog {
-  const withdrawnIds = getReportIds(report);
-  const isWithdrawnRecord = ({ eventId }: NotifiedEvent): boolean => withdrawnIds.includes(eventId);
-  const entry = log.history.find(other => withdrawnIds.includes(other.report.id));
-  let { notifiedEvents, history } = log;
-
-  if (partner && notifiedEvents.some(isWithdrawnRecord)) {
-    notifiedEvents = notifiedEvents.map(record =>
-      isWithdrawnRecord(record) ? { ...record, eventId: partner.id } : record,
-    );
-  }
-  if (entry) {
-    const changedEntry: HistoryEntry = partner
-      ? { ...entry, report: toAlertReport(partner) }
-      : { ...entry, status: 'withdrawn' };
-    history = upsertEntries(
-      history.filter(other => other !== entry),
-      [changedEntry],
-    );
-  }
-  return { notifiedEvents, history };
+export function recordCorrection(log: AlertLog, notificationId: string): AlertLog {
+  const history = log.history.map(entry =>
+    entry.delivery?.notificationId === notificationId
+      ? { ...entry, delivery: { ...entry.delivery, magnitude: getCurrentMagnitude(entry) } }
+      : entry,
+  );
+  return { ...log, history };
 }
 
-/** Marks a withdrawn entry as sent again when its notified report is back in `events`. */
-export function revertWithdrawals(log: AlertLog, events: readonly QuakeEvent[]): AlertLog {
-  const isRestored = ({ status, report }: HistoryEntry): boolean =>
-    status === 'withdrawn' &&
-    findEventOfReport(events, report) !== undefined &&
-    log.notifiedEvents.some(({ eventId }) => eventId === report.id);
-
-  if (!log.history.some(isRestored)) {
-    return log;
-  }
-  return {
-    ...log,
-    history: log.history.map(entry => (isRestored(entry) ? { ...entry, status: 'sent' } : entry)),
-  };
+export function findNotificationEntries(log: AlertLog, notificationId: string): HistoryEntry[] {
+  return log.history.filter(({ delivery }) => delivery?.notificationId === notificationId);
 }

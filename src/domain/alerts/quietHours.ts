@@ -1,31 +1,17 @@
-import { toCompactText } from '../compactText';
-import { getWallClockMs } from '../timeZone';
+import type { Report } from '../quakeEvent';
 import type { RuleInput } from './alertRule';
+import type { RuleArea, WatchedSite } from './ruleArea';
+import { isStrongAt, isStrongInRegion } from './ruleMatching';
 
-const TIME_PATTERN = /^(\d{1,2})[:.,h]?(\d{2})?(?:([ap])\.?(?:m\.?)?)?$/;
-
-/** Reads "22:00", "22.00", "2200", "7", "7h30" or "10:30 pm" as "HH:mm". Null when invalid. */
-export function parseTimeOfDay(text: string): string | null {
-  const match = TIME_PATTERN.exec(toCompactText(text));
-  if (!match) {
-    return null;
-  }
-  const [, hourText, minuteText = '00', meridiem] = match;
-  const hour = Number(hourText);
-  const isValidHour = meridiem
-    ? hour >= 1 && hour <= 12
-    : hour < 24 || (hour === 24 && minuteText === '00');
-  if (!isValidHour || Number(minuteText) >= 60) {
-    return null;
-  }
-  const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour % 24;
-  return `${String(hourOfDay).padStart(2, '0')}:${minuteText}`;
+/** The UTC hour and minute of `wallClockUtc`, as "HH:mm". */
+export function toTimeOfDay(wallClockUtc: number): string {
+  const [, timeText] = new Date(wallClockUtc).toISOString().split('T');
+  return timeText.slice(0, 'HH:mm'.length);
 }
 
-/** The wall clock of `timeZone` at `timeUtc`, as "HH:mm". */
-export function getTimeOfDay(timeUtc: number, timeZone: string): string {
-  const [, timeText] = new Date(getWallClockMs(timeUtc, timeZone)).toISOString().split('T');
-  return timeText.slice(0, 'HH:mm'.length);
+/** The inverse of `toTimeOfDay`, on an arbitrary date. */
+export function toWallClockUtc(timeOfDay: string): number {
+  return Date.parse(`2000-01-01T${timeOfDay}:00Z`);
 }
 
 /** `timeOfDay` is "HH:mm", which sorts as text. The start is inclusive and the end exclusive. */
@@ -39,4 +25,20 @@ export function isInQuietHours(
   return quietStart < quietEnd
     ? timeOfDay >= quietStart && timeOfDay < quietEnd
     : timeOfDay >= quietStart || timeOfDay < quietEnd;
+}
+
+/** Whether `hasQuietException` covers `report`. A rule for anywhere measures at each of `sites`. */
+export function isQuietException(
+  report: Report,
+  area: RuleArea,
+  sites: readonly WatchedSite[],
+): boolean {
+  switch (area.kind) {
+    case 'anywhere':
+      return sites.some(site => isStrongAt(report, site));
+    case 'region':
+      return isStrongInRegion(report, area.region);
+    default:
+      return isStrongAt(report, area.center);
+  }
 }

@@ -1,15 +1,21 @@
-import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
-import { isReportInRegion, type Region } from '../geography/region';
+import type { Coordinates } from '../geodesy';
+import type { Region } from '../geography/region';
 import type { SavedLocation } from '../savedLocation';
-import type { RuleCriteria } from './alertRule';
+import type { LocationStatus } from '../userLocation';
+import type { RuleCriteria, RuleIntensity } from './alertRule';
 
-interface CircleArea extends Circle {
-  kind: 'circle';
-  /** The saved location's name, or null when `center` is the user's position. */
-  centerName: string | null;
+/** A saved location, or the user's position when `name` is null. */
+export interface WatchedSite extends Coordinates {
+  name: string | null;
 }
 
-export type RuleArea = CircleArea | { kind: 'region'; region: Region } | { kind: 'anywhere' };
+export type RuleArea =
+  | { kind: 'circle'; center: WatchedSite; radiusKm: number }
+  | { kind: 'shaking'; center: WatchedSite; intensityMin: RuleIntensity }
+  | { kind: 'region'; region: Region }
+  | { kind: 'anywhere' };
+
+export type AreaCriteria = Omit<RuleCriteria, 'magMin'>;
 
 /** What the area fields of a rule refer to. */
 export interface AreaContext {
@@ -18,39 +24,52 @@ export interface AreaContext {
   findRegion: (regionId: string | null) => Region | undefined;
 }
 
-/** Null when the position, saved location, radius or region that `criteria` needs is unavailable. */
-export function resolveArea(
-  criteria: Omit<RuleCriteria, 'magMin'>,
-  context: AreaContext,
+/** True when "Near me" is disabled: there is no position, and none is pending or yet to be requested. */
+export function isLocationUnavailable(
+  status: LocationStatus,
+): status is 'off' | 'denied' | 'blocked' | 'unavailable' {
+  return status !== 'active' && status !== 'locating' && status !== 'notRequested';
+}
+
+export function getUserSite({ userPosition }: AreaContext): WatchedSite | null {
+  return userPosition && { ...userPosition, name: null };
+}
+
+/** The user's position, if known, and then the saved locations. */
+export function listWatchedSites(context: AreaContext): readonly WatchedSite[] {
+  const userSite = getUserSite(context);
+  return userSite ? [userSite, ...context.savedLocations] : context.savedLocations;
+}
+
+export function getAreaCenter(area: RuleArea | null): WatchedSite | null {
+  return area && 'center' in area ? area.center : null;
+}
+
+function resolveCenteredArea(
+  { radiusKm, intensityMin }: AreaCriteria,
+  center: WatchedSite | null | undefined,
 ): RuleArea | null {
-  const { radiusKm } = criteria;
+  if (center && intensityMin) {
+    return { kind: 'shaking', center, intensityMin };
+  }
+  return center && radiusKm ? { kind: 'circle', center, radiusKm } : null;
+}
+
+/** Null when the position, saved location, radius or region that `criteria` needs is unavailable. */
+export function resolveArea(criteria: AreaCriteria, context: AreaContext): RuleArea | null {
   switch (criteria.areaType) {
-    case 'nearMe': {
-      const center = context.userPosition;
-      return center && radiusKm ? { kind: 'circle', center, centerName: null, radiusKm } : null;
-    }
-    case 'savedLocation': {
-      const center = context.savedLocations.find(({ id }) => id === criteria.savedLocationId);
-      return center && radiusKm
-        ? { kind: 'circle', center, centerName: center.name, radiusKm }
-        : null;
-    }
+    case 'nearMe':
+      return resolveCenteredArea(criteria, getUserSite(context));
+    case 'savedLocation':
+      return resolveCenteredArea(
+        criteria,
+        context.savedLocations.find(({ id }) => id === criteria.savedLocationId),
+      );
     case 'region': {
       const region = context.findRegion(criteria.regionId);
       return region ? { kind: 'region', region } : null;
     }
     case 'anywhere':
       return { kind: 'anywhere' };
-  }
-}
-
-export function isInsideArea(point: Coordinates, area: RuleArea): boolean {
-  switch (area.kind) {
-    case 'circle':
-      return isInsideCircle(point, area);
-    case 'region':
-      return isReportInRegion(point, area.region);
-    case 'anywhere':
-      return true;
   }
 }

@@ -1,19 +1,19 @@
 import { toCompactText } from '../compactText';
 import { clamp } from '../math';
+import { TIER_LIMITS, type Tier } from '../tiers';
 import { convertFromKm, convertToKm, type DistanceUnit } from '../units';
 import {
   DEFAULT_RADIUS_KM,
-  hasRadius,
+  getCriteria,
+  hasCenter,
   MAX_RADIUS_KM,
   MAX_RULE_NAME_LENGTH,
   MIN_RADIUS_KM,
-  type AreaType,
   type RuleInput,
 } from './alertRule';
-import { parseTimeOfDay } from './quietHours';
 import { resolveArea, type AreaContext } from './ruleArea';
+import { ANYWHERE_RULE, NEARBY_MAGNITUDE } from './rulePresets';
 
-const DEFAULT_MAGNITUDE = 5;
 const DEFAULT_QUIET_START = '22:00';
 const DEFAULT_QUIET_END = '07:00';
 
@@ -21,26 +21,19 @@ const THOUSANDS_SEPARATOR_PATTERN = /^(\d)[.,'](?=\d{3}(?!\d))/;
 const RADIUS_PATTERN = /^(\d+(?:[.,]\d*)?)(km|mi)?$/;
 
 /** The rule editor's fields as typed. Hidden fields keep their values. */
-export interface RuleDraft {
-  name: string;
-  magMin: number;
-  areaType: AreaType;
+export interface RuleDraft extends RuleInput {
+  /** `radiusKm` is null while this is invalid. They are apart so that miles round only the text. */
   radiusText: string;
-  /** Null while `radiusText` is invalid. Kept apart so that rounding to miles does not change it. */
-  radiusKm: number | null;
-  regionId: string | null;
-  savedLocationId: string | null;
   hasQuietHours: boolean;
-  quietStartText: string;
-  quietEndText: string;
+  quietStart: string;
+  quietEnd: string;
 }
 
 export interface DraftErrors {
   name?: 'nameEmpty' | 'nameTooLong';
   area?: 'nearMeMissing' | 'savedLocationMissing' | 'regionMissing';
   radius?: 'radiusInvalid';
-  quietStart?: 'timeInvalid';
-  quietEnd?: 'timeInvalid' | 'timesEqual';
+  quietHours?: 'timesEqual';
 }
 
 function getRadiusInUnit(radiusKm: number, unit: DistanceUnit): number {
@@ -62,60 +55,66 @@ export function parseRadiusKm(text: string, defaultUnit: DistanceUnit): number |
   return isInRange ? clamp(convertToKm(radius, unit), MIN_RADIUS_KM, MAX_RADIUS_KM) : null;
 }
 
-export function createDraft(
-  rule: Partial<RuleInput> & Pick<RuleInput, 'areaType'>,
-  unit: DistanceUnit,
-): RuleDraft {
+export function createDraft(rule: RuleInput, unit: DistanceUnit): RuleDraft {
   const radiusKm = rule.radiusKm ?? DEFAULT_RADIUS_KM;
   return {
-    name: rule.name ?? '',
-    magMin: rule.magMin ?? DEFAULT_MAGNITUDE,
-    areaType: rule.areaType,
+    ...getCriteria(rule),
+    name: rule.name,
     radiusText: String(getRadiusInUnit(radiusKm, unit)),
     radiusKm,
-    regionId: rule.regionId ?? null,
-    savedLocationId: rule.savedLocationId ?? null,
-    hasQuietHours: Boolean(rule.quietStart),
-    quietStartText: rule.quietStart ?? DEFAULT_QUIET_START,
-    quietEndText: rule.quietEnd ?? DEFAULT_QUIET_END,
+    hasQuietHours: rule.quietStart !== null,
+    quietStart: rule.quietStart ?? DEFAULT_QUIET_START,
+    quietEnd: rule.quietEnd ?? DEFAULT_QUIET_END,
+    hasQuietException: rule.hasQuietException,
   };
+}
+
+/** The magnitude of a new rule with the area of `draft`, until the user chooses one. */
+export function getDefaultMagnitude(draft: RuleDraft, tier: Tier): number {
+  if (draft.areaType === 'anywhere') {
+    return ANYWHERE_RULE.magMin;
+  }
+  return toRuleInput(draft).intensityMin ? TIER_LIMITS[tier].minRuleMagnitude : NEARBY_MAGNITUDE;
 }
 
 /** The rule that `draft` describes. It is valid only if `validateDraft` finds no error. */
 export function toRuleInput(draft: RuleDraft): RuleInput {
-  const { magMin, areaType } = draft;
+  const { name, magMin, areaType, intensityMin, hasQuietHours } = draft;
   return {
-    name: draft.name.normalize().trim().replace(/\s+/g, ' '),
+    name: name && name.normalize().trim().replace(/\s+/g, ' '),
     magMin,
     areaType,
-    radiusKm: hasRadius(areaType) ? draft.radiusKm : null,
+    radiusKm: hasCenter(areaType) && intensityMin === null ? draft.radiusKm : null,
+    intensityMin: hasCenter(areaType) ? intensityMin : null,
     regionId: areaType === 'region' ? draft.regionId : null,
     savedLocationId: areaType === 'savedLocation' ? draft.savedLocationId : null,
-    quietStart: draft.hasQuietHours ? parseTimeOfDay(draft.quietStartText) : null,
-    quietEnd: draft.hasQuietHours ? parseTimeOfDay(draft.quietEndText) : null,
+    quietStart: hasQuietHours ? draft.quietStart : null,
+    quietEnd: hasQuietHours ? draft.quietEnd : null,
+    hasQuietException: hasQuietHours && draft.hasQuietException,
   };
 }
 
-export function validateDraft(draft: RuleDraft, context: AreaContext): DraftErrors {
+/** `savedRule` is the rule being edited. It can be saved while paused, if it keeps its area. */
+export function validateDraft(
+  draft: RuleDraft,
+  context: AreaContext,
+  savedRule?: RuleInput,
+): DraftErrors {
   const input = toRuleInput(draft);
+  const keepsArea = input.areaType === savedRule?.areaType;
   const errors: DraftErrors = {};
   if (input.name === '') {
     errors.name = 'nameEmpty';
-  } else if ([...input.name].length > MAX_RULE_NAME_LENGTH) {
+  } else if (input.name && [...input.name].length > MAX_RULE_NAME_LENGTH) {
     errors.name = 'nameTooLong';
   }
-  if (hasRadius(input.areaType) && input.radiusKm === null) {
+  if (hasCenter(input.areaType) && input.radiusKm === null && input.intensityMin === null) {
     errors.radius = 'radiusInvalid';
-  } else if (input.areaType !== 'anywhere' && resolveArea(input, context) === null) {
+  } else if (input.areaType !== 'anywhere' && !keepsArea && !resolveArea(input, context)) {
     errors.area = `${input.areaType}Missing`;
   }
-  if (draft.hasQuietHours && input.quietStart === null) {
-    errors.quietStart = 'timeInvalid';
-  }
-  if (draft.hasQuietHours && input.quietEnd === null) {
-    errors.quietEnd = 'timeInvalid';
-  } else if (draft.hasQuietHours && input.quietEnd === input.quietStart) {
-    errors.quietEnd = 'timesEqual';
+  if (draft.hasQuietHours && input.quietEnd === input.quietStart) {
+    errors.quietHours = 'timesEqual';
   }
   return errors;
 }

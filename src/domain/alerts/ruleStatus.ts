@@ -1,5 +1,5 @@
 import { TIER_LIMITS, type ProFeature, type Tier } from '../tiers';
-import type { AlertRule } from './alertRule';
+import type { AlertRule, RuleCriteria } from './alertRule';
 import { resolveArea, type AreaContext, type RuleArea } from './ruleArea';
 
 export interface ActiveRule {
@@ -17,7 +17,7 @@ interface InactiveRule {
 
 export type ResolvedRule = ActiveRule | InactiveRule;
 
-function isRuleMagnitudeAllowed(magMin: number, tier: Tier): boolean {
+export function isMagnitudeAllowed({ magMin }: RuleCriteria, tier: Tier): boolean {
   return magMin >= TIER_LIMITS[tier].minRuleMagnitude;
 }
 
@@ -25,47 +25,45 @@ export function isAtRuleLimit(rules: readonly AlertRule[], tier: Tier): boolean 
   return rules.length >= TIER_LIMITS[tier].maxRuleCount;
 }
 
-/** The oldest enabled rules that `tier` allows. `rules` is in order of creation. */
-function getAllowedRules(rules: readonly AlertRule[], tier: Tier): AlertRule[] {
-  return rules
-    .filter(rule => rule.enabled && isRuleMagnitudeAllowed(rule.magMin, tier))
-    .slice(0, TIER_LIMITS[tier].maxRuleCount);
-}
-
-/** The feature that `tier` lacks to run `rule` beside the rules that already run, or null. */
+/** The Pro feature that `tier` lacks to add `criteria` to `rules`, or null. */
 export function getMissingFeature(
-  rule: AlertRule,
+  criteria: RuleCriteria,
   rules: readonly AlertRule[],
   tier: Tier,
 ): ProFeature | null {
-  if (!isRuleMagnitudeAllowed(rule.magMin, tier)) {
+  if (!isMagnitudeAllowed(criteria, tier)) {
     return 'lowAlertMagnitude';
   }
-  const otherRules = getAllowedRules(rules, tier).filter(({ id }) => id !== rule.id);
-  return isAtRuleLimit(otherRules, tier) ? 'moreRules' : null;
+  return isAtRuleLimit(rules, tier) && !isAtRuleLimit(rules, 'pro') ? 'moreRules' : null;
 }
 
-/** The status is derived, never stored, so a renewal or a granted permission restores the rule. */
+function resolveRule(rule: AlertRule, tier: Tier, context: AreaContext): ResolvedRule {
+  const area = resolveArea(rule, context);
+  if (!rule.enabled || !isMagnitudeAllowed(rule, tier)) {
+    return { rule, area, status: rule.enabled ? 'locked' : 'off' };
+  }
+  return area ? { rule, area, status: 'active' } : { rule, area, status: 'paused' };
+}
+
+/**
+ * The status is derived, never stored, so a renewal or a granted permission restores the rule.
+ * Of the rules that can run, the tier's slots go to the preferred one, then to the oldest.
+ */
 export function resolveRules(
   rules: readonly AlertRule[],
   tier: Tier,
   context: AreaContext,
 ): ResolvedRule[] {
-  const allowedRules = getAllowedRules(rules, tier);
-  return rules.map(rule => {
-    const area = resolveArea(rule, context);
-    if (!allowedRules.includes(rule)) {
-      return { rule, area, status: rule.enabled ? 'locked' : 'off' };
-    }
-    return area ? { rule, area, status: 'active' } : { rule, area, status: 'paused' };
-  });
+  const resolvedRules = rules.map(rule => resolveRule(rule, tier, context));
+  const excessRules: ResolvedRule[] = resolvedRules
+    .filter(isActiveRule)
+    .sort((first, second) => Number(second.rule.isPreferred) - Number(first.rule.isPreferred))
+    .slice(TIER_LIMITS[tier].maxRuleCount);
+  return resolvedRules.map(resolvedRule =>
+    excessRules.includes(resolvedRule) ? { ...resolvedRule, status: 'locked' } : resolvedRule,
+  );
 }
 
 export function isActiveRule(resolvedRule: ResolvedRule): resolvedRule is ActiveRule {
   return resolvedRule.status === 'active';
-}
-
-/** True for a rule that the user left on but that cannot run. */
-export function isStoppedRule({ status }: ResolvedRule): boolean {
-  return status === 'locked' || status === 'paused';
 }

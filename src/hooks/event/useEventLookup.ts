@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { findEventInLists, type EventMatch } from '@/domain/event/eventLookup';
 import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { useAlertedEvent } from '@/hooks/alerts/useAlertedEvent';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 
 export type MissingReason = 'withdrawn' | 'notFound' | 'unreachable';
@@ -25,13 +26,18 @@ export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEven
   );
   const [lastFound, setLastFound] = useState<{ eventId: string; event: QuakeEvent } | null>(null);
   const [refreshedEventId, setRefreshedEventId] = useState<string | null>(null);
-  const lastEvent = lastFound?.eventId === eventId ? lastFound.event : null;
+  const alerted = useAlertedEvent(eventId);
+  const lastEvent = lastFound?.eventId === eventId ? lastFound.event : (alerted?.event ?? null);
 
   const match = useMemo(() => {
     // The report that `eventId` names can be withdrawn while its partner remains.
     const knownIds = lastEvent ? getEventReports(lastEvent).map(report => report.id) : [];
-    return findEventInLists([cachedEvents, rangeEvents, sceneEvents], [eventId, ...knownIds]);
-  }, [cachedEvents, rangeEvents, sceneEvents, eventId, lastEvent]);
+    const alertedEvents = alerted && !alerted.isWithdrawn ? [alerted.event] : null;
+    return findEventInLists(
+      [cachedEvents, rangeEvents, sceneEvents, alertedEvents],
+      [eventId, ...knownIds],
+    );
+  }, [cachedEvents, rangeEvents, sceneEvents, alerted, eventId, lastEvent]);
   if (match && match.event !== lastEvent) {
     setLastFound({ eventId, event: match.event });
   }

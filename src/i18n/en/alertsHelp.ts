@@ -15,15 +15,19 @@ export const alertsHelp = {
     },
     once: {
       title: 'Once for each earthquake',
-      body: 'A report from either agency can set off an alert. A second report or a revised magnitude does not repeat it. Your filters have no effect on alerts.',
+      body: 'A report from either agency can set off an alert. A revised magnitude or a withdrawal corrects the notification without a sound. Your filters have no effect on alerts.',
     },
     swarms: {
-      title: 'Many at once become a summary',
-      body: 'When more than three match together, you get the strongest and one summary of the rest.',
+      title: 'Aftershocks become a summary',
+      body: 'One area gives up to three notifications in six hours. The rest go into a silent summary, unless one is stronger, very large, or shakes a place that you watch.',
+    },
+    shaking: {
+      title: 'Strong shaking counts from further away',
+      body: 'An earthquake outside an alert’s radius or region still alerts if strong shaking is estimated there.',
     },
     quietHours: {
       title: 'Quiet hours lose nothing',
-      body: 'Alerts wait, then arrive at the first check afterwards. The hours follow your phone’s clock when you travel.',
+      body: 'Alerts wait, then arrive at the first check afterwards. A switch lets strong shaking through at once. The hours follow your phone’s clock when you travel.',
     },
     location: {
       title: 'Your location stays on this phone',

@@ -34,18 +34,45 @@ export const ruleEditor = {
     blocked: 'Location permission is denied in your phone’s settings.',
     unavailable: 'Your phone could not find its position.',
   },
+  reach: {
+    title: 'Alert me by',
+    distance: 'Distance',
+    shaking: 'Shaking',
+    distanceFootnote:
+      'An earthquake further away also alerts if strong shaking is estimated at the centre.',
+    shakingFootnote:
+      'Shaking is estimated from magnitude, depth and distance. Soft ground can shake much harder.',
+    level: {
+      III: {
+        title: 'Weak or more',
+        subtitle: 'Also any earthquake within {{radius}} that many people report feeling',
+      },
+      IV: { title: 'Light or more', subtitle: 'Dishes and windows rattle' },
+      V: { title: 'Moderate or more', subtitle: 'Sleepers wake and objects fall over' },
+      VI: { title: 'Strong or more', subtitle: 'Furniture moves and damage can begin' },
+    },
+  },
   radius: { label: 'Radius' },
   quietHours: {
     title: 'Quiet hours',
     subtitle: 'Alerts arrive afterwards',
     quietStart: 'From',
     quietEnd: 'Until',
+    confirm: 'Set time',
+    exception: {
+      title: 'Let strong shaking through',
+      nearMe: 'From intensity VI where you are',
+      savedLocation: 'From intensity VI at this place',
+      region: 'From intensity VI in this region',
+      anywhere: 'From intensity VI where you are or at a saved place',
+    },
   },
   matches: {
     count_zero: 'Would have matched no earthquakes since {{date}}',
     count_one: 'Would have matched {{count, number}} earthquake since {{date}}',
     count_other: 'Would have matched {{count, number}} earthquakes since {{date}}',
     noEvents: 'No earthquakes are loaded to try this alert on',
+    noPosition: 'Needs your location, which never leaves this phone',
     noArea: 'Complete the area to see recent matches',
   },
   errors: {
@@ -55,8 +82,7 @@ export const ruleEditor = {
     savedLocationMissing: 'Choose a place.',
     regionMissing: 'Choose a region.',
     radiusInvalid: 'Enter a distance from {{minRadius}} to {{maxRadius}}.',
-    timeInvalid: 'Enter a time like 22:00 or 10 pm.',
-    timesEqual: 'Must differ from the start.',
+    timesEqual: 'Quiet hours must end at another time than they start.',
   },
   delete: {
     label: 'Delete alert',

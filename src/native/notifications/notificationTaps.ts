@@ -14,7 +14,7 @@ const TapDataSchema = v.object({
 
 type TapData = v.InferOutput<typeof TapDataSchema>;
 
-export function createTapData(eventId: string | undefined): TapData {
+export function createTapData(eventId: string | null): TapData {
   // Notifee rejects an undefined value in `data`.
   return { deliveryId: nanoid(), ...(eventId && { eventId }) };
 }

@@ -1,3 +1,4 @@
+import type { LogError } from '@/services/device';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 /** A string that is persisted when storage allows. It is not user data, and may be lost. */
@@ -6,7 +7,11 @@ export interface StoredHint {
   setValue(value: string): void;
 }
 
-export function createStoredHint(storage: KeyValueStorage, key: string): StoredHint {
+export function createStoredHint(
+  storage: KeyValueStorage,
+  key: string,
+  logError: LogError,
+): StoredHint {
   let currentValue = storage.getString(key);
   return {
     getValue: () => currentValue,
@@ -14,8 +19,9 @@ export function createStoredHint(storage: KeyValueStorage, key: string): StoredH
       currentValue = value;
       try {
         storage.setString(key, value);
-      } catch {
-        // Storage is full. `currentValue` holds until the process ends.
+      } catch (error) {
+        // `currentValue` holds until the process ends.
+        logError(`Cannot store ${key}`, error);
       }
     },
   };

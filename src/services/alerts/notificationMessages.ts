@@ -1,89 +1,148 @@
-import type { AlertBatch } from '@/domain/alerts/alertBatches';
-import { DEFAULT_RADIUS_KM, type AlertRule } from '@/domain/alerts/alertRule';
-import type { PendingAlert } from '@/domain/alerts/pendingAlerts';
+import type { AlertIssue } from '@/domain/alerts/alertIssues';
+import type { NotificationIdentity } from '@/domain/alerts/alertLog';
+import { isNearbyAlert } from '@/domain/alerts/notificationPlan';
 import {
-  getBearingDegrees,
-  getCompassPoint,
-  getDistanceKm,
-  type Coordinates,
-} from '@/domain/geodesy';
-import type { Formatters } from '@/i18n/formatters';
+  getAreaCenter,
+  getUserSite,
+  listWatchedSites,
+  resolveArea,
+  type AreaContext,
+  type WatchedSite,
+} from '@/domain/alerts/ruleArea';
+import { estimateSiteShaking, findMostShakenSite } from '@/domain/alerts/ruleMatching';
+import { getAlertReport, type TrackedEvent } from '@/domain/alerts/trackedEvent';
+import { getLevelIntensity } from '@/domain/event/shaking';
+import { getBearingDegrees, getDistanceKm } from '@/domain/geodesy';
+import { DAY_MS } from '@/domain/time';
+import { formatIssue, formatRuleName } from '@/i18n/alertFormat';
 import { i18n } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/textFormat';
 import type { NotificationChannel, NotificationMessage } from '@/services/notifier';
 
-export interface MessageContext {
-  formatters: Formatters;
-  userPosition: Coordinates | null;
+import type { AlertInputs } from './alertEnvironment';
+
+/** The user may have left an older position, so the text names its town in place of "you". */
+const MAX_POSITION_AGE_MS = DAY_MS;
+
+export function getAlertChannel(tracked: TrackedEvent, context: AreaContext): NotificationChannel {
+  return isNearbyAlert(tracked, context) ? 'nearby' : 'distant';
 }
 
-/** Nearby means inside the rule's radius or, whatever the rule, close to the user. */
-export function getAlertChannel(
-  { area, report }: PendingAlert,
-  { userPosition }: MessageContext,
-): NotificationChannel {
-  const isNearUser = userPosition && getDistanceKm(userPosition, report) <= DEFAULT_RADIUS_KM;
-  return area.kind === 'circle' || isNearUser ? 'nearby' : 'distant';
+/** The rule's center, else the site that felt the event most, else the user. */
+function findMessageSite(tracked: TrackedEvent, inputs: AlertInputs): WatchedSite | null {
+  return (
+    getAreaCenter(resolveArea(tracked.rule, inputs)) ??
+    findMostShakenSite(getAlertReport(tracked), listWatchedSites(inputs))?.site ??
+    getUserSite(inputs)
+  );
 }
 
-/** From the centre of the rule's area, or else from the user. Null when neither is known. */
-function formatAlertDistance(
-  { area, report }: PendingAlert,
-  context: MessageContext,
-): string | null {
-  const origin = area.kind === 'circle' ? area.center : context.userPosition;
-  if (!origin) {
+function describeSite(
+  site: WatchedSite,
+  { userPosition, nowUtc, gazetteer }: AlertInputs,
+): { siteKind: 'named' | 'user' | 'lastPosition'; name: string } {
+  if (
+    site.name === null &&
+    userPosition &&
+    nowUtc - userPosition.capturedAt <= MAX_POSITION_AGE_MS
+  ) {
+    return { siteKind: 'user', name: '' };
+  }
+  const name = site.name ?? gazetteer?.findNamingTown(site)?.name ?? '';
+  return { siteKind: name ? 'named' : 'lastPosition', name };
+}
+
+/** The estimated shaking at the site and the distance from it. Null without a site. */
+function formatSiteDetails(tracked: TrackedEvent, inputs: AlertInputs): string | null {
+  const site = findMessageSite(tracked, inputs);
+  if (!site) {
     return null;
   }
-  const centerName = area.kind === 'circle' ? area.centerName : null;
-  return i18n.t('event.distance.fromLocation', {
-    distance: context.formatters.formatDistance(getDistanceKm(origin, report)),
-    direction: getCompassPoint(getBearingDegrees(origin, report)),
-    name: centerName ?? i18n.t('notifications.user'),
-  });
+  const report = getAlertReport(tracked);
+  const shaking = estimateSiteShaking(report, site);
+  const { siteKind, name } = describeSite(site, inputs);
+  return joinDetails(
+    shaking &&
+      i18n.t(`notifications.shaking.${siteKind}`, {
+        name,
+        strength: i18n.t(`shaking.level.${shaking.level}`),
+      }),
+    i18n.t(`notifications.distance.${siteKind}`, {
+      name,
+      distance: inputs.formatters.formatDistance(getDistanceKm(site, report)),
+      direction: inputs.formatters.formatCompassPoint(getBearingDegrees(site, report)),
+    }),
+  );
 }
 
+function createSingleMessage(tracked: TrackedEvent, inputs: AlertInputs): NotificationMessage {
+  const { formatDeviceTime, formatMagnitude, formatPlace } = inputs.formatters;
+  const { firstMagnitude, isWithdrawn } = tracked;
+  const report = getAlertReport(tracked);
+  const agency = i18n.t(`common.agency.${report.source}`);
+  const time = formatDeviceTime(report.timeUtc, 'dayMonthClock');
+  const revision =
+    firstMagnitude !== report.magnitude &&
+    i18n.t('alerts.firstMagnitude', { magnitude: formatMagnitude(firstMagnitude) });
+  return {
+    title: i18n.t(isWithdrawn ? 'notifications.withdrawnTitle' : 'notifications.alertTitle', {
+      magnitude: formatMagnitude(report.magnitude),
+      place: formatPlace(report),
+    }),
+    body: isWithdrawn
+      ? joinDetails(i18n.t('notifications.withdrawnBody', { agency }), time)
+      : joinDetails(formatSiteDetails(tracked, inputs), revision, time, agency),
+    channel: getAlertChannel(tracked, inputs),
+    ruleName: formatRuleName(tracked.rule, inputs, inputs.formatters),
+    eventId: report.id,
+  };
+}
+
+/** The event that shook a watched site most or, at the same level, has the highest magnitude. */
+function findStrongestEvent(events: readonly TrackedEvent[], inputs: AlertInputs): TrackedEvent {
+  const sites = listWatchedSites(inputs);
+  const [strongest] = events
+    .map(tracked => {
+      const report = getAlertReport(tracked);
+      const level = findMostShakenSite(report, sites)?.shaking.level;
+      return {
+        tracked,
+        magnitude: report.magnitude,
+        intensity: level ? getLevelIntensity(level) : 0,
+      };
+    })
+    .sort(
+      (first, second) => second.intensity - first.intensity || second.magnitude - first.magnitude,
+    );
+  return strongest.tracked;
+}
+
+/** Null for a summary that has no event left. */
 export function createAlertMessage(
-  alert: PendingAlert,
-  context: MessageContext,
-): NotificationMessage {
-  const { magnitude, timeUtc, source } = alert.report;
+  kind: NotificationIdentity['kind'],
+  events: readonly TrackedEvent[],
+  inputs: AlertInputs,
+): NotificationMessage | null {
+  const members = events.filter(({ isWithdrawn }) => kind === 'single' || !isWithdrawn);
+  if (members.length === 0) {
+    return null;
+  }
+  const message = createSingleMessage(findStrongestEvent(members, inputs), inputs);
+  if (kind === 'single') {
+    return message;
+  }
   return {
-    title: i18n.t('notifications.alertTitle', {
-      magnitude: context.formatters.formatMagnitude(magnitude),
-      place: context.formatters.formatPlace(alert.report),
-    }),
-    body: joinDetails(
-      formatAlertDistance(alert, context),
-      context.formatters.formatDeviceTime(timeUtc, 'dayMonthClock'),
-      i18n.t(`common.agency.${source}`),
-    ),
-    channel: getAlertChannel(alert, context),
+    title: i18n.t(`notifications.${kind}Title`, { count: members.length }),
+    body: joinDetails(i18n.t('notifications.strongest', { title: message.title }), message.body),
+    channel: kind === 'swarm' ? 'silent' : message.channel,
+    ruleName: null,
+    eventId: null,
   };
 }
 
-export function createSummaryMessage(
-  batch: AlertBatch,
-  context: MessageContext,
-): NotificationMessage {
-  const { title, body } = createAlertMessage(batch[0], context);
-  const titleKey = batch.every(alert => alert.wasDeferred) ? 'deferredTitle' : 'swarmTitle';
-  const hasNearbyAlert = batch.some(alert => getAlertChannel(alert, context) === 'nearby');
-  return {
-    title: i18n.t(`notifications.${titleKey}`, { count: batch.length }),
-    body: joinDetails(i18n.t('notifications.strongest', { title }), body),
-    channel: hasNearbyAlert ? 'nearby' : 'distant',
-  };
-}
-
-export function createStoppedRulesMessage(rules: readonly AlertRule[]): NotificationMessage {
-  return {
-    title: i18n.t('notifications.stoppedTitle', { count: rules.length }),
-    body: i18n.t('notifications.stoppedBody', {
-      names: rules.map(rule => `“${rule.name}”`).join(', '),
-    }),
-    channel: 'status',
-  };
+export function createIssueMessage(issue: AlertIssue): NotificationMessage {
+  const { title, message } = formatIssue(issue);
+  return { title, body: message, channel: 'status', ruleName: null, eventId: null };
 }
 
 export function createTestMessage(): NotificationMessage {
@@ -91,5 +150,7 @@ export function createTestMessage(): NotificationMessage {
     title: i18n.t('notifications.testTitle'),
     body: i18n.t('notifications.testBody'),
     channel: 'nearby',
+    ruleName: null,
+    eventId: null,
   };
 }

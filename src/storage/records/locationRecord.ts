@@ -7,6 +7,7 @@ import type { RecordDefinition } from '../RecordStorage';
 interface StoredLocation {
   wasPermissionRequested: boolean;
   position: UserLocation | null;
+  positionTimeZone: string | null;
 }
 
 export const LOCATION_RECORD: RecordDefinition<StoredLocation> = {
@@ -21,6 +22,7 @@ export const LOCATION_RECORD: RecordDefinition<StoredLocation> = {
         coarse: v.boolean(),
       }),
     ),
+    positionTimeZone: v.nullish(v.string(), null),
   }),
   migrations: [],
 };

@@ -1,11 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createElement } from 'react';
+import { View } from 'react-native';
 
 import { createAlertServices, type AlertServicesOptions } from '../../support/alertDriver';
 import type { TestServices } from '../../support/createTestServices';
 import { launchApp, pressButton } from '../../support/renderApp';
 
+function TimePicker(props) {
+  return createElement(View, { ...props, testID: 'time-picker' });
+}
+
 export async function launchIntoAlerts(services: TestServices) {
-  const app = await launchApp(services);
+  const app = await launchApp(services, { TimePicker });
   await pressButton('Alerts');
   return app;
 }
@@ -17,7 +23,7 @@ export async function openAlerts(options?: AlertServicesOptions) {
 /** Opens the editor for a first rule. */
 export async function openRuleEditor(options?: AlertServicesOptions) {
   const app = await openAlerts({ rules: [], ...options });
-  await pressButton('New alert');
+  await pressButton(/^Custom alert/);
   return app;
 }
 
@@ -37,4 +43,14 @@ export function enterText(label: string, text: string) {
 export async function saveRuleAs(name: string) {
   await enterText('Name', name);
   await pressButton('Save alert');
+}
+
+export async function pickTime(rowName: RegExp, timeOfDay: string) {
+  await pressButton(rowName);
+  await fireEvent(screen.getByTestId('time-picker'), 'confirm', timeOfDay);
+}
+
+export async function subscribeOnPaywall() {
+  await pressButton(/^Subscribe/);
+  await pressButton('Done');
 }

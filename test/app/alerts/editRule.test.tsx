@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { NEAR_ME } from '../../support/alertFactories';
 import { pressButton } from '../../support/renderApp';
 import {
   adjustRuleMagnitude,
@@ -18,6 +19,15 @@ it('lets a free user raise a rule from an expired subscription to M5.0', async (
   await pressButton('Save alert');
 
   expect(await screen.findByRole('switch', { name: 'Worldwide' })).toBeChecked();
+});
+
+it('renames a near-me rule while location is denied', async () => {
+  await openAlerts({ rules: [NEAR_ME], location: 'denied' });
+  await pressButton(/Worldwide/);
+
+  await saveRuleAs('Renamed');
+
+  expect(await screen.findByRole('switch', { name: 'Renamed' })).toBeVisible();
 });
 
 describe('unsaved changes', () => {
@@ -59,7 +69,7 @@ describe('an existing rule', () => {
     await pressButton('Delete alert');
     await pressButton('Delete');
 
-    expect(await screen.findByText('No alerts yet')).toBeVisible();
+    expect(await screen.findByText('Custom alert')).toBeVisible();
   });
 
   it('is kept when its deletion is cancelled', async () => {

@@ -1,4 +1,5 @@
 import { applyRuleChanges, findRulesUsingLocation } from '@/domain/alerts/alertRule';
+import { DAY_MS } from '@/domain/time';
 
 import { createAlertRule, createRuleInput } from '../../support/alertFactories';
 import { NOW_UTC } from '../../support/factories';
@@ -14,6 +15,15 @@ describe('applyRuleChanges', () => {
       expect(rule.activeSinceUtc).toBe(NOW_UTC);
     },
   );
+
+  it('keeps only the earlier criteria that applied in the past day', () => {
+    const editedRule = applyRuleChanges(createAlertRule(), createRuleInput({ magMin: 6 }), START);
+    const laterStart = { ...START, activeSinceUtc: NOW_UTC + 2 * DAY_MS };
+
+    const rule = applyRuleChanges(editedRule, createRuleInput({ magMin: 7 }), laterStart);
+
+    expect(rule.earlierVersions).toMatchObject([{ magMin: 6 }]);
+  });
 
   it('restarts a rule that is switched on', () => {
     const rule = applyRuleChanges(createAlertRule({ enabled: false }), { enabled: true }, START);

@@ -6,9 +6,9 @@ import {
   type RuleDraft,
 } from '@/domain/alerts/ruleDraft';
 
-import { createRuleInput } from '../../support/alertFactories';
+import { createRuleInput, NEAR_ME } from '../../support/alertFactories';
 
-const VALID_DRAFT = createDraft({ name: 'Home', areaType: 'nearMe' }, 'km');
+const VALID_DRAFT = createDraft(createRuleInput(NEAR_ME), 'km');
 
 const AREA_CONTEXT = {
   userPosition: { latitude: 35, longitude: 139 },
@@ -52,9 +52,9 @@ describe('validateDraft', () => {
     [{ radiusKm: null }, { radius: 'radiusInvalid' }],
     [{ areaType: 'region' }, { area: 'regionMissing' }],
     [{ areaType: 'savedLocation' }, { area: 'savedLocationMissing' }],
-    [{ hasQuietHours: true, quietStartText: '25' }, { quietStart: 'timeInvalid' }],
-    [{ hasQuietHours: true, quietEndText: '' }, { quietEnd: 'timeInvalid' }],
-    [{ hasQuietHours: true, quietEndText: '10 pm' }, { quietEnd: 'timesEqual' }],
+    [{ name: null }, {}],
+    [{ radiusKm: null, intensityMin: 'IV' }, {}],
+    [{ hasQuietHours: true, quietEnd: '22:00' }, { quietHours: 'timesEqual' }],
   ])('for %j gives %j', (changes, expected) => {
     expect(validateDraft({ ...VALID_DRAFT, ...changes }, AREA_CONTEXT)).toEqual(expected);
   });
@@ -65,8 +65,8 @@ describe('validateDraft', () => {
     expect(errors).toEqual({ area: 'nearMeMissing' });
   });
 
-  it('ignores invalid text in hidden fields', () => {
-    const draft = { ...VALID_DRAFT, areaType: 'anywhere', radiusKm: null, quietEndText: 'x' };
+  it('ignores invalid values in hidden fields', () => {
+    const draft = { ...VALID_DRAFT, areaType: 'anywhere', radiusKm: null, quietEnd: '22:00' };
 
     expect(validateDraft(draft as RuleDraft, AREA_CONTEXT)).toEqual({});
   });

@@ -34,6 +34,19 @@ describe('resolveRules', () => {
     ]);
   });
 
+  it('gives the free slot to the next rule when the oldest is paused', () => {
+    const pausedRule = createAlertRule({ areaType: 'nearMe', radiusKm: 300 });
+
+    expect(getStatuses([pausedRule, M6_RULE], 'free')).toEqual(['paused', 'active']);
+  });
+
+  it('gives the free slot to the preferred rule', () => {
+    expect(getStatuses([M5_RULE, { ...M6_RULE, isPreferred: true }], 'free')).toEqual([
+      'locked',
+      'active',
+    ]);
+  });
+
   it.each([
     { areaType: 'nearMe', radiusKm: 300 },
     { areaType: 'savedLocation', savedLocationId: 'city:deleted', radiusKm: 300 },
@@ -45,16 +58,10 @@ describe('resolveRules', () => {
 
 describe('getMissingFeature', () => {
   it.each([
-    ['lowAlertMagnitude', M4_RULE],
-    [null, M5_RULE],
-    ['moreRules', M6_RULE],
-  ])('gives %s on the free tier', (expected, rule) => {
-    expect(getMissingFeature(rule, [M4_RULE, M5_RULE, M6_RULE], 'free')).toBe(expected);
-  });
-
-  it('does not let an older rule displace the one that runs', () => {
-    const olderRule = { ...M5_RULE, enabled: false };
-
-    expect(getMissingFeature(olderRule, [olderRule, M6_RULE], 'free')).toBe('moreRules');
+    ['lowAlertMagnitude', M4_RULE, []],
+    [null, M5_RULE, []],
+    ['moreRules', M6_RULE, [M5_RULE]],
+  ])('gives %s on the free tier', (expected, rule, rules) => {
+    expect(getMissingFeature(rule, rules, 'free')).toBe(expected);
   });
 });

@@ -23,7 +23,7 @@ describe.each([-30, -5, 5, 30])('a device clock that is wrong by %d hours', erro
 
   it('alerts for the events after a new rule and for no earlier one', async () => {
     const { services, alerts, catalog } = await launchWithWrongClock();
-    await catalog.getState().refreshRecent();
+    await catalog.getState().refreshInBackground();
 
     alerts.getState().addRule(createRuleInput());
     await runBackgroundCheck(services, [LATER_REPORT]);
@@ -35,7 +35,7 @@ describe.each([-30, -5, 5, 30])('a device clock that is wrong by %d hours', erro
     const { services, alerts, catalog } = await launchWithWrongClock();
 
     alerts.getState().addRule(createRuleInput());
-    await catalog.getState().refreshRecent();
+    await catalog.getState().refreshInBackground();
     await runBackgroundCheck(services, [LATER_REPORT]);
 
     expect(getNotificationIds(services)).toEqual([LATER_REPORT.id]);
