@@ -56,6 +56,14 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElem
   const footer = (
     <>
       <FilterLoadStatus />
+      {!isPro && (
+        <View style={styles.note}>
+          <LockIcon />
+          <AppText variant="caption" color="secondaryText" isCompact>
+            {t('filters.lockedNote')}
+          </AppText>
+        </View>
+      )}
       {isCountKnown && (
         <Button
           variant="filled"
@@ -83,14 +91,6 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElem
       <SourceSection />
       <DepthSection range={criteria} onChange={setDraggedValues} onCommit={handleCommit} />
       <RegionFilterRow />
-      {!isPro && (
-        <View style={styles.note}>
-          <LockIcon />
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {t('filters.lockedNote')}
-          </AppText>
-        </View>
-      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import {
   toTimeRange,
   type DayRange,
 } from '@/domain/filters/dayRange';
-import { validateDateRange } from '@/domain/filters/filterValidation';
+import { MAX_CUSTOM_RANGE_DAYS, validateDateRange } from '@/domain/filters/filterValidation';
 import type { TimeRange } from '@/domain/time';
 import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
 import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
@@ -32,6 +32,16 @@ interface DateRangePickerProps {
   onClose: () => void;
 }
 
+/** The calendar starts a new range at a third tap. Inside an overlong range, that tap shortens it. */
+function keepFirstDay(previous: DayRange | null, next: DayRange | null): DayRange | null {
+  if (!previous || !next || countDays(previous) <= MAX_CUSTOM_RANGE_DAYS) {
+    return next;
+  }
+  const { firstDay, lastDay } = previous;
+  const isInside = next.firstDay > firstDay && next.firstDay < (lastDay ?? firstDay);
+  return isInside ? { firstDay, lastDay: next.firstDay } : next;
+}
+
 /** Chooses whole days of the device's time zone. */
 export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +52,11 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
   const today = useAppStore('time', state => getCalendarDay(state.nowMs, state.timeZone));
   const [days, setDays] = useState<DayRange | null>(range && toDayRange(range, timeZone));
   const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const handleDaysChange = useCallback(
+    (nextDays: DayRange | null) => setDays(previousDays => keepFirstDay(previousDays, nextDays)),
+    [],
+  );
 
   const selectedRange = days && toTimeRange(days, timeZone);
   const error = days !== null || hasSubmitted ? validateDateRange(selectedRange) : null;
@@ -67,7 +82,7 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
     }
   }
 
-  const calendar = <RangeCalendar days={days} maxDay={today} onChange={setDays} />;
+  const calendar = <RangeCalendar days={days} maxDay={today} onChange={handleDaysChange} />;
   return (
     <ModalSheet
       title={t('filters.dates.title')}

@@ -25,16 +25,25 @@ const FULL_GRID_HEIGHT = WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget;
 /** The month and year buttons, with the picker's own padding. */
 const HEADER_HEIGHT = 64;
 
-const COMPONENTS: CalendarComponents = {
-  IconPrev: <Icon name="chevron-left" />,
-  IconNext: <Icon name="chevron-right" />,
-  MonthSelector: ({ text, isOpen, onPress }) => (
-    <Chip label={text} isSelected={isOpen} onPress={onPress} />
-  ),
-  YearSelector: ({ year, yearRange, isOpen, onPress }) => (
-    <Chip label={isOpen ? yearRange : year} isSelected={isOpen} onPress={onPress} />
-  ),
-};
+function createComponents(onYearSelectorPress: () => void): CalendarComponents {
+  return {
+    IconPrev: <Icon name="chevron-left" />,
+    IconNext: <Icon name="chevron-right" />,
+    MonthSelector: ({ text, isOpen, onPress }) => (
+      <Chip label={text} isSelected={isOpen} onPress={onPress} />
+    ),
+    YearSelector: ({ year, yearRange, isOpen, onPress }) => (
+      <Chip
+        label={isOpen ? yearRange : year}
+        isSelected={isOpen}
+        onPress={() => {
+          onYearSelectorPress();
+          onPress();
+        }}
+      />
+    ),
+  };
+}
 
 interface RangeCalendarProps {
   days: DayRange | null;
@@ -62,6 +71,18 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
   const gridHeight = Math.min(FULL_GRID_HEIGHT, availableHeight - HEADER_HEIGHT);
   const [initialDate] = useState(() => dayjs.utc(days?.firstDay ?? maxDay));
 
+  // The picker moves to `month` when the prop changes, so it is cleared before each choice of year.
+  const [month, setMonth] = useState<number | undefined>(initialDate.month());
+  const [components] = useState(() => createComponents(() => setMonth(undefined)));
+
+  /** The picker keeps the month across years, which in the current year can be a future one. */
+  function handleYearChange(year: number): void {
+    const maxDate = dayjs.utc(maxDay);
+    if (year === maxDate.year()) {
+      setMonth(maxDate.month());
+    }
+  }
+
   function handleChange({ startDate, endDate }: { startDate: DateType; endDate: DateType }): void {
     const firstDay = toDay(startDate);
     onChange(firstDay === null ? null : { firstDay, lastDay: toDay(endDate) });
@@ -75,7 +96,7 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
       endDate={toDate(days?.lastDay)?.endOf('day')}
       minDate={MIN_DATE}
       maxDate={dayjs.utc(maxDay).endOf('day')}
-      month={initialDate.month()}
+      month={month}
       year={initialDate.year()}
       allowRangeReset
       firstDayOfWeek={MONDAY}
@@ -84,10 +105,11 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
       monthCaptionFormat="short"
       weekdaysHeight={WEEKDAYS_HEIGHT}
       containerHeight={gridHeight}
-      components={COMPONENTS}
+      components={components}
       style={styles.calendar}
       styles={createCalendarStyles(colors, fontScale)}
       onChange={handleChange}
+      onYearChange={handleYearChange}
     />
   );
 }

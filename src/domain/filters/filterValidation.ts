@@ -10,7 +10,7 @@ import {
   type MagnitudeRange,
 } from './filter';
 
-const MAX_CUSTOM_RANGE_DAYS = 30;
+export const MAX_CUSTOM_RANGE_DAYS = 30;
 const MAX_PRESET_NAME_LENGTH = 40;
 
 // Calendar days that span the end of daylight saving time last one hour longer.

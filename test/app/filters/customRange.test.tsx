@@ -157,3 +157,31 @@ it('loads the range again after a relaunch', async () => {
 
   await expectMarkerIds(['us:august']);
 });
+
+it('keeps the first day when an earlier last day corrects an overlong range', async () => {
+  await renderProFilters();
+
+  await chooseDates('Prev', '5', 'Next', '9', '2');
+
+  expect(screen.getByRole('button', { name: 'Dates, 5 Sept – 2 Oct 2026' })).toBeOnTheScreen();
+});
+
+it('opens no future month when the current year is chosen', async () => {
+  await renderProFilters();
+
+  await chooseDates('2026', '2025', 'Next', 'Next', '2025', '2026', '3');
+
+  expect(screen.getByRole('button', { name: 'Dates, 3 Oct 2026' })).toBeOnTheScreen();
+});
+
+it('loads a failed range at the next refresh', async () => {
+  const { services, refreshCatalog } = await renderProFilters();
+  services.agency.setFault('US', 'offline');
+  await chooseAugustDates();
+  await withinFilters().findByRole('button', { name: 'Retry' });
+  services.agency.setFault('US', null);
+
+  await refreshCatalog();
+
+  await expectMarkerIds(['us:august']);
+});

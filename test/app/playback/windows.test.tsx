@@ -110,6 +110,19 @@ describe('the active filter', () => {
     expect(screen.getByText('0 of 2 earthquakes')).toBeVisible();
   });
 
+  it('keeps its dates when it is reset in an empty Dates window', async () => {
+    await openPlaybackWithFilter({
+      magMin: 8,
+      period: 'custom',
+      fromUtc: NOW_UTC - 310 * DAY_MS,
+      toUtc: NOW_UTC - 290 * DAY_MS,
+    });
+
+    await pressButton('Reset');
+
+    expect(screen.getByText('0 of 1 earthquake')).toBeVisible();
+  });
+
   it('offers its custom date range as the first window', async () => {
     await openPlaybackWithFilter({
       period: 'custom',
