@@ -16,7 +16,7 @@ export function readRecordedBody(directory: string, source: Source): string {
   return gunzipSync(readFileSync(path.join(directory, FILE_NAMES[source]))).toString('utf8');
 }
 
-function readRecording(directory: string): Report[] {
+export function readRecording(directory: string): Report[] {
   const sources = listRecordedSources(directory);
   if (sources.length === 0) {
     const fileNames = Object.values(FILE_NAMES).join(' or ');

@@ -20,7 +20,7 @@ async function openWithLaterFailure(
   agency.publishReports(createSampleReports({ fromUtc: Date.now() - DAY_MS, toUtc: Date.now() }));
   await openApp(page, { agencyUrl });
   sources.forEach(source => agency.setFault(source, 'http500'));
-  await page.evaluate(() => window.preview.stores.catalog.getState().refresh());
+  await page.evaluate(() => window.preview.stores.catalog.getState().refreshCatalog());
 }
 
 const DATA_STATES: Record<string, (fixtures: SceneFixtures) => Promise<void>> = {

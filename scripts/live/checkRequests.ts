@@ -1,0 +1,140 @@
+import { MIN_MAGNITUDE } from '@/domain/magnitude';
+import {
+  getWindowRange,
+  LONG_WINDOW_MIN_MAGNITUDES,
+  LONG_WINDOWS,
+} from '@/domain/playback/playbackWindow';
+import { SOURCES, type Source } from '@/domain/quakeEvent';
+import { DAY_MS, HOUR_MS, YEAR_MS } from '@/domain/time';
+import { createAgencyClients, type AgencyClients } from '@/services/agencies/AgencyClient';
+import type { AgencyQuery } from '@/services/agencies/agencyQuery';
+import { createForegroundContext } from '@/services/agencies/requestContext';
+import { STRONG_RELOAD } from '@/services/catalog/AgencySync';
+import { CACHE_DURATION_MS, getRecentRange } from '@/services/catalog/cacheLimits';
+import { createQuery } from '@/services/catalog/CacheLoader';
+import { loadRange, type RangeRequest } from '@/services/catalog/loadRange';
+import { CorrectedClock } from '@/services/CorrectedClock';
+import type { HttpClient, HttpResponse } from '@/services/httpClient';
+import { waitForDelay } from '@/services/waitForDelay';
+
+import { fetchHttpClient } from '../../dev/fakes/fetchHttpClient';
+
+/** Resolves with a description of what was parsed. */
+type RequestSender = (clients: AgencyClients) => Promise<string>;
+
+interface CheckResult {
+  summary: string;
+  hasFailed: boolean;
+}
+
+function createSearch(source: Source, query: AgencyQuery): RequestSender {
+  return async clients => {
+    let recordCount = 0;
+    const reports = await clients[source].fetchReports(
+      query,
+      createForegroundContext(),
+      function* (page) {
+        recordCount += page.recordCount;
+        yield;
+      },
+    );
+    return `${reports.length} of ${recordCount} records`;
+  };
+}
+
+function createRangeLoad(request: RangeRequest): RequestSender {
+  return async clients => `${(await loadRange(clients, request)).events.length} events`;
+}
+
+function listRequests(nowUtc: number): Map<string, RequestSender> {
+  const requests = new Map<string, RequestSender>();
+  const recentRange = getRecentRange(nowUtc);
+  const recentQuery = createQuery(recentRange, MIN_MAGNITUDE);
+  const olderQuery = createQuery(
+    { fromUtc: nowUtc - CACHE_DURATION_MS, toUtc: recentRange.fromUtc },
+    MIN_MAGNITUDE,
+  );
+  const queries = {
+    'last 24 hours': recentQuery,
+    'recent changes': { ...recentQuery, updatedAfterUtc: nowUtc - HOUR_MS },
+    'no changes': { ...recentQuery, updatedAfterUtc: nowUtc + HOUR_MS },
+    'last 24 hours, M5+': createQuery(recentRange, STRONG_RELOAD.minMagnitude),
+    'older days': olderQuery,
+    'older changes': { ...olderQuery, updatedAfterUtc: nowUtc - DAY_MS },
+  };
+  const customRange = {
+    fromUtc: nowUtc - YEAR_MS - DAY_MS,
+    toUtc: nowUtc - YEAR_MS,
+    minMagnitude: MIN_MAGNITUDE,
+  };
+  for (const source of SOURCES) {
+    for (const [name, query] of Object.entries(queries)) {
+      requests.set(`${source} ${name}`, createSearch(source, query));
+    }
+    requests.set(`${source} custom range`, createRangeLoad({ ...customRange, sources: [source] }));
+  }
+  for (const window of LONG_WINDOWS) {
+    const minMagnitude = LONG_WINDOW_MIN_MAGNITUDES[window];
+    requests.set(
+      `US Playback, ${window}`,
+      createRangeLoad({ ...getWindowRange(window, nowUtc), minMagnitude, sources: ['US'] }),
+    );
+  }
+  return requests.set(
+    'US depth view, Tonga',
+    createRangeLoad({
+      ...getWindowRange('year', nowUtc),
+      minMagnitude: MIN_MAGNITUDE,
+      sources: ['US'],
+      box: [175, -25, -170, -15],
+    }),
+  );
+}
+
+async function checkRequest(
+  request: string,
+  sendRequest: RequestSender,
+  agencyUrls: Record<Source, string>,
+): Promise<CheckResult> {
+  const responses: HttpResponse[] = [];
+  const durationsMs: number[] = [];
+  const httpClient: HttpClient = {
+    fetchText: async (url, options) => {
+      const startUtc = Date.now();
+      const response = await fetchHttpClient
+        .fetchText(url, options)
+        .finally(() => durationsMs.push(Date.now() - startUtc));
+      responses.push(response);
+      return response;
+    },
+  };
+  const clock = { getNowMs: Date.now };
+  const clients = createAgencyClients(
+    { agencyUrls, httpClient, clock, waitForDelay },
+    new CorrectedClock(clock),
+  );
+  const [outcome] = await Promise.allSettled([sendRequest(clients)]);
+
+  const listDistinct = (getValue: (response: HttpResponse) => string | number): string =>
+    Array.from(new Set(responses.map(getValue))).join(', ');
+  const byteCount = responses.reduce((total, { body }) => total + Buffer.byteLength(body), 0);
+  const details = [
+    `status ${listDistinct(({ status }) => status)}`,
+    `${durationsMs.length} request(s)`,
+    `slowest ${Math.max(0, ...durationsMs)} ms`,
+    `compression ${listDistinct(response => response.getHeader('content-encoding') ?? 'none')}`,
+    `${Math.round(byteCount / 1000)} kB`,
+    outcome.status === 'fulfilled' ? `parsed ${outcome.value}` : `FAILED: ${outcome.reason}`,
+  ];
+  return { summary: `${request}: ${details.join('; ')}`, hasFailed: outcome.status === 'rejected' };
+}
+
+/** Sends one kind of request at a time, with the app's timeout, paging and retries. */
+export async function checkRequests(
+  agencyUrls: Record<Source, string>,
+  onResult: (result: CheckResult) => void,
+): Promise<void> {
+  for (const [request, sendRequest] of listRequests(Date.now())) {
+    onResult(await checkRequest(request, sendRequest, agencyUrls));
+  }
+}
