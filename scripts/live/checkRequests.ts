@@ -1,10 +1,11 @@
+import type { DetailPartName } from '@/domain/impact/eventDetails';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import {
   getWindowRange,
   LONG_WINDOW_MIN_MAGNITUDES,
   LONG_WINDOWS,
 } from '@/domain/playback/playbackWindow';
-import { SOURCES, type Source } from '@/domain/quakeEvent';
+import { compareStrongestFirst, SOURCES, type Source } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, YEAR_MS } from '@/domain/time';
 import { createAgencyClients, type AgencyClients } from '@/services/agencies/AgencyClient';
 import type { AgencyQuery } from '@/services/agencies/agencyQuery';
@@ -14,13 +15,14 @@ import { CACHE_DURATION_MS, getRecentRange } from '@/services/catalog/cacheLimit
 import { createQuery } from '@/services/catalog/CacheLoader';
 import { loadRange, type RangeRequest } from '@/services/catalog/loadRange';
 import { CorrectedClock } from '@/services/CorrectedClock';
+import { fetchDetailPart, getProductIndexUrl } from '@/services/eventDetails/fetchDetailPart';
 import type { HttpClient, HttpResponse } from '@/services/httpClient';
 import { waitForDelay } from '@/services/waitForDelay';
 
 import { fetchHttpClient } from '../../dev/fakes/fetchHttpClient';
 
 /** Resolves with a description of what was parsed. */
-type RequestSender = (clients: AgencyClients) => Promise<string>;
+type RequestSender = (clients: AgencyClients, usgsQueryUrl: string) => Promise<string>;
 
 interface CheckResult {
   summary: string;
@@ -44,6 +46,32 @@ function createSearch(source: Source, query: AgencyQuery): RequestSender {
 
 function createRangeLoad(request: RangeRequest): RequestSender {
   return async clients => `${(await loadRange(clients, request)).events.length} events`;
+}
+
+/** Loads the product index and files of the strongest event that `query` finds. */
+function createDetailsLoad(query: AgencyQuery): RequestSender {
+  return async ({ US: client }, usgsQueryUrl) => {
+    const reports = await client.fetchReports(query, createForegroundContext());
+    const indexUrl = reports
+      .sort(compareStrongestFirst)
+      .map(report => getProductIndexUrl(report, usgsQueryUrl))
+      .find(url => url !== null);
+    if (indexUrl === undefined) {
+      return 'no event with products';
+    }
+    const options = { transport: client.transport, usgsQueryUrl };
+    const index = await fetchDetailPart('index', indexUrl, options);
+    if (index === null) {
+      throw new Error(`No product index at ${indexUrl}`);
+    }
+    const partNames = ['index'];
+    for (const [name, url] of Object.entries(index.fileUrls)) {
+      if (url !== null && (await fetchDetailPart(name as DetailPartName, url, options))) {
+        partNames.push(name);
+      }
+    }
+    return partNames.join(', ');
+  };
 }
 
 function listRequests(nowUtc: number): Map<string, RequestSender> {
@@ -80,6 +108,10 @@ function listRequests(nowUtc: number): Map<string, RequestSender> {
       createRangeLoad({ ...getWindowRange(window, nowUtc), minMagnitude, sources: ['US'] }),
     );
   }
+  requests.set(
+    'US event details',
+    createDetailsLoad({ ...olderQuery, minMagnitude: STRONG_RELOAD.minMagnitude }),
+  );
   return requests.set(
     'US depth view, Tonga',
     createRangeLoad({
@@ -113,7 +145,7 @@ async function checkRequest(
     { agencyUrls, httpClient, clock, waitForDelay },
     new CorrectedClock(clock),
   );
-  const [outcome] = await Promise.allSettled([sendRequest(clients)]);
+  const [outcome] = await Promise.allSettled([sendRequest(clients, agencyUrls.US)]);
 
   const listDistinct = (getValue: (response: HttpResponse) => string | number): string =>
     Array.from(new Set(responses.map(getValue))).join(', ');

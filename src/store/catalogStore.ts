@@ -30,12 +30,6 @@ interface CatalogState extends CatalogSnapshot {
   loadCachedDays(): Promise<void>;
   /** Calls `listener` when a page changes `events`, and at least once per foreground refresh. */
   subscribeToSyncs(listener: (result: SyncResult) => void): () => void;
-  /** @deprecated Use `stores.clock`. */
-  getNowMs(): number;
-  /** @deprecated Use `refreshCatalog`. */
-  refresh(): Promise<void>;
-  /** @deprecated Use `refreshInBackground`. */
-  refreshRecent(): Promise<unknown>;
 }
 
 export type CatalogStore = StoreApi<CatalogState>;
@@ -127,9 +121,6 @@ export function createCatalogStore(dependencies: CatalogStoreDependencies): Cata
         syncListeners.add(listener);
         return () => syncListeners.delete(listener);
       },
-      getNowMs: () => dependencies.clock.getNowMs(),
-      refresh: () => catalogSync.refreshManually(),
-      refreshRecent: () => catalogSync.refreshInBackground(true),
     };
   });
 }
