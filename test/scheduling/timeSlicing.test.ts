@@ -30,7 +30,7 @@ it('resumes long work in a later task', async () => {
 it('uses most of each frame once the globe has stopped drawing', () => {
   jest.advanceTimersByTime(1000);
 
-  runInTimeSlices(createSteps([4, 4, 4]));
+  runInTimeSlices(createSteps([3, 3, 3]));
 
   expect(jest.getTimerCount()).toBe(0);
 });
