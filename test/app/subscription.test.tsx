@@ -65,6 +65,12 @@ describe('Paywall', () => {
     expect(screen.getByRole('radio', { name })).toBeChecked();
   });
 
+  it("formats the monthly price with the phone's separators", async () => {
+    await renderPaywall({ languageTag: 'de-DE' });
+
+    expect(screen.getByText(/^1,67\s\$ a month$/)).toBeOnTheScreen();
+  });
+
   it('buys the selected plan', async () => {
     await renderPaywall();
 

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Svg } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ProFeature } from '@/domain/tiers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ThemeContext } from '@/theme/ThemeContext';
-import { GLOBE_THEME, SPACE_COLOR } from '@/theme/themes';
+import { SCREEN_THEMES, SPACE_COLOR } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
 import type { BenefitId } from './BenefitList';
@@ -34,6 +34,9 @@ import {
   TownIllustration,
 } from './illustrations/mapIllustrations';
 import { VIEW_BOX } from './illustrations/shapes';
+
+/** Breaks a typical sentence into two lines of similar length. */
+const MESSAGE_WIDTH = 260;
 
 interface FeaturePromotion {
   benefitId: BenefitId;
@@ -65,6 +68,7 @@ export const FEATURE_PROMOTIONS: Record<ProFeature, FeaturePromotion> = {
 export function FeatureHeader({ feature }: { feature: ProFeature }): ReactElement {
   const { t } = useTranslation();
   const paddingHorizontal = Math.max(spacing.xl, useSafeAreaInsets().left);
+  const { fontScale } = useWindowDimensions();
   const { Illustration } = FEATURE_PROMOTIONS[feature];
   const title = t(`paywall.feature.${feature}.title`);
   useAnnouncement(title);
@@ -76,14 +80,18 @@ export function FeatureHeader({ feature }: { feature: ProFeature }): ReactElemen
           <Illustration />
         </Svg>
       </View>
-      <ThemeContext value={GLOBE_THEME}>
+      <ThemeContext value={SCREEN_THEMES.dark}>
         <AppText variant="label" color="secondaryText" align="center">
           {t('paywall.title')}
         </AppText>
         <AppText role="heading" variant="headline" align="center">
           {title}
         </AppText>
-        <AppText color="secondaryText" align="center" style={styles.message}>
+        <AppText
+          color="secondaryText"
+          align="center"
+          style={[styles.message, { maxWidth: MESSAGE_WIDTH * fontScale }]}
+        >
           {t(`paywall.feature.${feature}.message`)}
         </AppText>
       </ThemeContext>
@@ -102,6 +110,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.sheet,
     backgroundColor: SPACE_COLOR,
   },
-  message: { maxWidth: 260, alignSelf: 'center' },
+  message: { alignSelf: 'center' },
   illustration: { flexGrow: 1, minHeight: 104, maxHeight: 320, marginBottom: spacing.sm },
 });
