@@ -1,3 +1,4 @@
+import { getLongitudeSpan, type BoundingBox } from '../boundingBox';
 import { getDistanceKm, KM_PER_DEGREE, wrapLongitude, type Coordinates } from '../geodesy';
 import { clamp } from '../math';
 
@@ -5,7 +6,9 @@ export const CELLS_PER_DEGREE = 10;
 export const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 export const ROW_COUNT = 180 * CELLS_PER_DEGREE;
 
-const CELLS_PER_BLOCK = 100;
+const BLOCK_DEGREES = 10;
+const CELLS_PER_BLOCK = BLOCK_DEGREES * CELLS_PER_DEGREE;
+export const BLOCK_COUNT = (ROW_COUNT / CELLS_PER_BLOCK) * (COLUMN_COUNT / CELLS_PER_BLOCK);
 
 /** A set of cells of the 0.1° world grid. Row 0 is at the South Pole and column 0 at 180° W. */
 export interface CellMask {
@@ -27,18 +30,37 @@ function parseRunLengths(mask: CellMask): number[][] {
   return runLengths;
 }
 
+/* eslint-disable no-bitwise -- These run per event, and `Math.floor` is a call without a JIT. */
 export function getCellRow(latitude: number): number {
-  return latitude < 90 ? Math.floor((latitude + 90) * CELLS_PER_DEGREE) : ROW_COUNT - 1;
+  const row = ((latitude + 90) * CELLS_PER_DEGREE) | 0;
+  return row < ROW_COUNT ? row : ROW_COUNT - 1;
 }
 
 export function getCellColumn(longitude: number): number {
-  return Math.floor((longitude + 540) * CELLS_PER_DEGREE) % COLUMN_COUNT;
+  return (((longitude + 540) * CELLS_PER_DEGREE) | 0) % COLUMN_COUNT;
 }
+/* eslint-enable no-bitwise */
 
 export function getBlockIndex({ latitude, longitude }: Coordinates): number {
   const blockRow = Math.floor(getCellRow(latitude) / CELLS_PER_BLOCK);
   const blockColumn = Math.floor(getCellColumn(longitude) / CELLS_PER_BLOCK);
   return blockRow * (COLUMN_COUNT / CELLS_PER_BLOCK) + blockColumn;
+}
+
+/** The blocks that `box` overlaps. */
+export function getBoxBlocks(box: BoundingBox): number[] {
+  const [west, south, , north] = box;
+  const sampleRange = (start: number, span: number): number[] =>
+    Array.from(
+      { length: Math.ceil(span / BLOCK_DEGREES) + 1 },
+      (_, index) => start + Math.min(index * BLOCK_DEGREES, span),
+    );
+  const blocks = sampleRange(south, north - south).flatMap(latitude =>
+    sampleRange(west, getLongitudeSpan(box)).map(longitude =>
+      getBlockIndex({ latitude, longitude }),
+    ),
+  );
+  return Array.from(new Set(blocks));
 }
 
 export function isInsideMask(point: Coordinates, mask: CellMask): boolean {

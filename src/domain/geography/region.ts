@@ -1,6 +1,12 @@
 import { isInsideBox, type BoundingBox } from '../boundingBox';
 import type { Coordinates } from '../geodesy';
-import { getBlockIndex, getDistanceToMaskKm, isInsideMask, type CellMask } from './cellMask';
+import {
+  getBlockIndex,
+  getBoxBlocks,
+  getDistanceToMaskKm,
+  isInsideMask,
+  type CellMask,
+} from './cellMask';
 
 export const SILHOUETTE_SIZE = 64;
 
@@ -35,6 +41,11 @@ export function getLocalName({ name, translations }: TranslatedName, language: s
 export function isReportInRegion(report: Coordinates, region: Region): boolean {
   const { memberCells } = region;
   return memberCells ? isInsideMask(report, memberCells) : isInsideBox(report, region.bbox);
+}
+
+/** The grid blocks that can hold its events. */
+export function getRegionBlocks({ memberCells, bbox }: Region): readonly number[] {
+  return memberCells?.blocks ?? getBoxBlocks(bbox);
 }
 
 /** 0 on the land of `region`. Accurate to a grid cell, about 10 km. */

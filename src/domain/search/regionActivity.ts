@@ -2,7 +2,7 @@ import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 import { getLongitudeSpan } from '../boundingBox';
 import { getBlockIndex } from '../geography/cellMask';
-import { isReportInRegion, type Region } from '../geography/region';
+import { getRegionBlocks, isReportInRegion, type Region } from '../geography/region';
 import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
 
 const ACTIVE_REGION_COUNT = 8;
@@ -17,15 +17,16 @@ export interface RegionActivity {
 /** Gives a region's events, in no particular order. */
 export type RegionEventLookup = (region: Region) => readonly QuakeEvent[];
 
-/** Groups `events` by grid block, so that a country or province tests only the events near it. */
+/** Groups `events` by grid block, so that a region tests only the events near it. */
 export function* createRegionEventLookup(events: readonly QuakeEvent[]): Steps<RegionEventLookup> {
   const eventsByBlock: Partial<Record<number, QuakeEvent[]>> = {};
   const eventsByRegionId: Partial<Record<string, QuakeEvent[]>> = {};
   yield* forEachInSteps(events, event => (eventsByBlock[getBlockIndex(event)] ??= []).push(event));
 
   function findEvents(region: Region): QuakeEvent[] {
-    const groups = region.memberCells?.blocks.map(block => eventsByBlock[block] ?? []) ?? [events];
-    return groups.flatMap(group => group.filter(event => isReportInRegion(event, region)));
+    return getRegionBlocks(region).flatMap(
+      block => eventsByBlock[block]?.filter(event => isReportInRegion(event, region)) ?? [],
+    );
   }
 
   return region => (eventsByRegionId[region.id] ??= findEvents(region));

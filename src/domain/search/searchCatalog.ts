@@ -1,13 +1,12 @@
 import { getCircleBox, isInsideBox } from '../boundingBox';
 import { isNamedFromTowns } from '../event/placeText';
 import { isInsideCircle, type Coordinates } from '../geodesy';
+import { getBoxBlocks } from '../geography/cellMask';
 import { MAX_NAMING_DISTANCE_KM, type Gazetteer } from '../geography/Gazetteer';
-import { isReportInRegion, type Region } from '../geography/region';
+import { getRegionBlocks, isReportInRegion, type Region } from '../geography/region';
 import type { Town } from '../geography/TownTable';
-import type { QuakeEvent } from '../quakeEvent';
-import type { EventIndex, IndexedEvent } from './eventIndex';
+import { findEvents, type EventArea, type EventIndex, type EventMatches } from './eventIndex';
 import { parseCoordinates } from './parseCoordinates';
-import { createTextMatcher } from './queryMatching';
 import { getRegionActivity, type RegionActivity } from './regionActivity';
 import { matchRegions, type RegionIndex, type RegionMatch } from './regionIndex';
 import { searchAsTyped } from './searchAsTyped';
@@ -30,16 +29,13 @@ export interface SearchSources {
 
 export type RegionResult = RegionActivity & RegionMatch;
 
-export interface SearchResults {
+export interface SearchResults extends EventMatches {
   correction: string | null;
   coordinates: Coordinates | 'outOfRange' | null;
   regions: readonly RegionResult[];
   towns: readonly Town[];
   /** The query names the first of `towns`, and no region. */
   isTownQuery: boolean;
-  /** Within the active filter, so a region's are those that its `eventCount` counts. */
-  events: readonly QuakeEvent[];
-  hiddenEvents: readonly QuakeEvent[];
 }
 
 export const EMPTY_RESULTS: SearchResults = {
@@ -51,18 +47,6 @@ export const EMPTY_RESULTS: SearchResults = {
   events: [],
   hiddenEvents: [],
 };
-
-type EventMatcher = (entry: IndexedEvent) => boolean;
-
-function findEvents(
-  { filteredEntries, hiddenEntries }: EventIndex,
-  isMatch: EventMatcher,
-): Pick<SearchResults, 'events' | 'hiddenEvents'> {
-  return {
-    events: filteredEntries.filter(isMatch).map(entry => entry.event),
-    hiddenEvents: hiddenEntries.filter(isMatch).map(entry => entry.event),
-  };
-}
 
 /** The regions that the query names: in full, or else as the start of one region's name. */
 function findNamedRegions(
@@ -82,27 +66,25 @@ function findNamedRegions(
   return (isUniquePrefix ? prefixEntries : exactEntries).map(entry => entry.region);
 }
 
-/** Null when no place matches. */
-function createPlaceTextMatcher(
-  { places }: EventIndex,
-  normalizedQuery: string,
-): EventMatcher | null {
-  const isMatch = createTextMatcher(normalizedQuery);
-  const matches = new Set(places.filter(place => isMatch(place.text)));
-  return matches.size > 0
-    ? ({ place, mergedPlace }) => matches.has(place) || matches.has(mergedPlace)
-    : null;
+function createRegionArea(regions: readonly Region[]): EventArea {
+  return {
+    blocks: regions.flatMap(getRegionBlocks),
+    hasEvent: event => regions.some(region => isReportInRegion(event, region)),
+  };
 }
 
-/** Matches the events near `town`, and those farther away whose rows are named after it. */
-function createTownMatcher({ gazetteer, language }: SearchSources, town: Town): EventMatcher {
+/** Has the events near `town`, and those farther away whose rows are named after it. */
+function createTownArea({ gazetteer, language }: SearchSources, town: Town): EventArea {
   const nearbyCircle = { center: town, radiusKm: NEARBY_RADIUS_KM };
   const namingBox = getCircleBox({ center: town, radiusKm: MAX_NAMING_DISTANCE_KM });
   const isNamedAfterTown = gazetteer?.createNamingTest(town) ?? (() => false);
-  return ({ event }) =>
-    isInsideBox(event, namingBox) &&
-    (isInsideCircle(event, nearbyCircle) ||
-      (isNamedFromTowns(event, language) && isNamedAfterTown(event)));
+  return {
+    blocks: getBoxBlocks(namingBox),
+    hasEvent: event =>
+      isInsideBox(event, namingBox) &&
+      (isInsideCircle(event, nearbyCircle) ||
+        (isNamedFromTowns(event, language) && isNamedAfterTown(event))),
+  };
 }
 
 function matchQuery(sources: SearchSources, normalizedQuery: string): SearchResults | null {
@@ -110,17 +92,11 @@ function matchQuery(sources: SearchSources, normalizedQuery: string): SearchResu
   const townMatches = townIndex?.matchTowns(normalizedQuery, MAX_TOWN_COUNT) ?? [];
   const namedTown = townMatches[0]?.isExact ? townMatches[0].town : null;
   const namedRegions = findNamedRegions(regionIndex, normalizedQuery, namedTown);
+  const eventQuery =
+    namedRegions.length > 0
+      ? { area: createRegionArea(namedRegions) }
+      : { normalizedText: normalizedQuery, area: namedTown && createTownArea(sources, namedTown) };
 
-  function createEventMatcher(): EventMatcher | null {
-    if (namedRegions.length > 0) {
-      return ({ event }) => namedRegions.some(region => isReportInRegion(event, region));
-    }
-    const hasText = createPlaceTextMatcher(eventIndex, normalizedQuery);
-    const isAtTown = namedTown && createTownMatcher(sources, namedTown);
-    return hasText && isAtTown ? entry => hasText(entry) || isAtTown(entry) : (hasText ?? isAtTown);
-  }
-
-  const isEventMatch = createEventMatcher();
   const results = {
     ...EMPTY_RESULTS,
     regions: matchRegions(regionIndex, normalizedQuery, namedTown)
@@ -130,7 +106,7 @@ function matchQuery(sources: SearchSources, normalizedQuery: string): SearchResu
       .map(match => ({ ...match, ...getRegionActivity(match.region, eventIndex.getRegionEvents) })),
     towns: townMatches.map(match => match.town),
     isTownQuery: namedTown !== null && namedRegions.length === 0,
-    ...(isEventMatch && findEvents(eventIndex, isEventMatch)),
+    ...findEvents(eventIndex, eventQuery),
   };
   return hasResults(results) ? results : null;
 }
@@ -151,8 +127,11 @@ export function searchCatalog(sources: SearchSources, query: string): SearchResu
   }
   if (coordinates) {
     const circle = { center: coordinates, radiusKm: NEARBY_RADIUS_KM };
-    const events = findEvents(eventIndex, ({ event }) => isInsideCircle(event, circle));
-    return { ...EMPTY_RESULTS, ...events, coordinates };
+    const area: EventArea = {
+      blocks: getBoxBlocks(getCircleBox(circle)),
+      hasEvent: event => isInsideCircle(event, circle),
+    };
+    return { ...EMPTY_RESULTS, ...findEvents(eventIndex, { area }), coordinates };
   }
   const { matches, correction } = searchAsTyped(query, {
     townIndex,

@@ -1,5 +1,6 @@
-import { findRegion } from '@/data/regions';
-import { getDistanceToLandKm, isReportInRegion } from '@/domain/geography/region';
+import { findRegion, loadRegions } from '@/data/regions';
+import { getBlockIndex } from '@/domain/geography/cellMask';
+import { getDistanceToLandKm, getRegionBlocks, isReportInRegion } from '@/domain/geography/region';
 
 function isInRegion(regionId: string, latitude: number, longitude: number) {
   return isReportInRegion({ latitude, longitude }, findRegion(regionId)!);
@@ -31,6 +32,22 @@ describe('isReportInRegion', () => {
   ])('%s excludes %s', (regionId, _label, latitude, longitude) => {
     expect(isInRegion(regionId, latitude, longitude)).toBe(false);
   });
+});
+
+it("has each member of a region inside one of the region's blocks", () => {
+  const points = Array.from({ length: 2000 }, (_, index) => ({
+    latitude: ((index * 7.3) % 180) - 90,
+    longitude: ((index * 137.5) % 360) - 180,
+  }));
+
+  const missedPoints = loadRegions().flatMap(region =>
+    points.filter(
+      point =>
+        isReportInRegion(point, region) && !getRegionBlocks(region).includes(getBlockIndex(point)),
+    ),
+  );
+
+  expect(missedPoints).toEqual([]);
 });
 
 describe('getDistanceToLandKm', () => {
