@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { getEventReports, SOURCES, type Report, type Source } from '@/domain/quakeEvent';
-import { MINUTE_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { runToCompletion } from '@/scheduling/steps';
 import { parseResponse } from '@/services/agencies/parseResponse';
 
@@ -50,7 +50,7 @@ function createReplay(directory: string): CatalogFixture {
   return catalog;
 }
 
-/** An addition and a revision must show at the next poll, and a deletion within 15 minutes. */
+/** An addition and a revision must show at the next poll, and a deletion at the next reload. */
 async function checkLiveChanges(catalog: CatalogFixture, source: Source): Promise<void> {
   const getReports = (): Report[] => catalog.state.events.flatMap(getEventReports);
   const findReport = (id: string): Report | undefined =>
@@ -60,11 +60,12 @@ async function checkLiveChanges(catalog: CatalogFixture, source: Source): Promis
   catalog.agency.publishReports([added, { ...revised, magnitude: 9.5 }]);
   catalog.agency.withdrawReport(deleted.id);
 
-  await catalog.pollAfter(MINUTE_MS);
+  await catalog.pollAfter(5 * MINUTE_MS);
   assert.ok(findReport(added.id));
   assert.equal(findReport(revised.id)?.magnitude, 9.5);
 
-  await catalog.pollAfter(14 * MINUTE_MS);
+  const isOnFirstDay = added.timeUtc - deleted.timeUtc <= DAY_MS;
+  await catalog.pollAfter(isOnFirstDay ? 10 * MINUTE_MS : 14 * DAY_MS);
   assert.equal(findReport(deleted.id), undefined);
 }
 

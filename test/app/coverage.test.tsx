@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
+import { getDayIndex } from '@/domain/utcDay';
 
 import { createTestServices } from '../support/createTestServices';
 import { createReport, NOW_UTC } from '../support/factories';
@@ -92,4 +93,16 @@ it('offers a region with none in 24 hours the period that has some', async () =>
   await pressButton('Show 7 days');
 
   expect(screen.getByTestId('event-count')).toHaveTextContent('1 earthquake');
+});
+
+it('says from which magnitude a reduced month is complete', async () => {
+  const { services, stores } = await renderApp({ tier: 'pro', reports: REPORTS });
+  await act(() => stores.filter.getState().updateFilter({ period: '30d' }));
+  const manifest = JSON.parse(services.cacheStorage.getString('manifest'));
+  const magnitudeFloors = [[getDayIndex(NOW_UTC - 9 * DAY_MS), 3.2]];
+  services.cacheStorage.setString('manifest', JSON.stringify({ ...manifest, magnitudeFloors }));
+
+  await relaunchApp(services);
+
+  expect(screen.getByText(/^Complete from M3.2/)).toBeVisible();
 });

@@ -34,7 +34,9 @@ export function MagnitudeAxis({ freeMinimum }: { freeMinimum: number }): ReactEl
       {[MIN_MAGNITUDE, ...ticks].map(value => (
         <Tick key={value} magnitude={value}>
           <AppText variant="caption" color="secondaryText" isCompact>
-            {value === MAX_SCALE_MAGNITUDE ? t('filters.openEnded', { value }) : value}
+            {t(`filters.magnitude.${value === MAX_SCALE_MAGNITUDE ? 'lastTick' : 'tick'}`, {
+              value,
+            })}
           </AppText>
         </Tick>
       ))}

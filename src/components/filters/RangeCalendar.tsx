@@ -1,6 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import DateTimePicker, { type CalendarComponents, type DateType } from 'react-native-ui-datepicker';
@@ -65,6 +66,7 @@ function toDay(date: DateType): number | null {
  * iOS (facebook/hermes#1601).
  */
 export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): ReactElement {
+  const { i18n } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const availableHeight = useSheetLayout().fullHeight - useSafeAreaInsets().bottom;
@@ -92,6 +94,7 @@ export function RangeCalendar({ days, maxDay, onChange }: RangeCalendarProps): R
     <DateTimePicker
       mode="range"
       timeZone="UTC"
+      locale={i18n.language}
       startDate={toDate(days?.firstDay)}
       endDate={toDate(days?.lastDay)?.endOf('day')}
       minDate={MIN_DATE}

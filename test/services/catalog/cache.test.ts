@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
+import { getCoverage } from '@/domain/catalog/coverage';
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { roundMagnitude } from '@/domain/magnitude';
 import { SOURCES } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
+import storedFormat1 from '../../fixtures/storedFormat1.json';
 import {
   CatalogFixture,
   createLoadedCatalog,
@@ -85,6 +87,24 @@ describe('a relaunch', () => {
   });
 });
 
+it('opens a cache of format 1 as a whole month', async () => {
+  const catalog = new CatalogFixture();
+  Object.entries(storedFormat1.cacheStorage).forEach(([key, text]) =>
+    catalog.cacheStorage.setString(key, text),
+  );
+  const month = {
+    fromUtc: NOW_UTC - 30 * DAY_MS,
+    toUtc: NOW_UTC - HOUR_MS,
+    sources: SOURCES,
+    minMagnitude: 2.5,
+  };
+
+  catalog.relaunchApp();
+  await catalog.state.loadCachedDays();
+
+  expect(getCoverage(catalog.state.getLoadedRanges(), month).loadedFraction).toBe(1);
+});
+
 it('rewrites only the day that changed', async () => {
   const catalog = await createLoadedCatalog(MONTH_REPORTS);
   const setStringSpy = jest.spyOn(catalog.cacheStorage, 'setString');
@@ -118,7 +138,7 @@ describe('limits', () => {
 });
 
 describe('a month with twice the events that the cache holds', () => {
-  // Each magnitude step has a tenth of the events of the step below, as in nature.
+  // Each whole magnitude has a tenth of the events of the one below, as in nature.
   const reports = createReportSeries(40_000, MINUTE_MS).map((report, index) => ({
     ...report,
     magnitude: roundMagnitude(2.5 - Math.log10((((index * 7919) % 40_000) + 1) / 40_000)),
