@@ -10,6 +10,7 @@ const CATALOG_START_UTC = Date.UTC(1900, 0);
 export interface FdsnQuery extends TimeRange {
   source: Source;
   minMagnitude: number;
+  maxMagnitude: number;
   updatedAfterUtc: number;
   minLatitude: number;
   maxLatitude: number;
@@ -44,6 +45,7 @@ const sharedEntries = {
   endtime: v.optional(timestampSchema),
   updatedafter: v.optional(timestampSchema),
   minmagnitude: v.optional(createNumberSchema(-10, 10)),
+  maxmagnitude: v.optional(createNumberSchema(-10, 10)),
   minlatitude: v.optional(createNumberSchema(-90, 90)),
   maxlatitude: v.optional(createNumberSchema(-90, 90)),
   // A rectangle crosses the 180° meridian with a longitude beyond ±180.
@@ -73,6 +75,7 @@ export function parseFdsnQuery(source: Source, url: URL, nowMs: number): FdsnQue
     fromUtc: parameters.starttime ?? (source === 'US' ? nowMs - 30 * DAY_MS : CATALOG_START_UTC),
     toUtc: parameters.endtime ?? nowMs,
     minMagnitude: parameters.minmagnitude ?? -Infinity,
+    maxMagnitude: parameters.maxmagnitude ?? Infinity,
     updatedAfterUtc: parameters.updatedafter ?? -Infinity,
     minLatitude: parameters.minlatitude ?? -90,
     maxLatitude: parameters.maxlatitude ?? 90,
@@ -98,6 +101,7 @@ export function isQueryMatch(record: Report, query: FdsnQuery): boolean {
     record.timeUtc >= query.fromUtc &&
     record.timeUtc <= query.toUtc &&
     record.magnitude >= query.minMagnitude &&
+    record.magnitude <= query.maxMagnitude &&
     record.latitude >= query.minLatitude &&
     record.latitude <= query.maxLatitude &&
     [record.longitude, record.longitude - 360, record.longitude + 360].some(

@@ -17,6 +17,7 @@ import { UnsupportedGlobeView } from '../fakes/UnsupportedGlobeView';
 import { fetchAssetReader } from '../globe/fetchAssetReader';
 import { PreviewGlobeView } from '../globe/PreviewGlobeView';
 import { BrowserTimePicker } from '../notifications/BrowserTimePicker';
+import { createBrowserArchiveStorage } from './browserArchiveStorage';
 import { createBrowserStorage } from './browserStorage';
 import { PreviewDevice } from './PreviewDevice';
 import type { PreviewOptions } from './previewOptions';
@@ -63,6 +64,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
     userStorage: createBrowserStorage('user:'),
     // Separate caches keep sample events out of the live view.
     cacheStorage: createBrowserStorage(isLive ? 'live-cache:' : 'cache:'),
+    archiveStorage: createBrowserArchiveStorage(isLive ? 'live-archive' : 'archive'),
     locationProvider: new FakeLocationProvider(options.location),
     notifier: new FakeNotifier(options.notifications),
     backgroundScheduler: new FakeBackgroundScheduler(),

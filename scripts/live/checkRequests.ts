@@ -1,15 +1,12 @@
+import { getPartStartUtc, MAGNITUDE_BANDS } from '@/domain/archive/archiveParts';
 import type { DetailPartName } from '@/domain/impact/eventDetails';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
-import {
-  getWindowRange,
-  LONG_WINDOW_MIN_MAGNITUDES,
-  LONG_WINDOWS,
-} from '@/domain/playback/playbackWindow';
 import { compareStrongestFirst, SOURCES, type Source } from '@/domain/quakeEvent';
 import { DAY_MS, HOUR_MS, YEAR_MS } from '@/domain/time';
 import { createAgencyClients, type AgencyClients } from '@/services/agencies/AgencyClient';
 import type { AgencyQuery } from '@/services/agencies/agencyQuery';
 import { createForegroundContext } from '@/services/agencies/requestContext';
+import { fetchBand } from '@/services/archive/fetchBand';
 import { STRONG_RELOAD } from '@/services/catalog/AgencySync';
 import { CACHE_DURATION_MS, getRecentRange } from '@/services/catalog/cacheLimits';
 import { createQuery } from '@/services/catalog/CacheLoader';
@@ -101,25 +98,16 @@ function listRequests(nowUtc: number): Map<string, RequestSender> {
     }
     requests.set(`${source} custom range`, createRangeLoad({ ...customRange, sources: [source] }));
   }
-  for (const window of LONG_WINDOWS) {
-    const minMagnitude = LONG_WINDOW_MIN_MAGNITUDES[window];
+  for (const band of MAGNITUDE_BANDS) {
+    const range = { fromUtc: getPartStartUtc(band.longestPart, nowUtc), toUtc: nowUtc };
     requests.set(
-      `US Playback, ${window}`,
-      createRangeLoad({ ...getWindowRange(window, nowUtc), minMagnitude, sources: ['US'] }),
+      `US archive, from M${band.minMagnitude}`,
+      async clients => `${(await fetchBand(clients.US, band, range)).events.length} events`,
     );
   }
-  requests.set(
+  return requests.set(
     'US event details',
     createDetailsLoad({ ...olderQuery, minMagnitude: STRONG_RELOAD.minMagnitude }),
-  );
-  return requests.set(
-    'US depth view, Tonga',
-    createRangeLoad({
-      ...getWindowRange('year', nowUtc),
-      minMagnitude: MIN_MAGNITUDE,
-      sources: ['US'],
-      box: [175, -25, -170, -15],
-    }),
   );
 }
 

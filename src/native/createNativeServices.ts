@@ -13,7 +13,7 @@ import { GlassBackdrop } from './glass/GlassBackdrop';
 import { NativeGlobeView } from './globe/NativeGlobeView';
 import { haptics } from './haptics';
 import { createInAppBrowser } from './inAppBrowser';
-import { createCacheStorage, createUserStorage } from './mmkvStorage';
+import { createArchiveStorage, createCacheStorage, createUserStorage } from './mmkvStorage';
 import { createNotifeeNotifier } from './notifications/notifeeNotifier';
 import { sharing } from './sharing';
 import { clock, logError, systemSettings } from './systemServices';
@@ -33,6 +33,7 @@ export function createNativeServices(): Services {
     deviceLocale,
     userStorage,
     cacheStorage: createCacheStorage(),
+    archiveStorage: createArchiveStorage(),
     locationProvider: createGeolocationProvider(),
     notifier: createNotifeeNotifier(userStorage, logError),
     backgroundScheduler: createBackgroundFetchScheduler(logError),

@@ -1,5 +1,6 @@
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 
+import type { ArchiveStorage } from '@/storage/BandStorage';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 function adaptInstance(instance: MMKV): KeyValueStorage {
@@ -19,4 +20,26 @@ export function createUserStorage(): KeyValueStorage {
 export function createCacheStorage(): KeyValueStorage {
   // MMKV reuses the space of removed keys and the cache is bounded, so the file needs no `trim`.
   return adaptInstance(createMMKV({ id: 'cache', recoveryStrategy: 'discard-on-error' }));
+}
+
+export function createArchiveStorage(): ArchiveStorage {
+  let instance: MMKV | undefined;
+
+  /** Opening an instance reads and checksums its whole file. */
+  function openInstance(): MMKV {
+    return (instance ??= createMMKV({ id: 'archive', recoveryStrategy: 'discard-on-error' }));
+  }
+
+  return {
+    readText: async key => openInstance().getString(key),
+    writeText: async (key, text) => openInstance().set(key, text),
+    removeKey: async key => {
+      openInstance().remove(key);
+    },
+    removeAllKeys: async () => {
+      openInstance().clearAll();
+      openInstance().trim();
+    },
+    getByteCount: async () => (openInstance().length > 0 ? openInstance().byteSize : 0),
+  };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArchiveStorageSection } from '@/components/history/ArchiveStorageSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { LocationSection } from '@/components/settings/LocationSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <SubscriptionSection />
       <DisplaySection />
       <LocationSection />
+      <ArchiveStorageSection />
       <AboutSection />
     </ScrollScreen>
   );

@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Source } from '@/domain/quakeEvent';
 import type { AssetReader } from '@/globe/globePlatform';
 import type { GlobeViewProps } from '@/globe/globeView.types';
+import type { ArchiveStorage } from '@/storage/BandStorage';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 import type { BackgroundScheduler } from './backgroundScheduler';
@@ -54,6 +55,8 @@ export interface Services {
   userStorage: KeyValueStorage;
   /** Agency reports, which can be downloaded again. */
   cacheStorage: KeyValueStorage;
+  /** USGS reports from before the cache's 30 days. */
+  archiveStorage: ArchiveStorage;
   locationProvider: LocationProvider;
   notifier: Notifier;
   backgroundScheduler: BackgroundScheduler;

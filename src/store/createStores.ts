@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 import { readClockOffsetMs } from '@/storage/CatalogStorage';
 
 import { createAlertsStore, type AlertsStore } from './alertsStore';
+import { createArchiveStore, type ArchiveStore } from './archiveStore';
 import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createQueryClient } from './createQueryClient';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
@@ -22,6 +23,7 @@ import { createToastStore, type ToastStore } from './toastStore';
 
 export interface StateStores {
   alerts: AlertsStore;
+  archive: ArchiveStore;
   catalog: CatalogStore;
   entitlement: EntitlementStore;
   filter: FilterStore;
@@ -72,6 +74,7 @@ export function createStores(services: Services): Stores {
   return {
     ...baseStores,
     alerts: createAlertsStore({ ...dependencies, ...baseStores }),
+    archive: createArchiveStore({ ...dependencies, agencyClients }),
     filter,
     filteredEvents: createFilteredEventsStore({ ...dependencies, catalog, filter }),
     globe: createGlobeStore(entitlement),

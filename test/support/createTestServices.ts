@@ -13,6 +13,7 @@ import { FakeLocationProvider, type LocationSetup } from '../../dev/fakes/FakeLo
 import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
 import { FakeClock } from '../fakes/FakeClock';
 import { fileAssetReader } from '../fakes/fileAssetReader';
+import { MemoryArchiveStorage } from '../fakes/MemoryArchiveStorage';
 import { MemoryStorage } from '../fakes/MemoryStorage';
 
 export interface TestServicesOptions {
@@ -58,6 +59,7 @@ export function createTestServices({
     deviceLocale: clock,
     userStorage: new MemoryStorage(),
     cacheStorage: new MemoryStorage(),
+    archiveStorage: new MemoryArchiveStorage(),
     locationProvider: new FakeLocationProvider(location),
     notifier: new FakeNotifier(notifications),
     backgroundScheduler: new FakeBackgroundScheduler(),

@@ -20,8 +20,8 @@ const MAGNITUDE_BANDS = [
   { minimum: 3.15, maximum: 3.95, yearlyCount: 26_000 },
   { minimum: 3.95, maximum: 4.45, yearlyCount: 8_000 },
   { minimum: 4.45, maximum: 4.95, yearlyCount: 5_850 },
-  { minimum: 4.95, maximum: 6.95, yearlyCount: 1_640 },
-  { minimum: 6.95, maximum: 9.45, yearlyCount: 14 },
+  { minimum: 4.95, maximum: 5.95, yearlyCount: 1_530 },
+  { minimum: 5.95, maximum: 9.45, yearlyCount: 120 },
 ];
 
 const MAX_DAILY_BAND_COUNT = 10_000;

@@ -6,6 +6,8 @@ const PAGE_URL_PREFIXES: Record<Source, string> = {
   EU: 'https://www.seismicportal.eu/',
 };
 
+const USGS_EVENT_PAGE_URL = `${PAGE_URL_PREFIXES.US}earthquakes/eventpage`;
+
 /** The report's `url` if it is https and on the host of its own agency; otherwise null. */
 export function getAgencyPageUrl({ source, url }: Report): string | null {
   return url?.startsWith(PAGE_URL_PREFIXES[source]) ? url : null;
@@ -16,8 +18,11 @@ export function getAgencyId(reportId: string): string {
   return reportId.slice(reportId.indexOf(':') + 1);
 }
 
+export function getUsgsPageUrl(reportId: string): string {
+  return `${USGS_EVENT_PAGE_URL}/${encodeURIComponent(getAgencyId(reportId))}`;
+}
+
 /** USGS's "Did You Feel It?" form; for an EMSC report, its form for unlisted events. */
 export function getFeltReportUrl(report: Report): string {
-  const eventPath = report.source === 'US' ? `${encodeURIComponent(getAgencyId(report.id))}/` : '';
-  return `${PAGE_URL_PREFIXES.US}earthquakes/eventpage/${eventPath}tellus`;
+  return `${report.source === 'US' ? getUsgsPageUrl(report.id) : USGS_EVENT_PAGE_URL}/tellus`;
 }

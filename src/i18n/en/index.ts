@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { alertsHelp } from './alertsHelp';
 import { app } from './app';
+import { archive } from './archive';
 import { common } from './common';
 import { coverage } from './coverage';
 import { credits } from './credits';
@@ -31,6 +32,7 @@ export const ENGLISH_STRINGS = {
   alerts,
   alertsHelp,
   app,
+  archive,
   common,
   coverage,
   credits,

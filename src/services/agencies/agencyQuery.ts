@@ -4,6 +4,8 @@ import { floorTime, MINUTE_MS, type TimeRange } from '@/domain/time';
 
 export interface AgencyQuery extends TimeRange {
   minMagnitude: number;
+  /** Inclusive. Infinity sets no bound. */
+  maxMagnitude?: number;
   /** Asks only for reports that were added or revised after this time. Deletions are not listed. */
   updatedAfterUtc?: number;
   box?: BoundingBox;
@@ -25,6 +27,9 @@ export function formatQueryString(source: Source, query: AgencyQuery, limit: num
     orderby: 'time',
     limit,
   };
+  if (query.maxMagnitude !== undefined && query.maxMagnitude < Infinity) {
+    parameters.maxmagnitude = query.maxMagnitude;
+  }
   if (query.updatedAfterUtc !== undefined) {
     // USGS's `includedeleted` would list deletions, but makes a search outlast the timeout.
     parameters.updatedafter = formatTimestamp(floorTime(query.updatedAfterUtc, MINUTE_MS));

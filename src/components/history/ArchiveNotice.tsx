@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ArchiveLoad } from '@/hooks/useArchive';
+import { radii, spacing } from '@/theme/tokens';
+
+/** With less room than this beside the button, the button moves below the text. */
+const MIN_TEXT_WIDTH = 170;
+
+function LoadProgress({ progress }: { progress: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.content, styles.progress]}>
+      <View style={styles.row} aria-hidden>
+        <AppText variant="label" isCompact style={styles.texts}>
+          {t('archive.loading')}
+        </AppText>
+        <AppText variant="label" color="secondaryText" isCompact>
+          {t('coverage.percentage', { percentage: Math.floor(progress * 100) })}
+        </AppText>
+      </View>
+      <ProgressBar label={t('archive.loading')} progress={progress} />
+    </View>
+  );
+}
+
+function StoppedLoad({
+  status,
+  progress,
+}: {
+  status: 'failed' | 'paused';
+  progress: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`archive.${status}.title`);
+  useAnnouncement(title);
+  return (
+    <View accessible role="alert" style={[styles.content, styles.row]}>
+      <IconDisc icon={status === 'failed' ? 'wifi-off' : 'pause'} />
+      <View style={styles.texts}>
+        <AppText variant="row" isCompact>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" isCompact>
+          {t(`archive.${status}.message`, { percentage: Math.floor(progress * 100) })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+/** One row of a `RowGroup`: progress with Cancel, or why the load stopped. Nothing once complete. */
+export function ArchiveNotice({ load }: { load: ArchiveLoad }): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, progress, cancelLoad, resumeLoad } = load;
+  if (status === 'complete') {
+    return null;
+  }
+  return status === 'loading' ? (
+    <Card style={styles.card}>
+      <LoadProgress progress={progress} />
+      <Button label={t('common.cancel')} onPress={cancelLoad} />
+    </Card>
+  ) : (
+    <Card style={styles.card}>
+      <StoppedLoad status={status} progress={progress} />
+      <Button label={t(`archive.${status}.action`)} onPress={resumeLoad} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.inner,
+  },
+  content: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  progress: { gap: spacing.sm, paddingLeft: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});
