@@ -59,7 +59,6 @@ export function PlaybackPanel({
   const [visiblePicker, setVisiblePicker] = useState<'speed' | 'window' | null>(null);
   const closePicker = useCallback(() => setVisiblePicker(null), []);
   const { unit, count } = player.speed;
-  const speedName = t(`playback.speedNames.${unit}`, { count });
   const windowName = t(`playback.windowNames.${window}`);
 
   function handleWindowPress(): void {
@@ -112,7 +111,7 @@ export function PlaybackPanel({
       <View style={styles.controls}>
         <SettingButton
           text={t(`playback.speeds.${unit}`, { count })}
-          label={t('playback.speedLabel', { name: speedName })}
+          label={t(`playback.speedLabels.${unit}`, { count })}
           onPress={() => setVisiblePicker('speed')}
         />
         <TransportControls timeline={timeline} player={player} onStep={goToEvent} />
