@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     padding: spacing.md,
   },
-  narrowTile: { minWidth: 0, paddingHorizontal: spacing.sm + spacing.xxs },
+  narrowTile: { minWidth: 0, paddingHorizontal: spacing.sm },
   // Wraps the caption instead of moving the tile to a new line.
   textTile: { flexBasis: '33%' },
   captionText: { flexShrink: 1 },

@@ -32,7 +32,7 @@ export function IntensityBadge({ level, size = 'row' }: IntensityBadgeProps): Re
         <Path d={HEXAGON_PATH} fill={fill} stroke={INTENSITY_EDGE_COLOR} />
       </Svg>
       <View style={styles.overlay}>
-        <AppText allowFontScaling={false} style={[styles.numeral, { color: numeral, fontSize }]}>
+        <AppText maxFontSizeMultiplier={1} style={[styles.numeral, { color: numeral, fontSize }]}>
           {level}
         </AppText>
       </View>

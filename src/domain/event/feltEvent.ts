@@ -66,12 +66,12 @@ function isHazardous({ event, shaking }: FeltEvent): boolean {
 export function findFeltEvent(
   events: readonly QuakeEvent[],
   sites: MonitoredSites,
-  nowMs: number,
+  nowUtc: number,
 ): FeltEvent | null {
-  const candidates = events.slice(0, countEventsAfter(events, nowMs - MAX_AGE_MS));
+  const candidates = events.slice(0, countEventsAfter(events, nowUtc - MAX_AGE_MS));
   const feltEvents = candidates.flatMap(event => findFeltSite(event, sites) ?? []);
 
-  const recent = feltEvents.filter(({ event }) => nowMs - event.timeUtc <= RECENT_WINDOW_MS);
+  const recent = feltEvents.filter(({ event }) => nowUtc - event.timeUtc <= RECENT_WINDOW_MS);
   if (recent.length === 0) {
     return findMostIntense(feltEvents);
   }

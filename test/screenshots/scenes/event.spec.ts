@@ -205,7 +205,7 @@ defineScene('event-explosion', fixtures =>
 defineScene('event-withdrawn', async fixtures => {
   const report = await openReport(fixtures, {});
   fixtures.agency.withdrawReport(report.id);
-  await fixtures.page.evaluate(() => window.preview.stores.catalog.getState().refresh());
+  await fixtures.page.evaluate(() => window.preview.stores.catalog.getState().refreshCatalog());
 });
 
 for (const [name, fault, expectedRole] of [

@@ -1,0 +1,79 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { useEventDetails } from '@/hooks/event/useEventDetails';
+import { AppContext } from '@/hooks/useAppContext';
+import { createStores } from '@/store/createStores';
+
+import { createDetailsRoute } from '../../dev/agency/details/detailsRoute';
+import { createShakeMapProduct, formatGridFile } from '../../dev/agency/details/productFiles';
+import { createTestServices } from '../support/createTestServices';
+import { createReport, NOW_UTC } from '../support/factories';
+
+const REPORT = createReport({ productTypes: ['shakemap'], updatedUtc: NOW_UTC });
+const UPDATED_REPORT = { ...REPORT, updatedUtc: NOW_UTC + SECOND_MS };
+const BOUNDS = { west: 139, east: 141, south: 35, north: 37, columnCount: 2, rowCount: 2 };
+
+function createServices() {
+  const services = createTestServices({ reports: [REPORT] });
+  const shakemap = createShakeMapProduct(formatGridFile(BOUNDS, () => 6));
+  services.agency.addRoute(createDetailsRoute(() => ({ shakemap })));
+  return { ...services, stores: createStores(services) };
+}
+
+/** Returns the details after five minutes, starting with nothing in memory. */
+async function loadDetails(services, report, options = {}) {
+  const { stores } = services;
+  stores.queryClient.clear();
+  const { result, unmount } = await renderHook(() => useEventDetails(report, options), {
+    wrapper: ({ children }) => (
+      <AppContext value={{ services, stores }}>
+        <QueryClientProvider client={stores.queryClient}>{children}</QueryClientProvider>
+      </AppContext>
+    ),
+  });
+  for (let minute = 0; minute < 5; minute += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  }
+  await unmount();
+  return result.current;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('makes no request with isStoredOnly', async () => {
+  const services = createServices();
+
+  await loadDetails(services, REPORT, { isStoredOnly: true });
+
+  expect(services.agency.requestUrls).toEqual([]);
+});
+
+it('reads the grid of an earlier revision with isStoredOnly', async () => {
+  const services = createServices();
+  await loadDetails(services, REPORT);
+
+  const { grid } = await loadDetails(services, UPDATED_REPORT, { isStoredOnly: true });
+
+  expect(grid.data).toMatchObject(BOUNDS);
+});
+
+it('requests a response that is older than the summary once more', async () => {
+  const services = createServices();
+
+  await loadDetails(services, UPDATED_REPORT);
+
+  expect(services.agency.requestUrls.filter(url => url.includes('eventid'))).toHaveLength(2);
+});
+
+it('drops the stored grid of an event that USGS no longer has', async () => {
+  const services = createServices();
+  await loadDetails(services, REPORT);
+  services.agency.withdrawReport(REPORT.id);
+
+  const details = await loadDetails(services, UPDATED_REPORT);
+
+  expect(details).toMatchObject({ index: { retry: null }, grid: { data: null } });
+});
