@@ -9,6 +9,7 @@ import {
 } from '@/domain/impact/eventDetails';
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
+import { yieldToEventLoop } from '@/scheduling/timeSlicing';
 import { fetchDetailPart, getProductIndexUrl } from '@/services/eventDetails/fetchDetailPart';
 import { PRODUCT_FILES } from '@/services/eventDetails/parseProductIndex';
 import { EventDetailsStorage } from '@/storage/EventDetailsStorage';
@@ -62,6 +63,8 @@ function useDetailPart<Name extends DetailPartName>(
       usgsQueryUrl: agencyUrls.US,
       signal,
     });
+    // Parsing and storing a large grid together can exceed a frame.
+    await yieldToEventLoop();
     storage.writePart(report, name, { revision, data });
     return data;
   }

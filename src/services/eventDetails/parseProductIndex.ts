@@ -13,8 +13,8 @@ import {
 
 import { createNullableSchema } from '../agencies/featureParser';
 
-/** Twice the largest low-resolution grid that USGS is known to publish. */
-export const MAX_FILE_BYTES = 256_000;
+/** The largest low-resolution grid that USGS is known to publish has 127 kB. */
+export const MAX_FILE_BYTES = 200_000;
 
 export const PRODUCT_FILES = {
   grid: { productType: 'shakemap', path: 'download/coverage_mmi_low_res.covjson' },

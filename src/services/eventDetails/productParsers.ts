@@ -48,7 +48,8 @@ function packIntensities(intensities: readonly unknown[]): Uint8Array {
         `values[${index}] must be in [0, ${MAX_INTENSITY}], received ${intensity}`,
       );
     }
-    values[index] = Math.round(intensity * GRID_STEPS_PER_LEVEL);
+    // The array truncates, so this rounds without a call.
+    values[index] = intensity * GRID_STEPS_PER_LEVEL + 0.5;
   }
   return values;
 }
