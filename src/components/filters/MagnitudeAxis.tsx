@@ -8,6 +8,7 @@ import { SLIDER_INSET } from '@/components/ui/Slider';
 import { getScaleFraction } from '@/components/ui/sliderScale';
 import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing, typography } from '@/theme/tokens';
@@ -24,19 +25,24 @@ function Tick({ magnitude, children }: PropsWithChildren<{ magnitude: number }>)
 export function MagnitudeAxis({ freeMinimum }: { freeMinimum: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { formatMagnitude } = useFormatters();
   const { isPro } = useProAccess();
   const ticks = isPro
     ? WHOLE_TICKS
     : [freeMinimum, ...WHOLE_TICKS.filter(tick => tick >= freeMinimum + 1)];
   const ruleStyle = [styles.rule, { backgroundColor: colors.strongFill }];
+
+  function formatTick(magnitude: number): string {
+    const value = Number.isInteger(magnitude) ? String(magnitude) : formatMagnitude(magnitude);
+    return magnitude === MAX_SCALE_MAGNITUDE ? t('filters.openEnded', { value }) : value;
+  }
+
   return (
     <View style={styles.axis} aria-hidden>
       {[MIN_MAGNITUDE, ...ticks].map(value => (
         <Tick key={value} magnitude={value}>
           <AppText variant="caption" color="secondaryText" isCompact>
-            {t(`filters.magnitude.${value === MAX_SCALE_MAGNITUDE ? 'lastTick' : 'tick'}`, {
-              value,
-            })}
+            {formatTick(value)}
           </AppText>
         </Tick>
       ))}

@@ -12,8 +12,6 @@ export const filters = {
     minimum: 'Minimum magnitude',
     maximum: 'Maximum magnitude',
     edit: '{{from}} to {{to}}, type exact magnitudes',
-    tick: '{{value, number}}',
-    lastTick: '{{value, number}}+',
     emptyHistogram: 'No earthquakes to chart',
     minimumField: 'Minimum',
     maximumField: 'Maximum',
