@@ -5,6 +5,8 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'kdbush',
+  'earcut',
+  'geojson-vt',
   'nanoid',
   'three',
 ];

@@ -1,11 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { loadPlateBoundaries } from '@/data/plateBoundaries';
-import type { Coordinates } from '@/domain/geodesy';
-import { MIN_DISTANCE_KM } from '@/globe/camera/cameraPose';
 import { projectCoordinates, unprojectPoint } from '@/globe/camera/projection';
 
 import { test } from './support/fixtures';
+import { moveCamera, showView } from './support/mapViews';
 import { openApp } from './support/openApp';
 import { captureGlobePixels, filterByColor, type Pixel, type Point } from './support/pixels';
 
@@ -16,18 +15,6 @@ const MAX_LABEL_WIDTH_POINTS = 100;
 const BOUNDARY_POSITIONS = loadPlateBoundaries().flatMap(boundary => boundary.coordinates);
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-async function moveCamera(page: Page, target: Coordinates, distanceKm: number, tiltDegrees = 0) {
-  const { pose, insets } = await page.evaluate(
-    destination => {
-      const globe = window.preview.stores.globe.getState();
-      globe.controller!.flyTo(destination);
-      return { pose: globe.controller!.getCameraPose(), insets: globe.insets };
-    },
-    { target, distanceKm, tiltDegrees },
-  );
-  return { pose, viewport: { ...page.viewportSize()!, insets } };
-}
 
 function getColorDifference(first: Pixel, second: Pixel) {
   return Math.max(...first.rgb.map((value, channel) => Math.abs(value - second.rgb[channel])));
@@ -126,7 +113,7 @@ test('raised terrain reaches the bottom of a landscape screen', async ({ page, a
   await page.setViewportSize({ width: 844, height: 390 });
   await openApp(page, { agencyUrl, tier: 'pro' });
 
-  const { viewport } = await moveCamera(page, { latitude: 35, longitude: 85 }, MIN_DISTANCE_KM, 70);
+  const { viewport } = await showView(page, { latitude: 35, longitude: 85 }, 850, 70);
 
   await expect(async () => {
     const bottomRow = (await captureGlobePixels(page)).slice(-viewport.width);

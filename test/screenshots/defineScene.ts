@@ -44,26 +44,34 @@ async function saveStableScreenshot(page: Page, filePath: string): Promise<void>
   }
 }
 
-/** Saves the state that `setUpScene` reaches as output/screenshots/DEVICE/NAME.THEME.png. */
+/**
+ * Saves the state that `setUpScene` reaches as output/screenshots/DEVICE/NAME.THEME.png. On the
+ * way there, `saveStep` saves the current state as NAME.STEP.png.
+ */
 export function defineScene(
   name: string,
-  setUpScene: (fixtures: SceneFixtures) => Promise<unknown>,
+  setUpScene: (
+    fixtures: SceneFixtures,
+    saveStep: (stepName: string) => Promise<void>,
+  ) => Promise<unknown>,
 ): void {
   test(name, async ({ page, agency, agencyUrl, safeAreaInsets, hasLargestText }, { project }) => {
     const cdpSession = await page.context().newCDPSession(page);
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await page.addInitScript(hideDataLabel);
-    await setUpScene({ page, agency, agencyUrl });
+    const saveStep = (stepName: string): Promise<void> =>
+      saveStableScreenshot(
+        page,
+        path.join(OUTPUT_DIRECTORY, project.name, `${name}.${stepName}.png`),
+      );
+    await setUpScene({ page, agency, agencyUrl }, saveStep);
     if (hasLargestText) {
       await page.waitForTimeout(CAPTURE_INTERVAL_MS);
       await page.evaluate(applyLargestText);
     }
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await saveStableScreenshot(
-        page,
-        path.join(OUTPUT_DIRECTORY, project.name, `${name}.${colorScheme}.png`),
-      );
+      await saveStep(colorScheme);
     }
   });
 }

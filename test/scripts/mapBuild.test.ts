@@ -1,13 +1,13 @@
 import { COAST_FIELD } from '@/globe/map/assetFormats';
 
 import { parseBuildOptions } from '../../scripts/map/buildOptions';
-import { classifyEdges } from '../../scripts/map/classifyEdges';
 import { buildCoastField } from '../../scripts/map/imagery/buildCoastField';
 import { getSampleIndex } from '../../scripts/map/raster/raster';
 import { readColorRaster, readElevationRaster } from '../../scripts/map/raster/readRasters';
 import type { PolygonFeature } from '../../scripts/map/readPolygonFeatures';
+import { findBorders } from '../../scripts/map/vectors/countryBorders';
 
-const SQUARE_IMAGE_PATH = 'assets/map/glyphs.webp';
+const SQUARE_IMAGE_PATH = 'assets/map/relief/0-0.webp';
 
 function createRectangle(west: number, east: number): PolygonFeature {
   // prettier-ignore
@@ -15,8 +15,8 @@ function createRectangle(west: number, east: number): PolygonFeature {
 }
 
 /** With a texel of one degree, along the latitude 10.5° N. */
-function getCoastDistance(land: PolygonFeature[], longitude: number) {
-  const field = buildCoastField(land, 360);
+function getCoastDistance(land: PolygonFeature[], longitude: number, lakes: PolygonFeature[] = []) {
+  const field = buildCoastField({ land, lakes }, 360);
   const alpha = field.samples[getSampleIndex(field, Math.floor(longitude + 180), 79)];
   return (alpha - COAST_FIELD.zeroAlpha) / COAST_FIELD.alphaPerTexel;
 }
@@ -39,12 +39,20 @@ describe('map build input', () => {
   });
 });
 
-describe('classifyEdges', () => {
+describe('findBorders', () => {
   it('lists the border of two neighbors once', () => {
-    const { sharedPolylines } = classifyEdges([createRectangle(0, 10), createRectangle(10, 20)]);
+    const borders = findBorders([createRectangle(0, 10), createRectangle(10, 20)]);
 
     // prettier-ignore
-    expect(sharedPolylines).toEqual([[[10, 0], [10, 20]]]);
+    expect(borders).toEqual([[[10, 20], [10, 0]]]);
+  });
+
+  it('lists no border between two polygons of one country', () => {
+    const polygons = [createRectangle(0, 10), createRectangle(10, 20)].flatMap(
+      part => part.polygons,
+    );
+
+    expect(findBorders([{ properties: {}, polygons }])).toEqual([]);
   });
 });
 
@@ -57,9 +65,9 @@ describe('buildCoastField', () => {
     expect(getCoastDistance([createRectangle(0.25, 20)], longitude)).toBe(expected);
   });
 
-  it('finds no coast on a border', () => {
-    expect(getCoastDistance([createRectangle(0, 10), createRectangle(10, 20)], 10.5)).toBe(
-      COAST_FIELD.rangeTexels,
+  it('counts a lake as water', () => {
+    expect(getCoastDistance([createRectangle(0, 30)], 15.5, [createRectangle(10, 20)])).toBe(
+      -COAST_FIELD.rangeTexels,
     );
   });
 

@@ -1,49 +1,45 @@
-import { lerp } from '@/domain/math';
-import { FINEST_LEVEL, listTiles, TILE_SIZE, type Tile } from '@/globe/map/tiles/tileGrid';
+import { COAST_FIELD, FLAT_HILLSHADE_BYTE } from '@/globe/map/assetFormats';
+import { getLevelWidth, listTiles, TILE_SIZE } from '@/globe/map/tiles/tileGrid';
 
+import { resizeRaster } from '../raster/encodeTiles';
 import { createField, type Field, type TexelWindow } from '../raster/field';
-import { getSampleIndex, type Raster } from '../raster/raster';
+import { createRaster, getSampleIndex, type Raster } from '../raster/raster';
 import { createLandCover } from './landCover';
-import { createLandMask } from './landMask';
 import { createRelief } from './relief';
-import { RGB_CHANNELS } from './rgb';
 import { shadeLand } from './shadeLand';
 import { shadeSea } from './shadeSea';
 
 interface ImagerySources {
   satelliteImage: Raster;
   elevation: Raster;
-  coastField: Raster;
+  hillshade: Raster<Uint8Array>;
+  coastField: Raster<Uint8Array>;
 }
 
+/** Colors that each continue past the coast. */
+type SurfaceColors = Record<'land' | 'sea', Raster<Uint8Array>>;
+
+const CHANNEL_COUNT = 3;
+/** This level already exceeds the resolution of the satellite image and of the elevation. */
+const COLOR_LEVEL = 1;
 /** Texels computed around a tile, beyond the combined reach of all blurs. */
-const APRON = 26;
+const WINDOW_MARGIN = 14;
+/** Brightness per hillshade step. Strongest in red, so lit slopes are warm and shaded ones cool. */
+const HILLSHADE_GAINS = [0.0062, 0.0055, 0.0043];
 
-function shadeWindow(window: TexelWindow, sources: ImagerySources): Field[] {
-  const { satelliteImage, elevation, coastField } = sources;
-  const landMask = createLandMask(coastField, satelliteImage, window);
-  const relief = createRelief(elevation, window);
-  const sea = shadeSea(relief, window);
-  if (landMask.every(coverage => coverage === 0)) {
-    return sea;
-  }
-  const land = shadeLand(createLandCover(satelliteImage, landMask, window), relief, window);
-  return RGB_CHANNELS.map(channel =>
-    createField(window.size, index =>
-      lerp(sea[channel][index], land[channel][index], landMask[index]),
-    ),
-  );
+function createLandMask(coastField: Raster, { left, top, size }: TexelWindow): Field {
+  const { zeroAlpha, alphaPerTexel, rangeTexels } = COAST_FIELD;
+  return createField(size, (_, column, row) => {
+    const alpha = coastField.samples[getSampleIndex(coastField, left + column, top + row)];
+    return 0.5 + (alpha - zeroAlpha) / (2 * rangeTexels * alphaPerTexel);
+  });
 }
 
-function bakeTile(tile: Tile, sources: ImagerySources, image: Raster): void {
-  const left = tile.column * TILE_SIZE - APRON;
-  const top = tile.row * TILE_SIZE - APRON;
-  const size = TILE_SIZE + 2 * APRON;
-  const channels = shadeWindow({ left, top, size, worldWidth: image.width }, sources);
+function writeWindow(image: Raster, { left, top, size }: TexelWindow, channels: Field[]): void {
   const bytes = new Uint8ClampedArray(image.samples.buffer);
-  for (let row = APRON; row < APRON + TILE_SIZE; row++) {
-    let sampleIndex = getSampleIndex(image, left + APRON, top + row);
-    for (let column = APRON; column < APRON + TILE_SIZE; column++) {
+  for (let row = WINDOW_MARGIN; row < size - WINDOW_MARGIN; row++) {
+    let sampleIndex = getSampleIndex(image, left + WINDOW_MARGIN, top + row);
+    for (let column = WINDOW_MARGIN; column < size - WINDOW_MARGIN; column++) {
       for (const values of channels) {
         bytes[sampleIndex++] = 255 * values[row * size + column];
       }
@@ -51,11 +47,49 @@ function bakeTile(tile: Tile, sources: ImagerySources, image: Raster): void {
   }
 }
 
-/** The shaded world image, as wide as `sources.coastField`. */
-export function bakeImagery(sources: ImagerySources): Raster<Uint8Array> {
+async function shadeSurfaces(sources: ImagerySources): Promise<SurfaceColors> {
+  const worldWidth = getLevelWidth(COLOR_LEVEL);
+  const coastField = await resizeRaster(sources.coastField, worldWidth, 'linear');
+  const land = createRaster(worldWidth, CHANNEL_COUNT);
+  const sea = createRaster(worldWidth, CHANNEL_COUNT);
+  for (const { column, row } of listTiles(COLOR_LEVEL)) {
+    const window = {
+      left: column * TILE_SIZE - WINDOW_MARGIN,
+      top: row * TILE_SIZE - WINDOW_MARGIN,
+      size: TILE_SIZE + 2 * WINDOW_MARGIN,
+      worldWidth,
+    };
+    const relief = createRelief(sources.elevation, window);
+    writeWindow(sea, window, shadeSea(relief, window));
+    const landMask = createLandMask(coastField, window);
+    if (landMask.some(coverage => coverage > 0)) {
+      const cover = createLandCover(sources.satelliteImage, landMask, window);
+      writeWindow(land, window, shadeLand(cover, relief, window));
+    }
+  }
   const { width } = sources.coastField;
-  const channelCount = RGB_CHANNELS.length;
-  const image = { samples: new Uint8Array((channelCount * width ** 2) / 2), width, channelCount };
-  listTiles(FINEST_LEVEL).forEach(tile => bakeTile(tile, sources, image));
+  return { land: await resizeRaster(land, width), sea: await resizeRaster(sea, width) };
+}
+
+/** The shaded world image, as wide as `sources.coastField`. */
+export async function bakeImagery(sources: ImagerySources): Promise<Raster<Uint8Array>> {
+  const { samples: coastAlphas, width } = sources.coastField;
+  const { zeroAlpha, alphaPerTexel } = COAST_FIELD;
+  const { land, sea } = await shadeSurfaces(sources);
+  const hillshade = await resizeRaster(sources.hillshade, width);
+  const image = sea;
+
+  for (let texel = 0; texel < coastAlphas.length; texel++) {
+    const landRatio = Math.min(1, (coastAlphas[texel] - zeroAlpha) / alphaPerTexel + 0.5);
+    if (landRatio > 0) {
+      const slopeSteps = hillshade.samples[texel] - FLAT_HILLSHADE_BYTE;
+      for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+        const index = texel * CHANNEL_COUNT + channel;
+        const brightness = 1 + HILLSHADE_GAINS[channel] * slopeSteps;
+        const landValue = Math.min(255, land.samples[index] * brightness);
+        image.samples[index] += Math.round((landValue - sea.samples[index]) * landRatio);
+      }
+    }
+  }
   return image;
 }

@@ -29,8 +29,8 @@ const ISLET_COLOR = parseHexColor('#33461F');
 const GREEN_ISLET_LATITUDES = { south: -58, north: 74 };
 const ISLET_WEIGHT = 0.002;
 const COASTAL_TEXEL_WEIGHT = 0.02;
-const SHORE_SIGMA = 1.6;
-const EXTENSION_SIGMA = 3;
+const SHORE_SIGMA = 0.8;
+const EXTENSION_SIGMA = 1.6;
 
 // Ranges over which a classification goes from 0 to 1.
 const SEA_BLUE_RATIO_RANGE = [1.05, 1.3] as const;

@@ -26,7 +26,7 @@ interface Slope {
   south: number;
 }
 
-const SHARPEN_SIGMA = 3;
+const SHARPEN_SIGMA = 1.5;
 const SHARPEN_AMOUNT = 0.9;
 /** Limits east–west slopes near the poles, where texels have no width. */
 const MIN_TEXEL_ASPECT = 0.1;

@@ -17,13 +17,13 @@ import { removeSeasonalSnow } from './snow';
 const { smoothstep } = MathUtils;
 
 const GAMMA = 0.66;
-const SHARPEN_SIGMA = 2;
+const SHARPEN_SIGMA = 1;
 const SHARPEN_AMOUNT = 0.35;
 const SATURATION = 0.98;
 const GAIN = [0.87, 0.84, 0.85];
 const LIFT = [0.05, 0.09, 0.1];
-/** Strongest in red, so that lit slopes are warm and shaded ones cool. */
-const HILLSHADE_STRENGTH = [0.42, 0.37, 0.29];
+/** Shades whole ranges only: `bakeImagery` adds the finer hillshade. */
+const HILLSHADE_STRENGTH = [0.16, 0.14, 0.11];
 const HILLSHADE_GAIN = 19;
 /** The elevation data has survey artifacts under the ice sheets, so their hillshade is faint. */
 const ICE_SHEET_HILLSHADE_RATIO = 0.1;

@@ -24,10 +24,10 @@ const HILLSHADE_GAIN = 23;
 /** Shading fades out towards the North Pole, where north-west has no single direction. */
 const POLAR_FADE_LATITUDES = [82, 89.5] as const;
 const CONTOUR_INTERVAL_M = 1000;
-const CONTOUR_COLOR = [0.015, 0.028, 0.036];
-const CONTOUR_HALF_WIDTH_TEXELS = 1.2;
+const CONTOUR_COLOR = [0.01, 0.019, 0.024];
+const CONTOUR_HALF_WIDTH_TEXELS = 0.9;
 /** Contours show on slopes only: on a plain they would trace noise. In meters per texel. */
-const CONTOUR_GRADIENT_RANGE_M = [15, 60] as const;
+const CONTOUR_GRADIENT_RANGE_M = [30, 120] as const;
 
 /** For each channel, its value at every whole meter of depth. */
 const DEPTH_RAMPS = RGB_CHANNELS.map(channel =>

@@ -16,3 +16,7 @@ export function getSampleIndex(
   const clampedRow = clamp(row, 0, width / 2 - 1);
   return (clampedRow * width + ((column + width) % width)) * channelCount;
 }
+
+export function createRaster(width: number, channelCount: number): Raster<Uint8Array> {
+  return { samples: new Uint8Array((channelCount * width ** 2) / 2), width, channelCount };
+}

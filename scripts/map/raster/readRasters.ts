@@ -22,6 +22,15 @@ export async function readColorRaster(path: string): Promise<Raster<Uint8Array>>
   return { samples: data, width: info.width, channelCount: info.channels };
 }
 
+export async function readGrayRaster(path: string): Promise<Raster<Uint8Array>> {
+  const { data, info } = await sharp(path)
+    .extractChannel(0)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  assertEquirectangular(path, info);
+  return { samples: data, width: info.width, channelCount: 1 };
+}
+
 /** Samples are meters above sea level. */
 export async function readElevationRaster(path: string): Promise<Raster<Int16Array>> {
   const { space } = await sharp(path).metadata();

@@ -5,10 +5,7 @@ import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 /** Relative to assets/map. Tile paths come from `getTilePath`. */
 export const ASSET_PATHS = {
   baseImage: 'base.webp',
-  terrainImage: 'terrain.webp',
   terrainGrid: 'terrain.bin',
-  ruggednessImage: 'ruggedness.webp',
-  grainImage: 'grain.webp',
   glyphAtlas: 'glyphs.webp',
   coarseTectonicLines: 'lines/tectonic-coarse.bin',
   fineTectonicLines: 'lines/tectonic-fine.bin',
@@ -18,8 +15,7 @@ export const ASSET_PATHS = {
 
 // Widths of equirectangular rasters, which are half as high.
 export const BASE_IMAGE_WIDTH = 4096;
-export const TERRAIN_IMAGE_WIDTH = 2048;
-export const TERRAIN_GRID_WIDTH = 720;
+export const TERRAIN_GRID_WIDTH = 1024;
 
 /** Terrain samples are bytes: 0 is sea level and 255 is this elevation. */
 export const MAX_TERRAIN_ELEVATION_M = 6500;
@@ -29,7 +25,7 @@ export const MAX_TERRAIN_HEIGHT =
   (TERRAIN_EXAGGERATION * MAX_TERRAIN_ELEVATION_M) / 1000 / EARTH_RADIUS_KM;
 
 /**
- * A tile's alpha byte holds the signed distance to the coastline, positive on land. It stays near
+ * The imagery's alpha holds the signed distance to the coastline, positive on land. It stays near
  * 255 because phones premultiply while decoding, which would lose the color under a low alpha.
  */
 export const COAST_FIELD = { zeroAlpha: 223, alphaPerTexel: 16, rangeTexels: 2 } as const;
@@ -37,5 +33,7 @@ export const COAST_FIELD = { zeroAlpha: 223, alphaPerTexel: 16, rangeTexels: 2 }
 /** A glyph atlas value of 0 is this far outside the outline, and 1 is this far inside. */
 export const GLYPH_FIELD_RANGE_EM = 0.2;
 
-/** The side of the grain image: a tiling hillshade of generic valleys, with flat ground at 0.5. */
-export const GRAIN_SIZE = 1024;
+/** A relief tile's red is the hillshade, with level ground at this value. */
+export const FLAT_HILLSHADE_BYTE = 128;
+/** A relief tile's blue exceeds its red by `maxBlueSteps * sqrt(depthM / maxDepthM)`. */
+export const RELIEF_DEPTH = { maxDepthM: 4000, maxBlueSteps: 120 } as const;

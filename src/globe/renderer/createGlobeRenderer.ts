@@ -9,9 +9,9 @@ import { getFocalLength, type ScreenPoint } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import type { DrawingSurface, GlobePlatform } from '../globePlatform';
 import type { GlobeContent } from '../globeView.types';
+import { createBaseMap } from '../map/createBaseMap';
 import { Cutaway } from '../map/Cutaway';
 import { Fade } from '../map/Fade';
-import { createSurfaceLayer } from '../map/surface/createSurfaceLayer';
 import { loadTerrain } from '../map/terrain';
 import { createGlobeUniforms } from '../shaders/globeUniforms';
 import { createFrame } from './createFrame';
@@ -59,11 +59,11 @@ export async function createGlobeRenderer({
   const context = { renderer, uniforms, assetReader, logError, isMotionReduced, requestFrame };
   const terrain = await loadTerrain(context);
   const cutaway = new Cutaway(context);
-  const layerStack = new LayerStack(
-    context,
-    await createSurfaceLayer(context, terrain, cutaway),
-    createLayerDefinitions(context, terrain, cutaway),
-  );
+  const baseMap = await createBaseMap(context, terrain, cutaway);
+  const layerStack = new LayerStack(context, baseMap.surfaceLayer, [
+    ...baseMap.closeRangeDefinitions,
+    ...createLayerDefinitions(context, terrain, cutaway),
+  ]);
   const imageryDimming = new Fade(context);
   const renderFrame = createFrameRenderer(renderer, requestFrame);
   const camera = new PerspectiveCamera();

@@ -1,6 +1,5 @@
 import { selectTiles } from '@/globe/map/tiles/selectTiles';
-import { SLOT_COUNT } from '@/globe/map/tiles/TileAtlas';
-import { getTilePath } from '@/globe/map/tiles/tileGrid';
+import { getAtlasTilePath, SLOT_COUNT } from '@/globe/map/tiles/TileAtlas';
 
 import { createFrame, JAPAN_POSE } from './mapFixtures';
 
@@ -10,7 +9,7 @@ describe('selectTiles', () => {
   });
 
   it('puts the finest tile of Japan among the first', () => {
-    const paths = selectTiles(createFrame(JAPAN_POSE), 3).map(getTilePath);
+    const paths = selectTiles(createFrame(JAPAN_POSE), 3).map(getAtlasTilePath);
 
     expect(paths.slice(0, 4)).toContain('tiles/2/28-4.webp');
   });
@@ -21,10 +20,16 @@ describe('selectTiles', () => {
     );
   });
 
+  it('puts the relief first once the vector map shows', () => {
+    const [firstTile] = selectTiles(createFrame({ ...JAPAN_POSE, distanceKm: 1000 }), 3);
+
+    expect(getAtlasTilePath(firstTile)).toBe('relief/28-4.webp');
+  });
+
   it('takes tiles from both sides of the 180° meridian', () => {
     const frame = createFrame({ target: { latitude: -17, longitude: 179 }, distanceKm: 3000 });
 
-    expect(selectTiles(frame, 2).map(getTilePath)).toEqual(
+    expect(selectTiles(frame, 2).map(getAtlasTilePath)).toEqual(
       expect.arrayContaining(['tiles/2/31-9.webp', 'tiles/2/0-9.webp']),
     );
   });
@@ -32,6 +37,6 @@ describe('selectTiles', () => {
   it('takes no tile from the far side of the Earth', () => {
     const frame = createFrame({ target: { latitude: 0, longitude: 0 }, distanceKm: 3000 });
 
-    expect(selectTiles(frame, 2).filter(tile => tile.column === 0)).toEqual([]);
+    expect(selectTiles(frame, 2).filter(({ tile }) => tile.column === 0)).toEqual([]);
   });
 });

@@ -12,8 +12,6 @@ import type { Node } from 'three/webgpu';
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
 import type { ViewRay } from './viewRay';
 
-/** In view space: from the upper left, so the visible side is always lit. */
-const LIGHT_DIRECTION = vec4(-0.48, 0.52, 0.71, 0);
 const AMBIENT_LIGHT = 0.55;
 const DIFFUSE_LIGHT = 0.62;
 /** Up close, light no longer follows the camera, so tilting does not change the map's tones. */
@@ -30,31 +28,34 @@ const HALO_BANDS = [
 ];
 const UNLIT_ATMOSPHERE_BRIGHTNESS = 0.5;
 
-function getLightCosine(ray: ViewRay): Node<'float'> {
-  return ray.surfaceNormal.dot(varying(cameraWorldMatrix.mul(LIGHT_DIRECTION).xyz));
-}
-
 function getAtmosphereBrightness(ray: ViewRay): Node<'float'> {
-  return mix(UNLIT_ATMOSPHERE_BRIGHTNESS, 1, getLightCosine(ray).add(0.5).saturate());
+  return mix(UNLIT_ATMOSPHERE_BRIGHTNESS, 1, ray.lightCosine.add(0.5).saturate());
 }
 
-/** Lights `albedo` and covers it with haze, which thickens towards the limb. */
-export function applyAtmosphere(
+function getCloseRatio(uniforms: GlobeUniforms): Node<'float'> {
+  return smoothstep(...CLOSE_RANGE_POINTS_PER_UNIT, uniforms.pointsPerUnit);
+}
+
+export function lightImagery(
   albedo: Node<'vec3'>,
   ray: ViewRay,
   uniforms: GlobeUniforms,
 ): Node<'vec3'> {
-  const closeRatio = smoothstep(...CLOSE_RANGE_POINTS_PER_UNIT, uniforms.pointsPerUnit);
-  const farLight = getLightCosine(ray).max(0).mul(DIFFUSE_LIGHT).add(AMBIENT_LIGHT);
+  const farLight = ray.lightCosine.max(0).mul(DIFFUSE_LIGHT).add(AMBIENT_LIGHT);
   const closeLight = albedo.r.mul(-CLOSE_RANGE_HIGHLIGHT_DIMMING).add(CLOSE_RANGE_LIGHT);
-  const light = mix(farLight, closeLight, closeRatio);
-  const hazeExponent = mix(HAZE.farExponent, HAZE.closeExponent, closeRatio);
-  const hazeOpacity = ray.facingCosine.oneMinus().saturate().pow(hazeExponent).mul(HAZE.opacity);
-  return mix(
-    albedo.mul(light),
-    color(HAZE.color).rgb.mul(getAtmosphereBrightness(ray)),
-    hazeOpacity,
-  );
+  const light = mix(farLight, closeLight, getCloseRatio(uniforms));
+  return albedo.mul(light.mul(uniforms.imageryBrightness));
+}
+
+/** The haze thickens towards the limb. */
+export function applyHaze(
+  groundColor: Node<'vec3'>,
+  ray: ViewRay,
+  uniforms: GlobeUniforms,
+): Node<'vec3'> {
+  const exponent = mix(HAZE.farExponent, HAZE.closeExponent, getCloseRatio(uniforms));
+  const opacity = ray.facingCosine.oneMinus().saturate().pow(exponent).mul(HAZE.opacity);
+  return mix(groundColor, color(HAZE.color).rgb.mul(getAtmosphereBrightness(ray)), opacity);
 }
 
 /** The glow of the air outside the limb. */

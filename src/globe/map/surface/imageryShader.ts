@@ -9,22 +9,20 @@ import {
   MAX_IMAGERY_PIXEL_RATIO,
   TILE_LEVELS,
 } from '../tiles/tileGrid';
-import { applyGrain, type GrainTextures } from './grainShader';
-import type { MapFootprint } from './mapFootprint';
+import { sampleWorldImage, type MapFootprint } from './mapFootprint';
 import { lookUpTile, sampleAtlas, sampleWithSharpCoast } from './tileShader';
 
-export interface Imagery extends GrainTextures {
+interface Imagery {
   baseTexture: Texture;
   tileAtlas: TileAtlas;
 }
 
 /** Blends the levels from the finest down, so a tile that is not loaded shows the level below. */
 export function sampleImagery(
-  imagery: Imagery,
+  { tileAtlas, baseTexture }: Imagery,
   footprint: MapFootprint,
   pixelRatio: Node<'float'>,
 ): Node<'vec3'> {
-  const { tileAtlas, baseTexture } = imagery;
   const color = vec3(0).toVar();
   const remainingWeight = float(1).toVar();
   const excessPixelRatio = pixelRatio.div(MAX_IMAGERY_PIXEL_RATIO).max(1);
@@ -38,7 +36,7 @@ export function sampleImagery(
     const levelWeight = remainingWeight.mul(unusedRatio.oneMinus()).toVar();
 
     If(levelWeight.greaterThan(0), () => {
-      const { atlasTexel, opacity } = lookUpTile(tileAtlas, level, footprint.uv);
+      const { atlasTexel, opacity } = lookUpTile(tileAtlas, 'imagery', level, footprint.uv);
       const tileColor =
         level === FINEST_LEVEL
           ? sampleWithSharpCoast(tileAtlas, atlasTexel.toVar(), texelsPerPixel)
@@ -48,12 +46,7 @@ export function sampleImagery(
     });
   }
   If(remainingWeight.greaterThan(0), () => {
-    const base = texture(baseTexture, footprint.uv).grad(
-      footprint.uvPerPixelX,
-      footprint.uvPerPixelY,
-    );
-    color.addAssign(base.rgb.mul(remainingWeight));
+    color.addAssign(sampleWorldImage(baseTexture, footprint).mul(remainingWeight));
   });
-  applyGrain(color, imagery, footprint);
   return color;
 }

@@ -1,5 +1,5 @@
-import { dFdx, dFdy, vec2 } from 'three/tsl';
-import type { Node } from 'three/webgpu';
+import { dFdx, dFdy, texture, vec2 } from 'three/tsl';
+import type { Node, Texture } from 'three/webgpu';
 
 import { getMapUv } from '../equirectangular';
 
@@ -28,6 +28,10 @@ export function getMapFootprint(surfaceNormal: Node<'vec3'>): MapFootprint {
     uv,
     uvPerPixelX: uvPerPixelX.mul(groundScale),
     uvPerPixelY: uvPerPixelY.mul(groundScale),
-    size: uvArea.div(2).sqrt().toVar(),
+    size: uvArea.div(2).sqrt(),
   };
+}
+
+export function sampleWorldImage(image: Texture, footprint: MapFootprint): Node<'vec3'> {
+  return texture(image, footprint.uv).grad(footprint.uvPerPixelX, footprint.uvPerPixelY).rgb;
 }

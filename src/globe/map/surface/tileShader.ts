@@ -2,7 +2,13 @@ import { float, If, ivec2, mix, smoothstep, texture, textureLoad, vec2, vec3 } f
 import type { Node } from 'three/webgpu';
 
 import { COAST_FIELD } from '../assetFormats';
-import { ATLAS_SIZE, getPageTableFirstRow, type TileAtlas } from '../tiles/TileAtlas';
+import { MAX_MAP_UV } from '../equirectangular';
+import {
+  ATLAS_SIZE,
+  getPageTableFirstRow,
+  type AtlasTile,
+  type TileAtlas,
+} from '../tiles/TileAtlas';
 import { getColumnCount, PADDED_TILE_SIZE, TILE_GUTTER, TILE_SIZE } from '../tiles/tileGrid';
 
 interface TileLookup {
@@ -11,8 +17,6 @@ interface TileLookup {
   opacity: Node<'float'>;
 }
 
-/** Keeps u = 1 and v = 1 inside the last tile. */
-const MAX_MAP_UV = 0.999999;
 /** At this distance from the coastline, a texel is all land or all sea. */
 const COAST_CLEARANCE_TEXELS = 1.15;
 const COAST_GRADIENT_STEP_TEXELS = 0.6;
@@ -21,13 +25,18 @@ const COASTLINE_OPACITY = 0.3;
 const COASTLINE_HALF_WIDTH_PIXELS = 1.15;
 const COASTLINE_FADE_TEXELS_PER_PIXEL = [0.5, 1] as const;
 
-export function lookUpTile(atlas: TileAtlas, level: number, mapUv: Node<'vec2'>): TileLookup {
+export function lookUpTile(
+  atlas: TileAtlas,
+  kind: AtlasTile['kind'],
+  level: number,
+  mapUv: Node<'vec2'>,
+): TileLookup {
   const columnCount = getColumnCount(level);
   const gridPosition = mapUv
     .clamp(0, MAX_MAP_UV)
     .mul(vec2(columnCount, columnCount / 2))
     .toVar();
-  const entryPosition = ivec2(gridPosition.floor().add(vec2(0, getPageTableFirstRow(level))));
+  const entryPosition = ivec2(gridPosition.floor().add(vec2(0, getPageTableFirstRow(kind, level))));
   const entry = textureLoad(atlas.pageTable, entryPosition).toVar();
   const slotOrigin = entry.xy.mul(255).round().mul(PADDED_TILE_SIZE).add(TILE_GUTTER);
   return { atlasTexel: slotOrigin.add(gridPosition.fract().mul(TILE_SIZE)), opacity: entry.z };

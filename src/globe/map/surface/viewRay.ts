@@ -1,4 +1,4 @@
-import { cameraPosition } from 'three/tsl';
+import { cameraPosition, cameraWorldMatrix, vec4 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
 /** A ray from the camera, and where it meets the sea-level sphere. */
@@ -10,16 +10,23 @@ export interface ViewRay {
   facingCosine: Node<'float'>;
   /** How far the ray passes outside the sphere, in Earth radii; negative when it hits. */
   limbHeight: Node<'float'>;
+  /** Between the light and the surface normal. */
+  lightCosine: Node<'float'>;
 }
+
+/** In view space: from the upper left, so the visible side is always lit. */
+const LIGHT_DIRECTION = vec4(-0.48, 0.52, 0.71, 0);
 
 export function castViewRay(direction: Node<'vec3'>): ViewRay {
   const closestDistance = cameraPosition.dot(direction).negate().max(0);
   const closestPoint = cameraPosition.add(direction.mul(closestDistance)).toVar();
   const facingCosine = closestPoint.lengthSq().oneMinus().max(0).sqrt().toVar();
+  const surfaceNormal = closestPoint.sub(direction.mul(facingCosine)).normalize().toVar();
   return {
     direction,
-    surfaceNormal: closestPoint.sub(direction.mul(facingCosine)).normalize().toVar(),
+    surfaceNormal,
     facingCosine,
     limbHeight: closestPoint.length().sub(1).toVar(),
+    lightCosine: surfaceNormal.dot(cameraWorldMatrix.mul(LIGHT_DIRECTION).xyz).toVar(),
   };
 }

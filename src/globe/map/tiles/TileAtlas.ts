@@ -2,18 +2,36 @@ import { DataTexture, LinearFilter, Vector2, type WebGPURenderer } from 'three/w
 
 import type { DecodedImage } from '../../globePlatform';
 import { createImageTexture } from '../loadTexture';
-import { FINEST_LEVEL, getColumnCount, PADDED_TILE_SIZE, type Tile } from './tileGrid';
+import {
+  FINEST_LEVEL,
+  getColumnCount,
+  getReliefTilePath,
+  getTilePath,
+  PADDED_TILE_SIZE,
+  type Tile,
+} from './tileGrid';
 
-const SLOTS_PER_SIDE = 8;
+export interface AtlasTile {
+  kind: 'imagery' | 'relief';
+  tile: Tile;
+}
+
+/** Keeps the atlas within 4096 texels, the least limit among the supported GPUs. */
+const SLOTS_PER_SIDE = 7;
 export const SLOT_COUNT = SLOTS_PER_SIDE ** 2;
 export const ATLAS_SIZE = SLOTS_PER_SIDE * PADDED_TILE_SIZE;
 
-const PAGE_TABLE_SIZE = getColumnCount(FINEST_LEVEL);
+const PAGE_TABLE_WIDTH = getColumnCount(FINEST_LEVEL);
+const PAGE_TABLE_HEIGHT = 1.5 * PAGE_TABLE_WIDTH;
 const BYTES_PER_ENTRY = 4;
 
-/** A level with n rows of tiles takes rows n to 2n - 1 of the page table. */
-export function getPageTableFirstRow(level: number): number {
-  return getColumnCount(level) / 2;
+/** An imagery level with n rows of tiles takes rows n to 2n - 1. The relief follows the last. */
+export function getPageTableFirstRow(kind: AtlasTile['kind'], level: number): number {
+  return kind === 'relief' ? PAGE_TABLE_WIDTH : getColumnCount(level) / 2;
+}
+
+export function getAtlasTilePath({ kind, tile }: AtlasTile): string {
+  return kind === 'relief' ? getReliefTilePath(tile) : getTilePath(tile);
 }
 
 function getSlotPosition(slot: number): Vector2 {
@@ -25,14 +43,16 @@ export class TileAtlas {
   readonly texture = new DataTexture(null, ATLAS_SIZE, ATLAS_SIZE);
   /** A texel for each tile: the column and row of its slot, and its opacity (0 if not loaded). */
   readonly pageTable: DataTexture;
-  private readonly pageEntries = new Uint8Array(PAGE_TABLE_SIZE ** 2 * BYTES_PER_ENTRY);
+  private readonly pageEntries = new Uint8Array(
+    PAGE_TABLE_WIDTH * PAGE_TABLE_HEIGHT * BYTES_PER_ENTRY,
+  );
 
   constructor(private readonly renderer: WebGPURenderer) {
     this.texture.setValues({ magFilter: LinearFilter, minFilter: LinearFilter });
     // Allocates the texture on the GPU without uploading anything.
     this.texture.source.dataReady = false;
     this.texture.needsUpdate = true;
-    this.pageTable = new DataTexture(this.pageEntries, PAGE_TABLE_SIZE, PAGE_TABLE_SIZE);
+    this.pageTable = new DataTexture(this.pageEntries, PAGE_TABLE_WIDTH, PAGE_TABLE_HEIGHT);
     this.pageTable.needsUpdate = true;
   }
 
@@ -43,9 +63,10 @@ export class TileAtlas {
     stagingTexture.dispose();
   }
 
-  setPageEntry({ level, column, row }: Tile, slot: number, opacity: number): void {
+  setPageEntry({ kind, tile }: AtlasTile, slot: number, opacity: number): void {
     const { x, y } = getSlotPosition(slot);
-    const entryIndex = (getPageTableFirstRow(level) + row) * PAGE_TABLE_SIZE + column;
+    const entryIndex =
+      (getPageTableFirstRow(kind, tile.level) + tile.row) * PAGE_TABLE_WIDTH + tile.column;
     this.pageEntries.set([x, y, 255 * opacity], entryIndex * BYTES_PER_ENTRY);
     this.pageTable.needsUpdate = true;
   }

@@ -1,79 +1,72 @@
 import type { LayerContext } from '../../globeLayer';
 import type { DecodedImage } from '../../globePlatform';
 import { Fade } from '../Fade';
-import { SLOT_COUNT, type TileAtlas } from './TileAtlas';
-import { getTilePath, type Tile } from './tileGrid';
-
-const MAX_CONCURRENT_LOADS = 3;
+import { getAtlasTilePath, SLOT_COUNT, type AtlasTile, type TileAtlas } from './TileAtlas';
+import { TileLoader } from './TileLoader';
 
 interface CacheEntry {
+  tile: AtlasTile;
   slot: number;
   fade: Fade;
 }
 
 /** Streams the tiles that the view needs into the atlas, evicting the least recently needed. */
 export class TileCache {
-  /** In order of last use, oldest first. */
-  private readonly entries = new Map<Tile, CacheEntry>();
-  private readonly loadingTiles = new Set<Tile>();
-  private readonly fadingEntries = new Map<Tile, CacheEntry>();
+  /** By path, in order of last use, oldest first. */
+  private readonly entries = new Map<string, CacheEntry>();
+  private readonly fadingEntries = new Set<CacheEntry>();
   private readonly freeSlots = Array.from({ length: SLOT_COUNT }, (_, slot) => slot);
-  private neededTiles: readonly Tile[] = [];
-  private queuedTiles: Tile[] = [];
+  private readonly loader: TileLoader;
+  private neededTiles = new Map<string, AtlasTile>();
 
   constructor(
     private readonly atlas: Pick<TileAtlas, 'uploadImage' | 'setPageEntry'>,
     private readonly context: LayerContext,
-  ) {}
+  ) {
+    this.loader = new TileLoader(path => this.loadTile(path), context.logError);
+  }
 
   /** Loads `tiles` in order, as far as the atlas has slots. Loads of other tiles are discarded. */
-  setNeededTiles(tiles: readonly Tile[]): void {
-    this.neededTiles = tiles.slice(0, SLOT_COUNT);
-    this.queuedTiles = [];
-    for (const tile of this.neededTiles) {
-      const entry = this.entries.get(tile);
+  setNeededTiles(tiles: readonly AtlasTile[]): void {
+    this.neededTiles = new Map(
+      tiles.slice(0, SLOT_COUNT).map(tile => [getAtlasTilePath(tile), tile]),
+    );
+    const missingPaths: string[] = [];
+    for (const path of this.neededTiles.keys()) {
+      const entry = this.entries.get(path);
       if (entry) {
-        this.entries.delete(tile);
-        this.entries.set(tile, entry);
-      } else if (!this.loadingTiles.has(tile)) {
-        this.queuedTiles.push(tile);
+        this.entries.delete(path);
+        this.entries.set(path, entry);
+      } else {
+        missingPaths.push(path);
       }
     }
-    this.startQueuedLoads();
+    this.loader.setQueue(missingPaths);
   }
 
   advanceFades(timeMs: number): void {
-    this.fadingEntries.forEach(({ slot, fade }, tile) => {
-      this.atlas.setPageEntry(tile, slot, fade.advanceTo(timeMs));
-      if (fade.isSettled) {
-        this.fadingEntries.delete(tile);
+    this.fadingEntries.forEach(entry => {
+      this.atlas.setPageEntry(entry.tile, entry.slot, entry.fade.advanceTo(timeMs));
+      if (entry.fade.isSettled) {
+        this.fadingEntries.delete(entry);
       }
     });
   }
 
-  private startQueuedLoads(): void {
-    const tiles = this.queuedTiles.splice(0, MAX_CONCURRENT_LOADS - this.loadingTiles.size);
-    tiles.forEach(tile => this.loadTile(tile));
-  }
-
-  private async loadTile(tile: Tile): Promise<void> {
-    this.loadingTiles.add(tile);
-    let image: DecodedImage | undefined;
+  private async loadTile(path: string): Promise<void> {
+    const image = await this.context.assetReader.readImage(path);
     try {
-      image = await this.context.assetReader.readImage(getTilePath(tile));
-      if (this.neededTiles.includes(tile)) {
-        this.storeTile(tile, image);
+      const tile = this.neededTiles.get(path);
+      if (tile) {
+        this.entries.set(path, this.uploadTile(tile, image));
+        this.context.requestFrame();
       }
-    } catch (error) {
-      // The coarser level stays visible, and the next change of view tries again.
-      console.warn(`Map tile ${getTilePath(tile)} failed to load`, error);
+    } finally {
+      image.close();
     }
-    image?.close();
-    this.loadingTiles.delete(tile);
-    this.startQueuedLoads();
   }
 
-  private storeTile(tile: Tile, image: DecodedImage): void {
+  private uploadTile(tile: AtlasTile, image: DecodedImage): CacheEntry {
     if (this.freeSlots.length === 0) {
       this.evictOldestTile();
     }
@@ -81,18 +74,17 @@ export class TileCache {
     const [slot] = this.freeSlots;
     this.atlas.uploadImage(slot, image);
     this.freeSlots.shift();
-    const entry = { slot, fade: new Fade(this.context) };
+    const entry = { tile, slot, fade: new Fade(this.context) };
     entry.fade.target = 1;
-    this.entries.set(tile, entry);
-    this.fadingEntries.set(tile, entry);
-    this.context.requestFrame();
+    this.fadingEntries.add(entry);
+    return entry;
   }
 
   private evictOldestTile(): void {
-    const [[tile, { slot }]] = this.entries;
-    this.entries.delete(tile);
-    this.fadingEntries.delete(tile);
-    this.atlas.setPageEntry(tile, slot, 0);
-    this.freeSlots.push(slot);
+    const [[path, entry]] = this.entries;
+    this.entries.delete(path);
+    this.fadingEntries.delete(entry);
+    this.atlas.setPageEntry(entry.tile, entry.slot, 0);
+    this.freeSlots.push(entry.slot);
   }
 }

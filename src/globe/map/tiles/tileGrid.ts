@@ -1,3 +1,5 @@
+import type { Coordinates } from '@/domain/geodesy';
+
 import { BASE_IMAGE_WIDTH } from '../assetFormats';
 
 /** A square of the equirectangular image of one level, counted from its north-west corner. */
@@ -21,6 +23,11 @@ export const LEVEL_FADE_TEXELS_PER_PIXEL = [1.5, 1.9] as const;
 /** Denser screens use the tiles of this pixel ratio: finer ones would not look sharper. */
 export const MAX_IMAGERY_PIXEL_RATIO = 2;
 
+/** Wider views, which include the whole Earth on any screen, load no tile. */
+export const MAX_TILED_VIEW_WIDTH_KM = 9000;
+/** The vector map and its relief start loading at this width, before they show. */
+export const MAX_VECTOR_VIEW_WIDTH_KM = 1200;
+
 export function getLevelWidth(level: number): number {
   return BASE_IMAGE_WIDTH * 2 ** level;
 }
@@ -40,4 +47,38 @@ export function listTiles(level: number): Tile[] {
 
 export function getTilePath({ level, column, row }: Tile): string {
   return `tiles/${level}/${column}-${row}.webp`;
+}
+
+/** Relief tiles exist at `FINEST_LEVEL` only. */
+export function getReliefTilePath({ column, row }: Tile): string {
+  return `relief/${column}-${row}.webp`;
+}
+
+export function getTileSpanDegrees(level: number): number {
+  return 360 / getColumnCount(level);
+}
+
+export function getTileCenter({ level, column, row }: Tile): Coordinates {
+  const spanDegrees = getTileSpanDegrees(level);
+  return {
+    latitude: 90 - (row + 0.5) * spanDegrees,
+    longitude: (column + 0.5) * spanDegrees - 180,
+  };
+}
+
+/** The tiles of `level` that `tile` covers. */
+export function listDescendants(tile: Tile, level: number): Tile[] {
+  const sideCount = 2 ** (level - tile.level);
+  return Array.from({ length: sideCount ** 2 }, (_, index) => ({
+    level,
+    column: tile.column * sideCount + (index % sideCount),
+    row: tile.row * sideCount + Math.floor(index / sideCount),
+  }));
+}
+
+/** The row-major index, among the tiles of `level`, of the one that contains `tile`. */
+export function getTileIndex(tile: Tile, level = tile.level): number {
+  const sideCount = 2 ** (tile.level - level);
+  const row = Math.floor(tile.row / sideCount);
+  return row * getColumnCount(level) + Math.floor(tile.column / sideCount);
 }
