@@ -5,6 +5,8 @@ import { ARCHIVE_PARTS, TOP_UP_INTERVAL_MS, type ArchivePart } from '@/domain/ar
 import { combineEvents, type KnownEvents } from '@/domain/archive/combineEvents';
 import { getPartCoverage, type PartCoverage } from '@/domain/archive/partCoverage';
 import { SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
+import type { TimeRange } from '@/domain/time';
+import type { Steps } from '@/scheduling/steps';
 import { ARCHIVE_QUERY_NAME } from '@/store/archiveStore';
 
 import { useAppStore, useStores } from './useAppContext';
@@ -21,6 +23,18 @@ export interface ArchiveLoad extends Pick<PartCoverage, 'range' | 'progress'> {
 export interface ArchiveView extends ArchiveLoad {
   /** What has arrived so far, newest first, with the catalog's events for the last 30 days. */
   events: readonly QuakeEvent[];
+}
+
+export interface ArchiveResult<Result> extends ArchiveLoad {
+  /** From the events that have arrived so far. */
+  result: Result | undefined;
+}
+
+interface ArchiveOptions {
+  /** Adds the events of the last 30 days that only EMSC reported. */
+  includesEmsc?: boolean;
+  /** After `selectResult` changes, returns the former result until the new one is ready. */
+  keepsPreviousResult?: boolean;
 }
 
 const NO_EVENTS: readonly QuakeEvent[] = [];
@@ -79,28 +93,45 @@ export function useArchiveLoad(part: ArchivePart | null): ArchiveLoad {
   };
 }
 
-/** `useArchiveLoad` with the part's events. `includesEmsc` adds those that only EMSC reported. */
-export function useArchive(part: ArchivePart | null, { includesEmsc = false } = {}): ArchiveView {
+/** Loads `part`, and runs the memoized `selectResult` in time slices whenever its events change. */
+export function useArchiveResult<Result>(
+  part: ArchivePart | null,
+  selectResult: (events: readonly QuakeEvent[], range: TimeRange) => Steps<Result>,
+  { includesEmsc = false, keepsPreviousResult = false }: ArchiveOptions = {},
+): ArchiveResult<Result> {
   const load = useArchiveLoad(part);
   const known = useKnownEvents();
-  const { fromUtc } = load.range;
+  const { fromUtc, toUtc } = load.range;
   const isComplete = load.status === 'complete';
-  const lastResult = useTimeSlicedResult(
+  const lastRun = useTimeSlicedResult(
     useCallback(
       function* () {
         const minMagnitude = part ? ARCHIVE_PARTS[part].minMagnitude : Infinity;
         const sources = includesEmsc ? SOURCES : USGS_ONLY;
         const events = yield* combineEvents(known, { fromUtc, minMagnitude, sources });
-        return { part, events, isComplete };
+        const result = yield* selectResult(events, { fromUtc, toUtc });
+        return { part, selectResult, isComplete, result };
       },
-      [part, known, fromUtc, includesEmsc, isComplete],
+      [part, selectResult, known, fromUtc, toUtc, includesEmsc, isComplete],
     ),
     { isPaused: part === null },
   );
-  const result = lastResult?.part === part ? lastResult : null;
+  const isUsable =
+    lastRun?.part === part && (keepsPreviousResult || lastRun.selectResult === selectResult);
+  const run = isUsable ? lastRun : null;
   return {
     ...load,
-    status: isComplete && !result?.isComplete ? 'loading' : load.status,
-    events: result?.events ?? NO_EVENTS,
+    status: isComplete && !run?.isComplete ? 'loading' : load.status,
+    result: run?.result,
   };
+}
+
+function* selectEvents(events: readonly QuakeEvent[]): Steps<readonly QuakeEvent[]> {
+  yield;
+  return events;
+}
+
+export function useArchive(part: ArchivePart | null, options?: ArchiveOptions): ArchiveView {
+  const { result = NO_EVENTS, ...load } = useArchiveResult(part, selectEvents, options);
+  return { ...load, events: result };
 }

@@ -1,6 +1,6 @@
 import { createMMKV } from 'react-native-mmkv';
 
-import { createCacheStorage, createUserStorage } from '@/native/mmkvStorage';
+import { createArchiveStorage, createCacheStorage, createUserStorage } from '@/native/mmkvStorage';
 
 // Under Jest, `createMMKV` returns the library's own in-memory instance.
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -46,4 +46,14 @@ it('recovers a damaged user file instead of discarding it', () => {
   expect(createMMKV).toHaveBeenLastCalledWith(
     expect.objectContaining({ recoveryStrategy: 'recover-on-error' }),
   );
+});
+
+it('opens the archive file at its first use', async () => {
+  createMMKV.mockClear();
+  const storage = createArchiveStorage();
+  expect(createMMKV).not.toHaveBeenCalled();
+
+  await storage.writeText('key', 'text');
+
+  expect(await storage.readText('key')).toBe('text');
 });

@@ -108,7 +108,7 @@ export function EventBody({
       <BoundarySection event={event} details={details} />
       <ImpactSection event={event} details={details} mainTowns={mainTowns} />
       <AftershockSection
-        {...match}
+        event={event}
         forecast={details.forecast}
         isSheetAtRest={isSheetAtRest}
         onMainshockPress={onEventPress}

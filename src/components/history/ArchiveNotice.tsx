@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RowSkeleton } from '@/components/eventSheet/SheetSection';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -62,6 +63,9 @@ export function ArchiveNotice({ load }: { load: ArchiveLoad }): ReactElement | n
   const { status, progress, cancelLoad, resumeLoad } = load;
   if (status === 'complete') {
     return null;
+  }
+  if (status === 'loading' && progress === 1) {
+    return <RowSkeleton />;
   }
   return status === 'loading' ? (
     <Card style={styles.card}>

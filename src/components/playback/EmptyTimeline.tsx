@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,19 +8,62 @@ import { PanelCard } from '@/components/globe/PanelCard';
 import { Chip } from '@/components/ui/Chip';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { DEFAULT_CRITERIA } from '@/domain/filters/filter';
+import type { PlaybackWindow } from '@/domain/playback/playbackWindow';
+import { MAX_UNREDUCED_EVENT_COUNT, REDUCED_MIN_MAGNITUDE } from '@/domain/playback/timeline';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { CoverageState } from '@/hooks/useCoverage';
 import { spacing } from '@/theme/tokens';
 
-interface EmptyTimelineProps {
+const SHORTER_WINDOWS: Partial<Record<PlaybackWindow, PlaybackWindow>> = {
+  month: 'week',
+  week: 'day',
+};
+
+interface TooManyEventsProps {
+  hiddenEventCount: number;
+  window: PlaybackWindow;
+  onWindowSelect: (window: PlaybackWindow) => void;
+}
+
+interface EmptyTimelineProps extends TooManyEventsProps {
   /** Null for a window that holds its own events. */
   coverage: CoverageState | null;
   isFiltered: boolean;
 }
 
+function TooManyEvents({
+  hiddenEventCount,
+  window,
+  onWindowSelect,
+}: TooManyEventsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shorterWindow = SHORTER_WINDOWS[window];
+  const action = shorterWindow
+    ? {
+        label: t(`playback.windowNames.${shorterWindow}`),
+        onPress: () => onWindowSelect(shorterWindow),
+      }
+    : { label: t('globe.controls.filters'), onPress: () => navigation.navigate('Filters') };
+  return (
+    <PanelCard
+      title={t('playback.tooMany.title', { count: hiddenEventCount })}
+      detail={t('playback.tooMany.message', {
+        limit: MAX_UNREDUCED_EVENT_COUNT,
+        magnitude: REDUCED_MIN_MAGNITUDE,
+      })}
+      trailing={<Chip {...action} />}
+    />
+  );
+}
+
 /** Takes the scrubber's position while the window loads, has failed, or has no match. */
-export function EmptyTimeline({ coverage, isFiltered }: EmptyTimelineProps): ReactElement {
+export function EmptyTimeline({
+  coverage,
+  isFiltered,
+  ...tooManyProps
+}: EmptyTimelineProps): ReactElement {
   const { t } = useTranslation();
   const { period, fromUtc, toUtc } = useActiveFilter();
   const updateFilter = useAppStore('filter', state => state.updateFilter);
@@ -29,6 +73,13 @@ export function EmptyTimeline({ coverage, isFiltered }: EmptyTimelineProps): Rea
     updateFilter({ ...DEFAULT_CRITERIA, period, fromUtc, toUtc });
   }
 
+  if (tooManyProps.hiddenEventCount > 0) {
+    return (
+      <View style={styles.container}>
+        <TooManyEvents {...tooManyProps} />
+      </View>
+    );
+  }
   return (
     <View style={styles.container}>
       {coverage && coverage.status !== 'complete' ? (

@@ -37,19 +37,22 @@ export function PlaybackNotes({
   isFiltered,
 }: PlaybackNotesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMagnitude } = useFormatters();
+  const { formatMagnitude, formatNumber } = useFormatters();
   const isOffline = useCatalogStatus().kind === 'offline';
   // With no events, EmptyTimeline shows the coverage.
   const coverageStatus = timeline.events.length > 0 ? coverage?.status : undefined;
   const completeFromMagnitude = coverage?.completeFromMagnitude ?? null;
   const text = joinDetails(
     timeline.hiddenEventCount > 0 &&
+      timeline.events.length > 0 &&
       t('playback.notes.reduced', {
         limit: MAX_UNREDUCED_EVENT_COUNT,
         magnitude: REDUCED_MIN_MAGNITUDE,
       }),
     isLongWindow(window) &&
-      t('playback.notes.longWindow', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] }),
+      t('playback.notes.longWindow', {
+        magnitude: formatNumber(LONG_WINDOW_MIN_MAGNITUDES[window], 1),
+      }),
     isFiltered && t('playback.notes.filtered'),
     isCachedWindow(window) && isOffline && t('globe.status.offline'),
     coverageStatus === 'loading' && t('playback.notes.backfilling'),

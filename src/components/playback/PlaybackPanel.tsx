@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { isCachedWindow, type PlaybackWindow } from '@/domain/playback/playbackWindow';
+import { getStepTimeUtc } from '@/domain/playback/timeline';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { TimeRange } from '@/domain/time';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
@@ -67,8 +68,8 @@ export function PlaybackPanel({
   }
 
   function goToEvent(event: QuakeEvent): void {
-    const { timeUtc, latitude, longitude, magnitude } = event;
-    player.seekToTime(timeUtc);
+    const { latitude, longitude, magnitude } = event;
+    player.seekToTime(getStepTimeUtc(timeline, event));
     controller?.flyTo({ target: { latitude, longitude } });
     AccessibilityInfo.announceForAccessibility(
       joinDetails(formatMagnitudeLabel(magnitude), formatPlace(event)),
@@ -106,7 +107,13 @@ export function PlaybackPanel({
           onPinPress={goToEvent}
         />
       ) : (
-        <EmptyTimeline coverage={coverage} isFiltered={isFiltered} />
+        <EmptyTimeline
+          coverage={coverage}
+          isFiltered={isFiltered}
+          hiddenEventCount={timeline.hiddenEventCount}
+          window={window}
+          onWindowSelect={onWindowSelect}
+        />
       )}
       <View style={styles.controls}>
         <SettingButton

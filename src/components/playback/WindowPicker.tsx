@@ -6,6 +6,7 @@ import {
   LONG_WINDOW_MIN_MAGNITUDES,
   type PlaybackWindow,
 } from '@/domain/playback/playbackWindow';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { OptionPicker, type PickerProps } from './OptionPicker';
 
@@ -15,12 +16,15 @@ interface WindowPickerProps extends PickerProps<PlaybackWindow> {
 
 export function WindowPicker({ windows, ...pickerProps }: WindowPickerProps): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const options = windows.map(window => ({
     value: window,
     name: t(`playback.windowNames.${window}`),
     details: [
       isLongWindow(window)
-        ? t('playback.windowDetails.long', { magnitude: LONG_WINDOW_MIN_MAGNITUDES[window] })
+        ? t('playback.windowDetails.long', {
+            magnitude: formatNumber(LONG_WINDOW_MIN_MAGNITUDES[window], 1),
+          })
         : t(`playback.windowDetails.${window}`),
     ],
   }));

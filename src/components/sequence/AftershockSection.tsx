@@ -1,20 +1,21 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowSkeleton, SheetSection } from '@/components/eventSheet/SheetSection';
-import type { EventMatch } from '@/domain/event/eventLookup';
+import { ArchiveNotice } from '@/components/history/ArchiveNotice';
 import { selectForecastWindow } from '@/domain/impact/aftershocks';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { countEventsInRole, findSequence, groupNearbySequences } from '@/domain/sequences/sequence';
+import { countEventsInRole } from '@/domain/sequences/sequence';
 import type { EventDetails } from '@/hooks/event/useEventDetails';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
-import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
 
 import { ForecastCard } from './ForecastCard';
 import { SequenceActions, SequenceCard } from './SequenceCard';
+import { useSequence } from './useSequence';
 
-interface AftershockSectionProps extends EventMatch {
+interface AftershockSectionProps {
+  event: QuakeEvent;
   forecast: EventDetails['forecast'];
   /** Grouping runs only while this is true. */
   isSheetAtRest: boolean;
@@ -24,7 +25,6 @@ interface AftershockSectionProps extends EventMatch {
 /** The event's sequence so far, and USGS's forecast. */
 export function AftershockSection({
   event,
-  loadedEvents,
   forecast,
   isSheetAtRest,
   onMainshockPress,
@@ -32,33 +32,30 @@ export function AftershockSection({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const nowUtc = useNowMs();
-  const sequences = useTimeSlicedResult(
-    useCallback(() => groupNearbySequences(loadedEvents, event), [loadedEvents, event]),
-    { isPaused: !isSheetAtRest },
-  );
-  const sequence = useMemo(() => sequences && findSequence(sequences, event), [sequences, event]);
+  const view = useSequence(event, { isPaused: !isSheetAtRest });
+  const sequence = view?.sequence;
   const forecastWindow = forecast.data && selectForecastWindow(forecast.data, nowUtc);
 
   if (!sequence && !forecastWindow && !forecast.isLoading) {
     return null;
   }
-  const detail = sequence
-    ? t('sequence.countWithin', {
-        count: countEventsInRole(sequence, 'aftershock'),
-        distance: formatDistance(sequence.radiusKm),
-      })
-    : undefined;
+  const detail =
+    sequence && !view.pendingLoad
+      ? t('sequence.countWithin', {
+          count: countEventsInRole(sequence, 'aftershock'),
+          distance: formatDistance(sequence.radiusKm),
+        })
+      : undefined;
   return (
     <SheetSection title={t('sequence.title')} detail={detail}>
-      {sequence && <SequenceCard sequence={sequence} event={event} />}
+      {view && <SequenceCard {...view} event={event} />}
+      {view?.pendingLoad && <ArchiveNotice load={view.pendingLoad} />}
       {forecastWindow ? (
         <ForecastCard {...forecastWindow} />
       ) : (
         forecast.isLoading && <RowSkeleton />
       )}
-      {sequence && (
-        <SequenceActions sequence={sequence} event={event} onMainshockPress={onMainshockPress} />
-      )}
+      {view && <SequenceActions {...view} event={event} onMainshockPress={onMainshockPress} />}
     </SheetSection>
   );
 }

@@ -6,13 +6,12 @@ import { StyleSheet } from 'react-native';
 import { SectionCard } from '@/components/eventSheet/SheetSection';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
-import { getAftershockTrend } from '@/domain/impact/aftershocks';
+import { getAftershockTrend, MAX_TREND_DURATION_MS } from '@/domain/impact/aftershocks';
 import { SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import {
   countEventsInRole,
   getSequenceRole,
-  trimEarlyForeshocks,
-  type Sequence,
+  isMainshockProvisional,
 } from '@/domain/sequences/sequence';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -24,31 +23,47 @@ import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
 import { SequenceChart } from './SequenceChart';
+import type { SequenceView } from './useSequence';
 
-interface SequenceCardProps {
-  sequence: Sequence;
+interface SequenceCardProps extends SequenceView {
   event: QuakeEvent;
 }
 
 /** The trend of the sequence, or else the role of `event` in it, above its chart. */
-export function SequenceCard({ sequence, event }: SequenceCardProps): ReactElement {
+export function SequenceCard({
+  sequence,
+  pendingLoad,
+  magnitudeLimit,
+  event,
+}: SequenceCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMagnitude } = useFormatters();
+  const { formatDeviceTime, formatMagnitude } = useFormatters();
   const nowUtc = useNowMs();
   const coverage = useCoverage({
-    fromUtc: sequence.mainshock.timeUtc,
+    fromUtc: Math.max(sequence.mainshock.timeUtc, nowUtc - MAX_TREND_DURATION_MS),
     toUtc: nowUtc,
     sources: SOURCES,
     minMagnitude: sequence.events[sequence.events.length - 1].magnitude,
   });
   // Missing reports would read as a change in activity.
   const isComplete = coverage.status === 'complete' && coverage.completeFromMagnitude === null;
+  const isOngoing = nowUtc - sequence.mainshock.timeUtc <= sequence.aftershockWindowMs;
   const trend = useMemo(
-    () => isComplete && getAftershockTrend(sequence, nowUtc),
-    [isComplete, sequence, nowUtc],
+    () => isComplete && isOngoing && getAftershockTrend(sequence, nowUtc),
+    [isComplete, isOngoing, sequence, nowUtc],
   );
 
-  const roleText = t(`sequence.role.${getSequenceRole(sequence, event)}`);
+  function getRoleText(): string {
+    const role = getSequenceRole(sequence, event);
+    // An earlier mainshock cannot make an aftershock anything else.
+    if (pendingLoad && role !== 'aftershock') {
+      return t('sequence.role.unknown');
+    }
+    const isProvisional = role === 'mainshock' && isMainshockProvisional(sequence, nowUtc);
+    return t(`sequence.role.${isProvisional ? 'provisionalMainshock' : role}`);
+  }
+
+  const roleText = getRoleText();
   const foreshockCount = countEventsInRole(sequence, 'foreshock');
   const largestAftershock = sequence.events.find(
     member => getSequenceRole(sequence, member) === 'aftershock',
@@ -68,16 +83,31 @@ export function SequenceCard({ sequence, event }: SequenceCardProps): ReactEleme
           {roleText}
         </AppText>
       )}
-      <AppText variant="caption" color="secondaryText">
-        {joinDetails(
-          foreshockCount > 0 && t('sequence.foreshockCount', { count: foreshockCount }),
-          largestAftershock &&
-            t('sequence.largestAftershock', {
-              magnitude: formatMagnitude(largestAftershock.magnitude),
-            }),
-        )}
-      </AppText>
+      {!pendingLoad && (
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(
+            foreshockCount > 0 && t('sequence.foreshockCount', { count: foreshockCount }),
+            largestAftershock &&
+              t('sequence.largestAftershock', {
+                magnitude: formatMagnitude(largestAftershock.magnitude),
+              }),
+          )}
+        </AppText>
+      )}
       <SequenceChart sequence={sequence} selectedEvent={event} />
+      {magnitudeLimit && (
+        <AppText variant="caption" color="secondaryText">
+          {t(
+            sequence.events.some(({ timeUtc }) => timeUtc >= magnitudeLimit.beforeUtc)
+              ? 'sequence.limitedBefore'
+              : 'sequence.limited',
+            {
+              magnitude: magnitudeLimit.minMagnitude,
+              date: formatDeviceTime(magnitudeLimit.beforeUtc, 'date'),
+            },
+          )}
+        </AppText>
+      )}
     </SectionCard>
   );
 }
@@ -88,6 +118,7 @@ interface SequenceActionsProps extends SequenceCardProps {
 
 export function SequenceActions({
   sequence,
+  pendingLoad,
   event,
   onMainshockPress,
 }: SequenceActionsProps): ReactElement {
@@ -103,15 +134,12 @@ export function SequenceActions({
 
   function startReplay(): void {
     navigation.navigate('Globe', undefined, { pop: true });
-    setMode({
-      kind: 'playback',
-      sequence: { mainshock, events: trimEarlyForeshocks(sequence, event) },
-    });
+    setMode({ kind: 'playback', sequence });
   }
 
   return (
     <>
-      {event.id !== mainshock.id && (
+      {event.id !== mainshock.id && !pendingLoad && (
         <Row
           icon="target"
           title={t('sequence.mainshockLink', { magnitude: formatMagnitude(mainshock.magnitude) })}

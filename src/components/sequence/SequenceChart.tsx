@@ -12,7 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { fontScaleLimits, spacing } from '@/theme/tokens';
 
-import { SequenceChartLabels } from './SequenceChartLabels';
+import { MagnitudeAxisLabels, PeakLabel } from './SequenceChartLabels';
 import { SequenceChartMarks } from './SequenceChartMarks';
 
 const PLOT_HEIGHT = 136;
@@ -39,7 +39,10 @@ function SequencePlot({
     <ThemeContext value={{ ...theme, maxFontScale: fontScaleLimits.compact }}>
       <View style={plotSize}>
         <SequenceChartMarks layout={layout} />
-        <SequenceChartLabels layout={layout} />
+        <MagnitudeAxisLabels gridLines={layout.gridLines} width={width} />
+        {layout.peaks.map(peak => (
+          <PeakLabel key={peak.event.id} point={peak} isSelected={peak === layout.selectedPoint} />
+        ))}
       </View>
       <TimelineTickLabels range={wallClockRange} width={width} />
     </ThemeContext>
@@ -57,6 +60,7 @@ export const SequenceChart = memo(
         accessible
         role="img"
         aria-label={t('sequence.chartLabel', {
+          count: sequence.events.length,
           magnitude: formatMagnitude(sequence.mainshock.magnitude),
         })}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}

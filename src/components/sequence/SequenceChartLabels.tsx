@@ -11,7 +11,7 @@ import { radii, spacing } from '@/theme/tokens';
 const LABEL_WIDTH = 30;
 const LABEL_HEIGHT = 20;
 
-function PeakLabel({
+export function PeakLabel({
   point,
   isSelected,
 }: {
@@ -31,9 +31,11 @@ function PeakLabel({
 }
 
 /** Not SVG text, which ignores the system's text size. */
-export function SequenceChartLabels({ layout }: { layout: SequenceChartLayout }): ReactElement {
+export function MagnitudeAxisLabels({
+  gridLines,
+  width,
+}: Pick<SequenceChartLayout, 'gridLines' | 'width'>): ReactElement {
   const { t } = useTranslation();
-  const { width, gridLines, peaks, selectedPoint } = layout;
   return (
     <>
       {gridLines.map(({ magnitude, y }) => (
@@ -42,9 +44,6 @@ export function SequenceChartLabels({ layout }: { layout: SequenceChartLayout })
             {t('event.magnitude', { magnitude })}
           </AppText>
         </View>
-      ))}
-      {peaks.map(peak => (
-        <PeakLabel key={peak.event.id} point={peak} isSelected={peak === selectedPoint} />
       ))}
     </>
   );

@@ -13,7 +13,7 @@ const PEAK_RADIUS = 5.5;
 const OVERFLOW = 8;
 
 /** One path for all of `dots`, since each SVG element is a native view. */
-function createDotsPath(dots: readonly ChartPoint[], radius: number): string {
+export function createDotsPath(dots: readonly ChartPoint[], radius: number): string {
   const halfCircle = `a${radius},${radius} 0 1 0 `;
   const circle = `${halfCircle}${2 * radius},0${halfCircle}${-2 * radius},0`;
   return dots.map(({ x, y }) => `M${(x - radius).toFixed(1)},${y.toFixed(1)}${circle}`).join('');

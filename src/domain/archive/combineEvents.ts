@@ -2,7 +2,13 @@ import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 import type { LoadedRange } from '../catalog/coverage';
 import { getPairCost, MAX_PAIR_INTERVAL_MS } from '../catalog/pairCost';
-import { countEventsAfter, findEventById, type QuakeEvent, type Source } from '../quakeEvent';
+import {
+  countEventsAfter,
+  findEventById,
+  type QuakeEvent,
+  type Report,
+  type Source,
+} from '../quakeEvent';
 import type { TimeRange } from '../time';
 import { MAGNITUDE_BANDS } from './archiveParts';
 import type { KnownRanges } from './partCoverage';
@@ -42,12 +48,17 @@ function* mergeByTime(
   return merged.concat(events.slice(index));
 }
 
-function isInLoadedRange({ timeUtc, magnitude }: QuakeEvent, range: LoadedRange): boolean {
-  return (
-    range.source === 'US' &&
-    magnitude >= range.minMagnitude &&
-    timeUtc >= range.fromUtc &&
-    timeUtc <= range.toUtc
+/** Whether a catalog with `loadedRanges` would have `report`, unless it was withdrawn. */
+export function isInLoadedRanges(
+  { source, timeUtc, magnitude }: Report,
+  loadedRanges: readonly LoadedRange[],
+): boolean {
+  return loadedRanges.some(
+    range =>
+      range.source === source &&
+      magnitude >= range.minMagnitude &&
+      timeUtc >= range.fromUtc &&
+      timeUtc <= range.toUtc,
   );
 }
 
@@ -86,8 +97,7 @@ export function* combineEvents(
   function isSuperseded(event: QuakeEvent): boolean {
     return (
       event.timeUtc >= catalogStartUtc &&
-      (catalogRanges.some(catalogRange => isInLoadedRange(event, catalogRange)) ||
-        hasEvent(currentEvents, event))
+      (isInLoadedRanges(event, catalogRanges) || hasEvent(currentEvents, event))
     );
   }
 

@@ -47,6 +47,8 @@ const TREND_PERIODS = [
   { period: 'sixHours', durationMs: 6 * HOUR_MS },
 ] as const;
 
+export const MAX_TREND_DURATION_MS = 2 * TREND_PERIODS[0].durationMs;
+
 export interface AftershockTrend {
   period: (typeof TREND_PERIODS)[number]['period'];
   direction: 'rising' | 'falling' | 'level' | 'noneReported';

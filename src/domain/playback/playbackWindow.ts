@@ -1,3 +1,4 @@
+import { ARCHIVE_START_UTC, type ArchivePart } from '../archive/archiveParts';
 import { DEFAULT_CRITERIA, isDefaultFilter, type FilterCriteria } from '../filters/filter';
 import { SOURCES } from '../quakeEvent';
 import { DAY_MS, YEAR_MS, type TimeRange } from '../time';
@@ -6,7 +7,7 @@ import { DAY_MS, YEAR_MS, type TimeRange } from '../time';
 export const CACHED_WINDOWS = ['day', 'week', 'month'] as const;
 export type CachedWindow = (typeof CACHED_WINDOWS)[number];
 
-/** Windows that are downloaded on demand. */
+/** Windows that the archive covers. */
 export const LONG_WINDOWS = ['year', 'since1900'] as const;
 export type LongWindow = (typeof LONG_WINDOWS)[number];
 
@@ -14,9 +15,12 @@ export type LongWindow = (typeof LONG_WINDOWS)[number];
 export type PlaybackWindow = CachedWindow | LongWindow | 'custom' | 'sequence';
 
 export const LONG_WINDOW_MIN_MAGNITUDES: Record<LongWindow, number> = { year: 4.5, since1900: 7 };
+export const LONG_WINDOW_PARTS: Record<LongWindow, ArchivePart> = {
+  year: 'year',
+  since1900: 'century',
+};
 
 const WINDOW_DURATIONS_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS, year: YEAR_MS };
-const START_OF_1900_UTC = Date.UTC(1900, 0, 1);
 
 export function isCachedWindow(window: PlaybackWindow): window is CachedWindow {
   return CACHED_WINDOWS.some(cachedWindow => cachedWindow === window);
@@ -27,7 +31,7 @@ export function isLongWindow(window: PlaybackWindow): window is LongWindow {
 }
 
 export function getWindowRange(window: CachedWindow | LongWindow, toUtc: number): TimeRange {
-  const fromUtc = window === 'since1900' ? START_OF_1900_UTC : toUtc - WINDOW_DURATIONS_MS[window];
+  const fromUtc = window === 'since1900' ? ARCHIVE_START_UTC : toUtc - WINDOW_DURATIONS_MS[window];
   return { fromUtc, toUtc };
 }
 

@@ -1,6 +1,6 @@
+import { findPartitionIndex } from '../math';
 import type { QuakeEvent } from '../quakeEvent';
 import { getTimeAtFraction, type TimeRange } from '../time';
-
 import { findLargeEvents, selectPinnedEvents } from './largeEvents';
 
 /** Above this many events, only those of `REDUCED_MIN_MAGNITUDE` or more are drawn. */
@@ -8,6 +8,9 @@ export const MAX_UNREDUCED_EVENT_COUNT = 5000;
 export const REDUCED_MIN_MAGNITUDE = 4;
 
 const BUCKET_COUNT = 56;
+
+/** Adds exactly to an epoch time, which has 12 bits left for a fraction. */
+const TIE_STEP_MS = 2 ** -10;
 
 export interface Timeline {
   range: TimeRange;
@@ -56,33 +59,40 @@ export function buildTimeline(candidates: readonly QuakeEvent[], range: TimeRang
   };
 }
 
-/** Counts the events at or before `timeUtc` by binary search. `events` is oldest first. */
+/** Counts the events at or before `timeUtc`. `events` is oldest first. */
 export function countEventsUntil(events: readonly QuakeEvent[], timeUtc: number): number {
-  let low = 0;
-  let high = events.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (events[middle].timeUtc <= timeUtc) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return findPartitionIndex(events.length, index => events[index].timeUtc <= timeUtc);
 }
 
-/** The first event after `playheadUtc`. */
-export function findNextEvent({ events }: Timeline, playheadUtc: number): QuakeEvent | null {
-  return events[countEventsUntil(events, playheadUtc)] ?? null;
+/**
+ * Where a step to `event` leaves the playhead. Event times are whole milliseconds, and events with
+ * the same time are a fraction of one apart, so that each has a step of its own.
+ */
+export function getStepTimeUtc({ events }: Timeline, event: QuakeEvent): number {
+  const firstIndex = countEventsUntil(events, event.timeUtc - 1);
+  return event.timeUtc + (events.indexOf(event, firstIndex) - firstIndex) * TIE_STEP_MS;
 }
 
-/** The last event before `playheadUtc`. Event times are whole milliseconds. */
-export function findPreviousEvent({ events }: Timeline, playheadUtc: number): QuakeEvent | null {
-  return events[countEventsUntil(events, Math.ceil(playheadUtc) - 1) - 1] ?? null;
+/** The index of the first event whose step is at or after `playheadUtc`. */
+function findStepIndex(timeline: Timeline, playheadUtc: number): number {
+  const { events } = timeline;
+  return findPartitionIndex(
+    events.length,
+    index => getStepTimeUtc(timeline, events[index]) < playheadUtc,
+  );
 }
 
 /** The event on which a step has left the playhead, if any. */
-export function findEventAtTime({ events }: Timeline, playheadUtc: number): QuakeEvent | null {
-  const latestEvent = events[countEventsUntil(events, playheadUtc) - 1];
-  return latestEvent?.timeUtc === playheadUtc ? latestEvent : null;
+export function findEventAtTime(timeline: Timeline, playheadUtc: number): QuakeEvent | null {
+  const event = timeline.events.at(findStepIndex(timeline, playheadUtc));
+  return event && getStepTimeUtc(timeline, event) === playheadUtc ? event : null;
+}
+
+export function findNextEvent(timeline: Timeline, playheadUtc: number): QuakeEvent | null {
+  const offset = findEventAtTime(timeline, playheadUtc) ? 1 : 0;
+  return timeline.events[findStepIndex(timeline, playheadUtc) + offset] ?? null;
+}
+
+export function findPreviousEvent(timeline: Timeline, playheadUtc: number): QuakeEvent | null {
+  return timeline.events[findStepIndex(timeline, playheadUtc) - 1] ?? null;
 }

@@ -2,6 +2,7 @@ import type { Steps } from '@/scheduling/steps';
 import { forEachInSteps } from '@/scheduling/steps';
 
 import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
+import { clamp } from '../math';
 import type { QuakeEvent } from '../quakeEvent';
 import { sortStrongestFirst } from '../sortStrongestFirst';
 import { DAY_MS, MINUTE_MS, type TimeRange } from '../time';
@@ -120,31 +121,18 @@ export function countEventsInRole(sequence: Sequence, role: SequenceRole): numbe
   return sequence.events.filter(event => getSequenceRole(sequence, event) === role).length;
 }
 
-/**
- * The events to chart and replay, strongest first. Omits early foreshocks, so that they take no more
- * of the time axis than the aftershocks do, but keeps the strongest foreshock and `selectedEvent`.
- */
-export function trimEarlyForeshocks(
-  { mainshock, events }: Sequence,
-  selectedEvent: QuakeEvent,
-): QuakeEvent[] {
-  const lastUtc = events.reduce((maximum, event) => Math.max(maximum, event.timeUtc), -Infinity);
-  const strongestForeshock = events.find(event => event.timeUtc < mainshock.timeUtc) ?? mainshock;
-  const fromUtc = Math.min(
-    mainshock.timeUtc - (lastUtc - mainshock.timeUtc),
-    strongestForeshock.timeUtc,
-    selectedEvent.timeUtc,
-  );
-  return events.filter(event => event.timeUtc >= fromUtc);
+/** True while a stronger earthquake could still make the mainshock a foreshock. */
+export function isMainshockProvisional({ mainshock }: Sequence, nowUtc: number): boolean {
+  return nowUtc - mainshock.timeUtc <= MAX_FORESHOCK_WINDOW_MS;
 }
 
-/** Spans the non-empty `events`, with a margin for the first and last one's dot or ring. */
-export function getSequenceRange(events: readonly QuakeEvent[]): TimeRange {
+/** Spans the non-empty `events`, with a margin for a dot or ring that ends by `nowUtc`. */
+export function getSequenceRange(events: readonly QuakeEvent[], nowUtc = Infinity): TimeRange {
   const firstUtc = events.reduce((minimum, event) => Math.min(minimum, event.timeUtc), Infinity);
   const lastUtc = events.reduce((maximum, event) => Math.max(maximum, event.timeUtc), -Infinity);
   const marginMs = Math.max(
     MIN_RANGE_MARGIN_MS,
     Math.round((lastUtc - firstUtc) * RANGE_MARGIN_RATIO),
   );
-  return { fromUtc: firstUtc - marginMs, toUtc: lastUtc + marginMs };
+  return { fromUtc: firstUtc - marginMs, toUtc: clamp(nowUtc, lastUtc, lastUtc + marginMs) };
 }

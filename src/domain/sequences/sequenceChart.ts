@@ -1,7 +1,7 @@
 import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from '../magnitude';
 import type { QuakeEvent } from '../quakeEvent';
 import { getRangeFraction, type TimeRange } from '../time';
-import { getSequenceRange, trimEarlyForeshocks, type Sequence } from './sequence';
+import { getSequenceRange, type Sequence } from './sequence';
 
 /** One dot is drawn per cell of this many points, which bounds the count by the plot's area. */
 const DOT_CELL_SIZE = 4;
@@ -69,7 +69,7 @@ export function layOutSequenceChart(
   selectedEvent: QuakeEvent,
   { width, height }: PlotSize,
 ): SequenceChartLayout {
-  const events = trimEarlyForeshocks(sequence, selectedEvent);
+  const { events } = sequence;
   const timeRange = getSequenceRange(events);
   const minMagnitude = Math.floor(events[events.length - 1].magnitude);
   const magnitudeSpan = Math.max(1, sequence.mainshock.magnitude - minMagnitude);

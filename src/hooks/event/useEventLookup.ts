@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { isInLoadedRanges } from '@/domain/archive/combineEvents';
 import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { findEventInLists, type EventMatch } from '@/domain/event/eventLookup';
 import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { useAlertedEvent } from '@/hooks/alerts/useAlertedEvent';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
+import { useKnownEvents } from '@/hooks/useArchive';
 
 export type MissingReason = 'withdrawn' | 'notFound' | 'unreachable';
 
@@ -18,7 +20,7 @@ interface EventLookup {
 /** Finds the event by any report id, and follows it when its reports change. */
 export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEvent[]): EventLookup {
   const { catalog } = useStores();
-  const cachedEvents = useAppStore('catalog', state => state.events);
+  const { archive, catalogEvents, catalogRanges } = useKnownEvents();
   const rangeEvents = useAppStore('filteredEvents', state => state.inputs.loadedEvents);
   const isBackfilling = useAppStore('catalog', isCatalogLoading);
   const hasFailedSource = useAppStore('catalog', state =>
@@ -33,11 +35,28 @@ export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEven
     // The report that `eventId` names can be withdrawn while its partner remains.
     const knownIds = lastEvent ? getEventReports(lastEvent).map(report => report.id) : [];
     const alertedEvents = alerted && !alerted.isWithdrawn ? [alerted.event] : null;
-    return findEventInLists(
-      [cachedEvents, rangeEvents, sceneEvents, alertedEvents],
-      [eventId, ...knownIds],
+    const reportIds = [eventId, ...knownIds];
+    const currentMatch = findEventInLists(
+      [catalogEvents, rangeEvents, sceneEvents, alertedEvents],
+      reportIds,
     );
-  }, [cachedEvents, rangeEvents, sceneEvents, alerted, eventId, lastEvent]);
+    if (currentMatch || alerted?.isWithdrawn) {
+      return currentMatch;
+    }
+    // An event also leaves those lists with its mode or filter, as when Pro ends.
+    const archivedLists = Object.values(archive).map(band => band?.events);
+    const olderMatch = findEventInLists([lastEvent && [lastEvent], ...archivedLists], reportIds);
+    return olderMatch && isInLoadedRanges(olderMatch.event, catalogRanges) ? null : olderMatch;
+  }, [
+    archive,
+    catalogEvents,
+    catalogRanges,
+    rangeEvents,
+    sceneEvents,
+    alerted,
+    eventId,
+    lastEvent,
+  ]);
   if (match && match.event !== lastEvent) {
     setLastFound({ eventId, event: match.event });
   }

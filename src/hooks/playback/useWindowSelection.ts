@@ -8,6 +8,7 @@ import {
   isCachedWindow,
   isLongWindow,
   LONG_WINDOW_MIN_MAGNITUDES,
+  LONG_WINDOW_PARTS,
   LONG_WINDOWS,
   type CachedWindow,
   type LongWindow,
@@ -18,7 +19,7 @@ import { getSequenceRange } from '@/domain/sequences/sequence';
 import type { TimeRange } from '@/domain/time';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useStores } from '@/hooks/useAppContext';
-import { useRangeQuery } from '@/hooks/useCoverage';
+import { useArchive } from '@/hooks/useArchive';
 import type { ReplaySequence } from '@/store/globeStore';
 
 export interface WindowSelection {
@@ -48,22 +49,15 @@ interface WindowSelector {
 export function useWindowSelection(sequence: ReplaySequence | undefined): WindowSelector {
   const { catalog, clock } = useStores();
   const criteria = useActiveFilter();
-  const [openedUtc] = useState(() => clock.getNowMs());
   const [pendingWindow, setPendingWindow] = useState<LongWindow | null>(null);
-  const rangeQuery = useRangeQuery(
-    pendingWindow && {
-      ...getWindowRange(pendingWindow, openedUtc),
-      minMagnitude: LONG_WINDOW_MIN_MAGNITUDES[pendingWindow],
-      sources: ['US'],
-    },
-  );
+  const archive = useArchive(pendingWindow && LONG_WINDOW_PARTS[pendingWindow]);
 
   // The sequence or the custom date range from which Playback was opened.
   const [entrySelection] = useState<WindowSelection | null>(() => {
     if (sequence) {
       return {
         window: 'sequence',
-        range: getSequenceRange(sequence.events),
+        range: getSequenceRange(sequence.events, clock.getNowMs()),
         events: sequence.events,
       };
     }
@@ -74,9 +68,14 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     () => entrySelection ?? createCachedSelection(criteria.period === '30d' ? 'month' : 'week'),
   );
 
-  if (pendingWindow && rangeQuery?.coverage.status === 'complete') {
-    const range = getWindowRange(pendingWindow, openedUtc);
-    setSelection({ window: pendingWindow, range, events: rangeQuery.events });
+  if (pendingWindow && archive.status === 'complete') {
+    const minMagnitude = LONG_WINDOW_MIN_MAGNITUDES[pendingWindow];
+    const { fromUtc, toUtc } = getWindowRange(pendingWindow, archive.range.toUtc);
+    setSelection({
+      window: pendingWindow,
+      range: { fromUtc: Math.max(fromUtc, archive.range.fromUtc), toUtc },
+      events: archive.events.filter(event => event.magnitude >= minMagnitude),
+    });
     setPendingWindow(null);
   }
 
@@ -87,7 +86,7 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
 
   function selectWindow(window: PlaybackWindow): void {
     if (window === pendingWindow) {
-      rangeQuery?.coverage.retryLoad();
+      archive.resumeLoad();
       return;
     }
     setPendingWindow(null);
@@ -108,12 +107,11 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     ...LONG_WINDOWS,
     ...(entrySelection ? [entrySelection.window] : []),
   ];
-  const pendingLoad: PendingLoad | null = pendingWindow &&
-    rangeQuery && {
-      window: pendingWindow,
-      status: rangeQuery.coverage.status === 'incomplete' ? 'failed' : 'loading',
-      progress: rangeQuery.coverage.loadedFraction,
-    };
+  const pendingLoad: PendingLoad | null = pendingWindow && {
+    window: pendingWindow,
+    status: archive.status === 'failed' ? 'failed' : 'loading',
+    progress: archive.progress,
+  };
   return {
     windows,
     selection,

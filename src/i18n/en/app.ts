@@ -1,5 +1,7 @@
 export const app = {
   openUrlFailed: 'Couldn’t open the page.',
+  proEnded: 'Your Pro subscription has ended.',
+  proPaused: 'Pro is paused until the store confirms your subscription.',
   crash: {
     title: 'Something went wrong',
     message: 'Your alerts, places and settings are safe.',

@@ -60,14 +60,14 @@ export const playback = {
     year: 'Year',
     since1900: 'Since 1900',
     custom: 'Dates',
-    sequence: 'Series',
+    sequence: 'Sequence',
   },
   since1900Short: '1900+',
   windowDetails: {
     day: '24 hours',
     week: '7 days',
     month: '30 days',
-    long: 'M{{magnitude, number}}+',
+    long: 'M{{magnitude}}+',
     custom: 'From Filters',
     sequence: 'This replay',
   },
@@ -81,10 +81,16 @@ export const playback = {
   },
   notes: {
     reduced: 'Over {{limit, number}} earthquakes, so only M{{magnitude, number}}+ are shown',
-    longWindow: 'M{{magnitude, number}}+ from USGS',
+    longWindow: 'M{{magnitude}}+ from USGS',
     filtered: 'Your filters apply',
     completeFrom: 'Complete from M{{magnitude}}',
     backfilling: 'Older days are still loading',
+  },
+  tooMany: {
+    title_one: '{{count, number}} earthquake is too many to play',
+    title_other: '{{count, number}} earthquakes are too many to play',
+    message:
+      'Above {{limit, number}}, only M{{magnitude, number}}+ are shown. Try a shorter window.',
   },
   empty: {
     title: 'No earthquakes to play',

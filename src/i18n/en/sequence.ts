@@ -4,13 +4,20 @@ export const sequence = {
   countWithin_other: '{{count, number}} within {{distance}}',
   role: {
     foreshock: 'This was a foreshock',
-    mainshock: 'This is the mainshock so far',
+    provisionalMainshock: 'This is the mainshock so far',
+    mainshock: 'This was the mainshock',
+    unknown: 'This is part of a sequence',
     aftershock: 'This was an aftershock',
   },
   foreshockCount_one: '{{count, number}} foreshock',
   foreshockCount_other: '{{count, number}} foreshocks',
   largestAftershock: 'Largest aftershock M{{magnitude}}',
-  chartLabel: 'Chart of magnitude against time, up to M{{magnitude}}',
+  chartLabel_one:
+    'Chart of {{count, number}} earthquake by magnitude and time, up to M{{magnitude}}',
+  chartLabel_other:
+    'Chart of {{count, number}} earthquakes by magnitude and time, up to M{{magnitude}}',
+  limited: 'Only M{{magnitude, number}}+ are counted.',
+  limitedBefore: 'Before {{date}}, only M{{magnitude, number}}+ are counted.',
   mainshockLink: 'M{{magnitude}} mainshock',
   replay: 'Replay on the globe',
   trend: {

@@ -84,6 +84,17 @@ describe('windows', () => {
     expect(screen.getByText('Over 5,000 earthquakes, so only M4+ are shown')).toBeVisible();
     expect(screen.getByText('0 of 1 earthquake')).toBeVisible();
   });
+
+  it('offers a shorter window when more than 5,000 events are all below M4', async () => {
+    await openPlayback(
+      Array.from({ length: 5001 }, (_, index) => createReportAtAge(index / 1000, { magnitude: 3 })),
+    );
+    expect(screen.getByText('5,001 earthquakes are too many to play')).toBeVisible();
+
+    await pressButton('Day');
+
+    expect(screen.getByText('0 of 1,000 earthquakes')).toBeVisible();
+  });
 });
 
 describe('the active filter', () => {
@@ -185,6 +196,24 @@ describe('loading a long window', () => {
     expect(stores.catalog.getState().events).toBe(cachedEvents);
   });
 
+  it.each([
+    ['Year', ['us:lastYear']],
+    ['Since 1900', ['us:valdivia']],
+  ])('opens %s offline on a later launch', async (windowName, expectedIds) => {
+    const { services } = await openPlayback(REPORTS);
+    await selectWindow(windowName);
+    await screen.unmount();
+    services.clock.advanceBy(10 * DAY_MS);
+    SOURCES.forEach(source => services.agency.setFault(source, 'offline'));
+    await mountApp(services);
+    await pressButton('Playback');
+
+    await selectWindow(windowName);
+    await dragScrubberTo('end');
+
+    expect(getMarkerIds()).toEqual(expectedIds);
+  });
+
   it('does not download a window twice', async () => {
     const { services } = await openPlayback(REPORTS);
     await selectWindow('Year');
@@ -214,6 +243,12 @@ describe('a sequence', () => {
     await advanceSeconds(20);
 
     expect(getMarkerIds()).toEqual(['us:mainshock']);
+  });
+
+  it('is named as on the Event sheet', async () => {
+    await replaySequence();
+
+    expect(screen.getByRole('button', { name: 'Time window, Sequence' })).toBeVisible();
   });
 
   it('restarts when it is replayed again', async () => {

@@ -5,6 +5,7 @@ import {
   countEventsUntil,
   findNextEvent,
   findPreviousEvent,
+  getStepTimeUtc,
 } from '@/domain/playback/timeline';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
@@ -114,6 +115,21 @@ describe('stepping between events', () => {
   it('steps back from just after an event to that event', () => {
     expect(findPreviousEvent(timeline, second.timeUtc + 0.5)).toBe(second);
   });
+
+  it.each([
+    ['forward', findNextEvent, 0, 1],
+    ['back', findPreviousEvent, 1, 0],
+  ])(
+    'steps %s between two events with the same time',
+    (_direction, findEvent, fromIndex, toIndex) => {
+      const events = [2, 2].map(createEventAtHour);
+      const tiedTimeline = buildTimeline([first, ...events, third], RANGE);
+
+      expect(findEvent(tiedTimeline, getStepTimeUtc(tiedTimeline, events[fromIndex]))).toBe(
+        events[toIndex],
+      );
+    },
+  );
 
   it('finds nothing after the last event', () => {
     expect(findNextEvent(timeline, third.timeUtc)).toBeNull();

@@ -4,11 +4,11 @@ import { getDestination, getDistanceKm } from '@/domain/geodesy';
 import {
   findSequence,
   getSequenceRadiusKm,
+  getSequenceRange,
   getSequenceRole,
   getSequenceWindowDays,
   groupNearbySequences,
   groupSequences,
-  trimEarlyForeshocks,
 } from '@/domain/sequences/sequence';
 import { DAY_MS } from '@/domain/time';
 import { runToCompletion } from '@/scheduling/steps';
@@ -122,22 +122,10 @@ describe('groupNearbySequences', () => {
   });
 });
 
-describe('trimEarlyForeshocks', () => {
-  const mainshock = createShock({ magnitude: 8 });
-  const strongForeshock = createShock({ magnitude: 7, day: -9 });
-  const aftershock = createShock({ magnitude: 6, day: 2 });
-  const earlyForeshock = createShock({ magnitude: 4, day: -25 });
-  const sequence = { mainshock, events: [mainshock, strongForeshock, aftershock, earlyForeshock] };
+describe('getSequenceRange', () => {
+  it('does not run into the future', () => {
+    const events = [createShock({ day: -20 }), createShock({ day: -0.01 })];
 
-  it('starts at the strongest foreshock', () => {
-    expect(trimEarlyForeshocks(sequence, mainshock)).toEqual([
-      mainshock,
-      strongForeshock,
-      aftershock,
-    ]);
-  });
-
-  it('keeps the selected event', () => {
-    expect(trimEarlyForeshocks(sequence, earlyForeshock)).toContain(earlyForeshock);
+    expect(getSequenceRange(events, NOW_UTC).toUtc).toBe(NOW_UTC);
   });
 });

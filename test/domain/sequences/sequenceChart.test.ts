@@ -41,6 +41,17 @@ describe('layOutSequenceChart', () => {
     expect(dotsByClass.flat().length).toBeLessThan(600);
   });
 
+  it('draws every foreshock that is counted, however early', () => {
+    const events = [
+      createShock(6, 0),
+      createShock(5, -60),
+      createShock(4.5, -9000),
+      createShock(4, -30_000),
+    ];
+
+    expect(layOutEvents(events).dotsByClass.flat()).toHaveLength(4);
+  });
+
   it('labels the selected event before stronger ones', () => {
     const events = [createShock(7, 0), createShock(3, 600)];
 
