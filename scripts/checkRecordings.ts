@@ -1,3 +1,5 @@
+import { checkArchive } from './recordings/checkArchive';
+
 // Usage: npm run test:recordings -- DIRECTORY
 // Checks each recording in DIRECTORY and its subdirectories.
 import { existsSync, readdirSync } from 'node:fs';
@@ -21,7 +23,11 @@ function findRecordings(directory: string): Recording[] {
     return [
       {
         name,
-        runCheck: async () => [...(await checkRecording(directory)), checkRegionRule(directory)],
+        runCheck: async () => [
+          ...(await checkRecording(directory)),
+          ...(await checkArchive(directory)),
+          checkRegionRule(directory),
+        ],
       },
     ];
   }

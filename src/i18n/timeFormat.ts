@@ -20,6 +20,7 @@ const TIME_PATTERNS = {
   dateSeconds: { ...DATE, ...CLOCK, second: '2-digit' },
   month: { month: 'short' },
   monthYear: { month: 'short', year: 'numeric' },
+  longMonthYear: { month: 'long', year: 'numeric' },
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

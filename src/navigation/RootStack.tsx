@@ -10,6 +10,7 @@ import { AlertsScreen } from '@/screens/AlertsScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { DataStatusScreen } from '@/screens/DataStatusScreen';
 import { FiltersScreen } from '@/screens/FiltersScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
 import { LegendScreen } from '@/screens/LegendScreen';
 import { LicensesScreen } from '@/screens/LicensesScreen';
 import { ListScreen } from '@/screens/ListScreen';
@@ -21,6 +22,7 @@ import { SavedLocationsScreen } from '@/screens/SavedLocationsScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TermsScreen } from '@/screens/TermsScreen';
+import { TrendsScreen } from '@/screens/TrendsScreen';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { GLOBE_ROUTE_NAMES, isGlobeRoute, type RootStackParamList } from './routes';
@@ -66,6 +68,8 @@ export function RootStack(): ReactElement {
 
       <Stack.Screen name="List" getComponent={() => ListScreen} />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Trends" getComponent={() => TrendsScreen} />
+      <Stack.Screen name="History" getComponent={() => HistoryScreen} />
       <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
       <Stack.Screen
         name="RuleEditor"

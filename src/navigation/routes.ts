@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Circle } from '@/domain/geodesy';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 import type { ProFeature } from '@/domain/tiers';
 
@@ -12,6 +13,9 @@ export type RootStackParamList = {
   List: undefined;
   Filters: undefined;
   Search: undefined;
+  Trends: undefined;
+  /** The M6+ earthquakes since 1900 inside the circle. */
+  History: Circle;
   Legend: undefined;
   DataStatus: undefined;
   Alerts: undefined;

@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CoverageNotice } from '@/components/events/CoverageNotice';
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { EventRow } from '@/components/events/EventRow';
+import { PastSearchResults } from '@/components/history/PastSearchResults';
 import { PlaceResults } from '@/components/search/PlaceResults';
 import { RegionResults } from '@/components/search/RegionResults';
 import {
@@ -18,12 +19,14 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { parsePastQuery } from '@/domain/archive/pastSearch';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { EMPTY_RESULTS, hasResults, type SearchResults } from '@/domain/search/searchCatalog';
 import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { spacing } from '@/theme/tokens';
 
@@ -80,7 +83,8 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   // The field shows each keystroke before the results for it are computed.
   const query = useDeferredValue(text.trim());
-  const { results, retryTownLoad } = useSearch(query);
+  const pastQuery = parsePastQuery(query, useNowMs());
+  const { results, retryTownLoad } = useSearch(pastQuery ? '' : query);
   const coverage = useFilterCoverage();
   const listProps = useSearchListProps<QuakeEvent>(query);
   const { events, hiddenEvents } = results ?? EMPTY_RESULTS;
@@ -127,6 +131,13 @@ export function SearchScreen(): ReactElement {
     />
   );
 
+  if (pastQuery) {
+    return (
+      <Screen barContent={field}>
+        <PastSearchResults {...pastQuery} query={query} onClear={() => setText('')} />
+      </Screen>
+    );
+  }
   return (
     <Screen barContent={field}>
       <FlashList

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { EventHistorySection } from '@/components/history/EventHistorySection';
 import { AftershockSection } from '@/components/sequence/AftershockSection';
 import type { EventMatch } from '@/domain/event/eventLookup';
 import { getIntensityAt, getPeakShaking, MAX_SHAKING_DISTANCE_KM } from '@/domain/event/shaking';
@@ -113,6 +114,7 @@ export function EventBody({
         isSheetAtRest={isSheetAtRest}
         onMainshockPress={onEventPress}
       />
+      <EventHistorySection event={event} onEventPress={onEventPress} />
       <MechanismSection event={event} details={details} />
       <DetailsSection event={event} displayedReport={displayedEvent} />
       <AboutFigures event={event} details={details} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { getDistanceKm } from '@/domain/geodesy';
+import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -14,6 +14,8 @@ import { EventRowLayout } from './EventRowLayout';
 
 interface EventRowProps {
   event: QuakeEvent;
+  /** The distance is from here instead of from the user. */
+  origin?: Coordinates;
   onPress: (event: QuakeEvent) => void;
 }
 
@@ -25,7 +27,7 @@ function OffsetText({ text }: { text: string }): ReactElement | null {
   );
 }
 
-export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement => {
+export const EventRow = memo(({ event, origin, onPress }: EventRowProps): ReactElement => {
   const { t } = useTranslation();
   const { formatDepth, formatDistance, formatPlace, formatPlaceParts, formatTimeAgo } =
     useFormatters();
@@ -37,7 +39,8 @@ export const EventRow = memo(({ event, onPress }: EventRowProps): ReactElement =
     formatTimeAgo(event.timeUtc, nowMs),
     event.kind === 'earthquake' ? formatDepth(event.depthKm) : t(`common.eventKind.${event.kind}`),
   );
-  const distance = userPosition && formatDistance(getDistanceKm(userPosition, event));
+  const distanceOrigin = origin ?? userPosition;
+  const distance = distanceOrigin && formatDistance(getDistanceKm(distanceOrigin, event));
 
   return (
     <EventRowLayout

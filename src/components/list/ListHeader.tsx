@@ -17,6 +17,8 @@ import { useCatalogStatus } from '@/hooks/useCatalogStatus';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+import { ListTools } from './ListTools';
+
 interface ListHeaderProps {
   sortOrder: SortOrder;
   onSortOrderChange: (sortOrder: SortOrder) => void;
@@ -40,6 +42,7 @@ export function ListHeader({ sortOrder, onSortOrderChange }: ListHeaderProps): R
         title={t('list.title')}
         subtitle={joinDetails(isCountKnown && t('list.count', { count }), filterSummary)}
       />
+      <ListTools sortOrder={sortOrder} />
       <RegionFilterChip />
       {hasStatusBanner && <Banner {...describeCatalogStatus(status, t)} />}
       <FilterLoadStatus />

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import type { Region } from '@/domain/geography/region';
 import type { RegionResult } from '@/domain/search/searchCatalog';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useShowRegion } from '@/hooks/globe/useShowRegion';
@@ -33,10 +34,15 @@ function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
   );
 }
 
-function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
+export function RegionResultRow({
+  result,
+  onPress,
+}: {
+  result: RegionResult;
+  onPress: (region: Region) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const showRegion = useShowRegion();
   const { region, eventCount, maxMagnitude } = result;
   const name = formatters.formatRegionName(region);
   const subtitle = joinDetails(
@@ -49,7 +55,7 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
 
   function handlePress(): void {
     Keyboard.dismiss();
-    showRegion(region);
+    onPress(region);
   }
 
   return (
@@ -68,11 +74,12 @@ function RegionResultRow({ result }: { result: RegionResult }): ReactElement {
 /** Regions with their event count and strongest magnitude under the active filter. */
 export function RegionResults({ title, results }: RegionResultsProps): ReactElement {
   const filterSummary = useFilterSummary();
+  const showRegion = useShowRegion();
   return (
     <Section title={title} detail={filterSummary}>
       <RowGroup>
         {results.map(result => (
-          <RegionResultRow key={result.region.id} result={result} />
+          <RegionResultRow key={result.region.id} result={result} onPress={showRegion} />
         ))}
       </RowGroup>
     </Section>

@@ -5,7 +5,15 @@ import type { TownIndex, TownMatch } from './TownIndex';
 const MAX_TOWN_COUNT = 20;
 
 /** Dropped from a query that has other words: "earthquakes in Japan". */
-const STOP_WORDS = new Set(['earthquake', 'earthquakes', 'quake', 'quakes', 'in', 'near', 'the']);
+export const STOP_WORDS = new Set([
+  'earthquake',
+  'earthquakes',
+  'quake',
+  'quakes',
+  'in',
+  'near',
+  'the',
+]);
 
 interface SearchOptions<Matches> {
   /** Null when the towns failed to load. */

@@ -10,6 +10,7 @@ import { event } from './event';
 import { filters } from './filters';
 import { formats } from './formats';
 import { globe } from './globe';
+import { history } from './history';
 import { impact } from './impact';
 import { layers } from './layers';
 import { licenses } from './licenses';
@@ -27,6 +28,7 @@ import { settings } from './settings';
 import { shaking } from './shaking';
 import { tectonics } from './tectonics';
 import { terms } from './terms';
+import { trends } from './trends';
 
 export const ENGLISH_STRINGS = {
   alerts,
@@ -41,6 +43,7 @@ export const ENGLISH_STRINGS = {
   filters,
   formats,
   globe,
+  history,
   impact,
   layers,
   licenses,
@@ -58,4 +61,5 @@ export const ENGLISH_STRINGS = {
   shaking,
   tectonics,
   terms,
+  trends,
 };

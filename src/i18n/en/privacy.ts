@@ -16,7 +16,7 @@ export const privacy = {
     },
     agencies: {
       title: 'What the agencies see',
-      body: 'Earthquakes come straight from USGS and EMSC. Like any website, they see your IP address and what is requested: a period and a magnitude. The depth view also asks USGS for the area on screen, rounded outward to a 5° grid.',
+      body: 'Earthquakes come straight from USGS and EMSC. Like any website, they see your IP address and what is requested: a period and a magnitude. History, Trends and the depth view download the whole world and pick out your area on this phone, and searches never leave it.',
     },
     details: {
       title: 'When you open an earthquake',

@@ -1,6 +1,6 @@
 export const search = {
   field: 'Search places and regions',
-  placeholder: 'Town, region or coordinates',
+  placeholder: 'Place, year or coordinates',
   correction: 'Showing results for “{{correction}}”',
   mostActive: 'Most active',
   regions: 'Regions',
@@ -20,7 +20,8 @@ export const search = {
   },
   noResults: {
     title: 'Nothing found for “{{query}}”',
-    message: 'Check the spelling, or try a country or a larger place nearby.',
+    message:
+      'Check the spelling, or try a larger place nearby. Add a year to find a past earthquake.',
     action: 'Clear search',
   },
   outOfRange: {
