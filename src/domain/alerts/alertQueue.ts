@@ -14,9 +14,10 @@ import {
   type QueuedAlert,
 } from './alertLog';
 import { findCriteriaAt, getCriteria, MAX_ALERT_AGE_MS, type AlertRule } from './alertRule';
+import type { MatchCache } from './MatchCache';
 import { isInQuietHours, isQuietException } from './quietHours';
 import { getAreaCenter, listWatchedSites, resolveArea, type AreaContext } from './ruleArea';
-import { isEarthquake, isMatchingEvent, isMatchingReport } from './ruleMatching';
+import { isEarthquake, isMatchingReport } from './ruleMatching';
 import type { ActiveRule } from './ruleStatus';
 import { getAlertReport, getReportIds, isSameEarthquake, type TrackedEvent } from './trackedEvent';
 
@@ -147,28 +148,23 @@ function indexNotifiedEvents(records: readonly NotifiedEvent[]): (event: QuakeEv
       .flatMap(id => ruleIdsByReportId.get(id) ?? []);
 }
 
-function isMatchedByAny(event: QuakeEvent, rules: readonly ActiveRule[]): boolean {
-  return rules.some(({ rule, area }) => isMatchingEvent(event, rule.magMin, area));
-}
-
 /** Returns the log with current events, and with a queue of exactly what has yet to be notified. */
 export function updateQueue(
   previousLog: AlertLog,
   notifiedEvents: readonly NotifiedEvent[],
   query: AlertQuery,
+  matchCache: MatchCache,
 ): AlertLog {
   const { events, activeRules, nowUtc } = query;
   const log = applyRevisions(previousLog, query);
   const getRecordedRuleIds = indexNotifiedEvents(notifiedEvents);
+  matchCache.setRules(activeRules);
   const newMatches = events
     .slice(0, countEventsAfter(events, nowUtc - MAX_ALERT_AGE_MS))
-    .filter(event => isMatchedByAny(event, activeRules))
     .filter(event => {
-      const ruleIds = getRecordedRuleIds(event);
-      return isMatchedByAny(
-        event,
-        activeRules.filter(({ rule }) => !ruleIds.includes(rule.id)),
-      );
+      const ruleIds = matchCache.getMatchingRuleIds(event);
+      const recordedRuleIds = ruleIds.length > 0 ? getRecordedRuleIds(event) : [];
+      return ruleIds.some(id => !recordedRuleIds.includes(id));
     });
   // A deferred event can be older than `MAX_ALERT_AGE_MS`, or not loaded at all.
   const candidates = new Set([...log.queue.map(alert => alert.event), ...newMatches]);

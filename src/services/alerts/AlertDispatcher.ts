@@ -15,6 +15,7 @@ import {
   type QueuedAlert,
 } from '@/domain/alerts/alertLog';
 import { isExpired, updateQueue, type AlertQuery } from '@/domain/alerts/alertQueue';
+import { MatchCache } from '@/domain/alerts/MatchCache';
 import { planNotifications, type PlannedNotification } from '@/domain/alerts/notificationPlan';
 import { getAlertReport } from '@/domain/alerts/trackedEvent';
 import type { Report } from '@/domain/quakeEvent';
@@ -49,6 +50,7 @@ function hasNewReport(alert: QueuedAlert, nowUtc: number): boolean {
 export class AlertDispatcher {
   log: AlertLog;
   private notifiedEvents: readonly NotifiedEvent[];
+  private readonly matchCache = new MatchCache();
 
   constructor(private readonly environment: AlertEnvironment) {
     this.log = environment.records.readRecord(ALERT_LOG_RECORD) ?? EMPTY_LOG;
@@ -62,7 +64,7 @@ export class AlertDispatcher {
   /** Calls must not overlap. Rejects if the notifier fails; the next call sends the rest. */
   async dispatchAlerts(query: AlertQuery, options: DispatchOptions): Promise<void> {
     const { nowUtc, areaContext } = query;
-    const log = updateQueue(this.log, this.notifiedEvents, query);
+    const log = updateQueue(this.log, this.notifiedEvents, query, this.matchCache);
     const dueAlerts = log.queue.filter(
       alert => alert.isDue && !(alert.wasDeferred && options.holdsDeferredAlerts),
     );

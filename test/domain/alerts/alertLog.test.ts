@@ -6,6 +6,7 @@ import {
   recordWithdrawals,
 } from '@/domain/alerts/alertLog';
 import { updateQueue } from '@/domain/alerts/alertQueue';
+import { MatchCache } from '@/domain/alerts/MatchCache';
 import { isActiveRule, resolveRules } from '@/domain/alerts/ruleStatus';
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time';
@@ -23,13 +24,14 @@ const AREA_CONTEXT = { userPosition: TOKYO, savedLocations: [], findRegion: () =
 const REPORT = createReport({ magnitude: 6 });
 
 function queueReports(reports, { rules = [{}], log = EMPTY_LOG, nowUtc = NOW_UTC } = {}) {
-  return updateQueue(log, [], {
+  const query = {
     events: mergeReports(reports),
     activeRules: resolveRules(rules.map(createAlertRule), 'pro', AREA_CONTEXT).filter(isActiveRule),
     areaContext: AREA_CONTEXT,
     nowUtc,
     timeOfDay: '12:00',
-  });
+  };
+  return updateQueue(log, [], query, new MatchCache());
 }
 
 function sendQueue(log, nowUtc = NOW_UTC) {

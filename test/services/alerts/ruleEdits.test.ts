@@ -5,9 +5,11 @@ import {
   createAlertServices,
   getHistory,
   getNotificationIds,
+  runBackgroundCheck,
   runHeadlessCheck,
 } from '../../support/alertDriver';
 import {
+  CHILE,
   createReportNearTokyo,
   createRuleInput,
   NEAR_ME,
@@ -69,4 +71,15 @@ it('drops a deferred alert that the edited rule no longer matches', async () => 
   await editRule(services, { magMin: 7 });
 
   expect(getHistory(await runHeadlessCheck(services))).toEqual([]);
+});
+
+it('judges a loaded event again once the user has moved', async () => {
+  const services = await createAlertServices({ location: CHILE, rules: [NEAR_ME] });
+  const { location } = await runHeadlessCheck(services, [REPORT]);
+
+  services.locationProvider.position = TOKYO;
+  await location.getState().refreshPosition();
+  await runBackgroundCheck(services);
+
+  expect(getNotificationIds(services)).toEqual([REPORT.id]);
 });
