@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
 const BAR_COUNT = 15;
-const CHART_WIDTH = 120;
+const CHART_WIDTH = 112;
 const BAR_HEIGHTS = { empty: 2, min: 6, max: 26 };
 /** So that a single match does not draw a bar of full height. */
 const MIN_SCALE_COUNT = 4;
@@ -63,9 +63,15 @@ export function MatchChart({ matches }: { matches: RuleMatches }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   texts: { flexShrink: 1, gap: spacing.xxs },
-  chart: { flexGrow: 1, minWidth: CHART_WIDTH, gap: spacing.xxs },
+  chart: { minWidth: CHART_WIDTH, gap: spacing.xxs },
   bars: { height: BAR_HEIGHTS.max, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
   bar: { flex: 1, borderRadius: spacing.xxs },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },

@@ -55,7 +55,7 @@ export function EventRowLayout({
           </View>
         )}
         <View style={styles.details}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" style={styles.detailsText}>
             {details}
           </AppText>
           {trailing}
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs },
   pendingTitle: { paddingVertical: spacing.xs },
   skeletonTexts: { flex: 1, gap: spacing.sm },
+  detailsText: { maxWidth: '100%' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

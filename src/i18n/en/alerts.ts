@@ -81,8 +81,8 @@ export const alerts = {
     proRequired: {
       title_one: 'An alert has stopped',
       title_other: '{{count, number}} alerts have stopped',
-      message_one: 'It needs Pro, and your subscription is not active.',
-      message_other: 'They need Pro, and your subscription is not active.',
+      message_one: 'It needs Pro, which is no longer active.',
+      message_other: 'They need Pro, which is no longer active.',
     },
     backgroundBlocked: {
       title: 'Background checks are off',

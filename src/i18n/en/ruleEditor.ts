@@ -82,7 +82,7 @@ export const ruleEditor = {
     savedLocationMissing: 'Choose a place.',
     regionMissing: 'Choose a region.',
     radiusInvalid: 'Enter a distance from {{minRadius}} to {{maxRadius}}.',
-    timesEqual: 'Quiet hours must end at another time than they start.',
+    timesEqual: 'Quiet hours must end and start at different times.',
   },
   delete: {
     label: 'Delete alert',
