@@ -13,11 +13,18 @@ const WHOLE_EARTH_POSE: CameraPose = {
 /** A camera that moves without animation. */
 export class FakeGlobeController implements GlobeController {
   private pose = WHOLE_EARTH_POSE;
+  private readonly distanceListeners = new Set<(distanceKm: number) => void>();
 
   constructor(private readonly onCameraIdle: (pose: CameraPose) => void) {}
 
   getCameraPose(): CameraPose {
     return this.pose;
+  }
+
+  subscribeToDistance(listener: (distanceKm: number) => void): () => void {
+    listener(this.pose.distanceKm);
+    this.distanceListeners.add(listener);
+    return () => this.distanceListeners.delete(listener);
   }
 
   getDistanceToFitKm(widthKm: number, heightKm: number): number {
@@ -26,6 +33,7 @@ export class FakeGlobeController implements GlobeController {
 
   flyTo(pose: Partial<CameraPose>): void {
     this.pose = { ...this.pose, ...pose };
+    this.distanceListeners.forEach(listener => listener(this.pose.distanceKm));
     this.onCameraIdle(this.pose);
   }
 

@@ -35,6 +35,7 @@ export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeVie
     isCovered,
     isTiltEnabled,
     onEventsPress,
+    onPinPress,
     onBoundaryPress,
     onCameraIdle,
     onStatusChange,
@@ -84,12 +85,17 @@ export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeVie
           onEventsPress(events);
           return;
         }
+        const pin = renderer?.pickPin(point);
+        if (pin) {
+          onPinPress(pin);
+          return;
+        }
         const boundary = renderer?.pickBoundary(point);
         if (boundary) {
           onBoundaryPress(boundary);
         }
       },
-      [renderer, onEventsPress, onBoundaryPress],
+      [renderer, onEventsPress, onPinPress, onBoundaryPress],
     );
     const gesture = useGlobeGesture({ camera, isTiltEnabled, onTap: handleTap });
 

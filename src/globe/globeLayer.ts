@@ -5,17 +5,20 @@ import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 
 import type { ScreenPoint, Viewport } from './camera/viewport';
 import type { GlobePlatform } from './globePlatform';
-import type { CameraPose, GlobeContent } from './globeView.types';
+import type { CameraPose, GlobeContent, MapPin } from './globeView.types';
 import type { GlobeUniforms } from './shaders/globeUniforms';
 
 /** `renderOrder` of each mesh, back to front. */
 export const RENDER_ORDER = {
   surface: 10,
   lines: 20,
-  labels: 30,
+  radiusCircle: 28,
+  arrows: 30,
   depthSection: 40,
   rings: 50,
   markers: 60,
+  labels: 64,
+  pins: 66,
   solidMarkers: 70,
   user: 80,
 } as const;
@@ -66,6 +69,7 @@ export interface GlobeLayer {
   updateFrame?(frame: GlobeFrame): void;
   /** The events that the layer draws near `point`, best match first. A later layer's come first. */
   pickEvents?(point: ScreenPoint, frame: GlobeFrame): QuakeEvent[];
+  pickPin?(point: ScreenPoint, frame: GlobeFrame): MapPin | null;
   pickBoundary?(point: ScreenPoint, frame: GlobeFrame): BoundaryPoint | null;
   /** Called when the view is covered or the app is in the background. Stops any loading. */
   pause?(): void;

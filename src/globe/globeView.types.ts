@@ -3,7 +3,8 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { BoundingBox } from '@/domain/boundingBox';
 import type { DepthSlice } from '@/domain/depth/depthSlice';
-import type { Coordinates } from '@/domain/geodesy';
+import type { Circle, Coordinates } from '@/domain/geodesy';
+import type { Gazetteer } from '@/domain/geography/Gazetteer';
 import type { MarkerColoring } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
@@ -23,6 +24,8 @@ export interface CameraPose {
 
 export interface GlobeController {
   getCameraPose(): CameraPose;
+  /** Calls `listener` at once, then in each frame of a zoom. Returns the unsubscribe function. */
+  subscribeToDistance(listener: (distanceKm: number) => void): () => void;
   /** The distance at which a rectangle that faces the camera fills the unobscured area. */
   getDistanceToFitKm(widthKm: number, heightKm: number): number;
   /** Animates along the shorter arc; omitted fields keep their value. A gesture interrupts it. */
@@ -116,6 +119,25 @@ export interface TectonicText {
   formatSpeed(speedMmPerYear: number): string;
 }
 
+export interface MapPin extends Coordinates {
+  id: string;
+  /** The user's text, in any script. */
+  name: string;
+}
+
+export interface RadiusCircle extends Circle {
+  /** Such as "100 km". */
+  label: string;
+}
+
+/** In points from the view's top left corner. */
+export interface ViewRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 /** What the layers draw. */
 export interface GlobeContent {
   scene: GlobeScene;
@@ -134,6 +156,14 @@ export interface GlobeContent {
   /** In playback, ages are measured from the playhead. */
   markerColoring: MarkerColoring;
   tectonicText: TectonicText;
+  pins: readonly MapPin[];
+  radiusCircle: RadiusCircle | null;
+  /** Selects the glyphs, and the names of countries and seas. */
+  language: string;
+  /** No town is named while it is null. */
+  gazetteer: Gazetteer | null;
+  /** The controls that float over the map, by id. Labels avoid them. */
+  controlRects: Readonly<Record<string, ViewRect>>;
 }
 
 export interface GlobeViewProps extends GlobeContent {
@@ -145,7 +175,9 @@ export interface GlobeViewProps extends GlobeContent {
   insets: GlobeInsets;
   /** `events` are the markers under the tap, best match first; never empty. */
   onEventsPress: (events: QuakeEvent[]) => void;
-  /** Called for a tap on a plate boundary or fault with no marker under it. */
+  /** Called for a tap on a pin with no marker under it. */
+  onPinPress: (pin: MapPin) => void;
+  /** Called for a tap on a plate boundary or fault with no marker or pin under it. */
   onBoundaryPress: (boundary: BoundaryPoint) => void;
   /** Called when the camera comes to rest, not per frame. */
   onCameraIdle: (pose: CameraPose) => void;

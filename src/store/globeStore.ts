@@ -1,9 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { hasProFeatures } from '@/domain/tiers';
-import type { CameraPose, GlobeController, GlobeStatus } from '@/globe/globeView.types';
+import type {
+  CameraPose,
+  GlobeContent,
+  GlobeController,
+  GlobeStatus,
+  ViewRect,
+} from '@/globe/globeView.types';
 
 import type { EntitlementStore } from './entitlementStore';
 
@@ -28,27 +35,36 @@ interface GlobeState {
   controller: GlobeController | null;
   /** The pose at which the camera last came to rest. */
   idlePose: CameraPose | null;
+  controlRects: GlobeContent['controlRects'];
   mode: GlobeMode;
   /** Changes on each `setMode`, so that a replay started during Playback remounts the mode. */
   modeKey: number;
   setStatus: (status: GlobeStatus) => void;
   setController: (controller: GlobeController | null) => void;
   setIdlePose: (idlePose: CameraPose) => void;
+  setControlRect: (controlId: string, rect: ViewRect | null) => void;
   setMode: (mode: GlobeMode) => void;
 }
 
 export type GlobeStore = StoreApi<GlobeState>;
 
 export function createGlobeStore(entitlement: EntitlementStore): GlobeStore {
-  const store = createStore<GlobeState>(set => ({
+  const store = createStore<GlobeState>((set, get) => ({
     status: 'loading',
     controller: null,
     idlePose: null,
+    controlRects: {},
     mode: { kind: 'live' },
     modeKey: 0,
     setStatus: status => set({ status }),
     setController: controller => set({ controller }),
     setIdlePose: idlePose => set({ idlePose }),
+    setControlRect: (controlId, rect) => {
+      const { [controlId]: previousRect = null, ...otherRects } = get().controlRects;
+      if (!shallow(previousRect, rect)) {
+        set({ controlRects: rect ? { ...otherRects, [controlId]: rect } : otherRects });
+      }
+    },
     setMode: mode => set(({ modeKey }) => ({ mode, modeKey: modeKey + 1 })),
   }));
 

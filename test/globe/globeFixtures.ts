@@ -43,6 +43,11 @@ export function createContent(overrides: Partial<GlobeContent> = {}): GlobeConte
     selectedBoundary: null,
     markerColoring: { mode: 'magnitude' },
     tectonicText: createTectonicText(createTestFormatters().locale),
+    pins: [],
+    radiusCircle: null,
+    language: 'en',
+    gazetteer: null,
+    controlRects: {},
     ...overrides,
   };
 }

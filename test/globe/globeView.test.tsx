@@ -21,6 +21,7 @@ class FakeRenderer {
   setContent = jest.fn();
   requestFrame = () => {};
   pickEvents = () => [];
+  pickPin = () => null;
   pickBoundary = () => null;
   resume = () => this.setState('running');
   pause = () => this.setState('paused');
@@ -62,6 +63,7 @@ async function renderGlobe(Surface = WorkingSurface) {
     isTiltEnabled: false,
     insets: NO_INSETS,
     onEventsPress: jest.fn(),
+    onPinPress: jest.fn(),
     onBoundaryPress: jest.fn(),
     onCameraIdle: jest.fn(),
     onStatusChange: jest.fn(),

@@ -10,7 +10,7 @@ import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 import { HOUR_MS } from '@/domain/time';
-import type { GlobeContent, LiveScene } from '@/globe/globeView.types';
+import type { GlobeContent, LiveScene, MapPin } from '@/globe/globeView.types';
 import { useFeltEvent } from '@/hooks/event/useFeltEvent';
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
@@ -25,6 +25,8 @@ import { STATUS_BAR_GRADIENT } from '@/theme/themes';
 
 import { CanvasPortalContext, type CanvasProps } from './globeContexts';
 import { GlobeStatusView } from './GlobeStatusView';
+import { GlobeInsetsContext } from './LabelObstacle';
+import { useLabelContent } from './useLabelContent';
 import { useLaunchCamera } from './useLaunchCamera';
 
 /** The filtered events. Those of the last hour pulse when they first appear. */
@@ -57,6 +59,7 @@ function useLiveContent(): GlobeContent {
     // Other regions follow their borders, not their box.
     outlinedBox: region?.kind === 'zone' ? region.bbox : null,
     ...useLayerContent(),
+    ...useLabelContent(),
   };
 }
 
@@ -65,6 +68,7 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { BlurTarget, GlobeView } = useServices();
   const { setController, setIdlePose, setStatus } = useStores().globe.getState();
+  const controller = useAppStore('globe', state => state.controller);
   const safeArea = useSafeAreaInsets();
   const playHaptic = useHaptics();
   const openEvent = useOpenEvent();
@@ -84,6 +88,11 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
     openEvent(eventId, nearbyEventIds);
   }
 
+  function handlePinPress({ latitude, longitude }: MapPin): void {
+    playHaptic('tick');
+    controller?.flyTo({ target: { latitude, longitude } });
+  }
+
   function handleBoundaryPress(boundary: BoundaryPoint): void {
     playHaptic('tick');
     openPanel('Boundary', { boundary });
@@ -100,6 +109,7 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
           isCovered={isCovered}
           isTiltEnabled={isPro}
           onEventsPress={handleEventsPress}
+          onPinPress={handlePinPress}
           onBoundaryPress={handleBoundaryPress}
           onCameraIdle={setIdlePose}
           onStatusChange={setStatus}
@@ -107,7 +117,9 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
       </BlurTarget>
       <View style={[styles.statusBarScrim, { height: 2 * safeArea.top }]} />
       <GlobeStatusView insets={canvasProps.insets} />
-      <CanvasPortalContext value={setCanvasProps}>{children}</CanvasPortalContext>
+      <CanvasPortalContext value={setCanvasProps}>
+        <GlobeInsetsContext value={canvasProps.insets}>{children}</GlobeInsetsContext>
+      </CanvasPortalContext>
     </>
   );
 }

@@ -31,12 +31,14 @@ export class CameraState {
   /** Set while there is a renderer. Without one, every animation completes at once. */
   requestFrame: (() => void) | null = null;
   onIdle: ((pose: CameraPose) => void) | null = null;
+  readonly distanceListeners = new Set<(distanceKm: number) => void>();
 
   private animation: (CameraAnimation & Timing) | null = null;
   private insetsAnimation: ({ from: GlobeInsets } & Timing) | null = null;
   private finalInsets = NO_INSETS;
   private isGestureActive = false;
   private lastIdlePose: CameraPose | null = null;
+  private lastDistanceKm = this.pose.distanceKm;
 
   get isMoving(): boolean {
     return this.isGestureActive || this.isAnimating;
@@ -120,6 +122,10 @@ export class CameraState {
       this.animation = progress < 1 ? animation : null;
     } else {
       this.pose = this.applyDistanceFit(this.pose);
+    }
+    if (this.pose.distanceKm !== this.lastDistanceKm) {
+      this.lastDistanceKm = this.pose.distanceKm;
+      this.distanceListeners.forEach(listener => listener(this.lastDistanceKm));
     }
     if (!this.isMoving && this.pose !== this.lastIdlePose) {
       this.lastIdlePose = this.pose;

@@ -25,6 +25,12 @@ export function createGlobeController(camera: CameraState): GlobeController {
   return {
     getCameraPose: () => camera.pose,
 
+    subscribeToDistance: listener => {
+      listener(camera.pose.distanceKm);
+      camera.distanceListeners.add(listener);
+      return () => camera.distanceListeners.delete(listener);
+    },
+
     getDistanceToFitKm: (widthKm, heightKm) =>
       getExtentFitDistanceKm(widthKm, heightKm, camera.finalViewport),
 

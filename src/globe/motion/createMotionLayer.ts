@@ -24,7 +24,7 @@ export function createMotionLayer(
   glyphAtlas: GlyphAtlas,
   labelPlacement: LabelPlacement,
 ): GlobeLayer {
-  const renderOrder = RENDER_ORDER.labels;
+  const renderOrder = RENDER_ORDER.arrows;
   const mesh = createOverlayMesh(new BufferGeometry(), createArrowShader(uniforms), renderOrder);
   const textBatch = createTextBatch({
     glyphAtlas,

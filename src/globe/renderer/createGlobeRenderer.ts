@@ -8,7 +8,7 @@ import type { CameraState } from '../camera/CameraState';
 import { getFocalLength, type ScreenPoint } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import type { DrawingSurface, GlobePlatform } from '../globePlatform';
-import type { GlobeContent } from '../globeView.types';
+import type { GlobeContent, MapPin } from '../globeView.types';
 import { createBaseMap } from '../map/createBaseMap';
 import { Cutaway } from '../map/Cutaway';
 import { Fade } from '../map/Fade';
@@ -35,6 +35,7 @@ export interface GlobeRenderer {
   requestFrame(): void;
   /** The events drawn within a finger's width of `point`, best match first. */
   pickEvents(point: ScreenPoint): QuakeEvent[];
+  pickPin(point: ScreenPoint): MapPin | null;
   pickBoundary(point: ScreenPoint): BoundaryPoint | null;
   /** A new renderer is paused. */
   resume(): void;
@@ -115,6 +116,11 @@ export async function createGlobeRenderer({
       const layers = layerStack.getLayers().reverse();
       return [...new Set(layers.flatMap(layer => layer.pickEvents?.(point, frame) ?? []))];
     },
+    pickPin: point =>
+      layerStack
+        .getLayers()
+        .map(layer => layer.pickPin?.(point, getFrame()))
+        .find(Boolean) ?? null,
     pickBoundary: point =>
       layerStack
         .getLayers()

@@ -1,4 +1,6 @@
 export const credits = {
+  mapCredit: '© OpenStreetMap',
+  mapScale: 'Map scale: {{distance}}',
   title: 'Data credits',
   subtitle: 'None of these sources endorses Quakeglass.',
   section: { earthquakes: 'Earthquakes', globe: 'The globe', places: 'Places' },
