@@ -45,15 +45,20 @@ export function simplifyPolyline(
   positions: readonly Position[],
   getToleranceKm: (latitude: number) => number,
 ): Position[] {
-  const result = positions.slice(0, 1);
-  for (let start = 0; start < positions.length - 1; start += SECTION_LENGTH) {
-    const [, latitude] = positions[start];
+  // The ends of a section are kept, so a point on 180° ends one: the two sides must meet there.
+  const endIndices = [...positions.keys()].filter(
+    index =>
+      index % SECTION_LENGTH === 0 ||
+      index === positions.length - 1 ||
+      Math.abs(positions[index][0]) === 180,
+  );
+  const laterPositions = endIndices.slice(1).flatMap((endIndex, sectionIndex) => {
+    const section = positions.slice(endIndices[sectionIndex], endIndex + 1);
+    const [[, latitude]] = section;
     const scale = getLongitudeScale(latitude);
-    const points = positions
-      .slice(start, start + SECTION_LENGTH + 1)
-      .map(position => ({ x: position[0] * scale, y: position[1], position }));
+    const points = section.map(position => ({ x: position[0] * scale, y: position[1], position }));
     const keptPoints = simplify(points, getToleranceKm(latitude) / KM_PER_DEGREE, true);
-    result.push(...(keptPoints as typeof points).slice(1).map(({ position }) => position));
-  }
-  return result;
+    return (keptPoints as typeof points).slice(1).map(({ position }) => position);
+  });
+  return [positions[0], ...laterPositions];
 }

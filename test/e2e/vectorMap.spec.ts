@@ -64,6 +64,7 @@ test('a coarse vector tile that fails leaves the satellite picture', async ({
 
 test('plain ground has no seam at tile corners, 180° or the poles', async ({ page, agencyUrl }) => {
   await openApp(page, { agencyUrl });
+  await page.getByLabel('Plate boundaries').click();
 
   for (const [latitude, longitude, expectedColor] of [
     [-78.75, 90, GROUND_COLORS.land],

@@ -1,7 +1,7 @@
 import type { Position } from '@/domain/mapFeatures';
 import { parseVectorTile } from '@/globe/map/vector/vectorTileFormat';
 
-import { getSignedArea } from '../../scripts/map/polylines';
+import { getSignedArea, simplifyPolyline } from '../../scripts/map/polylines';
 import { createTileEncoder } from '../../scripts/map/vectors/createTileEncoder';
 import { decodeLayer } from '../globe/map/decodeVectorTile';
 
@@ -61,5 +61,14 @@ describe('createTileEncoder', () => {
     const words = createTileEncoder({})({ level: 1, column: 8, row: 3 }, [TILE]);
 
     expect(parseVectorTile(words).map(batch => batch.tile)).toEqual([TILE]);
+  });
+});
+
+describe('simplifyPolyline', () => {
+  it('keeps a point on 180°, so that the cut edge stays on the meridian', () => {
+    // prettier-ignore
+    const positions: Position[] = [[-180, 69], [-180, 65.001], [-179.999, 65], [-178, 65]];
+
+    expect(simplifyPolyline(positions, () => 1)).toContainEqual([-180, 65.001]);
   });
 });
