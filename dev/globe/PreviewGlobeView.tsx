@@ -25,8 +25,9 @@ export function PreviewGlobeView({ ref, ...props }: GlobeViewProps): ReactElemen
     controllerRef.current?.zoomBy(2 ** (-deltaY / WHEEL_PIXELS_PER_DOUBLING));
   }
 
+  // Browser tests read data-insets to find where coordinates are drawn.
   return (
-    <div style={CONTAINER_STYLE} onWheel={handleWheel}>
+    <div style={CONTAINER_STYLE} onWheel={handleWheel} data-insets={JSON.stringify(props.insets)}>
       <GlobeView ref={controllerRef} {...props} />
     </div>
   );

@@ -12,6 +12,8 @@ const FIJI = { latitude: -17, longitude: 179 };
 const WHOLE_EARTH_DISTANCE_KM = 40_000;
 /** Wider than any plate name, and narrower than a streak across the globe. */
 const MAX_LABEL_WIDTH_POINTS = 100;
+/** On the whole Earth, lines are smoothed, and some are double or dotted. */
+const MAX_LINE_OFFSET_POINTS = 6;
 const BOUNDARY_POSITIONS = loadPlateBoundaries().flatMap(boundary => boundary.coordinates);
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -67,9 +69,13 @@ test('acceptance check 11: plate lines cross 180° at Fiji without a streak', as
     ([longitude, latitude]) => projectCoordinates(pose, viewport, { latitude, longitude }) ?? [],
   );
   const strayPixels = overlayPixels.filter(
-    pixel => unprojectPoint(pose, viewport, pixel) && !isNearAny(pixel, boundaryPoints, 3),
+    pixel =>
+      unprojectPoint(pose, viewport, pixel) &&
+      !isNearAny(pixel, boundaryPoints, MAX_LINE_OFFSET_POINTS),
   );
-  expect(boundaryPoints.filter(point => !isNearAny(point, overlayPixels, 3))).toEqual([]);
+  expect(
+    boundaryPoints.filter(point => !isNearAny(point, overlayPixels, MAX_LINE_OFFSET_POINTS)),
+  ).toEqual([]);
   expect(getLargestClusterSpan(strayPixels)).toBeLessThan(MAX_LABEL_WIDTH_POINTS);
 });
 

@@ -13,14 +13,15 @@ export async function moveCamera(
   distanceKm: number,
   tiltDegrees = 0,
 ) {
-  const { pose, insets } = await page.evaluate(
+  const pose = await page.evaluate(
     destination => {
       const globe = window.preview.stores.globe.getState();
       globe.controller!.flyTo(destination);
-      return { pose: globe.controller!.getCameraPose(), insets: globe.insets };
+      return globe.controller!.getCameraPose();
     },
     { target, distanceKm, tiltDegrees },
   );
+  const insets = JSON.parse((await page.locator('[data-insets]').getAttribute('data-insets'))!);
   return { pose, viewport: { ...page.viewportSize()!, insets } };
 }
 
