@@ -1,4 +1,5 @@
 import type { Coordinates } from './geodesy';
+import { DAY_MS } from './time';
 
 export interface UserLocation extends Coordinates {
   capturedAt: number;
@@ -11,3 +12,8 @@ export interface UserLocation extends Coordinates {
  */
 export type LocationStatus =
   'notRequested' | 'off' | 'denied' | 'blocked' | 'locating' | 'unavailable' | 'active';
+
+/** Text about an outdated position names its town in place of "you". */
+export function isPositionOutdated({ capturedAt }: UserLocation, nowUtc: number): boolean {
+  return nowUtc - capturedAt > DAY_MS;
+}

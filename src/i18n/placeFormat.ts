@@ -35,6 +35,8 @@ export interface PlaceFormatters {
   formatPlace: (report: NamedReport) => string;
   /** "28 mi southeast of Honshu, Japan", for screen readers. */
   formatSpokenPlace: (report: NamedReport) => string;
+  /** "Japan": the country or state, or the whole name of a place that has none. */
+  formatPlaceArea: (report: NamedReport) => string;
   /** "WSW". */
   formatCompassPoint: (bearingDegrees: number) => string;
   /** "west-southwest". */
@@ -63,6 +65,7 @@ function describeByTown(point: Coordinates, gazetteer: Gazetteer): ParsedPlace |
   const direction = getCompassPoint(stepCount * DIRECTION_STEP_DEGREES);
   return {
     name: i18n.t('formats.placeInArea', { place: town.name, area }),
+    area,
     offset: distanceKm < MIN_OFFSET_KM ? null : { distanceKm, direction },
   };
 }
@@ -131,6 +134,11 @@ export function createPlaceFormatters(
     return prefix + name + suffix;
   }
 
+  function formatPlaceArea(report: NamedReport): string {
+    const place = describeReport(report);
+    return place?.area ?? place?.name.split(', ').at(-1) ?? PENDING_PARTS.name;
+  }
+
   function formatTownArea({ name, provinceName, countryName }: AreaNames): string {
     return countryName && provinceName && !provinceName.includes(name)
       ? i18n.t('formats.placeInArea', { place: provinceName, area: countryName })
@@ -141,6 +149,7 @@ export function createPlaceFormatters(
     formatPlaceParts: report => formatParts(report, 'compass'),
     formatPlace: report => joinParts(formatParts(report, 'compass')),
     formatSpokenPlace: report => joinParts(formatParts(report, 'spokenCompass')),
+    formatPlaceArea,
     formatCompassPoint: degrees => i18n.t(`formats.compass.${getCompassPoint(degrees)}`),
     formatSpokenCompassPoint: degrees =>
       i18n.t(`formats.spokenCompass.${getCompassPoint(degrees)}`),

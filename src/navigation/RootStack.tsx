@@ -15,10 +15,11 @@ import { LegendScreen } from '@/screens/LegendScreen';
 import { LicensesScreen } from '@/screens/LicensesScreen';
 import { ListScreen } from '@/screens/ListScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
+import { PlaceEventsScreen } from '@/screens/PlaceEventsScreen';
+import { PlacesScreen } from '@/screens/PlacesScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { RuleEditorScreen } from '@/screens/RuleEditorScreen';
 import { SafetyScreen } from '@/screens/SafetyScreen';
-import { SavedLocationsScreen } from '@/screens/SavedLocationsScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TermsScreen } from '@/screens/TermsScreen';
@@ -78,7 +79,8 @@ export function RootStack(): ReactElement {
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="AlertsHelp" getComponent={() => AlertsHelpScreen} />
-      <Stack.Screen name="SavedLocations" getComponent={() => SavedLocationsScreen} />
+      <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
+      <Stack.Screen name="PlaceEvents" getComponent={() => PlaceEventsScreen} />
       <Stack.Screen name="AddLocation" getComponent={() => AddLocationScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />

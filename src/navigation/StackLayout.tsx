@@ -9,6 +9,7 @@ import { BoundaryScreen } from '@/screens/BoundaryScreen';
 import { EventScreen } from '@/screens/EventScreen';
 import { GlobeScreen } from '@/screens/GlobeScreen';
 import { LayersScreen } from '@/screens/LayersScreen';
+import { PlaceScreen } from '@/screens/PlaceScreen';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 import { TRANSITION_DURATION_MS } from '@/theme/tokens';
 
@@ -19,6 +20,7 @@ const PANELS: Record<PanelName, () => ComponentType> = {
   Event: () => EventScreen,
   Layers: () => LayersScreen,
   Boundary: () => BoundaryScreen,
+  Place: () => PlaceScreen,
 };
 
 type StackEntry = Omit<ComponentProps<typeof NavigationProvider>, 'children'>;

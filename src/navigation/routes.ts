@@ -1,6 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Circle } from '@/domain/geodesy';
+import type { RadiusChoice, Site } from '@/domain/places/placeActivity';
+import type { SavedLocation } from '@/domain/savedLocation';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 import type { ProFeature } from '@/domain/tiers';
 
@@ -10,6 +12,8 @@ export type RootStackParamList = {
   Event: { eventId: string; nearbyEventIds?: string[] };
   Layers: undefined;
   Boundary: { boundary: BoundaryPoint };
+  /** `place` need not be saved. Null is the position of the user. */
+  Place: { place: SavedLocation | null; radiusChoice?: RadiusChoice };
   List: undefined;
   Filters: undefined;
   Search: undefined;
@@ -22,7 +26,8 @@ export type RootStackParamList = {
   /** Without `ruleId`, creates a rule. */
   RuleEditor: { ruleId?: string };
   AlertsHelp: undefined;
-  SavedLocations: undefined;
+  Places: undefined;
+  PlaceEvents: { site: Site; title: string; radiusKm: number };
   AddLocation: undefined;
   Safety: { topic?: 'during' | 'after' | 'coast' } | undefined;
   Settings: undefined;
@@ -48,6 +53,7 @@ const PANEL_TRAITS = {
   Event: { isTransient: true },
   Layers: { isTransient: true },
   Boundary: { isTransient: true },
+  Place: { isTransient: false },
 } satisfies Partial<Record<keyof RootStackParamList, PanelTraits>>;
 
 export type PanelName = keyof typeof PANEL_TRAITS;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time';
@@ -10,6 +10,7 @@ import { leaveAndReturnToApp } from '../support/appState';
 import { createTestServices } from '../support/createTestServices';
 import { createReport, NOW_UTC } from '../support/factories';
 import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import { renderWithGlobeProps } from '../support/renderWithGlobeProps';
 
 const PANAMA = { latitude: 7.4, longitude: -80.6 };
 const REPORTS = [
@@ -21,7 +22,7 @@ it('leads with the strongest event', async () => {
   await renderApp({ reports: REPORTS });
 
   expect(
-    screen.getByRole('button', { name: /Magnitude 6.0 · La Tronosa, Panama · Strongest/ }),
+    screen.getByRole('button', { name: 'Strongest · Magnitude 6.0 · Panama · 1 h ago' }),
   ).toBeVisible();
 });
 
@@ -29,6 +30,32 @@ it('turns the globe to the strongest event at launch', async () => {
   const { stores } = await renderApp({ reports: REPORTS });
 
   expect(stores.globe.getState().idlePose?.target).toEqual(PANAMA);
+});
+
+it('turns the globe to the user at launch when there is a position', async () => {
+  const reykjavik = { latitude: 64.15, longitude: -21.94 };
+
+  const { stores } = await renderApp({ reports: REPORTS, location: reykjavik });
+
+  expect(stores.globe.getState().idlePose?.target).toMatchObject(reykjavik);
+});
+
+it('summarizes the view of the globe in one sentence', async () => {
+  const { getGlobeProps } = await renderWithGlobeProps({ reports: REPORTS });
+
+  await waitFor(() =>
+    expect(getGlobeProps().accessibility.label).toMatch(
+      /^Globe centred near .*, Panama, with 2 earthquakes in all, up to magnitude 6.0.$/,
+    ),
+  );
+});
+
+it('opens Trends from the count', async () => {
+  await renderApp({ tier: 'pro', reports: REPORTS });
+
+  await pressButton(/^2 earthquakes/);
+
+  expect(screen.getByTestId('trends-screen')).toBeVisible();
 });
 
 it.each([

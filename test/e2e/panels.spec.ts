@@ -88,7 +88,8 @@ test('the depth view keeps its zoom when an event opens and closes', async ({
 }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openGlobeWithMarker({ page, agency, agencyUrl }, { tier: 'pro' });
-  await page.getByTestId('open-depth').tap();
+  await page.getByTestId('open-layers').tap();
+  await page.getByRole('button', { name: 'Look beneath' }).tap();
   await page.getByRole('button', { name: 'Japan', exact: true }).tap();
   await page.getByText(/^Past year/).waitFor();
   await dragFingers(page, [

@@ -27,7 +27,7 @@ export function HouseAd({ onUpgradePress }: AdSlotProps): ReactElement {
       style={[styles.banner, { backgroundColor: colors.background }]}
       testID="house-ad"
     >
-      <AppIcon size={34} />
+      <AppIcon size={32} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="label" numberOfLines={1} style={styles.title}>
@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.field,
   },
   texts: { flex: 1 },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IntensityBadge } from '@/components/intensity/IntensityBadge';
@@ -8,15 +8,11 @@ import type { Shaking } from '@/domain/event/shaking';
 import { getBearingDegrees, getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { SavedLocation } from '@/domain/savedLocation';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useGazetteer } from '@/hooks/useGazetteer';
-import { useUserPosition } from '@/hooks/useUserPosition';
+import { useIsPositionOutdated, useUserTown } from '@/hooks/useUserTown';
 import { formatShaking, formatSpokenIntensity } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 
 import { LeadingIcon, SheetSection } from './SheetSection';
-
-/** Farther from a town than this, the user is not said to be in it. */
-const MAX_TOWN_DISTANCE_KM = 15;
 
 interface PlaceShaking {
   location: SavedLocation;
@@ -53,25 +49,17 @@ function ShakingRow({
   );
 }
 
-interface UserRowProps {
-  position: Coordinates;
-  shaking: Shaking;
-}
-
-function UserRow({ position, shaking }: UserRowProps): ReactElement {
+function UserRow({ shaking }: { shaking: Shaking }): ReactElement {
   const { t } = useTranslation();
-  const gazetteer = useGazetteer();
-  const town = useMemo(() => gazetteer?.findNamingTown(position), [gazetteer, position]);
-  const isInTown = town && getDistanceKm(town, position) <= MAX_TOWN_DISTANCE_KM;
+  const town = useUserTown();
+  const isOutdated = useIsPositionOutdated();
   return (
     <ShakingRow
       shaking={shaking}
       title={
-        isInTown
-          ? t(`shaking.atPlace.${shaking.level}`, { name: town.name })
-          : formatShaking(shaking)
+        town ? t(`shaking.atPlace.${shaking.level}`, { name: town.name }) : formatShaking(shaking)
       }
-      subtitle={t('shaking.userPosition')}
+      subtitle={t(isOutdated ? 'places.lastPosition' : 'shaking.userPosition')}
     />
   );
 }
@@ -115,7 +103,6 @@ export function PlacesSection({
 }: PlacesSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const userPosition = useUserPosition();
   const shakings = [userShaking, ...places.map(place => place.shaking)];
   const placeRows = places.map(place => (
     <SavedPlaceRow key={place.location.id} epicenter={epicenter} {...place} />
@@ -131,7 +118,7 @@ export function PlacesSection({
       title={t('shaking.placesTitle')}
       detail={usesShakeMap ? t('shaking.basis.modeled') : estimateDetail}
     >
-      {userPosition && userShaking && <UserRow position={userPosition} shaking={userShaking} />}
+      {userShaking && <UserRow shaking={userShaking} />}
       {placeRows}
       <Row
         leading={<LeadingIcon name="life-buoy" />}

@@ -65,10 +65,10 @@ export function EventRowLayout({
   );
 }
 
-export function EventRowSkeleton({ isCompact }: { isCompact: boolean }): ReactElement {
+export function EventRowSkeleton(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.row, isCompact && styles.compactRow, { backgroundColor: colors.group }]}>
+    <View style={[styles.row, { backgroundColor: colors.group }]}>
       <SkeletonBlock width={BADGE_SIZE} height={BADGE_SIZE} borderRadius={radii.badge} />
       <View style={styles.skeletonTexts}>
         <SkeletonBlock width="70%" height={spacing.md} />
@@ -87,7 +87,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     borderRadius: radii.inner,
   },
-  compactRow: { padding: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
   pendingTitle: { paddingVertical: spacing.xs },
   skeletonTexts: { flex: 1, gap: spacing.sm },

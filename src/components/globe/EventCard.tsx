@@ -14,18 +14,11 @@ interface EventCardProps {
   event: QuakeEvent;
   title: string;
   detail: string;
-  hasChevron?: boolean;
   testID?: string;
 }
 
 /** A `PanelCard` that opens the sheet of `event`. */
-export function EventCard({
-  event,
-  title,
-  detail,
-  hasChevron = true,
-  testID,
-}: EventCardProps): ReactElement {
+export function EventCard({ event, title, detail, testID }: EventCardProps): ReactElement {
   const { formatMagnitudeLabel } = useFormatters();
   const openEvent = useOpenEvent();
   return (
@@ -38,7 +31,7 @@ export function EventCard({
         leading={<MagnitudeBadge magnitude={event.magnitude} />}
         title={title}
         detail={detail}
-        trailing={hasChevron && <Icon name="chevron-right" size={18} color="secondaryText" />}
+        trailing={<Icon name="chevron-right" size={18} color="secondaryText" />}
       />
     </ScalePressable>
   );

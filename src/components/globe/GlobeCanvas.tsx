@@ -1,6 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useMemo, useReducer, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallow } from 'zustand/shallow';
@@ -26,8 +25,9 @@ import { STATUS_BAR_GRADIENT } from '@/theme/themes';
 import { CanvasPortalContext, type CanvasProps } from './globeContexts';
 import { GlobeStatusView } from './GlobeStatusView';
 import { GlobeInsetsContext } from './LabelObstacle';
+import { useGlobeAccessibility } from './useGlobeAccessibility';
+import { useHomeCamera } from './useHomeCamera';
 import { useLabelContent } from './useLabelContent';
-import { useLaunchCamera } from './useLaunchCamera';
 
 /** The filtered events. Those of the last hour pulse when they first appear. */
 function useLiveScene(): LiveScene {
@@ -38,8 +38,10 @@ function useLiveScene(): LiveScene {
 }
 
 /** The felt event if it is among `events`, otherwise the strongest. */
-function useFeaturedEvent(events: readonly QuakeEvent[]): QuakeEvent | null {
-  const feltEvent = useFeltEvent()?.event;
+function useFeaturedEvent(
+  events: readonly QuakeEvent[],
+  feltEvent: QuakeEvent | undefined,
+): QuakeEvent | null {
   const strongestEvent = useStrongestEvent();
   return useMemo(
     () => (feltEvent && findEventById(events, feltEvent.id)) ?? strongestEvent,
@@ -47,13 +49,13 @@ function useFeaturedEvent(events: readonly QuakeEvent[]): QuakeEvent | null {
   );
 }
 
-function useLiveContent(): GlobeContent {
+function useLiveContent(feltEvent: QuakeEvent | undefined): GlobeContent {
   const scene = useLiveScene();
   const region = useActiveRegion();
   return {
     scene,
     selectedEvent: null,
-    featuredEvent: useFeaturedEvent(scene.events),
+    featuredEvent: useFeaturedEvent(scene.events, feltEvent),
     userPosition: useUserPosition(),
     distanceLabel: null,
     // Other regions follow their borders, not their box.
@@ -65,22 +67,23 @@ function useLiveContent(): GlobeContent {
 
 /** The app's one `GlobeView`. `children` override its content through `useCanvasPortal`. */
 export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
   const { BlurTarget, GlobeView } = useServices();
   const { setController, setIdlePose, setStatus } = useStores().globe.getState();
-  const controller = useAppStore('globe', state => state.controller);
+  const savedLocations = useAppStore('savedLocations', state => state.locations);
   const safeArea = useSafeAreaInsets();
   const playHaptic = useHaptics();
   const openEvent = useOpenEvent();
   const openPanel = useOpenPanel();
   const { isPro } = useProAccess();
   const isCovered = useNavigationState(({ routes }) => !isGlobeRoute(getVisibleScreen(routes)));
-  const liveContent = useLiveContent();
+  const feltEvent = useFeltEvent();
+  const liveContent = useLiveContent(feltEvent?.event);
   const [canvasProps, setCanvasProps] = useReducer(
     (current: CanvasProps, next: CanvasProps) => (shallow(current, next) ? current : next),
     { insets: safeArea },
   );
-  useLaunchCamera(canvasProps.selectedEvent ?? liveContent.featuredEvent);
+  const accessibility = useGlobeAccessibility((canvasProps.scene ?? liveContent.scene).events);
+  useHomeCamera(feltEvent);
 
   function handleEventsPress(events: QuakeEvent[]): void {
     const [eventId, ...nearbyEventIds] = events.map(({ id }) => id);
@@ -88,9 +91,13 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
     openEvent(eventId, nearbyEventIds);
   }
 
-  function handlePinPress({ latitude, longitude }: MapPin): void {
-    playHaptic('tick');
-    controller?.flyTo({ target: { latitude, longitude } });
+  function handlePinPress({ id }: MapPin): void {
+    // The only pin of an unsaved place is that of the page that is open.
+    const place = savedLocations.find(location => location.id === id);
+    if (place) {
+      playHaptic('tick');
+      openPanel('Place', { place });
+    }
   }
 
   function handleBoundaryPress(boundary: BoundaryPoint): void {
@@ -100,12 +107,17 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
 
   return (
     <>
+      <View style={styles.controls}>
+        <CanvasPortalContext value={setCanvasProps}>
+          <GlobeInsetsContext value={canvasProps.insets}>{children}</GlobeInsetsContext>
+        </CanvasPortalContext>
+      </View>
       <BlurTarget>
         <GlobeView
           ref={setController}
           {...liveContent}
           {...canvasProps}
-          accessibility={t('globe.accessibility', { returnObjects: true })}
+          accessibility={accessibility}
           isCovered={isCovered}
           isTiltEnabled={isPro}
           onEventsPress={handleEventsPress}
@@ -117,14 +129,13 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
       </BlurTarget>
       <View style={[styles.statusBarScrim, { height: 2 * safeArea.top }]} />
       <GlobeStatusView insets={canvasProps.insets} />
-      <CanvasPortalContext value={setCanvasProps}>
-        <GlobeInsetsContext value={canvasProps.insets}>{children}</GlobeInsetsContext>
-      </CanvasPortalContext>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Drawn above the globe, which follows it in reading order.
+  controls: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'box-none' },
   // Keeps the white status bar legible over ice and desert. Its lower half fades out.
   statusBarScrim: { backgroundImage: STATUS_BAR_GRADIENT, pointerEvents: 'none' },
 });

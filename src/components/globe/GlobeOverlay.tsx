@@ -13,7 +13,14 @@ import type { GlobeScene } from '@/globe/globeView.types';
 import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { ModeContentContext, PanelsContext, useCanvasPortal } from './globeContexts';
+import {
+  ModeContentContext,
+  PanelsContext,
+  useCanvasPortal,
+  type ContentOverrides,
+} from './globeContexts';
+import { LabelObstacle } from './LabelObstacle';
+import { MapScale } from './MapScale';
 
 /** The part of the control row's height that the globe avoids; its limb fits between the ends. */
 const CONTROLS_INSET = 36;
@@ -23,6 +30,10 @@ const NOTICE_ROW_HEIGHT = 88;
 interface GlobeOverlayProps {
   /** Drawn in place of the live events. It must be memoized. */
   scene?: GlobeScene;
+  /** What the globe draws until a panel opens. Unlike `scene`, a panel does not inherit it. */
+  content?: ContentOverrides;
+  /** Screen readers reach `children` before `topBar`. */
+  isPanelReadFirst?: boolean;
   /** One row, spread to both ends. */
   topBar: ReactNode;
   /**
@@ -30,7 +41,7 @@ interface GlobeOverlayProps {
    * or, without them, above the panel if it fits.
    */
   notices?: ReactNode;
-  /** One row, spread to both ends, above the panel or beside it. */
+  /** One row opposite the map's scale, above the panel or beside it. */
   controls?: ReactNode;
 }
 
@@ -40,6 +51,8 @@ interface GlobeOverlayProps {
  */
 export function GlobeOverlay({
   scene,
+  content,
+  isPanelReadFirst = false,
   topBar,
   notices,
   controls,
@@ -52,9 +65,9 @@ export function GlobeOverlay({
   const [panelHeight, setPanelHeight] = useState(0);
 
   const top = safeArea.top + spacing.sm;
-  const right = safeArea.right + spacing.lg;
+  const right = safeArea.right + spacing.md;
   const bottom = Math.max(safeArea.bottom, spacing.md);
-  const left = safeArea.left + spacing.lg;
+  const left = safeArea.left + spacing.md;
   const isStacked = !isLandscape && (panelWidth === null || !controls);
   const controlsInset = controls && isStacked ? CONTROLS_INSET : 0;
   const heightAbovePanel = frame.height - top - sizes.touchTarget - panelHeight - bottom;
@@ -75,8 +88,8 @@ export function GlobeOverlay({
           },
     [isLandscape, top, right, bottom, left, panelWidth, panelHeight, controlsInset],
   );
-  const content = useMemo(() => (scene ? { scene, featuredEvent: null } : {}), [scene]);
-  const isInFront = useCanvasPortal({ ...content, insets });
+  const modeContent = useMemo(() => (scene ? { scene, featuredEvent: null } : {}), [scene]);
+  const isInFront = useCanvasPortal({ ...modeContent, ...content, insets });
 
   function handlePanelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // The height is 0 while the overlay is hidden.
@@ -85,31 +98,48 @@ export function GlobeOverlay({
     }
   }
 
+  // Both layers fill the overlay: screen readers sort by position, and by tree order only in a tie.
+  const header = (
+    <View key="header" collapsable={false} style={styles.layer}>
+      <View style={styles.row}>{topBar}</View>
+      <View style={[styles.notices, isLandscape && landscapeNoticesStyle]}>{notices}</View>
+    </View>
+  );
+  const footer = (
+    <View
+      key="footer"
+      collapsable={false}
+      style={[styles.layer, styles.footer, isStacked ? styles.stackedFooter : styles.wideFooter]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
+        onLayout={handlePanelLayout}
+        style={[styles.panel, isStacked && styles.centered, { width: panelWidth ?? '100%' }]}
+        contentContainerStyle={styles.panelContent}
+      >
+        {children}
+      </ScrollView>
+      <View style={[styles.row, styles.bottomRow, !isStacked && styles.wideControls]}>
+        <MapScale />
+        <LabelObstacle style={styles.row}>{controls}</LabelObstacle>
+      </View>
+    </View>
+  );
+
   return (
     <>
       <View style={[styles.overlay, { top, right, bottom, left }, !isInFront && styles.hidden]}>
-        <View style={styles.row}>{topBar}</View>
-        <View style={[styles.notices, isLandscape && landscapeNoticesStyle]}>{notices}</View>
-        <View style={isStacked ? styles.stackedFooter : styles.wideFooter}>
-          <View style={[styles.row, !isStacked && styles.wideControls]}>{controls}</View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            showsVerticalScrollIndicator={false}
-            onLayout={handlePanelLayout}
-            style={[styles.panel, isStacked && styles.centered, { width: panelWidth ?? '100%' }]}
-            contentContainerStyle={styles.panelContent}
-          >
-            {children}
-          </ScrollView>
-        </View>
+        {isPanelReadFirst ? [footer, header] : [header, footer]}
       </View>
-      <ModeContentContext value={content}>{panels}</ModeContentContext>
+      <ModeContentContext value={modeContent}>{panels}</ModeContentContext>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   hidden: { display: 'none' },
   row: {
     flexDirection: 'row',
@@ -118,6 +148,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  bottomRow: { alignItems: 'flex-end' },
   notices: {
     position: 'absolute',
     top: sizes.touchTarget + spacing.sm,
@@ -126,19 +157,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  stackedFooter: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  wideFooter: {
-    flex: 1,
-    flexDirection: 'row-reverse',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  footer: { gap: spacing.sm, paddingTop: sizes.touchTarget + spacing.sm },
+  stackedFooter: { flexDirection: 'column-reverse' },
+  wideFooter: { flexDirection: 'row', alignItems: 'flex-end' },
   wideControls: { flex: 1, flexWrap: 'wrap' },
   panel: { flexGrow: 0, maxHeight: '100%' },
   centered: { alignSelf: 'center' },

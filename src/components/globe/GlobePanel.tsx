@@ -10,6 +10,8 @@ import { GLOBE_THEME } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
 
 import { ModeContentContext, useCanvasPortal, type ContentOverrides } from './globeContexts';
+import { LabelObstacle } from './LabelObstacle';
+import { MapScale } from './MapScale';
 
 interface GlobePanelProps extends SheetProps {
   size?: 'half' | 'content';
@@ -42,7 +44,10 @@ export function GlobePanel({
     <>
       {isInFront && (
         <View style={[styles.accessory, insets, !isLandscape && { left, width }]}>
-          <ThemeContext value={GLOBE_THEME}>{accessory}</ThemeContext>
+          <ThemeContext value={GLOBE_THEME}>
+            <LabelObstacle>{accessory}</LabelObstacle>
+            <MapScale />
+          </ThemeContext>
         </View>
       )}
       <SheetFrame
@@ -59,6 +64,7 @@ export function GlobePanel({
 const styles = StyleSheet.create({
   accessory: {
     position: 'absolute',
+    alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

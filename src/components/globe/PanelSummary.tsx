@@ -5,29 +5,57 @@ import { StyleSheet, View } from 'react-native';
 
 import { ColorScale } from '@/components/legend/ColorScale';
 import { AppText } from '@/components/ui/AppText';
+import type { ButtonAction } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { formatLockedLabel, joinDetails } from '@/i18n/textFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface PanelSummaryProps {
   /** null while it is unknown. */
   eventCount: number | null;
   detail: string;
+  /** Makes the count a button. `label` names what it opens. */
+  action?: ButtonAction & { isLocked: boolean };
 }
 
 /** The heading of a panel over the globe, beside the marker colours, which open the Legend. */
-export function PanelSummary({ eventCount, detail }: PanelSummaryProps): ReactElement {
+export function PanelSummary({ eventCount, detail, action }: PanelSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const title =
+    eventCount === null ? t('list.title') : t('common.eventCount', { count: eventCount });
+  const texts = (
+    <>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="section" style={styles.title} testID="event-count">
+          {title}
+        </AppText>
+        {action?.isLocked && <LockIcon />}
+        {action && !action.isLocked && (
+          <Icon name="chevron-right" size={14} color="secondaryText" />
+        )}
+      </View>
+      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+        {detail}
+      </AppText>
+    </>
+  );
+
   return (
     <View style={styles.summary}>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="section" testID="event-count">
-          {eventCount === null ? t('list.title') : t('common.eventCount', { count: eventCount })}
-        </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-          {detail}
-        </AppText>
-      </View>
+      {action ? (
+        <ScalePressable
+          aria-label={joinDetails(title, detail, formatLockedLabel(action.label, action.isLocked))}
+          onPress={() => action.onPress()}
+          style={styles.texts}
+        >
+          {texts}
+        </ScalePressable>
+      ) : (
+        <View style={styles.texts}>{texts}</View>
+      )}
       <ScalePressable
         aria-label={t('globe.controls.legend')}
         onPress={() => navigation.navigate('Legend')}
@@ -41,6 +69,8 @@ export function PanelSummary({ eventCount, detail }: PanelSummaryProps): ReactEl
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
+  texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
   legend: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingTop: spacing.sm },
 });

@@ -18,6 +18,12 @@ export const ModeContentContext = createContext<ContentOverrides>({});
 
 export const CanvasPortalContext = createContext<(props: CanvasProps) => void>(() => {});
 
+/** True while no panel is open above the caller's route. */
+export function useIsInFront(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) => routes.filter(isGlobeRoute).at(-1)?.key === key);
+}
+
 /**
  * Passes `props` to the enclosing `GlobeCanvas` while no panel is open above the caller's route,
  * and returns whether that is so. React Native has no portals, and a `GlobeView` rendered by each
@@ -25,10 +31,7 @@ export const CanvasPortalContext = createContext<(props: CanvasProps) => void>((
  */
 export function useCanvasPortal(props: CanvasProps): boolean {
   const setCanvasProps = useContext(CanvasPortalContext);
-  const { key } = useRoute();
-  const isInFront = useNavigationState(
-    ({ routes }) => routes.filter(isGlobeRoute).at(-1)?.key === key,
-  );
+  const isInFront = useIsInFront();
   useEffect(() => {
     if (isInFront) {
       setCanvasProps(props);

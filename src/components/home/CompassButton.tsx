@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
@@ -25,7 +24,6 @@ export function CompassButton(): ReactElement | null {
     <ScalePressable
       aria-label={t('globe.controls.compass')}
       onPress={() => controller?.flyTo({ headingDegrees: 0, tiltDegrees: 0 })}
-      style={styles.button}
     >
       <GlassCapsule>
         <Svg
@@ -41,7 +39,3 @@ export function CompassButton(): ReactElement | null {
     </ScalePressable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginLeft: 'auto' },
-});

@@ -14,7 +14,7 @@ import { formatLockedLabel } from '@/i18n/textFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface ActionButtonProps {
-  name: 'list' | 'search' | 'filters' | 'playback';
+  name: 'list' | 'places' | 'search' | 'filters' | 'playback';
   icon: IconName;
   isLocked?: boolean;
   onPress: () => void;
@@ -30,13 +30,13 @@ function ActionButton({ name, icon, isLocked = false, onPress }: ActionButtonPro
       style={styles.action}
       testID={`open-${name}`}
     >
-      <Icon name={icon} />
-      <View style={styles.caption}>
-        <AppText variant="caption" style={styles.label}>
-          {label}
-        </AppText>
-        {isLocked && <LockIcon />}
+      <View>
+        <Icon name={icon} />
+        <View style={styles.lock}>{isLocked && <LockIcon />}</View>
       </View>
+      <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+        {label}
+      </AppText>
     </ScalePressable>
   );
 }
@@ -49,6 +49,7 @@ export function HomeActions(): ReactElement {
   return (
     <View style={styles.actions}>
       <ActionButton name="list" icon="list" onPress={() => navigation.navigate('List')} />
+      <ActionButton name="places" icon="map-pin" onPress={() => navigation.navigate('Places')} />
       <ActionButton
         name="search"
         icon="search"
@@ -72,12 +73,13 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   action: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget + spacing.md,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget + spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { fontWeight: '500' },
+  lock: { position: 'absolute', right: -spacing.lg + 1, bottom: 0 },
+  label: { minWidth: sizes.touchTarget, fontWeight: '500', textAlign: 'center' },
 });

@@ -4,44 +4,91 @@ import { StyleSheet, View } from 'react-native';
 import { AlertsStoppedNotice } from '@/components/alerts/AlertsStoppedNotice';
 import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
+import type { ContentOverrides } from '@/components/globe/globeContexts';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
+import { LabelObstacle } from '@/components/globe/LabelObstacle';
+import { PlatesButton } from '@/components/globe/PlatesButton';
+import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { GlassPanel } from '@/components/ui/GlassPanel';
+import { getDisplayedEvent } from '@/domain/event/eventLookup';
+import { getFeltView, type FeltEvent } from '@/domain/event/feltEvent';
+import { getDistanceKm, isInsideCircle } from '@/domain/geodesy';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useFeltEvent } from '@/hooks/event/useFeltEvent';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
-import { useServices } from '@/hooks/useAppContext';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { spacing } from '@/theme/tokens';
 
 import { CompassButton } from './CompassButton';
+import { FeltEventCard } from './FeltEventCard';
 import { HomeActions } from './HomeActions';
-import { HomeCard } from './HomeCard';
-import { HomeControls } from './HomeControls';
+import { LocationButton, ZoomButtons } from './HomeControls';
 import { HomeSummary } from './HomeSummary';
 import { HomeTopBar } from './HomeTopBar';
+
+/**
+ * Joins an event that the user felt to their position, while the camera rests on the two. The globe
+ * keeps a selected event in view, so a permanent selection would pull the camera back.
+ */
+function useFeltContent(feltEvent: FeltEvent | null, event: QuakeEvent | null): ContentOverrides {
+  const { formatDistance } = useFormatters();
+  const view = feltEvent && !feltEvent.savedLocation ? getFeltView(feltEvent) : null;
+  const isInView = useAppStore(
+    'globe',
+    ({ idlePose }) => view !== null && idlePose !== null && isInsideCircle(idlePose.target, view),
+  );
+  return feltEvent && event && isInView
+    ? { selectedEvent: event, distanceLabel: formatDistance(getDistanceKm(feltEvent.site, event)) }
+    : {};
+}
 
 export function HomeOverlay(): ReactElement {
   const { AdSlot } = useServices();
   const { isPro, openPaywall } = useProAccess();
   const hasGlobe = useHasGlobe();
+  const filter = useActiveFilter();
+  const feltEvent = useFeltEvent();
+  const displayedEvent = feltEvent && getDisplayedEvent(feltEvent.event, filter);
+  const feltContent = useFeltContent(feltEvent, displayedEvent);
+
   return (
     <GlobeOverlay
+      content={feltContent}
+      isPanelReadFirst={feltEvent !== null}
       topBar={<HomeTopBar />}
       notices={
         <>
           <AlertsStoppedNotice />
-          <View style={styles.notices}>
+          <View style={styles.row}>
             <RegionFilterChip isOverGlobe />
-            <CompassButton />
+            <LabelObstacle style={[styles.row, styles.trailing]}>
+              <CompassButton />
+              {hasGlobe && <ZoomButtons />}
+            </LabelObstacle>
           </View>
         </>
       }
-      controls={hasGlobe && <HomeControls />}
+      controls={
+        hasGlobe && (
+          <>
+            <GlassCapsule>
+              <PlatesButton />
+            </GlassCapsule>
+            <LocationButton />
+          </>
+        )
+      }
     >
       <GlassPanel style={styles.panel}>
-        <View style={styles.summary}>
+        {feltEvent && displayedEvent ? (
+          <FeltEventCard feltEvent={feltEvent} displayedEvent={displayedEvent} />
+        ) : (
           <HomeSummary />
-        </View>
+        )}
         <FilterLoadStatus />
-        <HomeCard />
         <HomeActions />
       </GlassPanel>
       {!isPro && <AdSlot onUpgradePress={() => openPaywall('noAds')} />}
@@ -50,7 +97,12 @@ export function HomeOverlay(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notices: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  panel: { gap: spacing.xs, padding: spacing.sm },
-  summary: { paddingHorizontal: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  trailing: { marginLeft: 'auto' },
+  panel: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs },
 });

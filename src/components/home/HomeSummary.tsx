@@ -1,13 +1,78 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { PanelCard } from '@/components/globe/PanelCard';
 import { PanelSummary } from '@/components/globe/PanelSummary';
+import { useOpenTrends } from '@/components/trends/useOpenTrends';
+import { Button } from '@/components/ui/Button';
 import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useResultState } from '@/hooks/filters/useResultState';
+import { useStrongestEvent } from '@/hooks/globe/useStrongestEvent';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useProAccess } from '@/hooks/useProAccess';
+import { spacing } from '@/theme/tokens';
 
+import { EventTile, SkeletonTile } from './HomeTile';
+import { NearYouTile } from './NearYouTile';
+
+function StrongestTile({ isLoading = false }: { isLoading?: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatPlaceArea } = useFormatters();
+  const openEvent = useOpenEvent();
+  const event = useStrongestEvent();
+  const tileProps = { title: t('globe.strongest'), testID: 'strongest' };
+  if (!event) {
+    return isLoading ? <SkeletonTile {...tileProps} /> : null;
+  }
+  return (
+    <EventTile
+      event={event}
+      detail={formatPlaceArea(event)}
+      onPress={() => openEvent(event.id)}
+      {...tileProps}
+    />
+  );
+}
+
+/** The count, why it is zero or unknown, and the two tiles. */
 export function HomeSummary(): ReactElement {
+  const { t } = useTranslation();
+  const { isPro } = useProAccess();
+  const openTrends = useOpenTrends();
   const eventCount = useFilteredEvents().length;
   const filterSummary = useFilterSummary();
-  const { isCountKnown } = useResultState();
-  return <PanelSummary eventCount={isCountKnown ? eventCount : null} detail={filterSummary} />;
+  const { isCountKnown, isLoading, notice } = useResultState();
+  return (
+    <View>
+      <View style={styles.summary}>
+        <PanelSummary
+          eventCount={isCountKnown ? eventCount : null}
+          detail={filterSummary}
+          action={{ label: t('trends.title'), isLocked: !isPro, onPress: openTrends }}
+        />
+      </View>
+      <View style={styles.cards}>
+        {notice && (
+          <PanelCard
+            title={notice.title}
+            detail={notice.message}
+            trailing={<Button variant="filled" {...notice.action} />}
+          />
+        )}
+        <View style={styles.tiles}>
+          <NearYouTile />
+          <StrongestTile isLoading={isLoading} />
+        </View>
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginTop: -spacing.xxs, paddingHorizontal: spacing.sm + spacing.xxs },
+  cards: { gap: spacing.xs },
+  tiles: { flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,11 +6,11 @@ import { REGION_ICON_SIZE } from '@/components/regions/RegionIcon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { getCircleBox } from '@/domain/boundingBox';
 import { createLocationAt, createSavedLocation, type SavedLocation } from '@/domain/savedLocation';
-import { NEARBY_RADIUS_KM, type SearchResults } from '@/domain/search/searchCatalog';
-import { useStores } from '@/hooks/useAppContext';
+import type { SearchResults } from '@/domain/search/searchCatalog';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenPanel } from '@/hooks/useOpenEvent';
+import { useProAccess } from '@/hooks/useProAccess';
 
 import { CoordinatesRow, TownRow } from './PlaceRows';
 import { CoordinatesOutOfRange } from './SearchNotices';
@@ -27,14 +26,12 @@ export function PlaceResults({
 }: PlaceResultsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
-  const navigation = useNavigation();
-  const { globe } = useStores();
+  const { runWithPro } = useProAccess();
+  const openPanel = useOpenPanel();
 
   function openPlace(place: SavedLocation): void {
     Keyboard.dismiss();
-    navigation.navigate('Globe', undefined, { pop: true });
-    const box = getCircleBox({ center: place, radiusKm: NEARBY_RADIUS_KM });
-    globe.getState().controller?.fitBox(box);
+    runWithPro('townPage', () => openPanel('Place', { place }));
   }
 
   if (coordinates === 'outOfRange') {

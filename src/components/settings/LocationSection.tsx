@@ -31,8 +31,8 @@ export function LocationSection(): ReactElement {
         />
         <Row
           icon="map-pin"
-          title={t('savedLocations.title')}
-          onPress={() => navigation.navigate('SavedLocations')}
+          title={t('places.title')}
+          onPress={() => navigation.navigate('Places')}
         />
       </RowGroup>
     </Section>

@@ -1,4 +1,11 @@
-import { getDistanceKm, isInsideCircle, type Coordinates } from '../geodesy';
+import {
+  getBearingDegrees,
+  getDestination,
+  getDistanceKm,
+  isInsideCircle,
+  type Circle,
+  type Coordinates,
+} from '../geodesy';
 import { MIN_TSUNAMI_MAGNITUDE } from '../impact/coastAdvice';
 import { countEventsAfter, type QuakeEvent } from '../quakeEvent';
 import type { SavedLocation } from '../savedLocation';
@@ -10,12 +17,16 @@ export const MIN_FELT_LEVEL = 'III';
 const MIN_DAMAGING_LEVEL = 'VI';
 const MAX_AGE_MS = DAY_MS;
 const RECENT_WINDOW_MS = HOUR_MS;
+/** Leaves room for the markers and the names of the towns around them. */
+const VIEW_MARGIN = { fixedKm: 50, distanceFraction: 0.2 };
+
+export type ShakingLookup = (event: QuakeEvent, site: Coordinates) => Shaking | null;
 
 export interface FeltEvent {
   event: QuakeEvent;
-  /** Null when the site is the user's position. */
+  site: Coordinates;
+  /** Null when `site` is the user's position. */
   savedLocation: SavedLocation | null;
-  distanceKm: number;
   shaking: Shaking;
 }
 
@@ -24,32 +35,33 @@ interface MonitoredSites {
   savedLocations: readonly SavedLocation[];
 }
 
-function createFeltEvent(
-  event: QuakeEvent,
-  site: Coordinates,
-  savedLocation: SavedLocation | null,
-): FeltEvent | null {
-  const shaking = getIntensityAt(event, site);
-  if (shaking === null || !isAtLeastLevel(shaking, MIN_FELT_LEVEL)) {
-    return null;
-  }
-  return { event, savedLocation, distanceKm: getDistanceKm(site, event), shaking };
-}
-
 function findMostIntense(feltEvents: readonly FeltEvent[]): FeltEvent | null {
   const maxIntensity = Math.max(...feltEvents.map(({ shaking }) => shaking.intensity));
   return feltEvents.find(({ shaking }) => shaking.intensity === maxIntensity) ?? null;
 }
 
 /** Prefers the user's position to a saved location, whatever their intensities. */
-function findFeltSite(event: QuakeEvent, sites: MonitoredSites): FeltEvent | null {
-  const { userPosition, savedLocations } = sites;
+function findFeltSite(
+  event: QuakeEvent,
+  { userPosition, savedLocations }: MonitoredSites,
+  getShaking: ShakingLookup,
+): FeltEvent | null {
   const shakingArea = { center: event, radiusKm: MAX_SHAKING_DISTANCE_KM };
-  const locations = savedLocations.filter(location => isInsideCircle(location, shakingArea));
-  return (
-    (userPosition && createFeltEvent(event, userPosition, null)) ??
-    findMostIntense(locations.flatMap(location => createFeltEvent(event, location, location) ?? []))
-  );
+  const isInRange = (site: Coordinates): boolean => isInsideCircle(site, shakingArea);
+
+  function createFeltEvent(
+    site: Coordinates,
+    savedLocation: SavedLocation | null,
+  ): FeltEvent | null {
+    const shaking = getShaking(event, site);
+    return shaking && isAtLeastLevel(shaking, MIN_FELT_LEVEL)
+      ? { event, site, savedLocation, shaking }
+      : null;
+  }
+
+  const atUser = userPosition && isInRange(userPosition) && createFeltEvent(userPosition, null);
+  const locations = savedLocations.filter(isInRange);
+  return atUser || findMostIntense(locations.flatMap(site => createFeltEvent(site, site) ?? []));
 }
 
 function isHazardous({ event, shaking }: FeltEvent): boolean {
@@ -67,9 +79,10 @@ export function findFeltEvent(
   events: readonly QuakeEvent[],
   sites: MonitoredSites,
   nowUtc: number,
+  getShaking: ShakingLookup = getIntensityAt,
 ): FeltEvent | null {
   const candidates = events.slice(0, countEventsAfter(events, nowUtc - MAX_AGE_MS));
-  const feltEvents = candidates.flatMap(event => findFeltSite(event, sites) ?? []);
+  const feltEvents = candidates.flatMap(event => findFeltSite(event, sites, getShaking) ?? []);
 
   const recent = feltEvents.filter(({ event }) => nowUtc - event.timeUtc <= RECENT_WINDOW_MS);
   if (recent.length === 0) {
@@ -84,4 +97,14 @@ export function findFeltEvent(
           isHazardous(feltEvent)),
     ),
   );
+}
+
+/** The area that shows both the epicentre and the site. */
+export function getFeltView({ event, site }: FeltEvent): Circle {
+  const distanceKm = getDistanceKm(site, event);
+  const marginKm = VIEW_MARGIN.fixedKm + VIEW_MARGIN.distanceFraction * distanceKm;
+  return {
+    center: getDestination(site, getBearingDegrees(site, event), distanceKm / 2),
+    radiusKm: distanceKm / 2 + marginKm,
+  };
 }

@@ -5,6 +5,8 @@ export interface ParsedPlace {
   /** The "45 km SE of" prefix of a USGS place. */
   offset: { distanceKm: number; direction: CompassPoint } | null;
   name: string;
+  /** The country or state in `name`, when it comes from the towns. */
+  area?: string;
 }
 
 const OFFSET_PATTERN = new RegExp(`^(\\d+(?:\\.\\d+)?) ?km (${COMPASS_POINTS.join('|')}) of (.+)$`);

@@ -1,6 +1,6 @@
 export const globe = {
   accessibility: {
-    label: 'Globe with earthquakes',
+    label: 'Globe',
     hint: 'The List has the same earthquakes as text.',
     actionLabels: {
       zoomIn: 'Zoom in',
@@ -11,17 +11,28 @@ export const globe = {
       panWest: 'Move west',
     },
   },
+  namedView: {
+    empty: 'Globe centred near {{name}}.',
+    events_one:
+      'Globe centred near {{name}}, with {{count, number}} earthquake, of magnitude {{magnitude}}.',
+    events_other:
+      'Globe centred near {{name}}, with {{count, number}} earthquakes in all, up to magnitude {{magnitude}}.',
+  },
+  unnamedView: {
+    events_one: 'Globe with {{count, number}} earthquake, of magnitude {{magnitude}}.',
+    events_other: 'Globe with {{count, number}} earthquakes, up to magnitude {{magnitude}}.',
+  },
   controls: {
     alerts: 'Alerts',
     settings: 'Settings',
     plates: 'Plate boundaries',
-    depthView: 'Depth view',
     myLocation: 'My location',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     compass: 'Reset to north',
     legend: 'Legend',
     list: 'List',
+    places: 'Places',
     search: 'Search',
     filters: 'Filters',
     playback: 'Playback',

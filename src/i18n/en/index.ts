@@ -11,12 +11,14 @@ import { filters } from './filters';
 import { formats } from './formats';
 import { globe } from './globe';
 import { history } from './history';
+import { home } from './home';
 import { impact } from './impact';
 import { layers } from './layers';
 import { licenses } from './licenses';
 import { list } from './list';
 import { notifications } from './notifications';
 import { paywall } from './paywall';
+import { places } from './places';
 import { playback } from './playback';
 import { privacy } from './privacy';
 import { ruleEditor } from './ruleEditor';
@@ -44,12 +46,14 @@ export const ENGLISH_STRINGS = {
   formats,
   globe,
   history,
+  home,
   impact,
   layers,
   licenses,
   list,
   notifications,
   paywall,
+  places,
   playback,
   privacy,
   ruleEditor,

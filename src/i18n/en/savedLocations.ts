@@ -1,12 +1,11 @@
 export const savedLocations = {
-  title: 'Saved places',
   count_one: '{{count, number}} of {{limit, number}} places',
   count_other: '{{count, number}} of {{limit, number}} places',
   add: 'Add a place',
   footnote:
     'Earthquakes near these places show their distance and estimated shaking, and an alert can watch any of them. Your places never leave this phone.',
   empty: {
-    title: 'No saved places yet',
+    title: 'No saved places',
     message: 'Add home, or a city where family live, to see the estimated shaking there.',
   },
   deleteLabel: 'Delete {{name}}',

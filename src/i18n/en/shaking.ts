@@ -45,12 +45,9 @@ export const shaking = {
     estimated: 'estimate',
     rough: 'estimate',
   },
-  roughAbbreviation: 'Rough est.',
   peak: 'Peak shaking',
   mapAtSea: 'The map covers only sea',
   placesTitle: 'Shaking at your places',
   loadingShakeMap: 'Loading the map…',
   userPosition: 'Where you are',
-  atUserShort: '{{shaking}} here',
-  atLocation: '{{shaking}} in {{name}}',
 } as const;

@@ -13,16 +13,13 @@ import { estimateSiteShaking, findMostShakenSite } from '@/domain/alerts/ruleMat
 import { getAlertReport, type TrackedEvent } from '@/domain/alerts/trackedEvent';
 import { getLevelIntensity } from '@/domain/event/shaking';
 import { getBearingDegrees, getDistanceKm } from '@/domain/geodesy';
-import { DAY_MS } from '@/domain/time';
+import { isPositionOutdated } from '@/domain/userLocation';
 import { formatIssue, formatRuleName } from '@/i18n/alertFormat';
 import { i18n } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/textFormat';
 import type { NotificationChannel, NotificationMessage } from '@/services/notifier';
 
 import type { AlertInputs } from './alertEnvironment';
-
-/** The user may have left an older position, so the text names its town in place of "you". */
-const MAX_POSITION_AGE_MS = DAY_MS;
 
 export function getAlertChannel(tracked: TrackedEvent, context: AreaContext): NotificationChannel {
   return isNearbyAlert(tracked, context) ? 'nearby' : 'distant';
@@ -41,11 +38,7 @@ function describeSite(
   site: WatchedSite,
   { userPosition, nowUtc, gazetteer }: AlertInputs,
 ): { siteKind: 'named' | 'user' | 'lastPosition'; name: string } {
-  if (
-    site.name === null &&
-    userPosition &&
-    nowUtc - userPosition.capturedAt <= MAX_POSITION_AGE_MS
-  ) {
+  if (site.name === null && userPosition && !isPositionOutdated(userPosition, nowUtc)) {
     return { siteKind: 'user', name: '' };
   }
   const name = site.name ?? gazetteer?.findNamingTown(site)?.name ?? '';

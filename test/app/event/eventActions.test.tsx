@@ -52,7 +52,8 @@ describe('Fly to in the depth view', () => {
   async function renderChileSlice() {
     const app = await renderApp({ reports: [chileReport, japanReport], tier: 'pro' });
     await act(() => app.stores.globe.getState().controller.flyTo({ target: chileReport }));
-    await pressButton('Depth view');
+    await pressButton('Layers');
+    await pressButton('Look beneath');
     await screen.findByText(/^Past year/);
     return app;
   }

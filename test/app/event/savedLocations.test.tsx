@@ -27,11 +27,16 @@ function getSavedNames({ savedLocations }) {
   return savedLocations.getState().locations.map(location => location.name);
 }
 
-async function openSavedLocations(locations = []) {
+async function openPlaces(locations = []) {
   const app = await renderApp();
   await saveLocations(app.stores, locations);
-  await fireEvent.press(screen.getByTestId('open-settings'));
-  await pressButton(/^Saved places/);
+  await pressButton('Places');
+  return app;
+}
+
+async function editSavedLocations(locations) {
+  const app = await openPlaces(locations);
+  await pressButton('Edit');
   return app;
 }
 
@@ -48,7 +53,7 @@ async function saveName(name: string) {
 
 describe('adding', () => {
   it('keeps a city across a relaunch', async () => {
-    const { services } = await openSavedLocations();
+    const { services } = await openPlaces();
     await addBySearch('tokyo');
 
     const { stores } = await relaunchApp(services);
@@ -57,7 +62,7 @@ describe('adding', () => {
   });
 
   it('refuses a duplicate', async () => {
-    const { stores } = await openSavedLocations();
+    const { stores } = await openPlaces();
     await addBySearch('tokyo');
 
     await addBySearch('tokyo');
@@ -67,7 +72,7 @@ describe('adding', () => {
   });
 
   it('tells namesakes apart', async () => {
-    const { stores } = await openSavedLocations();
+    const { stores } = await openPlaces();
 
     await addBySearch('Portland, ME');
     await addBySearch('Portland, OR');
@@ -76,7 +81,7 @@ describe('adding', () => {
   });
 
   it('keeps named coordinates across a relaunch', async () => {
-    const { services } = await openSavedLocations();
+    const { services } = await openPlaces();
     await addBySearch('42.63 N 13.29 E');
     await saveName(' Farm ');
 
@@ -100,7 +105,7 @@ describe('adding', () => {
       id: `city:${index}`,
     }));
 
-    await openSavedLocations(locations);
+    await editSavedLocations(locations);
 
     expect(screen.getByText('20 of 20 places')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Add a place' })).toBeNull();
@@ -109,8 +114,9 @@ describe('adding', () => {
 
 describe('renaming', () => {
   it('shows the new name above the town', async () => {
-    await openSavedLocations();
+    await openPlaces();
     await addBySearch('Amatrice');
+    await pressButton('Edit');
 
     await pressButton('Rename Amatrice');
     await saveName('Nonna');
@@ -124,7 +130,7 @@ describe('renaming', () => {
     ['home', 'Another place already has this name.'],
     ['x'.repeat(41), 'Use at most 40 characters.'],
   ])('refuses %j', async (name, expectedMessage) => {
-    await openSavedLocations([TOKYO, { ...TOKYO, id: 'home', name: 'Home' }]);
+    await editSavedLocations([TOKYO, { ...TOKYO, id: 'home', name: 'Home' }]);
 
     await pressButton('Rename Tokyo');
     await saveName(name);
@@ -135,7 +141,7 @@ describe('renaming', () => {
 
 describe('deleting', () => {
   it('can be undone', async () => {
-    const { stores } = await openSavedLocations([TOKYO]);
+    const { stores } = await editSavedLocations([TOKYO]);
     await pressButton('Delete Tokyo');
     expect(getSavedNames(stores)).toEqual([]);
 
@@ -148,7 +154,7 @@ describe('deleting', () => {
     ['Cancel', ['Tokyo']],
     ['Delete', []],
   ])('names the rule that uses the location and follows %s', async (answer, expectedNames) => {
-    const { stores } = await openSavedLocations([TOKYO]);
+    const { stores } = await editSavedLocations([TOKYO]);
     const rule = createRuleInput({
       name: 'Parents',
       areaType: 'savedLocation',
@@ -187,6 +193,8 @@ describe('events', () => {
 
     await saveLocations(stores, [TOKYO]);
 
-    expect(screen.getByTestId('felt-event')).toHaveAccessibleName(/shaking in Tokyo · Rough est/);
+    expect(screen.getByTestId('felt-event')).toHaveAccessibleName(
+      /shaking in Tokyo .* Roughly est/,
+    );
   });
 });

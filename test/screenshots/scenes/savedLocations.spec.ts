@@ -15,8 +15,7 @@ async function searchCity(page: Page, query: string): Promise<void> {
 
 async function openSavedLocations(page: Page, cityNames: string[]): Promise<void> {
   await navigateToApp(page, { globe: 'list' });
-  await page.getByTestId('open-settings').click();
-  await clickButton(page, 'Saved places');
+  await page.getByTestId('open-places').click();
   for (const cityName of cityNames) {
     await searchCity(page, cityName);
     await page.getByTestId('town-row').first().click();
@@ -25,9 +24,15 @@ async function openSavedLocations(page: Page, cityNames: string[]): Promise<void
 
 defineScene('places-empty', ({ page }) => openSavedLocations(page, []));
 
-defineScene('places-list', ({ page }) =>
-  openSavedLocations(page, ['Tokyo', 'Portland, ME', 'Portland, OR', 'Petropavlovsk-Kamchatsky']),
-);
+defineScene('places-edit', async ({ page }) => {
+  await openSavedLocations(page, [
+    'Tokyo',
+    'Portland, ME',
+    'Portland, OR',
+    'Petropavlovsk-Kamchatsky',
+  ]);
+  await clickButton(page, 'Edit');
+});
 
 for (const [name, query] of [
   ['start', ''],
@@ -46,6 +51,7 @@ for (const [name, query] of [
 
 defineScene('places-rename', async ({ page }) => {
   await openSavedLocations(page, ['Amatrice']);
+  await clickButton(page, 'Edit');
   await clickButton(page, 'Rename Amatrice');
 });
 
@@ -60,12 +66,12 @@ defineScene('places-delete-watched', async ({ page }) => {
     },
     createRuleInput({ name: 'Parents', areaType: 'savedLocation', radiusKm: 300 }),
   );
+  await clickButton(page, 'Edit');
   await clickButton(page, 'Delete Tokyo');
 });
 
 defineScene('places-event', async ({ page }) => {
   await openSavedLocations(page, ['Tokyo', 'Sendai']);
-  await clickButton(page, 'Back');
   await clickButton(page, 'Back');
   await page.getByTestId('felt-event').click();
 });

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventRow } from '@/components/events/EventRow';
+import { RowSkeleton, SheetSection } from '@/components/eventSheet/SheetSection';
+import { Row } from '@/components/ui/Row';
+import type { Coordinates } from '@/domain/geodesy';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import type { SiteActivity } from '@/hooks/places/usePlaceActivities';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useProAccess } from '@/hooks/useProAccess';
+
+const MAX_ROW_COUNT = 4;
+
+/** Takes the place of a place's rows when it has none to show. */
+export function NoEventsRow({ activity }: { activity: SiteActivity | null }): ReactElement {
+  const { t } = useTranslation();
+  if (!activity || activity.status === 'loading') {
+    return <RowSkeleton />;
+  }
+  if (activity.status === 'incomplete') {
+    return <Row icon="cloud-off" title={t('places.reportsMissing')} />;
+  }
+  const hasOlderEvents = activity.events.length > 0;
+  return <Row icon="moon" title={t(hasOlderEvents ? 'places.noneInDay' : 'places.noneInMonth')} />;
+}
+
+interface NearbySectionProps {
+  center: Coordinates;
+  activity: SiteActivity | null;
+  /** The events of `activity` that the tier may list. */
+  unlockedEvents: readonly QuakeEvent[];
+  onSeeAllPress: () => void;
+}
+
+export function NearbySection({
+  center,
+  activity,
+  unlockedEvents,
+  onSeeAllPress,
+}: NearbySectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { isPro, runWithPro } = useProAccess();
+  const openEvent = useOpenEvent();
+  const rowEvents = unlockedEvents.slice(0, MAX_ROW_COUNT);
+  const eventCount = activity?.events.length ?? 0;
+
+  return (
+    <SheetSection
+      title={t('places.nearby')}
+      detail={t(isPro ? 'places.newestFirst' : 'filters.summary.period.24h')}
+    >
+      {rowEvents.map(event => (
+        <EventRow
+          key={event.id}
+          event={event}
+          origin={center}
+          onPress={({ id }) => openEvent(id)}
+        />
+      ))}
+      {rowEvents.length === 0 && <NoEventsRow activity={activity} />}
+      {eventCount > rowEvents.length && (
+        <Row
+          title={t('places.seeAll', { count: eventCount })}
+          isLocked={!isPro}
+          onPress={() => runWithPro('placeHistory', onSeeAllPress)}
+        />
+      )}
+    </SheetSection>
+  );
+}

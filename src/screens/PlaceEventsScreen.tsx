@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CoverageNotice } from '@/components/events/CoverageNotice';
+import { EventRow } from '@/components/events/EventRow';
+import { NoEventsRow } from '@/components/places/NearbySection';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
+import { usePlaceActivities } from '@/hooks/places/usePlaceActivities';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { joinDetails } from '@/i18n/textFormat';
+import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
+
+/** Every event that a place's page counts. */
+export function PlaceEventsScreen({ route }: ScreenProps<'PlaceEvents'>): ReactElement {
+  const { site, title, radiusKm } = route.params;
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { isTitleHidden, scrollProps } = useScreenScroll();
+  const openEvent = useOpenEvent();
+  const handleEventPress = useCallback((event: QuakeEvent) => openEvent(event.id), [openEvent]);
+  const sites = useMemo(() => [site], [site]);
+  const { getActivity, coverage } = usePlaceActivities(sites, radiusKm);
+  const activity = getActivity(site);
+  const events = activity?.events ?? [];
+  const subtitle = joinDetails(
+    events.length > 0 && t('common.eventCount', { count: events.length }),
+    t('filters.summary.period.30d'),
+    t('places.within', { distance: formatDistance(radiusKm) }),
+  );
+
+  return (
+    <Screen barTitle={isTitleHidden ? title : undefined}>
+      <FlashList
+        {...scrollProps}
+        data={events}
+        renderItem={({ item, index }) => (
+          <RowGroup isStart={index === 0} isEnd={index === events.length - 1}>
+            <EventRow event={item} origin={site} onPress={handleEventPress} />
+          </RowGroup>
+        )}
+        // FlashList keeps the first visible key in place, so a constant one shows new events.
+        keyExtractor={(event, index) => (index === 0 ? 'newest' : event.id)}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ScreenTitle title={title} subtitle={subtitle} />
+            <CoverageNotice coverage={coverage} />
+          </View>
+        }
+        ListEmptyComponent={
+          <RowGroup>
+            <NoEventsRow activity={activity} />
+          </RowGroup>
+        }
+        testID="place-event-list"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,225 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { getCircleBox } from '@/domain/boundingBox';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+
+import { FakeGlobeController } from '../../../dev/fakes/FakeGlobeController';
+import { withinSheet } from '../../support/eventSheet';
+import { pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { renderWithGlobeProps } from '../../support/renderWithGlobeProps';
+import {
+  createNearbyReport,
+  ISTANBUL,
+  launchInIstanbulWithFault,
+  SAVED_ISTANBUL,
+  saveIstanbul,
+  withinPlaceSheet,
+} from './placeFixtures';
+
+const REPORTS = [
+  createNearbyReport(2.8, 44, 2 * HOUR_MS),
+  createNearbyReport(5, 46, 2 * DAY_MS),
+  createNearbyReport(6.2, 72, 3 * DAY_MS),
+  createNearbyReport(3, 80, 3 * DAY_MS + HOUR_MS),
+  createNearbyReport(3, 90, 20 * DAY_MS),
+  createNearbyReport(4, 250, 5 * DAY_MS),
+];
+
+async function openPlaces(options = {}) {
+  const app = await renderWithGlobeProps({ reports: REPORTS, ...options });
+  await saveIstanbul(app.stores);
+  await pressButton('Places');
+  return app;
+}
+
+async function openIstanbulPage(options = {}) {
+  const app = await openPlaces(options);
+  await fireEvent.press(screen.getByText('Istanbul'));
+  await withinPlaceSheet().findByText(/^Last felt/);
+  return app;
+}
+
+async function openSearchedPage(query: string) {
+  const app = await renderWithGlobeProps({ tier: 'pro' });
+  await pressButton('Search');
+  await fireEvent.changeText(screen.getByLabelText('Search places and regions'), query);
+  await fireEvent.press((await screen.findAllByTestId('town-row'))[0]);
+  return app;
+}
+
+function getSavedNames({ savedLocations }) {
+  return savedLocations.getState().locations.map(({ name }) => name);
+}
+
+describe('the Places screen', () => {
+  it('gives the last felt earthquake of a place', async () => {
+    await openPlaces();
+
+    expect(await screen.findByText('Last felt: M5.0, 2 days ago')).toBeVisible();
+  });
+
+  it('says that no felt earthquake was reported in a loaded month', async () => {
+    await openPlaces({ reports: [] });
+
+    expect(await screen.findByText('No felt earthquake reported')).toBeVisible();
+  });
+
+  it('shows Near me once the position is known', async () => {
+    await renderApp();
+    await pressButton('Places');
+
+    await pressButton('Locate');
+
+    expect(screen.getByTestId('place-card')).toHaveTextContent(/^Near me/);
+  });
+});
+
+describe('when only the last day has loaded', () => {
+  beforeEach(async () => {
+    await launchInIstanbulWithFault('olderDays503');
+    await pressButton('Places');
+  });
+
+  it('Places says that reports are missing', async () => {
+    expect(await screen.findByText('Some reports are missing')).toBeVisible();
+  });
+
+  it('the page states no absence', async () => {
+    await fireEvent.press(screen.getByTestId('place-card'));
+    await withinPlaceSheet().findAllByText('Some reports are missing');
+
+    expect(withinPlaceSheet().queryByText(/^None reported|^No felt/)).toBeNull();
+    expect(withinPlaceSheet().getByLabelText('Earthquakes · –')).toBeVisible();
+  });
+});
+
+describe('the page of a saved place', () => {
+  it('counts 30 days within 100 km, whatever the filter', async () => {
+    const { stores } = await openIstanbulPage();
+
+    await act(() => stores.filter.getState().updateFilter({ magMin: 7 }));
+
+    expect(screen.getByTestId('place-sheet')).toHaveTextContent(
+      /Earthquakes5LargestM6.2Likely felt2/,
+    );
+  });
+
+  it('summarizes its chart in one sentence', async () => {
+    await openIstanbulPage();
+
+    expect(
+      withinPlaceSheet().getByLabelText(/^5 earthquakes in the past 30 days, .* 7 October.$/),
+    ).toBeVisible();
+  });
+
+  it('counts again for a new radius', async () => {
+    await openIstanbulPage();
+
+    await pressControl('radio', '300 km');
+
+    expect(await withinPlaceSheet().findByLabelText('Earthquakes · 6')).toBeVisible();
+  });
+
+  it('reframes the map for a new radius', async () => {
+    const fitBox = jest.spyOn(FakeGlobeController.prototype, 'fitBox');
+    await openIstanbulPage();
+
+    await pressControl('radio', '50 km');
+
+    expect(fitBox).toHaveBeenLastCalledWith(getCircleBox({ center: ISTANBUL, radiusKm: 50 }));
+  });
+
+  it('offers round radii in miles', async () => {
+    const { stores } = await openIstanbulPage();
+
+    await act(() => stores.settings.getState().updateSettings({ units: 'mi' }));
+
+    expect(screen.getByRole('radio', { name: '60 mi' })).toBeChecked();
+  });
+
+  it('agrees with the sheet of its last felt earthquake', async () => {
+    await openIstanbulPage();
+
+    await pressButton(
+      'Last felt 2 days ago · Magnitude 5.0 · Light shaking · Estimated · 46 km away',
+    );
+
+    expect(withinSheet().getByLabelText(/^Light in Istanbul.* 46 km /)).toBeVisible();
+  });
+
+  it.each([
+    ['free', 1],
+    ['pro', 5],
+  ])('on the %s tier, draws %d of its events on the globe', async (tier, expectedCount) => {
+    const { getGlobeProps } = await openIstanbulPage({ tier });
+
+    expect(getGlobeProps().scene.events).toHaveLength(expectedCount);
+  });
+
+  it('lists only the past day on the free tier', async () => {
+    await openIstanbulPage();
+
+    expect(withinPlaceSheet().getAllByTestId('event-row')).toHaveLength(1);
+  });
+
+  it('lists the whole month after a purchase from See all', async () => {
+    await openIstanbulPage();
+    await pressButton('See all 5, needs Pro');
+
+    await pressButton(/^Subscribe/);
+
+    const list = within(await screen.findByTestId('place-event-list'));
+    expect(await list.findAllByTestId('event-row')).toHaveLength(5);
+  });
+
+  it('opens from its pin', async () => {
+    const { stores, getGlobeProps } = await renderWithGlobeProps();
+    await saveIstanbul(stores);
+
+    await act(() => getGlobeProps().onPinPress(SAVED_ISTANBUL));
+
+    expect(withinPlaceSheet().getByRole('heading', { name: 'Istanbul' })).toBeVisible();
+  });
+});
+
+describe('the page of a search result', () => {
+  it.each(['Santorini', 'Kyoto'])('is that of %s itself', async name => {
+    await openSearchedPage(name);
+
+    expect(withinPlaceSheet().getByRole('heading', { name })).toBeVisible();
+  });
+
+  it('draws a pin', async () => {
+    const { getGlobeProps } = await openSearchedPage('Kyoto');
+
+    expect(getGlobeProps().pins).toMatchObject([{ name: 'Kyoto' }]);
+  });
+
+  it('saves the town for Alert me', async () => {
+    const { stores } = await openSearchedPage('Kyoto');
+
+    await pressButton('Alert me');
+
+    expect(await screen.findByRole('button', { name: 'Alert on' })).toBeVisible();
+    expect(getSavedNames(stores)).toEqual(['Kyoto']);
+  });
+
+  it('deletes the town on a press of Saved', async () => {
+    const { stores } = await openSearchedPage('Kyoto');
+    await pressButton('Save');
+
+    await pressButton('Saved');
+
+    expect(getSavedNames(stores)).toEqual([]);
+  });
+
+  it('asks for a name to save coordinates', async () => {
+    await openSearchedPage('42.63, 13.29');
+    await pressButton('Save');
+
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Farm');
+    await fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+    expect(withinPlaceSheet().getByRole('heading', { name: 'Farm' })).toBeVisible();
+  });
+});
