@@ -1,6 +1,6 @@
 import { getBoxCenter, type BoundingBox } from '@/domain/boundingBox';
 import type { Coordinates } from '@/domain/geodesy';
-import type { CameraPose, GlobeController } from '@/globe/globeView.types';
+import type { CameraPose, GlobeController, SavedView } from '@/globe/globeView.types';
 
 const WHOLE_EARTH_POSE: CameraPose = {
   target: { latitude: 0, longitude: 0 },
@@ -47,6 +47,11 @@ export class FakeGlobeController implements GlobeController {
 
   fitEarth(target: Coordinates = this.pose.target): void {
     this.flyTo({ ...WHOLE_EARTH_POSE, target });
+  }
+
+  saveView(): SavedView {
+    const { pose } = this;
+    return { isCurrent: () => this.pose === pose, restoreView: () => this.flyTo(pose) };
   }
 
   zoomBy(factor: number): void {

@@ -11,13 +11,17 @@ import type { GlobeUniforms } from './shaders/globeUniforms';
 /** `renderOrder` of each mesh, back to front. */
 export const RENDER_ORDER = {
   surface: 10,
+  /** Above the ground, and below the vector map's strokes. */
+  shaking: 11.5,
   lines: 20,
+  rupture: 25,
   radiusCircle: 28,
   arrows: 30,
   depthSection: 40,
   rings: 50,
   markers: 60,
   labels: 64,
+  intensityNumerals: 65,
   pins: 66,
   solidMarkers: 70,
   user: 80,

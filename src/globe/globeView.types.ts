@@ -5,6 +5,7 @@ import type { BoundingBox } from '@/domain/boundingBox';
 import type { DepthSlice } from '@/domain/depth/depthSlice';
 import type { Circle, Coordinates } from '@/domain/geodesy';
 import type { Gazetteer } from '@/domain/geography/Gazetteer';
+import type { ShakingMap } from '@/domain/impact/shakingMap';
 import type { MarkerColoring } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
@@ -22,6 +23,12 @@ export interface CameraPose {
   tiltDegrees: number;
 }
 
+export interface SavedView {
+  /** False once a gesture or a command has sent the camera elsewhere. */
+  isCurrent(): boolean;
+  restoreView(): void;
+}
+
 export interface GlobeController {
   getCameraPose(): CameraPose;
   /** Calls `listener` at once, then in each frame of a zoom. Returns the unsubscribe function. */
@@ -37,6 +44,8 @@ export interface GlobeController {
   fitEarth(target?: Coordinates): void;
   /** `factor` above 1 zooms in. */
   zoomBy(factor: number): void;
+  /** The view that the camera has or is flying to. */
+  saveView(): SavedView;
 }
 
 /** Points of the view that panels cover on each side. The globe is centred in the rest. */
@@ -148,6 +157,8 @@ export interface GlobeContent {
   userPosition: Coordinates | null;
   /** Drawn beside the arc, such as "629 km". */
   distanceLabel: string | null;
+  /** Drawn on the ground, with contours, numerals and the rupture's outline. */
+  shakingMap: ShakingMap | null;
   outlinedBox: BoundingBox | null;
   platesVisible: boolean;
   plateMotionVisible: boolean;

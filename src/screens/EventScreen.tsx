@@ -5,24 +5,32 @@ import { EventBody } from '@/components/eventSheet/EventBody';
 import { EventHeading } from '@/components/eventSheet/EventHeading';
 import { EventBodySkeleton, EventHeadingSkeleton } from '@/components/eventSheet/EventSkeleton';
 import { MissingEvent } from '@/components/eventSheet/MissingEvent';
+import { useEventCamera } from '@/components/eventSheet/useEventCamera';
 import { ModeContentContext } from '@/components/globe/globeContexts';
 import { GlobePanel } from '@/components/globe/GlobePanel';
+import { ShakingLegend } from '@/components/intensity/ShakingLegend';
 import type { SheetController } from '@/components/ui/SheetFrame';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getDisplayedEvent } from '@/domain/event/eventLookup';
 import { getDistanceKm } from '@/domain/geodesy';
-import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
-import { getSequenceRadiusKm } from '@/domain/sequences/sequence';
+import { createShakingMap, type ShakingMap } from '@/domain/impact/shakingMap';
+import { type QuakeEvent } from '@/domain/quakeEvent';
 import { getSceneTraits } from '@/globe/sceneTraits';
+import { useEventDetails } from '@/hooks/event/useEventDetails';
 import { useEventLookup } from '@/hooks/event/useEventLookup';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
-import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import type { ScreenProps } from '@/navigation/routes';
 
-const MIN_FLY_TO_SPAN_KM = 100;
+function useShakingMap(event: QuakeEvent | null): ShakingMap | null {
+  const { grid, rupture } = useEventDetails(event);
+  return useMemo(
+    () => event && createShakingMap(event, grid.data, rupture.data),
+    [event, grid.data, rupture.data],
+  );
+}
 
 export function EventScreen(): ReactElement {
   const { eventId, nearbyEventIds } = useRoute<ScreenProps<'Event'>['route']>().params;
@@ -32,36 +40,29 @@ export function EventScreen(): ReactElement {
   const userPosition = useUserPosition();
   const { formatDistance } = useFormatters();
   const openEvent = useOpenEvent();
-  const controller = useAppStore('globe', state => state.controller);
   const sheet = useRef<SheetController>(null);
   const [isSheetAtRest, setIsSheetAtRest] = useState(false);
 
   const event = useMemo(() => match && getDisplayedEvent(match.event, filter), [match, filter]);
   const distanceLabel = userPosition && event && formatDistance(getDistanceKm(userPosition, event));
   const isLoading = !match && !missingReason;
+  // The depth view cuts away the ground that the shaking would cover.
+  const isGroundCut = scene !== undefined && getSceneTraits(scene).section !== null;
+  const shakingMap = useShakingMap(match && !isGroundCut ? match.event : null);
+  const flyToEvent = useEventCamera({ eventId, event, shakingMap, modeScene: scene });
   useEffect(() => sheet.current?.collapseSheet(), [eventId]);
 
-  function flyToEvent({ id, latitude, longitude, depthKm, magnitude }: QuakeEvent): void {
+  function handleFlyToPress(target: QuakeEvent): void {
     sheet.current?.collapseSheet();
-    const target = { latitude, longitude };
-    // A notification can open an event that is outside the depth view's slice.
-    if (scene && getSceneTraits(scene).section && findEventById(scene.events, id)) {
-      controller?.flyTo({ target, targetDepthKm: depthKm ?? 0 });
-    } else if (controller) {
-      const spanKm = Math.max(MIN_FLY_TO_SPAN_KM, 2 * getSequenceRadiusKm(magnitude));
-      const distanceKm = Math.min(
-        controller.getCameraPose().distanceKm,
-        controller.getDistanceToFitKm(spanKm, spanKm),
-      );
-      controller.flyTo({ target, targetDepthKm: 0, distanceKm });
-    }
+    flyToEvent(target);
   }
 
   return (
     <GlobePanel
       ref={sheet}
       size={missingReason ? 'content' : 'half'}
-      content={{ selectedEvent: event, distanceLabel }}
+      content={{ selectedEvent: event, distanceLabel, shakingMap }}
+      accessory={shakingMap && <ShakingLegend shakingMap={shakingMap} />}
       header={
         <SheetHeader>
           {isLoading && <EventHeadingSkeleton />}
@@ -79,7 +80,7 @@ export function EventScreen(): ReactElement {
           displayedEvent={event}
           nearbyEventIds={nearbyEventIds}
           isSheetAtRest={isSheetAtRest}
-          onFlyToPress={() => flyToEvent(event)}
+          onFlyToPress={() => handleFlyToPress(event)}
           onEventPress={({ id }, otherEventIds) => openEvent(id, otherEventIds)}
         />
       )}

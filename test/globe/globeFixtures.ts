@@ -37,6 +37,7 @@ export function createContent(overrides: Partial<GlobeContent> = {}): GlobeConte
     featuredEvent: null,
     userPosition: null,
     distanceLabel: null,
+    shakingMap: null,
     outlinedBox: null,
     platesVisible: true,
     plateMotionVisible: false,

@@ -58,6 +58,7 @@ function useLiveContent(feltEvent: QuakeEvent | undefined): GlobeContent {
     featuredEvent: useFeaturedEvent(scene.events, feltEvent),
     userPosition: useUserPosition(),
     distanceLabel: null,
+    shakingMap: null,
     // Other regions follow their borders, not their box.
     outlinedBox: region?.kind === 'zone' ? region.bbox : null,
     ...useLayerContent(),

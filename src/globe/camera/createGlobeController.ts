@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import { getBoxCenter } from '@/domain/boundingBox';
 
 import type { CameraPose, GlobeController } from '../globeView.types';
@@ -46,6 +48,22 @@ export function createGlobeController(camera: CameraState): GlobeController {
       startFlight(pose, viewport => getExtentFitDistanceKm(widthKm, heightKm, viewport)),
     fitEarth: (target = camera.finalPose.target) =>
       startFlight({ ...TOP_DOWN_VIEW, target }, getEarthFitDistanceKm),
+
+    saveView: () => {
+      const { finalPose, distanceFit } = camera;
+      // A fitted distance changes with the insets, which is not a move.
+      const flattenPose = ({ target, ...pose }: CameraPose): Record<string, number> => ({
+        ...target,
+        ...pose,
+        distanceKm: distanceFit ? 0 : pose.distanceKm,
+      });
+      return {
+        isCurrent: () =>
+          camera.distanceFit === distanceFit &&
+          shallow(flattenPose(camera.finalPose), flattenPose(finalPose)),
+        restoreView: () => startFlight(finalPose, distanceFit),
+      };
+    },
 
     zoomBy: factor => {
       const from = camera.pose;

@@ -54,7 +54,19 @@ export async function createBaseMap(
   const mesh = createOverlayMesh(new PlaneGeometry(2, 2), shader, RENDER_ORDER.surface);
   mesh.material.transparent = false;
   const fillMask = new FillMask();
-  const inputs = { baseTexture, fillMask, terrain, cutaway };
+  const inputs = { baseTexture, fillMask, terrain, cutaway, getLandRatio };
+
+  function getLandRatio(direction: Node<'vec3'>): Node<'float'> {
+    const mapUv = getMapUv(direction);
+    const coastAlpha = texture(baseTexture, mapUv, float(0)).a.mul(255);
+    const clipPosition = projectToClip(direction);
+    const { land, lake } = fillMask.sampleFills(clipPosition.xy.div(clipPosition.w));
+    return mix(
+      smoothstep(...COAST_ALPHAS, coastAlpha),
+      land.mul(lake.oneMinus()),
+      fillMask.getVectorRatio(mapUv),
+    );
+  }
 
   return {
     surfaceLayer: {
@@ -89,16 +101,6 @@ export async function createBaseMap(
       },
     ],
 
-    getLandRatio(direction) {
-      const mapUv = getMapUv(direction);
-      const coastAlpha = texture(baseTexture, mapUv, float(0)).a.mul(255);
-      const clipPosition = projectToClip(direction);
-      const { land, lake } = fillMask.sampleFills(clipPosition.xy.div(clipPosition.w));
-      return mix(
-        smoothstep(...COAST_ALPHAS, coastAlpha),
-        land.mul(lake.oneMinus()),
-        fillMask.getVectorRatio(mapUv),
-      );
-    },
+    getLandRatio,
   };
 }

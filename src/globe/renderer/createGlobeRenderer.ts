@@ -63,7 +63,7 @@ export async function createGlobeRenderer({
   const baseMap = await createBaseMap(context, terrain, cutaway);
   const layerStack = new LayerStack(context, baseMap.surfaceLayer, [
     ...baseMap.closeRangeDefinitions,
-    ...createLayerDefinitions(context, terrain, cutaway),
+    ...createLayerDefinitions(context, terrain, cutaway, baseMap),
   ]);
   const imageryDimming = new Fade(context);
   const renderFrame = createFrameRenderer(renderer, requestFrame);

@@ -1,5 +1,6 @@
 import { createDepthLayer } from '../depth/createDepthLayer';
 import type { LayerContext, LayerDefinition } from '../globeLayer';
+import type { BaseMap } from '../map/createBaseMap';
 import type { Cutaway } from '../map/Cutaway';
 import { createLabelLayer, type LabelPlacement } from '../map/labels/createLabelLayer';
 import { createBandLayer, hasBands } from '../map/lines/createBandLayer';
@@ -9,6 +10,9 @@ import { createMarkerLayer } from '../markers/createMarkerLayer';
 import { createSolidMarkerLayer } from '../markers/createSolidMarkerLayer';
 import { createMotionLayer } from '../motion/createMotionLayer';
 import { getSceneTraits } from '../sceneTraits';
+import { createNumeralLayer } from '../shaking/createNumeralLayer';
+import { createRuptureLayer } from '../shaking/createRuptureLayer';
+import { createShakingLayer, type DrawnShaking } from '../shaking/createShakingLayer';
 import { loadGlyphAtlas, type GlyphAtlas } from '../text/glyphAtlas';
 import { createUserLayer } from '../user/createUserLayer';
 
@@ -17,7 +21,9 @@ export function createLayerDefinitions(
   context: LayerContext,
   terrain: Terrain,
   cutaway: Cutaway,
+  baseMap: BaseMap,
 ): LayerDefinition[] {
+  const drawnShaking: DrawnShaking = { field: null };
   const labelPlacement: LabelPlacement = { occupiedBoxes: [] };
   let glyphAtlas: Promise<GlyphAtlas> | undefined;
   const getGlyphAtlas = (): Promise<GlyphAtlas> => (glyphAtlas ??= loadGlyphAtlas(context));
@@ -55,6 +61,21 @@ export function createLayerDefinitions(
         plateMotionVisible || selectedBoundary !== null,
       createLayer: async () =>
         createMotionLayer(context, terrain, await getGlyphAtlas(), labelPlacement),
+    },
+    {
+      name: 'shaking',
+      isNeeded: ({ shakingMap }) => shakingMap !== null,
+      createLayer: () => createShakingLayer(context, terrain, baseMap, drawnShaking),
+    },
+    {
+      name: 'intensity numeral',
+      isNeeded: ({ shakingMap }) => shakingMap !== null,
+      createLayer: () => createNumeralLayer(context, terrain, drawnShaking, labelPlacement),
+    },
+    {
+      name: 'rupture',
+      isNeeded: ({ shakingMap }) => Boolean(shakingMap?.rupture.length),
+      createLayer: () => createRuptureLayer(context, terrain),
     },
     { name: 'band', isNeeded: hasBands, createLayer: () => createBandLayer(context) },
     {

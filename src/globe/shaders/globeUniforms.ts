@@ -19,6 +19,8 @@ export interface GlobeUniforms {
   terrainScale: UniformNode<'float', number>;
   /** Multiplies the satellite picture, which is dimmed under overlays that it would obscure. */
   imageryBrightness: UniformNode<'float', number>;
+  /** 1 while the land is gray under a shaking map. The shaking layer writes it. */
+  landGrayRatio: UniformNode<'float', number>;
 }
 
 export function createGlobeUniforms(): GlobeUniforms {
@@ -31,5 +33,6 @@ export function createGlobeUniforms(): GlobeUniforms {
     viewWidthKm: uniform(1).setGroup(renderGroup),
     terrainScale: uniform(1).setGroup(renderGroup),
     imageryBrightness: uniform(1).setGroup(renderGroup),
+    landGrayRatio: uniform(0).setGroup(renderGroup),
   };
 }

@@ -31,6 +31,15 @@ export const impact = {
     strongest: 'Strongest reported: {{strength}}',
     source: 'Sent to USGS by the public',
   },
+  legend: {
+    shakeMap: 'USGS ShakeMap',
+    estimated: 'Estimated shaking',
+    rupture: 'Rupture',
+    summary:
+      'The map shows USGS’s shaking, from intensity {{minimum, number}} to {{maximum, number}} of 10.',
+    estimatedSummary:
+      'The map shows estimated shaking, from intensity {{minimum, number}} to {{maximum, number}} of 10.',
+  },
   status: {
     noMapYet: 'No shaking map yet',
     usualDelay: 'USGS usually needs about half an hour',

@@ -5,6 +5,7 @@ import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../../globeLay
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
 import { createOverlayMesh, disposeMesh } from '../../shaders/overlayMesh';
 import { projectToClip } from '../../shaders/screenSpace';
+import { getGrayLandColor } from '../../shaking/shakingShader';
 import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
 import { selectTiles } from '../tiles/selectTiles';
@@ -23,6 +24,7 @@ interface SurfaceInputs {
   fillMask: FillMask;
   terrain: Terrain;
   cutaway: Cutaway;
+  getLandRatio(direction: Node<'vec3'>): Node<'float'>;
 }
 
 const TILE_SELECTION_INTERVAL_MS = 130;
@@ -58,7 +60,7 @@ function applyCutaway(surfaceColor: Node<'vec3'>, ray: ViewRay, cutaway: Cutaway
 }
 
 function createFragmentNode(
-  { baseTexture, fillMask, cutaway }: SurfaceInputs,
+  { baseTexture, fillMask, cutaway, getLandRatio }: SurfaceInputs,
   tileAtlas: TileAtlas,
   uniforms: GlobeUniforms,
 ): Node<'vec4'> {
@@ -73,6 +75,10 @@ function createFragmentNode(
       const fills = fillMask.sampleFills(getGridPosition());
       const vectorColor = shadeVectorGround(fills, tileAtlas, footprint, uniforms.viewWidthKm);
       groundColor.assign(mix(groundColor, vectorColor, vectorRatio));
+    });
+    If(uniforms.landGrayRatio.greaterThan(0), () => {
+      const grayRatio = getLandRatio(ray.surfaceNormal).mul(uniforms.landGrayRatio);
+      groundColor.assign(mix(groundColor, getGrayLandColor(groundColor), grayRatio));
     });
     return applyCutaway(applyHaze(groundColor, ray, uniforms), ray, cutaway);
   }, uniforms);

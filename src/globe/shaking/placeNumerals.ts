@@ -1,0 +1,140 @@
+import type { Vector3 } from 'three/webgpu';
+
+import { getCircleBox, getLongitudeSpan } from '@/domain/boundingBox';
+import { getLevelIntensity, type IntensityLevel } from '@/domain/event/shaking';
+import { EARTH_RADIUS_KM, getDestination, wrapLongitude, type Coordinates } from '@/domain/geodesy';
+import { lerp } from '@/domain/math';
+
+import { getUnobscuredSize } from '../camera/viewport';
+import type { GlobeFrame } from '../globeLayer';
+import {
+  HORIZONTAL_AXIS,
+  isOverlapping,
+  isUnobscured,
+  type ScreenBox,
+} from '../map/labels/screenBox';
+import type { Terrain } from '../map/terrain';
+import { isAboveHorizon, projectToScreen } from '../projectToScreen';
+import { toWorldPosition } from '../worldSpace';
+import type { ShakingField } from './shakingField';
+
+export const HEXAGON_HALF_SIZE_POINTS = { halfWidth: 13, halfHeight: 10.5 };
+
+/** Along each side of the lattice of candidate positions. */
+const LATTICE_SIZE = 27;
+/** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
+const CONTOUR_CLEARANCE_POINTS = 3;
+const CLEARANCE_BEARINGS = [0, 90, 180, 270];
+/** The legend and the scale bar cover this much at the bottom of the unobscured area. */
+const LEGEND_HEIGHT_POINTS = 60;
+/** Added to a candidate's cost, which is otherwise its distance in levels from its band's middle. */
+const COSTS = { sea: 0.5, latticeEdge: 0.6 };
+
+export interface Numeral {
+  level: IntensityLevel;
+  point: Coordinates;
+  /** On the terrain. */
+  position: Vector3;
+}
+
+interface PlacementRequest {
+  field: ShakingField;
+  frame: GlobeFrame;
+  terrain: Pick<Terrain, 'getRadius'>;
+  obstacles: readonly ScreenBox[];
+  /** Each stays where it is while it fits. */
+  currentNumerals: readonly Numeral[];
+}
+
+interface Candidate {
+  point: Coordinates;
+  levelIntensity: number;
+  cost: number;
+}
+
+/** The points of a lattice around the camera's target that are inside the field, best first. */
+function listCandidates({ field, frame, terrain }: PlacementRequest): Candidate[] {
+  const { width, height } = getUnobscuredSize(frame.viewport);
+  const radiusKm = (Math.max(width, height) / 2 / frame.pointsPerUnit) * EARTH_RADIUS_KM;
+  const box = getCircleBox({ center: frame.pose.target, radiusKm });
+  const [west, south, , north] = box;
+  const east = west + getLongitudeSpan(box);
+  const candidates: Candidate[] = [];
+  for (let index = 0; index < LATTICE_SIZE ** 2; index++) {
+    const x = ((index % LATTICE_SIZE) + 0.5) / LATTICE_SIZE;
+    const y = (Math.floor(index / LATTICE_SIZE) + 0.5) / LATTICE_SIZE;
+    const point = {
+      latitude: lerp(north, south, y),
+      longitude: wrapLongitude(lerp(west, east, x)),
+    };
+    const intensity = field.sampleIntensity(point);
+    if (intensity !== null) {
+      const levelIntensity = Math.round(intensity);
+      const cost =
+        Math.abs(intensity - levelIntensity) +
+        (terrain.getRadius(point) > 1 ? 0 : COSTS.sea) +
+        2 * Math.hypot(x - 0.5, y - 0.5) * COSTS.latticeEdge;
+      candidates.push({ point, levelIntensity, cost });
+    }
+  }
+  return candidates.sort((first, second) => first.cost - second.cost);
+}
+
+/** At most one numeral for each level. While the camera moves, no new position is sought. */
+export function placeNumerals(request: PlacementRequest): Numeral[] {
+  const { field, frame, terrain, currentNumerals } = request;
+  const { insets } = frame.viewport;
+  const bottom = insets.bottom + LEGEND_HEIGHT_POINTS;
+  const viewport = { ...frame.viewport, insets: { ...insets, bottom } };
+  const clearanceKm = (CONTOUR_CLEARANCE_POINTS / frame.pointsPerUnit) * EARTH_RADIUS_KM;
+  const occupiedBoxes = [...request.obstacles];
+  let candidates: Candidate[] | undefined;
+
+  function getBox({ position }: Numeral): ScreenBox {
+    const center = projectToScreen(position, frame);
+    return { center, axis: HORIZONTAL_AXIS, ...HEXAGON_HALF_SIZE_POINTS };
+  }
+
+  function isInsideBand({ point, level }: Numeral): boolean {
+    return CLEARANCE_BEARINGS.every(bearing => {
+      const intensity = field.sampleIntensity(getDestination(point, bearing, clearanceKm));
+      return intensity !== null && Math.round(intensity) === getLevelIntensity(level);
+    });
+  }
+
+  function isPlaceable(numeral: Numeral): boolean {
+    const box = getBox(numeral);
+    return (
+      isAboveHorizon(numeral.position, frame) &&
+      isUnobscured(box, viewport) &&
+      !occupiedBoxes.some(other => isOverlapping(box, other)) &&
+      isInsideBand(numeral)
+    );
+  }
+
+  function findNewNumeral(level: IntensityLevel): Numeral | undefined {
+    const intensity = getLevelIntensity(level);
+    candidates ??= frame.isCameraMoving ? [] : listCandidates(request);
+    for (const { point } of candidates.filter(
+      ({ levelIntensity }) => levelIntensity === intensity,
+    )) {
+      const numeral = { level, point, position: toWorldPosition(point, terrain.getRadius(point)) };
+      if (isPlaceable(numeral)) {
+        return numeral;
+      }
+    }
+    return undefined;
+  }
+
+  // The strongest level has the least room, so it goes first.
+  return [...field.map.levels].reverse().flatMap(level => {
+    const numeral =
+      currentNumerals.find(current => current.level === level && isPlaceable(current)) ??
+      findNewNumeral(level);
+    if (!numeral) {
+      return [];
+    }
+    occupiedBoxes.push(getBox(numeral));
+    return numeral;
+  });
+}
