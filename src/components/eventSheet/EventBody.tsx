@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { EventHistorySection } from '@/components/history/EventHistorySection';
 import { AftershockSection } from '@/components/sequence/AftershockSection';
@@ -59,7 +59,9 @@ export function EventBody({
   const { event } = match;
   const details = useEventDetails(event);
   const grid = details.grid.data;
-  const mainTowns = useMainTowns(event, grid);
+  // The opening render mounts only what the half sheet shows.
+  const hasOpened = useDeferredValue(true, false);
+  const mainTowns = useMainTowns(event, hasOpened ? grid : null);
   const coastAdvice = useCoastAdvice(event);
   const userPosition = useUserPosition();
   const savedLocations = useAppStore('savedLocations', state => state.locations);
@@ -105,19 +107,23 @@ export function EventBody({
         places={places}
         isMapLoading={details.grid.isLoading}
       />
-      <ProductStatus event={event} details={details} />
-      <BoundarySection event={event} details={details} />
-      <ImpactSection event={event} details={details} mainTowns={mainTowns} />
-      <AftershockSection
-        event={event}
-        forecast={details.forecast}
-        isSheetAtRest={isSheetAtRest}
-        onMainshockPress={onEventPress}
-      />
-      <EventHistorySection event={event} onEventPress={onEventPress} />
-      <MechanismSection event={event} details={details} />
-      <DetailsSection event={event} displayedReport={displayedEvent} />
-      <AboutFigures event={event} details={details} />
+      {hasOpened && (
+        <>
+          <ProductStatus event={event} details={details} />
+          <BoundarySection event={event} details={details} />
+          <ImpactSection event={event} details={details} mainTowns={mainTowns} />
+          <AftershockSection
+            event={event}
+            forecast={details.forecast}
+            isSheetAtRest={isSheetAtRest}
+            onMainshockPress={onEventPress}
+          />
+          <EventHistorySection event={event} onEventPress={onEventPress} />
+          <MechanismSection event={event} details={details} />
+          <DetailsSection event={event} displayedReport={displayedEvent} />
+          <AboutFigures event={event} details={details} />
+        </>
+      )}
     </>
   );
 }

@@ -40,7 +40,6 @@ interface PartRequest<Data> {
 function useDetailPart<Name extends DetailPartName>(
   name: Name,
   request: PartRequest<DetailParts[Name]> | null,
-  isStoredOnly: boolean,
 ): DetailPart<DetailParts[Name]> {
   const { agencyUrls, cacheStorage, logError } = useServices();
   const { transport } = useStores().agencyClients.US;
@@ -77,7 +76,6 @@ function useDetailPart<Name extends DetailPartName>(
   } = useQuery({
     queryKey: ['eventDetails', name, request?.url, request?.revision],
     queryFn: request ? ({ signal }) => loadPart(request, signal) : skipToken,
-    enabled: !isStoredOnly,
     initialData: stored?.revision === request?.revision ? storedData : undefined,
     refetchInterval: ({ state }) =>
       state.data && request?.isOutdated?.(state.data) && state.dataUpdateCount < 2
@@ -91,26 +89,22 @@ function useProductFile<Name extends keyof ProductFiles>(
   name: Name,
   report: Report | null,
   index: EventDetails['index'],
-  isStoredOnly: boolean,
 ): DetailPart<DetailParts[Name]> {
   const url = index.data?.fileUrls[name];
   const request = useMemo(
     () => (report && url ? { report, url, revision: url } : null),
     [report, url],
   );
-  const part = useDetailPart(name, request, isStoredOnly);
+  const part = useDetailPart(name, request);
   const isListed = report !== null && hasProduct(report, PRODUCT_FILES[name].productType);
   return { ...part, isLoading: part.isLoading || (isListed && index.isLoading && !url) };
 }
 
 /**
  * USGS's products for `report`, loaded again when it is updated. Callers share each request.
- * A request tells USGS which event the user opened, so pass `isStoredOnly` for any other event.
+ * A request tells USGS which event the user opened, so pass no other event.
  */
-export function useEventDetails(
-  report: Report | null,
-  { isStoredOnly = false } = {},
-): EventDetails {
+export function useEventDetails(report: Report | null): EventDetails {
   const { agencyUrls } = useServices();
   const request = useMemo(() => {
     const url = report && getProductIndexUrl(report, agencyUrls.US);
@@ -121,12 +115,12 @@ export function useEventDetails(
       updatedUtc < report.updatedUtc;
     return { report, url, revision: String(report.updatedUtc), isOutdated };
   }, [agencyUrls, report]);
-  const index = useDetailPart('index', request, isStoredOnly);
+  const index = useDetailPart('index', request);
   return {
     index,
-    grid: useProductFile('grid', report, index, isStoredOnly),
-    rupture: useProductFile('rupture', report, index, isStoredOnly),
-    exposure: useProductFile('exposure', report, index, isStoredOnly),
-    forecast: useProductFile('forecast', report, index, isStoredOnly),
+    grid: useProductFile('grid', report, index),
+    rupture: useProductFile('rupture', report, index),
+    exposure: useProductFile('exposure', report, index),
+    forecast: useProductFile('forecast', report, index),
   };
 }
