@@ -53,6 +53,7 @@ export function formatPopulation(peopleCount: number, { formatNumber }: Formatte
     return formatNumber(roundedCount);
   }
   return i18n.t('impact.millions', {
+    count: roundedCount / MILLION,
     millions: formatNumber(roundedCount / MILLION, 1),
     tenThousands: formatNumber(roundedCount / 10_000),
   });

@@ -22,7 +22,8 @@ export const impact = {
     lowerBound: 'at least {{people}}',
   },
   // A language that does not count in millions can use {{tenThousands}} instead.
-  millions: '{{millions}} million',
+  millions_one: '{{millions}} million',
+  millions_other: '{{millions}} million',
   spokenPeople: 'People: {{people}}',
   towns: { title: 'Main towns', distance: 'Distance', people: 'People' },
   feltReports: {
@@ -64,9 +65,9 @@ export const impact = {
     steps: 'What to do on the coast',
     center: {
       noaa: 'U.S. Tsunami Warning Centers (NOAA)',
-      jma: 'Japan Meteorological Agency',
-      bmkg: 'BMKG, Indonesia',
-      phivolcs: 'PHIVOLCS, Philippines',
+      jma: 'Japan Meteorological Agency, for Japan’s coasts',
+      bmkg: 'BMKG, for Indonesia’s coasts',
+      phivolcs: 'PHIVOLCS, for the Philippines’ coasts',
       incois: 'Indian Tsunami Early Warning Centre (INCOIS)',
       ingv: 'INGV Tsunami Alert Centre, Italy',
       koeri: 'Kandilli Observatory, Türkiye',
@@ -87,13 +88,17 @@ export const impact = {
       title: 'Shaking',
       body: 'How hard the ground moved at one place, on the Modified Mercalli scale. USGS’s ShakeMap combines instruments, felt reports and models. Without it, Quakeglass estimates from magnitude and distance, and can be off by a level or more. Soft ground can shake much harder than estimated.',
     },
+    rupture: {
+      title: 'Rupture',
+      body: 'The white outline on the map is USGS’s model of the part of the fault that slipped, seen from above. Shaking is strong along all of it, not only at the epicentre.',
+    },
     impact: {
       title: 'Impact',
       body: 'USGS’s estimate for shaking alone. It leaves out tsunamis and landslides. “At least” marks a level that extends beyond the map. Town populations are from GeoNames.',
     },
     sequence: {
       title: 'Aftershocks',
-      body: 'Grouped by distance and time among the loaded earthquakes. The agencies miss many below M4.5. A trend is not a forecast, and a larger earthquake can still follow.',
+      body: 'Grouped by distance and time among the loaded earthquakes. The agencies miss many below M{{magnitude}}. A trend is not a forecast, and a larger earthquake can still follow.',
     },
     forecast: {
       title: 'Forecast',

@@ -14,9 +14,12 @@ import { spacing } from '@/theme/tokens';
 
 import { SheetSection, type EventSectionProps } from '../SheetSection';
 
+/** The agencies report nearly every earthquake in the world from this magnitude. */
+const COMPLETENESS_MAGNITUDE = 4.5;
+
 function FigureNotes({ event, details }: EventSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatMagnitude } = useFormatters();
   const { bottomPadding } = useSheetLayout();
   const notes = t('impact.about', { returnObjects: true });
   const forecast = details.forecast.data;
@@ -36,8 +39,15 @@ function FigureNotes({ event, details }: EventSectionProps): ReactElement {
           />
         )}
         <TopicRow icon="activity" {...notes.shaking} />
+        {Boolean(details.rupture.data?.length) && <TopicRow icon="square" {...notes.rupture} />}
         {(event.impactLevel || details.grid.data) && <TopicRow icon="users" {...notes.impact} />}
-        <TopicRow icon="bar-chart-2" {...notes.sequence} />
+        <TopicRow
+          icon="bar-chart-2"
+          title={notes.sequence.title}
+          body={t('impact.about.sequence.body', {
+            magnitude: formatMagnitude(COMPLETENESS_MAGNITUDE),
+          })}
+        />
         {forecast && (
           <TopicRow
             icon="percent"
