@@ -4,5 +4,5 @@ import type { DeviceLocaleSettings } from '@/services/device';
 export function createLocaleSettings(languageTag: string): DeviceLocaleSettings {
   const { language, region = 'US' } = new Intl.Locale(languageTag).maximize();
   const { hour12 } = new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions();
-  return { languageTag, languageCode: language, countryCode: region, uses24HourClock: !hour12 };
+  return { languageCodes: [language], countryCode: region, uses24HourClock: !hour12 };
 }

@@ -1,3 +1,4 @@
+import { createLanguageFiles } from '../native/createLanguageFiles';
 import type { SourcePaths } from './buildOptions';
 import { buildCoastFiles } from './coast/buildCoastFiles';
 import { buildGazetteerFiles } from './gazetteer/buildGazetteerFiles';
@@ -13,6 +14,7 @@ import { readCountryBorders } from './vectors/countryBorders';
 
 /** Each part depends on the source files only, so it can be built by itself. */
 export const BUILD_PARTS: Record<string, (paths: SourcePaths) => Promise<OutputFile[]>> = {
+  languages: async () => Object.values(createLanguageFiles()),
   regions: buildRegionFiles,
   gazetteer: buildGazetteerFiles,
   terrain: buildTerrainFiles,

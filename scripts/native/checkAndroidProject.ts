@@ -5,6 +5,7 @@ import { it } from 'node:test';
 
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
+import { createLanguageFiles } from './createLanguageFiles';
 import { APP_ID, listFiles, readXml } from './projectFiles';
 
 interface PermissionElement {
@@ -46,6 +47,15 @@ export function checkAndroidProject(): void {
     assert.deepEqual(
       requested.map(({ name }) => name),
       ['INTERNET', 'ACCESS_COARSE_LOCATION', 'POST_NOTIFICATIONS'],
+    );
+  });
+
+  it('declares the languages of the app', () => {
+    const expectedFile = createLanguageFiles().android;
+    assert.equal(readFileSync(expectedFile.path, 'utf8'), expectedFile.content);
+    assert.match(
+      readFileSync(MANIFEST_PATH, 'utf8'),
+      /android:localeConfig="@xml\/locales_config"/,
     );
   });
 

@@ -1,12 +1,13 @@
-import { PBXFileReference, XcodeProject } from '@bacons/xcode';
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
+import { PBXFileReference, XcodeProject } from '@bacons/xcode';
 import { parse as parsePlist } from 'plist';
 
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
+import { createLanguageFiles } from './createLanguageFiles';
 import { APP_ID, listFiles, readXml } from './projectFiles';
 
 const APP_DIRECTORY = `ios/${appName}`;
@@ -14,6 +15,13 @@ const APP_DIRECTORY = `ios/${appName}`;
 function readPlist(fileName: string): Record<string, unknown> {
   const text = readFileSync(`${APP_DIRECTORY}/${fileName}`, 'utf8');
   return parsePlist(text) as Record<string, unknown>;
+}
+
+/** Xcode reformats the string catalog and adds the other keys of Info.plist to it. */
+function parseLocationPrompts(
+  catalogText: string,
+): Record<string, { stringUnit: { value: string } }> {
+  return JSON.parse(catalogText).strings.NSLocationWhenInUseUsageDescription.localizations;
 }
 
 export function checkIosProject(): void {
@@ -50,9 +58,18 @@ export function checkIosProject(): void {
     assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
   });
 
-  it('asks for an approximate location, with a reason', () => {
+  it('asks for an approximate location', () => {
     assert.equal(info.NSLocationDefaultAccuracyReduced, true);
-    assert.ok(info.NSLocationWhenInUseUsageDescription);
+  });
+
+  it('gives the reason for the location in each language of the app', () => {
+    const expectedFile = createLanguageFiles().ios;
+    const expectedPrompts = parseLocationPrompts(expectedFile.content);
+    assert.deepEqual(
+      parseLocationPrompts(readFileSync(expectedFile.path, 'utf8')),
+      expectedPrompts,
+    );
+    assert.equal(info.NSLocationWhenInUseUsageDescription, expectedPrompts.en.stringUnit.value);
   });
 
   // The iOS 27 SDK ignores the application-level status bar style.

@@ -5,6 +5,8 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
+  /** An ISO 639 code. Null, or a language that the app lacks, follows the phone. */
+  language: string | null;
   units: DistanceUnit;
   theme: ThemePreference;
   haptics: boolean;
@@ -17,6 +19,7 @@ export interface Settings {
 
 export function createDefaultSettings(units: DistanceUnit): Settings {
   return {
+    language: null,
     units,
     theme: 'system',
     haptics: true,

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, by which i18next selects a plural form.
+import 'intl-pluralrules';
+
 import { createInstance } from 'i18next';
 
 import type { ENGLISH_STRINGS } from './en';

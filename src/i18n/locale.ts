@@ -11,12 +11,16 @@ export interface Locale {
   uses24HourClock: boolean;
 }
 
-export function resolveLocale(device: DeviceLocaleSettings): Locale {
-  const language = isLanguage(device.languageCode) ? device.languageCode : 'en';
+/** `chosenLanguageCode` is the app's own setting, which comes before the phone's languages. */
+export function resolveLocale(
+  { languageCodes, countryCode, uses24HourClock }: DeviceLocaleSettings,
+  chosenLanguageCode: string | null,
+): Locale {
+  const language = [chosenLanguageCode, ...languageCodes].find(isLanguage) ?? 'en';
   return {
     language,
-    numberTag: device.languageTag,
-    dateTag: `${language}-${device.countryCode}`,
-    uses24HourClock: device.uses24HourClock,
+    numberTag: `${languageCodes[0]}-${countryCode}`,
+    dateTag: `${language}-${countryCode}`,
+    uses24HourClock,
   };
 }

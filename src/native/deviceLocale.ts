@@ -10,11 +10,12 @@ import type { DeviceLocale } from '@/services/device';
 
 export const deviceLocale: DeviceLocale = {
   getLocaleSettings: () => {
-    const [{ languageTag, languageCode }] = getLocales();
+    const countryCode = getCountry();
     return {
-      languageTag,
-      languageCode,
-      countryCode: getCountry(),
+      // The library converts Android's legacy "in" to "id".
+      languageCodes: getLocales().map(({ languageCode }) => languageCode),
+      // It reports Latin America as "UN", for which Intl would use the separators of Spain.
+      countryCode: countryCode === 'UN' ? '419' : countryCode,
       uses24HourClock: uses24HourClock(),
     };
   },

@@ -9,11 +9,9 @@ export interface Clock {
 
 /** The phone's language and region settings. */
 export interface DeviceLocaleSettings {
-  /** BCP 47, such as "es-MX". */
-  languageTag: string;
-  /** ISO 639, such as "es". */
-  languageCode: string;
-  /** ISO 3166, such as "MX". */
+  /** ISO 639, such as "es", in order of preference. Never empty. */
+  languageCodes: readonly string[];
+  /** ISO 3166, such as "MX", or "419" for Latin America. */
   countryCode: string;
   uses24HourClock: boolean;
 }

@@ -39,9 +39,10 @@ export function createLocaleStore({
   let pendingLoad: Promise<void> | null = null;
 
   function readOptions(): FormatterOptions {
+    const { language, units } = settings.getState().settings;
     return {
-      locale: resolveLocale(services.deviceLocale.getLocaleSettings()),
-      units: settings.getState().settings.units,
+      locale: resolveLocale(services.deviceLocale.getLocaleSettings(), language),
+      units,
       timeZone: time.getState().timeZone,
     };
   }

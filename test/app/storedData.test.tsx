@@ -21,6 +21,7 @@ const EXPECTED_CONTENT = {
     theme: 'dark',
     haptics: false,
     platesVisible: false,
+    language: null,
     plateMotionVisible: false,
     markerColorMode: 'magnitude',
     locationEnabled: true,

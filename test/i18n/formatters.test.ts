@@ -53,7 +53,9 @@ describe('the phone’s locale', () => {
   it.each([
     ['en-US', '15,452 km'],
     ['tr-TR', '15.452 km'],
+    ['es-419', '15,452 km'],
     ['ar-EG', '15,452 km'],
+    ['fa-IR', '15,452 km'],
   ])('gives %s the distance %j', (languageTag, expected) => {
     expect(createTestFormatters({ languageTag }).formatDistance(15_452)).toBe(expected);
   });

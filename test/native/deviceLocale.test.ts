@@ -14,8 +14,14 @@ NativeModules.RNLocalize = {
 };
 const { deviceLocale } = require('@/native/deviceLocale');
 
-it('takes the first of the preferred languages', () => {
-  expect(deviceLocale.getLocaleSettings().languageTag).toBe('es-MX');
+it('lists the preferred languages in order, without their regions', () => {
+  expect(deviceLocale.getLocaleSettings().languageCodes).toEqual(['es', 'en']);
+});
+
+it('gives Latin America the region code that Intl knows', () => {
+  settings.country = 'UN';
+
+  expect(deviceLocale.getLocaleSettings().countryCode).toBe('419');
 });
 
 it.each([

@@ -7,6 +7,7 @@ const STORED_SETTINGS = {
   theme: 'dark',
   haptics: false,
   platesVisible: false,
+  language: 'tr',
   plateMotionVisible: true,
   markerColorMode: 'depth',
   locationEnabled: true,

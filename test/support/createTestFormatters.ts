@@ -16,7 +16,7 @@ export function createTestFormatters({
   languageTag = 'en-GB',
   units = 'km',
 }: TestFormatterOptions = {}) {
-  const locale = resolveLocale(createLocaleSettings(languageTag));
+  const locale = resolveLocale(createLocaleSettings(languageTag), null);
   activateLocale(locale);
   return createFormatters(
     { locale, units, timeZone: 'UTC' },

@@ -1,10 +1,11 @@
 import type { TranslatedName } from '@/domain/geography/region';
+import { LANGUAGE_CODES } from '@/i18n/languages';
 
 import { EXTRA_ALIASES } from './overrides';
 import type { CountryProperties } from './readCountries';
 
 /** The languages, other than English, in which place names are bundled. */
-export const NAME_LANGUAGES = ['es', 'tr', 'ja', 'id', 'it', 'el'];
+export const NAME_LANGUAGES: string[] = LANGUAGE_CODES.filter(language => language !== 'en');
 
 /** Natural Earth's and the town file's translations: `name_es`, `name_tr` and so on. */
 export type NameColumns = Partial<Record<`name_${string}`, string | null>>;

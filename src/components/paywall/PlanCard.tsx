@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { getMonthlyPrice, type Plan } from '@/domain/plans';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -32,18 +32,13 @@ export function PlanCard({
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const numberTag = useAppStore('locale', state => state.options.locale.numberTag);
+  const { formatPrice } = useFormatters();
   const name = t(`paywall.plan.${plan.id}.name`);
   const saving = savingPercent > 0 && t('paywall.saving', { percent: savingPercent });
   const detail =
     plan.id === 'monthly'
       ? t('paywall.billedMonthly')
-      : t('paywall.pricePerMonth', {
-          price: getMonthlyPrice(plan),
-          formatParams: {
-            price: { currency: plan.currency, currencyDisplay: 'narrowSymbol', locale: numberTag },
-          },
-        });
+      : t('paywall.pricePerMonth', { price: formatPrice(getMonthlyPrice(plan), plan.currency) });
   const borderColor = isSelected ? colors.accent : colors.hairline;
 
   return (

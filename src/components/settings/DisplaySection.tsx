@@ -8,6 +8,7 @@ import { THEME_PREFERENCES } from '@/domain/settings';
 import { DISTANCE_UNITS } from '@/domain/units';
 import { useAppStore } from '@/hooks/useAppContext';
 
+import { LanguageRow } from './LanguageRow';
 import { SegmentedRow } from './SegmentedRow';
 
 export function DisplaySection(): ReactElement {
@@ -18,6 +19,7 @@ export function DisplaySection(): ReactElement {
   return (
     <Section title={t('settings.display')}>
       <RowGroup>
+        <LanguageRow />
         <SegmentedRow
           icon="compass"
           label={t('settings.units.title')}

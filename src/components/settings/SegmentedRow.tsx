@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -7,18 +7,21 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
-const MAX_CONTROL_WIDTH = 260;
+/** The controls of all rows have this width, unless their labels need more. */
+const CONTROL_WIDTH = { windowFraction: 0.53, max: 260 };
 
 type SegmentedRowProps<Value extends string> = ComponentProps<typeof SegmentedControl<Value>> & {
   icon: IconName;
 };
 
-/** A row of a `RowGroup`. With large text, the control wraps below its label. */
+/** A row of a `RowGroup`. With long or large text, the control wraps below its label. */
 export function SegmentedRow<Value extends string>({
   icon,
   ...controlProps
 }: SegmentedRowProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const minWidth = Math.min(CONTROL_WIDTH.windowFraction * width, CONTROL_WIDTH.max);
 
   return (
     <View style={[styles.row, { backgroundColor: colors.group }]}>
@@ -26,7 +29,7 @@ export function SegmentedRow<Value extends string>({
       <AppText variant="row" style={styles.label}>
         {controlProps.label}
       </AppText>
-      <View style={styles.control}>
+      <View style={[styles.control, { minWidth }]}>
         <SegmentedControl {...controlProps} />
       </View>
     </View>
@@ -45,5 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.inner,
   },
   label: { paddingVertical: spacing.sm },
-  control: { width: '62%', maxWidth: MAX_CONTROL_WIDTH, marginLeft: 'auto' },
+  control: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -13,6 +13,9 @@ export const app = {
     newerFormat:
       'Some items were saved by a newer Quakeglass. Update the app to see or change them.',
   },
+  // Shown by iOS in its permission dialog. `npm run build:map` copies it to the iOS project.
+  locationPrompt:
+    'Your approximate location shows how far away each earthquake is and lets you set alerts near you. It never leaves this device.',
   locationIssue: {
     denied: 'Distances need your approximate location. It never leaves your phone.',
     blocked: 'Location is off for Quakeglass in your phone’s settings.',

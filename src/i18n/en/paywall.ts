@@ -90,7 +90,7 @@ export const paywall = {
   plansLabel: 'Plans',
   loadingPlans: 'Loading prices',
   saving: 'Save {{percent, number}}%',
-  pricePerMonth: '{{price, currency}} a month',
+  pricePerMonth: '{{price}} a month',
   billedMonthly: 'Billed monthly',
   plan: {
     yearly: {

@@ -14,6 +14,8 @@ export const settings = {
     unreachable: 'Can’t reach the store. Check your connection and try again.',
   },
   display: 'Display',
+  language: { title: 'Language', system: 'Same as phone' },
+  // The options are segments of one line beside the title.
   units: { title: 'Units', km: 'Kilometres', mi: 'Miles' },
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   plates: 'Plates and faults',

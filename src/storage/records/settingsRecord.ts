@@ -11,6 +11,7 @@ export function createSettingsRecord(fallbacks: Settings): RecordDefinition<Sett
   return {
     key: 'settings',
     schema: v.object({
+      language: v.fallback(v.nullable(v.string()), fallbacks.language),
       units: v.fallback(v.picklist(DISTANCE_UNITS), fallbacks.units),
       theme: v.fallback(v.picklist(THEME_PREFERENCES), fallbacks.theme),
       haptics: v.fallback(v.boolean(), fallbacks.haptics),

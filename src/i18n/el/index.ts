@@ -1,0 +1,4 @@
+import { ENGLISH_STRINGS } from '../en';
+import type { Strings } from '../strings';
+
+export const GREEK_STRINGS: Strings = { ...ENGLISH_STRINGS };
