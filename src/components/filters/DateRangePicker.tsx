@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ import { formatDateRange } from '@/i18n/filterFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
-import { RangeCalendar } from './RangeCalendar';
+import { RangeCalendar } from './calendar/RangeCalendar';
 
 interface DateRangePickerProps {
   range: TimeRange | null;
@@ -32,14 +32,15 @@ interface DateRangePickerProps {
   onClose: () => void;
 }
 
-/** The calendar starts a new range at a third tap. Inside an overlong range, that tap shortens it. */
-function keepFirstDay(previous: DayRange | null, next: DayRange | null): DayRange | null {
-  if (!previous || !next || countDays(previous) <= MAX_CUSTOM_RANGE_DAYS) {
-    return next;
+/** A third tap starts a new range. Inside an overlong range, it shortens that range instead. */
+function addPressedDay(days: DayRange | null, day: number): DayRange {
+  if (days?.lastDay === null) {
+    return { firstDay: Math.min(days.firstDay, day), lastDay: Math.max(days.firstDay, day) };
   }
-  const { firstDay, lastDay } = previous;
-  const isInside = next.firstDay > firstDay && next.firstDay < (lastDay ?? firstDay);
-  return isInside ? { firstDay, lastDay: next.firstDay } : next;
+  const isOverlong = days !== null && countDays(days) > MAX_CUSTOM_RANGE_DAYS;
+  return isOverlong && day > days.firstDay && day < days.lastDay
+    ? { firstDay: days.firstDay, lastDay: day }
+    : { firstDay: day, lastDay: null };
 }
 
 /** Chooses whole days of the device's time zone. */
@@ -53,18 +54,12 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
   const [days, setDays] = useState<DayRange | null>(range && toDayRange(range, timeZone));
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const handleDaysChange = useCallback(
-    (nextDays: DayRange | null) => setDays(previousDays => keepFirstDay(previousDays, nextDays)),
-    [],
-  );
-
   const selectedRange = days && toTimeRange(days, timeZone);
   const error = days !== null || hasSubmitted ? validateDateRange(selectedRange) : null;
   const summary = selectedRange
     ? formatDateRange(selectedRange, formatters)
     : t('filters.dates.limit');
   const detail = days ? formatDayCount(days) : t('filters.dates.firstDayHint');
-  // The calendar labels each day with its number alone, and does not expose the selection.
   useAnnouncement(joinDetails(summary, detail));
 
   function formatDayCount(selectedDays: DayRange): string {
@@ -82,7 +77,13 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
     }
   }
 
-  const calendar = <RangeCalendar days={days} maxDay={today} onChange={handleDaysChange} />;
+  const calendar = (
+    <RangeCalendar
+      days={days}
+      maxDay={today}
+      onDayPress={day => setDays(addPressedDay(days, day))}
+    />
+  );
   return (
     <ModalSheet
       title={t('filters.dates.title')}

@@ -17,7 +17,7 @@ import { ANYWHERE_RULE, NEARBY_MAGNITUDE } from './rulePresets';
 const DEFAULT_QUIET_START = '22:00';
 const DEFAULT_QUIET_END = '07:00';
 
-const THOUSANDS_SEPARATOR_PATTERN = /^(\d)[.,'](?=\d{3}(?!\d))/;
+const THOUSANDS_SEPARATOR_PATTERN = /^(\d)[.,](?=\d{3}(?!\d))/;
 const RADIUS_PATTERN = /^(\d+(?:[.,]\d*)?)(km|mi)?$/;
 
 /** The rule editor's fields as typed. Hidden fields keep their values. */

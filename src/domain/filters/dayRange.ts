@@ -17,6 +17,10 @@ export function countDays({ firstDay, lastDay }: DayRange): number {
   return ((lastDay ?? firstDay) - firstDay) / DAY_MS + 1;
 }
 
+export function isDayInRange(day: number, { firstDay, lastDay }: DayRange): boolean {
+  return day >= firstDay && day <= (lastDay ?? firstDay);
+}
+
 export function toDayRange({ fromUtc, toUtc }: TimeRange, timeZone: string): DayRange {
   return { firstDay: getCalendarDay(fromUtc, timeZone), lastDay: getCalendarDay(toUtc, timeZone) };
 }

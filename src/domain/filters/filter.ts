@@ -1,3 +1,4 @@
+import { toCompactText } from '../compactText';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE, roundMagnitude } from '../magnitude';
 import { SOURCES, type Source } from '../quakeEvent';
 import { DAY_MS, HOUR_MS, type TimeRange } from '../time';
@@ -77,7 +78,7 @@ function parseMagnitude(text: string): number | null {
   if (text.trim() === '') {
     return null;
   }
-  const figures = /^\s*m?\s*(\d+[.,]?\d*)\s*\+?\s*$/i.exec(text)?.[1];
+  const figures = /^m?(\d+[.,]?\d*)\+?$/.exec(toCompactText(text))?.[1];
   return roundMagnitude(Number(figures?.replace(',', '.')));
 }
 

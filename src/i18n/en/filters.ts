@@ -28,9 +28,12 @@ export const filters = {
     title: 'Dates',
     limit: 'Up to 30 days, at any date',
     firstDayHint: 'Tap the first day, then the last',
-    lastDayHint: 'tap another for a range',
+    lastDayHint: 'Tap another for a range',
     dayCount_one: '{{count, number}} day',
     dayCount_other: '{{count, number}} days',
+    // The calendar's arrows, by what the calendar shows.
+    previous: { days: 'Previous month', months: 'Previous year', years: 'Earlier years' },
+    next: { days: 'Next month', months: 'Next year', years: 'Later years' },
   },
   source: { title: 'Source', both: 'Both' },
   depth: {
@@ -64,6 +67,7 @@ export const filters = {
       '7d': '7 days to {{time}}',
       '30d': '30 days to {{time}}',
     },
+    // "3–9 Oct 2026" or "2000–2019".
     dayRange: '{{from}}–{{to}}',
     dateRange: '{{from}} – {{to}}',
     minMagnitude: 'M{{from}}+',

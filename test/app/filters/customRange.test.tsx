@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { i18n } from '@/i18n/i18n';
+
 import { createReport } from '../../support/factories';
 import { pressButton, pressControl, relaunchApp } from '../../support/renderApp';
 import { getMarkerIds, renderFilters, withinFilters } from './filterActions';
@@ -17,16 +19,24 @@ function renderProFilters(timeZone?: string) {
   return renderFilters({ reports, tier: 'pro', timeZone });
 }
 
-/** Opens the calendar, presses each of `buttonNames` and applies the result. */
-async function chooseDates(...buttonNames: string[]) {
-  await pressControl('radio', 'Custom');
-  for (const name of [...buttonNames, 'Apply']) {
-    await pressButton(name);
+function getDayName(dayNumber: string) {
+  return new RegExp(`day,? ${dayNumber} `);
+}
+
+/** Opens the calendar and presses each of `buttonNames`. A number up to 31 stands for that day. */
+async function pressInCalendar(...buttonNames: string[]) {
+  await pressControl('radio', i18n.t('filters.period.custom'));
+  for (const name of buttonNames) {
+    await pressButton(Number(name) <= 31 ? getDayName(name) : name);
   }
 }
 
+function chooseDates(...buttonNames: string[]) {
+  return pressInCalendar(...buttonNames, 'Apply');
+}
+
 function chooseAugustDates() {
-  return chooseDates('Prev', 'Prev', '3', '5');
+  return chooseDates('Previous month', 'Previous month', '3', '5');
 }
 
 function expectMarkerIds(expectedIds: string[]) {
@@ -64,7 +74,7 @@ it("starts the range at midnight in the device's time zone", async () => {
 it.each([
   [['3'], '3 Oct 2026'],
   [['5', '3'], '3–5 Oct 2026'],
-  [['Prev', '28', 'Next', '2'], '28 Sept – 2 Oct 2026'],
+  [['Previous month', '28', 'Next month', '2'], '28 Sept – 2 Oct 2026'],
 ])('pressing %j chooses %s', async (buttonNames, expected) => {
   await renderProFilters();
 
@@ -75,10 +85,8 @@ it.each([
 
 it('announces the chosen dates to a screen reader', async () => {
   await renderProFilters();
-  await pressControl('radio', 'Custom');
 
-  await pressButton('3');
-  await pressButton('5');
+  await pressInCalendar('3', '5');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     '3–5 Oct 2026 · 3 days',
@@ -90,13 +98,13 @@ it('disables the days after today', async () => {
 
   await pressControl('radio', 'Custom');
 
-  expect(screen.getByRole('button', { name: '10' })).toBeEnabled();
-  expect(screen.getByRole('button', { name: '11' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: getDayName('10') })).toBeEnabled();
+  expect(screen.getByRole('button', { name: getDayName('11') })).toBeDisabled();
 });
 
 it.each([
   [[], 'Choose at least one day.'],
-  [['Prev', '1', 'Next', '1'], 'Choose 30 days or fewer.'],
+  [['Previous month', '1', 'Next month', '1'], 'Choose 30 days or fewer.'],
 ])('rejects %j at the calendar', async (buttonNames, message) => {
   const { stores } = await renderProFilters();
 
@@ -161,17 +169,54 @@ it('loads the range again after a relaunch', async () => {
 it('keeps the first day when an earlier last day corrects an overlong range', async () => {
   await renderProFilters();
 
-  await chooseDates('Prev', '5', 'Next', '9', '2');
+  await chooseDates('Previous month', '5', 'Next month', '9', '2');
 
   expect(screen.getByRole('button', { name: 'Dates, 5 Sept – 2 Oct 2026' })).toBeOnTheScreen();
 });
 
-it('opens no future month when the current year is chosen', async () => {
+it('reaches a past month through its year', async () => {
   await renderProFilters();
 
-  await chooseDates('2026', '2025', 'Next', 'Next', '2025', '2026', '3');
+  await chooseDates('October 2026', 'Earlier years', '2011', 'Mar', '11');
 
-  expect(screen.getByRole('button', { name: 'Dates, 3 Oct 2026' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Dates, 11 Mar 2011' })).toBeOnTheScreen();
+});
+
+it('offers no future month when the current year is chosen', async () => {
+  await renderProFilters();
+
+  await pressInCalendar('October 2026', '2025', 'Dec', 'December 2025', '2026');
+
+  expect(screen.getByRole('button', { name: 'Oct' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Nov' })).toBeDisabled();
+});
+
+it('exposes a day inside the range as selected', async () => {
+  await renderProFilters();
+
+  await pressInCalendar('3', '5');
+
+  expect(screen.getByRole('button', { name: /^Sunday,? 4 October 2026$/ })).toBeSelected();
+});
+
+it('names a day by its date in the language of the app', async () => {
+  await renderFilters({ tier: 'pro', languageTag: 'ja-JP' });
+
+  await pressInCalendar();
+
+  expect(screen.getByRole('button', { name: '2026年10月3日土曜日' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['en-US', 'Sun'],
+  ['en-GB', 'Mon'],
+])('starts the week in %s with %s', async (languageTag, expectedWeekday) => {
+  await renderFilters({ tier: 'pro', languageTag });
+
+  await pressInCalendar();
+
+  const [firstWeekday] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
+  expect(firstWeekday).toHaveTextContent(expectedWeekday);
 });
 
 it('loads a failed range at the next refresh', async () => {

@@ -23,7 +23,9 @@ describe('parseRadiusKm', () => {
     ['1,000', 1000],
     ['1.500', 1500],
     ['2 000', 2000],
+    ['1’500', 1500],
     ['150,5', 150.5],
+    ['۳۰۰', 300],
     ['100 mi', 160.9344],
   ])('reads "%s" as %d km', (text, expected) => {
     expect(parseRadiusKm(text, 'km')).toBeCloseTo(expected);

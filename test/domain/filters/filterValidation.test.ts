@@ -101,3 +101,7 @@ describe('validatePresetName', () => {
     expect(validatePresetName(name, presets)).toBe(expected);
   });
 });
+
+it.each(['4,5', ' m 4,5 ', '４．５', 'Ｍ４，５', '۴٫۵'])('reads the typed magnitude %j', text => {
+  expect(parseMagnitudeRange(text, '').magMin).toBe(4.5);
+});

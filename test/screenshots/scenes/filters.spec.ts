@@ -99,13 +99,16 @@ defineScene('filters-calendar', async ({ page }) => {
 defineScene('filters-calendar-too-long', async ({ page }) => {
   await openFilters(page);
   await page.getByRole('radio', { name: 'Custom' }).click();
-  await pressDialogButtons(page, 'Prev', 'Prev', '5', 'Next', '20');
+  await pressDialogButtons(page, 'Previous month', 'Previous month');
+  await page.getByRole('dialog').getByText('5', { exact: true }).click();
+  await pressDialogButtons(page, 'Next month');
+  await page.getByRole('dialog').getByText('20', { exact: true }).click();
 });
 
 defineScene('filters-calendar-years', async ({ page }) => {
   await openFilters(page);
   await page.getByRole('radio', { name: 'Custom' }).click();
-  await page.getByRole('button', { name: /^\d{4}$/ }).click();
+  await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
 });
 
 defineScene('filters-range-loading', async ({ page, agency, agencyUrl }) => {

@@ -31,6 +31,8 @@ function openPaywall(page: Page): Promise<void> {
 
 defineSettingsScene('settings', page => page.getByText('Display').waitFor());
 
+defineSettingsScene('settings-language', page => pressButton(page, /^Language/));
+
 defineSettingsScene('settings-about', page =>
   page.getByText('Earthquakes, live on a globe').scrollIntoViewIfNeeded(),
 );
