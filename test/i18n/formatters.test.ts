@@ -1,6 +1,8 @@
+import { parseCoordinates } from '@/domain/search/parseCoordinates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { formatDateRange } from '@/i18n/filterFormat';
 import { i18n } from '@/i18n/i18n';
+import { LANGUAGE_CODES } from '@/i18n/languages';
 import { formatUtcOffset } from '@/i18n/timeFormat';
 
 import { createTestFormatters } from '../support/createTestFormatters';
@@ -88,4 +90,15 @@ it.each([
   const range = { fromUtc: Date.parse('2026-10-03'), toUtc: Date.parse('2026-10-09') };
 
   expect(formatDateRange(range, createTestFormatters({ languageTag }))).toBe(expected);
+});
+
+describe.each(LANGUAGE_CODES)('coordinates in %s', languageTag => {
+  it.each([
+    { latitude: 40.998, longitude: 142.184 },
+    { latitude: -33.45, longitude: -70.67 },
+  ])('are read back by Search at $latitude, $longitude', coordinates => {
+    const text = createTestFormatters({ languageTag }).formatCoordinates(coordinates);
+
+    expect(parseCoordinates(text)).toEqual(coordinates);
+  });
 });

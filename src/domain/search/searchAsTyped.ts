@@ -5,15 +5,17 @@ import type { TownIndex, TownMatch } from './TownIndex';
 const MAX_TOWN_COUNT = 20;
 
 /** Dropped from a query that has other words: "earthquakes in Japan". */
-export const STOP_WORDS = new Set([
-  'earthquake',
-  'earthquakes',
-  'quake',
-  'quakes',
-  'in',
-  'near',
-  'the',
-]);
+export const STOP_WORDS = new Set(
+  [
+    'earthquake earthquakes quake quakes in near the',
+    'terremoto terremotos sismo sismos temblor temblores en',
+    'deprem depremi depremler depremleri',
+    '地震',
+    'gempa di',
+    'terremoti sisma',
+    'σεισμός σεισμοί στη στην στο',
+  ].flatMap(words => normalizeSearchText(words).split(' ')),
+);
 
 interface SearchOptions<Matches> {
   /** Null when the towns failed to load. */

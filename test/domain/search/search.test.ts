@@ -83,6 +83,11 @@ describe('searchCatalog', () => {
     ['Japonya', 'Japan'],
     ['Giappone', 'Japan'],
     ['Ελλαδα', 'Greece'],
+    ['sismos en México', 'Mexico'],
+    ['Japonya depremi', 'Japan'],
+    ['日本　地震', 'Japan'],
+    ['gempa di Jepang', 'Japan'],
+    ['σεισμός στην Ελλάδα', 'Greece'],
   ])('"%s" finds %s first', (query, expectedName) => {
     expect(runSearch(query).regions[0].region.name).toBe(expectedName);
   });
