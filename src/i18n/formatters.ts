@@ -5,6 +5,7 @@ import { i18n } from './i18n';
 import type { Locale } from './locale';
 import { createNumberFormatters, type NumberFormatters } from './numberFormat';
 import { createPlaceFormatters, type GazetteerSource, type PlaceFormatters } from './placeFormat';
+import { joinList } from './textFormat';
 import { createTimeFormatters, type TimeFormatters, type TimePattern } from './timeFormat';
 
 const COORDINATE_FRACTION_DIGITS = 3;
@@ -61,14 +62,14 @@ export function createFormatters(
   }
 
   function formatCoordinates({ latitude, longitude }: Coordinates): string {
-    return [
+    return joinList([
       i18n.t(latitude < 0 ? 'event.coordinates.south' : 'event.coordinates.north', {
         degrees: formatFixedNumber(Math.abs(latitude), COORDINATE_FRACTION_DIGITS),
       }),
       i18n.t(longitude < 0 ? 'event.coordinates.west' : 'event.coordinates.east', {
         degrees: formatFixedNumber(Math.abs(longitude), COORDINATE_FRACTION_DIGITS),
       }),
-    ].join(', ');
+    ]);
   }
 
   return {

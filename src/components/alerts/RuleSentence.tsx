@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { AlertRule } from '@/domain/alerts/alertRule';
+import { getLevelIntensity } from '@/domain/event/shaking';
 import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatAreaName } from '@/i18n/alertFormat';
@@ -20,12 +21,21 @@ export function RuleSentence({ rule }: { rule: AlertRule }): ReactElement {
   if (areaName === undefined && (areaType === 'savedLocation' || areaType === 'region')) {
     return <AppText color="secondaryText">{t('alerts.rule.missingArea')}</AppText>;
   }
+  const magnitude = formatters.formatMagnitude(magMin);
+  // A screen reader would spell the Roman numeral.
+  const spokenSentence = intensityMin
+    ? t(`alerts.rule.spoken.${shakingKey}`, {
+        intensity: getLevelIntensity(intensityMin),
+        name: areaName ?? '',
+        magnitude,
+      })
+    : undefined;
   return (
-    <AppText color="secondaryText">
+    <AppText color="secondaryText" aria-label={spokenSentence}>
       <Trans
         i18nKey={`alerts.rule.${intensityMin ? shakingKey : areaType}`}
         values={{
-          magnitude: formatters.formatMagnitude(magMin),
+          magnitude,
           radius: radiusKm === null ? '' : formatters.formatDistance(radiusKm),
           level: intensityMin ?? '',
         }}

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import type { MissingReason } from '@/hooks/event/useEventLookup';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
 
 const REASON_ICONS: Record<MissingReason, IconName> = {
   withdrawn: 'slash',
@@ -20,6 +22,7 @@ interface MissingEventProps {
 
 export function MissingEvent({ reason, onRetry }: MissingEventProps): ReactElement {
   const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
   const navigation = useNavigation();
   const title = t(`event.missing.${reason}.title`);
   useAnnouncement(title);
@@ -28,7 +31,7 @@ export function MissingEvent({ reason, onRetry }: MissingEventProps): ReactEleme
     <StateMessage
       icon={REASON_ICONS[reason]}
       title={title}
-      message={t(`event.missing.${reason}.message`)}
+      message={t(`event.missing.${reason}.message`, { magnitude: formatMagnitude(MIN_MAGNITUDE) })}
       action={
         reason === 'unreachable'
           ? { label: t('common.retry'), onPress: onRetry }

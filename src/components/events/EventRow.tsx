@@ -29,7 +29,7 @@ function OffsetText({ text }: { text: string }): ReactElement | null {
 
 export const EventRow = memo(({ event, origin, onPress }: EventRowProps): ReactElement => {
   const { t } = useTranslation();
-  const { formatDepth, formatDistance, formatPlace, formatPlaceParts, formatTimeAgo } =
+  const { formatDepth, formatDistance, formatPlaceParts, formatSpokenPlace, formatTimeAgo } =
     useFormatters();
   const nowMs = useNowMs();
   const userPosition = useUserPosition();
@@ -63,7 +63,7 @@ export const EventRow = memo(({ event, origin, onPress }: EventRowProps): ReactE
         )
       }
       label={joinDetails(
-        formatPlace(event),
+        formatSpokenPlace(event),
         details,
         distance && t('formats.distanceAway', { distance }),
       )}

@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldError } from '@/components/ui/FieldError';
 import { TextField } from '@/components/ui/TextField';
-import { parseMagnitudeRange, type MagnitudeRange } from '@/domain/filters/filter';
+import { MAGNITUDE_SCALE, parseMagnitudeRange, type MagnitudeRange } from '@/domain/filters/filter';
 import {
   validateMagnitudeRange,
   type MagnitudeRangeError,
 } from '@/domain/filters/filterValidation';
 import { MAX_SCALE_MAGNITUDE, MIN_MAGNITUDE } from '@/domain/magnitude';
-import { getLockedFilterFeature } from '@/domain/tiers';
+import { FREE_MIN_FILTER_MAGNITUDE, getLockedFilterFeature } from '@/domain/tiers';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { formatScaleMagnitude } from '@/i18n/filterFormat';
 import { spacing } from '@/theme/tokens';
+
+type DialogError = MagnitudeRangeError | 'magnitudeLocked';
 
 interface MagnitudeDialogProps {
   range: MagnitudeRange;
@@ -32,11 +34,21 @@ export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogPr
     minimum: formatters.formatMagnitude(range.magMin),
     maximum: range.magMax === null ? '' : formatters.formatMagnitude(range.magMax),
   });
-  const [error, setError] = useState<MagnitudeRangeError | 'magnitudeLocked' | null>(null);
+  const [error, setError] = useState<DialogError | null>(null);
 
   function updateTexts(changes: Partial<typeof texts>): void {
     setTexts({ ...texts, ...changes });
     setError(null);
+  }
+
+  function formatError(kind: DialogError): string {
+    const { step } = MAGNITUDE_SCALE;
+    const bounds =
+      kind === 'magnitudeLocked'
+        ? [MIN_MAGNITUDE + step, FREE_MIN_FILTER_MAGNITUDE - step]
+        : [MIN_MAGNITUDE, MAX_SCALE_MAGNITUDE - step];
+    const [from, to] = bounds.map(formatters.formatMagnitude);
+    return t(`filters.errors.${kind}`, { from, to });
   }
 
   function handleConfirm(): void {
@@ -82,7 +94,7 @@ export function MagnitudeDialog({ range, onConfirm, onClose }: MagnitudeDialogPr
           />
         </View>
       </View>
-      {error && <FieldError message={t(`filters.errors.${error}`)} />}
+      {error && <FieldError message={formatError(error)} />}
     </Dialog>
   );
 }

@@ -7,6 +7,8 @@ import { SLIDER_INSET } from '@/components/ui/Slider';
 import type { MagnitudeRange } from '@/domain/filters/filter';
 import { isBinInRange, type MagnitudeBin } from '@/domain/filters/magnitudeHistogram';
 import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatScaleMagnitude } from '@/i18n/filterFormat';
 import { getMagnitudeColor } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -25,8 +27,10 @@ interface MagnitudeHistogramProps {
 /** Each bar is aligned with its magnitude on the slider below. */
 export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): ReactElement {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { colors } = useTheme();
   const height = useIsShortSheet() ? SHORT_HEIGHT : REGULAR_HEIGHT;
+  const strongestBin = bins.filter(bin => bin.eventCount > 0).at(-1);
   const maxEventCount = Math.max(...bins.map(bin => bin.eventCount));
 
   function getBarStyle(bin: MagnitudeBin): ViewStyle {
@@ -39,7 +43,7 @@ export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): Re
     };
   }
 
-  if (maxEventCount === 0) {
+  if (!strongestBin) {
     return (
       <View style={[styles.histogram, styles.empty, { height }]}>
         <AppText variant="caption" color="secondaryText" isCompact>
@@ -48,8 +52,12 @@ export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): Re
       </View>
     );
   }
+  const label = t('filters.magnitude.histogramLabel', {
+    count: bins.reduce((total, bin) => total + bin.eventCount, 0),
+    magnitude: formatScaleMagnitude(strongestBin.magnitude, formatters),
+  });
   return (
-    <View style={[styles.histogram, { height }]} aria-hidden>
+    <View accessible role="img" aria-label={label} style={[styles.histogram, { height }]}>
       {bins.map(bin => (
         <View key={bin.magnitude} style={[styles.bar, bin.eventCount > 0 && getBarStyle(bin)]} />
       ))}

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
+import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import type { ProFeature } from '@/domain/tiers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
 import { ThemeContext } from '@/theme/ThemeContext';
 import { SCREEN_THEMES, SPACE_COLOR } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
@@ -67,6 +69,7 @@ export const FEATURE_PROMOTIONS: Record<ProFeature, FeaturePromotion> = {
 /** Presents the locked `feature` that opened the Paywall. */
 export function FeatureHeader({ feature }: { feature: ProFeature }): ReactElement {
   const { t } = useTranslation();
+  const { formatMagnitude } = useFormatters();
   const paddingHorizontal = Math.max(spacing.xl, useSafeAreaInsets().left);
   const { fontScale } = useWindowDimensions();
   const { Illustration } = FEATURE_PROMOTIONS[feature];
@@ -92,7 +95,10 @@ export function FeatureHeader({ feature }: { feature: ProFeature }): ReactElemen
           align="center"
           style={[styles.message, { maxWidth: MESSAGE_WIDTH * fontScale }]}
         >
-          {t(`paywall.feature.${feature}.message`)}
+          {t(`paywall.feature.${feature}.message`, {
+            magnitude: formatMagnitude(MAGNITUDE_SCALE.minimum),
+            step: formatMagnitude(MAGNITUDE_SCALE.step),
+          })}
         </AppText>
       </ThemeContext>
     </View>

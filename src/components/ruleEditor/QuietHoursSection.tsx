@@ -6,9 +6,12 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { STRONG_LEVEL } from '@/domain/alerts/ruleMatching';
+import { getLevelIntensity } from '@/domain/event/shaking';
 import { useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatTimeOfDay } from '@/i18n/alertFormat';
+import { joinList } from '@/i18n/textFormat';
 
 import type { RuleForm } from './useRuleForm';
 
@@ -26,6 +29,9 @@ export function QuietHoursSection({ form }: { form: RuleForm }): ReactElement {
   const [editedField, setEditedField] = useState<TimeField | null>(null);
   const { draft, updateDraft } = form;
   const errorMessage = form.getErrorMessage('quietHours');
+  const exceptionTitle = t('ruleEditor.quietHours.exception.title');
+  const formatException = (level: string | number): string =>
+    t(`ruleEditor.quietHours.exception.${draft.areaType}`, { level });
 
   return (
     <Section>
@@ -50,8 +56,12 @@ export function QuietHoursSection({ form }: { form: RuleForm }): ReactElement {
             ))}
             <SwitchRow
               icon="activity"
-              title={t('ruleEditor.quietHours.exception.title')}
-              subtitle={t(`ruleEditor.quietHours.exception.${draft.areaType}`)}
+              aria-label={joinList([
+                exceptionTitle,
+                formatException(getLevelIntensity(STRONG_LEVEL)),
+              ])}
+              title={exceptionTitle}
+              subtitle={formatException(STRONG_LEVEL)}
               isOn={draft.hasQuietException}
               onChange={hasQuietException => updateDraft({ hasQuietException })}
             />

@@ -7,6 +7,7 @@ import type { Coordinates } from '@/domain/geodesy';
 import type { Town } from '@/domain/geography/TownTable';
 import { getTypedLength } from '@/domain/search/searchText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/textFormat';
 
 type PlaceRowProps = Pick<RowProps, 'leading' | 'value' | 'trailing' | 'onPress'>;
 
@@ -42,11 +43,14 @@ export function CoordinatesRow({
   coordinates,
   ...rowProps
 }: PlaceRowProps & { coordinates: Coordinates }): ReactElement {
-  const { formatCoordinates, formatPlace } = useFormatters();
+  const { formatCoordinates, formatPlace, formatSpokenPlace } = useFormatters();
+  const title = formatCoordinates(coordinates);
+  const unnamedReport = { ...coordinates, source: 'US', place: null } as const;
   return (
     <Row
-      title={formatCoordinates(coordinates)}
-      subtitle={formatPlace({ ...coordinates, source: 'US', place: null })}
+      aria-label={joinDetails(title, formatSpokenPlace(unnamedReport), rowProps.value)}
+      title={title}
+      subtitle={formatPlace(unnamedReport)}
       testID="town-row"
       {...rowProps}
     />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row, type RowProps } from './Row';
 import { SwitchIndicator } from './SwitchIndicator';
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'aria-label'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

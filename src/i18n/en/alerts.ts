@@ -22,6 +22,7 @@ export const alerts = {
     V: 'Moderate shaking',
     VI: 'Strong shaking',
   },
+  // <place/> stands for the name of a place or region. {{level}} is a Modified Mercalli numeral.
   rule: {
     nearMe: '<strong>M{{magnitude}}+</strong> within <strong>{{radius}}</strong> of me',
     savedLocation:
@@ -30,6 +31,12 @@ export const alerts = {
     anywhere: '<strong>M{{magnitude}}+</strong> anywhere',
     shakingNearMe: '<strong>Intensity {{level}}+</strong> where I am, from M{{magnitude}}',
     shakingAtLocation: '<strong>Intensity {{level}}+</strong> in <place/>, from M{{magnitude}}',
+    spoken: {
+      shakingNearMe:
+        'Intensity {{intensity, number}} or more where I am, from magnitude {{magnitude}}',
+      shakingAtLocation:
+        'Intensity {{intensity, number}} or more in {{name}}, from magnitude {{magnitude}}',
+    },
     missingArea: 'The place that this alert watched is no longer saved',
     quietHours: 'Quiet {{quietStart}} to {{quietEnd}}',
     quietHoursWithException: 'Quiet {{quietStart}} to {{quietEnd}}, except for strong shaking',
@@ -48,6 +55,7 @@ export const alerts = {
     major: 'The world’s major earthquakes',
     needsLocation: 'Needs your location, which is off or denied',
     addHint: 'Turns this alert on',
+    // A caption, with `matchCount` below it. The plural form follows {{count}}, the number of days.
     matchLabel: 'Would have matched',
     matchCount_one: '{{matchCount, number}} in the past day',
     matchCount_other: '{{matchCount, number}} in the past {{count, number}} days',
@@ -124,6 +132,7 @@ export const alerts = {
     title: 'Recent alerts',
     empty: 'Matching earthquakes will be listed here.',
     otherAgencyMagnitude: '{{agency}} gives M{{magnitude}}',
+    // What became of the notification. `deferred` waits for the end of quiet hours.
     status: {
       sent: 'Sent',
       summarized: 'In a summary',

@@ -8,6 +8,7 @@ export const coverage = {
     message: 'Its reports are missing.',
     partialMessage: 'Its reports for {{dates}} are missing.',
   },
+  // Every earthquake of this magnitude or more is shown.
   reduced: 'Complete from M{{magnitude}}. There were too many weaker earthquakes to keep.',
   chartGap: 'Incomplete',
 } as const;

@@ -3,7 +3,7 @@ export const event = {
   missing: {
     withdrawn: {
       title: 'No longer listed',
-      message: 'The agency has withdrawn this report or revised it below M2.5.',
+      message: 'The agency has withdrawn this report or revised it below M{{magnitude}}.',
     },
     notFound: {
       title: 'Earthquake not found',
@@ -14,6 +14,7 @@ export const event = {
       message: 'It isn’t stored on this phone, and the latest reports could not be loaded.',
     },
   },
+  // `depth` and `distance` are tiles, each a third of the screen wide.
   depth: {
     label: 'Depth',
     shallow: 'Shallow',
@@ -31,6 +32,7 @@ export const event = {
     enableLocation: 'Use my location',
   },
   feltIt: 'I felt it',
+  // Moves the globe to the earthquake. It shares one line with `openAgencyPage`.
   flyTo: 'Fly to',
   openAgencyPage: 'Open agency page',
   share: 'Share',
@@ -38,11 +40,14 @@ export const event = {
   shareHeadline: '{{kind}}: M{{magnitude}}, {{place}}',
   earthquake: 'Earthquake',
   magnitude: 'M{{magnitude}}',
+  // Introduces the other earthquakes that were under the same tap.
   overlappingEvents: 'Also here',
   details: 'Details',
+  // The phone's time zone, then the epicentre's.
   deviceTime: 'Your time',
   epicenterTime: 'Local time',
   utcTime: 'UTC',
+  // Users copy these into Search, so `parseCoordinates` must know each hemisphere's sign.
   coordinates: {
     label: 'Coordinates',
     north: '{{degrees}}° N',
@@ -53,6 +58,7 @@ export const event = {
   report: {
     primary: 'Primary',
     onlyReport: 'Only report',
+    // Whether a seismologist has checked the report. It follows `primary` or `onlyReport`.
     automatic: 'automatic',
     reviewed: 'reviewed',
     epicenterOffset: 'Epicentre differs by {{distance}}',

@@ -12,10 +12,14 @@ export const filters = {
     minimum: 'Minimum magnitude',
     maximum: 'Maximum magnitude',
     edit: '{{from}} to {{to}}, type exact magnitudes',
+    histogramLabel_one: 'Chart of {{count, number}} earthquake, of magnitude {{magnitude}}',
+    histogramLabel_other:
+      'Chart of {{count, number}} earthquakes by magnitude, up to {{magnitude}}',
     emptyHistogram: 'No earthquakes to chart',
     minimumField: 'Minimum',
     maximumField: 'Maximum',
   },
+  // Five segments of one line.
   period: {
     title: 'Period',
     '1h': '1 h',
@@ -35,6 +39,7 @@ export const filters = {
     previous: { days: 'Previous month', months: 'Previous year', years: 'Earlier years' },
     next: { days: 'Next month', months: 'Next year', years: 'Later years' },
   },
+  // The agency whose reports are shown.
   source: { title: 'Source', both: 'Both' },
   depth: {
     title: 'Depth',
@@ -61,6 +66,7 @@ export const filters = {
       '7d': 'Past 7 days',
       '30d': 'Past 30 days',
     },
+    // A period that ended at {{time}}, the last update.
     periodUntil: {
       '1h': 'Hour to {{time}}',
       '24h': '24 hours to {{time}}',
@@ -76,8 +82,8 @@ export const filters = {
     depthRange: '{{from}}–{{to}} {{unit}} deep',
   },
   errors: {
-    magnitudeOutOfScale: 'Enter a minimum from 2.5 to 8.9.',
-    magnitudeLocked: 'A minimum from 2.6 to 4.4 needs Pro.',
+    magnitudeOutOfScale: 'Enter a minimum from {{from}} to {{to}}.',
+    magnitudeLocked: 'A minimum from {{from}} to {{to}} needs Pro.',
     magnitudeOrder: 'Enter a maximum above the minimum, or leave it empty.',
     dateMissing: 'Choose at least one day.',
     dateOrder: 'The range must end after it starts.',

@@ -5,8 +5,10 @@ export const formats = {
   depth: '{{distance}} deep',
   aboveSeaLevel: '{{distance}} above sea level',
   unknownDepth: 'Depth unknown',
+  // An earthquake's name: "27 km S of Silivri, Türkiye". The words around {{name}} are dimmed.
   placeWithOffset: '{{distance}} {{direction}} of {{name}}',
   placeInArea: '{{place}}, {{area}}',
+  // Each {{direction}} takes `compass` on screen, and `spokenCompass` for a screen reader.
   compass: {
     N: 'N',
     NNE: 'NNE',
@@ -44,9 +46,13 @@ export const formats = {
     NNW: 'north-northwest',
   },
   unknownPlace: 'Unnamed location',
+  listSeparator: ', ',
+  // An age stands alone, and also fills {{age}}, as in "Updated {{age}}".
   justNow: 'just now',
-  minutesAgo: '{{count}} min ago',
-  hoursAgo: '{{count}} h ago',
-  daysAgo_one: '{{count}} day ago',
-  daysAgo_other: '{{count}} days ago',
+  minutesAgo_one: '{{count, number}} min ago',
+  minutesAgo_other: '{{count, number}} min ago',
+  hoursAgo_one: '{{count, number}} h ago',
+  hoursAgo_other: '{{count, number}} h ago',
+  daysAgo_one: '{{count, number}} day ago',
+  daysAgo_other: '{{count, number}} days ago',
 } as const;

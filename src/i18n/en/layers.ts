@@ -6,14 +6,17 @@ export const layers = {
     range: '{{from}}–{{to}}',
     andAbove: '{{value}}+',
     ages: ['Past hour', 'Past day', 'Past week', 'Older'],
+    // For the narrow legend on Home.
     shortAges: ['1 h', '1 d', '7 d', 'Older'],
   },
   plates: 'Plates and faults',
+  // What plates do at each kind of boundary. The three share one line.
   types: { convergent: 'Collide', divergent: 'Pull apart', transform: 'Slide past' },
   motion: { title: 'Plate motion', subtitle: 'Longer arrows are faster' },
   lookBeneath: 'Look beneath',
   legend: {
     title: 'Legend',
+    // From M2.5 to M7 and above. Five columns of one line.
     magnitudeClasses: ['Minor', 'Light', 'Moderate', 'Strong', 'Major'],
     notes: {
       magnitude:
@@ -48,6 +51,7 @@ export const layers = {
       transform: 'Strike-slip fault',
     },
     approximate: 'Approximate trace',
+    // {{first}} and {{second}} are names from `tectonics.plates`.
     descriptions: {
       subduction: 'The {{second}} sinks beneath the {{first}}.',
       convergent: 'The {{first}} and the {{second}} collide.',
@@ -70,10 +74,13 @@ export const layers = {
       W: 'West',
       NW: 'North-west',
     },
+    // A tile's lines: one of `rates`, the speed with `rateUnit`, then `perYear`. A noun, such as
+    // "Convergence", serves as well. Each tile is a third of the screen wide.
     rates: { convergent: 'Closing at', divergent: 'Opening at', transform: 'Sliding at' },
     rateUnit: 'mm',
     perYear: 'a year',
     activity: 'Past 30 days',
+    // Below the number of earthquakes that near to the boundary.
     within: 'within {{distance}}',
     largest: 'Largest',
     magnitude: 'M{{magnitude}}',
@@ -82,6 +89,7 @@ export const layers = {
     notLoaded: 'Not loaded',
     incomplete: 'Part of the past 30 days didn’t load.',
   },
+  // Where the nearest boundary lies, seen from an earthquake or a place.
   nearest: {
     within: 'Within about {{distance}}',
     offsets: {

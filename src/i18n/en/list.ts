@@ -3,6 +3,7 @@ export const list = {
   count_one: '{{count, number}} found',
   count_other: '{{count, number}} found',
   sortLabel: 'Sort by',
+  // Three segments of one line.
   sort: { newest: 'Newest', strongest: 'Strongest', nearest: 'Nearest' },
   today: 'Today',
   yesterday: 'Yesterday',

@@ -1,4 +1,5 @@
 export const notifications = {
+  // Listed in Android's notification settings.
   channels: {
     nearby: 'Nearby earthquakes',
     distant: 'Distant earthquakes',
@@ -8,6 +9,7 @@ export const notifications = {
   alertTitle: 'M{{magnitude}} · {{place}}',
   withdrawnTitle: 'Withdrawn: M{{magnitude}} · {{place}}',
   withdrawnBody: '{{agency}} has withdrawn this report',
+  // {{strength}} is a word from `shaking.level`.
   shaking: {
     user: 'Estimated shaking where you are: {{strength}}',
     named: 'Estimated shaking in {{name}}: {{strength}}',

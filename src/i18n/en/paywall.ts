@@ -15,7 +15,7 @@ export const paywall = {
     },
     lowMagnitude: {
       title: 'Set your own minimum',
-      message: 'Start the filter at any magnitude from M2.5, in steps of 0.1.',
+      message: 'Start the filter at any magnitude from M{{magnitude}}, in steps of {{step}}.',
     },
     regionFilter: {
       title: 'Follow one region',
@@ -67,7 +67,7 @@ export const paywall = {
     },
     lowAlertMagnitude: {
       title: 'Hear about smaller ones',
-      message: 'Set alerts for any magnitude from M2.5.',
+      message: 'Set alerts for any magnitude from M{{magnitude}}.',
     },
     feltAlerts: {
       title: 'Anything you could feel',
@@ -89,6 +89,7 @@ export const paywall = {
   },
   plansLabel: 'Plans',
   loadingPlans: 'Loading prices',
+  // A badge on a card of half the screen's width. "Save" means to pay less.
   saving: 'Save {{percent, number}}%',
   pricePerMonth: '{{price}} a month',
   billedMonthly: 'Billed monthly',

@@ -35,6 +35,7 @@ export const ruleEditor = {
     unavailable: 'Your phone could not find its position.',
   },
   reach: {
+    // The heading of a choice between `distance` and `shaking`.
     title: 'Alert me by',
     distance: 'Distance',
     shaking: 'Shaking',
@@ -59,12 +60,13 @@ export const ruleEditor = {
     quietStart: 'From',
     quietEnd: 'Until',
     confirm: 'Set time',
+    // {{level}} is a Modified Mercalli numeral.
     exception: {
       title: 'Let strong shaking through',
-      nearMe: 'From intensity VI where you are',
-      savedLocation: 'From intensity VI at this place',
-      region: 'From intensity VI in this region',
-      anywhere: 'From intensity VI where you are or at a saved place',
+      nearMe: 'From intensity {{level}} where you are',
+      savedLocation: 'From intensity {{level}} at this place',
+      region: 'From intensity {{level}} in this region',
+      anywhere: 'From intensity {{level}} where you are or at a saved place',
     },
   },
   matches: {
@@ -77,7 +79,7 @@ export const ruleEditor = {
   },
   errors: {
     nameEmpty: 'Give this alert a name.',
-    nameTooLong: 'Use {{maxNameLength}} characters or fewer.',
+    nameTooLong: 'Use {{maxNameLength, number}} characters or fewer.',
     nearMeMissing: 'Allow location, or choose another area.',
     savedLocationMissing: 'Choose a place.',
     regionMissing: 'Choose a region.',

@@ -2,12 +2,14 @@ export const safety = {
   title: 'Safety steps',
   whatToDo: 'What to do',
   topicLabel: 'Situation',
+  // Three segments of one line.
   topic: { during: 'During', after: 'After', coast: 'On the coast' },
   footnote:
     'Instructions from your local authorities come first. Quakeglass gives no early warning and no tsunami warning.',
   safe: 'I’m safe',
   safeMessage: 'I’m safe after the earthquake.',
   safeAfterEvent: 'I’m safe after the M{{magnitude}} earthquake ({{place}}).',
+  // Use the wording of the country's own authority for "Drop, Cover, Hold on".
   steps: {
     drop: { title: 'Drop', detail: 'Get on your hands and knees before you are knocked down.' },
     cover: {

@@ -11,6 +11,7 @@ export const search = {
   filteredCount_other: '{{count, number}} in this filter',
   hiddenCount_one: '{{count, number}} outside this filter',
   hiddenCount_other: '{{count, number}} outside this filter',
+  // Before the badge of a region's largest magnitude, like "max.".
   upTo: 'up to',
   noEvents: 'None in this filter',
   strongest: 'strongest magnitude {{magnitude}}',
@@ -34,5 +35,6 @@ export const search = {
     field: 'Search regions',
     worldwide: 'Worldwide',
   },
+  // Below a region that was found by the name of one of its towns.
   includesTown: 'Includes {{townName}}',
 } as const;

@@ -1,5 +1,7 @@
+// The globe draws these, so a new character needs a map build.
 export const tectonics = {
   platePair: '{{first}}–{{second}} boundary',
+  // The second line of a label, below the name of a boundary or fault.
   bandNote: 'somewhere in this band',
   speed: '{{speed, number}} mm/yr',
   boundaries: {

@@ -18,6 +18,7 @@ function AndroidTimePicker({
   onConfirm,
   onCancel,
 }: TimePickerProps): null {
+  const { t } = useTranslation();
   const handleConfirm = useEffectEvent(onConfirm);
   const handleCancel = useEffectEvent(onCancel);
   // The library's component reopens the dialog, at the initial time, whenever a callback changes.
@@ -26,6 +27,9 @@ function AndroidTimePicker({
       ...PICKER_OPTIONS,
       value: new Date(toWallClockUtc(timeOfDay)),
       is24Hour: uses24HourClock,
+      // The default labels are in the phone's language, which can differ from the app's.
+      positiveButton: { label: t('ruleEditor.quietHours.confirm') },
+      negativeButton: { label: t('common.cancel') },
       onValueChange: (_event, date) => handleConfirm(toTimeOfDay(date.getTime())),
       onDismiss: () => handleCancel(),
       onError: () => handleCancel(),
@@ -33,7 +37,7 @@ function AndroidTimePicker({
     return () => {
       DateTimePickerAndroid.dismiss(PICKER_OPTIONS.mode);
     };
-  }, [timeOfDay, uses24HourClock]);
+  }, [t, timeOfDay, uses24HourClock]);
   return null;
 }
 

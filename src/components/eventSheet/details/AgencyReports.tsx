@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { getAgencyPageUrl } from '@/domain/event/agencyPage';
+import { parsePlace } from '@/domain/event/placeText';
 import { getDistanceKm } from '@/domain/geodesy';
 import { roundMagnitude } from '@/domain/magnitude';
 import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEvent';
@@ -20,7 +21,7 @@ const MIN_EXPLAINED_MAGNITUDE_DIFFERENCE = 0.3;
 
 function ReportRow({ report, note }: { report: Report; note: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatDepth, formatMagnitude } = useFormatters();
+  const { formatDepth, formatMagnitude, formatSpokenPlace } = useFormatters();
   const openUrl = useOpenUrl();
 
   const pageUrl = getAgencyPageUrl(report);
@@ -41,7 +42,7 @@ function ReportRow({ report, note }: { report: Report; note: string }): ReactEle
         formatSpokenMagnitudeType(report.magType),
         depth,
         subtitle,
-        report.place,
+        report.place && parsePlace(report.place).offset ? formatSpokenPlace(report) : report.place,
       )}
       title={agency}
       subtitle={report.place ? `${report.place}\n${subtitle}` : subtitle}
