@@ -36,24 +36,14 @@ function useCenturyScale(): (timeUtc: number) => number {
   return timeUtc => getRangeFraction(range, timeUtc);
 }
 
-function YearLabels({
-  text,
-  position,
-  minSeparation,
-}: {
-  text: string;
-  position: number;
-  minSeparation: number;
-}): ReactElement {
+function YearLabels({ text, position }: { text: string; position: number }): ReactElement {
   const { formatZonedTime } = useFormatters();
   const getPosition = useCenturyScale();
   const labels = TICK_TIMES_UTC.map(timeUtc => ({
     text: formatZonedTime(timeUtc, 'year', 'UTC'),
     position: getPosition(timeUtc),
   }));
-  return (
-    <AxisLabels labels={labels} mainLabel={{ text, position }} minSeparation={minSeparation} />
-  );
+  return <AxisLabels labels={labels} mainLabel={{ text, position }} />;
 }
 
 /** `event` and `otherEvents` as dots on one line. */
@@ -86,11 +76,7 @@ export function CenturyTimeline({
           );
         })}
       </View>
-      <YearLabels
-        text={t('history.event.thisOne')}
-        position={getPosition(event.timeUtc)}
-        minSeparation={0.3}
-      />
+      <YearLabels text={t('history.event.thisOne')} position={getPosition(event.timeUtc)} />
     </View>
   );
 }
@@ -169,7 +155,7 @@ export const CenturyChart = memo(({ events }: { events: readonly QuakeEvent[] })
       style={styles.chart}
     >
       <View style={styles.plot}>{width > 0 && <StemPlot events={events} width={width} />}</View>
-      <YearLabels text={t('history.place.now')} position={1} minSeparation={0.2} />
+      <YearLabels text={t('history.place.now')} position={1} />
     </View>
   );
 });

@@ -67,7 +67,7 @@ function MonthLabels({ months }: Pick<Trends, 'months'>): ReactElement {
     };
   });
   const text = formatZonedTime(months[months.length - 1].fromUtc, 'month', 'UTC');
-  return <AxisLabels labels={labels} mainLabel={{ text, position: 1 }} minSeparation={0.2} />;
+  return <AxisLabels labels={labels} mainLabel={{ text, position: 1 }} />;
 }
 
 export function MonthSection({

@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 const LABEL_WIDTH = 120;
 /** A label this near an end of the axis is aligned to that end, so that it does not overflow. */
 const EDGE_RATIO = 0.07;
+/** A character's share of the narrowest axis. */
+const CHARACTER_RATIO = 0.032;
+const MARGIN_CHARACTER_COUNT = 3;
 
 interface AxisLabel {
   text: string;
@@ -17,9 +20,8 @@ interface AxisLabel {
 
 interface AxisLabelsProps {
   labels: readonly AxisLabel[];
-  /** Drawn in bold. It hides the labels that are within `minSeparation` of its position. */
+  /** Drawn in bold. It hides the labels that it could overlap. */
   mainLabel: AxisLabel;
-  minSeparation: number;
 }
 
 /** A length in a style, as a share of the parent's. */
@@ -47,7 +49,8 @@ function Label({ text, position, isMain }: AxisLabel & { isMain: boolean }): Rea
 }
 
 /** The labels below a chart's horizontal axis. */
-export function AxisLabels({ labels, mainLabel, minSeparation }: AxisLabelsProps): ReactElement {
+export function AxisLabels({ labels, mainLabel }: AxisLabelsProps): ReactElement {
+  const minSeparation = (mainLabel.text.length + MARGIN_CHARACTER_COUNT) * CHARACTER_RATIO;
   return (
     <View style={styles.axis}>
       {labels

@@ -2,7 +2,7 @@ import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 import { isInsideCircle, type Circle } from '../geodesy';
 import { compareNewestFirst, compareStrongestFirst, type QuakeEvent } from '../quakeEvent';
-import { YEAR_MS } from '../time';
+import { getElapsedMs, YEAR_MS } from '../time';
 
 export const LISTED_EVENT_COUNT = 3;
 
@@ -51,7 +51,13 @@ export function compareWithHistory(
 ): HistoryComparison {
   const otherEvents = localEvents.filter(other => other.id !== event.id);
   const rank = getRank(event, otherEvents);
-  const listedEvents = otherEvents.slice(0, LISTED_EVENT_COUNT);
+  // Weaker events of the same year are mostly its own sequence, which the sheet already shows.
+  const listedEvents = otherEvents
+    .filter(
+      other =>
+        other.magnitude >= event.magnitude || getElapsedMs(other.timeUtc, event.timeUtc) > YEAR_MS,
+    )
+    .slice(0, LISTED_EVENT_COUNT);
   if (rank.kind === 'largestSince' && !listedEvents.includes(rank.previousEvent)) {
     listedEvents[LISTED_EVENT_COUNT - 1] = rank.previousEvent;
   }

@@ -2,7 +2,7 @@ export const history = {
   seeAll_one: 'See all {{count, number}}',
   seeAll_other: 'See all {{count, number}}',
   scope: 'M{{magnitude, number}}+ within {{distance}}',
-  footnote: 'From USGS. Its early decades miss many earthquakes below M7.',
+  footnote: 'USGS’s record of the early decades is incomplete.',
   event: {
     title: 'In history',
     radius: 'Within {{distance}}',

@@ -87,10 +87,10 @@ export const playback = {
     backfilling: 'Older days are still loading',
   },
   tooMany: {
-    title_one: '{{count, number}} earthquake is too many to play',
-    title_other: '{{count, number}} earthquakes are too many to play',
+    title_one: 'Too many to play: {{count, number}}',
+    title_other: 'Too many to play: {{count, number}}',
     message:
-      'Above {{limit, number}}, only M{{magnitude, number}}+ are shown. Try a shorter window.',
+      'Above {{limit, number}} earthquakes, only M{{magnitude, number}}+ are shown. Try a shorter window.',
   },
   empty: {
     title: 'No earthquakes to play',

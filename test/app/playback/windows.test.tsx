@@ -89,7 +89,7 @@ describe('windows', () => {
     await openPlayback(
       Array.from({ length: 5001 }, (_, index) => createReportAtAge(index / 1000, { magnitude: 3 })),
     );
-    expect(screen.getByText('5,001 earthquakes are too many to play')).toBeVisible();
+    expect(screen.getByText('Too many to play: 5,001')).toBeVisible();
 
     await pressButton('Day');
 

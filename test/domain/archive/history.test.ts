@@ -25,6 +25,10 @@ describe('compareWithHistory', () => {
     expect(compareWithHistory(event, localEvents).rank).toMatchObject(expectedRank);
   });
 
+  it('does not list the event’s own aftershocks', () => {
+    expect(compareWithHistory(event, [event, createPastEvent(6.5, 2000)]).listedEvents).toEqual([]);
+  });
+
   it('lists the event that the rank names', () => {
     const previousEvent = createPastEvent(7.1, 1990);
     const localEvents = [1910, 1920, 1930]
