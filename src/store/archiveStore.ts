@@ -7,6 +7,7 @@ import {
   type ArchiveContent,
   type ArchivePart,
 } from '@/domain/archive/archiveParts';
+import { createTimeSlicer } from '@/scheduling/timeSlicing';
 import type { AgencyClients } from '@/services/agencies/AgencyClient';
 import { BandLoader } from '@/services/archive/BandLoader';
 
@@ -48,8 +49,9 @@ export function createArchiveStore({
 
     /** One at a time, because concurrent reads would each take a time slice of the same frame. */
     async function readBands(bandLoaders: readonly BandLoader[]): Promise<void> {
+      const runSteps = createTimeSlicer();
       for (const loader of bandLoaders) {
-        await loader.readStoredContent();
+        await loader.readStoredContent(runSteps);
       }
     }
 

@@ -54,7 +54,7 @@ export function PlaybackPanel({
   onWindowSelect,
 }: PlaybackPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMagnitudeLabel, formatPlace } = useFormatters();
+  const { formatMagnitudeLabel, formatSpokenPlace } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
   const coverage = useWindowCoverage(window, timeline.range);
   const [visiblePicker, setVisiblePicker] = useState<'speed' | 'window' | null>(null);
@@ -72,7 +72,7 @@ export function PlaybackPanel({
     player.seekToTime(getStepTimeUtc(timeline, event));
     controller?.flyTo({ target: { latitude, longitude } });
     AccessibilityInfo.announceForAccessibility(
-      joinDetails(formatMagnitudeLabel(magnitude), formatPlace(event)),
+      joinDetails(formatMagnitudeLabel(magnitude), formatSpokenPlace(event)),
     );
   }
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { AdjustableView } from '@/components/ui/AdjustableView';
 import { clamp } from '@/domain/math';
+import { findBusiestTimeUtc } from '@/domain/playback/timeline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatPlayedCount, formatPlayheadTime } from '@/i18n/playbackFormat';
 
@@ -29,6 +30,10 @@ export function ScrubberAdjustable({
   return (
     <AdjustableView
       label={t('playback.scrubber')}
+      accessibilityHint={t('playback.scrubberSummary', {
+        count: timeline.events.length,
+        time: formatPlayheadTime(timeline, findBusiestTimeUtc(timeline), formatters),
+      })}
       valueText={`${time}, ${playedCount}`}
       onAdjust={adjustPlayhead}
     >

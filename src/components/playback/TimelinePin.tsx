@@ -18,12 +18,12 @@ interface TimelinePinProps {
 
 export function TimelinePin({ event, x, onPress }: TimelinePinProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMagnitude, formatPlace } = useFormatters();
+  const { formatMagnitude, formatSpokenPlace } = useFormatters();
   const magnitude = formatMagnitude(event.magnitude);
   const fill = { backgroundColor: getMagnitudeColor(event.magnitude) };
   return (
     <ScalePressable
-      aria-label={t('playback.goToEvent', { magnitude, place: formatPlace(event) })}
+      aria-label={t('playback.goToEvent', { magnitude, place: formatSpokenPlace(event) })}
       onPress={onPress}
       style={[styles.target, { left: x - sizes.touchTarget / 2 }]}
     >

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface AdjustableViewProps extends Pick<ViewProps, 'children' | 'style'> {
+interface AdjustableViewProps extends Pick<ViewProps, 'accessibilityHint' | 'children' | 'style'> {
   label: string;
   valueText: string;
   onAdjust: (stepCount: 1 | -1) => void;

@@ -59,6 +59,12 @@ export function buildTimeline(candidates: readonly QuakeEvent[], range: TimeRang
   };
 }
 
+/** The middle of the bucket with the most events. */
+export function findBusiestTimeUtc({ range, bucketCounts }: Timeline): number {
+  const bucketIndex = bucketCounts.indexOf(Math.max(...bucketCounts));
+  return getTimeAtFraction(range, (bucketIndex + 0.5) / BUCKET_COUNT);
+}
+
 /** Counts the events at or before `timeUtc`. `events` is oldest first. */
 export function countEventsUntil(events: readonly QuakeEvent[], timeUtc: number): number {
   return findPartitionIndex(events.length, index => events[index].timeUtc <= timeUtc);

@@ -4,6 +4,8 @@ export const playback = {
   playedCount_one: '{{played, number}} of {{count, number}} earthquake',
   playedCount_other: '{{played, number}} of {{count, number}} earthquakes',
   scrubber: 'Timeline',
+  scrubberSummary_one: '{{count, number}} earthquake, around {{time}}',
+  scrubberSummary_other: '{{count, number}} earthquakes, busiest around {{time}}',
   goToEvent: 'Go to magnitude {{magnitude}}, {{place}}',
   transport: {
     play: 'Play',
@@ -12,13 +14,20 @@ export const playback = {
     previous: 'Previous earthquake',
     next: 'Next earthquake',
   },
+  // `speeds`, `windowNames` and `since1900Short` must fit a button 84 points wide.
   speeds: {
-    minute: '{{count, number}} min/s',
-    hour: '{{count, number}} h/s',
-    day: '{{count, number}} day/s',
-    week: '{{count, number}} wk/s',
-    month: '{{count, number}} mo/s',
-    year: '{{count, number}} yr/s',
+    minute_one: '{{count, number}} min/s',
+    minute_other: '{{count, number}} min/s',
+    hour_one: '{{count, number}} h/s',
+    hour_other: '{{count, number}} h/s',
+    day_one: '{{count, number}} day/s',
+    day_other: '{{count, number}} day/s',
+    week_one: '{{count, number}} wk/s',
+    week_other: '{{count, number}} wk/s',
+    month_one: '{{count, number}} mo/s',
+    month_other: '{{count, number}} mo/s',
+    year_one: '{{count, number}} yr/s',
+    year_other: '{{count, number}} yr/s',
   },
   speed: 'Speed',
   speedLabels: {
@@ -35,8 +44,14 @@ export const playback = {
     year_one: 'Speed, {{count, number}} year per second',
     year_other: 'Speed, {{count, number}} years per second',
   },
+  // The line below one of `speedNames`.
   perSecond: 'per second',
-  playTime: { seconds: '{{count, number}} s in total', minutes: '{{count, number}} min in total' },
+  playTime: {
+    seconds_one: '{{count, number}} s in total',
+    seconds_other: '{{count, number}} s in total',
+    minutes_one: '{{count, number}} min in total',
+    minutes_other: '{{count, number}} min in total',
+  },
   speedNames: {
     minute_one: '{{count, number}} minute',
     minute_other: '{{count, number}} minutes',

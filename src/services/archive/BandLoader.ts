@@ -61,8 +61,8 @@ export class BandLoader {
   }
 
   /** Reads once. A corrupt band counts as empty, and is downloaded again. */
-  readStoredContent(): Promise<void> {
-    this.storedContentRead ??= this.storage.readContent(createTimeSlicer()).then(
+  readStoredContent(runSteps = createTimeSlicer()): Promise<void> {
+    this.storedContentRead ??= this.storage.readContent(runSteps).then(
       content => content && this.setContent(content),
       error => this.dependencies.logError(`Archive band ${this.band.id} is unreadable`, error),
     );
