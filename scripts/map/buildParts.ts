@@ -2,8 +2,9 @@ import { createLanguageFiles } from '../native/createLanguageFiles';
 import type { SourcePaths } from './buildOptions';
 import { buildCoastFiles } from './coast/buildCoastFiles';
 import { buildGazetteerFiles } from './gazetteer/buildGazetteerFiles';
+import { buildGlyphFiles } from './glyphs/buildGlyphFiles';
 import { buildImageryFiles } from './imagery/buildImageryFiles';
-import { buildLabelFiles } from './labels/buildLabelFiles';
+import { buildAreaFiles } from './labels/buildAreaFiles';
 import { createBorderFiles } from './lines/mapLines';
 import type { OutputFile } from './outputFile';
 import { buildTectonicFiles } from './plates/buildTectonicFiles';
@@ -12,7 +13,7 @@ import { buildTerrainFiles } from './terrain/buildTerrainFiles';
 import { buildVectorFiles } from './vectors/buildVectorFiles';
 import { readCountryBorders } from './vectors/countryBorders';
 
-/** Each part depends on the source files only, so it can be built by itself. */
+/** Each part can be built by itself. Only `glyphs` reads other parts: `gazetteer` and `areas`. */
 export const BUILD_PARTS: Record<string, (paths: SourcePaths) => Promise<OutputFile[]>> = {
   languages: async () => Object.values(createLanguageFiles()),
   regions: buildRegionFiles,
@@ -22,6 +23,7 @@ export const BUILD_PARTS: Record<string, (paths: SourcePaths) => Promise<OutputF
   vectors: buildVectorFiles,
   plates: buildTectonicFiles,
   coast: buildCoastFiles,
-  labels: buildLabelFiles,
+  areas: buildAreaFiles,
+  glyphs: buildGlyphFiles,
   imagery: buildImageryFiles,
 };

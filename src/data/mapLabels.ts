@@ -1,12 +1,11 @@
-import { cityAnchors } from './generated/mapLabels.json';
 import { tectonicAnchors } from './generated/tectonicLabels.json';
 
 /** `majorPlate` names the largest plates while the whole Earth is in view. */
-export type LabelKind = 'city' | 'boundary' | 'fault' | 'plate' | 'majorPlate';
+export type LabelKind = 'boundary' | 'fault' | 'plate' | 'majorPlate';
 
 /** Where the labels of one kind may go: parallel columns, in order of `minScales`. */
 export interface AnchorTable {
-  /** A city's name, or the id of a plate or line. At most one anchor of a key shows at a time. */
+  /** The id of a plate or line. At most one anchor of a key shows at a time. */
   keys: string[];
   /** The least screen points per Earth radius at which each anchor is used. */
   minScales: number[];
@@ -19,5 +18,5 @@ export interface AnchorTable {
 }
 
 export function loadLabelAnchors(kind: LabelKind): AnchorTable {
-  return kind === 'city' ? cityAnchors : tectonicAnchors[kind];
+  return tectonicAnchors[kind];
 }

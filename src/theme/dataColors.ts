@@ -42,7 +42,11 @@ export const USER_POSITION_COLOR = '#0A84FF';
 export const OCEAN_COLOR = '#0D3059';
 
 export const MAP_LABEL_COLORS = {
-  city: '#FFFFFF',
+  largeTown: '#FFFFFF',
+  mediumTown: '#E3E7ED',
+  smallTown: '#BCC4D0',
+  country: '#C6CFDC',
+  sea: '#7FA6D4',
   plate: '#DCE8F9',
   boundary: '#C9DCF5',
 };
@@ -53,3 +57,5 @@ export const MAP_SHADOW_COLOR = '#040A16';
 export function getMagnitudeColor(magnitude: number): string {
   return MAGNITUDE_COLORS[getMagnitudeClassIndex(magnitude)];
 }
+
+export const RADIUS_TAG_COLOR = '#1C1C1F';

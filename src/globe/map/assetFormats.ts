@@ -6,7 +6,6 @@ import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 export const ASSET_PATHS = {
   baseImage: 'base.webp',
   terrainGrid: 'terrain.bin',
-  glyphAtlas: 'glyphs.webp',
   coarseTectonicLines: 'lines/tectonic-coarse.bin',
   fineTectonicLines: 'lines/tectonic-fine.bin',
   coarseBorders: 'lines/borders-coarse.bin',
@@ -29,9 +28,6 @@ export const MAX_TERRAIN_HEIGHT =
  * 255 because phones premultiply while decoding, which would lose the color under a low alpha.
  */
 export const COAST_FIELD = { zeroAlpha: 223, alphaPerTexel: 16, rangeTexels: 2 } as const;
-
-/** A glyph atlas value of 0 is this far outside the outline, and 1 is this far inside. */
-export const GLYPH_FIELD_RANGE_EM = 0.2;
 
 /** A relief tile's red is the hillshade, with level ground at this value. */
 export const FLAT_HILLSHADE_BYTE = 128;

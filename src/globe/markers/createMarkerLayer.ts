@@ -6,6 +6,7 @@ import { runInTimeSlices } from '@/scheduling/timeSlicing';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeScene } from '../globeView.types';
+import type { LabelPlacement } from '../map/labels/createLabelLayer';
 import type { Terrain } from '../map/terrain';
 import { getSceneTraits } from '../sceneTraits';
 import { disposeMesh, type OverlayMesh } from '../shaders/overlayMesh';
@@ -19,7 +20,11 @@ import { PulseTimer } from './PulseTimer';
 import { createRingShader } from './ringShader';
 
 /** The markers and rings of the scene's events. A section's are built only for picking. */
-export function createMarkerLayer(context: LayerContext, terrain: Terrain): GlobeLayer {
+export function createMarkerLayer(
+  context: LayerContext,
+  terrain: Terrain,
+  labelPlacement: Pick<LabelPlacement, 'markers'>,
+): GlobeLayer {
   const { uniforms, requestFrame, isMotionReduced } = context;
   const markerTexture = new MarkerTexture(uniforms);
   const ringTexture = new MarkerTexture(uniforms);
@@ -52,6 +57,7 @@ export function createMarkerLayer(context: LayerContext, terrain: Terrain): Glob
     const { timeline, section } = getSceneTraits(scene);
     const pulsingEvents = isMotionReduced ? [] : pulseTimer.setScene(scene, performance.now());
     displayed = { scene, markers };
+    labelPlacement.markers = markers;
     markerTexture.setMarkers(markers);
     setSpriteCount(markerMesh, section ? 0 : markers.events.length);
     showRings(timeline ? markers : selectMarkers(markers, pulsingEvents));

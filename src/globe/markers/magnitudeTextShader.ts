@@ -1,38 +1,37 @@
 import { float, varying, vec2 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
-import { loadGlyphMetrics, type Rectangle } from '@/data/glyphMetrics';
-
 import { createLookupTable, type TableCell } from '../shaders/lookupTable';
+import type { Font, Rectangle } from '../text/Font';
 import type { GlyphAtlas } from '../text/glyphAtlas';
-import { getGlyph } from '../text/layoutText';
 
-const CHARACTERS = [...'0123456789.'];
+const CHARACTERS = '0123456789.';
 const MAX_TENTHS = 99;
 
 /** Rectangles are (left, top, right, bottom). */
 interface GlyphNodes {
   advanceEm: Node<'float'>;
   quadEm: Node<'vec4'>;
-  uv: Node<'vec4'>;
+  texels: Node<'vec4'>;
 }
 
 function toRectangleCell({ left, top, right, bottom }: Rectangle): TableCell {
   return [left, top, right, bottom];
 }
 
-function createGlyphTable(): (characterIndex: Node<'float'>) => GlyphNodes {
+function createGlyphTable(font: Font): (characterIndex: Node<'float'>) => GlyphNodes {
+  const { glyphs } = font.layoutText(CHARACTERS, 'left', 0);
   const readCell = createLookupTable(
-    CHARACTERS.map(getGlyph).map(({ advanceEm, quadEm, uv }): TableCell[] => [
+    glyphs.map(({ glyph: { advanceEm, quadEm, texels } }): TableCell[] => [
       [advanceEm, 0, 0, 0],
       toRectangleCell(quadEm),
-      toRectangleCell(uv),
+      toRectangleCell(texels),
     ]),
   );
   return characterIndex => ({
     advanceEm: readCell(characterIndex, 0).x,
     quadEm: readCell(characterIndex, 1),
-    uv: readCell(characterIndex, 2),
+    texels: readCell(characterIndex, 2),
   });
 }
 
@@ -43,15 +42,15 @@ export function getMagnitudeTextDistanceEm(
   atlas: GlyphAtlas,
 ): Node<'float'> {
   const totalTenths = varying(magnitude).mul(10).round().min(MAX_TENTHS).toInt();
-  const readGlyph = createGlyphTable();
+  const readGlyph = createGlyphTable(atlas.font);
   const units = readGlyph(float(totalTenths.div(10)));
   const point = readGlyph(float(CHARACTERS.indexOf('.')));
   const tenths = readGlyph(float(totalTenths.mod(10)));
 
-  function getGlyphDistanceEm({ quadEm, uv }: GlyphNodes, penX: Node<'float'>): Node<'float'> {
-    const fromPen = positionEm.sub(vec2(penX, -loadGlyphMetrics().capHeightEm / 2));
+  function getGlyphDistanceEm({ quadEm, texels }: GlyphNodes, penX: Node<'float'>): Node<'float'> {
+    const fromPen = positionEm.sub(vec2(penX, -atlas.font.capHeightEm / 2));
     const quadRatio = fromPen.sub(quadEm.xy).div(quadEm.zw.sub(quadEm.xy)).saturate();
-    return atlas.getDistanceEm(uv.xy.add(uv.zw.sub(uv.xy).mul(quadRatio)));
+    return atlas.getDistanceEm(texels.xy.add(texels.zw.sub(texels.xy).mul(quadRatio)));
   }
 
   const unitsX = units.advanceEm.add(point.advanceEm).add(tenths.advanceEm).div(-2);

@@ -9,6 +9,8 @@ import type { Terrain } from '../map/terrain';
 import { createMarkerLayer } from '../markers/createMarkerLayer';
 import { createSolidMarkerLayer } from '../markers/createSolidMarkerLayer';
 import { createMotionLayer } from '../motion/createMotionLayer';
+import { createPinLayer } from '../places/createPinLayer';
+import { createRadiusLayer } from '../places/createRadiusLayer';
 import { getSceneTraits } from '../sceneTraits';
 import { createNumeralLayer } from '../shaking/createNumeralLayer';
 import { createRuptureLayer } from '../shaking/createRuptureLayer';
@@ -24,7 +26,7 @@ export function createLayerDefinitions(
   baseMap: BaseMap,
 ): LayerDefinition[] {
   const drawnShaking: DrawnShaking = { field: null };
-  const labelPlacement: LabelPlacement = { occupiedBoxes: [] };
+  const labelPlacement: LabelPlacement = { markers: null, occupiedBoxes: [] };
   let glyphAtlas: Promise<GlyphAtlas> | undefined;
   const getGlyphAtlas = (): Promise<GlyphAtlas> => (glyphAtlas ??= loadGlyphAtlas(context));
 
@@ -32,7 +34,7 @@ export function createLayerDefinitions(
     {
       name: 'marker',
       isNeeded: ({ scene }) => scene.events.length > 0,
-      createLayer: () => createMarkerLayer(context, terrain),
+      createLayer: () => createMarkerLayer(context, terrain, labelPlacement),
     },
     {
       name: 'solid marker',
@@ -48,6 +50,16 @@ export function createLayerDefinitions(
       name: 'line',
       isNeeded: () => true,
       createLayer: () => createLineLayer(context, terrain, cutaway),
+    },
+    {
+      name: 'pin',
+      isNeeded: ({ pins }) => pins.length > 0,
+      createLayer: async () => createPinLayer(context, terrain, await getGlyphAtlas()),
+    },
+    {
+      name: 'radius',
+      isNeeded: ({ radiusCircle }) => radiusCircle !== null,
+      createLayer: async () => createRadiusLayer(context, terrain, await getGlyphAtlas()),
     },
     {
       name: 'label',

@@ -1,16 +1,17 @@
 import {
   BufferAttribute,
   BufferGeometry,
-  Color,
   InterleavedBuffer,
   InterleavedBufferAttribute,
+  type Vector2,
   type Vector3,
 } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../shaders/globeUniforms';
-import { createOverlayMesh, type OverlayMesh } from '../shaders/overlayMesh';
+import { createOverlayMesh, type OverlayMesh, type OverlayShader } from '../shaders/overlayMesh';
+import type { TextAlignment } from './Font';
 import type { GlyphAtlas } from './glyphAtlas';
-import { layoutText, type TextAlignment } from './layoutText';
+import { createLabelVertices, QUAD_CORNERS, VERTEX_STRIDE } from './labelVertices';
 import { createTextShader, TEXT_ATTRIBUTE_SIZES, TEXT_INSTANCE_COUNT } from './textShader';
 
 export interface TextLabel {
@@ -22,6 +23,10 @@ export interface TextLabel {
   /** Defaults to `center`. */
   align?: TextAlignment;
   trackingEm?: number;
+  /** The horizontal shear that imitates italics. */
+  slant?: number;
+  /** Stretches the one glyph of `text` along this vector, into a line as wide as it is tall. */
+  linePoints?: Vector2;
   /** Along and above the baseline. */
   offsetPoints?: readonly [x: number, y: number];
   /** A world-space unit vector that the baseline follows. Without it, the text is horizontal. */
@@ -39,21 +44,26 @@ interface TextBatchOptions {
   isOnSurface: boolean;
 }
 
-interface TextBatch {
+export interface TextBatch {
   mesh: OverlayMesh;
-  /** Replaces all labels, at full opacity. */
+  /** Replaces all labels, at full opacity. A label is drawn only while the atlas has its glyphs. */
   setLabels(labels: readonly TextLabel[]): void;
   setLabelOpacity(labelIndex: number, opacity: number): void;
 }
 
-const VERTEX_STRIDE = Object.values<number>(TEXT_ATTRIBUTE_SIZES).reduce((sum, size) => sum + size);
-const QUAD_CORNERS = [
-  { xEdge: 'left', yEdge: 'bottom' },
-  { xEdge: 'right', yEdge: 'bottom' },
-  { xEdge: 'right', yEdge: 'top' },
-  { xEdge: 'left', yEdge: 'top' },
-] as const;
 const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
+
+/** three builds a shader once for all the meshes that share its nodes. */
+const surfaceShaders = new WeakMap<GlyphAtlas, OverlayShader>();
+
+function getTextShader({ glyphAtlas, uniforms, isOnSurface }: TextBatchOptions): OverlayShader {
+  if (!isOnSurface) {
+    return createTextShader(glyphAtlas, uniforms, false);
+  }
+  const shader = surfaceShaders.get(glyphAtlas) ?? createTextShader(glyphAtlas, uniforms, true);
+  surfaceShaders.set(glyphAtlas, shader);
+  return shader;
+}
 
 function createTextGeometry(vertices: InterleavedBuffer, maxGlyphCount: number): BufferGeometry {
   const geometry = new BufferGeometry();
@@ -70,34 +80,9 @@ function createTextGeometry(vertices: InterleavedBuffer, maxGlyphCount: number):
   return geometry.setIndex(new BufferAttribute(indices, 1));
 }
 
-/** The label's vertices, interleaved in the order of `TEXT_ATTRIBUTE_SIZES`. */
-function createLabelVertices(label: TextLabel): Float32Array {
-  const { glyphs } = layoutText(label.text, label.align ?? 'center', label.trackingEm ?? 0);
-  const labelValues = new Float32Array([
-    ...label.position.toArray(),
-    ...(label.direction?.toArray() ?? [0, 0, 0]),
-    ...(label.offsetPoints ?? [0, 0]),
-    ...new Color(label.color).toArray(),
-    label.sizePoints,
-  ]);
-  const vertices = new Float32Array(glyphs.length * QUAD_CORNERS.length * VERTEX_STRIDE);
-  let offset = 0;
-  for (const { glyph, penXEm, baselineYEm } of glyphs) {
-    for (const { xEdge, yEdge } of QUAD_CORNERS) {
-      vertices.set(labelValues, offset);
-      offset += labelValues.length;
-      vertices[offset++] = (penXEm + glyph.quadEm[xEdge]) * label.sizePoints;
-      vertices[offset++] = (baselineYEm + glyph.quadEm[yEdge]) * label.sizePoints;
-      vertices[offset++] = glyph.uv[xEdge];
-      vertices[offset++] = glyph.uv[yEdge];
-    }
-  }
-  return vertices;
-}
-
 /** Draws labels of a constant screen size, each anchored to a world position, in one draw call. */
 export function createTextBatch(options: TextBatchOptions): TextBatch {
-  const { glyphAtlas, uniforms, renderOrder, maxGlyphCount, isOnSurface } = options;
+  const { glyphAtlas, renderOrder, maxGlyphCount } = options;
   const maxVertexCount = maxGlyphCount * QUAD_CORNERS.length;
   const vertices = new InterleavedBuffer(
     new Float32Array(maxVertexCount * VERTEX_STRIDE),
@@ -106,12 +91,12 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
   const opacities = new BufferAttribute(new Float32Array(maxVertexCount), 1);
   const geometry = createTextGeometry(vertices, maxGlyphCount);
   geometry.setAttribute('labelOpacity', opacities);
-  const shader = createTextShader(glyphAtlas, uniforms, isOnSurface);
-  const mesh = createOverlayMesh(geometry, shader, renderOrder);
+  const mesh = createOverlayMesh(geometry, getTextShader(options), renderOrder);
   mesh.count = TEXT_INSTANCE_COUNT;
   mesh.visible = false;
 
-  const verticesByLabel = new WeakMap<TextLabel, Float32Array>();
+  let verticesByLabel = new WeakMap<TextLabel, Float32Array>();
+  let currentLabels: readonly TextLabel[] = [];
   let firstVertexIndices = [0];
 
   function setLabels(labels: readonly TextLabel[]): void {
@@ -119,10 +104,12 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
     if (glyphCount > maxGlyphCount) {
       throw new RangeError(`labels have ${glyphCount} glyphs; maxGlyphCount is ${maxGlyphCount}`);
     }
+    currentLabels = labels;
     firstVertexIndices = [0];
     let vertexCount = 0;
     for (const label of labels) {
-      const labelVertices = verticesByLabel.get(label) ?? createLabelVertices(label);
+      const labelVertices =
+        verticesByLabel.get(label) ?? createLabelVertices(label, glyphAtlas.font);
       verticesByLabel.set(label, labelVertices);
       vertices.set(labelVertices, vertexCount * VERTEX_STRIDE);
       vertexCount += labelVertices.length / VERTEX_STRIDE;
@@ -145,6 +132,11 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
     );
     opacities.needsUpdate = true;
   }
+
+  glyphAtlas.fontListeners.add(() => {
+    verticesByLabel = new WeakMap();
+    setLabels(currentLabels);
+  });
 
   return { mesh, setLabels, setLabelOpacity };
 }

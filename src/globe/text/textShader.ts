@@ -13,7 +13,6 @@ import {
 
 import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
 
-import { GLYPH_FIELD_RANGE_EM } from '../map/assetFormats';
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import type { OverlayShader } from '../shaders/overlayMesh';
 import { projectTangent, rotateLeft } from '../shaders/projectTangent';
@@ -25,6 +24,7 @@ import {
   projectToClip,
 } from '../shaders/screenSpace';
 import type { GlyphAtlas } from './glyphAtlas';
+import { GLYPH_FIELD_RANGE_EM } from './glyphPage';
 
 /** Item sizes of the vertex attributes, in their interleaved order. */
 export const TEXT_ATTRIBUTE_SIZES = {
@@ -34,7 +34,7 @@ export const TEXT_ATTRIBUTE_SIZES = {
   textColor: 3,
   fontSize: 1,
   cornerOffset: 2,
-  atlasUv: 2,
+  atlasTexel: 2,
 } as const;
 
 /** Instance 0 draws every halo and instance 1 every fill, so no halo covers a neighboring glyph. */
@@ -63,7 +63,7 @@ export function createTextShader(
   const corner = baseline.mul(cornerOffset.x).add(rotateLeft(baseline).mul(cornerOffset.y));
   const uprightSign = select(baseline.x.lessThan(0), -1, 1);
 
-  const distanceEm = atlas.getDistanceEm(attribute('atlasUv', 'vec2'));
+  const distanceEm = atlas.getDistanceEm(attribute('atlasTexel', 'vec2'));
   const fillAlpha = getCoverage(distanceEm.mul(attribute('fontSize', 'float')), uniforms);
   const haloAlpha = smoothstep(HALO_SOLID_WIDTH_EM, GLYPH_FIELD_RANGE_EM, distanceEm)
     .oneMinus()

@@ -76,7 +76,7 @@ export function createUserLayer(
         terrain,
       );
       setSpriteCount(mesh, 1 + Math.floor(dottedPoints / ARC_DOT_SPACING_POINTS));
-      textBatch.setLabels(arc ? getDistanceLabels(arc, frame, terrain) : []);
+      textBatch.setLabels(arc ? getDistanceLabels(arc, frame, terrain, glyphAtlas.font) : []);
     },
 
     dispose() {

@@ -13,7 +13,7 @@ import { getUnobscuredSize } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import type { Terrain } from '../map/terrain';
 import type { TextLabel } from '../text/createTextBatch';
-import { layoutText } from '../text/layoutText';
+import type { Font } from '../text/Font';
 import { toWorldPosition } from '../worldSpace';
 
 export const MAX_LABEL_LENGTH = 32;
@@ -52,7 +52,8 @@ export function createUserArc(
 export function getDistanceLabels(
   { start, bearingDegrees, lengthKm, label }: UserArc,
   { camera, viewport, pointsPerUnit }: GlobeFrame,
-  terrain: Terrain,
+  terrain: Pick<Terrain, 'getRadius'>,
+  font: Font,
 ): TextLabel[] {
   const kmPerPoint = EARTH_RADIUS_KM / pointsPerUnit;
   if (label === null || lengthKm < MIN_ARC_POINTS * kmPerPoint) {
@@ -73,7 +74,7 @@ export function getDistanceLabels(
     eastSideSign,
   );
 
-  const { widthEm, heightEm } = layoutText(label, 'center', 0);
+  const { widthEm, heightEm } = font.measureText(label);
   const halfExtentEm = (Math.abs(normal.x) * widthEm + Math.abs(normal.y) * heightEm) / 2;
   const offset = normal.multiplyScalar(GAP_POINTS + halfExtentEm * FONT_SIZE_POINTS);
   return [

@@ -22,7 +22,7 @@ const MAX_OVERLAP_DISTANCE_KM = 1000;
 /** The world position of the user's dot, or null when it is not drawn. */
 export function getUserDotPosition(
   { scene, userPosition }: GlobeContent,
-  terrain: Terrain,
+  terrain: Pick<Terrain, 'getRadius'>,
 ): Vector3 | null {
   return userPosition && getSceneTraits(scene).hasAnnotations
     ? toWorldPosition(userPosition, terrain.getRadius(userPosition))

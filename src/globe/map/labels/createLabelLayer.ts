@@ -5,55 +5,37 @@ import {
   type LayerContext,
 } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
-import { getSceneTraits } from '../../sceneTraits';
+import type { MarkerSet } from '../../markers/markerSet';
 import { disposeMesh } from '../../shaders/overlayMesh';
-import { createTextBatch, type TextLabel } from '../../text/createTextBatch';
+import { createTextBatch } from '../../text/createTextBatch';
 import type { GlyphAtlas } from '../../text/glyphAtlas';
-import { Fade } from '../Fade';
 import type { Terrain } from '../terrain';
 import { ViewThrottle } from '../ViewThrottle';
-import { getObstacleBoxes } from './labelBoxes';
-import { CITY_DOT, LABEL_STYLES, type LabelStyle } from './labelStyles';
-import { placeLabels, type MapLabel } from './placeLabels';
+import { AreaLabels } from './AreaLabels';
+import { AREA_TABLE_PATH, AreaTable } from './AreaTable';
+import { FadingLabels, MAX_GLYPH_COUNT } from './FadingLabels';
+import { placeLabels } from './placeLabels';
 import type { ScreenBox } from './screenBox';
+import { TownSites } from './TownSites';
+import { findViewCells } from './viewCells';
 
 const PLACEMENT_INTERVAL_MS = 200;
-const MAX_GLYPH_COUNT = 1600;
 
-/** The label layer replaces `occupiedBoxes` at each placement, and later layers avoid them. */
 export interface LabelPlacement {
+  /** Written by the marker layer. Labels avoid them. */
+  markers: MarkerSet | null;
+  /** Replaced at each placement of the labels. Later layers avoid them. */
   occupiedBoxes: readonly ScreenBox[];
 }
 
-interface ShownLabel {
-  label: MapLabel;
-  /** The label itself, and the dot of a city. */
-  parts: TextLabel[];
-  fade: Fade;
-}
-
-function getEnabledStyles(content: GlobeContent): LabelStyle[] {
-  return getSceneTraits(content.scene).hasAnnotations
-    ? LABEL_STYLES.filter(style => style.isEnabled(content))
-    : [];
-}
-
-/** The leading labels whose glyphs fit the text batch. */
-function limitGlyphCount(labels: readonly ShownLabel[]): ShownLabel[] {
-  let glyphCount = 0;
-  return labels.filter(({ parts }) => {
-    glyphCount += parts.reduce((sum, part) => sum + part.text.length, 0);
-    return glyphCount <= MAX_GLYPH_COUNT;
-  });
-}
-
-/** Names of cities, boundaries, faults and plates. The GPU moves them with the globe. */
-export function createLabelLayer(
+/** Names of pins, towns, countries, seas, plates and their boundaries. The GPU moves them with the globe. */
+export async function createLabelLayer(
   context: LayerContext,
   terrain: Terrain,
   glyphAtlas: GlyphAtlas,
   placement: LabelPlacement,
-): GlobeLayer {
+): Promise<GlobeLayer> {
+  const areaTable = new AreaTable(await context.assetReader.readBytes(AREA_TABLE_PATH));
   const batch = createTextBatch({
     glyphAtlas,
     uniforms: context.uniforms,
@@ -61,61 +43,69 @@ export function createLabelLayer(
     maxGlyphCount: MAX_GLYPH_COUNT,
     isOnSurface: true,
   });
+  const fadingLabels = new FadingLabels(context, batch);
   const throttle = new ViewThrottle(PLACEMENT_INTERVAL_MS, context.requestFrame);
   let content: GlobeContent;
-  let shownLabels: ShownLabel[] = [];
-  let fadesByPart: Fade[] = [];
-  let isFading = false;
+  let towns: TownSites;
+  let areas: AreaLabels;
+  let markers = placement.markers;
+  let previousVariants = new Map<string, number>();
+  let isPlacementDue = false;
 
-  function createShownLabel(label: MapLabel): ShownLabel {
-    const dots = label.kind === 'city' ? [{ ...CITY_DOT, position: label.position }] : [];
-    return { label, parts: [label, ...dots], fade: new Fade(context) };
-  }
+  glyphAtlas.fontListeners.add(() => {
+    fadingLabels.restoreOpacities();
+    throttle.invalidate();
+  });
 
   function updatePlacement(frame: GlobeFrame): void {
-    const shownByLabel = new Map(shownLabels.map(shown => [shown.label, shown]));
-    const { labels, occupiedBoxes } = placeLabels({
-      frame,
-      content,
-      terrain,
-      styles: getEnabledStyles(content),
-      obstacles: getObstacleBoxes(content, frame, terrain),
-      currentLabels: [...shownByLabel.keys()],
-    });
-    placement.occupiedBoxes = occupiedBoxes;
-    const placed = labels.map(label => shownByLabel.get(label) ?? createShownLabel(label));
-    const removed = shownLabels.filter(shown => shown.fade.value > 0 && !placed.includes(shown));
-    placed.forEach(({ fade }) => (fade.target = 1));
-    removed.forEach(({ fade }) => (fade.target = 0));
-
-    shownLabels = limitGlyphCount([...placed, ...removed]);
-    isFading = shownLabels.some(({ fade }) => !fade.isSettled);
-    if (isFading || shownLabels.length !== shownByLabel.size) {
-      batch.setLabels(shownLabels.flatMap(shown => shown.parts));
-      fadesByPart = shownLabels.flatMap(({ parts, fade }) => parts.map(() => fade));
+    const cells = findViewCells(frame);
+    isPlacementDue = [towns, areas].map(source => source.cells.loadCells(cells)).includes(false);
+    if (isPlacementDue) {
+      context.requestFrame();
+      return;
     }
-  }
-
-  function advanceFades(timeMs: number): void {
-    fadesByPart.forEach((fade, index) => batch.setLabelOpacity(index, fade.advanceTo(timeMs)));
-    isFading = fadesByPart.some(fade => !fade.isSettled);
+    const { font } = glyphAtlas;
+    const layout = placeLabels({
+      frame,
+      cells,
+      content,
+      markers,
+      terrain,
+      font,
+      towns,
+      areas,
+      previousVariants,
+    });
+    previousVariants = layout.variantsByKey;
+    placement.occupiedBoxes = layout.getOccupiedBoxes();
+    fadingLabels.setLabels(layout.labels);
   }
 
   return {
     object: batch.mesh,
 
     setContent(nextContent) {
+      const { gazetteer, language } = nextContent;
+      if (gazetteer !== content?.gazetteer) {
+        towns = new TownSites(gazetteer, terrain);
+      }
+      if (language !== content?.language) {
+        areas = new AreaLabels(areaTable, language, terrain);
+        glyphAtlas.loadLanguage(language);
+      }
       content = nextContent;
       throttle.invalidate();
     },
 
     updateFrame(frame) {
-      if (throttle.acceptFrame(frame)) {
+      if (markers !== placement.markers) {
+        markers = placement.markers;
+        throttle.invalidate();
+      }
+      if (throttle.acceptFrame(frame) || isPlacementDue) {
         updatePlacement(frame);
       }
-      if (isFading) {
-        advanceFades(frame.timeMs);
-      }
+      fadingLabels.advanceTo(frame.timeMs);
     },
 
     dispose: () => disposeMesh(batch.mesh),

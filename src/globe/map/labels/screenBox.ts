@@ -13,8 +13,20 @@ export interface ScreenBox {
 
 export const HORIZONTAL_AXIS = new Vector2(1, 0);
 
+export function createUprightBox(
+  center: Vector2,
+  halfWidth: number,
+  halfHeight = halfWidth,
+): ScreenBox {
+  return { center, axis: HORIZONTAL_AXIS, halfWidth, halfHeight };
+}
+
 /** Half the length of the projection of `box` on the unit vector (x, y). */
-function getHalfExtent({ axis, halfWidth, halfHeight }: ScreenBox, x: number, y: number): number {
+export function getHalfExtent(
+  { axis, halfWidth, halfHeight }: ScreenBox,
+  x: number,
+  y: number,
+): number {
   return (
     halfWidth * Math.abs(axis.x * x + axis.y * y) + halfHeight * Math.abs(axis.x * y - axis.y * x)
   );

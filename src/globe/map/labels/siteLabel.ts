@@ -1,0 +1,193 @@
+import { Vector2 } from 'three/webgpu';
+
+import { MAP_LABEL_COLORS } from '@/theme/dataColors';
+
+import { PIN_HALF_HEIGHT_POINTS, PIN_HALF_WIDTH_POINTS } from '../../places/pins';
+import type { TextLabel } from '../../text/createTextBatch';
+import { DOT_SYMBOL } from '../../text/glyphPage';
+import { wrapName, type LabelLayout } from './LabelLayout';
+import { createUprightBox, type ScreenBox } from './screenBox';
+import type { Site } from './TownSites';
+
+const MEDIUM_TOWN_POPULATION = 100_000;
+const TOWN_STYLES = [
+  { minPopulation: 750_000, sizePoints: 15, color: MAP_LABEL_COLORS.largeTown, dotRadius: 2.8 },
+  {
+    minPopulation: MEDIUM_TOWN_POPULATION,
+    sizePoints: 12,
+    color: MAP_LABEL_COLORS.mediumTown,
+    dotRadius: 2.3,
+  },
+  { minPopulation: 0, sizePoints: 10.5, color: MAP_LABEL_COLORS.smallTown, dotRadius: 1.7 },
+];
+type TownStyle = (typeof TOWN_STYLES)[number];
+
+/** In order of preference: right, left, above, below, then the diagonals. */
+const DIRECTIONS = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+  [1, 1],
+  [-1, 1],
+  [1, -1],
+  [-1, -1],
+].map(([x, y]) => new Vector2(x, y));
+/** A variant is a direction in one of several rings, each this much farther from the site. */
+const RING_STEP_POINTS = 8;
+const RING_COUNTS = { ordinary: 1, covered: 2, essential: 4 };
+const GAP_POINTS = { x: 3, y: 1 };
+const LEADER_WIDTH_POINTS = 0.9;
+
+/** A site in view. An essential one is named even if its label must move away or cover markers. */
+export interface ScreenSite {
+  site: Site;
+  point: Vector2;
+  isEssential: boolean;
+  /** Raises a small town to the medium size. */
+  isEmphasized: boolean;
+}
+
+function getStyle({ site, isEmphasized }: ScreenSite): TownStyle {
+  const population = Math.max(site.population, isEmphasized ? MEDIUM_TOWN_POPULATION : 0);
+  return TOWN_STYLES.filter(style => population >= style.minPopulation)[0];
+}
+
+/** The box of the site's dot or pin. */
+export function getSymbolBox(screenSite: ScreenSite): ScreenBox {
+  const { site, point } = screenSite;
+  return site.isPin
+    ? createUprightBox(
+        new Vector2(point.x, point.y + PIN_HALF_HEIGHT_POINTS),
+        PIN_HALF_WIDTH_POINTS,
+        PIN_HALF_HEIGHT_POINTS,
+      )
+    : createUprightBox(point, getStyle(screenSite).dotRadius);
+}
+
+function isCovered(layout: LabelLayout, box: ScreenBox): boolean {
+  return layout.overlapsSolid(box) || layout.countMarkers(box) > 0;
+}
+
+function createDot({ position }: Site, color: string, diameterPoints: number): TextLabel {
+  const sizePoints = diameterPoints / DOT_SYMBOL.diameterEm;
+  return { text: DOT_SYMBOL.character, position, color, sizePoints };
+}
+
+/** Adds no dot where a marker, a pin or the user's dot covers the site. */
+export function addSiteDot(layout: LabelLayout, screenSite: ScreenSite): void {
+  const box = getSymbolBox(screenSite);
+  const { color, dotRadius } = getStyle(screenSite);
+  if (!isCovered(layout, box)) {
+    layout.addSymbol(createDot(screenSite.site, color, 2 * dotRadius), box);
+  }
+}
+
+/** From the edge of the site's symbol, along `lengthPoints` of `direction`. */
+function addLeader(
+  layout: LabelLayout,
+  screenSite: ScreenSite,
+  direction: Vector2,
+  lengthPoints: number,
+): void {
+  const { center, halfWidth, halfHeight } = getSymbolBox(screenSite);
+  const axis = direction.clone().normalize();
+  const start = new Vector2(halfWidth, halfHeight).multiply(axis).add(center);
+  const leader: TextLabel = {
+    ...createDot(screenSite.site, getStyle(screenSite).color, LEADER_WIDTH_POINTS),
+    offsetPoints: start.clone().sub(screenSite.point).toArray(),
+    linePoints: axis.clone().multiplyScalar(lengthPoints),
+  };
+  layout.addSymbol(leader, {
+    center: start.addScaledVector(axis, lengthPoints / 2),
+    axis,
+    halfWidth: lengthPoints / 2,
+    halfHeight: LEADER_WIDTH_POINTS,
+  });
+}
+
+function parseVariant(variant: number): { direction: Vector2; distancePoints: number } {
+  return {
+    direction: DIRECTIONS[variant % DIRECTIONS.length],
+    distancePoints: Math.floor(variant / DIRECTIONS.length) * RING_STEP_POINTS,
+  };
+}
+
+function getVariantBox(symbolBox: ScreenBox, halfSize: Vector2, variant: number): ScreenBox {
+  const { direction, distancePoints } = parseVariant(variant);
+  const reachX = (symbolBox.halfWidth + distancePoints) / direction.length() + GAP_POINTS.x;
+  const reachY = (symbolBox.halfHeight + distancePoints) / direction.length() + GAP_POINTS.y;
+  const center = new Vector2(reachX, reachY)
+    .add(halfSize)
+    .multiply(direction)
+    .add(symbolBox.center);
+  return createUprightBox(center, halfSize.x, halfSize.y);
+}
+
+/** The first free variant that covers no marker; for an essential site, else the one that covers fewest. */
+function findVariant(
+  layout: LabelLayout,
+  screenSite: ScreenSite,
+  halfSize: Vector2,
+): number | null {
+  const { site, isEssential } = screenSite;
+  const symbolBox = getSymbolBox(screenSite);
+  const optionalRingCount = isCovered(layout, symbolBox)
+    ? RING_COUNTS.covered
+    : RING_COUNTS.ordinary;
+  const variantCount =
+    DIRECTIONS.length * (isEssential ? RING_COUNTS.essential : optionalRingCount);
+  const variants = Array.from({ length: variantCount }, (_, variant) => variant);
+  const keptVariant = layout.previousVariants.get(site.key) ?? variantCount;
+  if (keptVariant < variantCount) {
+    // At rest, a label that had to move away returns to a nearer ring when that is free.
+    const ringStart = keptVariant - (keptVariant % DIRECTIONS.length);
+    variants.splice(layout.frame.isCameraMoving ? 0 : ringStart, 0, keptVariant);
+  }
+
+  let bestVariant: number | null = null;
+  let bestMarkerCount = isEssential ? Infinity : 1;
+  for (const variant of variants) {
+    const box = getVariantBox(symbolBox, halfSize, variant);
+    const markerCount = layout.isFree(box, variant === keptVariant)
+      ? layout.countMarkers(box)
+      : Infinity;
+    if (markerCount === 0) {
+      return variant;
+    }
+    if (markerCount < bestMarkerCount) {
+      bestVariant = variant;
+      bestMarkerCount = markerCount;
+    }
+  }
+  return bestVariant;
+}
+
+/** Adds the site's name beside it, and returns whether there was space. */
+export function addSiteName(layout: LabelLayout, screenSite: ScreenSite): boolean {
+  const { site, point } = screenSite;
+  const { sizePoints, color } = getStyle(screenSite);
+  const text = wrapName(site.name);
+  const { widthEm, heightEm } = layout.font.measureText(text);
+  const halfSize = new Vector2(widthEm, heightEm).multiplyScalar(sizePoints / 2);
+  const variant = layout.font.canDrawText(text) ? findVariant(layout, screenSite, halfSize) : null;
+  if (variant === null) {
+    return false;
+  }
+  const symbolBox = getSymbolBox(screenSite);
+  const box = getVariantBox(symbolBox, halfSize, variant);
+  const offsetPoints = box.center.clone().sub(point).toArray();
+  layout.addLabel(
+    site.key,
+    variant,
+    { text, position: site.position, sizePoints, color, offsetPoints },
+    box,
+  );
+
+  // In the second ring, the name of a covered site is right beside whatever covers it.
+  const { direction, distancePoints } = parseVariant(variant);
+  if (distancePoints > (isCovered(layout, symbolBox) ? RING_STEP_POINTS : 0)) {
+    addLeader(layout, screenSite, direction, distancePoints);
+  }
+  return true;
+}
