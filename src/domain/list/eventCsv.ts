@@ -47,19 +47,19 @@ export function* formatEventCsv(
   reports: readonly Report[],
   formatPlace: (report: Report) => string,
 ): Steps<string> {
-  const parts: string[] = [];
+  const parts = [BYTE_ORDER_MARK];
   for (let index = 0; index < reports.length; index += ROWS_PER_STEP) {
     const rows = reports
       .slice(index, index + ROWS_PER_STEP)
       .map(report => createRow(report, formatPlace(report)));
-    parts.push(
-      Papa.unparse(rows, {
-        header: index === 0,
-        newline: LINE_BREAK,
-        escapeFormulae: FORMULA_PATTERN,
-      }),
-    );
+    const text = Papa.unparse(rows, {
+      header: index === 0,
+      newline: LINE_BREAK,
+      escapeFormulae: FORMULA_PATTERN,
+    });
+    // Unlike `+`, `join` copies the cells into one string now instead of all in the last step.
+    parts.push([text, LINE_BREAK].join(''));
     yield;
   }
-  return BYTE_ORDER_MARK + parts.join(LINE_BREAK) + LINE_BREAK;
+  return parts.join('');
 }
