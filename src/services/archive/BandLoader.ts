@@ -11,6 +11,8 @@ import { clipRanges, splitRange, uniteRanges } from '@/domain/catalog/timeRanges
 import { DAY_MS, getElapsedMs, type TimeRange } from '@/domain/time';
 import { createTimeSlicer } from '@/scheduling/timeSlicing';
 import type { AgencyClient } from '@/services/agencies/AgencyClient';
+import { AgencyError } from '@/services/agencies/AgencyError';
+import { MIN_IMPLAUSIBLE_WITHDRAWAL_COUNT } from '@/services/catalog/CacheLoader';
 import type { Clock, LogError } from '@/services/device';
 import { BandStorage, type ArchiveStorage } from '@/storage/BandStorage';
 
@@ -126,7 +128,12 @@ export class BandLoader {
     }
     const fromUtc = Math.max(loadedRange.fromUtc, loadedRange.toUtc - REVIEW_DURATION_MS);
     for (const range of splitRange({ fromUtc, toUtc: nowUtc }, TOP_UP_PART_DURATION_MS).reverse()) {
-      this.applyAddition(await fetchBand(this.dependencies.client, this.band, range, { signal }));
+      const addition = await fetchBand(this.dependencies.client, this.band, range, { signal });
+      const storedCount = sliceEvents(events, range).length;
+      if (addition.events.length === 0 && storedCount >= MIN_IMPLAUSIBLE_WITHDRAWAL_COUNT) {
+        throw new AgencyError('US', 'malformed', `no records for ${storedCount} archived reports`);
+      }
+      this.applyAddition(addition);
     }
   }
 

@@ -24,7 +24,7 @@ const ROUNDING_MARGIN = 0.05;
 const VERIFICATION_DURATION_MS = 14 * DAY_MS;
 
 /** An empty response for a range with this many cached reports is an agency's error. */
-const MIN_IMPLAUSIBLE_WITHDRAWAL_COUNT = 20;
+export const MIN_IMPLAUSIBLE_WITHDRAWAL_COUNT = 20;
 
 export interface CacheLoaderOptions {
   client: AgencyClient;

@@ -1,8 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { YEAR_MS } from '@/domain/time';
+
 import { renderEventSheet, withinSheet } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { pressButton, renderApp } from '../../support/renderApp';
+import { createNearbyReport, saveIstanbul } from '../places/placeFixtures';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
 
@@ -54,6 +57,38 @@ describe('In history', () => {
     await renderEventSheet({ magnitude: 5.9 }, { reports, tier: 'pro' });
 
     expect(screen.queryByText('In history')).toBeNull();
+  });
+});
+
+describe('Since 1900', () => {
+  async function openIstanbulPage(options) {
+    await saveIstanbul((await renderApp(options)).stores);
+    await pressButton('Places');
+    await fireEvent.press(screen.getByText('Istanbul'));
+  }
+
+  it('lists an earthquake with its distance from the place', async () => {
+    await openIstanbulPage({ tier: 'pro', reports: [createNearbyReport(7.6, 82, 27 * YEAR_MS)] });
+
+    expect(
+      await screen.findByRole(
+        'button',
+        { name: /^Magnitude 7.6.* 1999 .*82 km away$/ },
+        WAIT_OPTIONS,
+      ),
+    ).toBeVisible();
+  });
+
+  it('says when none is on record', async () => {
+    await openIstanbulPage({ tier: 'pro', reports });
+
+    expect(await findText('None of M6+ on record here')).toBeVisible();
+  });
+
+  it('is locked on the free tier', async () => {
+    await openIstanbulPage({ reports });
+
+    expect(await screen.findByRole('button', { name: /on record here, needs Pro$/ })).toBeVisible();
   });
 });
 

@@ -144,6 +144,17 @@ describe('a top-up', () => {
     ]);
   });
 
+  it('removes nothing when USGS answers with no records', async () => {
+    const reports = createManyReports().slice(0, 20);
+    const { services, archive } = await downloadPart('mainshocks', reports);
+    services.clock.advanceBy(8 * DAY_MS);
+    reports.forEach(report => services.agency.withdrawReport(report.id));
+
+    await expect(archive.loadPart('mainshocks')).rejects.toThrow('no records');
+
+    expect(archive.getEvents()).toHaveLength(20);
+  });
+
   it.each([
     ['100 days', 100 * DAY_MS],
     ['two years', 2 * YEAR_MS],
