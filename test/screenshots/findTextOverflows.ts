@@ -25,7 +25,7 @@ export function findTextOverflows(): string[] {
     );
   }
 
-  /** Compares the text with each box around it, up to the first that scrolls. */
+  /** Compares the text with each box around it, up to the first that scrolls or is a modal. */
   function findOverflow(element: Element): string | null {
     // Leaves out spaces, which hang past the end of a line.
     const wordBoxes = findRanges(element, /\S+/g).map(range => range.getBoundingClientRect());
@@ -44,6 +44,9 @@ export function findTextOverflows(): string[] {
         if (isInFlow) {
           return 'overflows its box';
         }
+      }
+      if (position === 'fixed') {
+        return null;
       }
       isInFlow &&= position !== 'absolute';
     }
@@ -66,10 +69,17 @@ export function findTextOverflows(): string[] {
     return context.measureText(input.placeholder).width > contentWidth;
   }
 
+  // A covered screen is hidden from screen readers, and fills the window.
+  const coveredScreens = [...document.querySelectorAll('[aria-hidden=true]')].filter(
+    element => element.clientHeight === window.innerHeight,
+  );
   const isVisible = (element: Element): boolean =>
-    element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
-  // react-native-web gives each outermost Text this attribute.
-  const textElements = [...document.querySelectorAll('[dir=auto]:not(:empty)')].filter(isVisible);
+    element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) &&
+    !coveredScreens.some(coveredScreen => coveredScreen.contains(element));
+  // react-native-web gives each outermost Text this attribute. An icon has no letter or digit.
+  const textElements = [...document.querySelectorAll('[dir=auto]')].filter(
+    element => /[\p{L}\p{N}]/u.test(element.textContent) && isVisible(element),
+  );
   const inputs = [...document.querySelectorAll('input')].filter(isVisible);
   const lines = [
     ...textElements.flatMap(element => {
