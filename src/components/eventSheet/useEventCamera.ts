@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { getShakingBox } from '@/domain/impact/shakingBox';
 import type { ShakingMap } from '@/domain/impact/shakingMap';
@@ -37,10 +37,9 @@ export function useEventCamera(options: EventCameraOptions): (event: QuakeEvent)
   const controller = useAppStore('globe', state => state.controller);
   const userPosition = useUserPosition();
   const framing = useRef<Framing | null>(null);
-  // Deferred, so that the sheet opens first and the globe has already reacted to the selection.
-  const isFramed = useDeferredValue(event && !modeScene ? eventId : null, null) === eventId;
+  const isFramed = event !== null && !modeScene;
   const box = useMemo(
-    () => (isFramed && event ? getShakingBox(event, shakingMap, userPosition) : null),
+    () => (isFramed ? getShakingBox(event, shakingMap, userPosition) : null),
     [isFramed, event, shakingMap, userPosition],
   );
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { getLevelIntensity, type IntensityLevel } from '@/domain/event/shaking';
 import type { ShakingMap } from '@/domain/impact/shakingMap';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useAppStore } from '@/hooks/useAppContext';
 import { INTENSITY_COLORS } from '@/theme/impactColors';
 import { spacing } from '@/theme/tokens';
@@ -34,10 +35,13 @@ function LevelScale({ levels }: { levels: readonly IntensityLevel[] }): ReactEle
 export function ShakingLegend({ shakingMap }: { shakingMap: ShakingMap }): ReactElement | null {
   const { t } = useTranslation();
   const hasGlobe = useAppStore('globe', state => state.status === 'ready');
+  const isNarrow = useIsNarrowSheet();
   if (!hasGlobe) {
     return null;
   }
   const { grid, rupture, levels } = shakingMap;
+  // A second row would cover a fifth of a small phone's map.
+  const hasRuptureKey = rupture.length > 0 && !isNarrow;
   const [weakest, strongest] = [levels[0], levels[levels.length - 1]];
   const summary = t(grid ? 'impact.legend.summary' : 'impact.legend.estimatedSummary', {
     minimum: getLevelIntensity(weakest),
@@ -57,10 +61,10 @@ export function ShakingLegend({ shakingMap }: { shakingMap: ShakingMap }): React
       borderRadius={SCALE_HEIGHT / 2 + VERTICAL_PADDING}
       style={styles.legend}
     >
-      {(!grid || rupture.length > 0) && (
+      {(!grid || hasRuptureKey) && (
         <View style={[styles.row, styles.notes]}>
           {renderCaption(t(grid ? 'impact.legend.shakeMap' : 'impact.legend.estimated'))}
-          {rupture.length > 0 && (
+          {hasRuptureKey && (
             <View style={styles.row}>
               <View style={styles.ruptureKey} />
               {renderCaption(t('impact.legend.rupture'))}

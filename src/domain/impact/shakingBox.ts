@@ -16,6 +16,8 @@ const MIN_RADIUS_KM = 70;
 const NEAR_DISTANCE_KM = 300;
 /** Space around the user and the epicentre, as a share of the distance between them. */
 const MARGIN_RATIO = 0.25;
+/** Added in the south for the legend, as a share of the height. */
+const LEGEND_RATIO = 0.12;
 
 function getCircleCorners(circle: Circle): Coordinates[] {
   const [west, south, east, north] = getCircleBox(circle);
@@ -74,16 +76,20 @@ export function getShakingBox(
       );
     }
   }
-  if (!shakingMap && points.length === 0) {
+  // A ShakeMap that is still loading counts.
+  const hasShaking =
+    shakingMap !== null || (report.modeledIntensity ?? 0) >= getContourIntensity('III');
+  if (!hasShaking && points.length === 0) {
     return null;
   }
   points.push(...getCircleCorners({ center: report, radiusKm: MIN_RADIUS_KM }));
   const latitudes = points.map(({ latitude }) => latitude);
+  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
   const eastOffsets = points.map(({ longitude }) => wrapLongitude(longitude - report.longitude));
   return [
     wrapLongitude(report.longitude + Math.min(...eastOffsets)),
-    Math.min(...latitudes),
+    Math.max(-90, south - LEGEND_RATIO * (north - south)),
     wrapLongitude(report.longitude + Math.max(...eastOffsets)),
-    Math.max(...latitudes),
+    north,
   ];
 }

@@ -25,8 +25,6 @@ const LATTICE_SIZE = 27;
 /** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
 const CONTOUR_CLEARANCE_POINTS = 3;
 const CLEARANCE_BEARINGS = [0, 90, 180, 270];
-/** The legend and the scale bar cover this much at the bottom of the unobscured area. */
-const LEGEND_HEIGHT_POINTS = 60;
 /** Added to a candidate's cost, which is otherwise its distance in levels from its band's middle. */
 const COSTS = { sea: 0.5, latticeEdge: 0.6 };
 
@@ -83,9 +81,6 @@ function listCandidates({ field, frame, terrain }: PlacementRequest): Candidate[
 /** At most one numeral for each level. While the camera moves, no new position is sought. */
 export function placeNumerals(request: PlacementRequest): Numeral[] {
   const { field, frame, terrain, currentNumerals } = request;
-  const { insets } = frame.viewport;
-  const bottom = insets.bottom + LEGEND_HEIGHT_POINTS;
-  const viewport = { ...frame.viewport, insets: { ...insets, bottom } };
   const clearanceKm = (CONTOUR_CLEARANCE_POINTS / frame.pointsPerUnit) * EARTH_RADIUS_KM;
   const occupiedBoxes = [...request.obstacles];
   let candidates: Candidate[] | undefined;
@@ -106,7 +101,7 @@ export function placeNumerals(request: PlacementRequest): Numeral[] {
     const box = getBox(numeral);
     return (
       isAboveHorizon(numeral.position, frame) &&
-      isUnobscured(box, viewport) &&
+      isUnobscured(box, frame.viewport) &&
       !occupiedBoxes.some(other => isOverlapping(box, other)) &&
       isInsideBand(numeral)
     );

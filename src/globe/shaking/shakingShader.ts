@@ -30,7 +30,6 @@ import { OUTER_FADE_INTENSITY } from './shakingField';
 const LIGHT_SHAKING = { intensity: 4, opacity: 0.3 };
 const VERY_STRONG_SHAKING = { intensity: 7, opacity: 0.8 };
 const SEA_OPACITY_RATIO = 1 / 3;
-const RING_OPACITY_RATIO = 0.7;
 const GRAY_LAND = { saturation: 0.35, brightness: 0.62 };
 
 const CONTOUR = { widthPoints: 0.75, opacity: 0.5 };
@@ -133,9 +132,9 @@ export function createShakingShader(
   const [intensity, contourIntensity, edgeOpacity] = [sample.x, sample.y, sample.z];
 
   const aboveOuterContour = contourIntensity.sub(outerContourIntensity);
-  const surfaceOpacity = getIntensityOpacity(intensity)
-    .mul(mix(SEA_OPACITY_RATIO, 1, getLandRatio(direction)))
-    .mul(mix(1, RING_OPACITY_RATIO, ringRatio));
+  const surfaceOpacity = getIntensityOpacity(intensity).mul(
+    mix(SEA_OPACITY_RATIO, 1, getLandRatio(direction)),
+  );
   const lineWidth = mix(CONTOUR.widthPoints, RING.widthPoints, ringRatio);
   const lineOpacity = getContourCoverage(contourIntensity, lineWidth, uniforms).mul(
     mix(CONTOUR.opacity, getDashCoverage(ringRadius, uniforms).mul(RING.opacity), ringRatio),
