@@ -6,6 +6,7 @@ import { test } from './support/fixtures';
 import { findMarker, openGlobeWithMarker } from './support/globeMarker';
 import { installGpuProbe } from './support/gpuProbe';
 import { captureGlobePixels, filterByColor, type Point } from './support/pixels';
+import { NULLARBOR, openShakeMap } from './support/shakeMap';
 import { dragFingers } from './support/touches';
 
 const IDLE_SAMPLE_MS = 2000;
@@ -149,6 +150,15 @@ test('an idle globe draws no frame and requests no animation frame', async ({
 
   await expect.poll(() => sampleActivity(page)).toEqual({ requestCount: 0, frameCount: 0 });
   expect(await page.evaluate(() => window.gpuProbe.frameCount)).toBeGreaterThan(0);
+});
+
+test('an idle ShakeMap draws no frame', async ({ page, agency, agencyUrl }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.addInitScript(installGpuProbe);
+
+  await openShakeMap({ page, agency, agencyUrl }, NULLARBOR.center, () => 7);
+
+  await expect.poll(() => sampleActivity(page)).toEqual({ requestCount: 0, frameCount: 0 });
 });
 
 test('the globe returns to the same view after its device is lost', async ({

@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { createDetailsRoute } from '../../../dev/agency/details/detailsRoute';
 import { createSampleProducts } from '../../../dev/agency/details/sampleProducts';
+import type { PreviewQuery } from '../../../dev/preview/previewOptions';
 import { openGlobeWithMarker } from '../../e2e/support/globeMarker';
 import { navigateToApp, openApp } from '../../e2e/support/openApp';
 import { createReport } from '../../support/factories';
@@ -58,11 +59,12 @@ async function openKamchatkaEvent(page: Page, minMagnitude: number): Promise<voi
 async function openReport(
   { page, agency, agencyUrl }: SceneFixtures,
   overrides: Partial<Report>,
+  query: PreviewQuery = { globe: 'list' },
 ): Promise<Report> {
   const report = createReport({ timeUtc: Date.now() - 12 * MINUTE_MS, ...overrides });
   agency.publishReports([report]);
   agency.addRoute(createDetailsRoute(createSampleProducts));
-  await openApp(page, { agencyUrl, globe: 'list', location: SENDAI });
+  await openApp(page, { agencyUrl, location: SENDAI, ...query });
   await openEvent(page, report.id);
   await page.getByRole('button', { name: 'Fly to' }).waitFor();
   return report;
@@ -93,6 +95,31 @@ defineScene('event-ordinary', async fixtures => {
     longitude: 110.718,
   });
   await expandSheet(fixtures.page);
+});
+
+for (const [name, overrides, legendLabel] of [
+  [
+    'shake-map',
+    { ...PUBLISHED_PRODUCTS, modeledIntensity: 7.9, magnitude: 7.8 },
+    'The map shows USGS',
+  ],
+  ['estimated-rings', { magnitude: 5.2 }, 'The map shows estimated'],
+] as const) {
+  defineScene(`event-${name}`, async fixtures => {
+    await openReport(
+      fixtures,
+      { ...OFF_SENDAI, timeUtc: Date.now() - 2 * HOUR_MS, ...overrides },
+      {},
+    );
+    await fixtures.page.getByLabel(legendLabel).waitFor();
+  });
+}
+
+defineScene('event-normal-fault', async fixtures => {
+  const onRidge = { place: 'Reykjanes Ridge', latitude: 62, longitude: -26.6, magnitude: 5.8 };
+  await openReport(fixtures, { ...onRidge, productTypes: ['moment-tensor'] });
+  await expandSheet(fixtures.page);
+  await fixtures.page.getByText('How it moved').scrollIntoViewIfNeeded();
 });
 
 defineScene('event-coast', async fixtures => {
