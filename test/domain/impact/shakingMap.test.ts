@@ -101,6 +101,12 @@ describe('getShakingBox', () => {
     },
   );
 
+  it('encloses the epicenter of a deep earthquake whose ShakeMap is loading', () => {
+    expect(isInsideBox(REPORT, getBox({ ...REPORT, depthKm: 600, modeledIntensity: 4 }))).toBe(
+      true,
+    );
+  });
+
   it('is null without shaking or a user nearby', () => {
     const userPosition = { latitude: 40, longitude: 0 };
 

@@ -168,7 +168,8 @@ defineScene('event-fly-to', async ({ page }) => {
 
 defineScene('event-fly-to-hypocenter', async ({ page }) => {
   await openApp(page, { tier: 'pro' });
-  await page.getByRole('button', { name: 'Depth view' }).click();
+  await page.getByTestId('open-layers').click();
+  await page.getByRole('button', { name: 'Look beneath' }).click();
   await page.getByRole('button', { name: 'Tonga' }).click();
   await page.getByText('They trace').waitFor();
   const deepEventId = await page.evaluate(() => {
@@ -255,7 +256,7 @@ for (const [name, topic] of [
 ]) {
   defineScene(`safety-${name}`, async ({ page }) => {
     await navigateToApp(page, { globe: 'list', location: SENDAI });
-    await page.getByRole('button', { name: 'Safety steps' }).click();
+    await page.getByRole('button', { name: 'What to do' }).click();
     await page.getByRole('radio', { name: topic }).click();
   });
 }
