@@ -20,17 +20,20 @@ const SECTIONS = [
     key: 'globe',
     sources: [
       { key: 'imagery', url: 'https://earthobservatory.nasa.gov' },
+      { key: 'coastline', url: 'https://www.openstreetmap.org/copyright' },
+      { key: 'naturalEarth', url: 'https://www.naturalearthdata.com' },
       { key: 'elevation', url: 'https://www.ncei.noaa.gov' },
+      { key: 'hillshade', url: 'https://github.com/matplotlib/basemap' },
       { key: 'plates', url: undefined },
-      { key: 'font', url: 'https://github.com/rsms/inter' },
+      { key: 'slabs', url: undefined },
+      { key: 'fonts', url: 'https://openfontlicense.org' },
     ],
   },
   {
     key: 'places',
     sources: [
-      { key: 'regions', url: 'https://www.naturalearthdata.com' },
-      { key: 'cities', url: 'https://www.geonames.org' },
-      { key: 'timeZones', url: 'https://www.openstreetmap.org/copyright' },
+      { key: 'towns', url: 'https://www.geonames.org' },
+      { key: 'countryNames', url: 'https://cldr.unicode.org' },
     ],
   },
 ] as const;
@@ -43,7 +46,11 @@ export function CreditsScreen(): ReactElement {
   return (
     <ScrollScreen title={t('credits.title')} subtitle={t('credits.subtitle')}>
       {SECTIONS.map(section => (
-        <Section key={section.key} title={t(`credits.section.${section.key}`)}>
+        <Section
+          key={section.key}
+          title={t(`credits.section.${section.key}`)}
+          footnote={section.key === 'globe' ? t('credits.mapFootnote') : undefined}
+        >
           <RowGroup>
             {section.sources.map(({ key, url }) => {
               const { name, usage, license } = t(`credits.source.${key}`, { returnObjects: true });
@@ -65,7 +72,8 @@ export function CreditsScreen(): ReactElement {
         <RowGroup>
           <Row {...modelWritten.faults} />
           <Row {...modelWritten.boundaryLabels} />
-          <Row {...modelWritten.regionBoxes} />
+          <Row {...modelWritten.zones} />
+          <Row {...modelWritten.translations} />
         </RowGroup>
       </Section>
     </ScrollScreen>

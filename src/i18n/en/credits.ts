@@ -7,7 +7,8 @@ export const credits = {
   source: {
     usgs: {
       name: 'U.S. Geological Survey',
-      usage: 'Earthquake reports, felt reports and impact levels.',
+      usage:
+        'Earthquake reports, felt reports, ShakeMaps, PAGER impact levels and aftershock forecasts.',
       license: 'Public domain',
     },
     emsc: {
@@ -20,38 +21,55 @@ export const credits = {
       usage: 'Blue Marble Next Generation imagery, recoloured and shaded.',
       license: 'Public domain',
     },
-    elevation: {
-      name: 'NOAA ETOPO5',
-      usage:
-        'Land and sea-floor relief. Heights are exaggerated, and detail finer than about 9 km is decorative.',
+    coastline: {
+      name: '© OpenStreetMap contributors',
+      usage: 'Coastlines, simplified.',
+      license: 'Open Database License 1.0',
+    },
+    naturalEarth: {
+      name: 'Natural Earth',
+      usage: 'Roads, rivers, lakes, urban areas, borders, regions and the names of seas.',
       license: 'Public domain',
+    },
+    elevation: {
+      name: 'NOAA ETOPO5 and pvlib',
+      usage:
+        'Sea depths, and land heights from data aggregated by Mapzen. Heights are exaggerated.',
+      license: 'Public domain; BSD 3-Clause',
+    },
+    hillshade: {
+      name: 'basemap-data',
+      usage: 'The shading of hills and mountains.',
+      license: 'MIT License',
     },
     plates: {
       name: 'Plate boundaries',
       usage: 'Bird (2003); DeMets, Gordon and Argus (2010); Argus, Gordon and DeMets (2011).',
       license: 'Published research',
     },
-    font: {
-      name: 'Inter',
-      usage: 'The typeface of map labels, by the Inter Project Authors.',
-      license: 'SIL Open Font License 1.1',
-    },
-    regions: {
-      name: 'Natural Earth',
-      usage: 'Coastlines, borders and regions.',
+    slabs: {
+      name: 'USGS Slab2',
+      usage: 'The depth of sinking plates, by Hayes and others (2018).',
       license: 'Public domain',
     },
-    cities: {
+    fonts: {
+      name: 'Inter and Noto Sans JP',
+      usage: 'The typefaces of map labels.',
+      license: 'SIL Open Font License 1.1',
+    },
+    towns: {
       name: 'GeoNames',
-      usage: 'City names, positions and populations.',
+      usage: 'Town names, positions, populations and time zones.',
       license: 'CC BY 4.0',
     },
-    timeZones: {
-      name: '© OpenStreetMap contributors',
-      usage: 'Time zone boundaries, for an epicentre’s local time.',
-      license: 'Open Database License 1.0',
+    countryNames: {
+      name: 'Unicode CLDR',
+      usage: 'Country names.',
+      license: 'Unicode License v3',
     },
   },
+  mapFootnote:
+    'All map data was modified, and is not for navigation. Its full notices are in Open-source licences.',
   modelWritten: {
     title: 'Written by an AI model',
     footnote: 'These are approximate. Don’t use them to judge a hazard.',
@@ -62,12 +80,16 @@ export const credits = {
     boundaryLabels: {
       title: 'Boundary names and subduction sides',
       subtitle:
-        'The names along plate boundaries, and which plate sinks at each trench, are model-labelled.',
+        'The names along plate boundaries, which plate sinks at each trench and how each fault slips are model-labelled.',
     },
-    regionBoxes: {
-      title: 'Region boxes',
+    zones: {
+      title: 'Zones and landmarks',
       subtitle:
-        'The boxes of named zones, such as the Himalaya, and those that reach offshore are model-written.',
+        'The names and extents of zones, such as the Himalaya, and the islands and volcanoes in Search are model-written.',
+    },
+    translations: {
+      title: 'Translations',
+      subtitle: 'The app’s text in every language but English is model-written.',
     },
   },
 } as const;
