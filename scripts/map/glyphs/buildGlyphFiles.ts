@@ -31,7 +31,7 @@ const SCRIPT_CHARACTERS: Partial<Record<string, string>> = {
 const SYMBOLS = [DOT_SYMBOL.character, PIN_SYMBOL.character];
 
 /** A town name with a character that the fonts lack is not drawn. Any other text must be whole. */
-function collectRepertoire(language: Language): Repertoire {
+function collectRepertoire(language: Language, townNames: readonly string[]): Repertoire {
   const requiredText = normalizeLabelText(
     [...listGlobeStrings(language), ...listAreaNames(language)].join(' '),
   ).replaceAll('\n', ' ');
@@ -39,7 +39,7 @@ function collectRepertoire(language: Language): Repertoire {
   if (missingCharacters.length > 0) {
     throw new Error(`FONT_FILES have no glyph for ${missingCharacters} of language ${language}`);
   }
-  const text = `${requiredText} ${normalizeLabelText(listTownNames(language).join(' '))}`;
+  const text = `${requiredText} ${normalizeLabelText(townNames.join(' '))}`;
   const script = new Intl.Locale(language).maximize().script ?? '';
   const characters = [...new Set(text + (SCRIPT_CHARACTERS[script] ?? ''))];
   return {
@@ -53,12 +53,16 @@ function collectRepertoire(language: Language): Repertoire {
 
 /** The common page, from English, and for each language a page of what it adds. */
 export async function buildGlyphFiles(): Promise<OutputFile[]> {
-  const common = collectRepertoire('en');
+  const englishNames = listTownNames('en');
+  const common = collectRepertoire('en', englishNames);
   const commonPage = encodeGlyphPage([...common.characters, ...SYMBOLS], [...common.pairs]);
   return [
     createAssetFile(getGlyphPagePath(COMMON_PAGE_NAME), commonPage),
     ...LANGUAGE_CODES.map(language => {
-      const { characters, pairs } = collectRepertoire(language);
+      const townNames = listTownNames(language).filter(
+        (name, index) => name !== englishNames[index],
+      );
+      const { characters, pairs } = collectRepertoire(language, townNames);
       const page = encodeGlyphPage(
         [...characters].filter(character => !common.characters.has(character)),
         [...pairs].filter(pair => !common.pairs.has(pair)),

@@ -27,7 +27,10 @@ export function listAreaNames(language: Language): string[] {
 }
 
 /** The names of the bundled towns, most populous first. */
-export function listTownNames(language: Language): string[] {
+export function listTownNames(language: Language, maxCount = Infinity): string[] {
   const table = loadTownTable();
-  return Array.from(table.populations, (_, townIndex) => table.getTown(townIndex, language).name);
+  return Array.from(
+    table.populations.subarray(0, maxCount),
+    (_, townIndex) => table.getTown(townIndex, language).name,
+  );
 }

@@ -39,24 +39,35 @@ const SYMBOL_SHAPES: Partial<Record<string, { path: string; sizeEm: number }>> =
   },
 };
 
-// Without the system's fonts, a character that FONT_FILES lack is missing on every machine.
-GlobalFonts.removeAll();
+const FONT_FAMILIES = FONT_FILES.map((_, index) => `label-${index}`).join(', ');
+const SAMPLE_PIXELS = 48;
+
 FONT_FILES.forEach((file, index) => {
   GlobalFonts.registerFromPath(require.resolve(`@fontsource/${file}`), `label-${index}`);
 });
 const context = createCanvas(3 * PIXELS_PER_EM, 3 * PIXELS_PER_EM).getContext('2d');
-context.font = `${PIXELS_PER_EM}px ${FONT_FILES.map((_, index) => `label-${index}`).join(', ')}`;
+context.font = `${PIXELS_PER_EM}px ${FONT_FAMILIES}`;
+const sampleContext = createCanvas(SAMPLE_PIXELS, SAMPLE_PIXELS).getContext('2d');
 
 export const CAP_HEIGHT_EM = context.measureText('H').actualBoundingBoxAscent / PIXELS_PER_EM;
 
-function serializeMetrics(character: string): string {
-  const { width, actualBoundingBoxAscent, actualBoundingBoxRight } = context.measureText(character);
-  return [width, actualBoundingBoxAscent, actualBoundingBoxRight].join();
+function renderSample(character: string, fontFamilies: string): Buffer {
+  sampleContext.clearRect(0, 0, SAMPLE_PIXELS, SAMPLE_PIXELS);
+  sampleContext.font = `${SAMPLE_PIXELS / 2}px ${fontFamilies}`;
+  sampleContext.fillText(character, SAMPLE_PIXELS / 4, SAMPLE_PIXELS / 1.5);
+  return Buffer.from(sampleContext.getImageData(0, 0, SAMPLE_PIXELS, SAMPLE_PIXELS).data);
 }
 
-/** A missing character has the metrics of the noncharacter U+FDD0. */
+/** A character that `FONT_FILES` lack is drawn by a system font, or like the noncharacter U+FDD0. */
 export function hasGlyph(character: string): boolean {
-  return character in SYMBOL_SHAPES || serializeMetrics(character) !== serializeMetrics('\ufdd0');
+  if (character in SYMBOL_SHAPES || character === ' ') {
+    return true;
+  }
+  const sample = renderSample(character, FONT_FAMILIES);
+  return (
+    !sample.equals(renderSample(character, 'unregistered')) &&
+    !sample.equals(renderSample('\ufdd0', FONT_FAMILIES))
+  );
 }
 
 export function measureAdvanceEm(text: string): number {

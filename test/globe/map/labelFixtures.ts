@@ -10,25 +10,20 @@ import { findViewCells } from '@/globe/map/labels/viewCells';
 import { buildMarkerSet } from '@/globe/markers/buildMarkerSet';
 import { runToCompletion } from '@/scheduling/steps';
 
-import { loadGazetteer } from '../../../dev/gazetteerFiles';
-import { createContent, FLAT_TERRAIN, VIEWPORT } from '../globeFixtures';
 import { loadFont, readMapAsset } from '../text/loadFont';
 import { createFrame } from './mapFixtures';
 
 const HOME_INSETS = { top: 100, right: 0, bottom: 230, left: 0 };
+const FLAT_TERRAIN = { getRadius: () => 1 };
 const areaTable = new AreaTable(readMapAsset(AREA_TABLE_PATH));
 
 export function createHomeFrame(target: Coordinates, viewWidthKm: number, tiltDegrees = 0) {
-  const distanceKm = viewWidthKm / getViewWidthKm(1, VIEWPORT);
+  const distanceKm = viewWidthKm / getViewWidthKm(1, createFrame({}).viewport);
   return createFrame({ target, distanceKm, tiltDegrees }, HOME_INSETS);
 }
 
 /** With the bundled towns, areas and glyphs. */
-export function createPlacementRequest(
-  frame: GlobeFrame,
-  overrides: Partial<GlobeContent> = {},
-): PlacementRequest {
-  const content = createContent({ gazetteer: loadGazetteer(overrides.language), ...overrides });
+export function createPlacementRequest(frame: GlobeFrame, content: GlobeContent): PlacementRequest {
   return {
     frame,
     cells: findViewCells(frame),

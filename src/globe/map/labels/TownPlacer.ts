@@ -17,6 +17,8 @@ const SQUARE_POINTS_PER_TOWN = 9000;
 const MAX_TOWN_COUNT = 50;
 /** The satellite picture is busier than the vector map, and has this share of its towns. */
 const SATELLITE_COUNT_RATIO = 0.55;
+/** Where markers cover the land, the search ends after this many towns with no free position. */
+const MAX_BLOCKED_TOWN_COUNT = 12;
 /** This many of the most important towns in view are essential. */
 const MAIN_TOWN_COUNT = 3;
 /** A town needs this importance for each square kilometre that a square point covers. */
@@ -37,6 +39,7 @@ export class TownPlacer {
   private readonly pendingSites: Site[];
   private readonly namedSites: ScreenSite[] = [];
   private readonly pointsPerKm: number;
+  private blockedCount = 0;
 
   constructor(
     private readonly layout: LabelLayout,
@@ -109,19 +112,27 @@ export class TownPlacer {
       countRatio *
       lerp(1, SATELLITE_COUNT_RATIO, layout.frame.terrainScale) *
       Math.min(MAX_TOWN_COUNT, (width * height) / SQUARE_POINTS_PER_TOWN);
-    while (namedSites.length < maxCount && pendingSites.length > 0) {
+    while (
+      namedSites.length < maxCount &&
+      pendingSites.length > 0 &&
+      this.blockedCount < MAX_BLOCKED_TOWN_COUNT
+    ) {
       const screenSite = this.projectSite(pendingSites.pop()!, {
         isEssential: false,
         isEmphasized: false,
       });
       if (
-        screenSite &&
-        !this.isCrowded(screenSite, namedSites) &&
-        !layout.overlapsLabel(getSymbolBox(screenSite)) &&
-        addSiteName(layout, screenSite)
+        !screenSite ||
+        this.isCrowded(screenSite, namedSites) ||
+        layout.overlapsLabel(getSymbolBox(screenSite))
       ) {
+        continue;
+      }
+      if (addSiteName(layout, screenSite)) {
         addSiteDot(layout, screenSite);
         namedSites.push(screenSite);
+      } else {
+        this.blockedCount += 1;
       }
     }
   }

@@ -20,6 +20,8 @@ const KIND_WEIGHTS: Record<TownKind, number> = {
   town: 1,
   landmark: 1,
 };
+/** GeoNames ids of San Francisco and Miami, the centres of far larger urban areas. They rank as capitals. */
+const METROPOLITAN_CENTER_IDS = ['5391959', '4164138'];
 /** A pin this near to a town's position stands for the town. */
 const PINNED_TOWN_RADIUS_KM = 1;
 /** A town farther from a pin than this does not lend it a name. */
@@ -90,13 +92,14 @@ export class TownSites {
   }
 
   private createSite(town: Town): Site {
+    const kind = METROPOLITAN_CENTER_IDS.includes(town.id) ? 'capital' : town.kind;
     return {
       key: `town ${town.id}`,
       name: town.name,
       position: toWorldPosition(town, this.terrain.getRadius(town)),
       seaLevelPosition: toWorldPosition(town),
       population: town.population,
-      importance: (town.population || UNKNOWN_POPULATION) * KIND_WEIGHTS[town.kind],
+      importance: (town.population || UNKNOWN_POPULATION) * KIND_WEIGHTS[kind],
       townId: town.id,
       isPin: false,
     };

@@ -98,8 +98,10 @@ export function getMarkerBoxes(
   // Most of the thousands of markers are at another latitude or to one side: those tests use scalars.
   const minY = Math.min(...cells.map(({ box }) => Math.sin(toRadians(box[1]))));
   const maxY = Math.max(...cells.map(({ box }) => Math.sin(toRadians(box[3]))));
-  const frustum = getViewFrustum(frame.camera, frame.viewport);
-  const [rightPlane, leftPlane] = frustum.planes;
+  const [rightPlane, leftPlane, bottomPlane, topPlane] = getViewFrustum(
+    frame.camera,
+    frame.viewport,
+  ).planes;
   const { x: rightX, y: rightY, z: rightZ } = rightPlane.normal;
   const { x: leftX, y: leftY, z: leftZ } = leftPlane.normal;
   const rightLimit = -rightPlane.constant;
@@ -119,7 +121,8 @@ export function getMarkerBoxes(
       x * rightX + y * rightY + z * rightZ < rightLimit ||
       x * leftX + y * leftY + z * leftZ < leftLimit ||
       !isAboveHorizon(position.set(x, y, z), frame) ||
-      !frustum.containsPoint(position)
+      bottomPlane.distanceToPoint(position) < 0 ||
+      topPlane.distanceToPoint(position) < 0
     ) {
       continue;
     }

@@ -11,7 +11,7 @@ import { TownPlacer } from './TownPlacer';
 import type { TownSites } from './TownSites';
 import { isWholeEarthView, type ViewCell } from './viewCells';
 
-/** This share of the towns is placed before the names of lines and areas, which have more choice. */
+/** This share of the towns is placed before the names of areas, which have more choice. */
 const LEADING_TOWN_RATIO = 0.4;
 
 export interface PlacementRequest {
@@ -33,7 +33,7 @@ export function placeLabels(request: PlacementRequest): LabelLayout {
   const obstacles = {
     solidBoxes: getSolidBoxes(content, frame, terrain, font),
     controlBoxes: getControlBoxes(content, frame),
-    markerBoxes: markers ? getMarkerBoxes(markers, frame, cells) : [],
+    markerBoxes: markers && cells.length > 0 ? getMarkerBoxes(markers, frame, cells) : [],
   };
   const layout = new LabelLayout(frame, font, obstacles, previousVariants);
   if (!getSceneTraits(content.scene).hasAnnotations) {
@@ -41,9 +41,9 @@ export function placeLabels(request: PlacementRequest): LabelLayout {
   }
   const townPlacer = new TownPlacer(layout, towns, cells);
   townPlacer.placeEssentialSites(content);
-  townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
   placeTectonicLabels(layout, 'boundary', content, terrain);
   placeTectonicLabels(layout, 'fault', content, terrain);
+  townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
   areas.placeLabels(layout, cells);
   placeTectonicLabels(layout, isWholeEarthView(frame) ? 'majorPlate' : 'plate', content, terrain);
   townPlacer.placeOtherTowns(1);

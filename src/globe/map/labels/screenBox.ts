@@ -38,8 +38,15 @@ function isSeparatedAlong(first: ScreenBox, second: ScreenBox, x: number, y: num
   return Math.abs(centerDistance) > getHalfExtent(first, x, y) + getHalfExtent(second, x, y);
 }
 
-/** The separating axis test. */
+/** The separating axis test. Most boxes are upright, and those need no function call. */
 export function isOverlapping(first: ScreenBox, second: ScreenBox): boolean {
+  if (first.axis === HORIZONTAL_AXIS && second.axis === HORIZONTAL_AXIS) {
+    const deltaX = first.center.x - second.center.x;
+    const deltaY = first.center.y - second.center.y;
+    const maxX = first.halfWidth + second.halfWidth;
+    const maxY = first.halfHeight + second.halfHeight;
+    return deltaY <= maxY && -deltaY <= maxY && deltaX <= maxX && -deltaX <= maxX;
+  }
   const maxCenterDistance =
     first.halfWidth + first.halfHeight + second.halfWidth + second.halfHeight;
   return !(
