@@ -9,6 +9,7 @@ import { createBorderFiles } from './lines/mapLines';
 import type { OutputFile } from './outputFile';
 import { buildTectonicFiles } from './plates/buildTectonicFiles';
 import { buildRegionFiles } from './regions/buildRegionFiles';
+import { buildSlabFiles } from './slabs/buildSlabFiles';
 import { buildTerrainFiles } from './terrain/buildTerrainFiles';
 import { buildVectorFiles } from './vectors/buildVectorFiles';
 import { readCountryBorders } from './vectors/countryBorders';
@@ -21,6 +22,7 @@ export const BUILD_PARTS: Record<string, (paths: SourcePaths) => Promise<OutputF
   terrain: buildTerrainFiles,
   borders: async paths => createBorderFiles(readCountryBorders(paths)),
   vectors: buildVectorFiles,
+  slabs: buildSlabFiles,
   plates: buildTectonicFiles,
   coast: buildCoastFiles,
   areas: buildAreaFiles,

@@ -10,6 +10,8 @@ import type { MarkerColoring } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 
+import type { DepthDiagram } from './depth/depthDiagram';
+
 export interface CameraPose {
   /** The point at the centre of the unobscured area. */
   target: Coordinates;
@@ -75,33 +77,13 @@ export interface PlaybackScene {
   largeEvents: readonly QuakeEvent[];
 }
 
-/** A point on the middle plane of a slice. */
-export interface SlicePoint {
-  /** To the right of the slice's centre. */
-  acrossKm: number;
-  depthKm: number;
-}
-
-export interface SliceLabel extends SlicePoint {
-  /** Already translated. */
-  text: string;
-}
-
-export interface DepthLabels {
-  /** One for each grid line, shallowest first. */
-  rulerTicks: readonly SliceLabel[];
-  boundary: SliceLabel;
-  slab: SliceLabel | null;
-}
-
 export interface DepthScene {
   kind: 'depth';
   /** Events inside `slice`, each with a known depth. */
   events: readonly QuakeEvent[];
   slice: DepthSlice;
-  /** The slab's centre line, from the trench down. Null when the events show no slab. */
-  slabTrace: readonly SlicePoint[] | null;
-  labels: DepthLabels;
+  /** The same object while only `events` change. */
+  diagram: DepthDiagram;
 }
 
 export type GlobeScene = LiveScene | PlaybackScene | DepthScene;

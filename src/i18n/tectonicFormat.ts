@@ -34,13 +34,15 @@ export function formatBoundaryName(boundaryId: string): string {
     : i18n.t(`tectonics.boundaries.${boundaryId as NamedBoundaryId}`);
 }
 
+/** `name` in the capitals of `language`, on at most two lines. */
+export function formatMapCapitals(name: string, language: string): string {
+  return name.toLocaleUpperCase(language).replace(/ (?=\S+$)/, '\n');
+}
+
 export function createTectonicText({ language }: Locale): TectonicText {
-  /** Plate names are set in capitals, on at most two lines. */
-  const toMapLabel = (name: string): string =>
-    name.toLocaleUpperCase(language).replace(/ (?=\S+$)/, '\n');
   return {
-    formatPlateLabel: plateId => toMapLabel(formatPlateName(plateId)),
-    formatShortPlateLabel: plateId => toMapLabel(formatShortPlateName(plateId)),
+    formatPlateLabel: plateId => formatMapCapitals(formatPlateName(plateId), language),
+    formatShortPlateLabel: plateId => formatMapCapitals(formatShortPlateName(plateId), language),
     formatLineLabel: formatBoundaryName,
     formatBandLabel: boundaryId =>
       `${formatBoundaryName(boundaryId)}\n${i18n.t('tectonics.bandNote')}`,

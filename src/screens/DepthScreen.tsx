@@ -2,56 +2,97 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { createDepthScene } from '@/components/depth/createDepthScene';
 import { DepthCaption } from '@/components/depth/DepthCaption';
 import { DepthPresetPicker } from '@/components/depth/DepthPresetPicker';
 import { DepthSummary } from '@/components/depth/DepthSummary';
 import { useDepthCamera } from '@/components/depth/useDepthCamera';
+import { useDepthScene } from '@/components/depth/useDepthScene';
+import { useDepthSection, useSlabGrids } from '@/components/depth/useDepthSection';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
 import { ModeTopBar } from '@/components/globe/ModeTopBar';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { findNearestBoundary } from '@/data/plateBoundaries';
 import { DEPTH_ANGLES, type DepthAngle } from '@/domain/depth/depthFraming';
-import { getDepthPattern } from '@/domain/depth/depthPattern';
 import { DEPTH_PRESET_TARGETS, type DepthPreset } from '@/domain/depth/depthPresets';
-import { useDepthSection } from '@/hooks/depth/useDepthSection';
+import type { SlabGrid } from '@/domain/depth/SlabGrid';
+import { findTargetTown } from '@/domain/depth/sliceTowns';
+import { MAX_BOUNDARY_DISTANCE_KM } from '@/domain/depth/transect';
+import type { Coordinates } from '@/domain/geodesy';
+import type { GlobeController } from '@/globe/globeView.types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSetting } from '@/hooks/useSetting';
+import { useGazetteer } from '@/hooks/useGazetteer';
 import { formatBoundaryName } from '@/i18n/tectonicFormat';
 import { spacing } from '@/theme/tokens';
 
-export function DepthScreen(): ReactElement {
+/** From farther away, the middle of the screen is not a place that the user chose. */
+const MAX_CHOICE_DISTANCE_KM = 20_000;
+
+/** The camera's target or, if that is far inside a plate by chance, the nearest boundary. */
+function getCameraTarget(controller: GlobeController | null): Coordinates {
+  if (!controller) {
+    return DEPTH_PRESET_TARGETS.tonga;
+  }
+  const { target, distanceKm } = controller.getCameraPose();
+  if (distanceKm <= MAX_CHOICE_DISTANCE_KM) {
+    return target;
+  }
+  const boundary = findNearestBoundary(target);
+  return boundary.distanceKm > MAX_BOUNDARY_DISTANCE_KM ? boundary.point : target;
+}
+
+function DepthView({ slabGrids }: { slabGrids: readonly SlabGrid[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatNumber } = useFormatters();
   const controller = useAppStore('globe', state => state.controller);
   const modeTarget = useAppStore('globe', state => state.mode.target);
-  const [entryTarget] = useState(
-    () => modeTarget ?? controller?.getCameraPose().target ?? DEPTH_PRESET_TARGETS.tonga,
-  );
+  const [ownTarget] = useState(() => modeTarget ?? getCameraTarget(controller));
   const [preset, setPreset] = useState<DepthPreset | null>(null);
   const [angle, setAngle] = useState<DepthAngle>('tilted');
-  const sectionState = useDepthSection(preset ? DEPTH_PRESET_TARGETS[preset] : entryTarget);
-  const { section, status } = sectionState;
-  const pattern = useMemo(() => getDepthPattern(section), [section]);
-  const units = useSetting('units');
-  const scene = useMemo(() => createDepthScene(section, pattern, units), [section, pattern, units]);
-  const frameSlice = useDepthCamera(section.slice, angle);
+  const sectionState = useDepthSection(
+    preset ? DEPTH_PRESET_TARGETS[preset] : ownTarget,
+    slabGrids,
+  );
+  const scene = useDepthScene(sectionState);
+  const frameSlice = useDepthCamera(scene, angle);
+  const gazetteer = useGazetteer();
+  const ownTown = useMemo(
+    () => gazetteer && findTargetTown(ownTarget, gazetteer),
+    [ownTarget, gazetteer],
+  );
+
+  function formatTitle(): string {
+    if (preset) {
+      return t(`depth.presetTitles.${preset}`);
+    }
+    if (ownTown) {
+      return t('depth.townTitle', { town: ownTown.name });
+    }
+    const { boundary } = sectionState.section;
+    return boundary ? formatBoundaryName(boundary.id) : t('depth.title');
+  }
+
+  function formatSubtitle(): string {
+    const width = formatDistance(scene.slice.widthKm);
+    const { depthScale } = scene.diagram;
+    if (angle === 'above') {
+      return t('depth.subtitles.above', {
+        width,
+        thickness: formatDistance(scene.slice.thicknessKm),
+      });
+    }
+    return depthScale > 1
+      ? t('depth.subtitles.stretched', { width, scale: formatNumber(depthScale, 1) })
+      : t('depth.subtitles.trueScale', { width });
+  }
 
   return (
     <GlobeOverlay
       scene={scene}
       topBar={
-        <ModeTopBar
-          title={
-            preset
-              ? t('depth.presetTitle', { name: t(`depth.presets.${preset}`) })
-              : formatBoundaryName(section.crossing.boundaryId)
-          }
-          subtitle={t('depth.subtitle', { thickness: formatDistance(section.slice.thicknessKm) })}
-          closeLabel={t('depth.close')}
-        >
+        <ModeTopBar title={formatTitle()} subtitle={formatSubtitle()} closeLabel={t('depth.close')}>
           <IconButton
             icon="crosshair"
             variant="plain"
@@ -61,13 +102,14 @@ export function DepthScreen(): ReactElement {
         </ModeTopBar>
       }
     >
-      <DepthPresetPicker selectedPreset={preset} onSelect={setPreset} />
+      <DepthPresetPicker
+        ownSliceName={ownTown?.name ?? t('depth.ownSlice')}
+        selectedPreset={preset}
+        onSelect={setPreset}
+      />
       <GlassPanel style={styles.panel}>
-        <DepthSummary
-          hypocenters={section.hypocenters}
-          period={status === 'loaded' ? 'year' : 'cache'}
-        />
-        <DepthCaption {...sectionState} pattern={pattern} />
+        <DepthSummary {...sectionState} />
+        <DepthCaption {...sectionState} />
         <SegmentedControl
           label={t('depth.angle')}
           options={DEPTH_ANGLES.map(value => ({ value, label: t(`depth.angles.${value}`) }))}
@@ -77,6 +119,11 @@ export function DepthScreen(): ReactElement {
       </GlassPanel>
     </GlobeOverlay>
   );
+}
+
+export function DepthScreen(): ReactElement {
+  const slabGrids = useSlabGrids();
+  return slabGrids ? <DepthView slabGrids={slabGrids} /> : <GlobeOverlay topBar={null} />;
 }
 
 const styles = StyleSheet.create({

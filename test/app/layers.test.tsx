@@ -130,7 +130,7 @@ describe('the boundary card', () => {
     await pressButton('Look beneath');
 
     expect(getGlobeProps()).toMatchObject({
-      scene: { kind: 'depth', labels: { boundary: { text: 'Japan Trench' } } },
+      scene: { kind: 'depth', diagram: { boundary: { text: 'Japan Trench' } } },
       selectedBoundary: null,
     });
   });

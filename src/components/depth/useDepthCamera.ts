@@ -1,14 +1,21 @@
 import { useCallback, useEffect } from 'react';
 
-import { getDepthFraming, type DepthAngle } from '@/domain/depth/depthFraming';
-import type { DepthSlice } from '@/domain/depth/depthSlice';
+import {
+  getDepthFraming,
+  LANDSCAPE_HEIGHT_RATIO,
+  type DepthAngle,
+} from '@/domain/depth/depthFraming';
+import type { DepthScene } from '@/globe/globeView.types';
+import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useAppStore } from '@/hooks/useAppContext';
 
 /**
- * Frames `slice` from `angle`, and restores the earlier pose on unmount. Returns the function that
+ * Frames the slice from `angle`, and restores the earlier pose on unmount. Returns the function that
  * frames it again after a gesture.
  */
-export function useDepthCamera(slice: DepthSlice, angle: DepthAngle): () => void {
+export function useDepthCamera({ slice, diagram }: DepthScene, angle: DepthAngle): () => void {
+  const { maxDepthKm, depthScale } = diagram;
+  const heightRatio = usePanelLayout().isLandscape ? LANDSCAPE_HEIGHT_RATIO : 1;
   const controller = useAppStore('globe', state => state.controller);
 
   useEffect(() => {
@@ -21,9 +28,13 @@ export function useDepthCamera(slice: DepthSlice, angle: DepthAngle): () => void
   }, [controller]);
 
   const frameSlice = useCallback(() => {
-    const { widthKm, heightKm, ...pose } = getDepthFraming(slice, angle);
-    controller?.fitExtent(widthKm, heightKm, pose);
-  }, [controller, slice, angle]);
+    const { widthKm, heightKm, ...pose } = getDepthFraming(
+      slice,
+      { maxDepthKm, depthScale },
+      angle,
+    );
+    controller?.fitExtent(widthKm, heightKm / heightRatio, pose);
+  }, [controller, slice, maxDepthKm, depthScale, angle, heightRatio]);
 
   useEffect(frameSlice, [frameSlice]);
 

@@ -5,6 +5,7 @@ import { getShakingBox } from '@/domain/impact/shakingBox';
 import type { ShakingMap } from '@/domain/impact/shakingMap';
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import { getSequenceRadiusKm } from '@/domain/sequences/sequence';
+import { getDotTarget } from '@/globe/depth/dotProjection';
 import type { GlobeScene, SavedView } from '@/globe/globeView.types';
 import { getSceneTraits } from '@/globe/sceneTraits';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -69,8 +70,9 @@ export function useEventCamera(options: EventCameraOptions): (event: QuakeEvent)
   return ({ id, latitude, longitude, depthKm, magnitude }) => {
     const target = { latitude, longitude };
     // A notification can open an event that is outside the depth view's slice.
-    if (modeScene && getSceneTraits(modeScene).section && findEventById(modeScene.events, id)) {
-      controller?.flyTo({ target, targetDepthKm: depthKm ?? 0 });
+    const section = modeScene && getSceneTraits(modeScene).section;
+    if (controller && section && findEventById(section.events, id)) {
+      controller.flyTo(getDotTarget(section, { ...target, depthKm }, controller.getCameraPose()));
     } else if (controller) {
       const spanKm = Math.max(MIN_FLY_TO_SPAN_KM, 2 * getSequenceRadiusKm(magnitude));
       // A closer view that the user chose is kept.

@@ -7,19 +7,27 @@ export type DepthAngle = (typeof DEPTH_ANGLES)[number];
 
 const TILT_DEGREES: Record<DepthAngle, number> = { above: 0, tilted: 70, side: 88 };
 
-/** Looking down spreads a slice's thickness over its ruler, so a shallow one is seen from lower. */
-const SHALLOW_SLICE_TILT_DEGREES: Record<DepthAngle, number> = { above: 0, tilted: 83, side: 90 };
-const MAX_SHALLOW_SLICE_DEPTH_KM = 300;
-
-/** The boundary's label stands this high, which clears the pane's far edge in the tilted view. */
-export const LEADER_HEIGHT_KM = 110;
+const DEPTH_SCALES = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
+/** A section narrows towards the Earth's centre, by a quarter at this depth. */
+const MAX_DRAWN_DEPTH_KM = 1600;
 
 /** The camera orbits, and tilts past 70°, only around a target below the surface. */
-const MIN_TARGET_DEPTH_KM = 10;
+export const MIN_TARGET_DEPTH_KM = 1;
 
-// Fractions of the slice's extent.
-const RULER_WIDTH_RATIO = 0.13;
-const MARGIN_RATIO = 0.14;
+// Fractions of the slice's width.
+const RULER_WIDTH_RATIO = 0.11;
+const MARGIN_RATIO = 0.07;
+/** Holds the labels on their leaders, or the north arrow. */
+const HEADROOM_RATIO = 0.26;
+
+/** In landscape the top bar lies over the free area, so a view fills only this part of its height. */
+export const LANDSCAPE_HEIGHT_RATIO = 0.8;
+
+export interface DepthAxis {
+  maxDepthKm: number;
+  /** The vertical exaggeration: 1 is true scale. */
+  depthScale: number;
+}
 
 interface DepthFraming {
   target: Coordinates;
@@ -31,21 +39,42 @@ interface DepthFraming {
   heightKm: number;
 }
 
+/** The greatest exaggeration that fits an area whose height is `aspectRatio` times its width. */
+export function getDepthScale(slice: DepthSlice, maxDepthKm: number, aspectRatio: number): number {
+  const heightRatio = aspectRatio * (1 + RULER_WIDTH_RATIO + 2 * MARGIN_RATIO);
+  const freeHeightKm = slice.widthKm * (heightRatio - HEADROOM_RATIO - MARGIN_RATIO);
+  const maxScale = Math.min(freeHeightKm, MAX_DRAWN_DEPTH_KM) / maxDepthKm;
+  return Math.max(1, ...DEPTH_SCALES.filter(scale => scale <= maxScale));
+}
+
 /** A view along the strike of `slice` that holds it with its ruler and labels. */
-export function getDepthFraming(slice: DepthSlice, angle: DepthAngle): DepthFraming {
-  const isShallow = slice.maxDepthKm <= MAX_SHALLOW_SLICE_DEPTH_KM;
-  const tiltDegrees = (isShallow ? SHALLOW_SLICE_TILT_DEGREES : TILT_DEGREES)[angle];
-  const tilt = toRadians(tiltDegrees);
-  const rulerWidthKm = angle === 'above' ? 0 : slice.widthKm * RULER_WIDTH_RATIO;
+export function getDepthFraming(
+  slice: DepthSlice,
+  { maxDepthKm, depthScale }: DepthAxis,
+  angle: DepthAngle,
+): DepthFraming {
+  const marginKm = slice.widthKm * MARGIN_RATIO;
+  const headroomKm = slice.widthKm * HEADROOM_RATIO;
+  const tiltDegrees = TILT_DEGREES[angle];
+  if (angle === 'above') {
+    return {
+      target: slice.center,
+      targetDepthKm: MIN_TARGET_DEPTH_KM,
+      headingDegrees: slice.strikeDegrees,
+      tiltDegrees,
+      widthKm: slice.widthKm + 2 * marginKm,
+      heightKm: slice.thicknessKm + 2 * headroomKm,
+    };
+  }
+  const rulerWidthKm = slice.widthKm * RULER_WIDTH_RATIO;
   const { center, strikeDegrees } = translateSlice(slice, -rulerWidthKm / 2);
-  const projectedHeightKm =
-    (slice.maxDepthKm + LEADER_HEIGHT_KM) * Math.sin(tilt) + slice.thicknessKm * Math.cos(tilt);
+  const bottomKm = maxDepthKm * depthScale + marginKm;
   return {
     target: center,
-    targetDepthKm: Math.max(MIN_TARGET_DEPTH_KM, (slice.maxDepthKm - LEADER_HEIGHT_KM) / 2),
+    targetDepthKm: Math.max(MIN_TARGET_DEPTH_KM, (bottomKm - headroomKm) / 2),
     headingDegrees: strikeDegrees,
     tiltDegrees,
-    widthKm: slice.widthKm * (1 + MARGIN_RATIO) + rulerWidthKm,
-    heightKm: projectedHeightKm * (1 + MARGIN_RATIO),
+    widthKm: slice.widthKm + rulerWidthKm + 2 * marginKm,
+    heightKm: (bottomKm + headroomKm) * Math.sin(toRadians(tiltDegrees)),
   };
 }

@@ -1,99 +1,108 @@
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
+
 import { isInsideBox } from '../boundingBox';
-import { getDepthClass } from '../event/depthClass';
+import { type Coordinates } from '../geodesy';
+import { clamp } from '../math';
 import type { QuakeEvent } from '../quakeEvent';
-import { getSliceBox, getSliceOffset, translateSlice, type DepthSlice } from './depthSlice';
+import { type PlateBoundary } from '../tectonics/boundaryLines';
+import { type BoundaryPoint } from '../tectonics/boundaryPoint';
+import {
+  getSliceBox,
+  getSliceOffset,
+  isInsideSlice,
+  translateSlice,
+  type DepthSlice,
+} from './depthSlice';
+import type { SlabGrid, SlabId } from './SlabGrid';
+import { findSlabCrossings, type SlabProfile } from './slabProfile';
+import { findTransect, sortCrossings, type Transect } from './transect';
 
-import type { BoundaryCrossing } from './boundaryCrossing';
+const MAX_SLAB_COUNT = 3;
+const MARGIN_KM = 60;
+const MIN_WIDTH_KM = 300;
+const SIZE_STEP_KM = 20;
+/** A thick slice of a tightly curved arc blurs its slab, so thickness follows width. */
+const THICKNESS_RATIO = 0.5;
+const MIN_THICKNESS_KM = 240;
+const MAX_THICKNESS_KM = 440;
+const PROFILE_THICKNESS_FRACTIONS = [-3, -2, -1, 0, 1, 2, 3].map(index => index / 6);
 
-const SLICE_THICKNESS_KM = 440;
-/** The slab under Japan, the longest, is 600 km deep at 1,200 km from its trench. */
-const MAX_SLAB_EXTENT_KM = 1300;
-/** Deep events beyond a wider horizontal gap belong to another slab. */
-const MAX_SLAB_GAP_KM = 350;
-const SLAB_MARGIN_KM = 70;
-const MIN_EXTENT_KM = 160;
-const DEPTH_STEP_KM = 100;
-
-export interface SectionPoint {
-  /** To the right of the boundary. */
-  acrossKm: number;
-  depthKm: number;
+export interface SectionSlab {
+  id: SlabId;
+  /** On the middle plane. */
+  profile: SlabProfile;
+  /** Parallel profiles through the slice's thickness, nearest first. */
+  surface: readonly SlabProfile[];
 }
 
-export interface Hypocenter extends SectionPoint {
-  event: QuakeEvent;
-}
-
+/** The geology around a target. It is independent of events, so it holds still while they load. */
 export interface DepthSection {
-  crossing: BoundaryCrossing;
+  /** On the middle plane of `slice`. */
+  target: Coordinates;
   slice: DepthSlice;
-  hypocenters: readonly Hypocenter[];
+  /** The slab that orients the slice is first. */
+  slabs: readonly SectionSlab[];
+  /** The first trench of `slabs` or, away from slabs, the nearest boundary. */
+  boundary: BoundaryPoint | null;
 }
 
-/** The widest slice through `crossing`; it holds a slab that dips to either side. */
-export function getSearchSlice({ point, strikeDegrees }: BoundaryCrossing): DepthSlice {
+function roundUpSize(sizeKm: number): number {
+  return Math.ceil(sizeKm / SIZE_STEP_KM) * SIZE_STEP_KM;
+}
+
+function fitSlice({ line, offsetsKm, boundary }: Transect): DepthSlice {
+  const boundaryOffsetKm = boundary ? getSliceOffset(line, boundary.point).acrossKm : 0;
+  const leftKm = Math.min(0, boundaryOffsetKm, ...offsetsKm);
+  const rightKm = Math.max(0, boundaryOffsetKm, ...offsetsKm);
+  const widthKm = Math.max(MIN_WIDTH_KM, roundUpSize(rightKm - leftKm + 2 * MARGIN_KM));
   return {
-    center: point,
-    strikeDegrees,
-    widthKm: 2 * (MAX_SLAB_EXTENT_KM + SLAB_MARGIN_KM),
-    thicknessKm: SLICE_THICKNESS_KM,
-    maxDepthKm: Infinity,
+    ...translateSlice(line, (leftKm + rightKm) / 2),
+    widthKm,
+    thicknessKm: clamp(roundUpSize(widthKm * THICKNESS_RATIO), MIN_THICKNESS_KM, MAX_THICKNESS_KM),
   };
 }
 
-export function isShallow(hypocenter: Hypocenter): boolean {
-  return getDepthClass(hypocenter.depthKm) === 'shallow';
-}
-
-export function getMaxDepthKm(points: readonly SectionPoint[]): number {
-  return points.reduce((maximum, { depthKm }) => Math.max(maximum, depthKm), 0);
-}
-
-function findHypocenters(events: readonly QuakeEvent[], slice: DepthSlice): Hypocenter[] {
-  const box = getSliceBox(slice);
-  return events
-    .filter(event => isInsideBox(event, box))
-    .flatMap(event => {
-      const { acrossKm, alongKm } = getSliceOffset(slice, event);
-      const isInside = Math.abs(alongKm) <= slice.thicknessKm / 2;
-      return isInside && event.depthKm !== null ? { event, acrossKm, depthKm: event.depthKm } : [];
-    });
-}
-
-/** How far the slice must extend on one side of the boundary to hold the deep events there. */
-function getExtentKm(hypocenters: readonly Hypocenter[], side: 'left' | 'right'): number {
-  const distancesKm = hypocenters
-    .filter(hypocenter => !isShallow(hypocenter))
-    .map(({ acrossKm }) => (side === 'right' ? acrossKm : -acrossKm))
-    .filter(distanceKm => distanceKm > 0 && distanceKm <= MAX_SLAB_EXTENT_KM)
-    .sort((first, second) => first - second);
-  let slabExtentKm = 0;
-  for (const distanceKm of distancesKm) {
-    if (distanceKm - slabExtentKm > MAX_SLAB_GAP_KM) {
-      break;
-    }
-    slabExtentKm = distanceKm;
-  }
-  return Math.max(MIN_EXTENT_KM, slabExtentKm + SLAB_MARGIN_KM);
-}
-
-/** Fits a slice through `crossing` around the slab in `events`. Unknown depths are left out. */
+/** Cuts a slice through `target` that holds the slabs, or else the plate boundary, near it. */
 export function buildDepthSection(
-  crossing: BoundaryCrossing,
-  events: readonly QuakeEvent[],
+  target: Coordinates,
+  grids: readonly SlabGrid[],
+  boundaries: readonly PlateBoundary[],
 ): DepthSection {
-  const searchSlice = getSearchSlice(crossing);
-  const candidates = findHypocenters(events, searchSlice);
-  const leftKm = -getExtentKm(candidates, 'left');
-  const rightKm = getExtentKm(candidates, 'right');
-  const hypocenters = candidates.filter(
-    ({ acrossKm }) => acrossKm >= leftKm && acrossKm <= rightKm,
+  const transect = findTransect(target, grids, boundaries);
+  const slice = fitSlice(transect);
+  const crossings = sortCrossings(findSlabCrossings(grids, slice), transect.slabId).slice(
+    0,
+    MAX_SLAB_COUNT,
   );
-  const depthStepCount = Math.max(1, Math.ceil(getMaxDepthKm(hypocenters) / DEPTH_STEP_KM));
-  const slice = {
-    ...translateSlice(searchSlice, (leftKm + rightKm) / 2),
-    widthKm: rightKm - leftKm,
-    maxDepthKm: depthStepCount * DEPTH_STEP_KM,
-  };
-  return { crossing, slice, hypocenters };
+  const crossedGrids = crossings.map(({ grid }) => grid);
+  const parallelCrossings = PROFILE_THICKNESS_FRACTIONS.flatMap(fraction =>
+    findSlabCrossings(crossedGrids, slice, fraction * slice.thicknessKm),
+  );
+  const slabs = crossings.map(({ grid, profile }) => ({
+    id: grid.id,
+    profile,
+    surface: parallelCrossings
+      .filter(crossing => crossing.grid === grid)
+      .map(crossing => crossing.profile),
+  }));
+  return { target, slice, slabs, boundary: transect.boundary };
+}
+
+/** The events inside `slice`. Those of unknown depth are left out. */
+export function* findSliceEvents(
+  events: readonly QuakeEvent[],
+  slice: DepthSlice,
+): Steps<QuakeEvent[]> {
+  const box = getSliceBox(slice);
+  const sliceEvents: QuakeEvent[] = [];
+  yield* forEachInSteps(events, event => {
+    if (event.depthKm !== null && isInsideBox(event, box) && isInsideSlice(event, slice)) {
+      sliceEvents.push(event);
+    }
+  });
+  return sliceEvents;
+}
+
+export function getMaxDepthKm(points: readonly { depthKm: number | null }[]): number {
+  return points.reduce((maximum, { depthKm }) => Math.max(maximum, depthKm ?? 0), 0);
 }

@@ -9,7 +9,7 @@ import {
 } from '../geodesy';
 import { toRadians } from '../math';
 
-/** A vertical section across a plate boundary. */
+/** The footprint of a vertical section across a slab or a plate boundary. */
 export interface DepthSlice {
   center: Coordinates;
   /** Bearing along the boundary; the section's plane is perpendicular to it. */
@@ -18,15 +18,18 @@ export interface DepthSlice {
   widthKm: number;
   /** Extent along the boundary. */
   thicknessKm: number;
-  maxDepthKm: number;
 }
 
 /** Surface distances from a slice's centre, facing along its strike. */
-interface SliceOffset {
+export interface SliceOffset {
   /** Positive to the right. */
   acrossKm: number;
   /** Positive ahead. */
   alongKm: number;
+}
+
+export interface SlicePoint extends SliceOffset {
+  depthKm: number;
 }
 
 /** Covers the curvature of a slice's outline between the sampled points. */
@@ -45,6 +48,11 @@ export function getSliceOffset(slice: DepthSlice, point: Coordinates): SliceOffs
     acrossKm: EARTH_RADIUS_KM * Math.atan2(Math.sin(arc) * Math.sin(angle), Math.cos(arc)),
     alongKm: EARTH_RADIUS_KM * Math.asin(Math.sin(arc) * Math.cos(angle)),
   };
+}
+
+export function isInsideSlice(point: Coordinates, slice: DepthSlice): boolean {
+  const { acrossKm, alongKm } = getSliceOffset(slice, point);
+  return Math.abs(acrossKm) <= slice.widthKm / 2 && Math.abs(alongKm) <= slice.thicknessKm / 2;
 }
 
 /** The pole of the slice's middle plane, which every line along the strike points at. */

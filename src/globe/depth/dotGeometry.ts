@@ -1,19 +1,22 @@
-import { Color, type BufferGeometry, type Vector3 } from 'three/webgpu';
+import { BufferAttribute, BufferGeometry, Color, Vector3 } from 'three/webgpu';
 
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import { getMarkerRadius } from '@/domain/magnitude';
 import { getColorClassIndex, type MarkerColoring } from '@/domain/markerColoring';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MARKER_PALETTES } from '@/theme/dataColors';
 
-import type { DepthScene } from '../globeView.types';
-import { getSlicePosition, getSubsurfacePosition } from './slicePosition';
-import { createVertexGeometry } from './vertexGeometry';
+import { toWorldPosition } from '../worldSpace';
+
+const VERTICES_PER_DOT = 3;
 
 // Radii are in points.
 const SMALL_EVENT_RADIUS = 1.5;
 const M5_EVENT_RADIUS = 2.4;
 const LARGE_EVENT_RADIUS_RATIO = 0.4;
-const BOUNDARY_DOT_RADIUS = 2.2;
+/** Added to each radius in a slice of few events, where small dots would be overlooked. */
+const SPARSE_EXTRA_RADIUS = 0.7;
+const MAX_SPARSE_EVENT_COUNT = 150;
 
 function getDotRadius({ magnitude }: QuakeEvent): number {
   if (magnitude >= 6) {
@@ -22,34 +25,31 @@ function getDotRadius({ magnitude }: QuakeEvent): number {
   return magnitude >= 5 ? M5_EVENT_RADIUS : SMALL_EVENT_RADIUS;
 }
 
-function createSpriteVertices(
-  position: Vector3,
-  color: Color,
-  radius: number,
-): Record<string, number[]>[] {
-  const vertex = { position: position.toArray(), dotColor: color.toArray(), dotRadius: [radius] };
-  return [vertex, vertex, vertex];
-}
-
-/** One sprite for each hypocenter, strongest on top, and one where the boundary crosses. */
+/** One sprite at each hypocenter, strongest on top. */
 export function createDotGeometry(
-  { events, slice, labels }: DepthScene,
+  events: readonly QuakeEvent[],
   coloring: MarkerColoring,
 ): BufferGeometry {
   const classColors = MARKER_PALETTES[coloring.mode].map(hex => new Color(hex));
-  const eventVertices = [...events]
-    .sort((first, second) => first.magnitude - second.magnitude)
-    .flatMap(event =>
-      createSpriteVertices(
-        getSubsurfacePosition(event, event.depthKm ?? 0),
-        classColors[getColorClassIndex(event, coloring)],
-        getDotRadius(event),
-      ),
-    );
-  const boundaryVertices = createSpriteVertices(
-    getSlicePosition(slice, labels.boundary),
-    new Color('white'),
-    BOUNDARY_DOT_RADIUS,
-  );
-  return createVertexGeometry(eventVertices.concat(boundaryVertices));
+  const extraRadius = events.length <= MAX_SPARSE_EVENT_COUNT ? SPARSE_EXTRA_RADIUS : 0;
+  const radii = new Float32Array(events.length * VERTICES_PER_DOT);
+  const positions = new Float32Array(radii.length * 3);
+  const colors = new Float32Array(radii.length * 3);
+  const position = new Vector3();
+  const sortedEvents = [...events].sort((first, second) => first.magnitude - second.magnitude);
+  sortedEvents.forEach((event, eventIndex) => {
+    toWorldPosition(event, 1 - (event.depthKm ?? 0) / EARTH_RADIUS_KM, position);
+    const color = classColors[getColorClassIndex(event, coloring)];
+    const radius = getDotRadius(event) + extraRadius;
+    for (let corner = 0; corner < VERTICES_PER_DOT; corner += 1) {
+      const vertexIndex = eventIndex * VERTICES_PER_DOT + corner;
+      position.toArray(positions, vertexIndex * 3);
+      color.toArray(colors, vertexIndex * 3);
+      radii[vertexIndex] = radius;
+    }
+  });
+  return new BufferGeometry()
+    .setAttribute('position', new BufferAttribute(positions, 3))
+    .setAttribute('dotColor', new BufferAttribute(colors, 3))
+    .setAttribute('dotRadius', new BufferAttribute(radii, 1));
 }

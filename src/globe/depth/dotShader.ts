@@ -1,4 +1,5 @@
 import { attribute, color, smoothstep, unpremultiplyAlpha, varying, vec4 } from 'three/tsl';
+import type { Node } from 'three/webgpu';
 
 import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
 
@@ -15,8 +16,25 @@ const MIN_OUTLINED_RADIUS_POINTS = 2;
 const OUTLINE_WIDTH_POINTS = 0.6;
 const OUTLINE_OPACITY = 0.7;
 
+interface ProjectionNodes {
+  planeNormal: Node<'vec3'>;
+  sectionWeight: Node<'float'>;
+  depthScale: Node<'float'>;
+}
+
+/** The same as `projectDot`. */
+function getDotPosition({ planeNormal, sectionWeight, depthScale }: ProjectionNodes): Node<'vec3'> {
+  const hypocenter = attribute('position', 'vec3');
+  const depth = hypocenter.length().oneMinus();
+  const planeOffset = planeNormal.mul(hypocenter.dot(planeNormal).mul(sectionWeight));
+  return hypocenter.sub(planeOffset).normalize().mul(depth.mul(depthScale).oneMinus());
+}
+
 /** Draws the sprites of `createDotGeometry`. */
-export function createDotShader(uniforms: GlobeUniforms): OverlayShader {
+export function createDotShader(
+  projection: ProjectionNodes,
+  uniforms: GlobeUniforms,
+): OverlayShader {
   const radius = attribute('dotRadius', 'float');
   const dotColor = attribute('dotColor', 'vec3');
   const glowRadius = radius.add(GLOW_WIDTH_POINTS);
@@ -33,7 +51,7 @@ export function createDotShader(uniforms: GlobeUniforms): OverlayShader {
   const dot = paintOver(outline, dotColor, getCoverage(edgeDistance, uniforms));
 
   return {
-    vertexNode: offsetClipPosition(projectToClip(attribute('position', 'vec3')), corner, uniforms),
+    vertexNode: offsetClipPosition(projectToClip(getDotPosition(projection)), corner, uniforms),
     fragmentNode: unpremultiplyAlpha(dot),
   };
 }

@@ -1,19 +1,24 @@
 import type { Vector3 } from 'three/webgpu';
 
-import { getSliceCoordinates, type DepthSlice } from '@/domain/depth/depthSlice';
-import { EARTH_RADIUS_KM, type Coordinates } from '@/domain/geodesy';
+import type { DepthSlice, SlicePoint } from '@/domain/depth/depthSlice';
+import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 
-import type { SlicePoint } from '../globeView.types';
-import { toWorldPosition } from '../worldSpace';
+import { getSurfaceTangent, toWorldPosition } from '../worldSpace';
 
-export function getSubsurfacePosition(coordinates: Coordinates, depthKm: number): Vector3 {
-  return toWorldPosition(coordinates, 1 - depthKm / EARTH_RADIUS_KM);
-}
+/** Gives the world position of a point of a slice. Omitted fields are 0. */
+export type SliceLocator = (point: Partial<SlicePoint>) => Vector3;
 
-export function getSlicePosition(
-  slice: DepthSlice,
-  { acrossKm, depthKm }: SlicePoint,
-  alongKm = 0,
-): Vector3 {
-  return getSubsurfacePosition(getSliceCoordinates(slice, { acrossKm, alongKm }), depthKm);
+export function createSliceLocator(slice: DepthSlice, depthScale: number): SliceLocator {
+  const up = toWorldPosition(slice.center);
+  const forward = getSurfaceTangent(slice.center, slice.strikeDegrees);
+  const right = forward.clone().cross(up);
+  return ({ acrossKm = 0, alongKm = 0, depthKm = 0 }) => {
+    const acrossAngle = acrossKm / EARTH_RADIUS_KM;
+    return up
+      .clone()
+      .multiplyScalar(Math.cos(acrossAngle))
+      .addScaledVector(right, Math.sin(acrossAngle))
+      .addScaledVector(forward, Math.tan(alongKm / EARTH_RADIUS_KM))
+      .setLength(1 - (depthKm * depthScale) / EARTH_RADIUS_KM);
+  };
 }

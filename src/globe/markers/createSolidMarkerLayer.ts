@@ -1,9 +1,11 @@
 import { uniform } from 'three/tsl';
+import { Vector3 } from 'three/webgpu';
 
 import { compareStrongestFirst } from '@/domain/quakeEvent';
 import { runToCompletion } from '@/scheduling/steps';
 
 import { easeOut } from '../camera/cameraAnimations';
+import { getDotProjection, projectDot, type DotProjection } from '../depth/dotProjection';
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
@@ -12,13 +14,23 @@ import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
 import { packMarkers } from './buildMarkerSet';
-import { type MarkerSet } from './markerSet';
+import { FLOATS_PER_MARKER, type MarkerSet } from './markerSet';
 import { MarkerTexture, readMarkerState } from './MarkerTexture';
 import { pickEvents } from './pickEvents';
 import { createSolidMarkerShader } from './solidMarkerShader';
 
 const SELECTION_DURATION_MS = 280;
 const HIT_RADIUS_POINTS = 14;
+
+/** A copy of `markers` at the positions of their dots in a section. */
+function projectMarkers(markers: MarkerSet, projection: DotProjection): MarkerSet {
+  const data = markers.data.slice();
+  markers.events.forEach((_, index) => {
+    const offset = index * FLOATS_PER_MARKER;
+    projectDot(new Vector3().fromArray(data, offset), projection).toArray(data, offset);
+  });
+  return { ...markers, data };
+}
 
 /** The selected and featured events, and each large event of a playback as it passes. */
 export function createSolidMarkerLayer(
@@ -63,9 +75,13 @@ export function createSolidMarkerLayer(
       nodes.minHorizonOpacity.value = section ? 1 : 0;
     },
 
-    updateFrame({ timeMs }) {
+    updateFrame({ timeMs, pose }) {
       if (!content) {
         return;
+      }
+      const { section } = getSceneTraits(content.scene);
+      if (section && markers && content.selectedEvent) {
+        markerTexture.setMarkers(projectMarkers(markers, getDotProjection(section, pose)));
       }
       markerTexture.setState(readMarkerState(content.scene, content.markerColoring));
       const progress = Math.min(1, (timeMs - selectionStartMs) / SELECTION_DURATION_MS);

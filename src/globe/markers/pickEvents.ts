@@ -3,6 +3,7 @@ import { Matrix4, Vector3 } from 'three/webgpu';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import { getFocalLength, type ScreenPoint } from '../camera/viewport';
+import { getDotProjection, projectDot } from '../depth/dotProjection';
 import type { GlobeFrame } from '../globeLayer';
 import { getSceneTraits } from '../sceneTraits';
 import type { BuiltScene } from './buildMarkerSet';
@@ -68,7 +69,7 @@ export function pickEvents(
   const focalLength = getFocalLength(viewport);
   const { timeline, section } = getSceneTraits(scene);
   const isSubsurface = section !== null;
-  const isLowered = terrainScale < 1 && !isSubsurface;
+  const dotProjection = section && getDotProjection(section, frame.pose);
   const playheadMs = timeline ? Math.fround(timeline.playheadUtc.get() - originUtc) : Infinity;
   const ringMsPerPoint = timeline ? timeline.ringDurationMs / RING_DURATION_BASE_RADIUS : Infinity;
   const matches: Match[] = [];
@@ -78,7 +79,9 @@ export function pickEvents(
     let x = data[offset];
     let y = data[offset + 1];
     let z = data[offset + 2];
-    if (isLowered) {
+    if (dotProjection) {
+      ({ x, y, z } = projectDot(new Vector3(x, y, z), dotProjection));
+    } else if (terrainScale < 1) {
       const ratio = terrainScale + (1 - terrainScale) / (x * x + y * y + z * z) ** 0.5;
       x *= ratio;
       y *= ratio;

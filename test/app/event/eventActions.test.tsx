@@ -7,7 +7,8 @@ import { i18n } from '@/i18n/i18n';
 import { createTestServices } from '../../support/createTestServices';
 import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
-import { launchApp, pressButton, renderApp } from '../../support/renderApp';
+import { launchApp, pressButton } from '../../support/renderApp';
+import { renderWithGlobeProps } from '../../support/renderWithGlobeProps';
 
 describe('Fly to', () => {
   it('centers the globe on the event', async () => {
@@ -50,7 +51,7 @@ describe('Fly to in the depth view', () => {
   const japanReport = createReport();
 
   async function renderChileSlice() {
-    const app = await renderApp({ reports: [chileReport, japanReport], tier: 'pro' });
+    const app = await renderWithGlobeProps({ reports: [chileReport, japanReport], tier: 'pro' });
     await act(() => app.stores.globe.getState().controller.flyTo({ target: chileReport }));
     await pressButton('Layers');
     await pressButton('Look beneath');
@@ -59,12 +60,13 @@ describe('Fly to in the depth view', () => {
   }
 
   it('centers the hypocenter of an event in the slice', async () => {
-    const { stores } = await renderChileSlice();
+    const { stores, getGlobeProps } = await renderChileSlice();
     await pressMarker(chileReport.id);
+    const { depthScale } = getGlobeProps().scene.diagram;
 
     await pressButton('Fly to');
 
-    expect(stores.globe.getState().idlePose.targetDepthKm).toBe(110);
+    expect(stores.globe.getState().idlePose.targetDepthKm).toBe(110 * depthScale);
   });
 
   it('returns to the surface for an event outside the slice', async () => {

@@ -1,59 +1,103 @@
-import { buildDepthSection } from '@/domain/depth/depthSection';
-import { getSliceOffset } from '@/domain/depth/depthSlice';
-import type { QuakeEvent } from '@/domain/quakeEvent';
+import fc from 'fast-check';
 
-import { createEventAt, createSlabEvents, TRENCH_CROSSING } from './sectionFixtures';
+import { findSliceEvents } from '@/domain/depth/depthSection';
+import { getSliceCoordinates, isInsideSlice } from '@/domain/depth/depthSlice';
+import { isDippingRight } from '@/domain/depth/slabProfile';
+import { findSliceTowns } from '@/domain/depth/sliceTowns';
+import { getCompassPoint } from '@/domain/geodesy';
+import { runToCompletion } from '@/scheduling/steps';
 
-function getSectionEvents(events: QuakeEvent[]) {
-  return buildDepthSection(TRENCH_CROSSING, events).hypocenters.map(({ event }) => event);
-}
+import { loadGazetteer } from '../../../dev/gazetteerFiles';
+import { buildSection, createEventAt, PLACES, SLAB_GRIDS, SLICE } from './sectionFixtures';
 
 describe('buildDepthSection', () => {
-  it('holds every event of the slab', () => {
-    const events = createSlabEvents();
-
-    expect(getSectionEvents(events)).toEqual(events);
+  it.each(Object.entries(PLACES))('has %s inside its slice', (_, target) => {
+    expect(isInsideSlice(target, buildSection(target).slice)).toBe(true);
   });
 
-  it('moves the slice towards the slab', () => {
-    const { slice } = buildDepthSection(TRENCH_CROSSING, createSlabEvents());
+  it('has any target inside its slice', () => {
+    const anyTarget = fc.record({
+      latitude: fc.integer({ min: -89, max: 89 }),
+      longitude: fc.integer({ min: -180, max: 179 }),
+    });
 
-    expect(slice.center.longitude).toBeLessThan(-2);
-  });
-
-  it('keeps the boundary inside the slice', () => {
-    const { slice } = buildDepthSection(TRENCH_CROSSING, createSlabEvents());
-
-    expect(getSliceOffset(slice, TRENCH_CROSSING.point).acrossKm).toBeLessThan(slice.widthKm / 2);
-  });
-
-  it.each([
-    [-1.2, 100],
-    [100, 100],
-    [671, 700],
-  ])('fits a depth of %d km in a slice %d km deep', (depthKm, expectedKm) => {
-    expect(buildDepthSection(TRENCH_CROSSING, [createEventAt(0, depthKm)]).slice.maxDepthKm).toBe(
-      expectedKm,
+    fc.assert(
+      fc.property(anyTarget, target => {
+        expect(isInsideSlice(target, buildSection(target).slice)).toBe(true);
+      }),
+      { seed: 1 },
     );
   });
 
-  it('leaves out an event of unknown depth', () => {
-    expect(getSectionEvents([createEventAt(0, null)])).toEqual([]);
+  it.each([
+    ['Seattle', ['cas']],
+    ['Anchorage', ['alu']],
+    ['Athens', ['hel']],
+    ['Tokyo', ['kur', 'ryu']],
+    ['Mindanao', ['hal', 'phi', 'cot']],
+    ['San Francisco', []],
+  ] as const)('finds the slabs beneath %s: %j', (name, expectedIds) => {
+    expect(buildSection(PLACES[name]).slabs.map(slab => slab.id)).toEqual(expectedIds);
   });
 
-  it('leaves out an event more than 220 km along the boundary', () => {
-    const insideEvent = createEventAt(0, 10, 219);
+  it('gives each of Mindanao’s slabs the depths of its own grid', () => {
+    const { slice, slabs } = buildSection(PLACES.Mindanao);
 
-    expect(getSectionEvents([insideEvent, createEventAt(0, 10, 221)])).toEqual([insideEvent]);
+    for (const { id, profile } of slabs) {
+      const grid = SLAB_GRIDS.find(candidate => candidate.id === id)!;
+      expect(profile.map(point => point.depthKm)).toEqual(
+        profile.map(point => grid.getDepthKm(getSliceCoordinates(slice, point))),
+      );
+    }
   });
 
-  it('leaves out a separate slab beyond a wide gap', () => {
-    const events = createSlabEvents();
-
-    expect(getSectionEvents([...events, createEventAt(-1200, 200)])).toEqual(events);
+  it.each([
+    ['Seattle', 'cascadiaSubductionZone'],
+    ['Anchorage', 'aleutianTrench'],
+    ['Mindanao', 'philippineTrench'],
+    ['Athens', 'hellenicSubductionZone'],
+    ['Tokyo', 'japanTrench'],
+    ['San Francisco', 'sanAndreasFault'],
+    ['Istanbul', 'northAnatolianFault'],
+    ['Hawaii', undefined],
+  ] as const)('finds the boundary at %s: %s', (name, expectedId) => {
+    expect(buildSection(PLACES[name]).boundary?.id).toBe(expectedId);
   });
 
-  it('centres an empty slice on the boundary', () => {
-    expect(buildDepthSection(TRENCH_CROSSING, []).slice.center.longitude).toBeCloseTo(0);
+  it('has west on the left, so Cascadia dips to the right', () => {
+    expect(isDippingRight(buildSection(PLACES.Seattle).slabs[0].profile)).toBe(true);
+  });
+
+  it('looks north-west along the San Andreas Fault', () => {
+    const { slice } = buildSection({ latitude: 36, longitude: -120.5 });
+
+    expect(getCompassPoint(slice.strikeDegrees)).toBe('NW');
+  });
+});
+
+describe('findSliceEvents', () => {
+  it.each([
+    ['of unknown depth', createEventAt(0, 0, null)],
+    ['beyond its thickness', createEventAt(0, 221, 10)],
+    ['beyond its width', createEventAt(-451, 0, 10)],
+  ])('leaves an event %s out of a slice', (_, event) => {
+    const insideEvent = createEventAt(-449, 219, 10);
+
+    expect(runToCompletion(findSliceEvents([insideEvent, event], SLICE))).toEqual([insideEvent]);
+  });
+});
+
+describe('findSliceTowns', () => {
+  it('starts with the town at the target', () => {
+    expect(findSliceTowns(buildSection(PLACES.Seattle), loadGazetteer())[0].name).toBe('Seattle');
+  });
+
+  it('finds several towns, all inside the slice', () => {
+    const section = buildSection(PLACES.Tokyo);
+
+    const towns = findSliceTowns(section, loadGazetteer());
+
+    expect(towns.length).toBeGreaterThan(2);
+    expect(towns.filter(town => !isInsideSlice(town, section.slice))).toEqual([]);
   });
 });

@@ -16,7 +16,6 @@ function createSlice(latitude: number, longitude: number, strikeDegrees = 0): De
     strikeDegrees,
     widthKm: 2700,
     thicknessKm: 440,
-    maxDepthKm: 700,
   };
 }
 

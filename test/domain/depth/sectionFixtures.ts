@@ -1,27 +1,41 @@
-import type { BoundaryCrossing } from '@/domain/depth/boundaryCrossing';
-import { KM_PER_DEGREE } from '@/domain/geodesy';
+import { loadPlateBoundaries } from '@/data/plateBoundaries';
+import { buildDepthSection } from '@/domain/depth/depthSection';
+import { getSliceCoordinates, type DepthSlice } from '@/domain/depth/depthSlice';
+import type { Coordinates } from '@/domain/geodesy';
 
+import { loadSlabGrids } from '../../../dev/slabFile';
 import { createEvent } from '../../support/factories';
 
-/** A trench along the prime meridian, whose slab sinks to the west. */
-export const TRENCH_CROSSING: BoundaryCrossing = {
-  boundaryId: 'japanTrench',
-  point: { latitude: 0, longitude: 0 },
-  strikeDegrees: 0,
-  subduction: { subductingPlateId: 'PA', dipDirectionDegrees: 270 },
+export const SLAB_GRIDS = loadSlabGrids();
+
+export const PLACES = {
+  Seattle: { latitude: 47.61, longitude: -122.33 },
+  Anchorage: { latitude: 61.22, longitude: -149.9 },
+  Mindanao: { latitude: 7.07, longitude: 125.6 },
+  Athens: { latitude: 37.98, longitude: 23.73 },
+  Tokyo: { latitude: 35.68, longitude: 139.7 },
+  'San Francisco': { latitude: 37.77, longitude: -122.42 },
+  Istanbul: { latitude: 41, longitude: 29 },
+  Hawaii: { latitude: 19.4, longitude: -155.3 },
 };
 
-export function createEventAt(eastKm: number, depthKm: number | null, northKm = 0) {
-  return createEvent({
-    latitude: northKm / KM_PER_DEGREE,
-    longitude: eastKm / KM_PER_DEGREE,
-    depthKm,
-  });
+/** Its strike is north, so right is east. */
+export const SLICE: DepthSlice = {
+  center: { latitude: 0, longitude: 0 },
+  strikeDegrees: 0,
+  widthKm: 900,
+  thicknessKm: 440,
+};
+
+export function buildSection(target: Coordinates) {
+  return buildDepthSection(target, SLAB_GRIDS, loadPlateBoundaries());
 }
 
-/** Events on a plane that dips west at 45°, from 50 km down to 650 km. */
-export function createSlabEvents() {
-  return Array.from({ length: 13 }, (_, index) =>
-    createEventAt(-50 * (index + 1), 50 * (index + 1)),
-  );
+export function createEventAt(
+  acrossKm: number,
+  alongKm: number,
+  depthKm: number | null,
+  slice = SLICE,
+) {
+  return createEvent({ ...getSliceCoordinates(slice, { acrossKm, alongKm }), depthKm });
 }

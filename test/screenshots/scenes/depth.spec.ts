@@ -1,32 +1,46 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { Coordinates } from '@/domain/geodesy';
 import { getWindowRange } from '@/domain/playback/playbackWindow';
 
 import { createSampleReports } from '../../../dev/agency/sample/sampleCatalog';
 import { openApp } from '../../e2e/support/openApp';
 import { defineScene } from '../defineScene';
 
-async function openSlice(page: Page, presetName: string): Promise<void> {
-  await page.getByRole('button', { name: 'Depth view' }).click();
-  await page.getByRole('button', { name: presetName }).click();
+const SEATTLE = { latitude: 47.61, longitude: -122.33 };
+const MINDANAO = { latitude: 7.07, longitude: 125.6 };
+const YEAR_TIMEOUT_MS = 90_000;
+
+async function openDepthView(page: Page, target: Coordinates): Promise<void> {
+  await page.evaluate(
+    point => window.preview.stores.globe.getState().setMode({ kind: 'depth', target: point }),
+    target,
+  );
 }
 
-for (const [name, presetName, angleName] of [
+async function waitForYear(page: Page): Promise<void> {
+  await expect(page.getByText(/^Past year/)).toBeVisible({ timeout: YEAR_TIMEOUT_MS });
+}
+
+for (const [name, chipName, angleName] of [
   ['tonga', 'Tonga', 'Tilted'],
   ['japan-above', 'Japan', 'From above'],
   ['chile-side', 'Chile', 'From the side'],
+  ['mindanao', 'Davao', 'Tilted'],
 ]) {
   defineScene(`depth-${name}`, async ({ page }) => {
     await openApp(page, { tier: 'pro' });
-    await openSlice(page, presetName);
+    await openDepthView(page, MINDANAO);
+    await page.getByRole('button', { name: chipName }).click();
     await page.getByRole('radio', { name: angleName }).click();
-    await expect(page.getByText('They trace')).toBeVisible();
+    await waitForYear(page);
   });
 }
 
 defineScene('depth-empty', async ({ page, agencyUrl }) => {
   await openApp(page, { tier: 'pro', agencyUrl });
-  await page.getByRole('button', { name: 'Depth view' }).click();
+  await openDepthView(page, { latitude: 37.77, longitude: -122.42 });
+  await waitForYear(page);
 });
 
 for (const [name, fault] of [
@@ -37,6 +51,6 @@ for (const [name, fault] of [
     agency.publishReports(createSampleReports(getWindowRange('month', Date.now())));
     await openApp(page, { tier: 'pro', agencyUrl });
     agency.setFault('US', fault);
-    await openSlice(page, 'Tonga');
+    await openDepthView(page, SEATTLE);
   });
 }
