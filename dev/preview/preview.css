@@ -108,6 +108,7 @@ body,
 }
 
 /* Screen-reader focus draws no ring on a phone. */
-.phone [tabindex='-1'] {
+.phone [tabindex='-1'],
+.phone [data-testid='felt-event'] {
   outline: none;
 }

@@ -11,28 +11,30 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
-import { usePlaceActivities } from '@/hooks/places/usePlaceActivities';
+import { usePlaceActivities, useUnlockedEvents } from '@/hooks/places/usePlaceActivities';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
+import { useProAccess } from '@/hooks/useProAccess';
 import { joinDetails } from '@/i18n/textFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
-/** Every event that a place's page counts. */
+/** The whole list of a place's Nearby section. */
 export function PlaceEventsScreen({ route }: ScreenProps<'PlaceEvents'>): ReactElement {
   const { site, title, radiusKm } = route.params;
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { isTitleHidden, scrollProps } = useScreenScroll();
+  const { isPro } = useProAccess();
   const openEvent = useOpenEvent();
   const handleEventPress = useCallback((event: QuakeEvent) => openEvent(event.id), [openEvent]);
   const sites = useMemo(() => [site], [site]);
   const { getActivity, coverage } = usePlaceActivities(sites, radiusKm);
   const activity = getActivity(site);
-  const events = activity?.events ?? [];
+  const events = useUnlockedEvents(activity?.events);
   const subtitle = joinDetails(
     events.length > 0 && t('common.eventCount', { count: events.length }),
-    t('filters.summary.period.30d'),
+    t(`filters.summary.period.${isPro ? '30d' : '24h'}`),
     t('places.within', { distance: formatDistance(radiusKm) }),
   );
 

@@ -6,7 +6,7 @@ import { GlobePanel } from '@/components/globe/GlobePanel';
 import { NearMeActions, PlaceActions } from '@/components/places/PlaceActions';
 import { LocationPromptCard } from '@/components/places/PlaceCards';
 import { PlacePanel } from '@/components/places/PlacePanel';
-import { formatLocationArea } from '@/components/savedLocations/SavedLocationRow';
+import { useLocationArea } from '@/components/savedLocations/SavedLocationRow';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getDistanceKm } from '@/domain/geodesy';
 import type { RadiusChoice } from '@/domain/places/placeActivity';
@@ -54,7 +54,7 @@ function NearMePanel({ radiusChoice }: { radiusChoice?: RadiusChoice }): ReactEl
 
 function LocationPanel({ openedPlace }: { openedPlace: SavedLocation }): ReactElement {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDistance } = useFormatters();
   const userPosition = useUserPosition();
   const isOutdated = useIsPositionOutdated();
   const locations = useAppStore('savedLocations', state => state.locations);
@@ -64,9 +64,9 @@ function LocationPanel({ openedPlace }: { openedPlace: SavedLocation }): ReactEl
     () => ({ pins: savedPlace ? locations : [openedPlace, ...locations] }),
     [locations, openedPlace, savedPlace],
   );
-  const area = formatLocationArea(place, formatters);
+  const area = useLocationArea(place);
   const distance =
-    userPosition && !isOutdated && formatters.formatDistance(getDistanceKm(userPosition, place));
+    userPosition && !isOutdated && formatDistance(getDistanceKm(userPosition, place));
 
   return (
     <PlacePanel

@@ -69,7 +69,7 @@ test.describe('above the Event sheet', () => {
   test('a tap on another marker shows that event', async ({ page, agency, agencyUrl }) => {
     const timeUtc = Date.now() - 3 * HOUR_MS;
     agency.publishReports([
-      createReport({ magnitude: 6.4, latitude: 15, longitude: 132, timeUtc }),
+      createReport({ magnitude: 6.4, latitude: 41, longitude: 144.5, timeUtc }),
     ]);
     await openSheetOverGlobe({ page, agency, agencyUrl });
     const pixels = await captureGlobePixels(page);

@@ -14,18 +14,16 @@ interface EventCardProps {
   event: QuakeEvent;
   title: string;
   detail: string;
-  testID?: string;
 }
 
 /** A `PanelCard` that opens the sheet of `event`. */
-export function EventCard({ event, title, detail, testID }: EventCardProps): ReactElement {
+export function EventCard({ event, title, detail }: EventCardProps): ReactElement {
   const { formatMagnitudeLabel } = useFormatters();
   const openEvent = useOpenEvent();
   return (
     <ScalePressable
       aria-label={joinDetails(formatMagnitudeLabel(event.magnitude), title, detail)}
       onPress={() => openEvent(event.id)}
-      testID={testID}
     >
       <PanelCard
         leading={<MagnitudeBadge magnitude={event.magnitude} />}

@@ -121,7 +121,9 @@ export function GlobeOverlay({
         {children}
       </ScrollView>
       <View style={[styles.row, styles.bottomRow, !isStacked && styles.wideControls]}>
-        <MapScale />
+        <View style={styles.scale}>
+          <MapScale />
+        </View>
         <LabelObstacle style={styles.row}>{controls}</LabelObstacle>
       </View>
     </View>
@@ -149,6 +151,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   bottomRow: { alignItems: 'flex-end' },
+  scale: { flex: 1, pointerEvents: 'none' },
   notices: {
     position: 'absolute',
     top: sizes.touchTarget + spacing.sm,
@@ -160,7 +163,7 @@ const styles = StyleSheet.create({
   footer: { gap: spacing.sm, paddingTop: sizes.touchTarget + spacing.sm },
   stackedFooter: { flexDirection: 'column-reverse' },
   wideFooter: { flexDirection: 'row', alignItems: 'flex-end' },
-  wideControls: { flex: 1, flexWrap: 'wrap' },
+  wideControls: { flex: 1 },
   panel: { flexGrow: 0, maxHeight: '100%' },
   centered: { alignSelf: 'center' },
   panelContent: { gap: spacing.sm },

@@ -45,7 +45,7 @@ export function GlobePanel({
       {isInFront && (
         <View style={[styles.accessory, insets, !isLandscape && { left, width }]}>
           <ThemeContext value={GLOBE_THEME}>
-            <LabelObstacle>{accessory}</LabelObstacle>
+            {accessory && <LabelObstacle style={styles.shrink}>{accessory}</LabelObstacle>}
             <MapScale />
           </ThemeContext>
         </View>
@@ -64,11 +64,16 @@ export function GlobePanel({
 const styles = StyleSheet.create({
   accessory: {
     position: 'absolute',
+    flexDirection: 'row',
+    // The scale wraps above the accessory. This reverses the cross axis, whose start is the bottom.
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
     alignItems: 'flex-start',
-    justifyContent: 'flex-end',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  shrink: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import type { ButtonAction } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { formatLockedLabel, joinDetails } from '@/i18n/textFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -16,13 +17,14 @@ interface PanelSummaryProps {
   /** null while it is unknown. */
   eventCount: number | null;
   detail: string;
-  /** Makes the count a button. `label` names what it opens. */
+  /** Makes the count a button. `label` names the charts that it opens. */
   action?: ButtonAction & { isLocked: boolean };
 }
 
 /** The heading of a panel over the globe, beside the marker colours, which open the Legend. */
 export function PanelSummary({ eventCount, detail, action }: PanelSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowSheet();
   const navigation = useNavigation();
   const title =
     eventCount === null ? t('list.title') : t('common.eventCount', { count: eventCount });
@@ -32,10 +34,8 @@ export function PanelSummary({ eventCount, detail, action }: PanelSummaryProps):
         <AppText role="heading" variant="section" style={styles.title} testID="event-count">
           {title}
         </AppText>
-        {action?.isLocked && <LockIcon />}
-        {action && !action.isLocked && (
-          <Icon name="chevron-right" size={14} color="secondaryText" />
-        )}
+        {action && !isNarrow && <Icon name="bar-chart-2" size={14} color="secondaryText" />}
+        {action?.isLocked && !isNarrow && <LockIcon />}
       </View>
       <AppText variant="caption" color="secondaryText" numberOfLines={2}>
         {detail}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,14 +10,10 @@ import { useUserPosition } from '@/hooks/useUserPosition';
 
 const ZOOM_FACTOR = 1.8;
 const USER_VIEW_SPAN_KM = 2000;
-/** On a shorter upright phone, the felt card leaves no height for two buttons. */
-const MIN_HEIGHT_FOR_VERTICAL_ZOOM = 700;
 
-export function ZoomButtons(): ReactElement {
+export function ZoomButtons({ isVertical = false }: { isVertical?: boolean }): ReactElement {
   const { t } = useTranslation();
   const controller = useAppStore('globe', state => state.controller);
-  const { width, height } = useSafeAreaFrame();
-  const isVertical = width > height || height >= MIN_HEIGHT_FOR_VERTICAL_ZOOM;
   return (
     <GlassCapsule style={isVertical && styles.vertical}>
       <IconButton

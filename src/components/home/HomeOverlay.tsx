@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AlertsStoppedNotice } from '@/components/alerts/AlertsStoppedNotice';
 import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
 import type { ContentOverrides } from '@/components/globe/globeContexts';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
-import { LabelObstacle } from '@/components/globe/LabelObstacle';
+import { GlobeInsetsContext, LabelObstacle } from '@/components/globe/LabelObstacle';
 import { PlatesButton } from '@/components/globe/PlatesButton';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { GlassPanel } from '@/components/ui/GlassPanel';
@@ -29,6 +30,15 @@ import { LocationButton, ZoomButtons } from './HomeControls';
 import { HomeSummary } from './HomeSummary';
 import { HomeTopBar } from './HomeTopBar';
 
+/** The vertical zoom buttons and the row of controls, below a notice. */
+const MIN_REGULAR_MAP_HEIGHT = 190;
+
+function useIsMapShort(): boolean {
+  const { height } = useSafeAreaFrame();
+  const insets = useContext(GlobeInsetsContext);
+  return insets !== null && height - insets.top - insets.bottom < MIN_REGULAR_MAP_HEIGHT;
+}
+
 /**
  * Joins an event that the user felt to their position, while the camera rests on the two. The globe
  * keeps a selected event in view, so a permanent selection would pull the camera back.
@@ -48,6 +58,7 @@ function useFeltContent(feltEvent: FeltEvent | null, event: QuakeEvent | null): 
 export function HomeOverlay(): ReactElement {
   const { AdSlot } = useServices();
   const { isPro, openPaywall } = useProAccess();
+  const isMapShort = useIsMapShort();
   const hasGlobe = useHasGlobe();
   const filter = useActiveFilter();
   const feltEvent = useFeltEvent();
@@ -66,7 +77,7 @@ export function HomeOverlay(): ReactElement {
             <RegionFilterChip isOverGlobe />
             <LabelObstacle style={[styles.row, styles.trailing]}>
               <CompassButton />
-              {hasGlobe && <ZoomButtons />}
+              {hasGlobe && !isMapShort && <ZoomButtons isVertical />}
             </LabelObstacle>
           </View>
         </>
@@ -74,6 +85,7 @@ export function HomeOverlay(): ReactElement {
       controls={
         hasGlobe && (
           <>
+            {isMapShort && <ZoomButtons />}
             <GlassCapsule>
               <PlatesButton />
             </GlassCapsule>

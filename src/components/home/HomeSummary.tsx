@@ -25,7 +25,7 @@ function StrongestTile({ isLoading = false }: { isLoading?: boolean }): ReactEle
   const event = useStrongestEvent();
   const tileProps = { title: t('globe.strongest'), testID: 'strongest' };
   if (!event) {
-    return isLoading ? <SkeletonTile {...tileProps} /> : null;
+    return isLoading ? <SkeletonTile aria-label={t('list.loading')} {...tileProps} /> : null;
   }
   return (
     <EventTile

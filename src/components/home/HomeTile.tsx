@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { BADGE_SIZE, MagnitudeBadge } from '@/components/events/MagnitudeBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +16,7 @@ import { radii, spacing } from '@/theme/tokens';
 const TILE_HEIGHT = 56;
 const NO_BREAK_SPACE = '\u00A0';
 
-interface TileProps {
+interface TileProps extends Pick<AccessibilityProps, 'role' | 'aria-label'> {
   title: string;
   onPress?: () => void;
   testID: string;
@@ -59,6 +59,7 @@ export function SkeletonTile(props: TileProps): ReactElement {
   return (
     <HomeTile
       leading={<SkeletonBlock width={BADGE_SIZE} height={BADGE_SIZE} borderRadius={radii.badge} />}
+      role={props.onPress ? 'button' : 'progressbar'}
       spokenDetail={t('common.loading')}
       {...props}
     >

@@ -29,7 +29,7 @@ export function LastFeltRow({ center, activity }: LastFeltRowProps): ReactElemen
     const title = t('places.lastFelt.title', { age: formatTimeAgo(event.timeUtc, nowUtc) });
     const subtitle = joinDetails(
       formatShaking(shaking),
-      t(`shaking.basis.${shaking.basis}`),
+      t(shaking.basis === 'modeled' ? 'shaking.basis.modeled' : 'shaking.basis.estimated'),
       t('formats.distanceAway', { distance: formatDistance(getDistanceKm(center, event)) }),
     );
     return (
@@ -49,7 +49,7 @@ export function LastFeltRow({ center, activity }: LastFeltRowProps): ReactElemen
     <Row
       leading={<IconDisc icon="moon" />}
       title={t('places.lastFelt.none')}
-      subtitle={joinDetails(t('filters.summary.period.30d'), t('places.lastFelt.method'))}
+      subtitle={t('places.lastFelt.method')}
     />
   ) : (
     <Row leading={<IconDisc icon="cloud-off" />} title={t('places.reportsMissing')} />

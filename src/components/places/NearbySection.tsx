@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventRow } from '@/components/events/EventRow';
-import { RowSkeleton, SheetSection } from '@/components/eventSheet/SheetSection';
+import { LeadingIcon, RowSkeleton, SheetSection } from '@/components/eventSheet/SheetSection';
 import { Row } from '@/components/ui/Row';
 import type { Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
@@ -19,10 +19,15 @@ export function NoEventsRow({ activity }: { activity: SiteActivity | null }): Re
     return <RowSkeleton />;
   }
   if (activity.status === 'incomplete') {
-    return <Row icon="cloud-off" title={t('places.reportsMissing')} />;
+    return <Row leading={<LeadingIcon name="cloud-off" />} title={t('places.reportsMissing')} />;
   }
   const hasOlderEvents = activity.events.length > 0;
-  return <Row icon="moon" title={t(hasOlderEvents ? 'places.noneInDay' : 'places.noneInMonth')} />;
+  return (
+    <Row
+      leading={<LeadingIcon name="moon" />}
+      title={t(hasOlderEvents ? 'places.noneInDay' : 'places.noneInMonth')}
+    />
+  );
 }
 
 interface NearbySectionProps {
@@ -43,7 +48,7 @@ export function NearbySection({
   const { isPro, runWithPro } = useProAccess();
   const openEvent = useOpenEvent();
   const rowEvents = unlockedEvents.slice(0, MAX_ROW_COUNT);
-  const eventCount = activity?.events.length ?? 0;
+  const lockedCount = (activity?.events.length ?? 0) - unlockedEvents.length;
 
   return (
     <SheetSection
@@ -59,10 +64,13 @@ export function NearbySection({
         />
       ))}
       {rowEvents.length === 0 && <NoEventsRow activity={activity} />}
-      {eventCount > rowEvents.length && (
+      {unlockedEvents.length > rowEvents.length && (
+        <Row title={t('places.seeAll', { count: unlockedEvents.length })} onPress={onSeeAllPress} />
+      )}
+      {lockedCount > 0 && (
         <Row
-          title={t('places.seeAll', { count: eventCount })}
-          isLocked={!isPro}
+          title={t('places.seeOlder', { count: lockedCount })}
+          isLocked
           onPress={() => runWithPro('placeHistory', onSeeAllPress)}
         />
       )}

@@ -90,7 +90,9 @@ export function SavedPlaceCard({
     <PlaceLink place={place}>
       <Card style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="section">{place.name}</AppText>
+          <AppText variant="section" isCompact>
+            {place.name}
+          </AppText>
           <LastFeltText activity={activity} />
         </View>
         <View style={styles.smallChart}>

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +22,7 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getCircleBox } from '@/domain/boundingBox';
-import type { Coordinates } from '@/domain/geodesy';
+import { isInsideCircle, type Coordinates } from '@/domain/geodesy';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import {
   getRadiusKm,
@@ -23,12 +30,10 @@ import {
   type RadiusChoice,
   type Site,
 } from '@/domain/places/placeActivity';
-import { countEventsAfter, findStrongestEvent, type QuakeEvent } from '@/domain/quakeEvent';
-import { DAY_MS } from '@/domain/time';
-import { usePlaceActivities } from '@/hooks/places/usePlaceActivities';
+import { findStrongestEvent, type QuakeEvent } from '@/domain/quakeEvent';
+import { usePlaceActivities, useUnlockedEvents } from '@/hooks/places/usePlaceActivities';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useProAccess } from '@/hooks/useProAccess';
 import { useSetting } from '@/hooks/useSetting';
 import { spacing } from '@/theme/tokens';
 
@@ -38,18 +43,8 @@ import { NearbySection } from './NearbySection';
 
 /** A longer name takes the smaller title. */
 const MAX_TITLE_LENGTH = 18;
-const NO_EVENTS: readonly QuakeEvent[] = [];
 
-/** All of `events` on Pro, and those of the past day on the free tier. */
-function useUnlockedEvents(events = NO_EVENTS): readonly QuakeEvent[] {
-  const { isPro } = useProAccess();
-  const eventCount = useAppStore('time', state =>
-    isPro ? events.length : countEventsAfter(events, state.nowMs - DAY_MS),
-  );
-  return useMemo(() => events.slice(0, eventCount), [events, eventCount]);
-}
-
-/** Draws `events` and their circle, and frames the circle whenever the panel comes to the front. */
+/** Draws `events` and their circle, and frames the circle. */
 function useCircleMap(
   center: Coordinates,
   radiusKm: number,
@@ -59,10 +54,20 @@ function useCircleMap(
   const controller = useAppStore('globe', state => state.controller);
   const isInFront = useIsInFront();
   useEffect(() => {
-    if (isInFront) {
-      controller?.fitBox(getCircleBox({ center, radiusKm }));
+    controller?.fitBox(getCircleBox({ center, radiusKm }));
+  }, [center, controller, radiusKm]);
+
+  // A panel that opened above this one can leave the camera elsewhere.
+  const revealCircle = useEffectEvent(() => {
+    if (controller && !isInsideCircle(controller.getCameraPose().target, { center, radiusKm })) {
+      controller.fitBox(getCircleBox({ center, radiusKm }));
     }
-  }, [center, controller, isInFront, radiusKm]);
+  });
+  useEffect(() => {
+    if (isInFront) {
+      revealCircle();
+    }
+  }, [isInFront]);
 
   return useMemo(
     () => ({

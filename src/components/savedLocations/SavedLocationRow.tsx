@@ -7,23 +7,30 @@ import { Row } from '@/components/ui/Row';
 import type { SavedLocation } from '@/domain/savedLocation';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Formatters } from '@/i18n/formatters';
-import { i18n } from '@/i18n/i18n';
+import { useGazetteer } from '@/hooks/useGazetteer';
 import { spacing } from '@/theme/tokens';
 
 import { LocationNameDialog } from './LocationNameDialog';
 import { useLocationDeletion } from './useLocationDeletion';
 
+const SAME_POSITION_KM = 0.1;
+
 /** Where a location is: its area, after its town if it was renamed, or else its coordinates. */
-export function formatLocationArea(location: SavedLocation, formatters: Formatters): string {
+export function useLocationArea(location: SavedLocation): string {
+  const { t } = useTranslation();
+  const { formatCoordinates, formatTownArea } = useFormatters();
+  const gazetteer = useGazetteer();
   const { name, townName } = location;
   if (townName === undefined) {
-    return formatters.formatCoordinates(location);
+    return formatCoordinates(location);
   }
-  const area = formatters.formatTownArea({ ...location, name: townName });
-  return name.startsWith(townName)
-    ? area
-    : i18n.t('formats.placeInArea', { place: townName, area });
+  // A location keeps the language in which it was saved; the gazetteer has the current one.
+  const town = gazetteer?.findNearestTown(location, SAME_POSITION_KM) ?? {
+    ...location,
+    name: townName,
+  };
+  const area = formatTownArea(town);
+  return name.startsWith(townName) ? area : t('formats.placeInArea', { place: town.name, area });
 }
 
 export function SavedLocationRow({ location }: { location: SavedLocation }): ReactElement {
@@ -31,7 +38,7 @@ export function SavedLocationRow({ location }: { location: SavedLocation }): Rea
   const renameLocation = useAppStore('savedLocations', state => state.renameLocation);
   const { requestDeletion, confirmationDialog } = useLocationDeletion(location);
   const [isRenaming, setIsRenaming] = useState(false);
-  const area = formatLocationArea(location, useFormatters());
+  const area = useLocationArea(location);
   const { id, name } = location;
 
   return (

@@ -6,6 +6,7 @@ import { findRulesUsingLocation } from '@/domain/alerts/alertRule';
 import type { SavedLocation } from '@/domain/savedLocation';
 import { useRuleNameFormatter } from '@/hooks/alerts/useAreaContext';
 import { useAppStore } from '@/hooks/useAppContext';
+import { joinList } from '@/i18n/textFormat';
 
 interface LocationDeletion {
   /** Asks first when a rule uses the location. The deletion can be undone in either case. */
@@ -39,9 +40,9 @@ export function useLocationDeletion({ id, name }: SavedLocation): LocationDeleti
         title={t('savedLocations.deleteTitle', { name })}
         message={t('savedLocations.deleteMessage', {
           count: affectedRules.length,
-          ruleNames: affectedRules
-            .map(rule => t('savedLocations.ruleName', { name: formatRuleName(rule) }))
-            .join(', '),
+          ruleNames: joinList(
+            affectedRules.map(rule => t('savedLocations.ruleName', { name: formatRuleName(rule) })),
+          ),
         })}
         confirmLabel={t('common.delete')}
         isDestructive

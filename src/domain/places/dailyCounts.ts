@@ -10,7 +10,7 @@ const DATE_COUNT = 31;
 /** So that a single event does not draw a bar of full height. */
 const MIN_AXIS_COUNT = 4;
 /** Multiples of a power of ten whose half is also a round number. */
-const AXIS_MULTIPLES = [1, 2, 4, 6, 8];
+const AXIS_MULTIPLES = [1, 2, 3, 4, 6, 8];
 
 export interface DailyCount {
   startUtc: number;

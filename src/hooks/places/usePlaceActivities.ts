@@ -10,6 +10,7 @@ import {
   type Site,
 } from '@/domain/places/placeActivity';
 import { countEventsAfter, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { DAY_MS } from '@/domain/time';
 import { getStartOfDayUtc } from '@/domain/timeZone';
 
 import { useShakingLookup } from '../event/useShakingLookup';
@@ -17,8 +18,11 @@ import { useActiveFilter } from '../filters/useActiveFilter';
 import { useAppStore } from '../useAppContext';
 import { useCoverage, type CoverageState } from '../useCoverage';
 import { useNowMs } from '../useNowMs';
+import { useProAccess } from '../useProAccess';
 import { useTimeSlicedResult } from '../useTimeSlicedResult';
 import { useUserPosition } from '../useUserPosition';
+
+const NO_EVENTS: readonly QuakeEvent[] = [];
 
 export interface SiteActivity extends PlaceActivity {
   days: DailyCount[];
@@ -99,4 +103,13 @@ export function usePlaceActivities(sites: readonly Site[], radiusKm: number): Pl
   }
 
   return { getActivity, coverage };
+}
+
+/** All of `events` on Pro, and those of the past day on the free tier. */
+export function useUnlockedEvents(events = NO_EVENTS): readonly QuakeEvent[] {
+  const { isPro } = useProAccess();
+  const eventCount = useAppStore('time', state =>
+    isPro ? events.length : countEventsAfter(events, state.nowMs - DAY_MS),
+  );
+  return useMemo(() => events.slice(0, eventCount), [events, eventCount]);
 }

@@ -31,6 +31,7 @@ export const globe = {
     zoomOut: 'Zoom out',
     compass: 'Reset to north',
     legend: 'Legend',
+    // Five labels in one row: about 45 characters in all.
     list: 'List',
     places: 'Places',
     search: 'Search',
@@ -60,7 +61,7 @@ export const globe = {
     failed: 'Not answering',
     neverUpdated: 'Nothing loaded yet',
     interval_one: 'Quakeglass checks both every minute while it is open.',
-    interval_other: 'Quakeglass checks both every {{count}} minutes while it is open.',
+    interval_other: 'Quakeglass checks both every {{count, number}} minutes while it is open.',
     refresh: 'Refresh now',
   },
 } as const;

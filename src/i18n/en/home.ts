@@ -1,9 +1,10 @@
 export const home = {
+  // A tile: a title has about 12 characters, and a message two lines of about 16.
   nearby: {
     user: 'Near you',
     town: 'Near {{name}}',
-    noneReported_one: 'None reported for {{count, number}} day',
-    noneReported_other: 'None reported for {{count, number}} days',
+    noneReported_one: 'None reported for\u00a0{{count, number}}\u00a0day',
+    noneReported_other: 'None reported for\u00a0{{count, number}}\u00a0days',
   },
   felt: {
     offset: {

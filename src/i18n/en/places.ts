@@ -15,11 +15,12 @@ export const places = {
     summary: 'Last felt: <strong>M{{magnitude}}, {{age}}</strong>',
     title: 'Last felt {{age}}',
     none: 'No felt earthquake reported',
-    method: 'Estimated from magnitude and distance',
+    method: 'Estimated for the past 30 days',
   },
   alertOff: 'Alert me',
   alertOn: 'Alert on',
   radius: 'Distance',
+  // Three columns of about 14 characters.
   figures: { count: 'Earthquakes', largest: 'Largest', felt: 'Likely felt' },
   chart: {
     footnote: 'Each bar takes the colour of that day’s largest earthquake.',
@@ -34,4 +35,6 @@ export const places = {
   newestFirst: 'Newest first',
   seeAll_one: 'See {{count, number}} earthquake',
   seeAll_other: 'See all {{count, number}}',
+  seeOlder_one: 'See {{count, number}} older earthquake',
+  seeOlder_other: 'See {{count, number}} older earthquakes',
 } as const;

@@ -4,8 +4,11 @@ import { getCircleBox } from '@/domain/boundingBox';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 import { FakeGlobeController } from '../../../dev/fakes/FakeGlobeController';
+import { MemoryStorage } from '../../fakes/MemoryStorage';
+import storedFormat1 from '../../fixtures/storedFormat1.json';
+import { createTestServices } from '../../support/createTestServices';
 import { withinSheet } from '../../support/eventSheet';
-import { pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { launchApp, pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { renderWithGlobeProps } from '../../support/renderWithGlobeProps';
 import {
   createNearbyReport,
@@ -162,14 +165,37 @@ describe('the page of a saved place', () => {
     expect(withinPlaceSheet().getAllByTestId('event-row')).toHaveLength(1);
   });
 
-  it('lists the whole month after a purchase from See all', async () => {
+  it('lists the whole past day from See all on the free tier', async () => {
+    const dayReports = [3, 4, 5, 6, 7].map(hours => createNearbyReport(3, 90, hours * HOUR_MS));
+    await openIstanbulPage({ reports: [...REPORTS, ...dayReports] });
+
+    await pressButton('See all 6');
+
+    const list = within(screen.getByTestId('place-event-list'));
+    expect(await list.findAllByTestId('event-row')).toHaveLength(6);
+  });
+
+  it('lists the whole month after a purchase', async () => {
     await openIstanbulPage();
-    await pressButton('See all 5, needs Pro');
+    await pressButton('See 4 older earthquakes, needs Pro');
 
     await pressButton(/^Subscribe/);
+    await pressButton('Done');
 
     const list = within(await screen.findByTestId('place-event-list'));
     expect(await list.findAllByTestId('event-row')).toHaveLength(5);
+  });
+
+  it('opens for a place that format 1 stored', async () => {
+    await launchApp({
+      ...createTestServices(),
+      userStorage: new MemoryStorage(storedFormat1.userStorage),
+    });
+    await pressButton('Places');
+
+    await fireEvent.press(screen.getByText('Tokyo'));
+
+    expect(screen.getByTestId('place-sheet')).toHaveTextContent(/^TokyoJapan.*Saved/);
   });
 
   it('opens from its pin', async () => {

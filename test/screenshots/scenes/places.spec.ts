@@ -20,7 +20,7 @@ const SAVED_PLACES = [
   { name: 'Lisbon', countryName: 'Portugal', latitude: 38.73, longitude: -9.15 },
   { name: 'Petropavlovsk-Kamchatsky', countryName: 'Russia', latitude: 53.04, longitude: 158.65 },
 ].map(place => ({ ...place, id: place.name, townName: place.name, provinceName: null }));
-const WHOLE_PAGE_HEIGHT = 1750;
+const WHOLE_PAGE_HEIGHT = 1450;
 
 /** An M6.2 three days ago, and aftershocks that thin out until a few hours ago. */
 function createSequence(): Report[] {
