@@ -42,6 +42,7 @@ export function EventScreen(): ReactElement {
   const openEvent = useOpenEvent();
   const sheet = useRef<SheetController>(null);
   const [isSheetAtRest, setIsSheetAtRest] = useState(false);
+  const [hasExpanded, setHasExpanded] = useState(false);
 
   const event = useMemo(() => match && getDisplayedEvent(match.event, filter), [match, filter]);
   const distanceLabel = userPosition && event && formatDistance(getDistanceKm(userPosition, event));
@@ -70,6 +71,7 @@ export function EventScreen(): ReactElement {
         </SheetHeader>
       }
       onRestChange={setIsSheetAtRest}
+      onExpand={() => setHasExpanded(true)}
       testID="event-sheet"
     >
       {isLoading && <EventBodySkeleton />}
@@ -80,6 +82,7 @@ export function EventScreen(): ReactElement {
           displayedEvent={event}
           nearbyEventIds={nearbyEventIds}
           isSheetAtRest={isSheetAtRest}
+          hasExpanded={hasExpanded}
           onFlyToPress={() => handleFlyToPress(event)}
           onEventPress={({ id }, otherEventIds) => openEvent(id, otherEventIds)}
         />

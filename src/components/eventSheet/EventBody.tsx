@@ -34,6 +34,8 @@ interface EventBodyProps {
   /** The other markers that were under the tap. */
   nearbyEventIds?: readonly string[];
   isSheetAtRest: boolean;
+  /** "In history" downloads a century of events, so it waits until the sheet has been pulled up. */
+  hasExpanded: boolean;
   onFlyToPress: () => void;
   onEventPress: (event: QuakeEvent, nearbyEventIds?: string[]) => void;
 }
@@ -53,6 +55,7 @@ export function EventBody({
   displayedEvent,
   nearbyEventIds,
   isSheetAtRest,
+  hasExpanded,
   onFlyToPress,
   onEventPress,
 }: EventBodyProps): ReactElement {
@@ -118,7 +121,7 @@ export function EventBody({
             isSheetAtRest={isSheetAtRest}
             onMainshockPress={onEventPress}
           />
-          <EventHistorySection event={event} onEventPress={onEventPress} />
+          {hasExpanded && <EventHistorySection event={event} onEventPress={onEventPress} />}
           <MechanismSection event={event} details={details} />
           <DetailsSection event={event} displayedReport={displayedEvent} />
           <AboutFigures event={event} details={details} />

@@ -46,6 +46,8 @@ export interface SheetProps extends PropsWithChildren {
   size?: 'content' | 'half' | 'full';
   /** Called with false when a drag starts, and with true each time the sheet stops moving. */
   onRestChange?: (isAtRest: boolean) => void;
+  /** Called when the sheet takes its full height, which is at once if it has no other. */
+  onExpand?: () => void;
   testID?: string;
 }
 
@@ -67,6 +69,7 @@ export function SheetFrame({
   isHidden = false,
   onLayout,
   onRestChange,
+  onExpand,
   testID,
   children,
 }: SheetFrameProps): ReactElement {
@@ -98,6 +101,12 @@ export function SheetFrame({
     }, TRANSITION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isHidden]);
+
+  useEffect(() => {
+    if (!isCollapsed) {
+      onExpand?.();
+    }
+  }, [isCollapsed, onExpand]);
 
   const { offset, headerGesture, bodyGesture, scrollGesture } = useSheetDrag({
     hiddenOffset: fullHeight,

@@ -21,9 +21,9 @@ import type { ShakingField } from './shakingField';
 export const HEXAGON_HALF_SIZE_POINTS = { halfWidth: 13, halfHeight: 10.5 };
 
 /** Along each side of the lattice of candidate positions. */
-const LATTICE_SIZE = 27;
+const LATTICE_SIZE = 45;
 /** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
-const CONTOUR_CLEARANCE_POINTS = 3;
+const CONTOUR_CLEARANCE_POINTS = 2;
 const CLEARANCE_BEARINGS = [0, 90, 180, 270];
 /** Added to a candidate's cost, which is otherwise its distance in levels from its band's middle. */
 const COSTS = { sea: 0.5, latticeEdge: 0.6 };

@@ -33,12 +33,14 @@ async function searchFor(text) {
 describe('In history', () => {
   it('names the year of the last larger earthquake', async () => {
     await renderEventSheet({ magnitude: 7 }, { reports, tier: 'pro' });
+    await pressButton('Show more');
 
     expect(await findText('The largest here since 1923')).toBeVisible();
   });
 
   it('leads to every earthquake within its radius', async () => {
     await renderEventSheet({ magnitude: 7 }, { reports, tier: 'pro' });
+    await pressButton('Show more');
 
     await fireEvent.press(await findText('See all 5'));
 
@@ -47,6 +49,7 @@ describe('In history', () => {
 
   it('opens the Paywall on the free tier', async () => {
     await renderEventSheet({ magnitude: 7 }, { reports });
+    await pressButton('Show more');
 
     await pressButton(/^Compare with a century/);
 
@@ -55,6 +58,7 @@ describe('In history', () => {
 
   it('is absent below M6', async () => {
     await renderEventSheet({ magnitude: 5.9 }, { reports, tier: 'pro' });
+    await pressButton('Show more');
 
     expect(screen.queryByText('In history')).toBeNull();
   });
