@@ -12,10 +12,6 @@ export interface FdsnQuery extends TimeRange {
   minMagnitude: number;
   maxMagnitude: number;
   updatedAfterUtc: number;
-  minLatitude: number;
-  maxLatitude: number;
-  minLongitude: number;
-  maxLongitude: number;
   limit: number | undefined;
   /** Counts from 1. */
   offset: number;
@@ -46,11 +42,6 @@ const sharedEntries = {
   updatedafter: v.optional(timestampSchema),
   minmagnitude: v.optional(createNumberSchema(-10, 10)),
   maxmagnitude: v.optional(createNumberSchema(-10, 10)),
-  minlatitude: v.optional(createNumberSchema(-90, 90)),
-  maxlatitude: v.optional(createNumberSchema(-90, 90)),
-  // A rectangle crosses the 180° meridian with a longitude beyond ±180.
-  minlongitude: v.optional(createNumberSchema(-360, 360)),
-  maxlongitude: v.optional(createNumberSchema(-360, 360)),
   orderby: v.optional(v.literal('time')),
   limit: v.optional(createNumberSchema(1, MAX_RESULT_COUNT)),
   offset: v.optional(createNumberSchema(1, Infinity)),
@@ -77,18 +68,10 @@ export function parseFdsnQuery(source: Source, url: URL, nowMs: number): FdsnQue
     minMagnitude: parameters.minmagnitude ?? -Infinity,
     maxMagnitude: parameters.maxmagnitude ?? Infinity,
     updatedAfterUtc: parameters.updatedafter ?? -Infinity,
-    minLatitude: parameters.minlatitude ?? -90,
-    maxLatitude: parameters.maxlatitude ?? 90,
-    minLongitude: parameters.minlongitude ?? -180,
-    maxLongitude: parameters.maxlongitude ?? 180,
     limit: parameters.limit,
     offset: parameters.offset ?? 1,
   };
-  if (
-    query.fromUtc > query.toUtc ||
-    query.minLatitude > query.maxLatitude ||
-    query.minLongitude > query.maxLongitude
-  ) {
+  if (query.fromUtc > query.toUtc) {
     throw new RangeError(`A lower bound exceeds its upper bound in ${url.search}`);
   }
   return query;
@@ -101,11 +84,6 @@ export function isQueryMatch(record: Report, query: FdsnQuery): boolean {
     record.timeUtc >= query.fromUtc &&
     record.timeUtc <= query.toUtc &&
     record.magnitude >= query.minMagnitude &&
-    record.magnitude <= query.maxMagnitude &&
-    record.latitude >= query.minLatitude &&
-    record.latitude <= query.maxLatitude &&
-    [record.longitude, record.longitude - 360, record.longitude + 360].some(
-      longitude => longitude >= query.minLongitude && longitude <= query.maxLongitude,
-    )
+    record.magnitude <= query.maxMagnitude
   );
 }

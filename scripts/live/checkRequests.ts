@@ -1,4 +1,5 @@
 import { getPartStartUtc, MAGNITUDE_BANDS } from '@/domain/archive/archiveParts';
+import type { ReportScope } from '@/domain/catalog/coverage';
 import type { DetailPartName } from '@/domain/impact/eventDetails';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import { compareStrongestFirst, SOURCES, type Source } from '@/domain/quakeEvent';
@@ -10,7 +11,7 @@ import { fetchBand } from '@/services/archive/fetchBand';
 import { STRONG_RELOAD } from '@/services/catalog/AgencySync';
 import { CACHE_DURATION_MS, getRecentRange } from '@/services/catalog/cacheLimits';
 import { createQuery } from '@/services/catalog/CacheLoader';
-import { loadRange, type RangeRequest } from '@/services/catalog/loadRange';
+import { loadRange } from '@/services/catalog/loadRange';
 import { CorrectedClock } from '@/services/CorrectedClock';
 import { fetchDetailPart, getProductIndexUrl } from '@/services/eventDetails/fetchDetailPart';
 import type { HttpClient, HttpResponse } from '@/services/httpClient';
@@ -41,7 +42,7 @@ function createSearch(source: Source, query: AgencyQuery): RequestSender {
   };
 }
 
-function createRangeLoad(request: RangeRequest): RequestSender {
+function createRangeLoad(request: ReportScope): RequestSender {
   return async clients => `${(await loadRange(clients, request)).events.length} events`;
 }
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { getCoverage, type Coverage, type ReportScope } from '@/domain/catalog/coverage';
-import type { RangeRequest, RangeResult } from '@/services/catalog/loadRange';
+import type { RangeResult } from '@/services/catalog/loadRange';
 import { getRangeQueryOptions } from '@/store/rangeQuery';
 
 import { useAppStore, useStores } from './useAppContext';
@@ -44,9 +44,7 @@ export function useCoverage(scope: ReportScope): CoverageState {
 }
 
 /** Loads `request` on demand. The load stops when no mounted component asks for it. */
-export function useRangeQuery(request: RangeRequest): RangeQueryState;
-export function useRangeQuery(request: RangeRequest | null): RangeQueryState | null;
-export function useRangeQuery(request: RangeRequest | null): RangeQueryState | null {
+export function useRangeQuery(request: ReportScope | null): RangeQueryState | null {
   const { agencyClients } = useStores();
   const query = useQuery(getRangeQueryOptions(agencyClients, request));
   if (request === null) {

@@ -4,13 +4,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { findRegion } from '@/data/regions';
 import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
+import type { ReportScope } from '@/domain/catalog/coverage';
 import { getCustomRange, getFilterTimeRange, type FilterCriteria } from '@/domain/filters/filter';
 import { getFilterResult, type FilterResult } from '@/domain/filters/filterEvents';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import { compareNewestFirst, hasSameEvents, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { floorTime, MINUTE_MS } from '@/domain/time';
 import { CACHE_DURATION_MS } from '@/services/catalog/cacheLimits';
-import type { RangeRequest } from '@/services/catalog/loadRange';
 
 import type { CatalogStore } from './catalogStore';
 import type { FilterStore } from './filterStore';
@@ -28,7 +28,7 @@ interface FilterInputs {
 interface FilteredEventsState extends FilterResult {
   inputs: FilterInputs;
   /** Set while the filter has a custom range that starts before the cache does. */
-  rangeRequest: RangeRequest | null;
+  rangeRequest: ReportScope | null;
 }
 
 export type FilteredEventsStore = StoreApi<FilteredEventsState>;
@@ -53,7 +53,7 @@ export function applyFilter({
   };
 }
 
-function getRangeRequest(criteria: FilterCriteria, referenceTimeUtc: number): RangeRequest | null {
+function getRangeRequest(criteria: FilterCriteria, referenceTimeUtc: number): ReportScope | null {
   const range = getCustomRange(criteria);
   return range && range.fromUtc < referenceTimeUtc - CACHE_DURATION_MS
     ? { ...range, minMagnitude: MIN_MAGNITUDE, sources: SOURCES }

@@ -1,24 +1,20 @@
 import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 import { skipToken } from '@tanstack/react-query';
 
+import type { ReportScope } from '@/domain/catalog/coverage';
 import type { AgencyClients } from '@/services/agencies/AgencyClient';
-import {
-  isRangeLoaded,
-  loadRange,
-  type RangeRequest,
-  type RangeResult,
-} from '@/services/catalog/loadRange';
+import { isRangeLoaded, loadRange, type RangeResult } from '@/services/catalog/loadRange';
 
 const QUERY_NAME = 'range';
 
-function getQueryKey(request: RangeRequest | null): QueryKey {
+function getQueryKey(request: ReportScope | null): QueryKey {
   return [QUERY_NAME, request];
 }
 
 /** What has arrived of `request` so far, also after a failure or a cancellation. */
 export function getRangeResult(
   queryClient: QueryClient,
-  request: RangeRequest,
+  request: ReportScope,
 ): RangeResult | undefined {
   return queryClient.getQueryData(getQueryKey(request));
 }
@@ -26,7 +22,7 @@ export function getRangeResult(
 /** The query's data grows with each page, and a refetch loads only what it lacks. */
 export function getRangeQueryOptions(
   agencyClients: AgencyClients,
-  request: RangeRequest | null,
+  request: ReportScope | null,
 ): UseQueryOptions<RangeResult> {
   const queryKey = getQueryKey(request);
   if (request === null) {

@@ -1,7 +1,8 @@
+import type { ReportScope } from '@/domain/catalog/coverage';
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
 import type { Withdrawal } from '@/services/catalog/EventCache';
-import { loadRange, type RangeRequest } from '@/services/catalog/loadRange';
+import { loadRange } from '@/services/catalog/loadRange';
 
 import { FakeAgencyServer, type BaseCatalog } from '../../dev/agency/FakeAgencyServer';
 import { FakeClock } from '../fakes/FakeClock';
@@ -67,7 +68,7 @@ export class CatalogFixture {
     return this.state.refreshInBackground();
   }
 
-  loadRange(request: RangeRequest, options?: Parameters<typeof loadRange>[2]) {
+  loadRange(request: ReportScope, options?: Parameters<typeof loadRange>[2]) {
     return loadRange(this.dependencies.agencyClients, request, options);
   }
 

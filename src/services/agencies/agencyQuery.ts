@@ -1,14 +1,13 @@
-import type { BoundingBox } from '@/domain/boundingBox';
 import type { Source } from '@/domain/quakeEvent';
 import { floorTime, MINUTE_MS, type TimeRange } from '@/domain/time';
 
+/** Always worldwide: an area could tell the agency where the user is. */
 export interface AgencyQuery extends TimeRange {
   minMagnitude: number;
   /** Inclusive. Infinity sets no bound. */
   maxMagnitude?: number;
   /** Asks only for reports that were added or revised after this time. Deletions are not listed. */
   updatedAfterUtc?: number;
-  box?: BoundingBox;
 }
 
 const RESPONSE_FORMATS: Record<Source, string> = { US: 'geojson', EU: 'json' };
@@ -33,10 +32,6 @@ export function formatQueryString(source: Source, query: AgencyQuery, limit: num
   if (query.updatedAfterUtc !== undefined) {
     // USGS's `includedeleted` would list deletions, but makes a search outlast the timeout.
     parameters.updatedafter = formatTimestamp(floorTime(query.updatedAfterUtc, MINUTE_MS));
-  }
-  if (query.box) {
-    const [minlongitude, minlatitude, maxlongitude, maxlatitude] = query.box;
-    Object.assign(parameters, { minlatitude, maxlatitude, minlongitude, maxlongitude });
   }
   // No value has a character that needs escaping in a query string.
   return Object.entries(parameters)

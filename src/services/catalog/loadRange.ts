@@ -1,17 +1,10 @@
-import { isInsideBox, type BoundingBox } from '@/domain/boundingBox';
 import { findGaps, type LoadedRange, type ReportScope } from '@/domain/catalog/coverage';
 import { EventMerger } from '@/domain/catalog/EventMerger';
-import { clipRanges, splitRange } from '@/domain/catalog/timeRanges';
+import { clipRanges } from '@/domain/catalog/timeRanges';
 import { getEventReports, type QuakeEvent, type Report, type Source } from '@/domain/quakeEvent';
-import { DAY_MS } from '@/domain/time';
 import { forEachInSteps, type Steps } from '@/scheduling/steps';
 import type { AgencyClients, ReportPage } from '@/services/agencies/AgencyClient';
 import { createForegroundContext } from '@/services/agencies/requestContext';
-
-export interface RangeRequest extends ReportScope {
-  /** May cross the 180° meridian. */
-  box?: BoundingBox;
-}
 
 export interface RangeResult {
   /** Merged, newest first. */
@@ -21,32 +14,13 @@ export interface RangeResult {
 
 interface RangeLoadOptions {
   signal?: AbortSignal;
-  /** An earlier result for the same magnitudes and box. Only the times that it lacks are loaded. */
+  /** An earlier result for the same magnitudes. Only the times that it lacks are loaded. */
   previousResult?: RangeResult;
   /** Receives the result so far after each page. */
   onPage?: (result: RangeResult) => void;
 }
 
-/** Bounds the agency's search time. The page size bounds the transfer time. */
-const MAX_QUERY_DURATION_MS = 10 * 366 * DAY_MS;
-
-/** A box can be centred on the user, so requests carry only the grid cells that it touches. */
-const BOX_GRID_DEGREES = 5;
-
-/** USGS takes a box across the 180° meridian as one whose east bound exceeds 180. */
-function getQueryBox([west, south, east, north]: BoundingBox): BoundingBox {
-  const roundDown = (degrees: number): number =>
-    Math.floor(degrees / BOX_GRID_DEGREES) * BOX_GRID_DEGREES;
-  const roundUp = (degrees: number): number => -roundDown(-degrees);
-  return [
-    roundDown(west),
-    roundDown(south),
-    roundUp(west <= east ? east : east + 360),
-    roundUp(north),
-  ];
-}
-
-export function isRangeLoaded(request: RangeRequest, result: RangeResult | undefined): boolean {
+export function isRangeLoaded(request: ReportScope, result: RangeResult | undefined): boolean {
   const loadedRanges = result?.loadedRanges ?? [];
   return request.sources.every(source => findGaps(loadedRanges, source, request).length === 0);
 }
@@ -57,10 +31,10 @@ export function isRangeLoaded(request: RangeRequest, result: RangeResult | undef
  */
 export async function loadRange(
   clients: AgencyClients,
-  request: RangeRequest,
+  request: ReportScope,
   { signal, previousResult, onPage }: RangeLoadOptions = {},
 ): Promise<RangeResult> {
-  const { fromUtc, toUtc, minMagnitude, box } = request;
+  const { fromUtc, toUtc, minMagnitude } = request;
   if (!(fromUtc < toUtc)) {
     throw new RangeError(`fromUtc must be less than toUtc, received ${fromUtc} and ${toUtc}`);
   }
@@ -77,7 +51,7 @@ export async function loadRange(
   /** Pages overlap and exceed `request`. */
   function addReport(report: Report): void {
     const isInRange = report.timeUtc >= fromUtc && report.timeUtc <= toUtc;
-    if (isInRange && !reportIds.has(report.id) && (!box || isInsideBox(report, box))) {
+    if (isInRange && !reportIds.has(report.id)) {
       reportIds.add(report.id);
       merger.addReport(report);
     }
@@ -92,10 +66,9 @@ export async function loadRange(
 
   async function loadSource(source: Source): Promise<void> {
     const gaps = findGaps(previousResult?.loadedRanges ?? [], source, request);
-    for (const range of gaps.flatMap(gap => splitRange(gap, MAX_QUERY_DURATION_MS))) {
-      const slice = { ...range, source, minMagnitude };
-      const query = { ...slice, box: box && getQueryBox(box) };
-      await clients[source].fetchReports(query, context, page => applyPage(page, slice));
+    for (const gap of gaps) {
+      const slice = { ...gap, source, minMagnitude };
+      await clients[source].fetchReports(slice, context, page => applyPage(page, slice));
     }
   }
 
