@@ -1,0 +1,41 @@
+import type { Strings } from '../strings';
+
+export const places: Strings['places'] = {
+  title: 'Μέρη',
+  within: 'Σε ακτίνα {{distance}}',
+  edit: 'Αλλαγή',
+  done: 'Τέλος',
+  savedSection: 'Αποθηκευμένα',
+  nearMe: 'Κοντά μου',
+  lastPosition: 'Τελευταία θέση',
+  positionAge: 'Εντοπισμός {{age}}',
+  distanceFromUser: '{{distance}} από εσάς',
+  locationPrompt: 'Δείτε τι μπορεί να νιώσατε.',
+  locate: 'Εντοπισμός',
+  reportsMissing: 'Λείπουν κάποιες αναφορές',
+  lastFelt: {
+    summary: 'Τελευταίος αισθητός: <strong>M{{magnitude}}, {{age}}</strong>',
+    title: 'Τελευταίος αισθητός {{age}}',
+    none: 'Δεν αναφέρθηκε αισθητός σεισμός',
+    method: 'Εκτίμηση για τις τελευταίες 30 ημέρες',
+  },
+  alertOff: 'Ειδοποίηση',
+  alertOn: 'Ενεργή',
+  radius: 'Απόσταση',
+  figures: { count: 'Σεισμοί', largest: 'Μεγαλύτερος', felt: 'Μάλλον αισθητοί' },
+  chart: {
+    footnote: 'Κάθε στήλη έχει το χρώμα του μεγαλύτερου σεισμού της ημέρας.',
+    summary_one: '{{count, number}} σεισμός τις τελευταίες 30 ημέρες, στις {{date}}.',
+    summary_other:
+      '{{count, number}} σεισμοί τις τελευταίες 30 ημέρες, με τους περισσότερους σε μία ημέρα στις {{date}}.',
+  },
+  noneInMonth: 'Καμία αναφορά τις τελευταίες 30 ημέρες',
+  noneInDay: 'Καμία αναφορά το τελευταίο 24ωρο',
+  nearby: 'Κοντινοί',
+  nearestBoundary: 'Πλησιέστερο όριο πλακών',
+  newestFirst: 'Πρώτα οι νεότεροι',
+  seeAll_one: 'Δείτε {{count, number}} σεισμό',
+  seeAll_other: 'Δείτε και τους {{count, number}}',
+  seeOlder_one: 'Δείτε {{count, number}} παλαιότερο σεισμό',
+  seeOlder_other: 'Δείτε {{count, number}} παλαιότερους σεισμούς',
+};

@@ -1,0 +1,37 @@
+import type { Strings } from '../strings';
+
+export const places: Strings['places'] = {
+  title: '地点',
+  within: '{{distance}}以内',
+  edit: '編集',
+  done: '完了',
+  savedSection: '登録地点',
+  nearMe: '現在地周辺',
+  lastPosition: '前回の位置',
+  positionAge: '位置の取得：{{age}}',
+  distanceFromUser: '現在地から{{distance}}',
+  locationPrompt: '感じたかもしれない地震がわかります。',
+  locate: '現在地',
+  reportsMissing: '一部の報告が欠けています',
+  lastFelt: {
+    summary: '直近の有感地震：<strong>M{{magnitude}}、{{age}}</strong>',
+    title: '直近の有感地震：{{age}}',
+    none: '有感地震の報告なし',
+    method: '過去30日間についての推定',
+  },
+  alertOff: '通知する',
+  alertOn: '通知オン',
+  radius: '距離',
+  figures: { count: '地震回数', largest: '最大', felt: '有感（推定）' },
+  chart: {
+    footnote: '棒の色は、その日の最大の地震を表します。',
+    summary_other: '過去30日間の地震は{{count, number}}回、最も多かった日は{{date}}です。',
+  },
+  noneInMonth: '過去30日間の報告なし',
+  noneInDay: '過去24時間の報告なし',
+  nearby: '周辺の地震',
+  nearestBoundary: '最寄りのプレート境界',
+  newestFirst: '新しい順',
+  seeAll_other: '全{{count, number}}回を見る',
+  seeOlder_other: '以前の地震{{count, number}}回を見る',
+};
