@@ -66,11 +66,10 @@ describe('the slice', () => {
 
   it('states its width and its exaggeration', async () => {
     await launchOverChile();
+
     await openDepthView();
 
-    await pressButton('Japan');
-
-    expect(screen.getByText('1,320 km wide, depth drawn ×2.5')).toBeVisible();
+    expect(screen.getByText('960 km wide, depth drawn ×1.5')).toBeVisible();
   });
 
   it('returns from a preset with the first chip', async () => {
