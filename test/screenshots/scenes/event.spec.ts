@@ -171,7 +171,7 @@ defineScene('event-fly-to-hypocenter', async ({ page }) => {
   await page.getByTestId('open-layers').click();
   await page.getByRole('button', { name: 'Look beneath' }).click();
   await page.getByRole('button', { name: 'Tonga' }).click();
-  await page.getByText('They trace').waitFor();
+  await page.getByText(/^Past year/).waitFor();
   const deepEventId = await page.evaluate(() => {
     const { events } = window.preview.stores.catalog.getState();
     return events.find(event => event.depthKm! > 400 && Math.abs(event.latitude + 20) < 2)!.id;
