@@ -119,6 +119,15 @@ describe('towns', () => {
     expect(findLabel(layOutView(BURSA, 250, { scene }), 'Bursa').offsetPoints![0]).toBeLessThan(0);
   });
 
+  it('draws no dot for a main town whose name has no space', () => {
+    const controlRects = {
+      left: { x: 0, y: 0, width: 188, height: 844 },
+      right: { x: 202, y: 0, width: 188, height: 844 },
+    };
+
+    expect(layOutView(BURSA, 250, { controlRects }).labels).toEqual([]);
+  });
+
   it('draws a leader line to a name that had to move away', () => {
     const { labels } = layOutView(BURSA, 250, {
       selectedEvent: createEvent({ ...BURSA, magnitude: 7 }),

@@ -10,10 +10,11 @@ interface ShownLabel {
 }
 
 /** Equal for labels that are drawn alike. */
-function getLabelId({ text, sizePoints, position, offsetPoints, linePoints }: TextLabel): string {
+function getLabelId(label: TextLabel): string {
+  const { text, sizePoints, color, position, offsetPoints, linePoints } = label;
   // An offset is a difference of screen positions, so its last digits vary as the camera moves.
   const offset = offsetPoints?.map(value => Math.round(value * 1e6));
-  return `${text} ${sizePoints} ${position.x} ${position.y} ${offset} ${linePoints?.length()}`;
+  return `${text} ${sizePoints} ${color} ${position.x} ${position.y} ${offset} ${linePoints?.length()}`;
 }
 
 /** Draws each placement's labels, fading in the new ones and fading out those that are gone. */

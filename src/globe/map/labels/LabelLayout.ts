@@ -85,10 +85,15 @@ export class LabelLayout {
       .filter(index => isOverlapping(box, this.obstacles.markerBoxes[index])).length;
   }
 
+  /** Keeps later labels out of `box`. */
+  reserveBox(box: ScreenBox): void {
+    this.labelBoxes.push(box);
+  }
+
   /** Adds a dot or a line, which later labels may touch but not overlap. */
   addSymbol(symbol: TextLabel, box: ScreenBox): void {
     this.labels.push(symbol);
-    this.labelBoxes.push(box);
+    this.reserveBox(box);
   }
 
   addLabel(key: string, variant: number, label: TextLabel, box: ScreenBox): void {

@@ -8,7 +8,7 @@ import { projectToScreen } from '../../projectToScreen';
 import { toWorldPosition } from '../../worldSpace';
 import { getViewFrustum } from '../viewFrustum';
 import type { LabelLayout } from './LabelLayout';
-import { addSiteDot, addSiteName, getSymbolBox, type ScreenSite } from './siteLabel';
+import { addSite, getSymbolBox, type ScreenSite } from './siteLabel';
 import type { Site, TownSites } from './TownSites';
 import { getPointsPerKm, isWholeEarthView, type ViewCell } from './viewCells';
 
@@ -45,6 +45,7 @@ export class TownPlacer {
     private readonly layout: LabelLayout,
     private readonly towns: TownSites,
     cells: readonly ViewCell[],
+    private readonly content: GlobeContent,
   ) {
     const { frame, previousVariants } = layout;
     const frustum = getViewFrustum(frame.camera, frame.viewport);
@@ -67,8 +68,8 @@ export class TownPlacer {
   }
 
   /** The pins, the towns of the events and of the user, and the main towns in view. */
-  placeEssentialSites(content: GlobeContent): void {
-    const { layout, namedSites } = this;
+  placeEssentialSites(): void {
+    const { layout, namedSites, content } = this;
     const pinSites = content.pins.map(pin => this.towns.createPinSite(pin, layout.font));
     const personalSites = isWholeEarthView(layout.frame)
       ? pinSites
@@ -100,8 +101,8 @@ export class TownPlacer {
         namedSites.push(screenSite);
       }
     }
-    namedSites.forEach(screenSite => addSiteDot(layout, screenSite));
-    namedSites.forEach(screenSite => addSiteName(layout, screenSite));
+    namedSites.forEach(screenSite => layout.reserveBox(getSymbolBox(screenSite)));
+    namedSites.forEach(screenSite => addSite(layout, screenSite));
   }
 
   /** Names further towns, until `countRatio` of the view's number of towns is reached. */
@@ -128,8 +129,7 @@ export class TownPlacer {
       ) {
         continue;
       }
-      if (addSiteName(layout, screenSite)) {
-        addSiteDot(layout, screenSite);
+      if (addSite(layout, screenSite)) {
         namedSites.push(screenSite);
       } else {
         this.blockedCount += 1;
@@ -167,7 +167,12 @@ export class TownPlacer {
     priority: Pick<ScreenSite, 'isEssential' | 'isEmphasized'>,
   ): ScreenSite | null {
     const { frame, previousVariants } = this.layout;
-    const screenSite = { site, point: projectToScreen(site.position, frame), ...priority };
+    const screenSite = {
+      site,
+      point: projectToScreen(site.position, frame),
+      isWhite: this.content.shakingMap !== null,
+      ...priority,
+    };
     const { x, y } = screenSite.point;
     const isVisible =
       x > 0 &&

@@ -1,4 +1,4 @@
-import type { GlobeFrame } from '../../globeLayer';
+import { isCloseRange, type GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
 import type { MarkerSet, TerrainHeights } from '../../markers/markerSet';
 import { getSceneTraits } from '../../sceneTraits';
@@ -39,8 +39,12 @@ export function placeLabels(request: PlacementRequest): LabelLayout {
   if (!getSceneTraits(content.scene).hasAnnotations) {
     return layout;
   }
-  const townPlacer = new TownPlacer(layout, towns, cells);
-  townPlacer.placeEssentialSites(content);
+  const townPlacer = new TownPlacer(layout, towns, cells, content);
+  townPlacer.placeEssentialSites();
+  if (isCloseRange(frame)) {
+    // A line's name must lie along it, but a band's can go anywhere within the band.
+    townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
+  }
   placeTectonicLabels(layout, 'boundary', content, terrain);
   placeTectonicLabels(layout, 'fault', content, terrain);
   townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);

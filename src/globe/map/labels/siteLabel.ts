@@ -46,11 +46,14 @@ export interface ScreenSite {
   isEssential: boolean;
   /** Raises a small town to the medium size. */
   isEmphasized: boolean;
+  /** Grey text is too faint on the colours of a ShakeMap. */
+  isWhite: boolean;
 }
 
-function getStyle({ site, isEmphasized }: ScreenSite): TownStyle {
+function getStyle({ site, isEmphasized, isWhite }: ScreenSite): TownStyle {
   const population = Math.max(site.population, isEmphasized ? MEDIUM_TOWN_POPULATION : 0);
-  return TOWN_STYLES.filter(style => population >= style.minPopulation)[0];
+  const [style] = TOWN_STYLES.filter(({ minPopulation }) => population >= minPopulation);
+  return isWhite ? { ...style, color: MAP_LABEL_COLORS.largeTown } : style;
 }
 
 /** The box of the site's dot or pin. */
@@ -75,7 +78,7 @@ function createDot({ position }: Site, color: string, diameterPoints: number): T
 }
 
 /** Adds no dot where a marker, a pin or the user's dot covers the site. */
-export function addSiteDot(layout: LabelLayout, screenSite: ScreenSite): void {
+function addSiteDot(layout: LabelLayout, screenSite: ScreenSite): void {
   const box = getSymbolBox(screenSite);
   const { color, dotRadius } = getStyle(screenSite);
   if (!isCovered(layout, box)) {
@@ -163,8 +166,8 @@ function findVariant(
   return bestVariant;
 }
 
-/** Adds the site's name beside it, and returns whether there was space. */
-export function addSiteName(layout: LabelLayout, screenSite: ScreenSite): boolean {
+/** Adds the site's name and dot, and returns whether there was space. */
+export function addSite(layout: LabelLayout, screenSite: ScreenSite): boolean {
   const { site, point } = screenSite;
   const { sizePoints, color } = getStyle(screenSite);
   const text = wrapName(site.name);
@@ -183,6 +186,7 @@ export function addSiteName(layout: LabelLayout, screenSite: ScreenSite): boolea
     { text, position: site.position, sizePoints, color, offsetPoints },
     box,
   );
+  addSiteDot(layout, screenSite);
 
   // In the second ring, the name of a covered site is right beside whatever covers it.
   const { direction, distancePoints } = parseVariant(variant);
