@@ -128,6 +128,16 @@ describe('towns', () => {
     expect(layOutView(BURSA, 250, { controlRects }).labels).toEqual([]);
   });
 
+  it('names the user’s town between a pin’s name and the edge of the view', () => {
+    const pin = { id: 'a', name: 'Tekirdağ', latitude: 40.978, longitude: 27.511 };
+    const userPosition = { latitude: 41.02, longitude: 28.58 };
+    const featuredEvent = createEvent({ latitude: 40.85, longitude: 28.44, magnitude: 4.3 });
+
+    expect(getNames(layOutView(pin, 230, { pins: [pin], userPosition, featuredEvent }))).toContain(
+      'Büyükçekmece',
+    );
+  });
+
   it('draws a leader line to a name that had to move away', () => {
     const { labels } = layOutView(BURSA, 250, {
       selectedEvent: createEvent({ ...BURSA, magnitude: 7 }),

@@ -73,7 +73,7 @@ export class TownPlacer {
     const pinSites = content.pins.map(pin => this.towns.createPinSite(pin, layout.font));
     const personalSites = isWholeEarthView(layout.frame)
       ? pinSites
-      : [...pinSites, ...this.findPersonalTowns(content)];
+      : [...pinSites, ...this.findPersonalTowns()];
     for (const site of personalSites) {
       const screenSite = site && this.projectSite(site, { isEssential: true, isEmphasized: true });
       if (screenSite) {
@@ -81,23 +81,15 @@ export class TownPlacer {
       }
     }
 
-    const mainSites: ScreenSite[] = [];
-    while (mainSites.length < MAIN_TOWN_COUNT && this.pendingSites.length > 0) {
-      const screenSite = this.projectSite(this.pendingSites.pop()!, {
-        isEssential: true,
-        isEmphasized: false,
-      });
+    const maxCount = namedSites.length + MAIN_TOWN_COUNT;
+    while (namedSites.length < maxCount && this.pendingSites.length > 0) {
+      const site = this.pendingSites.pop()!;
+      const screenSite = this.projectSite(site, { isEssential: true, isEmphasized: false });
       // A saved place or a village must not displace the city beside it.
-      if (
-        screenSite &&
-        !this.isCrowded(
-          screenSite,
-          namedSites.filter(
-            other => !other.isEmphasized || other.site.population > screenSite.site.population,
-          ),
-        )
-      ) {
-        mainSites.push(screenSite);
+      const rivals = namedSites.filter(
+        other => !other.isEmphasized || other.site.population > site.population,
+      );
+      if (screenSite && !this.isCrowded(screenSite, rivals)) {
         namedSites.push(screenSite);
       }
     }
@@ -137,11 +129,8 @@ export class TownPlacer {
     }
   }
 
-  private findPersonalTowns({
-    selectedEvent,
-    featuredEvent,
-    userPosition,
-  }: GlobeContent): (Site | null)[] {
+  private findPersonalTowns(): (Site | null)[] {
+    const { selectedEvent, featuredEvent, userPosition } = this.content;
     const events = [selectedEvent, isCloseRange(this.layout.frame) ? featuredEvent : null];
     return [
       userPosition && this.findUserTown(userPosition),

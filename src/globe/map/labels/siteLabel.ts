@@ -6,6 +6,7 @@ import { PIN_HALF_HEIGHT_POINTS, PIN_HALF_WIDTH_POINTS } from '../../places/pins
 import type { TextLabel } from '../../text/createTextBatch';
 import { DOT_SYMBOL } from '../../text/glyphPage';
 import { wrapName, type LabelLayout } from './LabelLayout';
+import { getVariantBox, parseVariant, RING_STEP_POINTS, VARIANTS } from './nameVariants';
 import { createUprightBox, type ScreenBox } from './screenBox';
 import type { Site } from './TownSites';
 
@@ -22,21 +23,6 @@ const TOWN_STYLES = [
 ];
 type TownStyle = (typeof TOWN_STYLES)[number];
 
-/** In order of preference: right, left, above, below, then the diagonals. */
-const DIRECTIONS = [
-  [1, 0],
-  [-1, 0],
-  [0, 1],
-  [0, -1],
-  [1, 1],
-  [-1, 1],
-  [1, -1],
-  [-1, -1],
-].map(([x, y]) => new Vector2(x, y));
-/** A variant is a direction in one of several rings, each this much farther from the site. */
-const RING_STEP_POINTS = 8;
-const RING_COUNTS = { ordinary: 1, covered: 2, essential: 4 };
-const GAP_POINTS = { x: 3, y: 1 };
 const LEADER_WIDTH_POINTS = 0.9;
 
 /** A site in view. An essential one is named even if its label must move away or cover markers. */
@@ -109,24 +95,6 @@ function addLeader(
   });
 }
 
-function parseVariant(variant: number): { direction: Vector2; distancePoints: number } {
-  return {
-    direction: DIRECTIONS[variant % DIRECTIONS.length],
-    distancePoints: Math.floor(variant / DIRECTIONS.length) * RING_STEP_POINTS,
-  };
-}
-
-function getVariantBox(symbolBox: ScreenBox, halfSize: Vector2, variant: number): ScreenBox {
-  const { direction, distancePoints } = parseVariant(variant);
-  const reachX = (symbolBox.halfWidth + distancePoints) / direction.length() + GAP_POINTS.x;
-  const reachY = (symbolBox.halfHeight + distancePoints) / direction.length() + GAP_POINTS.y;
-  const center = new Vector2(reachX, reachY)
-    .add(halfSize)
-    .multiply(direction)
-    .add(symbolBox.center);
-  return createUprightBox(center, halfSize.x, halfSize.y);
-}
-
 /** The first free variant that covers no marker; for an essential site, else the one that covers fewest. */
 function findVariant(
   layout: LabelLayout,
@@ -135,17 +103,16 @@ function findVariant(
 ): number | null {
   const { site, isEssential } = screenSite;
   const symbolBox = getSymbolBox(screenSite);
-  const optionalRingCount = isCovered(layout, symbolBox)
-    ? RING_COUNTS.covered
-    : RING_COUNTS.ordinary;
-  const variantCount =
-    DIRECTIONS.length * (isEssential ? RING_COUNTS.essential : optionalRingCount);
-  const variants = Array.from({ length: variantCount }, (_, variant) => variant);
-  const keptVariant = layout.previousVariants.get(site.key) ?? variantCount;
-  if (keptVariant < variantCount) {
+  const optionalVariants = isCovered(layout, symbolBox) ? VARIANTS.covered : VARIANTS.ordinary;
+  const variants = [...(isEssential ? VARIANTS.essential : optionalVariants)];
+  const keptVariant = layout.previousVariants.get(site.key);
+  if (keptVariant !== undefined && variants.includes(keptVariant)) {
     // At rest, a label that had to move away returns to a nearer ring when that is free.
-    const ringStart = keptVariant - (keptVariant % DIRECTIONS.length);
-    variants.splice(layout.frame.isCameraMoving ? 0 : ringStart, 0, keptVariant);
+    const minDistance = layout.frame.isCameraMoving ? 0 : parseVariant(keptVariant).distancePoints;
+    const index = variants.findIndex(
+      variant => parseVariant(variant).distancePoints >= minDistance,
+    );
+    variants.splice(index, 0, keptVariant);
   }
 
   let bestVariant: number | null = null;
