@@ -1,0 +1,107 @@
+import type { Strings } from '../strings';
+
+export const layers: Strings['layers'] = {
+  title: 'Lapisan',
+  colorBy: 'Warna penanda menurut',
+  modes: { magnitude: 'Magnitudo', depth: 'Kedalaman', age: 'Waktu' },
+  scale: {
+    range: '{{from}}–{{to}}',
+    andAbove: '{{value}}+',
+    ages: ['< 1 jam', '< 1 hari', '< 1 minggu', 'Lebih lama'],
+    shortAges: ['1 j', '1 hr', '7 hr', 'Lama'],
+  },
+  plates: 'Lempeng dan sesar',
+  types: { convergent: 'Bertumbuk', divergent: 'Menjauh', transform: 'Bergeser' },
+  motion: { title: 'Gerak lempeng', subtitle: 'Makin panjang panah, makin cepat' },
+  lookBeneath: 'Lihat ke bawah',
+  legend: {
+    title: 'Legenda',
+    magnitudeClasses: ['Kecil', 'Ringan', 'Sedang', 'Kuat', 'Besar'],
+    notes: {
+      magnitude:
+        'Tiap kenaikan satu magnitudo melepas energi sekitar 32 kali lipat. Jika penanda berdesakan, gempa yang lebih kecil menjadi titik.',
+      depth: 'Gempa dalam menandai lempeng yang menunjam. Abu-abu berarti kedalaman tak diketahui.',
+      age: 'Di Pemutar, usia gempa dihitung dari waktu yang sedang diputar.',
+    },
+    lines: 'Di peta',
+    convergent: { title: 'Batas konvergen', subtitle: 'Lempeng saling mendorong' },
+    subduction: { title: 'Zona subduksi', subtitle: 'Satu lempeng menunjam searah gerigi' },
+    divergent: {
+      title: 'Batas divergen',
+      subtitle: 'Lempeng saling menjauh dan kerak baru terbentuk',
+    },
+    transform: { title: 'Batas transform', subtitle: 'Lempeng saling bergeser mendatar' },
+    band: {
+      title: 'Pita berarsir',
+      subtitle: 'Dari dekat: batas atau sesar melintas di dalam pita ini',
+    },
+    motion: {
+      title: 'Gerak lempeng',
+      subtitle: 'Terhadap rata-rata semua lempeng. Makin panjang panah, makin cepat',
+    },
+    user: { title: 'Lokasi Anda', subtitle: 'Perkiraan, dan hanya jika Anda izinkan' },
+    linesNote:
+      'Sesar utama muncul saat peta diperbesar, dengan pola yang sama. Ketuk garis untuk mengenalnya.',
+  },
+  boundary: {
+    kinds: {
+      subduction: 'Batas konvergen · Zona subduksi',
+      convergent: 'Batas konvergen',
+      divergent: 'Batas divergen',
+      transform: 'Batas transform',
+    },
+    faultKinds: { convergent: 'Sesar naik', divergent: 'Sesar turun', transform: 'Sesar geser' },
+    approximate: 'Perkiraan jalur',
+    descriptions: {
+      subduction: '{{second}} menunjam ke bawah {{first}}.',
+      convergent: '{{first}} dan {{second}} bertumbukan.',
+      divergent: '{{first}} dan {{second}} saling menjauh.',
+      transform: '{{first}} dan {{second}} saling bergeser mendatar.',
+    },
+    faultDescriptions: {
+      convergent: 'Kedua sisi saling mendorong, dan satu naik ke atas yang lain.',
+      divergent: 'Kedua sisi saling menjauh, dan salah satunya turun.',
+      transform: 'Kedua sisi saling bergeser mendatar.',
+    },
+    trench: 'Palung',
+    sides: {
+      N: 'Utara',
+      NE: 'Timur laut',
+      E: 'Timur',
+      SE: 'Tenggara',
+      S: 'Selatan',
+      SW: 'Barat daya',
+      W: 'Barat',
+      NW: 'Barat laut',
+    },
+    rates: { convergent: 'Mendekat', divergent: 'Menjauh', transform: 'Bergeser' },
+    rateUnit: 'mm',
+    perYear: 'per tahun',
+    activity: '30 hari ini',
+    within: 'radius {{distance}}',
+    largest: 'Terbesar',
+    magnitude: 'M{{magnitude}}',
+    noValue: '–',
+    noneReported: 'Tak ada laporan',
+    notLoaded: 'Belum dimuat',
+    incomplete: 'Sebagian data 30 hari terakhir gagal dimuat.',
+  },
+  nearest: {
+    within: 'Dalam jarak sekitar {{distance}}',
+    offsets: {
+      N: 'Sekitar {{distance}} ke utara',
+      NE: 'Sekitar {{distance}} ke timur laut',
+      E: 'Sekitar {{distance}} ke timur',
+      SE: 'Sekitar {{distance}} ke tenggara',
+      S: 'Sekitar {{distance}} ke selatan',
+      SW: 'Sekitar {{distance}} ke barat daya',
+      W: 'Sekitar {{distance}} ke barat',
+      NW: 'Sekitar {{distance}} ke barat laut',
+    },
+    rates: {
+      convergent: 'Mendekat {{speed, number}} mm per tahun',
+      divergent: 'Menjauh {{speed, number}} mm per tahun',
+      transform: 'Bergeser {{speed, number}} mm per tahun',
+    },
+  },
+};

@@ -1,0 +1,37 @@
+import type { Strings } from '../strings';
+
+export const places: Strings['places'] = {
+  title: 'Tempat',
+  within: 'Radius {{distance}}',
+  edit: 'Edit',
+  done: 'Selesai',
+  savedSection: 'Tersimpan',
+  nearMe: 'Di dekat saya',
+  lastPosition: 'Posisi terakhir',
+  positionAge: 'Posisi diambil {{age}}',
+  distanceFromUser: '{{distance}} dari Anda',
+  locationPrompt: 'Lihat gempa yang mungkin Anda rasakan.',
+  locate: 'Cari lokasi',
+  reportsMissing: 'Sebagian laporan belum termuat',
+  lastFelt: {
+    summary: 'Terakhir terasa: <strong>M{{magnitude}}, {{age}}</strong>',
+    title: 'Terakhir terasa {{age}}',
+    none: 'Tak ada laporan gempa dirasakan',
+    method: 'Perkiraan untuk 30 hari terakhir',
+  },
+  alertOff: 'Kabari saya',
+  alertOn: 'Dipantau',
+  radius: 'Jarak',
+  figures: { count: 'Gempa', largest: 'Terbesar', felt: 'Diduga terasa' },
+  chart: {
+    footnote: 'Warna tiap batang mengikuti gempa terbesar hari itu.',
+    summary_other: '{{count, number}} gempa dalam 30 hari terakhir, terbanyak pada {{date}}.',
+  },
+  noneInMonth: 'Tak ada laporan dalam 30 hari terakhir',
+  noneInDay: 'Tak ada laporan dalam 24 jam terakhir',
+  nearby: 'Di sekitar',
+  nearestBoundary: 'Batas lempeng terdekat',
+  newestFirst: 'Terbaru dahulu',
+  seeAll_other: 'Lihat semua ({{count, number}})',
+  seeOlder_other: 'Lihat {{count, number}} gempa sebelumnya',
+};

@@ -1,0 +1,111 @@
+import type { Strings } from '../strings';
+
+export const layers: Strings['layers'] = {
+  title: 'Katmanlar',
+  colorBy: 'İşaretlerin rengi',
+  modes: { magnitude: 'Büyüklük', depth: 'Derinlik', age: 'Zaman' },
+  scale: {
+    range: '{{from}}–{{to}}',
+    andAbove: '{{value}}+',
+    ages: ['Son saat', 'Son gün', 'Son hafta', 'Daha eski'],
+    shortAges: ['1 sa', '1 g', '7 g', 'Eski'],
+  },
+  plates: 'Levhalar ve faylar',
+  types: { convergent: 'Çarpışır', divergent: 'Ayrılır', transform: 'Yana kayar' },
+  motion: { title: 'Levha hareketi', subtitle: 'Uzun oklar daha hızlı' },
+  lookBeneath: 'Yer altına bak',
+  legend: {
+    title: 'Lejant',
+    magnitudeClasses: ['Küçük', 'Hafif', 'Orta', 'Büyük', 'Çok büyük'],
+    notes: {
+      magnitude:
+        'Büyüklükteki her bir birimlik artış yaklaşık 32 kat enerji demektir. İşaretler sıklaşınca küçük depremler noktaya dönüşür.',
+      depth: 'Derin depremler dalan bir levhayı gösterir. Gri, derinliğin bilinmediğini belirtir.',
+      age: 'Oynatma’da geçen süre, oynatılan ana göre hesaplanır.',
+    },
+    lines: 'Haritada',
+    convergent: { title: 'Yakınsak sınır', subtitle: 'Levhalar birbirini iter' },
+    subduction: {
+      title: 'Dalma-batma zonu',
+      subtitle: 'Bir levha, dişlerin gösterdiği yöne dalar',
+    },
+    divergent: { title: 'Iraksak sınır', subtitle: 'Levhalar ayrılır ve yeni kabuk oluşur' },
+    transform: { title: 'Transform sınır', subtitle: 'Levhalar yan yana kayar' },
+    band: {
+      title: 'Taralı şerit',
+      subtitle: 'Yakından: sınır ya da fay bu şeridin bir yerinden geçer',
+    },
+    motion: {
+      title: 'Levha hareketi',
+      subtitle: 'Tüm levhaların ortalamasına göre. Uzun oklar daha hızlı',
+    },
+    user: { title: 'Konumunuz', subtitle: 'Yaklaşık ve yalnızca izin verirseniz' },
+    linesNote:
+      'Yakınlaştırdıkça büyük faylar aynı desenlerle görünür. Bilgi için bir çizgiye dokunun.',
+  },
+  boundary: {
+    kinds: {
+      subduction: 'Yakınsak sınır · Dalma-batma zonu',
+      convergent: 'Yakınsak sınır',
+      divergent: 'Iraksak sınır',
+      transform: 'Transform sınır',
+    },
+    faultKinds: {
+      convergent: 'Bindirme fayı',
+      divergent: 'Normal fay',
+      transform: 'Doğrultu atımlı fay',
+    },
+    approximate: 'Yaklaşık iz',
+    descriptions: {
+      subduction: '{{second}}, {{first}} altına dalıyor.',
+      convergent: '{{first}} ile {{second}} çarpışıyor.',
+      divergent: '{{first}} ile {{second}} birbirinden ayrılıyor.',
+      transform: '{{first}} ile {{second}} yan yana kayıyor.',
+    },
+    faultDescriptions: {
+      convergent: 'İki yan birbirini iter ve biri diğerinin üzerine biner.',
+      divergent: 'İki yan birbirinden ayrılır ve biri çöker.',
+      transform: 'İki yan birbirine göre yatay kayar.',
+    },
+    trench: 'Hendek',
+    sides: {
+      N: 'Kuzey',
+      NE: 'Kuzeydoğu',
+      E: 'Doğu',
+      SE: 'Güneydoğu',
+      S: 'Güney',
+      SW: 'Güneybatı',
+      W: 'Batı',
+      NW: 'Kuzeybatı',
+    },
+    rates: { convergent: 'Yaklaşma', divergent: 'Açılma', transform: 'Kayma' },
+    rateUnit: 'mm',
+    perYear: 'her yıl',
+    activity: 'Son 30 gün',
+    within: '{{distance}} içinde',
+    largest: 'En büyük',
+    magnitude: 'M{{magnitude}}',
+    noValue: '–',
+    noneReported: 'Bildirilen yok',
+    notLoaded: 'Yüklenmedi',
+    incomplete: 'Son 30 günün bir kısmı yüklenemedi.',
+  },
+  nearest: {
+    within: 'Yaklaşık {{distance}} içinde',
+    offsets: {
+      N: 'Yaklaşık {{distance}} kuzeyde',
+      NE: 'Yaklaşık {{distance}} kuzeydoğuda',
+      E: 'Yaklaşık {{distance}} doğuda',
+      SE: 'Yaklaşık {{distance}} güneydoğuda',
+      S: 'Yaklaşık {{distance}} güneyde',
+      SW: 'Yaklaşık {{distance}} güneybatıda',
+      W: 'Yaklaşık {{distance}} batıda',
+      NW: 'Yaklaşık {{distance}} kuzeybatıda',
+    },
+    rates: {
+      convergent: 'Yılda {{speed, number}} mm yaklaşma',
+      divergent: 'Yılda {{speed, number}} mm açılma',
+      transform: 'Yılda {{speed, number}} mm kayma',
+    },
+  },
+};
