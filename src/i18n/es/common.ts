@@ -1,0 +1,30 @@
+import type { Strings } from '../strings';
+
+export const common: Strings['common'] = {
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clear: 'Borrar',
+  close: 'Cerrar',
+  collapse: 'Ver menos',
+  delete: 'Eliminar',
+  dismiss: 'Cerrar',
+  expand: 'Ver más',
+  loading: 'Cargando',
+  lockedLabel: '{{label}}, requiere Pro',
+  openSettings: 'Abrir ajustes',
+  reset: 'Limpiar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  agency: { US: 'USGS', EU: 'EMSC' },
+  eventCount_one: '{{count, number}} sismo',
+  eventCount_many: '{{count, number}} sismos',
+  eventCount_other: '{{count, number}} sismos',
+  eventKind: {
+    explosion: 'Explosión',
+    landslide: 'Deslizamiento de tierra',
+    iceQuake: 'Sismo de hielo',
+    eruption: 'Erupción volcánica',
+    other: 'Otro evento sísmico',
+  },
+  magnitudeLabel: 'Magnitud {{magnitude}}',
+};

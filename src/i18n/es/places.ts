@@ -1,0 +1,45 @@
+import type { Strings } from '../strings';
+
+export const places: Strings['places'] = {
+  title: 'Lugares',
+  within: 'A menos de {{distance}}',
+  edit: 'Editar',
+  done: 'Listo',
+  savedSection: 'Guardados',
+  nearMe: 'Cerca de mí',
+  lastPosition: 'Última ubicación',
+  positionAge: 'Ubicación de {{age}}',
+  distanceFromUser: 'A {{distance}} de ti',
+  locationPrompt: 'Mira qué pudiste haber sentido.',
+  locate: 'Ubicar',
+  reportsMissing: 'Faltan algunos reportes',
+  lastFelt: {
+    summary: 'Último percibido: <strong>M{{magnitude}}, {{age}}</strong>',
+    title: 'Último percibido {{age}}',
+    none: 'Sin reportes de sismos percibidos',
+    method: 'Estimación de los últimos 30 días',
+  },
+  alertOff: 'Avísame',
+  alertOn: 'Con aviso',
+  radius: 'Distancia',
+  figures: { count: 'Sismos', largest: 'El mayor', felt: 'Perceptibles' },
+  chart: {
+    footnote: 'Cada barra lleva el color del mayor sismo de ese día.',
+    summary_one: '{{count, number}} sismo en los últimos 30 días, el {{date}}.',
+    summary_many:
+      '{{count, number}} sismos en los últimos 30 días; el día con más fue el {{date}}.',
+    summary_other:
+      '{{count, number}} sismos en los últimos 30 días; el día con más fue el {{date}}.',
+  },
+  noneInMonth: 'Sin reportes en los últimos 30 días',
+  noneInDay: 'Sin reportes en las últimas 24 horas',
+  nearby: 'Cercanos',
+  nearestBoundary: 'Límite de placas más cercano',
+  newestFirst: 'Recientes primero',
+  seeAll_one: 'Ver {{count, number}} sismo',
+  seeAll_many: 'Ver los {{count, number}}',
+  seeAll_other: 'Ver los {{count, number}}',
+  seeOlder_one: 'Ver {{count, number}} sismo anterior',
+  seeOlder_many: 'Ver {{count, number}} sismos anteriores',
+  seeOlder_other: 'Ver {{count, number}} sismos anteriores',
+};

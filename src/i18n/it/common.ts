@@ -1,0 +1,30 @@
+import type { Strings } from '../strings';
+
+export const common: Strings['common'] = {
+  back: 'Indietro',
+  cancel: 'Annulla',
+  clear: 'Cancella',
+  close: 'Chiudi',
+  collapse: 'Mostra meno',
+  delete: 'Elimina',
+  dismiss: 'Chiudi',
+  expand: 'Mostra altro',
+  loading: 'Caricamento',
+  lockedLabel: '{{label}}, richiede Pro',
+  openSettings: 'Impostazioni',
+  reset: 'Azzera',
+  retry: 'Riprova',
+  save: 'Salva',
+  agency: { US: 'USGS', EU: 'EMSC' },
+  eventCount_one: '{{count, number}} terremoto',
+  eventCount_many: '{{count, number}} terremoti',
+  eventCount_other: '{{count, number}} terremoti',
+  eventKind: {
+    explosion: 'Esplosione',
+    landslide: 'Frana',
+    iceQuake: 'Criosisma',
+    eruption: 'Eruzione vulcanica',
+    other: 'Altro evento sismico',
+  },
+  magnitudeLabel: 'Magnitudo {{magnitude}}',
+};

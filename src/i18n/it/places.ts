@@ -1,0 +1,45 @@
+import type { Strings } from '../strings';
+
+export const places: Strings['places'] = {
+  title: 'Luoghi',
+  within: 'Entro {{distance}}',
+  edit: 'Modifica',
+  done: 'Fine',
+  savedSection: 'Salvati',
+  nearMe: 'Vicino a me',
+  lastPosition: 'Ultima posizione',
+  positionAge: 'Posizione rilevata {{age}}',
+  distanceFromUser: 'A {{distance}} da te',
+  locationPrompt: 'Scopri cosa potresti aver sentito.',
+  locate: 'Trovami',
+  reportsMissing: 'Mancano alcune segnalazioni',
+  lastFelt: {
+    summary: 'Ultimo avvertito: <strong>M{{magnitude}}, {{age}}</strong>',
+    title: 'Ultimo avvertito {{age}}',
+    none: 'Nessuna segnalazione di terremoti avvertiti',
+    method: 'Stima per gli ultimi 30 giorni',
+  },
+  alertOff: 'Avvisami',
+  alertOn: 'Avviso attivo',
+  radius: 'Distanza',
+  figures: { count: 'Terremoti', largest: 'Il più forte', felt: 'Avvertibili' },
+  chart: {
+    footnote: 'Ogni barra ha il colore del terremoto più forte di quel giorno.',
+    summary_one: '{{count, number}} terremoto negli ultimi 30 giorni, in data {{date}}.',
+    summary_many:
+      '{{count, number}} terremoti negli ultimi 30 giorni, con il massimo giornaliero in data {{date}}.',
+    summary_other:
+      '{{count, number}} terremoti negli ultimi 30 giorni, con il massimo giornaliero in data {{date}}.',
+  },
+  noneInMonth: 'Nessuno segnalato negli ultimi 30 giorni',
+  noneInDay: 'Nessuno segnalato nelle ultime 24 ore',
+  nearby: 'Nei dintorni',
+  nearestBoundary: 'Margine di placca più vicino',
+  newestFirst: 'Dal più recente',
+  seeAll_one: 'Vedi {{count, number}} terremoto',
+  seeAll_many: 'Vedi tutti ({{count, number}})',
+  seeAll_other: 'Vedi tutti ({{count, number}})',
+  seeOlder_one: 'Vedi {{count, number}} terremoto precedente',
+  seeOlder_many: 'Vedi {{count, number}} terremoti precedenti',
+  seeOlder_other: 'Vedi {{count, number}} terremoti precedenti',
+};
