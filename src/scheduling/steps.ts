@@ -17,3 +17,24 @@ export function* forEachInSteps<Item>(items: readonly Item[], visit: (item: Item
     items.slice(index, index + ITEMS_PER_STEP).forEach(visit);
   }
 }
+
+/** One step per item, for work that costs far more than a step does. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    yield;
+    results.push(mapItem(item));
+  }
+  return results;
+}
+
+export function* filterInSteps<Item>(
+  items: readonly Item[],
+  isMatch: (item: Item) => boolean,
+): Steps<Item[]> {
+  const matchFlags = yield* mapInSteps(items, isMatch);
+  return items.filter((_item, index) => matchFlags[index]);
+}

@@ -10,6 +10,8 @@ const IDLE_SLICE_MS = 10;
 /** The globe counts as drawing for this long after a frame. */
 const DRAWING_TIMEOUT_MS = 100;
 
+const STEPS_PER_CLOCK_READ = 50;
+
 let lastFrameUtc = -Infinity;
 
 export type StepRunner = <Result>(steps: Steps<Result>) => Promise<Result>;
@@ -56,4 +58,37 @@ export function runInTimeSlices<Result>(
   signal?: AbortSignal,
 ): Promise<Result> {
   return createTimeSlicer(signal)(steps);
+}
+
+function yieldUntilAbort(signal: AbortSignal): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resumeWork, 0);
+    function resumeWork(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', resumeWork);
+      resolve();
+    }
+    signal.addEventListener('abort', resumeWork);
+  });
+}
+
+/**
+ * For short steps that must finish even if the app leaves the foreground: once `signal` aborts,
+ * the rest run at once, with no timer. The first `STEPS_PER_CLOCK_READ` run in the caller's task.
+ */
+export function createTimeSlicerUntil(signal: AbortSignal): StepRunner {
+  let sliceStartUtc = -Infinity;
+  let stepCount = 0;
+  return async steps => {
+    let step = steps.next();
+    for (; !step.done; step = steps.next()) {
+      stepCount += 1;
+      const canYield = stepCount % STEPS_PER_CLOCK_READ === 0 && !signal.aborted;
+      if (canYield && Date.now() - sliceStartUtc >= DRAWING_SLICE_MS) {
+        await yieldUntilAbort(signal);
+        sliceStartUtc = Date.now();
+      }
+    }
+    return step.value;
+  };
 }
