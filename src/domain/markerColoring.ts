@@ -1,4 +1,4 @@
-import { getDepthClass } from './event/depthClass';
+import { DEPTH_CLASSES, getDepthClass } from './event/depthClass';
 import { getMagnitudeClassIndex } from './magnitude';
 import type { Report } from './quakeEvent';
 import { DAY_MS, HOUR_MS } from './time';
@@ -12,10 +12,9 @@ export type MarkerColoring = { mode: 'magnitude' | 'depth' } | { mode: 'age'; no
 /** The ages at which the second, third and fourth age classes begin. */
 export const AGE_CLASS_LIMITS_MS = [HOUR_MS, DAY_MS, 7 * DAY_MS] as const;
 
-const DEPTH_CLASSES = ['shallow', 'intermediate', 'deep', 'unknown'];
-
+/** An unknown depth follows the last of `DEPTH_CLASSES`. */
 export function getDepthClassIndex(depthKm: number | null): number {
-  return DEPTH_CLASSES.indexOf(depthKm === null ? 'unknown' : getDepthClass(depthKm));
+  return depthKm === null ? DEPTH_CLASSES.length : DEPTH_CLASSES.indexOf(getDepthClass(depthKm));
 }
 
 /** An index into the palette of `coloring.mode`. */

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from './time';
+import { DAY_MS, floorTime, MINUTE_MS } from './time';
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -46,10 +46,14 @@ export function getUtcFromWallClock(wallClockMs: number, timeZone: string): numb
   return isSkipped ? Math.max(estimateUtc, refinedUtc) : refinedUtc;
 }
 
+/** The date in `timeZone` at `timeUtc`, as the timestamp of that date's midnight in UTC. */
+export function getCalendarDay(timeUtc: number, timeZone: string): number {
+  return floorTime(getWallClockMs(timeUtc, timeZone), DAY_MS);
+}
+
 /** The local midnight at or before `timeUtc`. */
 export function getStartOfDayUtc(timeUtc: number, timeZone: string): number {
-  const dayIndex = Math.floor(getWallClockMs(timeUtc, timeZone) / DAY_MS);
-  return getUtcFromWallClock(dayIndex * DAY_MS, timeZone);
+  return getUtcFromWallClock(getCalendarDay(timeUtc, timeZone), timeZone);
 }
 
 export function isKnownTimeZone(timeZone: string): boolean {

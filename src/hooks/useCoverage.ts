@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { getCoverage, type Coverage, type ReportScope } from '@/domain/catalog/coverage';
-import type { RangeResult } from '@/services/catalog/loadRange';
 import { getRangeQueryOptions } from '@/store/rangeQuery';
 
 import { useAppStore, useStores } from './useAppContext';
@@ -12,14 +11,6 @@ export interface CoverageState extends Coverage {
   status: 'complete' | 'loading' | 'incomplete';
   retryLoad: () => void;
 }
-
-interface RangeQueryState {
-  /** What has arrived so far. */
-  events: RangeResult['events'];
-  coverage: CoverageState;
-}
-
-const EMPTY_RESULT: RangeResult = { events: [], loadedRanges: [] };
 
 function createCoverageState(
   coverage: Coverage,
@@ -44,14 +35,12 @@ export function useCoverage(scope: ReportScope): CoverageState {
 }
 
 /** Loads `request` on demand. The load stops when no mounted component asks for it. */
-export function useRangeQuery(request: ReportScope | null): RangeQueryState | null {
+export function useRangeCoverage(request: ReportScope | null): CoverageState | null {
   const { agencyClients } = useStores();
   const query = useQuery(getRangeQueryOptions(agencyClients, request));
   if (request === null) {
     return null;
   }
-  const { events, loadedRanges } = query.data ?? EMPTY_RESULT;
-  const isLoading = query.isFetching || !query.isError;
-  const coverage = getCoverage(loadedRanges, request);
-  return { events, coverage: createCoverageState(coverage, isLoading, () => query.refetch()) };
+  const coverage = getCoverage(query.data?.loadedRanges ?? [], request);
+  return createCoverageState(coverage, query.isFetching || !query.isError, () => query.refetch());
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,22 +18,13 @@ import { listHistoryItems } from '@/domain/alerts/historyItems';
 import { isActiveRule } from '@/domain/alerts/ruleStatus';
 import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useDelayedValue } from '@/hooks/useDelayedValue';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatAge } from '@/i18n/timeFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
-
-/** True for `DOUBLE_TAP_TIMEOUT_MS` after `value` changes. */
-function useIsJustChanged(value: unknown): boolean {
-  const [settledValue, setSettledValue] = useState(value);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledValue(value), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [value]);
-  return value !== settledValue;
-}
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +37,8 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
   const checkedUtc = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
   const hasRules = rules.length > 0;
   // Saving a rule puts another control under the finger, which a double tap would also press.
-  const guardStyle = [styles.group, useIsJustChanged(rules) && styles.inert];
+  const isJustChanged = useDelayedValue(rules, DOUBLE_TAP_TIMEOUT_MS) !== rules;
+  const guardStyle = [styles.group, isJustChanged && styles.inert];
 
   function formatSubtitle(): string {
     if (!hasActiveRule) {

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventRow } from '@/components/events/EventRow';
@@ -11,10 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { isDayHeader, type ListItem } from '@/domain/list/dayHeaders';
-import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -24,13 +22,11 @@ function getItemType(item: ListItem): string {
 
 export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const { t } = useTranslation();
-  const openEvent = useOpenEvent();
   const { isPro, runWithPro } = useProAccess();
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const { items, sortOrder, changeSortOrder } = useListItems();
   const refreshCatalog = useAppStore('catalog', state => state.refreshCatalog);
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
-  const handleEventPress = useCallback((event: QuakeEvent) => openEvent(event.id), [openEvent]);
 
   async function handleRefresh(): Promise<void> {
     setIsPullRefreshing(true);
@@ -53,7 +49,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
         isStart={index === 0 || isDayHeader(items[index - 1])}
         isEnd={index === items.length - 1 || isDayHeader(items[index + 1])}
       >
-        <EventRow event={item} onPress={handleEventPress} />
+        <EventRow event={item} />
       </RowGroup>
     );
   }

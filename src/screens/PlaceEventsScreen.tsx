@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +9,9 @@ import { NoEventsRow } from '@/components/places/NearbySection';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { usePlaceActivities, useUnlockedEvents } from '@/hooks/places/usePlaceActivities';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 import { joinDetails } from '@/i18n/textFormat';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,8 +24,6 @@ export function PlaceEventsScreen({ route }: ScreenProps<'PlaceEvents'>): ReactE
   const { formatDistance } = useFormatters();
   const { isTitleHidden, scrollProps } = useScreenScroll();
   const { isPro } = useProAccess();
-  const openEvent = useOpenEvent();
-  const handleEventPress = useCallback((event: QuakeEvent) => openEvent(event.id), [openEvent]);
   const sites = useMemo(() => [site], [site]);
   const { getActivity, coverage } = usePlaceActivities(sites, radiusKm);
   const activity = getActivity(site);
@@ -45,7 +41,7 @@ export function PlaceEventsScreen({ route }: ScreenProps<'PlaceEvents'>): ReactE
         data={events}
         renderItem={({ item, index }) => (
           <RowGroup isStart={index === 0} isEnd={index === events.length - 1}>
-            <EventRow event={item} origin={site} onPress={handleEventPress} />
+            <EventRow event={item} origin={site} />
           </RowGroup>
         )}
         // FlashList keeps the first visible key in place, so a constant one shows new events.

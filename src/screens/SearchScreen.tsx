@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CoverageNotice } from '@/components/events/CoverageNotice';
 import { EventListSkeleton } from '@/components/events/EventListSkeleton';
@@ -27,7 +27,6 @@ import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useNowMs } from '@/hooks/useNowMs';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_ROW_COUNT = 4;
@@ -79,7 +78,6 @@ function PlacesAndRegions({ query, results, onClear }: PlacesAndRegionsProps): R
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const openEvent = useOpenEvent();
   const [text, setText] = useState('');
   // The field shows each keystroke before the results for it are computed.
   const query = useDeferredValue(text.trim());
@@ -89,14 +87,6 @@ export function SearchScreen(): ReactElement {
   const listProps = useSearchListProps<QuakeEvent>(query);
   const { events, hiddenEvents } = results ?? EMPTY_RESULTS;
   const listedEvents = useMemo(() => events.concat(hiddenEvents), [events, hiddenEvents]);
-
-  const handleEventPress = useCallback(
-    (event: QuakeEvent) => {
-      Keyboard.dismiss();
-      openEvent(event.id);
-    },
-    [openEvent],
-  );
 
   function renderEvent({ item, index }: ListRenderItemInfo<QuakeEvent>): ReactElement {
     const isHidden = index >= events.length;
@@ -114,7 +104,7 @@ export function SearchScreen(): ReactElement {
           </View>
         )}
         <RowGroup isStart={item === group[0]} isEnd={item === group.at(-1)}>
-          <EventRow event={item} onPress={handleEventPress} />
+          <EventRow event={item} />
         </RowGroup>
       </>
     );

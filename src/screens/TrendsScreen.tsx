@@ -22,7 +22,6 @@ import { useArchiveResult } from '@/hooks/useArchive';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
 import type { Steps } from '@/scheduling/steps';
 import { radii } from '@/theme/tokens';
 
@@ -38,7 +37,6 @@ function TrendsContent({ trends, onRetry }: { trends: Trends; onRetry: () => voi
   const { formatDeviceTime, formatZonedTime } = useFormatters();
   const nowUtc = useNowMs();
   const isUpdating = useAppStore('catalog', state => isCatalogLoading(state, ['US']));
-  const openEvent = useOpenEvent();
   const { isExporting, exportEvents } = useCsvExport('trends');
   const endDate =
     nowUtc - trends.toUtc > DAY_MS ? formatDeviceTime(trends.toUtc, 'dayMonth') : null;
@@ -64,7 +62,7 @@ function TrendsContent({ trends, onRetry }: { trends: Trends; onRetry: () => voi
         >
           <RowGroup>
             {trends.largestEvents.map(event => (
-              <EventRow key={event.id} event={event} onPress={({ id }) => openEvent(id)} />
+              <EventRow key={event.id} event={event} />
             ))}
           </RowGroup>
         </Section>

@@ -1,4 +1,5 @@
 import type { Report, Source } from '@/domain/quakeEvent';
+import type { LogError } from '@/services/device';
 
 import {
   decodeManifest,
@@ -24,7 +25,7 @@ function getDayKeyPrefix(source: Source): string {
 export class CatalogStorage {
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly logError: (message: string, error: unknown) => void,
+    private readonly logError: LogError,
   ) {}
 
   /** Drops the whole cache when the manifest is missing, corrupt or of a newer format. */

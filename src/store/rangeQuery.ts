@@ -37,8 +37,6 @@ export function getRangeQueryOptions(
         onPage: result => client.setQueryData(queryKey, result),
       }),
     staleTime: ({ state }) => (isRangeLoaded(request, state.data) ? Infinity : 0),
-    // Offline, the load fails and says so. By default it would wait with no message.
-    networkMode: 'always',
   };
 }
 

@@ -24,7 +24,7 @@ function createJsonResponse(body: string | undefined): AgencyResponse {
 }
 
 /** USGS's response for one event. */
-export function formatDetailBody(report: Report, products: FakeProducts, baseUrl: string): string {
+function formatDetailBody(report: Report, products: FakeProducts, baseUrl: string): string {
   const code = getAgencyId(report.id);
   const updateTime = report.updatedUtc;
   const productEntries = Object.entries(products).map(([type, { properties = {}, files = {} }]) => {

@@ -27,7 +27,7 @@ export function listRecordedEventIds(directory: string): string[] {
   return names.filter(name => existsSync(path.join(directory, name, 'detail.json')));
 }
 
-export function readRecordedDetail(directory: string, eventId: string): RecordedDetail {
+function readRecordedDetail(directory: string, eventId: string): RecordedDetail {
   return JSON.parse(readFileSync(path.join(directory, eventId, 'detail.json'), 'utf8'));
 }
 

@@ -1,4 +1,3 @@
-import { splitAtAntimeridian } from '@/domain/antimeridian';
 import { isInsideBox } from '@/domain/boundingBox';
 import {
   BOUNDARY_TYPES,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/tectonics/boundaryLines';
 
 import { isSamePosition } from '../isSamePosition';
+import { splitAtAntimeridian } from './antimeridian';
 import { NAMED_BOUNDARIES } from './namedBoundaries';
 import type { BoundaryStep } from './readBoundarySteps';
 

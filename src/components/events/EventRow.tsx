@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
+import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { joinDetails } from '@/i18n/textFormat';
 
@@ -16,7 +17,6 @@ interface EventRowProps {
   event: QuakeEvent;
   /** The distance is from here instead of from the user. */
   origin?: Coordinates;
-  onPress: (event: QuakeEvent) => void;
 }
 
 function OffsetText({ text }: { text: string }): ReactElement | null {
@@ -27,12 +27,14 @@ function OffsetText({ text }: { text: string }): ReactElement | null {
   );
 }
 
-export const EventRow = memo(({ event, origin, onPress }: EventRowProps): ReactElement => {
+/** A press opens the sheet of `event`. */
+export const EventRow = memo(({ event, origin }: EventRowProps): ReactElement => {
   const { t } = useTranslation();
   const { formatDepth, formatDistance, formatPlaceParts, formatSpokenPlace, formatTimeAgo } =
     useFormatters();
   const nowMs = useNowMs();
   const userPosition = useUserPosition();
+  const openEvent = useOpenEvent();
 
   const { prefix, name, suffix, isPending } = formatPlaceParts(event);
   const details = joinDetails(
@@ -41,6 +43,11 @@ export const EventRow = memo(({ event, origin, onPress }: EventRowProps): ReactE
   );
   const distanceOrigin = origin ?? userPosition;
   const distance = distanceOrigin && formatDistance(getDistanceKm(distanceOrigin, event));
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    openEvent(event.id);
+  }
 
   return (
     <EventRowLayout
@@ -67,7 +74,7 @@ export const EventRow = memo(({ event, origin, onPress }: EventRowProps): ReactE
         details,
         distance && t('formats.distanceAway', { distance }),
       )}
-      onPress={() => onPress(event)}
+      onPress={handlePress}
       testID="event-row"
     />
   );

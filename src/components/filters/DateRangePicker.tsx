@@ -6,15 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { ModalSheet } from '@/components/ui/ModalSheet';
-import {
-  countDays,
-  getCalendarDay,
-  toDayRange,
-  toTimeRange,
-  type DayRange,
-} from '@/domain/filters/dayRange';
+import { countDays, toDayRange, toTimeRange, type DayRange } from '@/domain/filters/dayRange';
 import { MAX_CUSTOM_RANGE_DAYS, validateDateRange } from '@/domain/filters/filterValidation';
 import type { TimeRange } from '@/domain/time';
+import { getCalendarDay } from '@/domain/timeZone';
 import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
 import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

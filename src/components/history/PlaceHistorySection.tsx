@@ -8,7 +8,6 @@ import { Row } from '@/components/ui/Row';
 import { LISTED_EVENT_COUNT } from '@/domain/archive/localHistory';
 import type { Coordinates } from '@/domain/geodesy';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 import { spacing } from '@/theme/tokens';
 
@@ -21,7 +20,6 @@ const RADIUS_KM = 200;
 
 function PlaceHistory({ center }: { center: Coordinates }): ReactElement {
   const { t } = useTranslation();
-  const openEvent = useOpenEvent();
   const circle = { center, radiusKm: RADIUS_KM };
   const { result: events = [], ...load } = useLocalHistory(circle);
   const isComplete = load.status === 'complete';
@@ -44,12 +42,7 @@ function PlaceHistory({ center }: { center: Coordinates }): ReactElement {
         </SectionCard>
       )}
       {events.slice(0, LISTED_EVENT_COUNT).map(event => (
-        <EventRow
-          key={event.id}
-          event={event}
-          origin={center}
-          onPress={({ id }) => openEvent(id)}
-        />
+        <EventRow key={event.id} event={event} origin={center} />
       ))}
       {isComplete && events.length > LISTED_EVENT_COUNT && (
         <SeeAllRow {...circle} count={events.length} />

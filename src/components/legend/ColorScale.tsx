@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { MAX_INTERMEDIATE_DEPTH_KM, MAX_SHALLOW_DEPTH_KM } from '@/domain/event/depthClass';
+import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { MAGNITUDE_CLASS_MINIMUMS } from '@/domain/magnitude';
 import type { MarkerColorMode } from '@/domain/markerColoring';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -13,7 +14,6 @@ import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
 const DEPTH_CLASS_MINIMUMS_KM = [0, MAX_SHALLOW_DEPTH_KM, MAX_INTERMEDIATE_DEPTH_KM];
-const MAGNITUDE_STEP = 0.1;
 
 /** A label for each class of `mode`: its range or, when `isCompact`, one bound. */
 export function useClassLabels(mode: MarkerColorMode, isCompact = false): readonly string[] {
@@ -28,7 +28,7 @@ export function useClassLabels(mode: MarkerColorMode, isCompact = false): readon
     }
     return isCompact
       ? from
-      : t('layers.scale.range', { from, to: formatNumber(nextMinimum - MAGNITUDE_STEP, 1) });
+      : t('layers.scale.range', { from, to: formatNumber(nextMinimum - MAGNITUDE_SCALE.step, 1) });
   }
 
   function formatDepthClass(minimumKm: number, index: number): string {

@@ -7,7 +7,6 @@ import { Row } from '@/components/ui/Row';
 import type { Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { SiteActivity } from '@/hooks/places/usePlaceActivities';
-import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useProAccess } from '@/hooks/useProAccess';
 
 const MAX_ROW_COUNT = 4;
@@ -46,7 +45,6 @@ export function NearbySection({
 }: NearbySectionProps): ReactElement {
   const { t } = useTranslation();
   const { isPro, runWithPro } = useProAccess();
-  const openEvent = useOpenEvent();
   const rowEvents = unlockedEvents.slice(0, MAX_ROW_COUNT);
   const lockedCount = (activity?.events.length ?? 0) - unlockedEvents.length;
 
@@ -56,12 +54,7 @@ export function NearbySection({
       detail={t(isPro ? 'places.newestFirst' : 'filters.summary.period.24h')}
     >
       {rowEvents.map(event => (
-        <EventRow
-          key={event.id}
-          event={event}
-          origin={center}
-          onPress={({ id }) => openEvent(id)}
-        />
+        <EventRow key={event.id} event={event} origin={center} />
       ))}
       {rowEvents.length === 0 && <NoEventsRow activity={activity} />}
       {unlockedEvents.length > rowEvents.length && (

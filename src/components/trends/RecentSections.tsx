@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { TRENDS_MIN_MAGNITUDE, type Trends } from '@/domain/archive/trends';
+import { DEPTH_CLASSES } from '@/domain/event/depthClass';
 import { DEFAULT_CRITERIA } from '@/domain/filters/filter';
 import type { Region } from '@/domain/geography/region';
 import { getMagnitudeClassIndex } from '@/domain/magnitude';
@@ -21,7 +22,6 @@ import { radii, spacing } from '@/theme/tokens';
 
 import { UsualRangeGauge } from './UsualRangeGauge';
 
-const DEPTH_CLASSES = ['shallow', 'intermediate', 'deep'] as const;
 const MIN_COUNT_WIDTH = 40;
 
 function MagnitudeRow({

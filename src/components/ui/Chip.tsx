@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatLockedLabel } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { LockIcon } from './LockIcon';
 import { ScalePressable } from './ScalePressable';
 
 const CHIP_HEIGHT = 36;
@@ -17,7 +15,6 @@ interface ChipProps {
   onPress: () => void;
   icon?: IconName;
   isSelected?: boolean;
-  isLocked?: boolean;
   /** An outline marks an action; a fill marks a choice. */
   isOutlined?: boolean;
 }
@@ -27,25 +24,22 @@ export function Chip({
   onPress,
   icon,
   isSelected = false,
-  isLocked = false,
   isOutlined = false,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const restColor = isLocked ? 'secondaryText' : 'text';
-  const contentColor = isSelected ? 'onAccent' : restColor;
+  const contentColor = isSelected ? 'onAccent' : 'text';
   const surfaceStyle = isOutlined
     ? { borderWidth: 1, borderColor: colors.strongFill }
     : { backgroundColor: isSelected ? colors.accent : colors.tonalFill };
   return (
     <ScalePressable
-      aria-label={formatLockedLabel(label, isLocked)}
+      aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.chip, surfaceStyle]}>
         {icon && <Icon name={icon} size={15} color={contentColor} />}
-        {isLocked && <LockIcon />}
         <AppText
           variant="label"
           color={contentColor}

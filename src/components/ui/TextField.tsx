@@ -16,7 +16,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   errorMessage?: string | null;
   icon?: IconName;
   trailing?: ReactNode;
-  onBlur?: () => void;
 }
 
 export function TextField({
@@ -25,18 +24,12 @@ export function TextField({
   errorMessage,
   icon,
   trailing,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme, maxFontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const restBorderColor = isFocused ? colors.secondaryText : colors.hairline;
   const borderColor = errorMessage ? colors.errorText : restBorderColor;
-
-  function handleBlur(): void {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <View style={styles.field}>
@@ -55,7 +48,7 @@ export function TextField({
           cursorColor={colors.text}
           disableFullscreenUI
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />

@@ -1,5 +1,6 @@
 import type { Steps } from '@/scheduling/steps';
 
+import { DEPTH_CLASSES } from '../event/depthClass';
 import { isInsideCircle } from '../geodesy';
 import type { Region } from '../geography/region';
 import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from '../magnitude';
@@ -19,7 +20,6 @@ const PERIOD_MS = 30 * DAY_MS;
 const USUAL_QUANTILES = { low: 0.1, high: 0.9 };
 const MONTH_COUNT = 24;
 const LISTED_COUNT = 3;
-const DEPTH_CLASS_COUNT = 3;
 
 /** The count of the last 30 days, and its usual range. Both bounds are inclusive. */
 export interface CountComparison {
@@ -135,8 +135,7 @@ export function* computeTrends(
     dominantEvent: findDominantEvent(recentEvents),
     months: countMonths(earthquakes, range),
     magnitudeClasses,
-    depthCounts: Array.from(
-      { length: DEPTH_CLASS_COUNT },
+    depthCounts: DEPTH_CLASSES.map(
       (_, classIndex) =>
         recentEvents.filter(event => getDepthClassIndex(event.depthKm) === classIndex).length,
     ),

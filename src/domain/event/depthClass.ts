@@ -1,4 +1,5 @@
-type DepthClass = 'shallow' | 'intermediate' | 'deep';
+export const DEPTH_CLASSES = ['shallow', 'intermediate', 'deep'] as const;
+type DepthClass = (typeof DEPTH_CLASSES)[number];
 
 export const MAX_SHALLOW_DEPTH_KM = 70;
 export const MAX_INTERMEDIATE_DEPTH_KM = 300;

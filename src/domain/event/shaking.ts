@@ -35,7 +35,7 @@ export function predictIntensity(magnitude: number, hypocentralDistanceKm: numbe
 }
 
 /** The nearest level, at most X. Null below level II. */
-export function getIntensityLevel(intensity: number): IntensityLevel | null {
+function getIntensityLevel(intensity: number): IntensityLevel | null {
   const levelIndex = Math.round(intensity) - FIRST_LEVEL_INTENSITY;
   return INTENSITY_LEVELS[Math.min(levelIndex, INTENSITY_LEVELS.length - 1)] ?? null;
 }

@@ -1,16 +1,11 @@
 import { DAY_MS, type TimeRange } from '../time';
-import { getUtcFromWallClock, getWallClockMs } from '../timeZone';
+import { getCalendarDay, getUtcFromWallClock } from '../timeZone';
 
 /** Calendar dates with no time zone, each as the timestamp of that date's midnight in UTC. */
 export interface DayRange {
   firstDay: number;
   /** null when the range is `firstDay` alone. */
   lastDay: number | null;
-}
-
-/** The date in `timeZone` at `timeUtc`. */
-export function getCalendarDay(timeUtc: number, timeZone: string): number {
-  return Math.floor(getWallClockMs(timeUtc, timeZone) / DAY_MS) * DAY_MS;
 }
 
 export function countDays({ firstDay, lastDay }: DayRange): number {

@@ -87,11 +87,3 @@ export function getFilterResult(
   }
   return { events: matches, bins };
 }
-
-export function filterEvents(
-  events: readonly QuakeEvent[],
-  criteria: FilterCriteria,
-  bounds: FilterBounds,
-): QuakeEvent[] {
-  return getFilterResult(events, criteria, bounds).events;
-}

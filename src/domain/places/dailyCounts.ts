@@ -1,7 +1,8 @@
 import type { Steps } from '@/scheduling/steps';
 
+import { sliceEvents } from '../archive/combineEvents';
 import type { Coverage } from '../catalog/coverage';
-import { countEventsAfter, findStrongestEvent, type QuakeEvent } from '../quakeEvent';
+import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
 import type { TimeRange } from '../time';
 import { getStartOfDayUtc } from '../timeZone';
 
@@ -38,10 +39,7 @@ export function countEventsByDay(
   { gaps, loadedFraction }: Pick<Coverage, 'gaps' | 'loadedFraction'>,
 ): DailyCount[] {
   return days.map(({ fromUtc, toUtc }) => {
-    const dayEvents = events.slice(
-      countEventsAfter(events, toUtc),
-      countEventsAfter(events, fromUtc - 1),
-    );
+    const dayEvents = sliceEvents(events, { fromUtc, toUtc });
     const hasGap = gaps.some(gap => gap.fromUtc < toUtc && gap.toUtc > fromUtc);
     return {
       startUtc: fromUtc,

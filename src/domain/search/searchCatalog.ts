@@ -14,7 +14,7 @@ import type { TownIndex } from './TownIndex';
 
 const MAX_REGION_COUNT = 5;
 const MAX_TOWN_COUNT = 4;
-export const NEARBY_RADIUS_KM = 100;
+const NEARBY_RADIUS_KM = 100;
 /** "Alas" more likely begins "Alaska" than names the town of Alas. "Cali" is the city. */
 const MIN_PROMINENT_POPULATION = 20_000;
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { filterEvents } from '@/domain/filters/filterEvents';
+import { getFilterResult } from '@/domain/filters/filterEvents';
 import { getWindowCriteria } from '@/domain/playback/playbackWindow';
 import { buildTimeline, type Timeline } from '@/domain/playback/timeline';
 import { useActiveFilter, useActiveRegion } from '@/hooks/filters/useActiveFilter';
@@ -24,7 +24,7 @@ export function useTimeline({ window, range, events }: WindowSelection): Filtere
   return useMemo(() => {
     const criteria = getWindowCriteria(window, activeFilter);
     const matches = criteria
-      ? filterEvents(candidates, criteria, { timeRange: range, region })
+      ? getFilterResult(candidates, criteria, { timeRange: range, region }).events
       : candidates;
     return { timeline: buildTimeline(matches, range), isFiltered: criteria !== null };
   }, [window, range, candidates, activeFilter, region]);

@@ -1,4 +1,4 @@
-import { splitAtAntimeridian } from '@/domain/antimeridian';
+import { splitAtAntimeridian } from '../../scripts/map/plates/antimeridian';
 
 // prettier-ignore
 describe('splitAtAntimeridian', () => {

@@ -1,4 +1,4 @@
-import type { Position } from './mapFeatures';
+import type { Position } from '@/domain/mapFeatures';
 
 /** Splits `polyline` at each crossing of the 180° meridian. Both parts include the crossing. */
 export function splitAtAntimeridian(polyline: readonly Position[]): Position[][] {
