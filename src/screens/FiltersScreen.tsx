@@ -9,7 +9,7 @@ import { PeriodSection } from '@/components/filters/PeriodSection';
 import { PresetChips } from '@/components/filters/PresetChips';
 import { RegionFilterRow } from '@/components/filters/RegionFilterRow';
 import { SourceSection } from '@/components/filters/SourceSection';
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -59,9 +59,7 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactElem
       {!isPro && (
         <View style={styles.note}>
           <LockIcon />
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {t('filters.lockedNote')}
-          </AppText>
+          <Caption isCompact>{t('filters.lockedNote')}</Caption>
         </View>
       )}
       {isCountKnown && (

@@ -2,10 +2,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EventList } from '@/components/events/EventList';
 import { ArchiveNotice } from '@/components/history/ArchiveNotice';
-import { PastEventList } from '@/components/history/PastEventList';
 import { HISTORY_MIN_MAGNITUDE, useLocalHistory } from '@/components/history/useLocalHistory';
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -40,7 +40,7 @@ export function HistoryScreen({ route: { params: circle } }: ScreenProps<'Histor
 
   return (
     <Screen barTitle={isTitleHidden ? t('history.place.title') : undefined}>
-      <PastEventList
+      <EventList
         {...scrollProps}
         events={events}
         origin={circle.center}
@@ -60,11 +60,7 @@ export function HistoryScreen({ route: { params: circle } }: ScreenProps<'Histor
             )}
           </View>
         }
-        ListFooterComponent={
-          <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-            {t('history.footnote')}
-          </AppText>
-        }
+        ListFooterComponent={<Caption style={styles.footnote}>{t('history.footnote')}</Caption>}
         testID="history-list"
       />
     </Screen>

@@ -8,7 +8,7 @@ import { FittedPanel } from '@/components/layers/FittedPanel';
 import { LookBeneathButton } from '@/components/layers/LookBeneathButton';
 import { ColorScale } from '@/components/legend/ColorScale';
 import { LineSymbol } from '@/components/legend/LineSymbol';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, Caption } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -43,9 +43,7 @@ function PlatesRow(switchProps: {
                 color={lineColors[type]}
               />
             </Svg>
-            <AppText variant="caption" color="secondaryText">
-              {t(`layers.types.${type}`)}
-            </AppText>
+            <Caption>{t(`layers.types.${type}`)}</Caption>
           </View>
         ))}
       </View>

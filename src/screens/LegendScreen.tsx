@@ -5,6 +5,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { ColorScale } from '@/components/legend/ColorScale';
 import { LineSymbol } from '@/components/legend/LineSymbol';
 import { MarkerSamples } from '@/components/legend/MarkerSamples';
+import { RoundPath } from '@/components/ui/RoundPath';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -77,13 +78,11 @@ export function LegendScreen(): ReactElement {
             <Path d={HATCH_PATH} stroke={BOUNDARY_COLORS.transform} opacity={0.6} />
           </SymbolRow>
           <SymbolRow {...texts.motion}>
-            <Path
+            <RoundPath
               d={ARROW_PATH}
-              fill="none"
+
               stroke="white"
               strokeWidth={1.4}
-              strokeLinecap="round"
-              strokeLinejoin="round"
             />
           </SymbolRow>
           <SymbolRow {...texts.user}>

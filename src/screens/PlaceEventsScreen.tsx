@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageNotice } from '@/components/events/CoverageNotice';
-import { EventRow } from '@/components/events/EventRow';
+import { EventList } from '@/components/events/EventList';
 import { NoEventsRow } from '@/components/places/NearbySection';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -36,14 +35,11 @@ export function PlaceEventsScreen({ route }: ScreenProps<'PlaceEvents'>): ReactE
 
   return (
     <Screen barTitle={isTitleHidden ? title : undefined}>
-      <FlashList
+      <EventList
         {...scrollProps}
-        data={events}
-        renderItem={({ item, index }) => (
-          <RowGroup isStart={index === 0} isEnd={index === events.length - 1}>
-            <EventRow event={item} origin={site} />
-          </RowGroup>
-        )}
+        events={events}
+        origin={site}
+        maintainVisibleContentPosition={{ disabled: false }}
         // FlashList keeps the first visible key in place, so a constant one shows new events.
         keyExtractor={(event, index) => (index === 0 ? 'newest' : event.id)}
         ListHeaderComponent={

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageNotice } from '@/components/events/CoverageNotice';
-import { EventListSkeleton } from '@/components/events/EventListSkeleton';
+import { EventListSkeleton } from '@/components/events/EventList';
 import { EventRow } from '@/components/events/EventRow';
 import { PastSearchResults } from '@/components/history/PastSearchResults';
 import { PlaceResults } from '@/components/search/PlaceResults';

@@ -10,6 +10,8 @@ import type { AdSlotProps } from '@/services/services';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 /** The free tier's banner. It advertises Pro, so the app needs no ad network. */
 export function HouseAd({ onUpgradePress }: AdSlotProps): ReactElement {
   const { t } = useTranslation();
@@ -34,14 +36,10 @@ export function HouseAd({ onUpgradePress }: AdSlotProps): ReactElement {
             {t('paywall.title')}
           </AppText>
           <View style={[styles.badge, tonalFill]}>
-            <AppText variant="caption" color="secondaryText">
-              {t('paywall.houseAd.badge')}
-            </AppText>
+            <Caption>{t('paywall.houseAd.badge')}</Caption>
           </View>
         </View>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-          {t('paywall.houseAd.message')}
-        </AppText>
+        <Caption numberOfLines={1}>{t('paywall.houseAd.message')}</Caption>
       </View>
       <View style={[styles.action, tonalFill]}>
         <AppText variant="label">{t('paywall.houseAd.action')}</AppText>

@@ -13,6 +13,8 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { formatIssue } from '@/i18n/alertFormat';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 /** Says on Home that alerts have stopped, and why, until it is resolved or dismissed. */
 export function AlertsStoppedNotice(): ReactElement | null {
   const { t } = useTranslation();
@@ -33,9 +35,7 @@ export function AlertsStoppedNotice(): ReactElement | null {
         <Icon name="bell-off" size={16} color="errorText" />
         <View style={styles.texts}>
           <AppText variant="label">{title}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {message}
-          </AppText>
+          <Caption>{message}</Caption>
         </View>
       </ScalePressable>
       <IconButton

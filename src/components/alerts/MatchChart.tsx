@@ -9,6 +9,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 const BAR_COUNT = 15;
 const CHART_WIDTH = 112;
 const BAR_HEIGHTS = { empty: 2, min: 6, max: 26 };
@@ -33,9 +35,7 @@ export function MatchChart({ matches }: { matches: RuleMatches }): ReactElement 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="caption" color="secondaryText">
-          {t('alerts.presets.matchLabel')}
-        </AppText>
+        <Caption>{t('alerts.presets.matchLabel')}</Caption>
         <AppText variant="label">
           {t('alerts.presets.matchCount', {
             matchCount: matches.events.length,
@@ -50,12 +50,8 @@ export function MatchChart({ matches }: { matches: RuleMatches }): ReactElement 
           ))}
         </View>
         <View style={styles.axis}>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {formatDeviceTime(matches.range.fromUtc, 'dayMonth')}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {formatDeviceTime(matches.range.toUtc, 'dayMonth')}
-          </AppText>
+          <Caption isCompact>{formatDeviceTime(matches.range.fromUtc, 'dayMonth')}</Caption>
+          <Caption isCompact>{formatDeviceTime(matches.range.toUtc, 'dayMonth')}</Caption>
         </View>
       </View>
     </View>

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { isAtRuleLimit } from '@/domain/alerts/ruleStatus';
 import { TIER_LIMITS } from '@/domain/tiers';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useProAccess } from '@/hooks/useProAccess';
+
+import { Caption } from '../ui/AppText';
 
 export function NewRuleButton(): ReactElement {
   const { t } = useTranslation();
@@ -24,9 +25,9 @@ export function NewRuleButton(): ReactElement {
   return (
     <>
       {isDisabled && (
-        <AppText variant="caption" color="secondaryText" align="center" isCompact>
+        <Caption align="center" isCompact>
           {t('alerts.ruleLimit', { count: TIER_LIMITS[tier].maxRuleCount })}
-        </AppText>
+        </Caption>
       )}
       <Button
         label={t('alerts.newRule')}

@@ -20,6 +20,7 @@ import { formatLockedLabel, joinDetails } from '@/i18n/textFormat';
 import { getMagnitudeColor, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { MatchChart } from './MatchChart';
 
 const ACTION_DISC_SIZE = 36;
@@ -95,9 +96,7 @@ export function PresetCard({
           <PresetBadge {...input} />
           <View style={styles.texts}>
             <AppText variant="row">{title}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {subtitle}
-            </AppText>
+            <Caption>{subtitle}</Caption>
           </View>
           <IconDisc icon={isLocked ? 'lock' : 'plus'} size={ACTION_DISC_SIZE} />
         </View>

@@ -15,6 +15,8 @@ import { OCEAN_COLOR, PLATE_DIAGRAM_COLORS } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+import { RoundPath } from '../ui/RoundPath';
 import {
   BOUNDARY_DRAWINGS,
   DRAWING_HEIGHT,
@@ -47,9 +49,7 @@ function DiagramText({
   const textAlign = isMirrored ? MIRRORED_ALIGNMENTS[align] : align;
   return (
     <View style={[styles.textFrame, position]}>
-      <AppText
-        variant="caption"
-        color="secondaryText"
+      <Caption
         numberOfLines={2}
         maxFontSizeMultiplier={1}
         style={[
@@ -59,7 +59,7 @@ function DiagramText({
         ]}
       >
         {text}
-      </AppText>
+      </Caption>
     </View>
   );
 }
@@ -84,13 +84,11 @@ export function BoundaryDiagram({ boundary }: { boundary: BoundaryPoint }): Reac
               <Fragment key={path}>
                 <Path d={path} fill={PLATE_DIAGRAM_COLORS[index].fill} />
                 {arrowPath && (
-                  <Path
+                  <RoundPath
                     d={arrowPath}
-                    fill="none"
+
                     stroke={PLATE_DIAGRAM_COLORS[index].content}
                     strokeWidth={1.6}
-                    strokeLinecap="round"
-                    strokeLinejoin="round"
                   />
                 )}
               </Fragment>

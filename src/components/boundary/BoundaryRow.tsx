@@ -17,6 +17,8 @@ import { formatBoundaryName, getOctant } from '@/i18n/tectonicFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 
+import { RoundPath } from '../ui/RoundPath';
+
 const DISTANCE_STEP_KM = 10;
 
 const SIDE_BY_SIDE_BLOCKS = 'M-19 -9h18v18h-18zM1 -9h18v18h-18z';
@@ -44,13 +46,11 @@ function BoundaryIcon({ kind }: { kind: BoundaryKind }): ReactElement {
       ) : (
         <>
           <Path d={ICON_PATHS[kind].blocks} fill={colors.strongFill} />
-          <Path
+          <RoundPath
             d={ICON_PATHS[kind].arrows}
-            fill="none"
+
             stroke={colors.text}
             strokeWidth={1.4}
-            strokeLinecap="round"
-            strokeLinejoin="round"
           />
         </>
       )}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { Coverage } from '@/domain/catalog/coverage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { CoverageState } from '@/hooks/useCoverage';
@@ -13,22 +12,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatTimeRange } from '@/i18n/filterFormat';
 import { spacing } from '@/theme/tokens';
 
-function LoadProgress({ progress }: { progress: number }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Card style={styles.progress}>
-      <View style={styles.labels} aria-hidden>
-        <AppText variant="label" isCompact style={styles.label}>
-          {t('coverage.loading')}
-        </AppText>
-        <AppText variant="label" color="secondaryText" isCompact>
-          {t('coverage.percentage', { percentage: Math.round(progress * 100) })}
-        </AppText>
-      </View>
-      <ProgressBar label={t('coverage.loading')} progress={progress} />
-    </Card>
-  );
-}
+import { Caption } from '../ui/AppText';
+import { LabeledProgress } from '../ui/ProgressBar';
 
 function useMissingTexts({ missingSources, gaps }: Coverage): { title: string; message: string } {
   const { t } = useTranslation();
@@ -59,9 +44,7 @@ function MissingReports({ coverage }: { coverage: CoverageState }): ReactElement
         <AppText variant="row" isCompact>
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" isCompact>
-          {message}
-        </AppText>
+        <Caption isCompact>{message}</Caption>
       </View>
       <Button label={t('common.retry')} onPress={coverage.retryLoad} />
     </Card>
@@ -73,7 +56,12 @@ export function CoverageNotice({ coverage }: { coverage: CoverageState }): React
   const { t } = useTranslation();
   const { formatMagnitude } = useFormatters();
   if (coverage.status === 'loading') {
-    return <LoadProgress progress={coverage.loadedFraction} />;
+    const percentage = Math.round(coverage.loadedFraction * 100);
+    return (
+      <Card>
+        <LabeledProgress label={t('coverage.loading')} percentage={percentage} />
+      </Card>
+    );
   }
   if (coverage.status === 'incomplete') {
     return <MissingReports coverage={coverage} />;
@@ -82,21 +70,19 @@ export function CoverageNotice({ coverage }: { coverage: CoverageState }): React
     return null;
   }
   return (
-    <AppText variant="caption" color="secondaryText" style={styles.note}>
+    <Caption style={styles.note}>
       {t('coverage.reduced', { magnitude: formatMagnitude(coverage.completeFromMagnitude) })}
-    </AppText>
+    </Caption>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
   failure: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
   note: { paddingHorizontal: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { joinDetails } from '@/i18n/textFormat';
 
+import { Caption } from '../ui/AppText';
 import { EventRowLayout } from './EventRowLayout';
 
 interface EventRowProps {
@@ -62,13 +63,7 @@ export const EventRow = memo(({ event, origin }: EventRowProps): ReactElement =>
         )
       }
       details={details}
-      trailing={
-        distance && (
-          <AppText variant="caption" color="secondaryText">
-            {distance}
-          </AppText>
-        )
-      }
+      trailing={distance && <Caption>{distance}</Caption>}
       label={joinDetails(
         formatSpokenPlace(event),
         details,

@@ -9,6 +9,7 @@ import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { BADGE_SIZE, MagnitudeBadge } from './MagnitudeBadge';
 
 interface EventRowLayoutProps {
@@ -55,9 +56,7 @@ export function EventRowLayout({
           </View>
         )}
         <View style={styles.details}>
-          <AppText variant="caption" color="secondaryText" style={styles.detailsText}>
-            {details}
-          </AppText>
+          <Caption style={styles.detailsText}>{details}</Caption>
           {trailing}
         </View>
       </View>

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { SLIDER_INSET } from '@/components/ui/Slider';
 import { getScaleFraction } from '@/components/ui/sliderScale';
@@ -12,6 +11,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing, typography } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 const WHOLE_TICKS = [4, 5, 6, 7, 8, MAX_SCALE_MAGNITUDE];
 const TICK_WIDTH = 52;
@@ -41,9 +42,7 @@ export function MagnitudeAxis({ freeMinimum }: { freeMinimum: number }): ReactEl
     <View style={styles.axis} aria-hidden>
       {[MIN_MAGNITUDE, ...ticks].map(value => (
         <Tick key={value} magnitude={value}>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {formatTick(value)}
-          </AppText>
+          <Caption isCompact>{formatTick(value)}</Caption>
         </Tick>
       ))}
       {!isPro && (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { SLIDER_INSET } from '@/components/ui/Slider';
 import type { MagnitudeRange } from '@/domain/filters/filter';
 import { isBinInRange, type MagnitudeBin } from '@/domain/filters/magnitudeHistogram';
@@ -12,6 +11,8 @@ import { formatScaleMagnitude } from '@/i18n/filterFormat';
 import { getMagnitudeColor } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 const REGULAR_HEIGHT = 72;
 /** Keeps the next section in view, which shows that the sheet scrolls. */
@@ -46,9 +47,7 @@ export function MagnitudeHistogram({ bins, range }: MagnitudeHistogramProps): Re
   if (!strongestBin) {
     return (
       <View style={[styles.histogram, styles.empty, { height }]}>
-        <AppText variant="caption" color="secondaryText" isCompact>
-          {t('filters.magnitude.emptyHistogram')}
-        </AppText>
+        <Caption isCompact>{t('filters.magnitude.emptyHistogram')}</Caption>
       </View>
     );
   }

@@ -9,6 +9,8 @@ import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppStore } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 const MAX_HEADING_WIDTH = 300;
 
 interface ModeTopBarProps {
@@ -39,15 +41,9 @@ export function ModeTopBar({
           <AppText variant="section" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </AppText>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Caption align="center" numberOfLines={1} adjustsFontSizeToFit>
             {subtitle}
-          </AppText>
+          </Caption>
         </View>
       </GlassCapsule>
       <GlassCapsule>{children}</GlassCapsule>

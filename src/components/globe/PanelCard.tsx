@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useTheme } from '@/theme/ThemeContext';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 interface PanelCardProps {
   leading?: ReactNode;
@@ -14,31 +16,22 @@ interface PanelCardProps {
 
 /** The card inside a panel over the globe. */
 export function PanelCard({ leading, title, detail, trailing }: PanelCardProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.group }]}>
+    <Card style={styles.card}>
       {leading}
       <View style={[styles.texts, !leading && styles.indented]}>
         <AppText variant="row" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {detail}
-        </AppText>
+        <Caption>{detail}</Caption>
       </View>
       {trailing}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    borderRadius: radii.card,
-  },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   texts: { flex: 1 },
   indented: { paddingLeft: spacing.sm },
 });

@@ -13,6 +13,8 @@ import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { formatLockedLabel, joinDetails } from '@/i18n/textFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 interface PanelSummaryProps {
   /** null while it is unknown. */
   eventCount: number | null;
@@ -37,9 +39,7 @@ export function PanelSummary({ eventCount, detail, action }: PanelSummaryProps):
         {action && !isNarrow && <Icon name="bar-chart-2" size={14} color="secondaryText" />}
         {action?.isLocked && !isNarrow && <LockIcon />}
       </View>
-      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-        {detail}
-      </AppText>
+      <Caption numberOfLines={2}>{detail}</Caption>
     </>
   );
 

@@ -7,38 +7,22 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ArchiveLoad } from '@/hooks/useArchive';
 import { radii, spacing } from '@/theme/tokens';
 
-/** With less room than this beside the button, the button moves below the text. */
+import { Caption } from '../ui/AppText';
+import { LabeledProgress } from '../ui/ProgressBar';
+
+/** With less space than this beside the button, the button moves below the text. */
 const MIN_TEXT_WIDTH = 170;
 
-function LoadProgress({ progress }: { progress: number }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={[styles.content, styles.progress]}>
-      <View style={styles.row} aria-hidden>
-        <AppText variant="label" isCompact style={styles.texts}>
-          {t('archive.loading')}
-        </AppText>
-        <AppText variant="label" color="secondaryText" isCompact>
-          {t('coverage.percentage', { percentage: Math.floor(progress * 100) })}
-        </AppText>
-      </View>
-      <ProgressBar label={t('archive.loading')} progress={progress} />
-    </View>
-  );
+interface StoppedLoadProps {
+  status: 'failed' | 'paused';
+  percentage: number;
 }
 
-function StoppedLoad({
-  status,
-  progress,
-}: {
-  status: 'failed' | 'paused';
-  progress: number;
-}): ReactElement {
+function StoppedLoad({ status, percentage }: StoppedLoadProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`archive.${status}.title`);
   useAnnouncement(title);
@@ -49,9 +33,7 @@ function StoppedLoad({
         <AppText variant="row" isCompact>
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" isCompact>
-          {t(`archive.${status}.message`, { percentage: Math.floor(progress * 100) })}
-        </AppText>
+        <Caption isCompact>{t(`archive.${status}.message`, { percentage })}</Caption>
       </View>
     </View>
   );
@@ -67,14 +49,19 @@ export function ArchiveNotice({ load }: { load: ArchiveLoad }): ReactElement | n
   if (status === 'loading' && progress === 1) {
     return <RowSkeleton />;
   }
+  const percentage = Math.floor(progress * 100);
   return status === 'loading' ? (
     <Card style={styles.card}>
-      <LoadProgress progress={progress} />
+      <LabeledProgress
+        label={t('archive.loading')}
+        percentage={percentage}
+        style={[styles.content, styles.progress]}
+      />
       <Button label={t('common.cancel')} onPress={cancelLoad} />
     </Card>
   ) : (
     <Card style={styles.card}>
-      <StoppedLoad status={status} progress={progress} />
+      <StoppedLoad status={status} percentage={percentage} />
       <Button label={t(`archive.${status}.action`)} onPress={resumeLoad} />
     </Card>
   );
@@ -91,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.inner,
   },
   content: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
-  progress: { gap: spacing.sm, paddingLeft: spacing.xs },
+  progress: { paddingLeft: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -1,10 +1,8 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { MagnitudeAxisLabels, PeakLabel } from '@/components/sequence/SequenceChartLabels';
-import { createDotsPath } from '@/components/sequence/SequenceChartMarks';
 import { AxisLabels, toPercentage } from '@/components/ui/AxisLabels';
 import { ARCHIVE_START_UTC } from '@/domain/archive/archiveParts';
 import type { QuakeEvent } from '@/domain/quakeEvent';
@@ -12,9 +10,10 @@ import { getRangeFraction } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { getMagnitudeColor, MAGNITUDE_COLORS } from '@/theme/dataColors';
-import { ThemeContext, useTheme } from '@/theme/ThemeContext';
-import { fontScaleLimits, radii, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
 
+import { createDotsPath, MagnitudePlot } from '../sequence/MagnitudePlot';
 import { HISTORY_MIN_MAGNITUDE } from './useLocalHistory';
 
 const TICK_TIMES_UTC = [1900, 1950, 2000].map(year => Date.UTC(year, 0));
@@ -26,8 +25,6 @@ const MIN_TOP_MAGNITUDE = 8;
 /** The dots are smaller in a chart with more events than this. */
 const MAX_SPARSE_COUNT = 60;
 const DOT_RADII = { sparse: 4, dense: 2.5 };
-/** The SVG extends this far beyond the plot, so that a dot on an edge is not clipped. */
-const OVERFLOW = 6;
 const TIMELINE_DOT_SIZES = { other: 12, selected: 18 };
 
 /** Returns a function that maps a time to [0, 1], from 1900 to now. */
@@ -88,7 +85,7 @@ function StemPlot({
   events: readonly QuakeEvent[];
   width: number;
 }): ReactElement {
-  const theme = useTheme();
+  const { colors } = useTheme();
   const getPosition = useCenturyScale();
   const topMagnitude = Math.max(MIN_TOP_MAGNITUDE, events[0].magnitude);
   const magnitudeSpan = topMagnitude - HISTORY_MIN_MAGNITUDE;
@@ -104,36 +101,23 @@ function StemPlot({
     y: getY(event.magnitude),
   }));
   const dotRadius = DOT_RADII[events.length > MAX_SPARSE_COUNT ? 'dense' : 'sparse'];
+  const [peak] = points;
+  const layout = { width, height: PLOT_HEIGHT, gridLines, peaks: [peak], selectedPoint: peak };
 
   return (
-    <ThemeContext value={{ ...theme, maxFontScale: fontScaleLimits.compact }}>
-      <Svg width={width + 2 * OVERFLOW} height={PLOT_HEIGHT + 2 * OVERFLOW} style={styles.svg}>
-        <G transform={`translate(${OVERFLOW} ${OVERFLOW})`}>
-          <Path
-            d={gridLines.map(({ y }) => `M0,${y}H${width}`).join('')}
-            stroke={theme.colors.hairline}
-          />
-          <Path d={`M0,${PLOT_HEIGHT}H${width}`} stroke={theme.colors.strongFill} />
-          {MAGNITUDE_COLORS.map(color => {
-            const dots = points.filter(({ event }) => getMagnitudeColor(event.magnitude) === color);
-            const stemsPath = dots.map(({ x, y }) => `M${x},${y}V${PLOT_HEIGHT}`).join('');
-            return (
-              <G key={color}>
-                <Path
-                  d={stemsPath}
-                  stroke={color}
-                  strokeOpacity={0.55}
-                  strokeWidth={dotRadius / 3}
-                />
-                <Path d={createDotsPath(dots, dotRadius)} fill={color} />
-              </G>
-            );
-          })}
-        </G>
-      </Svg>
-      <MagnitudeAxisLabels gridLines={gridLines} width={width + spacing.xs} />
-      <PeakLabel point={points[0]} isSelected />
-    </ThemeContext>
+    <MagnitudePlot layout={layout}>
+      <Path d={`M0,${PLOT_HEIGHT}H${width}`} stroke={colors.strongFill} />
+      {MAGNITUDE_COLORS.map(color => {
+        const dots = points.filter(({ event }) => getMagnitudeColor(event.magnitude) === color);
+        const stemsPath = dots.map(({ x, y }) => `M${x},${y}V${PLOT_HEIGHT}`).join('');
+        return (
+          <G key={color}>
+            <Path d={stemsPath} stroke={color} strokeOpacity={0.55} strokeWidth={dotRadius / 3} />
+            <Path d={createDotsPath(dots, dotRadius)} fill={color} />
+          </G>
+        );
+      })}
+    </MagnitudePlot>
   );
 }
 
@@ -172,5 +156,4 @@ const styles = StyleSheet.create({
   // The labels of the peak and of the magnitude axis overflow into the margins.
   chart: { marginTop: spacing.lg + spacing.xs, marginRight: spacing.xl + spacing.xs },
   plot: { height: PLOT_HEIGHT },
-  svg: { position: 'absolute', top: -OVERFLOW, left: -OVERFLOW },
 });

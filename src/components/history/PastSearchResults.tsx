@@ -16,8 +16,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useGazetteer } from '@/hooks/useGazetteer';
 import { spacing } from '@/theme/tokens';
 
+import { EventList } from '../events/EventList';
 import { ArchiveNotice } from './ArchiveNotice';
-import { PastEventList } from './PastEventList';
 import { HISTORY_MIN_MAGNITUDE } from './useLocalHistory';
 
 interface PastSearchResultsProps extends PastQuery {
@@ -84,7 +84,7 @@ export function PastSearchResults({
         )}
       </View>
     );
-  return <PastEventList {...listProps} events={events} ListHeaderComponent={header} />;
+  return <EventList {...listProps} events={events} ListHeaderComponent={header} />;
 }
 
 const styles = StyleSheet.create({

@@ -21,6 +21,7 @@ import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing, TRANSITION_DURATION_MS } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { useFeltEventTexts } from './useFeltEventTexts';
 
 function TextPair({ title, detail }: { title: string; detail: string }): ReactElement {
@@ -30,9 +31,7 @@ function TextPair({ title, detail }: { title: string; detail: string }): ReactEl
       <AppText variant={isNarrow ? 'button' : 'section'} numberOfLines={2}>
         {title}
       </AppText>
-      <AppText variant="caption" color="secondaryText">
-        {detail}
-      </AppText>
+      <Caption>{detail}</Caption>
     </View>
   );
 }

@@ -13,6 +13,8 @@ import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 const TILE_HEIGHT = 56;
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -88,12 +90,8 @@ export function EventTile({
         {/* Gives the height of one line, which clips an age that wraps to a second. */}
         <AppText variant="caption">{NO_BREAK_SPACE}</AppText>
         <View style={styles.details}>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-            {detail}
-          </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {`${NO_BREAK_SPACE}· ${age}`}
-          </AppText>
+          <Caption numberOfLines={1}>{detail}</Caption>
+          <Caption>{`${NO_BREAK_SPACE}· ${age}`}</Caption>
         </View>
       </View>
     </HomeTile>

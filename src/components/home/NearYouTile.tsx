@@ -22,6 +22,7 @@ import { useUserPosition } from '@/hooks/useUserPosition';
 import { useIsPositionOutdated, useUserTown } from '@/hooks/useUserTown';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { EventTile, HomeTile, SkeletonTile } from './HomeTile';
 
 const TEST_ID = 'near-you';
@@ -88,9 +89,7 @@ function PositionTile({ position }: { position: Coordinates }): ReactElement {
       spokenDetail={message}
       {...tileProps}
     >
-      <AppText variant="caption" color="secondaryText" style={styles.message}>
-        {message}
-      </AppText>
+      <Caption style={styles.message}>{message}</Caption>
     </HomeTile>
   );
 }

@@ -11,6 +11,8 @@ import { ScalePressable } from '@/components/ui/ScalePressable';
 import { useCatalogStatus } from '@/hooks/useCatalogStatus';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 export function StatusPill(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,11 +27,7 @@ export function StatusPill(): ReactElement {
         <Icon name={icon} size={16} />
         <View style={styles.shrink}>
           <AppText variant="label">{title}</AppText>
-          {message !== undefined && (
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-              {message}
-            </AppText>
-          )}
+          {message !== undefined && <Caption numberOfLines={1}>{message}</Caption>}
         </View>
       </GlassCapsule>
     </ScalePressable>

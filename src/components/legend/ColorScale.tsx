@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { MAX_INTERMEDIATE_DEPTH_KM, MAX_SHALLOW_DEPTH_KM } from '@/domain/event/depthClass';
 import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
 import { MAGNITUDE_CLASS_MINIMUMS } from '@/domain/magnitude';
@@ -12,6 +11,8 @@ import { useSetting } from '@/hooks/useSetting';
 import { MARKER_PALETTES } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 const DEPTH_CLASS_MINIMUMS_KM = [0, MAX_SHALLOW_DEPTH_KM, MAX_INTERMEDIATE_DEPTH_KM];
 
@@ -74,9 +75,9 @@ export function ColorScale({ isCompact = false }: { isCompact?: boolean }): Reac
           <View
             style={[styles.swatch, edgeStyle, { backgroundColor: MARKER_PALETTES[mode][index] }]}
           />
-          <AppText variant="caption" color="secondaryText" align="center" isCompact>
+          <Caption align="center" isCompact>
             {label}
-          </AppText>
+          </Caption>
         </View>
       ))}
     </View>

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import type { BoundaryKind } from '@/domain/tectonics/boundaryPoint';
+
+import { RoundPath } from '../ui/RoundPath';
 
 const SYMBOL_PATHS = {
   convergent: { d: 'M-14 0H14', strokeWidth: 1.6 },
@@ -20,13 +22,7 @@ interface LineSymbolProps {
 export function LineSymbol({ kind, color, isSlanted = false }: LineSymbolProps): ReactElement {
   return (
     <G transform={`rotate(${isSlanted ? -25 : 0})`}>
-      <Path
-        {...SYMBOL_PATHS[kind]}
-        fill={color}
-        stroke={color}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <RoundPath {...SYMBOL_PATHS[kind]} fill={color} stroke={color} />
     </G>
   );
 }

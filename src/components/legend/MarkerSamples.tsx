@@ -11,6 +11,7 @@ import { ThemeContext } from '@/theme/ThemeContext';
 import { GLOBE_THEME } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { useClassLabels } from './ColorScale';
 
 /** Each sample is drawn this far above its class's lower bound. */
@@ -40,9 +41,7 @@ export function MarkerSamples(): ReactElement {
           <View key={minimum} accessible style={styles.sample}>
             <MarkerSample magnitude={minimum + SAMPLE_MAGNITUDE_OFFSET} />
             <AppText variant="label">{ranges[classIndex]}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {names[classIndex]}
-            </AppText>
+            <Caption>{names[classIndex]}</Caption>
           </View>
         ))}
       </View>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { EventListSkeleton } from '@/components/events/EventListSkeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useResultState } from '@/hooks/filters/useResultState';
+
+import { EventListSkeleton } from '../events/EventList';
 
 const SKELETON_ROW_COUNT = 8;
 

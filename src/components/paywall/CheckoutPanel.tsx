@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { PLAN_IDS, type PlanId } from '@/domain/entitlement';
 import { getSavingPercent } from '@/domain/plans';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
 import { PaywallNotice } from './PaywallNotice';
 import { PlanCard, PlanCardSkeleton } from './PlanCard';
@@ -75,9 +75,9 @@ export function CheckoutPanel(): ReactElement {
         isDisabled={activeOperation === 'restore'}
         onPress={() => selectedPlan && startPurchase(selectedPlan.id)}
       />
-      <AppText variant="caption" color="secondaryText" align="center">
+      <Caption align="center">
         {t(`paywall.plan.${selectedPlan?.id ?? selectedPlanId}.renewal`)}
-      </AppText>
+      </Caption>
       {links}
     </>
   );

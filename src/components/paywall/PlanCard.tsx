@@ -12,6 +12,8 @@ import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 const CARD_MIN_HEIGHT = 96;
 const CHECK_SIZE = 20;
 
@@ -65,9 +67,7 @@ export function PlanCard({
       <AppText variant="headline" isCompact numberOfLines={1} adjustsFontSizeToFit>
         {plan.displayPrice}
       </AppText>
-      <AppText variant="caption" color="secondaryText" isCompact>
-        {detail}
-      </AppText>
+      <Caption isCompact>{detail}</Caption>
       {saving && (
         <View style={[styles.saving, { backgroundColor: colors.accent }]}>
           <AppText variant="label" color="onAccent" isCompact>

@@ -13,6 +13,7 @@ import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { DailyBars, DateAxis, useChartSummary } from './DailyBars';
 
 const PLOT_HEIGHT = 88;
@@ -26,9 +27,7 @@ const NO_VALUE = '–';
 function Figure({ label, value }: { label: string; value: string | null }): ReactElement {
   return (
     <View accessible aria-label={joinDetails(label, value ?? NO_VALUE)} style={styles.figure}>
-      <AppText variant="caption" color="secondaryText">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
       <AppText variant="headline">{value ?? NO_VALUE}</AppText>
     </View>
   );
@@ -51,15 +50,9 @@ function DailyChart({ days }: { days: readonly DailyCount[] }): ReactElement {
         {[0, 0.5, 1].map(fraction => (
           <View key={fraction} style={[styles.gridRow, { bottom: fraction * PLOT_HEIGHT }]}>
             <View style={[styles.gridLine, fraction > 0 && { backgroundColor: colors.hairline }]} />
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              align="right"
-              isCompact
-              style={styles.count}
-            >
+            <Caption align="right" isCompact style={styles.count}>
               {formatNumber(fraction * axisCount)}
-            </AppText>
+            </Caption>
           </View>
         ))}
         <DailyBars days={days} height={PLOT_HEIGHT} />

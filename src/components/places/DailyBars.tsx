@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { findBusiestDay, getAxisCount, type DailyCount } from '@/domain/places/dailyCounts';
 import type { SiteActivity } from '@/hooks/places/usePlaceActivities';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getMagnitudeColor } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 const EMPTY_BAR_HEIGHT = 2;
 const MIN_BAR_HEIGHT = 4;
@@ -60,22 +61,21 @@ interface DateAxisProps {
 export function DateAxis({ days, hasInnerDates = false }: DateAxisProps): ReactElement {
   const { t } = useTranslation();
   const { formatDeviceTime } = useFormatters();
-  const textProps = { variant: 'caption', color: 'secondaryText', isCompact: true } as const;
   const formatDateAt = (fraction: number): string =>
     formatDeviceTime(days[Math.floor(fraction * days.length)].startUtc, 'dayMonth');
   return (
     <View style={styles.axis}>
-      <AppText {...textProps}>{formatDateAt(0)}</AppText>
+      <Caption isCompact>{formatDateAt(0)}</Caption>
       {hasInnerDates && (
         <View style={styles.innerDates}>
           {[1 / 3, 2 / 3].map(fraction => (
-            <AppText key={fraction} {...textProps} align="center" style={styles.innerDate}>
+            <Caption key={fraction} isCompact align="center" style={styles.innerDate}>
               {formatDateAt(fraction)}
-            </AppText>
+            </Caption>
           ))}
         </View>
       )}
-      <AppText {...textProps}>{t('list.today')}</AppText>
+      <Caption isCompact>{t('list.today')}</Caption>
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageNotice } from '@/components/events/CoverageNotice';
-import { AppText } from '@/components/ui/AppText';
 import {
   isCachedWindow,
   isLongWindow,
@@ -20,6 +19,8 @@ import type { CoverageState } from '@/hooks/useCoverage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 interface PlaybackNotesProps {
   timeline: Timeline;
@@ -67,9 +68,9 @@ export function PlaybackNotes({
         </View>
       )}
       {text !== '' && (
-        <AppText variant="caption" color="secondaryText" align="center" style={styles.notes}>
+        <Caption align="center" style={styles.notes}>
           {text}
-        </AppText>
+        </Caption>
       )}
     </>
   );

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { getRangeFraction, type TimeRange } from '@/domain/time';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { MAX_BAR_HEIGHT } from './TimelineChart';
 
 const MIN_LABELED_WIDTH = 100;
@@ -26,9 +26,9 @@ export function TimelineGap({ gap, range, chartWidth }: TimelineGapProps): React
   return (
     <View style={[styles.gap, { left, width, borderColor: colors.strongFill }]}>
       {width >= MIN_LABELED_WIDTH && (
-        <AppText variant="caption" color="secondaryText" isCompact numberOfLines={1}>
+        <Caption isCompact numberOfLines={1}>
           {t('coverage.chartGap')}
-        </AppText>
+        </Caption>
       )}
     </View>
   );

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import {
   getTimelineTicks,
   type TickUnit,
@@ -12,6 +11,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Formatters } from '@/i18n/formatters';
 import { type TimePattern } from '@/i18n/timeFormat';
 import { fontScaleLimits, spacing, typography } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 const MIN_TICK_SPACING = 44;
 const LABEL_WIDTH = 64;
@@ -49,18 +50,17 @@ export function TimelineTickLabels({ range, width }: TimelineTickLabelsProps): R
   return (
     <View aria-hidden style={styles.row}>
       {ticks.timesUtc.map((timeUtc, index) => (
-        <AppText
+        <Caption
           key={timeUtc}
-          variant="caption"
-          color="secondaryText"
           align="center"
+          isCompact
           style={[
             styles.label,
             { left: getRangeFraction(range, timeUtc) * width - LABEL_WIDTH / 2 },
           ]}
         >
           {formatTick(ticks, index, formatters)}
-        </AppText>
+        </Caption>
       ))}
     </View>
   );

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes } from '@/theme/tokens';
+
+import { RoundPath } from '../ui/RoundPath';
 
 const MAIN_BUTTON_SIZE = 56;
 const ICON_SIZE = 24;
@@ -44,13 +46,11 @@ export function TransportButton({
       style={[styles.button, isMain && [styles.mainButton, { backgroundColor: colors.accent }]]}
     >
       <Svg width={ICON_SIZE} height={ICON_SIZE}>
-        <Path
+        <RoundPath
           d={ICON_PATHS[action]}
           fill={action === 'replay' ? 'none' : iconColor}
           stroke={iconColor}
           strokeWidth={ICON_STROKE_WIDTH}
-          strokeLinecap="round"
-          strokeLinejoin="round"
         />
       </Svg>
     </ScalePressable>

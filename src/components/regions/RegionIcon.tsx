@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
 import { SILHOUETTE_SIZE, type Region } from '@/domain/geography/region';
 import { useTheme } from '@/theme/ThemeContext';
+
+import { RoundPath } from '../ui/RoundPath';
 
 export const REGION_ICON_SIZE = 36;
 
@@ -20,13 +22,11 @@ export function RegionIcon({ region }: { region?: Region }): ReactElement {
     <View style={styles.icon} aria-hidden>
       {region?.silhouettePath ? (
         <Svg width={REGION_ICON_SIZE} height={REGION_ICON_SIZE} viewBox={VIEW_BOX}>
-          <Path
+          <RoundPath
             d={region.silhouettePath}
             fill={colors.secondaryText}
             stroke={colors.secondaryText}
             strokeWidth={STROKE_WIDTH}
-            strokeLinecap="round"
-            strokeLinejoin="round"
           />
         </Svg>
       ) : (

@@ -16,6 +16,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import type { RuleForm } from './useRuleForm';
 
 export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
@@ -49,9 +50,7 @@ export function MagnitudeSection({ form }: { form: RuleForm }): ReactElement {
           <MagnitudeBadge magnitude={magnitude} />
           <View style={styles.texts}>
             <AppText variant="row">{formatValue(magnitude)}</AppText>
-            <AppText variant="caption" color="secondaryText" isCompact>
-              {effects[getMagnitudeClassIndex(magnitude)]}
-            </AppText>
+            <Caption isCompact>{effects[getMagnitudeClassIndex(magnitude)]}</Caption>
           </View>
         </View>
         <View>

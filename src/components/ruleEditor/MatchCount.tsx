@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import type { RuleCriteria } from '@/domain/alerts/alertRule';
 import { resolveArea } from '@/domain/alerts/ruleArea';
 import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useRuleMatches } from '@/hooks/alerts/useRuleMatches';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatMatchCount } from '@/i18n/alertFormat';
+
+import { Caption } from '../ui/AppText';
 
 /** How many of the loaded events the rule would have matched. */
 export function MatchCount({ criteria }: { criteria: RuleCriteria }): ReactElement {
@@ -27,8 +28,8 @@ export function MatchCount({ criteria }: { criteria: RuleCriteria }): ReactEleme
   }
 
   return (
-    <AppText variant="caption" color="secondaryText" align="center" isCompact>
+    <Caption align="center" isCompact>
       {formatText()}
-    </AppText>
+    </Caption>
   );
 }

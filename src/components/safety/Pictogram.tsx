@@ -3,19 +3,19 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeContext';
 
+import { RoundPath } from '../ui/RoundPath';
+
 const ASPECT_RATIO = 4 / 3;
 const HEAD_RADIUS = 8.5;
 const SCENERY_OPACITY = 0.45;
 
 function Stroke({ d, width }: { d: string; width: number }): ReactElement {
   return (
-    <Path
+    <RoundPath
       d={d}
-      fill="none"
+
       stroke="currentColor"
       strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
     />
   );
 }

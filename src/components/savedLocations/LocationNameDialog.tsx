@@ -1,8 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/Dialog';
-import { TextField } from '@/components/ui/TextField';
 import {
   MAX_LOCATION_NAME_LENGTH,
   MAX_SAVED_LOCATION_COUNT,
@@ -10,6 +8,8 @@ import {
 } from '@/domain/savedLocation';
 import { i18n } from '@/i18n/i18n';
 import type { SavedLocationError } from '@/store/savedLocationsStore';
+
+import { NameDialog } from '../ui/NameDialog';
 
 interface LocationNameDialogProps {
   title: string;
@@ -27,47 +27,25 @@ export function formatLocationError(error: SavedLocationError, name: string): st
 }
 
 export function LocationNameDialog({
-  title,
-  message,
-  initialName,
   onSave,
-  onClose,
+  ...dialogProps
 }: LocationNameDialogProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialName);
-  const [refusal, setRefusal] = useState<{ text: string; message: string }>();
 
-  function saveName(): void {
+  function saveName(text: string): string | null {
     const name = normalizeLocationName(text);
     const error = onSave(name);
-    if (error) {
-      setRefusal({ text, message: formatLocationError(error, name) });
-    } else {
-      onClose();
-    }
+    return error && formatLocationError(error, name);
   }
 
   return (
-    <Dialog
-      title={title}
-      message={message}
-      confirmLabel={t('common.save')}
-      onConfirm={saveName}
-      onCancel={onClose}
-    >
-      <TextField
-        label={t('savedLocations.nameDialog.field')}
-        placeholder={t('savedLocations.nameDialog.placeholder')}
-        value={text}
-        errorMessage={refusal?.text === text ? refusal.message : null}
-        autoFocus
-        selectTextOnFocus
-        autoCapitalize="words"
-        enterKeyHint="done"
-        submitBehavior="submit"
-        onChangeText={setText}
-        onSubmitEditing={saveName}
-      />
-    </Dialog>
+    <NameDialog
+      label={t('savedLocations.nameDialog.field')}
+      placeholder={t('savedLocations.nameDialog.placeholder')}
+      selectTextOnFocus
+      autoCapitalize="words"
+      onSave={saveName}
+      {...dialogProps}
+    />
   );
 }

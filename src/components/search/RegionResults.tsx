@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { MagnitudeBadge } from '@/components/events/MagnitudeBadge';
 import { formatRegionContext } from '@/components/regions/formatRegionContext';
 import { RegionIcon } from '@/components/regions/RegionIcon';
-import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -17,6 +16,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 interface RegionResultsProps {
   title: string;
   results: readonly RegionResult[];
@@ -26,9 +27,7 @@ function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.maxMagnitude}>
-      <AppText variant="caption" color="secondaryText" isCompact>
-        {t('search.upTo')}
-      </AppText>
+      <Caption isCompact>{t('search.upTo')}</Caption>
       <MagnitudeBadge magnitude={magnitude} />
     </View>
   );

@@ -18,6 +18,8 @@ import { getMagnitudeColor } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
+
 const LABEL_WIDTH = 58;
 
 /** The shortest pattern in which a window's two ends differ and are exact enough. */
@@ -63,12 +65,12 @@ export function ForecastCard(forecastWindow: ForecastWindow): ReactElement {
         <AppText role="heading" variant="row">
           {t('sequence.forecast.title')}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <Caption>
           {t('sequence.forecast.period', {
             from: formatDeviceTime(forecastWindow.fromUtc, pattern),
             to: formatDeviceTime(forecastWindow.toUtc, pattern),
           })}
-        </AppText>
+        </Caption>
       </View>
       {selectForecastBins(forecastWindow).map(bin => (
         <ChanceRow key={bin.magnitude} {...bin} />

@@ -22,6 +22,7 @@ import { useProAccess } from '@/hooks/useProAccess';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { SequenceChart } from './SequenceChart';
 import type { SequenceView } from './useSequence';
 
@@ -78,13 +79,9 @@ export function SequenceCard({
             })
           : roleText}
       </AppText>
-      {trend && (
-        <AppText variant="caption" color="secondaryText">
-          {roleText}
-        </AppText>
-      )}
+      {trend && <Caption>{roleText}</Caption>}
       {!pendingLoad && (
-        <AppText variant="caption" color="secondaryText">
+        <Caption>
           {joinDetails(
             foreshockCount > 0 && t('sequence.foreshockCount', { count: foreshockCount }),
             largestAftershock &&
@@ -92,11 +89,11 @@ export function SequenceCard({
                 magnitude: formatMagnitude(largestAftershock.magnitude),
               }),
           )}
-        </AppText>
+        </Caption>
       )}
       <SequenceChart sequence={sequence} selectedEvent={event} />
       {magnitudeLimit && (
-        <AppText variant="caption" color="secondaryText">
+        <Caption>
           {t(
             sequence.events.some(({ timeUtc }) => timeUtc >= magnitudeLimit.beforeUtc)
               ? 'sequence.limitedBefore'
@@ -106,7 +103,7 @@ export function SequenceCard({
               date: formatDeviceTime(magnitudeLimit.beforeUtc, 'date'),
             },
           )}
-        </AppText>
+        </Caption>
       )}
     </SectionCard>
   );

@@ -9,10 +9,9 @@ import { layOutSequenceChart } from '@/domain/sequences/sequenceChart';
 import { getWallClockMs } from '@/domain/timeZone';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { ThemeContext, useTheme } from '@/theme/ThemeContext';
-import { fontScaleLimits, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { MagnitudeAxisLabels, PeakLabel } from './SequenceChartLabels';
+import { MagnitudePlot } from './MagnitudePlot';
 import { SequenceChartMarks } from './SequenceChartMarks';
 
 const PLOT_HEIGHT = 136;
@@ -27,25 +26,19 @@ function SequencePlot({
   selectedEvent,
   width,
 }: SequenceChartProps & { width: number }): ReactElement {
-  const theme = useTheme();
   const timeZone = useAppStore('time', state => state.timeZone);
-  const plotSize = { width, height: PLOT_HEIGHT };
-  const layout = layOutSequenceChart(sequence, selectedEvent, plotSize);
+  const layout = layOutSequenceChart(sequence, selectedEvent, { width, height: PLOT_HEIGHT });
   const wallClockRange = {
     fromUtc: getWallClockMs(layout.timeRange.fromUtc, timeZone),
     toUtc: getWallClockMs(layout.timeRange.toUtc, timeZone),
   };
   return (
-    <ThemeContext value={{ ...theme, maxFontScale: fontScaleLimits.compact }}>
-      <View style={plotSize}>
+    <>
+      <MagnitudePlot layout={layout}>
         <SequenceChartMarks layout={layout} />
-        <MagnitudeAxisLabels gridLines={layout.gridLines} width={width} />
-        {layout.peaks.map(peak => (
-          <PeakLabel key={peak.event.id} point={peak} isSelected={peak === layout.selectedPoint} />
-        ))}
-      </View>
+      </MagnitudePlot>
       <TimelineTickLabels range={wallClockRange} width={width} />
-    </ThemeContext>
+    </>
   );
 }
 

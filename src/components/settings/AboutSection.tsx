@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { spacing } from '@/theme/tokens';
 
 import { version } from '../../../package.json';
+import { Caption } from '../ui/AppText';
 
 const PAGES = [
   { route: 'AlertsHelp', icon: 'bell', titleKey: 'alertsHelp.title' },
@@ -43,9 +44,7 @@ export function AboutSection(): ReactElement {
           <AppText variant="label" align="center">
             {t('settings.version', { version })}
           </AppText>
-          <AppText variant="caption" color="secondaryText" align="center">
-            {t('settings.tagline')}
-          </AppText>
+          <Caption align="center">{t('settings.tagline')}</Caption>
         </View>
       </View>
     </Section>

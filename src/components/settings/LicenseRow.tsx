@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import type { PackageLicense } from '@/data/licenses';
 import { radii } from '@/theme/tokens';
+
+import { Caption } from '../ui/AppText';
 
 interface LicenseRowProps {
   license: PackageLicense;
@@ -29,9 +30,7 @@ export function LicenseRow({ license, isExpanded, onPress }: LicenseRowProps): R
       />
       {isExpanded && (
         <Card style={{ borderRadius: radii.inner }}>
-          <AppText variant="caption" color="secondaryText">
-            {license.text ?? t('licenses.missingText', { spdxId: license.spdxId })}
-          </AppText>
+          <Caption>{license.text ?? t('licenses.missingText', { spdxId: license.spdxId })}</Caption>
         </Card>
       )}
     </>

@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { useAreaName } from './useAreaName';
 
 const PLOT_HEIGHT = 176;
@@ -35,18 +36,12 @@ function PeakLabel({ month, position }: { month: MonthCount; position: number })
         {formatZonedTime(month.fromUtc, 'longMonthYear', 'UTC')}
       </AppText>
       {strongestEvent && area && (
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          isCompact
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
+        <Caption isCompact numberOfLines={1} ellipsizeMode="middle">
           {t('trends.months.strongest', {
             area,
             magnitude: formatMagnitude(strongestEvent.magnitude),
           })}
-        </AppText>
+        </Caption>
       )}
     </View>
   );
@@ -136,9 +131,7 @@ export function MonthSection({
           <PeakLabel month={peak} position={(months.indexOf(peak) + 0.5) / months.length} />
           {labeledCounts.map(count => (
             <View key={count} style={[styles.countLabel, { bottom: count * heightPerCount }]}>
-              <AppText variant="caption" color="secondaryText" isCompact>
-                {formatNumber(count)}
-              </AppText>
+              <Caption isCompact>{formatNumber(count)}</Caption>
             </View>
           ))}
         </View>

@@ -20,6 +20,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { DEPTH_COLORS, getMagnitudeColor } from '@/theme/dataColors';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { UsualRangeGauge } from './UsualRangeGauge';
 
 const MIN_COUNT_WIDTH = 40;
@@ -36,9 +37,7 @@ function MagnitudeRow({
     <SectionCard accessible style={styles.magnitudeRow}>
       <View style={styles.column}>
         <AppText variant="row">{t('event.magnitude', { magnitude })}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {t('trends.usualRange', { usualLow, usualHigh })}
-        </AppText>
+        <Caption>{t('trends.usualRange', { usualLow, usualHigh })}</Caption>
       </View>
       <View style={styles.column}>
         <UsualRangeGauge comparison={comparison} color={getMagnitudeColor(minMagnitude)} />
@@ -75,9 +74,7 @@ function DepthCard({ depthCounts }: Pick<Trends, 'depthCounts'>): ReactElement {
               <View style={[styles.dot, { backgroundColor }]} />
               <AppText variant="label">{t(`trends.depths.${name}`, { count })}</AppText>
             </View>
-            <AppText variant="caption" color="secondaryText" style={styles.depthRange}>
-              {label}
-            </AppText>
+            <Caption style={styles.depthRange}>{label}</Caption>
           </View>
         ))}
       </View>

@@ -8,6 +8,7 @@ import { getVerdict, TRENDS_MIN_MAGNITUDE, type Trends } from '@/domain/archive/
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { useAreaName } from './useAreaName';
 import { getGaugePositions, UsualRangeGauge } from './UsualRangeGauge';
 
@@ -47,9 +48,9 @@ export function VerdictCard({
       <UsualRangeGauge comparison={total} color={colors.accent} />
       <View style={styles.caption}>
         <View style={{ flexGrow: rangeCenter }} />
-        <AppText variant="caption" color="secondaryText" isCompact>
+        <Caption isCompact>
           {t('trends.usualRange', { usualLow: total.usualLow, usualHigh: total.usualHigh })}
-        </AppText>
+        </Caption>
         <View style={{ flexGrow: 1 - rangeCenter }} />
       </View>
     </Card>

@@ -31,6 +31,11 @@ export function AppText({
   );
 }
 
+/** Small secondary text. */
+export function Caption(props: Omit<AppTextProps, 'variant' | 'color'>): ReactElement {
+  return <AppText variant="caption" color="secondaryText" {...props} />;
+}
+
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },
 });

@@ -5,7 +5,7 @@ import { formatLockedLabel } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { LockIcon } from './LockIcon';
 import { ScalePressable } from './ScalePressable';
@@ -55,11 +55,7 @@ export function Row({
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText variant="row">{titleContent}</AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color="secondaryText">
-              {subtitle}
-            </AppText>
-          )}
+          {subtitle !== undefined && <Caption>{subtitle}</Caption>}
         </View>
         {value !== undefined && (
           <AppText color="secondaryText" style={styles.value}>

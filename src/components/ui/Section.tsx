@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { Caption } from './AppText';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
 interface SectionProps extends Partial<SectionHeaderProps> {
@@ -20,11 +20,7 @@ export function Section({
     <View style={styles.section}>
       {title !== undefined && <SectionHeader title={title} detail={detail} />}
       {children}
-      {footnote !== undefined && (
-        <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-          {footnote}
-        </AppText>
-      )}
+      {footnote !== undefined && <Caption style={styles.footnote}>{footnote}</Caption>}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import {
   DAYS_PER_WEEK,
   getFirstWeekday,
@@ -14,6 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii } from '@/theme/tokens';
 
+import { Caption } from '../../ui/AppText';
 import { CalendarCell } from './CalendarCell';
 
 export const WEEKDAYS_HEIGHT = 28;
@@ -66,16 +66,9 @@ export function DayGrid({
     <>
       <View aria-hidden style={styles.weekdays}>
         {weeks[0].map(day => (
-          <AppText
-            key={day}
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            isCompact
-            style={styles.column}
-          >
+          <Caption key={day} align="center" isCompact style={styles.column}>
             {formatZonedTime(day, 'shortWeekday', 'UTC')}
-          </AppText>
+          </Caption>
         ))}
       </View>
       {weeks.map(week => (

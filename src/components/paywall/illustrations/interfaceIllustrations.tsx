@@ -3,6 +3,7 @@ import { Circle, G, Path, Rect, type RectProps } from 'react-native-svg';
 
 import { getMagnitudeColor } from '@/theme/dataColors';
 
+import { RoundPath } from '../../ui/RoundPath';
 import { COLORS, createItems, getJitter, Markers, type MarkerPoint } from './shapes';
 
 function Panel(props: RectProps): ReactElement {
@@ -83,13 +84,11 @@ export function ExportIllustration(): ReactElement {
         </G>
       ))}
       <Circle cx={230} cy={116} r={21} fill={COLORS.accent} />
-      <Path
+      <RoundPath
         d="M230 119v-13m-5 5l5-5 5 5M221 117v8h18v-8"
-        fill="none"
+
         stroke={COLORS.onAccent}
         strokeWidth={2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
       />
     </>
   );
