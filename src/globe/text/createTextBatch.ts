@@ -3,36 +3,15 @@ import {
   BufferGeometry,
   InterleavedBuffer,
   InterleavedBufferAttribute,
-  type Vector2,
-  type Vector3,
 } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import { createOverlayMesh, type OverlayMesh, type OverlayShader } from '../shaders/overlayMesh';
-import type { TextAlignment } from './Font';
 import type { GlyphAtlas } from './glyphAtlas';
-import { createLabelVertices, QUAD_CORNERS, VERTEX_STRIDE } from './labelVertices';
+import { createLabelVertices, QUAD_CORNERS, VERTEX_STRIDE, type TextLabel } from './labelVertices';
 import { createTextShader, TEXT_ATTRIBUTE_SIZES, TEXT_INSTANCE_COUNT } from './textShader';
 
-export interface TextLabel {
-  /** Lines are separated by `\n`, and the block is centered vertically. */
-  text: string;
-  position: Vector3;
-  sizePoints: number;
-  color: string;
-  /** Defaults to `center`. */
-  align?: TextAlignment;
-  trackingEm?: number;
-  /** The horizontal shear that imitates italics. */
-  slant?: number;
-  /** Stretches the one glyph of `text` along this vector, into a line as wide as it is tall. */
-  linePoints?: Vector2;
-  /** Along and above the baseline. */
-  offsetPoints?: readonly [x: number, y: number];
-  /** A world-space unit vector that the baseline follows. Without it, the text is horizontal. */
-  direction?: Vector3;
-}
-
+export type { TextLabel };
 export type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
 
 interface TextBatchOptions {

@@ -1,8 +1,26 @@
-import { Color, Vector2 } from 'three/webgpu';
+import { Color, Vector2, type Vector3 } from 'three/webgpu';
 
-import type { TextLabel } from './createTextBatch';
-import type { Font, Glyph } from './Font';
+import type { Font, Glyph, TextAlignment } from './Font';
 import { TEXT_ATTRIBUTE_SIZES } from './textShader';
+
+export interface TextLabel {
+  /** Lines are separated by `\n`, and the block is centered vertically. */
+  text: string;
+  position: Vector3;
+  sizePoints: number;
+  color: string;
+  /** Defaults to `center`. */
+  align?: TextAlignment;
+  trackingEm?: number;
+  /** The horizontal shear that imitates italics. */
+  slant?: number;
+  /** Stretches the one glyph of `text` along this vector, into a line as wide as it is tall. */
+  linePoints?: Vector2;
+  /** Along and above the baseline. */
+  offsetPoints?: readonly [x: number, y: number];
+  /** A world-space unit vector that the baseline follows. Without it, the text is horizontal. */
+  direction?: Vector3;
+}
 
 export const VERTEX_STRIDE = Object.values<number>(TEXT_ATTRIBUTE_SIZES).reduce(
   (sum, size) => sum + size,
