@@ -67,6 +67,7 @@ function createSwarm({ latitude, longitude }: Coordinates) {
 describe('towns', () => {
   it.each([
     ['Oakland', BAY_AREA],
+    ['Kawasaki', { latitude: 35.55, longitude: 139.8 }],
     ['San Jose', { latitude: 37.4, longitude: -121.95 }],
     ['Kahramanmaraş', { latitude: 37.5, longitude: 36.95 }],
   ])('names %s at full zoom', (name, target) => {

@@ -29,6 +29,7 @@ const KEPT_TOWN_WEIGHT = 3;
 const EXCLUSION_RADIUS_POINTS = { min: 38, max: 75 };
 /** Istanbul's 15 million people give a radius of 31 km. */
 const URBAN_KM_PER_ROOT_POPULATION = 0.008;
+const MAX_SUBURB_POPULATION = 1_000_000;
 const KEPT_EXCLUSION_RATIO = 0.8;
 /** The user's dot hides a town's own dot within this distance. */
 const USER_TOWN_RADIUS_POINTS = 10;
@@ -176,10 +177,14 @@ export class TownPlacer {
 
   private isCrowded({ site, point }: ScreenSite, others: readonly ScreenSite[]): boolean {
     const ratio = this.layout.previousVariants.has(site.key) ? KEPT_EXCLUSION_RATIO : 1;
+    const maxRadius =
+      site.population > MAX_SUBURB_POPULATION
+        ? EXCLUSION_RADIUS_POINTS.min
+        : EXCLUSION_RADIUS_POINTS.max;
     return others.some(other => {
       const distance = other.point.distanceTo(point) / ratio;
       return (
-        distance < EXCLUSION_RADIUS_POINTS.max &&
+        distance < maxRadius &&
         distance <
           Math.max(
             EXCLUSION_RADIUS_POINTS.min,
