@@ -1,15 +1,31 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashFallback } from '@/components/app/CrashFallback';
-import { ThemeProvider } from '@/components/app/ThemeProvider';
 import { AppContext, type AppContextValue } from '@/hooks/useAppContext';
+import { useSetting } from '@/hooks/useSetting';
 import { i18n } from '@/i18n/i18n';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { ThemeContext } from '@/theme/ThemeContext';
+import { SCREEN_THEMES } from '@/theme/themes';
+
+function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const preference = useSetting('theme');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = preference === 'system' ? systemScheme : preference;
+
+  // Native views follow this: scroll indicators, the refresh spinner, menus and the share sheet.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
+  }, [preference]);
+
+  return <ThemeContext value={SCREEN_THEMES[colorScheme]}>{children}</ThemeContext>;
+}
 
 export function App({ services, stores }: AppContextValue): ReactElement {
   const appContext = useMemo(() => ({ services, stores }), [services, stores]);

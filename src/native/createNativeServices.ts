@@ -11,12 +11,11 @@ import { createGeolocationProvider } from './geolocationProvider';
 import { BlurTarget } from './glass/BlurTarget';
 import { GlassBackdrop } from './glass/GlassBackdrop';
 import { NativeGlobeView } from './globe/NativeGlobeView';
-import { haptics } from './haptics';
 import { createInAppBrowser } from './inAppBrowser';
 import { createArchiveStorage, createCacheStorage, createUserStorage } from './mmkvStorage';
 import { createNotifeeNotifier } from './notifications/notifeeNotifier';
 import { sharing } from './sharing';
-import { clock, logError, systemSettings } from './systemServices';
+import { clock, haptics, logError, systemSettings } from './systemServices';
 import { NativeTimePicker } from './timePicker/NativeTimePicker';
 import { xhrHttpClient } from './xhrHttpClient';
 

@@ -1,6 +1,13 @@
 import { Linking } from 'react-native';
+import { trigger, type HapticFeedbackTypes } from 'react-native-haptic-feedback';
 
-import type { Clock, LogError, SystemSettings } from '@/services/device';
+import type { Clock, HapticEffect, Haptics, LogError, SystemSettings } from '@/services/device';
+
+const FEEDBACK_TYPES: Record<HapticEffect, keyof typeof HapticFeedbackTypes> = {
+  tick: 'impactLight',
+  impact: 'impactHeavy',
+  success: 'notificationSuccess',
+};
 
 export const clock: Clock = { getNowMs: () => Date.now() };
 
@@ -9,4 +16,8 @@ export const logError: LogError = (message, error) => console.error(message, err
 
 export const systemSettings: SystemSettings = {
   openAppSettings: () => Linking.openSettings(),
+};
+
+export const haptics: Haptics = {
+  playEffect: effect => trigger(FEEDBACK_TYPES[effect]),
 };

@@ -1,7 +1,12 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useAppStore, useStores } from '@/hooks/useAppContext';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { getRangeQueryOptions, resumeRangeQueries } from '@/store/rangeQuery';
 
 import { RootStack } from './RootStack';
 
@@ -10,6 +15,50 @@ const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: 'transparent' },
 };
+
+/** Says why Playback or the depth view has closed and the filter has changed. */
+function useProEndNotice(): void {
+  const { t } = useTranslation();
+  const { entitlement, toast } = useStores();
+  useEffect(
+    () =>
+      entitlement.subscribe(({ status }, previousState) => {
+        if (previousState.status === 'active' && status !== 'active') {
+          const message = t(status === 'unverified' ? 'app.proPaused' : 'app.proEnded');
+          toast.getState().showToast({ message });
+        }
+      }),
+    [entitlement, t, toast],
+  );
+}
+
+/** The work that runs only while the app is in the foreground. */
+function useAppLifecycle(): void {
+  const { agencyClients, catalog, entitlement, location, queryClient, storage, time } = useStores();
+  const rangeRequest = useAppStore('filteredEvents', state => state.rangeRequest);
+  // Keeps the filter's custom range loaded, whichever screens are mounted.
+  useQuery({ ...getRangeQueryOptions(agencyClients, rangeRequest), notifyOnChangeProps: [] });
+  useForegroundEffect(() => catalog.getState().startPolling());
+  useForegroundEffect(() =>
+    catalog.subscribe((state, previousState) => {
+      if (state.isRefreshing && !previousState.isRefreshing) {
+        resumeRangeQueries(queryClient);
+      }
+    }),
+  );
+  useForegroundEffect(() => entitlement.getState().startVerifying());
+  useProEndNotice();
+  useForegroundEffect(() => time.getState().startTicking());
+  useForegroundEffect(() => {
+    // Failed and stale queries load again on return to the app.
+    focusManager.setFocused(true);
+    return () => focusManager.setFocused(false);
+  });
+  useForegroundEffect(() => {
+    location.getState().refreshPosition();
+    storage.getState().records.flushPendingWrites();
+  });
+}
 
 export function AppNavigation(): ReactElement {
   useAppLifecycle();

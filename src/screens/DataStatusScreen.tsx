@@ -1,16 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AgencyStatusRow } from '@/components/home/AgencyStatusRow';
 import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
+import type { FetchState } from '@/domain/catalog/catalogStatus';
 import { SOURCES } from '@/domain/quakeEvent';
 import { TIER_LIMITS } from '@/domain/tiers';
 import { MINUTE_MS } from '@/domain/time';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useNowMs } from '@/hooks/useNowMs';
+import { joinDetails } from '@/i18n/textFormat';
+import { formatAge } from '@/i18n/timeFormat';
+
+function AgencyStatusRow({ fetchState }: { fetchState: FetchState }): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const { source, lastSuccessAt, lastError } = fetchState;
+  const hasFailed = lastError !== null;
+  const lastUpdate =
+    lastSuccessAt === null
+      ? t('globe.dataStatus.neverUpdated')
+      : t('globe.status.cacheAge', { age: formatAge(nowMs - lastSuccessAt) });
+  return (
+    <Row
+      leading={<IconDisc icon={hasFailed ? 'cloud-off' : 'radio'} />}
+      title={t(`globe.dataStatus.agencyNames.${source}`)}
+      subtitle={joinDetails(hasFailed && t('globe.dataStatus.failed'), lastUpdate)}
+    />
+  );
+}
 
 export function DataStatusScreen(): ReactElement {
   const { t } = useTranslation();

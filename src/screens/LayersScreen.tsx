@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SheetHeader } from '@/components/ui/SheetHeader';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SwitchRow } from '@/components/ui/Switch';
 import { MARKER_COLOR_MODES } from '@/domain/markerColoring';
 import { BOUNDARY_TYPES } from '@/domain/tectonics/boundaryLines';
 import { useAppStore } from '@/hooks/useAppContext';

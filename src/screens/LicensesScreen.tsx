@@ -1,14 +1,46 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LicenseRow } from '@/components/settings/LicenseRow';
+import { Caption } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { PackageLicense } from '@/data/licenses';
 import { loadLicenses } from '@/data/licenses';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
+
+interface LicenseRowProps {
+  license: PackageLicense;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+function LicenseRow({ license, isExpanded, onPress }: LicenseRowProps): ReactElement {
+  const { t } = useTranslation();
+  const chevron = isExpanded ? 'chevron-up' : 'chevron-down';
+
+  return (
+    <>
+      <Row
+        aria-expanded={isExpanded}
+        title={license.name}
+        subtitle={license.spdxId}
+        trailing={<Icon name={chevron} size={18} color="secondaryText" />}
+        onPress={onPress}
+      />
+      {isExpanded && (
+        <Card style={{ borderRadius: radii.inner }}>
+          <Caption>{license.text ?? t('licenses.missingText', { spdxId: license.spdxId })}</Caption>
+        </Card>
+      )}
+    </>
+  );
+}
 
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();

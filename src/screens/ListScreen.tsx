@@ -1,20 +1,55 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { EventListSkeleton } from '@/components/events/EventList';
 import { EventRow } from '@/components/events/EventRow';
-import { DayHeader } from '@/components/list/DayHeader';
 import { ListHeader } from '@/components/list/ListHeader';
-import { ListPlaceholder } from '@/components/list/ListPlaceholder';
 import { useListItems } from '@/components/list/useListItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StateMessage } from '@/components/ui/StateMessage';
 import { isDayHeader, type ListItem } from '@/domain/list/dayHeaders';
+import { DAY_MS } from '@/domain/time';
+import { getStartOfDayUtc } from '@/domain/timeZone';
+import { useResultState } from '@/hooks/filters/useResultState';
 import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
+
+const SKELETON_ROW_COUNT = 8;
+
+function DayHeader({ dayStartUtc }: { dayStartUtc: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDeviceTime } = useFormatters();
+  const todayStartUtc = useAppStore('time', state => getStartOfDayUtc(state.nowMs, state.timeZone));
+  // Rounded, because a day has 23 or 25 hours when the clocks change.
+  const daysAgo = Math.round((todayStartUtc - dayStartUtc) / DAY_MS);
+  const relativeName: string | undefined = [t('list.today'), t('list.yesterday')][daysAgo];
+  return (
+    <View style={styles.header}>
+      <SectionHeader
+        title={relativeName ?? formatDeviceTime(dayStartUtc, 'weekday')}
+        detail={formatDeviceTime(dayStartUtc, relativeName ? 'weekdayDate' : 'date')}
+      />
+    </View>
+  );
+}
+
+/** The List's loading, error and empty states. */
+function ListPlaceholder(): ReactElement | null {
+  const { isLoading, notice } = useResultState();
+  if (isLoading) {
+    return <EventListSkeleton rowCount={SKELETON_ROW_COUNT} />;
+  }
+  return notice ? <StateMessage {...notice} /> : null;
+}
 
 function getItemType(item: ListItem): string {
   return isDayHeader(item) ? 'dayHeader' : 'event';
@@ -90,3 +125,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -14,6 +14,7 @@ import {
   NoSearchResults,
   TownLoadFailure,
 } from '@/components/search/SearchNotices';
+import { useSearch } from '@/components/search/useSearch';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -24,7 +25,6 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { EMPTY_RESULTS, hasResults, type SearchResults } from '@/domain/search/searchCatalog';
 import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
-import { useSearch } from '@/hooks/search/useSearch';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useNowMs } from '@/hooks/useNowMs';
 import { spacing } from '@/theme/tokens';

@@ -10,8 +10,7 @@ import { countDays, toDayRange, toTimeRange, type DayRange } from '@/domain/filt
 import { MAX_CUSTOM_RANGE_DAYS, validateDateRange } from '@/domain/filters/filterValidation';
 import type { TimeRange } from '@/domain/time';
 import { getCalendarDay } from '@/domain/timeZone';
-import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
-import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
+import { useIsShortSheet, useSheetLayout } from '@/hooks/layout/useSheetLayout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LockIcon } from '@/components/ui/LockIcon';
 import { SLIDER_INSET } from '@/components/ui/Slider';
 import { getScaleFraction } from '@/components/ui/sliderScale';
 import { MAGNITUDE_SCALE } from '@/domain/filters/filter';
@@ -13,6 +12,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { spacing, typography } from '@/theme/tokens';
 
 import { Caption } from '../ui/AppText';
+import { LockIcon } from '../ui/LockIcon';
 
 const WHOLE_TICKS = [4, 5, 6, 7, 8, MAX_SCALE_MAGNITUDE];
 const TICK_WIDTH = 52;

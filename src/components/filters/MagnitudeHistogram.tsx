@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SLIDER_INSET } from '@/components/ui/Slider';
 import type { MagnitudeRange } from '@/domain/filters/filter';
 import { isBinInRange, type MagnitudeBin } from '@/domain/filters/magnitudeHistogram';
-import { useIsShortSheet } from '@/hooks/layout/useIsShortSheet';
+import { useIsShortSheet } from '@/hooks/layout/useSheetLayout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatScaleMagnitude } from '@/i18n/filterFormat';
 import { getMagnitudeColor } from '@/theme/dataColors';

@@ -6,13 +6,41 @@ import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
 import { hasSameCriteria, type FilterPreset } from '@/domain/filters/filter';
 import { getLockedFilterFeature } from '@/domain/tiers';
+import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useFilterChange } from '@/hooks/filters/useFilterChange';
+import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
+import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+import { NameDialog } from '../ui/NameDialog';
 import { RemovableChip } from './RemovableChip';
-import { SavePresetDialog } from './SavePresetDialog';
+
+function SavePresetDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatRegionName } = useFormatters();
+  const savePreset = useAppStore('filter', state => state.savePreset);
+  const summary = useFilterSummary();
+  const region = useActiveRegion();
+
+  function saveName(name: string): string | null {
+    const error = savePreset(name);
+    return error && t(`filters.errors.${error}`);
+  }
+
+  return (
+    <NameDialog
+      title={t('filters.presets.save')}
+      message={joinDetails(region && formatRegionName(region), summary)}
+      label={t('filters.presets.name')}
+      placeholder={t('filters.presets.namePlaceholder')}
+      onSave={saveName}
+      onClose={onClose}
+    />
+  );
+}
 
 export function PresetChips(): ReactElement {
   const { t } = useTranslation();

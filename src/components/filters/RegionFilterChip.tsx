@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
-import { useFilterChange } from '@/hooks/filters/useFilterChange';
-import { useShowRegion } from '@/hooks/globe/useShowRegion';
+import { useFilterChange, useShowRegion } from '@/hooks/filters/useFilterChange';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { RemovableChip } from './RemovableChip';

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SurfaceFill } from '@/components/ui/SurfaceFill';
 import { formatLockedLabel } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { opacities, radii, sizes, spacing } from '@/theme/tokens';
+
+import { LockIcon } from '../ui/LockIcon';
 
 const FILL_INSET = 6;
 

@@ -7,13 +7,13 @@ import { ColorScale } from '@/components/legend/ColorScale';
 import { AppText } from '@/components/ui/AppText';
 import type { ButtonAction } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { formatLockedLabel, joinDetails } from '@/i18n/textFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { Caption } from '../ui/AppText';
+import { LockIcon } from '../ui/LockIcon';
 
 interface PanelSummaryProps {
   /** null while it is unknown. */

@@ -7,8 +7,9 @@ import { Chip } from '@/components/ui/Chip';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import type { LongWindow } from '@/domain/playback/playbackWindow';
-import type { PendingLoad } from '@/hooks/playback/useWindowSelection';
 import { sizes, spacing } from '@/theme/tokens';
+
+import type { PendingLoad } from './useWindowSelection';
 
 interface LongLoadNoticeProps {
   load: PendingLoad;

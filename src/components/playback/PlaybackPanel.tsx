@@ -17,12 +17,11 @@ import { spacing } from '@/theme/tokens';
 
 import { EmptyTimeline } from './EmptyTimeline';
 import { PlaybackNotes } from './PlaybackNotes';
-import type { PlaybackProps } from './playbackProps';
+import { SpeedPicker, WindowPicker } from './PlaybackPickers';
 import { Scrubber } from './Scrubber';
 import { SettingButton } from './SettingButton';
-import { SpeedPicker } from './SpeedPicker';
 import { TransportControls } from './TransportControls';
-import { WindowPicker } from './WindowPicker';
+import type { PlaybackProps } from './usePlayer';
 
 /** The player's height, which the pickers and the empty state keep so that the globe stays still. */
 const MIN_PANEL_HEIGHT = 199;

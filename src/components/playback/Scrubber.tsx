@@ -1,22 +1,60 @@
+import type { PropsWithChildren } from 'react';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
 
 import { clamp } from '@/domain/math';
+import { findBusiestTimeUtc } from '@/domain/playback/timeline';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { getRangeFraction, getTimeAtFraction, type TimeRange } from '@/domain/time';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatPlayedCount, formatPlayheadTime } from '@/i18n/playbackFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
-import type { PlaybackProps } from './playbackProps';
-import { ScrubberAdjustable } from './ScrubberAdjustable';
+import { AdjustableView } from '../ui/AdjustableView';
 import { TimelinePin } from './TimelinePin';
 import { TimelineProgress } from './TimelineProgress';
 import { TimelineTickLabels } from './TimelineTickLabels';
+import type { PlaybackProps } from './usePlayer';
 
 /** The touch area extends this far past each end of the track, so the ends are easy to reach. */
 const TRACK_INSET = spacing.lg + spacing.xs;
 const ACTIVATION_DISTANCE = 4;
+
+/** Presents `children` to screen readers as a slider, whose step is one second of playback. */
+function ScrubberAdjustable({
+  timeline,
+  player,
+  children,
+}: PropsWithChildren<PlaybackProps>): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const playheadUtc = useStore(player.sampledPlayhead);
+  const time = formatPlayheadTime(timeline, playheadUtc, formatters);
+  const playedCount = formatPlayedCount(timeline, playheadUtc);
+
+  function adjustPlayhead(stepCount: number): void {
+    const timeUtc = player.playheadUtc.get() + stepCount * player.speed.timelineMsPerSecond;
+    player.seekToTime(clamp(timeUtc, timeline.range.fromUtc, timeline.range.toUtc));
+  }
+
+  return (
+    <AdjustableView
+      label={t('playback.scrubber')}
+      accessibilityHint={t('playback.scrubberSummary', {
+        count: timeline.events.length,
+        time: formatPlayheadTime(timeline, findBusiestTimeUtc(timeline), formatters),
+      })}
+      valueText={`${time}, ${playedCount}`}
+      onAdjust={adjustPlayhead}
+    >
+      {children}
+    </AdjustableView>
+  );
+}
 
 interface ScrubberProps extends PlaybackProps {
   /** The times whose events are not all loaded. */

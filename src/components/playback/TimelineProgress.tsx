@@ -1,18 +1,82 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { clamp } from '@/domain/math';
 import { getRangeFraction, type TimeRange } from '@/domain/time';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
-import type { PlaybackProps } from './playbackProps';
-import { CHART_HEIGHT, TimelineChart, TRACK_HEIGHT } from './TimelineChart';
-import { TimelineGap } from './TimelineGap';
+import { Caption } from '../ui/AppText';
+import type { PlaybackProps } from './usePlayer';
 
 const THUMB_SIZE = 18;
 const NEEDLE_WIDTH = 1.5;
+const MIN_LABELED_WIDTH = 100;
+const TRACK_HEIGHT = 4;
+const CHART_HEIGHT = 50;
+const MAX_BAR_HEIGHT = 38;
+/** The rest of a bucket's width is the gap between bars. */
+const BAR_WIDTH_RATIO = 0.62;
+
+interface TimelineChartProps {
+  bucketCounts: readonly number[];
+  width: number;
+  trackColor: string;
+  barColor: string;
+}
+
+/** The scrubber's track, and the histogram under it. */
+const TimelineChart = memo(function TimelineChartContent({
+  bucketCounts,
+  width,
+  trackColor,
+  barColor,
+}: TimelineChartProps): ReactElement {
+  const bucketWidth = width / bucketCounts.length;
+  const barWidth = bucketWidth * BAR_WIDTH_RATIO;
+  // Each bar is a stroke whose round caps add `barWidth` to its length.
+  const lengthPerEvent = (MAX_BAR_HEIGHT - barWidth) / Math.max(...bucketCounts);
+  const baseY = CHART_HEIGHT - barWidth / 2;
+  const barPath = bucketCounts
+    .map((count, index) =>
+      count > 0 ? `M${(index + 0.5) * bucketWidth} ${baseY}v${-count * lengthPerEvent}` : '',
+    )
+    .join('');
+
+  return (
+    <Svg width={width} height={CHART_HEIGHT}>
+      <Rect width={width} height={TRACK_HEIGHT} rx={TRACK_HEIGHT / 2} fill={trackColor} />
+      <Path d={barPath} stroke={barColor} strokeWidth={barWidth} strokeLinecap="round" />
+    </Svg>
+  );
+});
+
+interface TimelineGapProps {
+  gap: TimeRange;
+  range: TimeRange;
+  chartWidth: number;
+}
+
+/** Outlines the part of the histogram whose events are not all loaded. */
+function TimelineGap({ gap, range, chartWidth }: TimelineGapProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const left = getRangeFraction(range, gap.fromUtc) * chartWidth;
+  const width = getRangeFraction(range, gap.toUtc) * chartWidth - left;
+  return (
+    <View style={[styles.gap, { left, width, borderColor: colors.strongFill }]}>
+      {width >= MIN_LABELED_WIDTH && (
+        <Caption isCompact numberOfLines={1}>
+          {t('coverage.chartGap')}
+        </Caption>
+      )}
+    </View>
+  );
+}
 
 interface TimelineProgressProps extends PlaybackProps {
   gaps: readonly TimeRange[];
@@ -81,4 +145,14 @@ const styles = StyleSheet.create({
   },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.round },
   needle: { flex: 1, width: NEEDLE_WIDTH },
+  gap: {
+    position: 'absolute',
+    bottom: 0,
+    height: MAX_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: spacing.sm,
+  },
 });

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { findNextEvent, findPreviousEvent } from '@/domain/playback/timeline';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 
-import type { PlaybackProps } from './playbackProps';
 import { TransportButton } from './TransportButton';
+import type { PlaybackProps } from './usePlayer';
 
 interface TransportControlsProps extends PlaybackProps {
   onStep: (event: QuakeEvent) => void;

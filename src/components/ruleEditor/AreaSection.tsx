@@ -7,7 +7,6 @@ import { AREA_ICONS } from '@/components/alerts/areaIcons';
 import { RegionPicker } from '@/components/regions/RegionPicker';
 import { Banner } from '@/components/ui/Banner';
 import { FieldError } from '@/components/ui/FieldError';
-import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { AREA_TYPES, type AreaType } from '@/domain/alerts/alertRule';
@@ -20,6 +19,7 @@ import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import { formatAreaName } from '@/i18n/alertFormat';
 
+import { RadioRow } from '../ui/Row';
 import { SavedLocationChips } from './SavedLocationChips';
 import type { RuleForm } from './useRuleForm';
 

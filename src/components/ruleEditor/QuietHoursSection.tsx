@@ -5,7 +5,6 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { STRONG_LEVEL } from '@/domain/alerts/ruleMatching';
 import { getLevelIntensity } from '@/domain/event/shaking';
 import { useServices } from '@/hooks/useAppContext';
@@ -13,6 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatTimeOfDay } from '@/i18n/alertFormat';
 import { joinList } from '@/i18n/textFormat';
 
+import { SwitchRow } from '../ui/Switch';
 import type { RuleForm } from './useRuleForm';
 
 const TIME_FIELDS = [

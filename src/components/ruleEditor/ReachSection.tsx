@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IntensityBadge } from '@/components/intensity/IntensityBadge';
-import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -10,6 +9,7 @@ import { RULE_INTENSITIES } from '@/domain/alerts/alertRule';
 import { FELT_LEVEL, WIDELY_FELT } from '@/domain/alerts/ruleMatching';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { RadioRow } from '../ui/Row';
 import { RadiusField } from './RadiusField';
 import type { RuleForm } from './useRuleForm';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { THEME_PREFERENCES } from '@/domain/settings';
 import { DISTANCE_UNITS } from '@/domain/units';
 import { useAppStore } from '@/hooks/useAppContext';
 
+import { SwitchRow } from '../ui/Switch';
 import { LanguageRow } from './LanguageRow';
 import { SegmentedRow } from './SegmentedRow';
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ModalSheet } from '@/components/ui/ModalSheet';
-import { RadioRow } from '@/components/ui/RadioRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
@@ -13,6 +12,8 @@ import { useSetting } from '@/hooks/useSetting';
 import { isLanguage, LANGUAGE_CODES, LANGUAGES, type Language } from '@/i18n/languages';
 import { resolveLocale } from '@/i18n/locale';
 import { spacing } from '@/theme/tokens';
+
+import { RadioRow } from '../ui/Row';
 
 /** By code point, so that the order is the same in every language. */
 const SORTED_LANGUAGES = [...LANGUAGE_CODES].sort((first, second) =>

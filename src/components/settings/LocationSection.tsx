@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { LocationStatus } from '@/domain/userLocation';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
+
+import { SwitchRow } from '../ui/Switch';
 
 const ENABLED_STATUSES: readonly LocationStatus[] = ['locating', 'unavailable', 'active'];
 

@@ -90,6 +90,22 @@ export function Row({
   );
 }
 
+interface RadioRowProps extends Omit<RowProps, 'role' | 'aria-checked' | 'trailing'> {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      trailing={isSelected ? <Icon name="check" /> : null}
+      {...rowProps}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget + spacing.xs,

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,6 +11,7 @@ import {
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
+import { AdjustableView } from './AdjustableView';
 import {
   findNearestThumbIndex,
   getScaleFraction,
@@ -17,12 +19,31 @@ import {
   moveThumb,
   type SliderScale,
 } from './sliderScale';
-import { SliderThumb, THUMB_SIZE } from './SliderThumb';
 
+const THUMB_SIZE = 26;
 /** Distance from each side of a `Slider` to the end of its scale, for aligning a chart with it. */
 export const SLIDER_INSET = THUMB_SIZE / 2;
 
 const ACTIVATION_DISTANCE = 4;
+
+interface SliderThumbProps extends ComponentProps<typeof AdjustableView> {
+  /** From the start of the track to the center of the thumb. */
+  offset: number;
+}
+
+function SliderThumb({ offset, ...adjustableProps }: SliderThumbProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <AdjustableView
+      style={[styles.target, { left: offset - sizes.touchTarget / 2 }]}
+      {...adjustableProps}
+    >
+      <View
+        style={[styles.thumb, { backgroundColor: colors.accent, borderColor: colors.onAccent }]}
+      />
+    </AdjustableView>
+  );
+}
 
 export type CommitCause = 'gesture' | 'screenReader';
 
@@ -121,4 +142,12 @@ const styles = StyleSheet.create({
   slider: { paddingHorizontal: SLIDER_INSET },
   scale: { height: sizes.touchTarget, justifyContent: 'center' },
   track: { height: spacing.xs, borderRadius: radii.round },
+  target: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.round, borderWidth: 1 },
 });

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { findTrackedEvent } from '@/domain/alerts/alertLog';
 import { isInLoadedRanges } from '@/domain/archive/combineEvents';
 import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { findEventInLists, type EventMatch } from '@/domain/event/eventLookup';
 import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
-import { useAlertedEvent } from '@/hooks/alerts/useAlertedEvent';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useKnownEvents } from '@/hooks/useArchive';
 
@@ -28,7 +28,9 @@ export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEven
   );
   const [lastFound, setLastFound] = useState<{ eventId: string; event: QuakeEvent } | null>(null);
   const [refreshedEventId, setRefreshedEventId] = useState<string | null>(null);
-  const alerted = useAlertedEvent(eventId);
+  const alertLog = useAppStore('alerts', state => state.log);
+  // The alert history's copy of the event outlives the cache.
+  const alerted = useMemo(() => findTrackedEvent(alertLog, eventId), [alertLog, eventId]);
   const lastEvent = lastFound?.eventId === eventId ? lastFound.event : (alerted?.event ?? null);
 
   const match = useMemo(() => {

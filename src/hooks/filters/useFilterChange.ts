@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { findRegion } from '@/data/regions';
 import type { FilterCriteria } from '@/domain/filters/filter';
+import type { Region } from '@/domain/geography/region';
 import { getLockedFilterFeature } from '@/domain/tiers';
 
 import { useStores } from '../useAppContext';
@@ -28,5 +31,15 @@ export function useFilterChange(): (changes: Partial<FilterCriteria>) => void {
     } else {
       applyChanges(changes);
     }
+  };
+}
+
+/** Returns a function that makes a region the filter's region and goes back to the globe. */
+export function useShowRegion(): (region: Region) => void {
+  const navigation = useNavigation();
+  const changeFilter = useFilterChange();
+  return region => {
+    navigation.navigate('Globe', undefined, { pop: true });
+    changeFilter({ regionId: region.id });
   };
 }

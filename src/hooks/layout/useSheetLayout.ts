@@ -5,6 +5,7 @@ import { spacing } from '@/theme/tokens';
 import { usePanelLayout } from './usePanelLayout';
 
 const MIN_HALF_HEIGHT = 320;
+const MIN_REGULAR_SHEET_HEIGHT = 480;
 
 interface SheetLayout {
   left: number;
@@ -29,4 +30,11 @@ export function useSheetLayout(): SheetLayout {
   const halfHeight = isLandscape ? fullHeight : Math.max(MIN_HALF_HEIGHT, frame.height / 2);
   const bottomPadding = safeArea.bottom + spacing.lg;
   return { left, top, width, fullHeight, halfHeight, bottomPadding };
+}
+
+/** True on a phone in landscape. */
+export function useIsShortSheet(): boolean {
+  const { isLandscape } = usePanelLayout();
+  const { fullHeight } = useSheetLayout();
+  return isLandscape && fullHeight < MIN_REGULAR_SHEET_HEIGHT;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { usePlaceAlert } from '@/components/places/PlaceActions';
 import { Button } from '@/components/ui/Button';
-import { usePlaceAlert } from '@/hooks/alerts/usePlaceAlert';
 
 import { createAlertServices } from '../../support/alertDriver';
 import { NEAR_ME, TOKYO } from '../../support/alertFactories';

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getReferenceTimeUtc } from '@/domain/catalog/catalogStatus';
 import { getCustomRange } from '@/domain/filters/filter';
+import { getFilterResult } from '@/domain/filters/filterEvents';
 import {
   CACHED_WINDOWS,
+  getWindowCriteria,
   getWindowRange,
   isCachedWindow,
   isLongWindow,
@@ -14,11 +16,13 @@ import {
   type LongWindow,
   type PlaybackWindow,
 } from '@/domain/playback/playbackWindow';
+import { buildTimeline, type Timeline } from '@/domain/playback/timeline';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { getSequenceRange } from '@/domain/sequences/sequence';
 import type { TimeRange } from '@/domain/time';
-import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
-import { useStores } from '@/hooks/useAppContext';
+import { useActiveFilter, useActiveRegion } from '@/hooks/filters/useActiveFilter';
+import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
+import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useArchive } from '@/hooks/useArchive';
 import type { ReplaySequence } from '@/store/globeStore';
 
@@ -119,4 +123,25 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     pendingLoad,
     cancelLoad: () => setPendingWindow(null),
   };
+}
+
+interface FilteredTimeline {
+  timeline: Timeline;
+  isFiltered: boolean;
+}
+
+export function useTimeline({ window, range, events }: WindowSelection): FilteredTimeline {
+  const activeFilter = useActiveFilter();
+  const region = useActiveRegion() ?? null;
+  const customRangeEvents = useFilteredEvents();
+  const cachedEvents = useAppStore('catalog', state => state.events);
+  const candidates = events ?? (window === 'custom' ? customRangeEvents : cachedEvents);
+
+  return useMemo(() => {
+    const criteria = getWindowCriteria(window, activeFilter);
+    const matches = criteria
+      ? getFilterResult(candidates, criteria, { timeRange: range, region }).events
+      : candidates;
+    return { timeline: buildTimeline(matches, range), isFiltered: criteria !== null };
+  }, [window, range, candidates, activeFilter, region]);
 }

@@ -4,18 +4,49 @@ import {
   cancelAnimation,
   Easing,
   ReduceMotion,
+  useAnimatedReaction,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import { getDefaultSpeed, type PlaybackSpeed } from '@/domain/playback/playbackSpeed';
+import type { Timeline } from '@/domain/playback/timeline';
 import { SECOND_MS, type TimeRange } from '@/domain/time';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 
-import { useSampledPlayhead } from './useSampledPlayhead';
+const SAMPLE_INTERVAL_MS = 250;
+
+/**
+ * Copies `playheadUtc` from the UI thread into a store, throttled to `SAMPLE_INTERVAL_MS`, on the
+ * leading and trailing edges. Only the components that select from the store render.
+ */
+function useSampledPlayhead(
+  playheadUtc: SharedValue<number>,
+  initialUtc: number,
+): StoreApi<number> {
+  const [store] = useState(() => createStore(() => initialUtc));
+  const lastSampleUtc = useSharedValue(initialUtc);
+  const isThrottled = useSharedValue(false);
+  const publishSample = useCallback((sampleUtc: number) => store.setState(sampleUtc), [store]);
+
+  useAnimatedReaction(
+    () => !isThrottled.get() && playheadUtc.get() !== lastSampleUtc.get(),
+    isSampleDue => {
+      if (isSampleDue) {
+        lastSampleUtc.set(playheadUtc.get());
+        scheduleOnRN(publishSample, playheadUtc.get());
+        isThrottled.set(true);
+        setTimeout(() => isThrottled.set(false), SAMPLE_INTERVAL_MS);
+      }
+    },
+  );
+
+  return store;
+}
 
 export interface Player {
   /** Changes in every frame, on the UI thread. */
@@ -31,6 +62,11 @@ export interface Player {
   /** Pauses at `timeUtc`. */
   seekToTime: (timeUtc: number) => void;
   setSpeed: (speed: PlaybackSpeed) => void;
+}
+
+export interface PlaybackProps {
+  timeline: Timeline;
+  player: Player;
 }
 
 /** A new `range` object rewinds the playhead and restores the default speed. */

@@ -2,13 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
-import { ScalePressable } from '@/components/ui/ScalePressable';
+import { getPlaybackSpeeds, type PlaybackSpeed } from '@/domain/playback/playbackSpeed';
+import {
+  isLongWindow,
+  LONG_WINDOW_MIN_MAGNITUDES,
+  type PlaybackWindow,
+} from '@/domain/playback/playbackWindow';
+import { getDurationMs, type TimeRange } from '@/domain/time';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatPlayTime } from '@/i18n/playbackFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { ScalePressable } from '../ui/ScalePressable';
 
 interface PickerOption<Value> {
   value: Value;
@@ -17,7 +27,7 @@ interface PickerOption<Value> {
   details: readonly string[];
 }
 
-export interface PickerProps<Value> {
+interface PickerProps<Value> {
   selectedValue: Value;
   onSelect: (value: Value) => void;
   /** Also called before `onSelect`. */
@@ -30,7 +40,7 @@ interface OptionPickerProps<Value> extends PickerProps<Value> {
 }
 
 /** Replaces the player's controls in the panel. */
-export function OptionPicker<Value>({
+function OptionPicker<Value>({
   title,
   options,
   selectedValue,
@@ -79,6 +89,44 @@ export function OptionPicker<Value>({
       </View>
     </>
   );
+}
+
+interface SpeedPickerProps extends PickerProps<PlaybackSpeed> {
+  range: TimeRange;
+}
+
+export function SpeedPicker({ range, ...pickerProps }: SpeedPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const options = getPlaybackSpeeds(range).map(speed => ({
+    value: speed,
+    name: t(`playback.speedNames.${speed.unit}`, { count: speed.count }),
+    details: [
+      t('playback.perSecond'),
+      formatPlayTime(getDurationMs(range) / speed.timelineMsPerSecond),
+    ],
+  }));
+  return <OptionPicker title={t('playback.speed')} options={options} {...pickerProps} />;
+}
+
+interface WindowPickerProps extends PickerProps<PlaybackWindow> {
+  windows: readonly PlaybackWindow[];
+}
+
+export function WindowPicker({ windows, ...pickerProps }: WindowPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const options = windows.map(window => ({
+    value: window,
+    name: t(`playback.windowNames.${window}`),
+    details: [
+      isLongWindow(window)
+        ? t('playback.windowDetails.long', {
+            magnitude: formatNumber(LONG_WINDOW_MIN_MAGNITUDES[window], 1),
+          })
+        : t(`playback.windowDetails.${window}`),
+    ],
+  }));
+  return <OptionPicker title={t('playback.window')} options={options} {...pickerProps} />;
 }
 
 const styles = StyleSheet.create({

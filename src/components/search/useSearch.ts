@@ -5,13 +5,12 @@ import { buildEventIndex } from '@/domain/search/eventIndex';
 import { createPlaceLookup } from '@/domain/search/placeIndex';
 import { findMostActiveRegions } from '@/domain/search/regionActivity';
 import { EMPTY_RESULTS, searchCatalog, type SearchResults } from '@/domain/search/searchCatalog';
-
-import { useFilterResultWith } from '../filters/useFilteredEvents';
-import { useAppStore } from '../useAppContext';
-import { useFormatters } from '../useFormatters';
-import { useGazetteer } from '../useGazetteer';
-import { useTimeSlicedResult } from '../useTimeSlicedResult';
-import { useTownIndex } from './useTownIndex';
+import { useFilterResultWith } from '@/hooks/filters/useFilteredEvents';
+import { useTownIndex } from '@/hooks/search/useTownIndex';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGazetteer } from '@/hooks/useGazetteer';
+import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
 
 interface SearchState {
   /** Null while the indexes load. For a blank query, `regions` are the most active ones. */
