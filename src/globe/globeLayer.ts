@@ -27,7 +27,7 @@ export const RENDER_ORDER = {
   user: 80,
 } as const;
 
-/** Between these view widths, the terrain gives way to the flat vector map. */
+/** Between these view widths, the terrain fades into the flat vector map. */
 export const TERRAIN_FADE_WIDTHS_KM = [500, 900] as const;
 
 /** Between these view widths, lines become bands and collapsed markers grow. */

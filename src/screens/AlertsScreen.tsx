@@ -7,7 +7,7 @@ import { AlertHistory } from '@/components/alerts/AlertHistory';
 import { DeliveryChecks } from '@/components/alerts/DeliveryChecks';
 import { NewRuleButton } from '@/components/alerts/NewRuleButton';
 import { PresetList } from '@/components/alerts/PresetList';
-import { RuleList } from '@/components/alerts/RuleList';
+import { RuleRow } from '@/components/alerts/RuleRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
@@ -30,7 +30,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const rules = useAppStore('alerts', state => state.rules);
-  const hasActiveRule = useAppStore('alerts', state => state.resolvedRules.some(isActiveRule));
+  const resolvedRules = useAppStore('alerts', state => state.resolvedRules);
   const log = useAppStore('alerts', state => state.log);
   const history = useMemo(() => listHistoryItems(log), [log]);
   // A check follows each successful agency response.
@@ -41,7 +41,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
   const guardStyle = [styles.group, isJustChanged && styles.inert];
 
   function formatSubtitle(): string {
-    if (!hasActiveRule) {
+    if (!resolvedRules.some(isActiveRule)) {
       return t(hasRules ? 'alerts.noneActive' : 'alerts.intro');
     }
     return checkedUtc === null
@@ -72,7 +72,11 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
         <AlertBanners />
         {hasRules ? (
           <View style={guardStyle}>
-            <RuleList />
+            <RowGroup>
+              {resolvedRules.map(resolvedRule => (
+                <RuleRow key={resolvedRule.rule.id} {...resolvedRule} />
+              ))}
+            </RowGroup>
           </View>
         ) : (
           <>

@@ -25,6 +25,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import { MAX_QUERY_LENGTH } from '@/domain/search/queryMatching';
 import { EMPTY_RESULTS, hasResults, type SearchResults } from '@/domain/search/searchCatalog';
 import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
+import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
 import { useNowMs } from '@/hooks/useNowMs';
 import { spacing } from '@/theme/tokens';
@@ -39,6 +40,7 @@ interface PlacesAndRegionsProps {
 
 function PlacesAndRegions({ query, results, onClear }: PlacesAndRegionsProps): ReactElement {
   const { t } = useTranslation();
+  const filterSummary = useFilterSummary();
   if (!results) {
     return <EventListSkeleton rowCount={SKELETON_ROW_COUNT} />;
   }
@@ -68,6 +70,7 @@ function PlacesAndRegions({ query, results, onClear }: PlacesAndRegionsProps): R
       {regions.length > 0 && (
         <RegionResults
           title={t(query === '' ? 'search.mostActive' : 'search.regions')}
+          detail={filterSummary}
           results={regions}
         />
       )}

@@ -7,8 +7,8 @@ import {
 } from '@/domain/entitlement';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
-const VERIFIED_AT = Date.UTC(2026, 9, 10);
-const PRO = { isPro: true, plan: 'monthly', expiresAt: null, lastVerifiedAt: VERIFIED_AT };
+const VERIFIED_UTC = Date.UTC(2026, 9, 10);
+const PRO = { isPro: true, plan: 'monthly', expiresAt: null, lastVerifiedAt: VERIFIED_UTC };
 
 it.each([
   ['exactly 7 days after', 7 * DAY_MS, 'pro'],
@@ -16,24 +16,24 @@ it.each([
   ['hours before', -5 * HOUR_MS, 'pro'],
   ['a year before', -365 * DAY_MS, 'free'],
 ])('with the clock %s the last verification, gives the tier', (_when, offsetMs, expectedTier) => {
-  expect(getTier(PRO, VERIFIED_AT + offsetMs)).toBe(expectedTier);
+  expect(getTier(PRO, VERIFIED_UTC + offsetMs)).toBe(expectedTier);
 });
 
 it('keeps Pro past the renewal date within the grace period', () => {
-  const entitlement = { ...PRO, expiresAt: VERIFIED_AT + DAY_MS };
+  const entitlement = { ...PRO, expiresAt: VERIFIED_UTC + DAY_MS };
 
-  expect(getTier(entitlement, VERIFIED_AT + 2 * DAY_MS)).toBe('pro');
+  expect(getTier(entitlement, VERIFIED_UTC + 2 * DAY_MS)).toBe('pro');
 });
 
 it('reports a lapsed grace period as unverified, not expired', () => {
-  expect(getSubscriptionStatus(PRO, VERIFIED_AT + 8 * DAY_MS)).toBe('unverified');
+  expect(getSubscriptionStatus(PRO, VERIFIED_UTC + 8 * DAY_MS)).toBe('unverified');
 });
 
 it.each([
   ['a subscriber', PRO, 'expired'],
   ['a user who never subscribed', INITIAL_ENTITLEMENT, 'none'],
 ])('applies a "no subscription" answer to %s at once', (_who, cached, expectedStatus) => {
-  const entitlement = applyStoreEntitlement(cached, NO_SUBSCRIPTION, VERIFIED_AT + 1);
+  const entitlement = applyStoreEntitlement(cached, NO_SUBSCRIPTION, VERIFIED_UTC + 1);
 
-  expect(getSubscriptionStatus(entitlement, VERIFIED_AT + 1)).toBe(expectedStatus);
+  expect(getSubscriptionStatus(entitlement, VERIFIED_UTC + 1)).toBe(expectedStatus);
 });

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ScalePressable } from '@/components/ui/ScalePressable';
-import type { RuleCriteria } from '@/domain/alerts/alertRule';
 import type { RulePreset } from '@/domain/alerts/rulePresets';
 import { useAreaContext } from '@/hooks/alerts/useAreaContext';
 import { useRuleMatches } from '@/hooks/alerts/useRuleMatches';
@@ -17,9 +16,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { formatAreaName, formatMatchCount, formatRuleName } from '@/i18n/alertFormat';
 import { formatLockedLabel, joinDetails } from '@/i18n/textFormat';
-import { getMagnitudeColor, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
+import { MagnitudeBadge } from '../events/MagnitudeBadge';
 import { Caption } from '../ui/AppText';
 import { MatchChart } from './MatchChart';
 
@@ -31,22 +30,6 @@ interface PresetCardProps {
   /** Disables the preset, and offers to switch location on. */
   needsLocation: boolean;
   onPress: () => void;
-}
-
-function PresetBadge({ intensityMin, magMin }: RuleCriteria): ReactElement {
-  const { formatNumber } = useFormatters();
-  if (intensityMin) {
-    return <IntensityBadge level={intensityMin} />;
-  }
-  return (
-    <View style={[styles.badge, { backgroundColor: getMagnitudeColor(magMin) }]}>
-      <AppText
-        variant="button"
-        isCompact
-        style={styles.badgeText}
-      >{`${formatNumber(magMin)}+`}</AppText>
-    </View>
-  );
 }
 
 export function PresetCard({
@@ -93,7 +76,14 @@ export function PresetCard({
         testID={`preset-${id}`}
       >
         <View style={styles.heading}>
-          <PresetBadge {...input} />
+          {input.intensityMin ? (
+            <IntensityBadge level={input.intensityMin} />
+          ) : (
+            <MagnitudeBadge
+              magnitude={input.magMin}
+              text={`${formatters.formatNumber(input.magMin)}+`}
+            />
+          )}
           <View style={styles.texts}>
             <AppText variant="row">{title}</AppText>
             <Caption>{subtitle}</Caption>
@@ -123,12 +113,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs },
   indented: { marginLeft: BADGE_SIZE + spacing.md },
   explanation: { alignItems: 'flex-start', gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
-  badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.badge,
-  },
-  badgeText: { fontWeight: '700', color: ON_MAGNITUDE_COLOR },
 });

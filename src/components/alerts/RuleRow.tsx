@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,8 @@ import { ScalePressable } from '@/components/ui/ScalePressable';
 import { Switch } from '@/components/ui/Switch';
 import { isMagnitudeAllowed, type ResolvedRule } from '@/domain/alerts/ruleStatus';
 import { useRuleNameFormatter } from '@/hooks/alerts/useAreaContext';
+import { useRuleActions } from '@/hooks/alerts/useRuleActions';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatTimeOfDay } from '@/i18n/alertFormat';
 import { useTheme } from '@/theme/ThemeContext';
@@ -18,16 +21,14 @@ import { AREA_ICONS } from './areaIcons';
 import { IconCaption } from './IconCaption';
 import { RuleSentence } from './RuleSentence';
 
-interface RuleRowProps extends Pick<ResolvedRule, 'rule' | 'status'> {
-  onPress: () => void;
-  onSwitch: (isOn: boolean) => void;
-}
-
-export function RuleRow({ rule, status, onPress, onSwitch }: RuleRowProps): ReactElement {
+export function RuleRow({ rule, status }: ResolvedRule): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
   const formatName = useRuleNameFormatter();
+  const navigation = useNavigation();
+  const { enableRule } = useRuleActions();
+  const updateRule = useAppStore('alerts', state => state.updateRule);
   const name = formatName(rule);
   const { quietStart, quietEnd } = rule;
   const lockReason = isMagnitudeAllowed(rule, 'free') ? 'lockedByCount' : 'lockedByMagnitude';
@@ -37,7 +38,7 @@ export function RuleRow({ rule, status, onPress, onSwitch }: RuleRowProps): Reac
     <View style={[styles.row, { backgroundColor: colors.group }]}>
       <ScalePressable
         accessibilityHint={t('alerts.rule.editHint')}
-        onPress={onPress}
+        onPress={() => navigation.navigate('RuleEditor', { ruleId: rule.id })}
         style={styles.summary}
       >
         {rule.intensityMin ? (
@@ -70,7 +71,11 @@ export function RuleRow({ rule, status, onPress, onSwitch }: RuleRowProps): Reac
           )}
         </View>
       </ScalePressable>
-      <Switch label={name} isOn={rule.enabled && status !== 'locked'} onChange={onSwitch} />
+      <Switch
+        label={name}
+        isOn={rule.enabled && status !== 'locked'}
+        onChange={isOn => (isOn ? enableRule(rule) : updateRule(rule.id, { enabled: false }))}
+      />
     </View>
   );
 }

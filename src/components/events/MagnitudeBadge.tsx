@@ -13,6 +13,8 @@ const LARGE_BADGE_SIZE = 64;
 
 interface MagnitudeBadgeProps {
   magnitude: number;
+  /** Replaces the figures of `magnitude`. */
+  text?: string;
   isLarge?: boolean;
   /** Below the figures of a large badge: the magnitude type. */
   caption?: string | null;
@@ -20,6 +22,7 @@ interface MagnitudeBadgeProps {
 
 export function MagnitudeBadge({
   magnitude,
+  text,
   isLarge = false,
   caption,
 }: MagnitudeBadgeProps): ReactElement {
@@ -32,7 +35,7 @@ export function MagnitudeBadge({
   return (
     <View style={[styles.badge, isLarge && styles.largeBadge, { backgroundColor }]}>
       <AppText variant={isLarge ? 'title' : 'button'} isCompact style={textStyle}>
-        {formatMagnitude(magnitude)}
+        {text ?? formatMagnitude(magnitude)}
       </AppText>
       {caption ? (
         <AppText variant="caption" isCompact numberOfLines={1} style={[textStyle, styles.caption]}>

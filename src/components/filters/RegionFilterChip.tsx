@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveRegion } from '@/hooks/filters/useActiveFilter';
-import { useFilterChange, useShowRegion } from '@/hooks/filters/useFilterChange';
+import { useFilterChange, useShowOnGlobe } from '@/hooks/filters/useFilterChange';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { RemovableChip } from './RemovableChip';
@@ -17,7 +17,7 @@ export function RegionFilterChip({
   const { formatRegionName } = useFormatters();
   const region = useActiveRegion();
   const changeFilter = useFilterChange();
-  const showRegion = useShowRegion();
+  const showOnGlobe = useShowOnGlobe();
   if (!region) {
     return null;
   }
@@ -27,7 +27,7 @@ export function RegionFilterChip({
       label={formatRegionName(region)}
       removeLabel={t('filters.region.remove', { name: formatRegionName(region) })}
       isGlass={isOverGlobe}
-      onPress={() => showRegion(region)}
+      onPress={() => showOnGlobe({ regionId: region.id })}
       onRemove={() => changeFilter({ regionId: null })}
     />
   );

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { CorrectionNote } from '@/components/search/SearchNotices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { loadRegionIndex } from '@/data/regions';
 import { searchPastEvents, type PastQuery } from '@/domain/archive/pastSearch';
 import type { QuakeEvent } from '@/domain/quakeEvent';
@@ -17,6 +16,7 @@ import { useGazetteer } from '@/hooks/useGazetteer';
 import { spacing } from '@/theme/tokens';
 
 import { EventList } from '../events/EventList';
+import { NoSearchResults } from '../search/SearchNotices';
 import { ArchiveNotice } from './ArchiveNotice';
 import { HISTORY_MIN_MAGNITUDE } from './useLocalHistory';
 
@@ -58,11 +58,10 @@ export function PastSearchResults({
 
   const header =
     isComplete && events.length === 0 && (townIndex || hasFailed) ? (
-      <StateMessage
-        icon="search"
-        title={t('search.noResults.title', { query })}
+      <NoSearchResults
+        query={query}
         message={t('history.search.noResults', { magnitude })}
-        action={{ label: t('search.noResults.action'), onPress: onClear }}
+        onClear={onClear}
       />
     ) : (
       <View style={styles.header}>

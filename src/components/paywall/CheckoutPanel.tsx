@@ -84,6 +84,6 @@ export function CheckoutPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The margin makes room for the saving badge, which the scroll view would clip.
+  // The margin leaves space for the saving badge, which the scroll view would clip.
   plans: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
 });

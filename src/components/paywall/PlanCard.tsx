@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   unchecked: { borderWidth: 2 },
-  // Sits on the border, because a narrow card has no room for it beside the name.
+  // Sits on the border, because a narrow card has no space for it beside the name.
   saving: {
     position: 'absolute',
     top: -(spacing.sm + spacing.xxs),

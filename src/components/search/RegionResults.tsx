@@ -8,10 +8,9 @@ import { RegionIcon } from '@/components/regions/RegionIcon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import type { Region } from '@/domain/geography/region';
+import type { FilterCriteria } from '@/domain/filters/filter';
 import type { RegionResult } from '@/domain/search/searchCatalog';
-import { useShowRegion } from '@/hooks/filters/useFilterChange';
-import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
+import { useShowOnGlobe } from '@/hooks/filters/useFilterChange';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
@@ -20,7 +19,11 @@ import { Caption } from '../ui/AppText';
 
 interface RegionResultsProps {
   title: string;
+  /** Names `criteria`. */
+  detail: string;
   results: readonly RegionResult[];
+  /** By which `results` were counted, if not the active filter's. A press applies them. */
+  criteria?: FilterCriteria;
 }
 
 function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
@@ -33,15 +36,14 @@ function MaxMagnitude({ magnitude }: { magnitude: number }): ReactElement {
   );
 }
 
-export function RegionResultRow({
-  result,
-  onPress,
-}: {
+interface RegionResultRowProps extends Pick<RegionResultsProps, 'criteria'> {
   result: RegionResult;
-  onPress: (region: Region) => void;
-}): ReactElement {
+}
+
+function RegionResultRow({ result, criteria }: RegionResultRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const showOnGlobe = useShowOnGlobe();
   const { region, eventCount, maxMagnitude } = result;
   const name = formatters.formatRegionName(region);
   const subtitle = joinDetails(
@@ -54,7 +56,7 @@ export function RegionResultRow({
 
   function handlePress(): void {
     Keyboard.dismiss();
-    onPress(region);
+    showOnGlobe({ ...criteria, regionId: region.id });
   }
 
   return (
@@ -70,15 +72,18 @@ export function RegionResultRow({
   );
 }
 
-/** Regions with their event count and strongest magnitude under the active filter. */
-export function RegionResults({ title, results }: RegionResultsProps): ReactElement {
-  const filterSummary = useFilterSummary();
-  const showRegion = useShowRegion();
+/** Regions with their event count and strongest magnitude. */
+export function RegionResults({
+  title,
+  detail,
+  results,
+  criteria,
+}: RegionResultsProps): ReactElement {
   return (
-    <Section title={title} detail={filterSummary}>
+    <Section title={title} detail={detail}>
       <RowGroup>
         {results.map(result => (
-          <RegionResultRow key={result.region.id} result={result} onPress={showRegion} />
+          <RegionResultRow key={result.region.id} result={result} criteria={criteria} />
         ))}
       </RowGroup>
     </Section>

@@ -8,16 +8,17 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface NoSearchResultsProps {
   query: string;
+  message?: string;
   onClear: () => void;
 }
 
-export function NoSearchResults({ query, onClear }: NoSearchResultsProps): ReactElement {
+export function NoSearchResults({ query, message, onClear }: NoSearchResultsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <StateMessage
       icon="search"
       title={t('search.noResults.title', { query: query.trim() })}
-      message={t('search.noResults.message')}
+      message={message ?? t('search.noResults.message')}
       action={{ label: t('search.noResults.action'), onPress: onClear }}
     />
   );

@@ -1,21 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionCard } from '@/components/eventSheet/SheetSection';
 import { useClassLabels } from '@/components/legend/ColorScale';
-import { RegionResultRow } from '@/components/search/RegionResults';
+import { RegionResults } from '@/components/search/RegionResults';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { TRENDS_MIN_MAGNITUDE, type Trends } from '@/domain/archive/trends';
 import { DEPTH_CLASSES } from '@/domain/event/depthClass';
-import { DEFAULT_CRITERIA } from '@/domain/filters/filter';
-import type { Region } from '@/domain/geography/region';
+import { DEFAULT_CRITERIA, type FilterCriteria } from '@/domain/filters/filter';
 import { getMagnitudeClassIndex } from '@/domain/magnitude';
-import { useFilterChange } from '@/hooks/filters/useFilterChange';
 import { useFormatters } from '@/hooks/useFormatters';
 import { DEPTH_COLORS, getMagnitudeColor } from '@/theme/dataColors';
 import { radii, spacing } from '@/theme/tokens';
@@ -24,6 +21,12 @@ import { Caption } from '../ui/AppText';
 import { UsualRangeGauge } from './UsualRangeGauge';
 
 const MIN_COUNT_WIDTH = 40;
+const COUNTED_CRITERIA: FilterCriteria = {
+  ...DEFAULT_CRITERIA,
+  period: '30d',
+  magMin: TRENDS_MIN_MAGNITUDE,
+  sources: ['US'],
+};
 
 function MagnitudeRow({
   minMagnitude,
@@ -91,20 +94,6 @@ export function RecentSections({
   period: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const changeFilter = useFilterChange();
-
-  /** Puts the earthquakes that the row counts on the globe. */
-  function showRegion({ id: regionId }: Region): void {
-    navigation.navigate('Globe', undefined, { pop: true });
-    changeFilter({
-      ...DEFAULT_CRITERIA,
-      regionId,
-      period: '30d',
-      magMin: TRENDS_MIN_MAGNITUDE,
-      sources: ['US'],
-    });
-  }
 
   return (
     <>
@@ -121,13 +110,12 @@ export function RecentSections({
         </Section>
       )}
       {trends.activeRegions.length > 0 && (
-        <Section title={t('trends.mostActive')} detail={period}>
-          <RowGroup>
-            {trends.activeRegions.map(activity => (
-              <RegionResultRow key={activity.region.id} result={activity} onPress={showRegion} />
-            ))}
-          </RowGroup>
-        </Section>
+        <RegionResults
+          title={t('trends.mostActive')}
+          detail={period}
+          results={trends.activeRegions}
+          criteria={COUNTED_CRITERIA}
+        />
       )}
     </>
   );

@@ -17,7 +17,7 @@ export const MIN_FELT_LEVEL = 'III';
 const MIN_DAMAGING_LEVEL = 'VI';
 const MAX_AGE_MS = DAY_MS;
 const RECENT_WINDOW_MS = HOUR_MS;
-/** Leaves room for the markers and the names of the towns around them. */
+/** Leaves space for the markers and the names of the towns around them. */
 const VIEW_MARGIN = { fixedKm: 50, distanceFraction: 0.2 };
 
 export type ShakingLookup = (event: QuakeEvent, site: Coordinates) => Shaking | null;

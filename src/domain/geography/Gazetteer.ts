@@ -57,10 +57,10 @@ export class Gazetteer {
 
   /**
    * Returns a test of whether `findNamingTown(point)` is `town`. It is quick for many points: a
-   * town that won at one point rules out most points around it without a query.
+   * town that is chosen at one point rules out most points around it without a query.
    */
   createNamingTest(town: Town): (point: Coordinates) => boolean {
-    const otherWinners: Town[] = [];
+    const otherNamingTowns: Town[] = [];
     return point => {
       const distanceKm = getDistanceKm(point, town);
       if (town.kind === 'landmark' || distanceKm > MAX_NAMING_DISTANCE_KM) {
@@ -69,14 +69,14 @@ export class Gazetteer {
       const score = getScore(distanceKm, getNamingWeight(town.population));
       const hasLowerScore = (other: Town): boolean =>
         getScore(getDistanceKm(point, other), getNamingWeight(other.population)) < score;
-      if (otherWinners.some(hasLowerScore)) {
+      if (otherNamingTowns.some(hasLowerScore)) {
         return false;
       }
-      const winner = this.findNamingTown(point);
-      if (winner && winner.id !== town.id) {
-        otherWinners.push(winner);
+      const namingTown = this.findNamingTown(point);
+      if (namingTown && namingTown.id !== town.id) {
+        otherNamingTowns.push(namingTown);
       }
-      return winner?.id === town.id;
+      return namingTown?.id === town.id;
     };
   }
 

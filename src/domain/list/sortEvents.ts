@@ -1,22 +1,26 @@
+import { runToCompletion } from '@/scheduling/steps';
+
 import { getDistanceKm, type Coordinates } from '../geodesy';
 import type { QuakeEvent } from '../quakeEvent';
+import { sortStrongestFirst } from '../sortStrongestFirst';
 
 export const SORT_ORDERS = ['newest', 'strongest', 'nearest'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
 const METERS_PER_KM = 1000;
-const MAX_MAGNITUDE_TENTHS = 1000;
 
 /**
- * A stable sort by a non-negative integer rank. Each rank is packed with its index into one number,
+ * A stable sort. Each distance in whole metres is packed with its index into one number,
  * because a typed array sorts natively while a comparator costs a JS call per comparison.
  */
-function sortByRank(
-  events: readonly QuakeEvent[],
-  getRank: (event: QuakeEvent) => number,
-): QuakeEvent[] {
+function sortNearestFirst(events: readonly QuakeEvent[], origin: Coordinates): QuakeEvent[] {
   const eventCount = events.length;
-  const keys = new Float64Array(events.map((event, index) => getRank(event) * eventCount + index));
+  const keys = new Float64Array(
+    events.map(
+      (event, index) =>
+        Math.round(getDistanceKm(origin, event) * METERS_PER_KM) * eventCount + index,
+    ),
+  );
   keys.sort();
   return events.map((_event, index) => events[keys[index] % eventCount]);
 }
@@ -28,10 +32,7 @@ export function sortEvents(
   origin: Coordinates | null,
 ): readonly QuakeEvent[] {
   if (order === 'strongest') {
-    return sortByRank(events, event => MAX_MAGNITUDE_TENTHS - Math.round(event.magnitude * 10));
+    return runToCompletion(sortStrongestFirst(events));
   }
-  if (order === 'nearest' && origin) {
-    return sortByRank(events, event => Math.round(getDistanceKm(origin, event) * METERS_PER_KM));
-  }
-  return events;
+  return order === 'nearest' && origin ? sortNearestFirst(events, origin) : events;
 }

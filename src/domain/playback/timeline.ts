@@ -22,7 +22,7 @@ export interface Timeline {
   bucketCounts: readonly number[];
   /** Events that get a caption and a haptic, strongest first. */
   largeEvents: readonly QuakeEvent[];
-  /** The large events that have room for a pin, oldest first. */
+  /** The large events that have a pin, oldest first. */
   pinnedEvents: readonly QuakeEvent[];
 }
 

@@ -23,7 +23,7 @@ function isInView(pose: CameraPose, viewport: Viewport, coordinates: Coordinates
   );
 }
 
-/** Flies to `target` unless it will be in view once the camera rests. A depth view stays put. */
+/** Flies to `target` unless it will be in view once the camera rests. Not in a depth view. */
 export function revealPoint(
   camera: CameraState,
   controller: GlobeController,

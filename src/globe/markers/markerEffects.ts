@@ -16,7 +16,7 @@ const EXPANSION_START_RATIO = 0.94;
 
 /** The zoom at the marker as a share of its collapse scale, at most 1. */
 export function getClearanceRatio(marker: MarkerNodes, uniforms: GlobeUniforms): Node<'float'> {
-  // Towards the horizon the surface is foreshortened, which crowds markers as zooming out does.
+  // Towards the horizon the surface is foreshortened, so markers overlap as when zooming out.
   const foreshortening = getFacingCosine(marker.position).max(0).sqrt();
   const localScale = uniforms.focalLength.div(projectToClip(marker.position).w).mul(foreshortening);
   return localScale.div(marker.collapseScale).saturate();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { findRegion } from '@/data/regions';
 import type { FilterCriteria } from '@/domain/filters/filter';
-import type { Region } from '@/domain/geography/region';
 import { getLockedFilterFeature } from '@/domain/tiers';
 
 import { useStores } from '../useAppContext';
@@ -34,12 +33,12 @@ export function useFilterChange(): (changes: Partial<FilterCriteria>) => void {
   };
 }
 
-/** Returns a function that makes a region the filter's region and goes back to the globe. */
-export function useShowRegion(): (region: Region) => void {
+/** Returns a function that goes back to the globe and applies `changes` to the active filter. */
+export function useShowOnGlobe(): (changes: Partial<FilterCriteria>) => void {
   const navigation = useNavigation();
   const changeFilter = useFilterChange();
-  return region => {
+  return changes => {
     navigation.navigate('Globe', undefined, { pop: true });
-    changeFilter({ regionId: region.id });
+    changeFilter(changes);
   };
 }

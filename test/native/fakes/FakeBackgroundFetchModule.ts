@@ -7,7 +7,7 @@ const TASK_ID = 'react-native-background-fetch';
 /** RNBackgroundFetch, and the OS scheduler behind it. */
 export class FakeBackgroundFetchModule {
   isAllowedByOs = true;
-  /** Survives the process. */
+  /** Persists across launches. */
   scheduledConfig = null;
   /** While true, the OS keeps the process awake. */
   isTaskRunning = false;

@@ -33,7 +33,7 @@ import { INT16_SCALE, KIND_NUMBER_RADIX, LINE_KINDS } from './lineVertices';
 /** Between these scales, lines widen to the values of their style. */
 const WIDENING_POINTS_PER_UNIT = [380, 720] as const;
 const FAR_WIDTH_RATIO = 0.78;
-/** Lines crowd together towards the limb, so they fade sooner than markers do. */
+/** Lines are foreshortened towards the limb, so they fade sooner than markers do. */
 const LIMB_FADE_COSINES = [0.03, 0.38] as const;
 /** Teeth shrink away as perspective brings them this close together. */
 const TOOTH_FADE_PERIOD_POINTS = [4, 10] as const;
