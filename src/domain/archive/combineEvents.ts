@@ -1,4 +1,4 @@
-import { filterInSteps, forEachInSteps, type Steps } from '@/scheduling/steps';
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 import type { LoadedRange } from '../catalog/coverage';
 import { getPairCost, MAX_PAIR_INTERVAL_MS } from '../catalog/pairCost';
@@ -83,10 +83,12 @@ export function* combineEvents(
   { fromUtc, minMagnitude, sources }: EventScope,
 ): Steps<QuakeEvent[]> {
   const range = { fromUtc, toUtc: Infinity };
-  const currentEvents = yield* filterInSteps(
-    sliceEvents(catalogEvents, range),
-    event => event.magnitude >= minMagnitude && sources.includes(event.source),
-  );
+  const currentEvents: QuakeEvent[] = [];
+  yield* forEachInSteps(sliceEvents(catalogEvents, range), event => {
+    if (event.magnitude >= minMagnitude && sources.includes(event.source)) {
+      currentEvents.push(event);
+    }
+  });
   const catalogStartUtc = Math.min(
     (currentEvents.at(-1)?.timeUtc ?? Infinity) - MAX_PAIR_INTERVAL_MS,
     ...catalogRanges.map(catalogRange => catalogRange.fromUtc),

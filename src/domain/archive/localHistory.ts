@@ -1,4 +1,4 @@
-import { filterInSteps, type Steps } from '@/scheduling/steps';
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 import { isInsideCircle, type Circle } from '../geodesy';
 import { compareNewestFirst, compareStrongestFirst, type QuakeEvent } from '../quakeEvent';
@@ -22,10 +22,12 @@ export function* findLocalHistory(
   events: readonly QuakeEvent[],
   circle: Circle,
 ): Steps<QuakeEvent[]> {
-  const localEvents = yield* filterInSteps(
-    events,
-    event => event.kind === 'earthquake' && isInsideCircle(event, circle),
-  );
+  const localEvents: QuakeEvent[] = [];
+  yield* forEachInSteps(events, event => {
+    if (event.kind === 'earthquake' && isInsideCircle(event, circle)) {
+      localEvents.push(event);
+    }
+  });
   return localEvents.sort(compareStrongestFirst);
 }
 

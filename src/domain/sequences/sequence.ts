@@ -1,5 +1,5 @@
 import type { Steps } from '@/scheduling/steps';
-import { filterInSteps, forEachInSteps } from '@/scheduling/steps';
+import { forEachInSteps } from '@/scheduling/steps';
 
 import { isInsideCircle, type Circle, type Coordinates } from '../geodesy';
 import { clamp } from '../math';
@@ -94,7 +94,12 @@ export function* groupNearbySequences(
   center: Coordinates,
 ): Steps<Sequence[]> {
   const neighborhood = { center, radiusKm: NEIGHBORHOOD_RADIUS_KM };
-  const nearbyEvents = yield* filterInSteps(events, event => isInsideCircle(event, neighborhood));
+  const nearbyEvents: QuakeEvent[] = [];
+  yield* forEachInSteps(events, event => {
+    if (isInsideCircle(event, neighborhood)) {
+      nearbyEvents.push(event);
+    }
+  });
   return yield* groupSequences(nearbyEvents);
 }
 

@@ -1,4 +1,4 @@
-import { filterInSteps, type Steps } from '@/scheduling/steps';
+import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
 import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
 import { CircleIndex } from '../sequences/CircleIndex';
@@ -26,9 +26,11 @@ export function* summarizeActivity(
     }
     yield;
   }
-  const nearbyEvents = yield* filterInSteps(
-    events,
-    event => event.kind === 'earthquake' && corridor.findCircle(event, () => true) !== undefined,
-  );
+  const nearbyEvents: QuakeEvent[] = [];
+  yield* forEachInSteps(events, event => {
+    if (event.kind === 'earthquake' && corridor.findCircle(event, () => true)) {
+      nearbyEvents.push(event);
+    }
+  });
   return { eventCount: nearbyEvents.length, largestEvent: findStrongestEvent(nearbyEvents) };
 }
