@@ -59,7 +59,7 @@ export const safety: Strings['safety'] = {
     },
     wheelchair: {
       title: 'En silla de ruedas',
-      detail: 'Frena las ruedas. Cúbrete la cabeza y el cuello.',
+      detail: 'Bloquea las ruedas. Cúbrete la cabeza y el cuello.',
     },
     outdoors: {
       title: 'Al aire libre',
@@ -75,13 +75,16 @@ export const safety: Strings['safety'] = {
     },
     gas: {
       title: 'Si huele a gas',
-      detail: 'No enciendas fuego ni toques interruptores. Sal y luego avisa.',
+      detail: 'No enciendas fuego ni toques interruptores. Sal y luego reporta la fuga.',
     },
     trapped: {
       title: 'Si no puedes salir',
-      detail: 'Cúbrete la boca. Envía un mensaje o golpea una tubería.',
+      detail: 'Cúbrete la boca. Envía un mensaje de texto o golpea una tubería.',
     },
-    family: { title: 'Para contactar a tu familia', detail: 'Envía mensajes en vez de llamar.' },
+    family: {
+      title: 'Para contactar a tu familia',
+      detail: 'Envía mensajes de texto en vez de llamar.',
+    },
     seaChange: {
       title: 'Si el mar cambia',
       detail:

@@ -20,15 +20,16 @@ export const safety: Strings['safety'] = {
     holdOn: {
       title: 'Berpegangan',
       detail:
-        'Pegang erat pelindung Anda sampai guncangan berhenti. Jangan lari ke luar atau berdiri di ambang pintu.',
+        'Pegang erat benda tempat Anda berlindung sampai guncangan berhenti. Jangan lari ke luar atau berdiri di ambang pintu.',
     },
     checkInjuries: {
-      title: 'Periksa yang terluka',
+      title: 'Periksa apakah ada yang terluka',
       detail: 'Beri pertolongan pertama. Minta bantuan jika ada yang luka berat.',
     },
     leaveBuilding: {
       title: 'Bangunan rusak?',
-      detail: 'Pakai sepatu dan keluar lewat tangga. Menjauhlah dan jangan masuk lagi.',
+      detail:
+        'Pakai sepatu dan keluar lewat tangga. Menjauhlah dari bangunan dan jangan masuk lagi.',
     },
     expectAftershocks: {
       title: 'Waspadai gempa susulan',
@@ -66,7 +67,7 @@ export const safety: Strings['safety'] = {
     },
     gas: {
       title: 'Jika tercium bau gas',
-      detail: 'Jangan nyalakan api atau sentuh sakelar. Keluar, lalu laporkan.',
+      detail: 'Jangan menyalakan api atau menyentuh sakelar. Keluar, lalu laporkan.',
     },
     trapped: {
       title: 'Jika Anda terjebak',

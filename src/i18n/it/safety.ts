@@ -23,18 +23,18 @@ export const safety: Strings['safety'] = {
     holdOn: {
       title: 'Reggiti',
       detail:
-        'Reggiti al riparo fino alla fine della scossa. Non correre fuori e non metterti nel vano di una porta.',
+        'Reggiti a ciò che ti ripara fino alla fine della scossa. Non correre fuori e non metterti nel vano di una porta.',
     },
     checkInjuries: {
       title: 'Controlla se ci sono feriti',
-      detail: 'Presta i primi soccorsi. Chiama aiuto se qualcuno è ferito gravemente.',
+      detail: 'Presta le prime cure. Chiama i soccorsi se qualcuno è ferito gravemente.',
     },
     leaveBuilding: {
       title: 'Edificio danneggiato?',
       detail: 'Metti le scarpe ed esci usando le scale. Allontanati bene e non rientrare.',
     },
     expectAftershocks: {
-      title: 'Aspettati delle repliche',
+      title: 'Aspettati altre scosse',
       detail: 'Abbassati, riparati e reggiti a ogni scossa.',
     },
     protectFirst: {
@@ -44,7 +44,7 @@ export const safety: Strings['safety'] = {
     highGround: {
       title: 'Raggiungi un’area elevata',
       detail:
-        'Dopo una scossa lunga o forte, vai subito in alto o verso l’entroterra, a piedi se puoi. Non aspettare un’allerta maremoto.',
+        'Dopo una scossa lunga o forte, raggiungi subito un’area elevata o l’entroterra, a piedi se puoi. Non aspettare un’allerta maremoto.',
     },
     waves: {
       title: 'Resta lì',
@@ -66,7 +66,7 @@ export const safety: Strings['safety'] = {
     },
     gas: {
       title: 'Se senti odore di gas',
-      detail: 'Non usare fiamme né interruttori. Esci, poi segnalalo.',
+      detail: 'Non usare fiamme né interruttori. Esci, poi segnala la perdita.',
     },
     trapped: {
       title: 'Se non riesci a uscire',

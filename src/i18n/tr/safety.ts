@@ -13,7 +13,7 @@ export const safety: Strings['safety'] = {
   steps: {
     drop: {
       title: 'Çök',
-      detail: 'Sarsıntı sizi düşürmeden ellerinizin ve dizlerinizin üzerine çökün.',
+      detail: 'Sarsıntı sizi düşürmeden önce ellerinizin ve dizlerinizin üzerine çökün.',
     },
     cover: {
       title: 'Kapan',
@@ -26,13 +26,13 @@ export const safety: Strings['safety'] = {
         'Sarsıntı durana kadar sığındığınız eşyaya tutunun. Dışarı koşmayın, kapı eşiğinde durmayın.',
     },
     checkInjuries: {
-      title: 'Yaralı var mı, bakın',
+      title: 'Yaralı olup olmadığına bakın',
       detail: 'İlk yardım yapın. Ağır yaralı varsa yardım çağırın.',
     },
     leaveBuilding: {
       title: 'Bina hasarlı mı?',
       detail:
-        'Ayakkabılarınızı giyip merdivenle binayı terk edin. İyice uzaklaşın ve yeniden girmeyin.',
+        'Ayakkabılarınızı giyin, merdivenlerden inerek binadan çıkın. İyice uzaklaşın ve yeniden girmeyin.',
     },
     expectAftershocks: {
       title: 'Artçılara hazır olun',
@@ -45,7 +45,7 @@ export const safety: Strings['safety'] = {
     highGround: {
       title: 'Yüksek bir yere gidin',
       detail:
-        'Uzun ya da güçlü bir sarsıntıdan sonra hemen, mümkünse yürüyerek, yükseğe ya da iç kesimlere gidin. Tsunami uyarısını beklemeyin.',
+        'Uzun ya da güçlü bir sarsıntıdan sonra hemen, mümkünse yürüyerek, yüksek bir yere ya da iç kesimlere gidin. Tsunami uyarısını beklemeyin.',
     },
     waves: {
       title: 'Orada kalın',
@@ -61,7 +61,7 @@ export const safety: Strings['safety'] = {
     },
     outdoors: {
       title: 'Açık alanda',
-      detail: 'Binalardan ve elektrik hatlarından uzaklaşıp çökün.',
+      detail: 'Binalardan ve elektrik hatlarından uzaklaşın, sonra yere çökün.',
     },
     driving: {
       title: 'Araç kullanırken',
