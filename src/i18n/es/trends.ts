@@ -22,11 +22,11 @@ export const trends: Strings['trends'] = {
   pastCount_other:
     '<b>{{count, number}} sismos</b> de M{{magnitude, number}}+ en los 30 días hasta el {{date}}.',
   dominantArea: 'La mayoría ocurrió cerca de {{area}}.',
-  usualRange: 'Lo habitual: {{usualLow, number}} a {{usualHigh, number}}',
+  usualRange: 'Habitual: {{usualLow, number}}–{{usualHigh, number}}',
   months: {
     title: 'Por mes',
     legend: 'Rango habitual',
-    strongest: '{{area}} M{{magnitude}}',
+    strongest: 'M{{magnitude}} {{area}}',
     chartLabel_one:
       'Gráfico de sismos por mes; el más activo es {{month}}, con {{count, number}} sismo',
     chartLabel_many:

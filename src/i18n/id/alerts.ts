@@ -24,9 +24,9 @@ export const alerts: Strings['alerts'] = {
     VI: 'Guncangan kuat',
   },
   rule: {
-    nearMe: '<strong>M{{magnitude}}+</strong> dalam <strong>{{radius}}</strong> dari saya',
+    nearMe: '<strong>M{{magnitude}}+</strong> dalam radius <strong>{{radius}}</strong> dari saya',
     savedLocation:
-      '<strong>M{{magnitude}}+</strong> dalam <strong>{{radius}}</strong> dari <place/>',
+      '<strong>M{{magnitude}}+</strong> dalam radius <strong>{{radius}}</strong> dari <place/>',
     region: '<strong>M{{magnitude}}+</strong> di <place/>',
     anywhere: '<strong>M{{magnitude}}+</strong> di mana saja',
     shakingNearMe: '<strong>Intensitas {{level}}+</strong> di lokasi saya, mulai M{{magnitude}}',
@@ -56,7 +56,7 @@ export const alerts: Strings['alerts'] = {
     needsLocation: 'Perlu lokasi Anda, yang nonaktif atau tidak diizinkan',
     addHint: 'Mengaktifkan peringatan ini',
     matchLabel: 'Seandainya aktif',
-    matchCount_other: '{{matchCount, number}} dalam {{count, number}} hari terakhir',
+    matchCount_other: '{{matchCount, number}} gempa dalam {{count, number}} hari terakhir',
     custom: { title: 'Peringatan khusus', subtitle: 'Atur sendiri magnitudo, area, dan jam' },
   },
   issue: {

@@ -43,7 +43,7 @@ export const impact: Strings['impact'] = {
   legend: {
     shakeMap: 'ShakeMap USGS',
     estimated: 'Perkiraan guncangan',
-    rupture: 'Bidang robek',
+    rupture: 'Bidang rekahan',
     summary:
       'Peta menampilkan guncangan menurut USGS, dari intensitas {{minimum, number}} sampai {{maximum, number}} dari 10.',
     estimatedSummary:
@@ -100,7 +100,7 @@ export const impact: Strings['impact'] = {
       body: 'Seberapa kuat tanah bergerak di suatu tempat, dalam skala MMI (Modified Mercalli Intensity). ShakeMap USGS menggabungkan data alat, laporan dirasakan, dan model. Tanpa itu, Quakeglass memperkirakannya dari magnitudo dan jarak, dan bisa meleset satu tingkat atau lebih. Tanah lunak bisa berguncang jauh lebih kuat dari perkiraan.',
     },
     rupture: {
-      title: 'Bidang robek',
+      title: 'Bidang rekahan',
       body: 'Garis putih di peta adalah model USGS untuk bagian sesar yang bergeser, dilihat dari atas. Guncangan kuat terjadi di sepanjang bidang itu, bukan hanya di episenter.',
     },
     impact: {

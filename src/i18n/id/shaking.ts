@@ -27,7 +27,7 @@ export const shaking: Strings['shaking'] = {
     II: 'Lemah di {{name}}',
     III: 'Lemah di {{name}}',
     IV: 'Ringan di {{name}}',
-    V: 'Guncangan sedang di {{name}}',
+    V: 'Tingkat sedang di {{name}}',
     VI: 'Kuat di {{name}}',
     VII: 'Sangat kuat di {{name}}',
     VIII: 'Hebat di {{name}}',

@@ -20,7 +20,7 @@ export const trends: Strings['trends'] = {
   months: {
     title: 'Per bulan',
     legend: 'Kisaran biasa',
-    strongest: '{{area}} M{{magnitude}}',
+    strongest: 'M{{magnitude}} {{area}}',
     chartLabel_other:
       'Grafik jumlah bulanan, terbanyak pada {{month}} dengan {{count, number}} gempa',
   },

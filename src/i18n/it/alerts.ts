@@ -30,7 +30,7 @@ export const alerts: Strings['alerts'] = {
   rule: {
     nearMe: '<strong>M{{magnitude}}+</strong> entro <strong>{{radius}}</strong> da me',
     savedLocation: '<strong>M{{magnitude}}+</strong> entro <strong>{{radius}}</strong> da <place/>',
-    region: '<strong>M{{magnitude}}+</strong> nella regione <place/>',
+    region: '<place/>: <strong>M{{magnitude}}+</strong>',
     anywhere: '<strong>M{{magnitude}}+</strong> ovunque',
     shakingNearMe: '<strong>Intensità {{level}}+</strong> dove sono, da M{{magnitude}}',
     shakingAtLocation: '<strong>Intensità {{level}}+</strong> a <place/>, da M{{magnitude}}',
@@ -57,7 +57,7 @@ export const alerts: Strings['alerts'] = {
     major: 'I grandi terremoti nel mondo',
     needsLocation: 'Serve la tua posizione, disattivata o non consentita',
     addHint: 'Attiva questo avviso',
-    matchLabel: 'Ne avrebbe segnalati',
+    matchLabel: 'Terremoti corrispondenti',
     matchCount_one: '{{matchCount, number}} nell’ultimo giorno',
     matchCount_many: '{{matchCount, number}} negli ultimi {{count, number}} giorni',
     matchCount_other: '{{matchCount, number}} negli ultimi {{count, number}} giorni',
@@ -154,7 +154,7 @@ export const alerts: Strings['alerts'] = {
     title: 'Verifica gli avvisi',
     backgroundCheck: 'Ultimo controllo in background',
     noBackgroundCheck: 'Nessuno',
-    failingSince: 'Non riesce dal {{time}}',
+    failingSince: 'Non riesce dal giorno {{time}}',
     sendTest: 'Invia una notifica di prova',
     testResult: {
       sent: 'Notifica di prova inviata',

@@ -18,7 +18,7 @@ export const depth: Strings['depth'] = {
   load: {
     loading: 'Caricamento dell’ultimo anno…',
     paused: 'Download interrotto ({{percentage, number}}%). Mancano alcuni terremoti.',
-    failed: 'Impossibile caricare l’ultimo anno. Vedi i terremoti salvati sul telefono.',
+    failed: 'Impossibile caricare l’ultimo anno. Sono mostrati i terremoti salvati sul telefono.',
   },
   captions: {
     trench: {

@@ -28,7 +28,7 @@ export const event: Strings['event'] = {
   },
   distance: {
     label: 'Distanza',
-    fromUser: 'a {{direction}} da te',
+    fromUser: 'a {{direction}} di te',
     fromLocation: '{{distance}} a {{direction}} di {{name}}',
     prompt: 'Quanto dista?',
     enableLocation: 'Usa posizione',

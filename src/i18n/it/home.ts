@@ -10,7 +10,7 @@ export const home: Strings['home'] = {
   },
   felt: {
     offset: {
-      user: '{{distance}} a {{direction}} da te',
+      user: '{{distance}} a {{direction}} di te',
       named: '{{distance}} a {{direction}} di {{name}}',
       unnamed: '{{distance}} a {{direction}}',
     },

@@ -91,7 +91,7 @@ export const impact: Strings['impact'] = {
     },
   },
   about: {
-    title: 'Su questi dati',
+    title: 'Informazioni sui dati',
     magnitude: {
       title: 'Magnitudo',
       body: 'La grandezza del terremoto in sé. Ogni ente la misura separatamente e la rivede quando arrivano nuovi dati, perciò i valori possono differire di qualche decimo.',

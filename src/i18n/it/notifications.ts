@@ -16,7 +16,7 @@ export const notifications: Strings['notifications'] = {
     lastPosition: 'Scuotimento stimato nella tua ultima posizione: {{strength}}',
   },
   distance: {
-    user: '{{distance}} a {{direction}} da te',
+    user: '{{distance}} a {{direction}} di te',
     named: '{{distance}} a {{direction}} di {{name}}',
     lastPosition: '{{distance}} a {{direction}} della tua ultima posizione',
   },

@@ -32,7 +32,7 @@ export const paywall: Strings['paywall'] = {
       message: 'Rivedi sul globo un giorno, un mese o un secolo di terremoti.',
     },
     sequenceReplay: {
-      title: 'Rivedi le repliche',
+      title: 'Rivedi la sequenza',
       message: 'Guarda come si estende una sequenza, un terremoto dopo l’altro.',
     },
     tilt: { title: 'Inclina il globo', message: 'Abbassa la visuale e percorri montagne e fosse.' },
@@ -137,7 +137,7 @@ export const paywall: Strings['paywall'] = {
   },
   status: {
     plan: 'Piano',
-    paidUntil: 'Pagato fino al',
+    paidUntil: 'Fine del periodo',
     lastVerified: 'Confermato dallo store',
     manage: 'Gestisci o disdici',
     done: 'Fine',

@@ -4,7 +4,7 @@ export const trends: Strings['trends'] = {
   title: 'Tendenze',
   subtitle: 'Tutto il mondo · M{{magnitude, number}}+ · USGS',
   period: 'Ultimi 30 giorni',
-  pastPeriod: '30 giorni fino al {{date}}',
+  pastPeriod: '30 giorni (fine: {{date}})',
   outdated: 'L’USGS non è raggiungibile, perciò questi dati si fermano al giorno {{date}}.',
   question: 'È insolito?',
   verdict: {
@@ -19,17 +19,17 @@ export const trends: Strings['trends'] = {
   count_other:
     '<b>{{count, number}} terremoti</b> di M{{magnitude, number}}+ negli ultimi 30 giorni.',
   pastCount_one:
-    '<b>{{count, number}} terremoto</b> di M{{magnitude, number}}+ nei 30 giorni fino al {{date}}.',
+    '<b>{{count, number}} terremoto</b> di M{{magnitude, number}}+ nei 30 giorni conclusi in data {{date}}.',
   pastCount_many:
-    '<b>{{count, number}} terremoti</b> di M{{magnitude, number}}+ nei 30 giorni fino al {{date}}.',
+    '<b>{{count, number}} terremoti</b> di M{{magnitude, number}}+ nei 30 giorni conclusi in data {{date}}.',
   pastCount_other:
-    '<b>{{count, number}} terremoti</b> di M{{magnitude, number}}+ nei 30 giorni fino al {{date}}.',
+    '<b>{{count, number}} terremoti</b> di M{{magnitude, number}}+ nei 30 giorni conclusi in data {{date}}.',
   dominantArea: 'La maggior parte in una zona: {{area}}.',
-  usualRange: 'Di solito da {{usualLow, number}} a {{usualHigh, number}}',
+  usualRange: 'Di solito {{usualLow, number}}–{{usualHigh, number}}',
   months: {
     title: 'Per mese',
     legend: 'Valori abituali',
-    strongest: '{{area}} M{{magnitude}}',
+    strongest: 'M{{magnitude}} {{area}}',
     chartLabel_one:
       'Grafico dei terremoti per mese; il più attivo è {{month}}, con {{count, number}} terremoto',
     chartLabel_many:

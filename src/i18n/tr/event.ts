@@ -27,7 +27,7 @@ export const event: Strings['event'] = {
   },
   distance: {
     label: 'Uzaklık',
-    fromUser: 'Sizden {{direction}}',
+    fromUser: 'Size göre {{direction}}',
     fromLocation: '{{name}} konumundan {{distance}} {{direction}}',
     prompt: 'Uzak mı?',
     enableLocation: 'Konumu kullan',

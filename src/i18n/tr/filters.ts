@@ -13,7 +13,7 @@ export const filters: Strings['filters'] = {
     title: 'Büyüklük',
     minimum: 'En düşük büyüklük',
     maximum: 'En yüksek büyüklük',
-    edit: '{{from}} ile {{to}} arası, tam büyüklükleri yazın',
+    edit: '{{from}} ile {{to}} arası, kesin büyüklükleri yazın',
     histogramLabel_one: '{{magnitude}} büyüklüğünde {{count, number}} depremin grafiği',
     histogramLabel_other:
       '{{count, number}} depremin büyüklüğe göre grafiği, en büyüğü {{magnitude}}',

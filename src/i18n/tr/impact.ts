@@ -13,12 +13,12 @@ export const impact: Strings['impact'] = {
   exposure: {
     about: {
       VI: 'Yaklaşık {{people}} kişi güçlü ve üzeri sarsıntı yaşadı',
-      V: 'Yaklaşık {{people}} kişi orta sarsıntı yaşadı',
+      V: 'Yaklaşık {{people}} kişi orta düzeyde sarsıntı yaşadı',
       IV: 'Yaklaşık {{people}} kişi hafif sarsıntı yaşadı',
     },
     atLeast: {
       VI: 'En az {{people}} kişi güçlü ve üzeri sarsıntı yaşadı',
-      V: 'En az {{people}} kişi orta sarsıntı yaşadı',
+      V: 'En az {{people}} kişi orta düzeyde sarsıntı yaşadı',
       IV: 'En az {{people}} kişi hafif sarsıntı yaşadı',
     },
     lowerBound: 'en az {{people}}',
@@ -53,9 +53,12 @@ export const impact: Strings['impact'] = {
     title: 'Depremin türü',
     beachball: 'Odak mekanizması',
     motion: 'Fayın hareketi',
-    strikeSlip: { name: 'Doğrultu atımlı', description: 'Fayın iki yanındaki kayaçlar yana kaydı' },
-    reverse: { name: 'Ters', description: 'Fayın bir yanı diğerinin üzerine itildi' },
-    normal: { name: 'Normal', description: 'Kayaçlar ayrıldı ve bir yan çöktü' },
+    strikeSlip: {
+      name: 'Doğrultu atımlı fay',
+      description: 'Fayın iki yanındaki kayaçlar yana kaydı',
+    },
+    reverse: { name: 'Ters fay', description: 'Fayın bir yanı diğerinin üzerine itildi' },
+    normal: { name: 'Normal fay', description: 'Kayaçlar ayrıldı ve bir yan çöktü' },
   },
   coast: {
     title: 'Kıyıda uzun ya da güçlü bir sarsıntı mı hissettiniz?',

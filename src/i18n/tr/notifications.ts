@@ -16,9 +16,9 @@ export const notifications: Strings['notifications'] = {
     lastPosition: 'Son konumunuzda tahmini sarsıntı: {{strength}}',
   },
   distance: {
-    user: 'Sizden {{distance}} {{direction}}',
-    named: '{{name}} konumundan {{distance}} {{direction}}',
-    lastPosition: 'Son konumunuzdan {{distance}} {{direction}}',
+    user: 'Sizden {{distance}} {{direction}} yönünde',
+    named: '{{name}} konumundan {{distance}} {{direction}} yönünde',
+    lastPosition: 'Son konumunuzdan {{distance}} {{direction}} yönünde',
   },
   swarmTitle_one: '{{count, number}} deprem daha',
   swarmTitle_other: '{{count, number}} deprem daha',

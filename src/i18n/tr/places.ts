@@ -8,7 +8,7 @@ export const places: Strings['places'] = {
   savedSection: 'Kayıtlı',
   nearMe: 'Yakınımda',
   lastPosition: 'Son konum',
-  positionAge: 'Konum {{age}} alındı',
+  positionAge: 'Konum alındı: {{age}}',
   distanceFromUser: 'Sizden {{distance}} uzakta',
   locationPrompt: 'Hissetmiş olabileceklerinizi görün.',
   locate: 'Konum bul',

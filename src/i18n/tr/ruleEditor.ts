@@ -11,7 +11,7 @@ export const ruleEditor: Strings['ruleEditor'] = {
     value: 'M{{magnitude}} ve üzeri',
     freeLimit: 'M{{magnitude}} altı için Pro gerekir',
     effects: [
-      'Yalnızca merkeze yakın hissedilir',
+      'Yalnız merkez üssüne yakın hissedilir',
       'Yaygın hissedilir, hasar nadirdir',
       'Zayıf binalara hasar verebilir',
       'Ciddi hasara yol açabilir',

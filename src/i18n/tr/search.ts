@@ -13,7 +13,7 @@ export const search: Strings['search'] = {
   filteredCount_other: 'Bu filtrede {{count, number}}',
   hiddenCount_one: 'Filtre dışında {{count, number}}',
   hiddenCount_other: 'Filtre dışında {{count, number}}',
-  upTo: 'en çok',
+  upTo: 'en büyük',
   noEvents: 'Bu filtrede yok',
   strongest: 'en yüksek büyüklük {{magnitude}}',
   start: {

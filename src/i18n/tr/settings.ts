@@ -4,7 +4,7 @@ export const settings: Strings['settings'] = {
   title: 'Ayarlar',
   subscription: {
     label: 'Abonelik',
-    none: 'Oynatma, arama, reklamsız ve dahası',
+    none: 'Oynatma, arama, sıfır reklam ve dahası',
     active: 'Etkin. Planınızı görün ya da iptal edin',
     expired: 'Sona erdi. Açmak için yenileyin',
     unverified: 'Mağaza doğrulayana kadar duraklatıldı',

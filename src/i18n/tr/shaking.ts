@@ -16,7 +16,7 @@ export const shaking: Strings['shaking'] = {
     II: 'Zayıf sarsıntı',
     III: 'Zayıf sarsıntı',
     IV: 'Hafif sarsıntı',
-    V: 'Orta sarsıntı',
+    V: 'Orta düzeyde sarsıntı',
     VI: 'Güçlü sarsıntı',
     VII: 'Çok güçlü sarsıntı',
     VIII: 'Şiddetli sarsıntı',

@@ -19,11 +19,11 @@ export const trends: Strings['trends'] = {
   pastCount_other:
     '{{date}} tarihine kadarki 30 günde M{{magnitude, number}}+ büyüklüğünde <b>{{count, number}} deprem</b>.',
   dominantArea: 'Çoğu {{area}} yakınındaydı.',
-  usualRange: 'Genellikle {{usualLow, number}}–{{usualHigh, number}}',
+  usualRange: 'Olağan: {{usualLow, number}}–{{usualHigh, number}}',
   months: {
     title: 'Aylara göre',
     legend: 'Olağan aralık',
-    strongest: '{{area}} M{{magnitude}}',
+    strongest: 'M{{magnitude}} {{area}}',
     chartLabel_one: 'Aylık sayıların grafiği; en yoğun ay {{count, number}} depremle {{month}}',
     chartLabel_other: 'Aylık sayıların grafiği; en yoğun ay {{count, number}} depremle {{month}}',
   },
