@@ -8,7 +8,7 @@ export const alerts: Strings['alerts'] = {
   noneActive: 'Καμία ενεργή ειδοποίηση',
   newRule: 'Νέα ειδοποίηση',
   disclaimer:
-    'Οι ειδοποιήσεις ακολουθούν τις αναφορές των σεισμολογικών κέντρων και μπορεί να φτάσουν 15 λεπτά ή και περισσότερο μετά τον σεισμό. Δεν αποτελούν έγκαιρη προειδοποίηση.',
+    'Οι ειδοποιήσεις ακολουθούν τις αναφορές των σεισμολογικών κέντρων και μπορεί να φτάσουν 15 λεπτά ή και περισσότερο μετά τον σεισμό. Δεν αποτελούν σύστημα έγκαιρης προειδοποίησης.',
   ruleLimit_one: 'Το όριο είναι {{count, number}} ειδοποίηση. Διαγράψτε τη για να προσθέσετε άλλη.',
   ruleLimit_other:
     'Το όριο είναι {{count, number}} ειδοποιήσεις. Διαγράψτε μία για να προσθέσετε άλλη.',
@@ -18,7 +18,7 @@ export const alerts: Strings['alerts'] = {
   firstMagnitude: 'Αρχική αναφορά: M{{magnitude}}',
   defaultName: {
     nearMe: 'Κοντά μου',
-    savedLocation: 'Κοντά σε δικό μου μέρος',
+    savedLocation: 'Κοντά σε αποθηκευμένο μέρος',
     region: 'Σε χώρα ή ζώνη',
     anywhere: 'M{{magnitude}}+ οπουδήποτε',
     III: 'Ό,τι μπορεί να νιώσω',
@@ -27,18 +27,18 @@ export const alerts: Strings['alerts'] = {
     VI: 'Ισχυρή δόνηση',
   },
   rule: {
-    nearMe: '<strong>M{{magnitude}}+</strong> έως <strong>{{radius}}</strong> από εμένα',
+    nearMe: '<strong>M{{magnitude}}+</strong> σε ακτίνα <strong>{{radius}}</strong> από εμένα',
     savedLocation:
       '<place/>: <strong>M{{magnitude}}+</strong> σε ακτίνα <strong>{{radius}}</strong>',
     region: '<place/>: <strong>M{{magnitude}}+</strong>',
     anywhere: '<strong>M{{magnitude}}+</strong> οπουδήποτε',
-    shakingNearMe: '<strong>Ένταση {{level}}+</strong> εκεί που είμαι, από M{{magnitude}}',
-    shakingAtLocation: '<place/>: <strong>ένταση {{level}}+</strong>, από M{{magnitude}}',
+    shakingNearMe: '<strong>Ένταση {{level}}+</strong> εκεί που είμαι, για M{{magnitude}}+',
+    shakingAtLocation: '<place/>: <strong>ένταση {{level}}+</strong>, για M{{magnitude}}+',
     spoken: {
       shakingNearMe:
-        'Ένταση {{intensity, number}} και άνω εκεί που είμαι, από μέγεθος {{magnitude}}',
+        'Ένταση {{intensity, number}} και άνω εκεί που είμαι, για μέγεθος {{magnitude}} και άνω',
       shakingAtLocation:
-        '{{name}}: ένταση {{intensity, number}} και άνω, από μέγεθος {{magnitude}}',
+        '{{name}}: ένταση {{intensity, number}} και άνω, για μέγεθος {{magnitude}} και άνω',
     },
     missingArea: 'Το μέρος αυτής της ειδοποίησης δεν είναι πια αποθηκευμένο',
     quietHours: 'Σίγαση {{quietStart}} έως {{quietEnd}}',
@@ -52,13 +52,13 @@ export const alerts: Strings['alerts'] = {
   presets: {
     title: 'Προτεινόμενες ειδοποιήσεις',
     felt: 'Ασθενής δόνηση και άνω εκεί που είστε',
-    strongNearMe: 'Εκεί που είστε, από M{{magnitude}}',
-    strongAtLocation: '{{name}}, από M{{magnitude}}',
-    strongAtNewLocation: 'Σε μέρος που επιλέγετε, από M{{magnitude}}',
+    strongNearMe: 'Εκεί που είστε, για M{{magnitude}}+',
+    strongAtLocation: '{{name}}, για M{{magnitude}}+',
+    strongAtNewLocation: 'Σε μέρος που επιλέγετε, για M{{magnitude}}+',
     major: 'Οι μεγάλοι σεισμοί του κόσμου',
-    needsLocation: 'Χρειάζεται την τοποθεσία σας, που είναι ανενεργή ή δεν επιτρέπεται',
+    needsLocation: 'Χρειάζεται πρόσβαση στην τοποθεσία, που είναι ανενεργή ή δεν επιτρέπεται',
     addHint: 'Ενεργοποιεί την ειδοποίηση',
-    matchLabel: 'Θα είχε ειδοποιήσει για',
+    matchLabel: 'Σεισμοί που ταιριάζουν',
     matchCount_one: '{{matchCount, number}} το τελευταίο 24ωρο',
     matchCount_other: '{{matchCount, number}} τις τελευταίες {{count, number}} ημέρες',
     custom: { title: 'Δική σας ειδοποίηση', subtitle: 'Ορίστε μέγεθος, περιοχή και ώρες' },
@@ -67,7 +67,7 @@ export const alerts: Strings['alerts'] = {
     rulesUnreadable: {
       title: 'Οι ειδοποιήσεις σταμάτησαν',
       message:
-        'Δεν διαβάστηκαν όλες οι αποθηκευμένες ειδοποιήσεις. Ελέγξτε τις και προσθέστε όσες λείπουν.',
+        'Κάποιες αποθηκευμένες ειδοποιήσεις δεν ήταν δυνατό να ανακτηθούν. Ελέγξτε τις και προσθέστε όσες λείπουν.',
     },
     notificationsOff: {
       title: 'Οι γνωστοποιήσεις είναι ανενεργές',
@@ -76,7 +76,8 @@ export const alerts: Strings['alerts'] = {
     },
     checksFailing: {
       title: 'Οι έλεγχοι για σεισμούς αποτυγχάνουν',
-      message: 'Το Quakeglass δεν μπορεί να συνδεθεί με το USGS ή το EMSC. Συνεχίζει να προσπαθεί.',
+      message:
+        'Το Quakeglass δεν μπορεί να συνδεθεί ούτε με το USGS ούτε με το EMSC. Συνεχίζει να προσπαθεί.',
     },
     locationMissing: {
       title_one: 'Μία ειδοποίηση σταμάτησε',

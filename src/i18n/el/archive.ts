@@ -3,7 +3,7 @@ import type { Strings } from '../strings';
 export const archive: Strings['archive'] = {
   loading: 'Φόρτωση ιστορικού',
   failed: {
-    title: 'Το ιστορικό δεν φορτώνει',
+    title: 'Το ιστορικό δεν φορτώθηκε',
     message: 'Ελέγξτε τη σύνδεσή σας.',
     action: 'Επανάληψη',
   },
@@ -17,9 +17,9 @@ export const archive: Strings['archive'] = {
     title: 'Ιστορικό σεισμών',
     empty: 'Καμία λήψη ακόμη',
     size: '{{megabytes}} MB, για χρήση εκτός σύνδεσης',
-    clearTitle: 'Εκκαθάριση του ιστορικού σεισμών;',
+    clearTitle: 'Διαγραφή του ιστορικού σεισμών;',
     clearMessage:
       'Θα ληφθεί ξανά όταν το χρειαστείτε. Οι ειδοποιήσεις, τα μέρη σας και οι τελευταίες 30 ημέρες παραμένουν.',
-    clearFailed: 'Η εκκαθάριση του ιστορικού σεισμών απέτυχε.',
+    clearFailed: 'Η διαγραφή του ιστορικού σεισμών απέτυχε.',
   },
 };

@@ -3,7 +3,7 @@ import type { Strings } from '../strings';
 export const common: Strings['common'] = {
   back: 'Πίσω',
   cancel: 'Άκυρο',
-  clear: 'Εκκαθάριση',
+  clear: 'Διαγραφή',
   close: 'Κλείσιμο',
   collapse: 'Λιγότερα',
   delete: 'Διαγραφή',

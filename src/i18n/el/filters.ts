@@ -39,7 +39,12 @@ export const filters: Strings['filters'] = {
     next: { days: 'Επόμενος μήνας', months: 'Επόμενο έτος', years: 'Επόμενα έτη' },
   },
   source: { title: 'Πηγή', both: 'Και οι δύο' },
-  depth: { title: 'Βάθος', any: 'Κάθε βάθος', minimum: 'Ελάχιστο βάθος', maximum: 'Μέγιστο βάθος' },
+  depth: {
+    title: 'Βάθος',
+    any: 'Οποιοδήποτε',
+    minimum: 'Ελάχιστο βάθος',
+    maximum: 'Μέγιστο βάθος',
+  },
   region: { title: 'Περιοχή', remove: 'Αφαίρεση από το φίλτρο: {{name}}' },
   presets: {
     save: 'Αποθήκευση φίλτρου',
@@ -71,7 +76,7 @@ export const filters: Strings['filters'] = {
   },
   errors: {
     magnitudeOutOfScale: 'Δώστε ελάχιστο από {{from}} έως {{to}}.',
-    magnitudeLocked: 'Ελάχιστο από {{from}} έως {{to}} απαιτεί Pro.',
+    magnitudeLocked: 'Για ελάχιστο από {{from}} έως {{to}} απαιτείται Pro.',
     magnitudeOrder: 'Δώστε μέγιστο πάνω από το ελάχιστο ή αφήστε το κενό.',
     dateMissing: 'Επιλέξτε τουλάχιστον μία ημέρα.',
     dateOrder: 'Η λήξη πρέπει να είναι μετά την έναρξη.',

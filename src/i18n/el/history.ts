@@ -34,6 +34,6 @@ export const history: Strings['history'] = {
     count_one: '{{count, number}} με M{{magnitude, number}}+',
     count_other: '{{count, number}} με M{{magnitude, number}}+',
     noResults:
-      'Οι παλαιότεροι σεισμοί εμφανίζονται από M{{magnitude, number}}. Δοκιμάστε τη χώρα ή μόνο το έτος.',
+      'Οι παλαιότεροι σεισμοί εμφανίζονται από M{{magnitude, number}} και άνω. Δοκιμάστε τη χώρα ή μόνο το έτος.',
   },
 };

@@ -5,7 +5,7 @@ export const list: Strings['list'] = {
   count_one: 'Βρέθηκε {{count, number}}',
   count_other: 'Βρέθηκαν {{count, number}}',
   sortLabel: 'Ταξινόμηση',
-  sort: { newest: 'Νεότεροι', strongest: 'Μεγαλύτεροι', nearest: 'Πιο κοντά' },
+  sort: { newest: 'Νεότεροι', strongest: 'Ισχυρότεροι', nearest: 'Πιο κοντινοί' },
   today: 'Σήμερα',
   yesterday: 'Χθες',
   loading: 'Φόρτωση σεισμών',

@@ -17,14 +17,14 @@ export const notifications: Strings['notifications'] = {
   },
   distance: {
     user: '{{distance}} {{direction}} από εσάς',
-    named: '{{distance}} {{direction}} από {{name}}',
+    named: '{{distance}} {{direction}} από τη θέση {{name}}',
     lastPosition: '{{distance}} {{direction}} από την τελευταία σας θέση',
   },
   swarmTitle_one: '{{count, number}} ακόμη σεισμός',
   swarmTitle_other: '{{count, number}} ακόμη σεισμοί',
   quietHoursTitle_one: '{{count, number}} σεισμός στις ώρες σίγασης',
   quietHoursTitle_other: '{{count, number}} σεισμοί στις ώρες σίγασης',
-  strongest: 'Μεγαλύτερος: {{title}}',
+  strongest: 'Ισχυρότερος: {{title}}',
   testTitle: 'Δοκιμαστική γνωστοποίηση',
   testBody: 'Οι γνωστοποιήσεις λειτουργούν. Δεν πρόκειται για σεισμό.',
 };

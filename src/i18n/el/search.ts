@@ -2,9 +2,9 @@ import type { Strings } from '../strings';
 
 export const search: Strings['search'] = {
   field: 'Αναζήτηση μερών και περιοχών',
-  placeholder: 'Μέρος, έτος, συντεταγμένες',
+  placeholder: 'Μέρος, έτος ή στίγμα',
   correction: 'Αποτελέσματα για «{{correction}}»',
-  mostActive: 'Πιο ενεργές',
+  mostActive: 'Πιο ενεργές περιοχές',
   regions: 'Περιοχές',
   towns: 'Μέρη',
   earthquakes: 'Σεισμοί',

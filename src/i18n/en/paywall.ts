@@ -71,7 +71,7 @@ export const paywall = {
     },
     feltAlerts: {
       title: 'Anything you could feel',
-      message: 'Get an alert when even light shaking is likely where you are.',
+      message: 'Get an alert when even weak shaking is estimated where you are.',
     },
     noAds: {
       title: 'Just you and the planet',

@@ -18,7 +18,7 @@ export const alerts: Strings['alerts'] = {
     savedLocation: '登録地点の周辺',
     region: '指定した地域',
     anywhere: '全世界のM{{magnitude}}以上',
-    III: '感じそうな地震すべて',
+    III: '体に感じる可能性のある地震',
     IV: 'やや弱い揺れ',
     V: '中程度の揺れ',
     VI: '強い揺れ',
@@ -38,7 +38,7 @@ export const alerts: Strings['alerts'] = {
       shakingAtLocation:
         '{{name}}で改正メルカリ震度{{intensity, number}}以上、マグニチュード{{magnitude}}以上',
     },
-    missingArea: 'このアラートの対象地点は登録されていません',
+    missingArea: 'このアラートの対象地点は削除されています',
     quietHours: '通知休止 {{quietStart}}〜{{quietEnd}}',
     quietHoursWithException: '通知休止 {{quietStart}}〜{{quietEnd}}（強い揺れを除く）',
     lockedByMagnitude: '無効：Proが必要です',
@@ -49,10 +49,10 @@ export const alerts: Strings['alerts'] = {
   },
   presets: {
     title: 'おすすめのアラート',
-    felt: '現在地で弱い揺れ以上（改正メルカリ震度）',
-    strongNearMe: '現在地の改正メルカリ震度で判定、M{{magnitude}}以上',
-    strongAtLocation: '{{name}}の改正メルカリ震度で判定、M{{magnitude}}以上',
-    strongAtNewLocation: '選んだ地点の改正メルカリ震度で判定、M{{magnitude}}以上',
+    felt: '現在地で改正メルカリ震度III以上',
+    strongNearMe: '現在地で改正メルカリ震度VI以上となる、M{{magnitude}}以上の地震',
+    strongAtLocation: '{{name}}で改正メルカリ震度VI以上となる、M{{magnitude}}以上の地震',
+    strongAtNewLocation: '選んだ地点で改正メルカリ震度VI以上となる、M{{magnitude}}以上の地震',
     major: '世界の大地震',
     needsLocation: '位置情報がオフか、許可されていません',
     addHint: 'このアラートをオンにします',
@@ -80,7 +80,7 @@ export const alerts: Strings['alerts'] = {
     },
     areaMissing: {
       title_other: '{{count, number}}件のアラートが停止しました',
-      message_other: '対象の地点が登録されていません。',
+      message_other: '対象の地点が削除されています。',
     },
     proRequired: {
       title_other: '{{count, number}}件のアラートが停止しました',

@@ -3,12 +3,12 @@ import type { Strings } from '../strings';
 export const archive: Strings['archive'] = {
   loading: '過去の地震を読み込み中',
   failed: {
-    title: '過去の地震を読み込めません',
+    title: '記録を読み込めません',
     message: '接続を確認してください。',
     action: '再試行',
   },
   paused: {
-    title: 'ダウンロードが中断しました',
+    title: 'ダウンロード停止中',
     message: '過去の地震の{{percentage, number}}%を取得済みです。',
     action: '再開',
   },

@@ -4,7 +4,7 @@ export const filters: Strings['filters'] = {
   title: '絞り込み',
   apply: '適用',
   show_zero: '条件に合う地震なし',
-  show_other: '{{count, number}}回の地震を表示',
+  show_other: '{{count, number}}件の地震を表示',
   lockedNote: '鍵付きの項目はProで使えます',
   range: '{{from}}〜{{to}}',
   openEnded: '{{value}}+',

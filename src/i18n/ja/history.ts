@@ -1,7 +1,7 @@
 import type { Strings } from '../strings';
 
 export const history: Strings['history'] = {
-  seeAll_other: '全{{count, number}}回を見る',
+  seeAll_other: '全{{count, number}}件を見る',
   scope: '{{distance}}以内のM{{magnitude, number}}以上',
   footnote: 'USGSの初期数十年の記録には欠落があります。',
   event: {

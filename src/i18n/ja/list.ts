@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const list: Strings['list'] = {
   title: '地震一覧',
-  count_other: '該当{{count, number}}回',
+  count_other: '該当{{count, number}}件',
   sortLabel: '並べ替え',
   sort: { newest: '新しい順', strongest: '大きい順', nearest: '近い順' },
   today: '今日',

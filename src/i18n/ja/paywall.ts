@@ -66,8 +66,8 @@ export const paywall: Strings['paywall'] = {
       message: 'M{{magnitude}}以上の任意の規模でアラートを設定できます。',
     },
     feltAlerts: {
-      title: '感じそうな地震すべて',
-      message: '現在地で小さな揺れが見込まれるときもアラートが届きます。',
+      title: '弱い揺れも通知',
+      message: '現在地で弱い揺れがあったと推定されるときも、アラートが届きます。',
     },
     noAds: {
       title: '地球だけに集中',
@@ -80,7 +80,7 @@ export const paywall: Strings['paywall'] = {
     history: 'どの都市も、1900年からの記録つき',
     trends: '傾向の表示とCSV書き出し',
     filters: 'すべての絞り込みと検索',
-    alerts: 'アラート10件、感じそうな地震も通知',
+    alerts: 'アラート10件、弱い揺れも通知',
     noAds: '広告なし、高頻度の更新、ガラス調デザイン',
   },
   plansLabel: 'プラン',

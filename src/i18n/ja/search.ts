@@ -9,10 +9,10 @@ export const search: Strings['search'] = {
   towns: '地点',
   earthquakes: '地震',
   otherEarthquakes: 'その他の地震',
-  filteredCount_other: '条件内で{{count, number}}回',
-  hiddenCount_other: '条件外で{{count, number}}回',
+  filteredCount_other: '条件に該当{{count, number}}件',
+  hiddenCount_other: '条件外に{{count, number}}件',
   upTo: '最大',
-  noEvents: '条件内で該当なし',
+  noEvents: '条件に該当なし',
   strongest: '最大マグニチュード{{magnitude}}',
   start: {
     title: '地点を探す',
@@ -22,7 +22,7 @@ export const search: Strings['search'] = {
     title: '「{{query}}」は見つかりませんでした',
     message:
       '表記を確認するか、近くの大きな都市で試してください。過去の地震を探すには年を加えます。',
-    action: '検索を消去',
+    action: '検索をクリア',
   },
   outOfRange: {
     title: '緯度・経度が範囲外です',

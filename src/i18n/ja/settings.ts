@@ -18,7 +18,7 @@ export const settings: Strings['settings'] = {
   },
   display: '表示',
   language: { title: '言語', system: '端末と同じ' },
-  units: { title: '単位', km: 'キロ', mi: 'マイル' },
+  units: { title: '単位', km: 'キロメートル', mi: 'マイル' },
   theme: { title: 'テーマ', system: '自動', light: 'ライト', dark: 'ダーク' },
   plates: 'プレートと断層',
   haptics: '触覚フィードバック',

@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const terms: Strings['terms'] = {
   title: '利用規約',
-  subtitle: 'Quakeglassのご利用にあたって。',
+  subtitle: 'Quakeglassのご利用にあたっての注意事項です。',
   topics: {
     warning: {
       title: '緊急地震速報ではありません',
