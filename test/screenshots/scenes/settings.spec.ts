@@ -64,12 +64,18 @@ defineSettingsScene('settings-licenses', async page => {
 defineSettingsScene('paywall', openPaywall);
 defineSettingsScene('paywall-subscribed', openPaywall, { tier: 'pro' });
 
-for (const control of ['playback', 'search', 'depth']) {
+for (const control of ['playback', 'search']) {
   defineScene(`paywall-locked-${control}`, async ({ page, agencyUrl }) => {
     await openApp(page, { agencyUrl, globe: 'list' });
     await page.getByTestId(`open-${control}`).click();
   });
 }
+
+defineScene('paywall-locked-depth', async ({ page, agencyUrl }) => {
+  await openApp(page, { agencyUrl, globe: 'list' });
+  await page.getByTestId('open-layers').click();
+  await pressButton(page, /^Look beneath/);
+});
 
 for (const [name, connection] of [
   ['loading', 'stalled'],
