@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1, gap: spacing.md },
   texts: { gap: spacing.xxs },
-  action: { alignSelf: 'flex-start' },
+  action: { alignSelf: 'flex-start', minWidth: 2 * sizes.touchTarget },
 });

@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  button: { flexGrow: 1 },
+  // The buttons have about equal widths, and stack when a label needs more than half the line.
+  button: { flexGrow: 1, minWidth: '48%' },
 });

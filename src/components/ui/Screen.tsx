@@ -60,7 +60,7 @@ export function Screen({
         style={styles.fill}
       >
         <View style={styles.column}>
-          <View style={styles.bar}>
+          <View style={[styles.bar, { borderColor: barTitle ? colors.hairline : 'transparent' }]}>
             <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
             <View style={styles.fill}>
               {barContent ?? (
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
   },
   footer: {
     gap: spacing.sm,
