@@ -8,8 +8,15 @@ export function mapSources<Value>(getValue: (source: Source) => Value): Record<S
 }
 
 /** `other` is any remaining type, natural or not. */
-export type EventKind =
-  'earthquake' | 'explosion' | 'landslide' | 'iceQuake' | 'eruption' | 'other';
+export const EVENT_KINDS = [
+  'earthquake',
+  'explosion',
+  'landslide',
+  'iceQuake',
+  'eruption',
+  'other',
+] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
 
 /** USGS PAGER level. */
 export type ImpactLevel = 'green' | 'yellow' | 'orange' | 'red';

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { NOTIFICATION_KINDS, type AlertLog, type NotifiedEvent } from '@/domain/alerts/alertLog';
 import { AREA_TYPES, RULE_INTENSITIES, type AlertRule } from '@/domain/alerts/alertRule';
 import { ANYWHERE_RULE } from '@/domain/alerts/rulePresets';
-import { SOURCES } from '@/domain/quakeEvent';
+import { EVENT_KINDS, SOURCES } from '@/domain/quakeEvent';
 
 import type { RecordDefinition } from '../RecordStorage';
 
@@ -64,7 +64,7 @@ const reportEntries = {
   id: v.string(),
   aliasIds: idListSchema,
   source: v.picklist(SOURCES),
-  kind: v.picklist(['earthquake', 'explosion', 'landslide', 'other']),
+  kind: v.picklist(EVENT_KINDS),
   magnitude: v.number(),
   magType: v.nullish(v.string(), null),
   place: v.nullable(v.string()),

@@ -106,3 +106,15 @@ describe('a withdrawal', () => {
     expect(getNotificationIds(services)).toHaveLength(1);
   });
 });
+
+it.each(['iceQuake', 'eruption'])(
+  'keeps the history when an event is reclassified as %s',
+  async kind => {
+    const services = await notifyReport();
+    await runHeadlessCheck(services, [{ ...REPORT, kind }]);
+
+    const stores = await runHeadlessCheck(services);
+
+    expect(getHistory(stores)).toMatchObject([{ event: { kind } }]);
+  },
+);
