@@ -106,9 +106,7 @@ export function createAlertsStore(dependencies: AlertsDependencies): AlertsStore
   [entitlement, location, savedLocations, storage].forEach(input =>
     input.subscribe(publishSnapshot),
   );
-  catalog.getState().subscribeToSyncs(({ withdrawals }) => {
-    service.checkAlerts(withdrawals.map(({ report }) => report));
-  });
+  catalog.getState().subscribeToSyncs(withdrawnReports => service.checkAlerts(withdrawnReports));
   catalog.subscribe((state, previousState) => {
     // Deferred alerts wait for the end of a refresh.
     if (previousState.isRefreshing && !state.isRefreshing) {

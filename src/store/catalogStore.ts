@@ -2,20 +2,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { LoadedRange } from '@/domain/catalog/coverage';
-import { SOURCES } from '@/domain/quakeEvent';
+import { SOURCES, type Report } from '@/domain/quakeEvent';
 import { TIER_LIMITS, type Tier } from '@/domain/tiers';
 import { getElapsedMs, MINUTE_MS } from '@/domain/time';
 import { runInTimeSlices } from '@/scheduling/timeSlicing';
 import {
   CatalogSync,
-  type BackgroundRefreshResult,
   type CatalogDependencies,
   type CatalogSnapshot,
-  type SyncResult,
 } from '@/services/catalog/CatalogSync';
 
 /** On return to the app, older data is refreshed at once on either tier. */
 const MAX_AGE_ON_RETURN_MS = MINUTE_MS;
+
+type SyncListener = (withdrawnReports: readonly Report[]) => void;
 
 interface CatalogState extends CatalogSnapshot {
   /** The times, sources and magnitudes that `events` holds in full. Usable as a selector. */
@@ -23,13 +23,13 @@ interface CatalogState extends CatalogSnapshot {
   /** Reloads the last 24 hours, then updates the older days. Resolves as `isRefreshing` ends. */
   refreshCatalog(): Promise<void>;
   /** Updates the last 24 hours within 22 s. Uses no JS timer, and never rejects. */
-  refreshInBackground(options?: { isFullReload: boolean }): Promise<BackgroundRefreshResult>;
+  refreshInBackground(options?: { isFullReload: boolean }): Promise<void>;
   /** Refreshes at the tier's interval, at once when due. Returns the function that stops it. */
   startPolling(): () => void;
   /** Resolves when every stored day is in `events`. Foreground only. */
   loadCachedDays(): Promise<void>;
   /** Calls `listener` when a page changes `events`, and at least once per foreground refresh. */
-  subscribeToSyncs(listener: (result: SyncResult) => void): () => void;
+  subscribeToSyncs(listener: SyncListener): () => void;
 }
 
 export type CatalogStore = StoreApi<CatalogState>;
@@ -47,7 +47,7 @@ function hasUnfinishedLoad({ activities, fetchStates }: CatalogSnapshot): boolea
 export function createCatalogStore(dependencies: CatalogStoreDependencies): CatalogStore {
   const { services, entitlement } = dependencies;
   return createStore<CatalogState>((set, get) => {
-    const syncListeners = new Set<(result: SyncResult) => void>();
+    const syncListeners = new Set<SyncListener>();
     /** On the device's clock, which timers follow. */
     let lastPollUtc = -Infinity;
 
@@ -59,7 +59,7 @@ export function createCatalogStore(dependencies: CatalogStoreDependencies): Cata
         );
         set(isFetchStateUnchanged ? { ...snapshot, fetchStates } : snapshot);
       },
-      onSync: result => syncListeners.forEach(listener => listener(result)),
+      onSync: withdrawnReports => syncListeners.forEach(listener => listener(withdrawnReports)),
     });
 
     function getPollIntervalMs(): number {

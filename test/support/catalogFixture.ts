@@ -1,7 +1,6 @@
 import type { ReportScope } from '@/domain/catalog/coverage';
 import type { Report } from '@/domain/quakeEvent';
 import { MINUTE_MS } from '@/domain/time';
-import type { Withdrawal } from '@/services/catalog/EventCache';
 import { loadRange } from '@/services/catalog/loadRange';
 
 import { FakeAgencyServer, type BaseCatalog } from '../../dev/agency/FakeAgencyServer';
@@ -33,7 +32,7 @@ export class CatalogFixture {
     waitForDelay: async () => {},
     logError: () => {},
   };
-  readonly withdrawals: Withdrawal[] = [];
+  readonly withdrawals: Report[] = [];
   dependencies = createCatalogDependencies(this.services);
   store = this.createStore();
 
@@ -96,7 +95,7 @@ export class CatalogFixture {
 
   private createStore() {
     const store = launchCatalog(this.dependencies);
-    store.getState().subscribeToSyncs(({ withdrawals }) => this.withdrawals.push(...withdrawals));
+    store.getState().subscribeToSyncs(reports => this.withdrawals.push(...reports));
     return store;
   }
 }

@@ -42,7 +42,8 @@ export class AgencySync {
   }
 
   recordFailure(error: unknown): void {
-    this.tracker.recordFailure(error, this.options.client.transport.retryAfterUtc);
+    this.tracker.recordFailure(error);
+    this.recordRetryAfter();
   }
 
   /** True when the reload of the last 24 hours cannot wait for a poll in `pollIntervalMs`. */
@@ -63,29 +64,20 @@ export class AgencySync {
     }
     if (this.clock.offsetMs !== offsetMs) {
       // A response corrected the clock, so the requested range was not the last 24 hours.
+      this.tracker.clearRecentCursor();
       await this.reloadRecent(context);
     }
   }
 
-  /** Finds withdrawn strong events, which the changes do not list. Does nothing until it is due. */
-  async verifyStrongReports(context: RequestContext): Promise<void> {
-    const { minMagnitude, intervalMs } = STRONG_RELOAD;
-    if (!this.isDue(this.tracker.getState().strongReloadedUtc, intervalMs)) {
-      return;
+  /** A failed verification leaves the fetch state alone, since the last 24 hours are up to date. */
+  async updateInBackground(isFullReload: boolean, context: RequestContext): Promise<void> {
+    try {
+      await this.updateRecent(isFullReload, context);
+    } catch (error) {
+      this.recordFailure(error);
+      throw error;
     }
-    const { cache, client } = this.options;
-    const startUtc = this.clock.getNowMs();
-    const range = getRecentRange(startUtc);
-    const reports = await this.loader.loadStrongReports(range, minMagnitude, context);
-    const listedIds = new Set(reports.map(report => report.id));
-    const hasUnlistedReport = cache.reportCaches[client.source]
-      .getReports(range)
-      .some(report => report.magnitude >= minMagnitude && !listedIds.has(report.id));
-    if (hasUnlistedReport) {
-      // Only the whole day tells a withdrawal from a revision to below `minMagnitude`.
-      await this.reloadRecent(context);
-    }
-    this.tracker.recordStrongReload(startUtc);
+    await this.verifyStrongReports(context).finally(() => this.recordRetryAfter());
   }
 
   /** Needs every stored day read. Loads the changes, then the missing and expired ranges. */
@@ -105,6 +97,27 @@ export class AgencySync {
         await this.loader.reloadRange(slice, context);
       }
     }
+  }
+
+  /** Finds withdrawn strong events, which the changes do not list. Does nothing until it is due. */
+  private async verifyStrongReports(context: RequestContext): Promise<void> {
+    const { minMagnitude, intervalMs } = STRONG_RELOAD;
+    if (!this.isDue(this.tracker.getState().strongReloadedUtc, intervalMs)) {
+      return;
+    }
+    const { cache, client } = this.options;
+    const startUtc = this.clock.getNowMs();
+    const range = getRecentRange(startUtc);
+    const reports = await this.loader.loadStrongReports(range, minMagnitude, context);
+    const listedIds = new Set(reports.map(report => report.id));
+    const hasUnlistedReport = cache.reportCaches[client.source]
+      .getReports(range)
+      .some(report => report.magnitude >= minMagnitude && !listedIds.has(report.id));
+    if (hasUnlistedReport) {
+      // Only the whole day tells a withdrawal from a revision to below `minMagnitude`.
+      await this.reloadRecent(context);
+    }
+    this.tracker.recordStrongReload(startUtc);
   }
 
   private async reloadRecent(context: RequestContext): Promise<void> {
@@ -135,6 +148,10 @@ export class AgencySync {
       await this.loader.loadChanges(range, olderCursorUtc, context);
     }
     this.tracker.recordOlderChanges(recentCursorUtc ?? olderCursorUtc);
+  }
+
+  private recordRetryAfter(): void {
+    this.tracker.recordRetryAfter(this.options.client.transport.retryAfterUtc);
   }
 
   /** Null when there is no cursor within the last 24 hours. */

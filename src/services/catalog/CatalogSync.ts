@@ -1,6 +1,12 @@
 import type { CatalogActivity, FetchStates } from '@/domain/catalog/catalogStatus';
 import type { LoadedRange } from '@/domain/catalog/coverage';
-import { mapSources, SOURCES, type QuakeEvent, type Source } from '@/domain/quakeEvent';
+import {
+  mapSources,
+  SOURCES,
+  type QuakeEvent,
+  type Report,
+  type Source,
+} from '@/domain/quakeEvent';
 import { SECOND_MS } from '@/domain/time';
 import type { Steps } from '@/scheduling/steps';
 import type { AgencyClients } from '@/services/agencies/AgencyClient';
@@ -10,7 +16,7 @@ import type { Services } from '@/services/services';
 import { CatalogStorage } from '@/storage/CatalogStorage';
 
 import { AgencySync } from './AgencySync';
-import { EventCache, type Withdrawal } from './EventCache';
+import { EventCache } from './EventCache';
 import { ForegroundSync } from './ForegroundSync';
 
 /** A background check ends within 25 s, and needs the rest of that time to notify. */
@@ -30,22 +36,13 @@ export interface CatalogSnapshot extends CatalogActivity {
   isRefreshing: boolean;
 }
 
-export interface SyncResult {
-  withdrawals: readonly Withdrawal[];
-}
-
-export interface BackgroundRefreshResult {
-  /** The agencies whose last 24 hours are not up to date. */
-  failedSources: Source[];
-}
-
 interface CatalogSyncListener {
   onSnapshot(snapshot: CatalogSnapshot): void;
   /**
    * Called after each page that changes the events, before they are stored, and after a foreground
-   * refresh that had none. Follows the `onSnapshot` call whose events reflect `result`.
+   * refresh that had none. Follows the `onSnapshot` call whose events lack `withdrawnReports`.
    */
-  onSync(result: SyncResult): void;
+  onSync(withdrawnReports: readonly Report[]): void;
 }
 
 /** Runs each agency's loads independently of the other's, and publishes their results. */
@@ -116,25 +113,18 @@ export class CatalogSync {
   }
 
   /** Never joins a foreground refresh, which can be waiting on a suspended timer. */
-  async refreshInBackground(isFullReload: boolean): Promise<BackgroundRefreshResult> {
+  async refreshInBackground(isFullReload: boolean): Promise<void> {
     const deadlineUtc = this.services.clock.getNowMs() + BACKGROUND_REQUEST_DURATION_MS;
     const context = { ...BACKGROUND_CONTEXT, deadlineUtc };
-    const updatedSources = new Set<Source>();
-    const refreshSource = async (source: Source): Promise<void> => {
-      const agencySync = this.agencySyncs[source];
-      try {
-        await agencySync.updateRecent(isFullReload, context);
-        updatedSources.add(source);
-        await agencySync.verifyStrongReports(context);
-      } catch (error) {
-        agencySync.recordFailure(error);
-        this.logFailure(source, error);
-      }
-    };
-    await Promise.all(SOURCES.map(refreshSource));
+    await Promise.all(
+      SOURCES.map(source =>
+        this.agencySyncs[source]
+          .updateInBackground(isFullReload, context)
+          .catch(error => this.logFailure(source, error)),
+      ),
+    );
     this.cache.saveManifest();
     this.publishSnapshot();
-    return { failedSources: SOURCES.filter(source => !updatedSources.has(source)) };
   }
 
   abortForegroundLoads(): void {
@@ -152,7 +142,7 @@ export class CatalogSync {
       SOURCES.map(source => this.foregroundSyncs[source].refreshRecent(isFullReload(source))),
     );
     if (this.syncedEvents === syncedEvents) {
-      this.listener.onSync({ withdrawals: [] });
+      this.listener.onSync([]);
     }
   }
 
@@ -164,15 +154,15 @@ export class CatalogSync {
 
   private *publishEvents({ isPageApplied }: { isPageApplied: boolean }): Steps {
     yield* this.cache.mergeChanges();
-    const withdrawals = this.cache.takeWithdrawals();
+    const withdrawnReports = this.cache.takeWithdrawnReports();
     this.publishedEvents = this.cache.getEvents();
     this.publishedRanges = this.cache.getLoadedRanges();
     this.publishSnapshot();
     const hasNewEvents = isPageApplied && this.publishedEvents !== this.syncedEvents;
     // Steps interleave, so any caller can be the first to publish a page's withdrawals.
-    if (hasNewEvents || withdrawals.length > 0) {
+    if (hasNewEvents || withdrawnReports.length > 0) {
       this.syncedEvents = this.publishedEvents;
-      this.listener.onSync({ withdrawals });
+      this.listener.onSync(withdrawnReports);
     }
   }
 

@@ -1,7 +1,6 @@
 import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
 import type { LoadedRange } from '@/domain/catalog/coverage';
 import { EventMerger } from '@/domain/catalog/EventMerger';
-import { findEventOfReport } from '@/domain/catalog/mergeReports';
 import { clipRanges, subtractRanges } from '@/domain/catalog/timeRanges';
 import { MIN_MAGNITUDE } from '@/domain/magnitude';
 import {
@@ -28,12 +27,6 @@ import {
 import { ReportCache } from './ReportCache';
 import { SyncTracker } from './SyncTracker';
 
-export interface Withdrawal {
-  report: Report;
-  /** The other agency's report that `report` was merged with when it was withdrawn. */
-  partner: Report | null;
-}
-
 /**
  * Both agencies' reports and the events derived from them. Pending work is kept in fields, not in
  * the generators, so that the agencies' steps can interleave and an abandoned run loses nothing.
@@ -45,7 +38,7 @@ export class EventCache {
   private readonly merger = new EventMerger();
   /** The lowest magnitude kept, by day index, on the days that a full cache has reduced. */
   private readonly magnitudeFloors: Map<number, number>;
-  private readonly withdrawals: Withdrawal[] = [];
+  private readonly withdrawnReports: Report[] = [];
   /** The events lack the stored reports from before this time. */
   private readFromUtc: number;
 
@@ -122,18 +115,15 @@ export class EventCache {
 
   /** Does nothing when `report` has been replaced, since that version is newer than the caller's. */
   withdrawReport(report: Report): void {
-    if (this.reportCaches[report.source].findReport(report.id) !== report) {
-      return;
+    if (this.reportCaches[report.source].findReport(report.id) === report) {
+      this.withdrawnReports.push(report);
+      this.removeReport(report);
     }
-    const event = findEventOfReport(this.getEvents(), report);
-    const partner = event && getEventReports(event).find(({ source }) => source !== report.source);
-    this.withdrawals.push({ report, partner: partner ?? null });
-    this.removeReport(report);
   }
 
-  /** Returns the withdrawals since the previous call. */
-  takeWithdrawals(): Withdrawal[] {
-    return this.withdrawals.splice(0);
+  /** Returns the reports that were withdrawn since the previous call. */
+  takeWithdrawnReports(): Report[] {
+    return this.withdrawnReports.splice(0);
   }
 
   *mergeChanges(): Steps {

@@ -34,8 +34,11 @@ export class SyncTracker {
   }
 
   /** A request for the last 24 hours failed. */
-  recordFailure(error: unknown, retryAfterUtc: number): void {
+  recordFailure(error: unknown): void {
     this.lastError = String(error);
+  }
+
+  recordRetryAfter(retryAfterUtc: number): void {
     this.updateState({ retryAfterUtc });
   }
 
@@ -88,6 +91,11 @@ export class SyncTracker {
   /** Makes `range` due for a full reload, whether it is recent or older. */
   recordCorruptRange(range: TimeRange): void {
     this.removeRange(range);
+    this.clearRecentCursor();
+  }
+
+  /** Makes the last 24 hours due for a full reload. */
+  clearRecentCursor(): void {
     this.updateState({ recentCursorUtc: null });
   }
 

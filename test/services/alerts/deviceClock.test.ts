@@ -52,6 +52,21 @@ describe.each([-30, -5, 5, 30])('a device clock that is wrong by %d hours', erro
   });
 });
 
+it('alerts for an M4.6 although the reload after a clock correction fails', async () => {
+  const report = createReport({ magnitude: 4.6 });
+  const services = await createAlertServices({ tier: 'pro', rules: [{ magMin: 4 }] });
+  const clock = { getNowMs: () => services.clock.nowMs + 30 * HOUR_MS };
+  createStores({ ...services, clock });
+  let requestCount = 0;
+  services.agency.setFault('US', 'offline', () => ++requestCount > 1);
+  await runBackgroundCheck(services, [report]);
+
+  services.agency.setFault('US', null);
+  await runBackgroundCheck(services);
+
+  expect(getNotificationIds(services)).toEqual([report.id]);
+});
+
 describe('a device clock that is set back while offline', () => {
   async function checkOfflineInThePast(options) {
     const services = await createAlertServices(options);

@@ -201,11 +201,16 @@ describe('a background refresh', () => {
     );
   });
 
-  it('names the agency that failed', async () => {
+  it('records the error of the agency that failed', async () => {
     const catalog = new CatalogFixture();
     catalog.agency.setFault('EU', 'http503');
 
-    await expect(catalog.checkInBackground()).resolves.toEqual({ failedSources: ['EU'] });
+    await catalog.checkInBackground();
+
+    expect(catalog.state.fetchStates).toMatchObject({
+      US: { lastError: null },
+      EU: { lastError: expect.stringContaining('503') },
+    });
   });
 
   it('honours a Retry-After from before a relaunch', async () => {
