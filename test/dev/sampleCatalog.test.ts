@@ -26,7 +26,7 @@ it('finds the bundled plate boundary of every zone', () => {
 it.each([
   [30, 2.5, 6600],
   [365, 4.5, 7500],
-  [36_500, 7, 1400],
+  [36_500, 6, 12_000],
 ])('has in %i days of M%d+ about %i events', (dayCount, minMagnitude, expectedCount) => {
   expect(createPastEvents(dayCount, minMagnitude).length / expectedCount).toBeCloseTo(1, 1);
 });
