@@ -1,16 +1,14 @@
 import { forEachInSteps, type Steps } from '@/scheduling/steps';
 
-import type { QuakeEvent } from './quakeEvent';
-
 /**
  * A bucket sort, because `Array.prototype.sort` cannot be suspended. Events of equal magnitude are
  * sorted by `compareTies`, or keep their order without it.
  */
-export function* sortStrongestFirst(
-  events: readonly QuakeEvent[],
-  compareTies?: (first: QuakeEvent, second: QuakeEvent) => number,
-): Steps<QuakeEvent[]> {
-  const buckets = new Map<number, QuakeEvent[]>();
+export function* sortStrongestFirst<Event extends { magnitude: number }>(
+  events: readonly Event[],
+  compareTies?: (first: Event, second: Event) => number,
+): Steps<Event[]> {
+  const buckets = new Map<number, Event[]>();
   yield* forEachInSteps(events, event => {
     const bucket = buckets.get(event.magnitude);
     if (bucket) {
@@ -26,5 +24,5 @@ export function* sortStrongestFirst(
       bucket.sort(compareTies);
     }
   }
-  return ([] as QuakeEvent[]).concat(...sortedBuckets);
+  return ([] as Event[]).concat(...sortedBuckets);
 }

@@ -19,6 +19,8 @@ export interface RecordDefinition<Value> {
    * current version is therefore `migrations.length + 1`.
    */
   migrations: readonly v.GenericSchema[];
+  /** A faster equivalent of `JSON.stringify`, for `writeRecord`. */
+  encodeValue?(value: Value): string;
 }
 
 /**
@@ -115,11 +117,11 @@ export class RecordStorage {
   }
 
   writeRecord<Value>(definition: RecordDefinition<Value>, value: NoInfer<Value>): void {
-    this.writeData(definition, value);
+    this.writeData(definition, definition.encodeValue?.(value) ?? JSON.stringify(value));
   }
 
   writeList<Item>(definition: RecordDefinition<Item>, items: readonly NoInfer<Item>[]): void {
-    this.writeData(definition, items);
+    this.writeData(definition, JSON.stringify(items));
   }
 
   /** True while changes exist in memory only. */
@@ -163,10 +165,10 @@ export class RecordStorage {
     return envelope.output;
   }
 
-  private writeData(definition: RecordDefinition<unknown>, data: unknown): void {
+  private writeData(definition: RecordDefinition<unknown>, dataText: string): void {
     if (!this.isReadOnly(definition)) {
       const version = getCurrentVersion(definition);
-      this.pendingWrites.set(definition.key, JSON.stringify({ version, data }));
+      this.pendingWrites.set(definition.key, `{"version":${version},"data":${dataText}}`);
       this.flushPendingWrites();
     }
   }

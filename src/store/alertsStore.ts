@@ -32,6 +32,7 @@ interface AlertsState extends AlertSnapshot {
   refreshDeliveryStatus: () => Promise<void>;
   requestPermission: () => Promise<void>;
   sendTestNotification: () => Promise<TestNotificationResult>;
+  startTimeSlicing: () => () => void;
   updateBackgroundSchedule: () => Promise<void>;
 }
 
@@ -95,6 +96,7 @@ export function createAlertsStore(dependencies: AlertsDependencies): AlertsStore
     refreshDeliveryStatus: () => service.refreshDeliveryStatus(),
     requestPermission: () => service.requestPermission(),
     sendTestNotification: () => service.sendTestNotification(),
+    startTimeSlicing: () => service.startTimeSlicing(),
     updateBackgroundSchedule: () => service.updateBackgroundSchedule(),
   }));
 

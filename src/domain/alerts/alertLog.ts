@@ -1,3 +1,5 @@
+import { mapInSteps, type Steps } from '@/scheduling/steps';
+
 import { findEventById, type QuakeEvent, type Report } from '../quakeEvent';
 import { DAY_MS, HOUR_MS } from '../time';
 import { MAX_ALERT_AGE_MS } from './alertRule';
@@ -16,6 +18,9 @@ const RECENT_ENTRY_RETENTION_MS = MAX_ALERT_AGE_MS + HOUR_MS;
 
 /** Well beyond `MAX_ALERT_AGE_MS`, to allow for clock changes. */
 const NOTIFIED_EVENT_RETENTION_MS = 3 * DAY_MS;
+
+/** The records only back up the history, and are written in one task. */
+const MAX_NOTIFIED_EVENT_COUNT = 3000;
 
 const MIN_CORRECTED_DIFFERENCE = 0.3;
 
@@ -73,10 +78,10 @@ export function findTrackedEvent(log: AlertLog, reportId: string): TrackedEvent 
   );
 }
 
-export function updateLogEvents(log: AlertLog, events: readonly QuakeEvent[]): AlertLog {
+export function* updateLogEvents(log: AlertLog, events: readonly QuakeEvent[]): Steps<AlertLog> {
   return {
-    queue: log.queue.map(alert => updateTrackedEvent(alert, events)),
-    history: log.history.map(entry => updateTrackedEvent(entry, events)),
+    queue: yield* mapInSteps(log.queue, alert => updateTrackedEvent(alert, events)),
+    history: yield* mapInSteps(log.history, entry => updateTrackedEvent(entry, events)),
   };
 }
 
@@ -85,7 +90,9 @@ export function recordWithdrawals(log: AlertLog, reports: readonly Report[]): Al
   function markEvent<Tracked extends TrackedEvent>(tracked: Tracked): Tracked {
     return withdrawnIds.has(tracked.reportId) ? { ...tracked, isWithdrawn: true } : tracked;
   }
-  return { queue: log.queue.map(markEvent), history: log.history.map(markEvent) };
+  return reports.length === 0
+    ? log
+    : { queue: log.queue.map(markEvent), history: log.history.map(markEvent) };
 }
 
 function createUnsentEntry(alert: QueuedAlert): HistoryEntry {
@@ -95,16 +102,21 @@ function createUnsentEntry(alert: QueuedAlert): HistoryEntry {
 }
 
 /** Moves `alerts` from the queue to the history, as the entries that `createEntry` returns. */
-function moveToHistory(
+function* moveToHistory(
   log: AlertLog,
   alerts: readonly QueuedAlert[],
   nowUtc: number,
   createEntry: (alert: QueuedAlert, previousEntry: HistoryEntry | undefined) => HistoryEntry,
-): AlertLog {
-  const movedIds = new Set(alerts.map(({ id }) => id));
-  const entriesById = new Map(log.history.map(entry => [entry.id, entry]));
-  // The queue's copies are newer than `alerts` if a withdrawal arrived in the meantime.
-  for (const alert of log.queue.filter(({ id }) => movedIds.has(id))) {
+): Steps<AlertLog> {
+  const movedIds = new Set<string>();
+  const entriesById = new Map<string, HistoryEntry>();
+  for (const entry of log.history) {
+    yield;
+    entriesById.set(entry.id, entry);
+  }
+  for (const alert of alerts) {
+    yield;
+    movedIds.add(alert.id);
     entriesById.set(alert.id, createEntry(alert, entriesById.get(alert.id)));
   }
   const isRecent = ({ delivery, event }: HistoryEntry): boolean =>
@@ -117,14 +129,19 @@ function moveToHistory(
   };
 }
 
-export function recordUnsentAlerts(
+export function* recordUnsentAlerts(
   log: AlertLog,
   alerts: readonly QueuedAlert[],
   nowUtc: number,
-): AlertLog {
+): Steps<AlertLog> {
   return alerts.length === 0
     ? log
-    : moveToHistory(log, alerts, nowUtc, (alert, entry) => entry ?? createUnsentEntry(alert));
+    : yield* moveToHistory(
+        log,
+        alerts,
+        nowUtc,
+        (alert, entry) => entry ?? createUnsentEntry(alert),
+      );
 }
 
 function getCurrentMagnitude(tracked: TrackedEvent): number | null {
@@ -136,7 +153,7 @@ export function recordSentAlerts(
   alerts: readonly QueuedAlert[],
   { notificationId, kind }: NotificationIdentity,
   nowUtc: number,
-): AlertLog {
+): Steps<AlertLog> {
   return moveToHistory(log, alerts, nowUtc, (alert, entry) => {
     const sentUtc = (kind === 'swarm' && entry?.delivery?.sentUtc) || nowUtc;
     return {
@@ -148,17 +165,19 @@ export function recordSentAlerts(
 }
 
 /** Also prunes the records that are too old to prevent a repeat. */
-export function addNotifiedEvents(
+export function* addNotifiedEvents(
   notifiedEvents: readonly NotifiedEvent[],
   alerts: readonly QueuedAlert[],
   nowUtc: number,
-): NotifiedEvent[] {
-  return [
-    ...notifiedEvents.filter(({ sentAt }) => nowUtc - sentAt <= NOTIFIED_EVENT_RETENTION_MS),
-    ...alerts.flatMap(({ reportId, pendingRuleIds }) =>
-      pendingRuleIds.map(ruleId => ({ eventId: reportId, ruleId, sentAt: nowUtc })),
-    ),
-  ];
+): Steps<NotifiedEvent[]> {
+  const records = notifiedEvents.filter(
+    ({ sentAt }) => nowUtc - sentAt <= NOTIFIED_EVENT_RETENTION_MS,
+  );
+  for (const { reportId, pendingRuleIds } of alerts) {
+    yield;
+    records.push(...pendingRuleIds.map(ruleId => ({ eventId: reportId, ruleId, sentAt: nowUtc })));
+  }
+  return records.slice(-MAX_NOTIFIED_EVENT_COUNT);
 }
 
 /** True if the event was withdrawn, restored or revised by 0.3 since its notification was written. */
@@ -172,12 +191,14 @@ export function needsCorrection(entry: HistoryEntry): boolean {
     : getMagnitudeDifference(magnitude, entry.delivery.magnitude) >= MIN_CORRECTED_DIFFERENCE;
 }
 
-export function recordCorrection(log: AlertLog, notificationId: string): AlertLog {
-  const history = log.history.map(entry =>
-    entry.delivery?.notificationId === notificationId
-      ? { ...entry, delivery: { ...entry.delivery, magnitude: getCurrentMagnitude(entry) } }
-      : entry,
-  );
+export function* recordCorrection(log: AlertLog, notificationId: string): Steps<AlertLog> {
+  const history = yield* mapInSteps(log.history, entry => {
+    const { delivery } = entry;
+    const magnitude = getCurrentMagnitude(entry);
+    return delivery?.notificationId === notificationId && delivery.magnitude !== magnitude
+      ? { ...entry, delivery: { ...delivery, magnitude } }
+      : entry;
+  });
   return { ...log, history };
 }
 

@@ -1,10 +1,7 @@
-import {
-  compareStrongestFirst,
-  countEventsAfter,
-  getEventReports,
-  type QuakeEvent,
-  type Report,
-} from '../quakeEvent';
+import { filterInSteps, type Steps } from '@/scheduling/steps';
+
+import { countEventsAfter, getEventReports, type QuakeEvent, type Report } from '../quakeEvent';
+import { sortStrongestFirst } from '../sortStrongestFirst';
 import {
   recordUnsentAlerts,
   updateLogEvents,
@@ -19,7 +16,8 @@ import { isInQuietHours, isQuietException } from './quietHours';
 import { getAreaCenter, listWatchedSites, resolveArea, type AreaContext } from './ruleArea';
 import { isEarthquake, isMatchingReport } from './ruleMatching';
 import type { ActiveRule } from './ruleStatus';
-import { getAlertReport, getReportIds, isSameEarthquake, type TrackedEvent } from './trackedEvent';
+import { getAlertReport, getReportIds, type TrackedEvent } from './trackedEvent';
+import { TrackedEventIndex } from './TrackedEventIndex';
 
 const ORIGIN_FIELDS = ['magnitude', 'latitude', 'longitude', 'depthKm'] as const;
 
@@ -31,6 +29,13 @@ export interface AlertQuery {
   nowUtc: number;
   /** "HH:mm" on the device. */
   timeOfDay: string;
+  /** True while a refresh could still reveal that a deferred event was withdrawn. */
+  holdsDeferredAlerts: boolean;
+}
+
+interface LogIndex {
+  queue: TrackedEventIndex<QueuedAlert>;
+  history: TrackedEventIndex<HistoryEntry>;
 }
 
 interface RuleMatch extends ActiveRule {
@@ -61,12 +66,12 @@ function isMatchDue({ rule, area, report }: RuleMatch, query: AlertQuery): boole
 /** Null if no rule has yet to notify `event`. */
 function createAlert(
   event: QuakeEvent,
-  log: AlertLog,
+  logIndex: LogIndex,
   recordedRuleIds: readonly string[],
   query: AlertQuery,
 ): QueuedAlert | null {
-  const queuedAlert = log.queue.find(alert => isSameEarthquake(alert, event));
-  const entries = log.history.filter(entry => isSameEarthquake(entry, event));
+  const queuedAlert = logIndex.queue.findEvents(event).at(0);
+  const entries = logIndex.history.findEvents(event);
   const tracked = queuedAlert ?? entries.at(0);
   const notifiedRuleIds = [...recordedRuleIds, ...entries.flatMap(entry => entry.notifiedRuleIds)];
   const reports = getEventReports(event);
@@ -81,7 +86,7 @@ function createAlert(
       queuedAlert?.pendingRuleIds.includes(rule.id) ||
       (!notifiedRuleIds.includes(rule.id) && isEligibleReport(report, rule, query));
     const report = reports.find(
-      item => isMatchingReport(item, rule.magMin, area) && isPending(item),
+      item => isPending(item) && isMatchingReport(item, rule.magMin, area),
     );
     return report ? { ...activeRule, report } : [];
   });
@@ -89,7 +94,8 @@ function createAlert(
     return null;
   }
 
-  const dueMatches = matches.filter(match => isMatchDue(match, query));
+  const isHeld = query.holdsDeferredAlerts && queuedAlert?.isDue === false;
+  const dueMatches = isHeld ? [] : matches.filter(match => isMatchDue(match, query));
   const isDue = dueMatches.length > 0;
   const candidates = isDue ? dueMatches : matches;
   // A rule with a center takes precedence, since it makes the event a nearby one.
@@ -108,14 +114,17 @@ function createAlert(
 }
 
 function isRevised(entry: HistoryEntry, previousEntry: HistoryEntry): boolean {
-  const report = getAlertReport(entry);
-  const previousReport = getAlertReport(previousEntry);
-  return ORIGIN_FIELDS.some(field => report[field] !== previousReport[field]);
+  return (
+    entry !== previousEntry &&
+    ORIGIN_FIELDS.some(
+      field => getAlertReport(entry)[field] !== getAlertReport(previousEntry)[field],
+    )
+  );
 }
 
 /** Updates the events of `log`, and queues each revised member of a swarm to be judged again. */
-function applyRevisions(log: AlertLog, { events, nowUtc }: AlertQuery): AlertLog {
-  const { queue, history } = updateLogEvents(log, events);
+function* applyRevisions(log: AlertLog, { events, nowUtc }: AlertQuery): Steps<AlertLog> {
+  const { queue, history } = yield* updateLogEvents(log, events);
   const revisedAlerts = history
     .filter(
       (entry, index) => entry.delivery?.kind === 'swarm' && isRevised(entry, log.history[index]),
@@ -131,13 +140,27 @@ function applyRevisions(log: AlertLog, { events, nowUtc }: AlertQuery): AlertLog
   const endedAlerts = alerts.filter(
     alert => alert.isWithdrawn || (!alert.wasDeferred && isExpired(alert, nowUtc)),
   );
-  return recordUnsentAlerts({ queue: alerts, history }, endedAlerts, nowUtc);
+  return yield* recordUnsentAlerts({ queue: alerts, history }, endedAlerts, nowUtc);
+}
+
+function* indexTrackedEvents<Tracked extends TrackedEvent>(
+  trackedEvents: readonly Tracked[],
+): Steps<TrackedEventIndex<Tracked>> {
+  const index = new TrackedEventIndex<Tracked>();
+  for (const tracked of trackedEvents) {
+    yield;
+    index.addEvent(tracked);
+  }
+  return index;
 }
 
 /** Returns a function that lists the rules with a `NotifiedEvent` for any report of an event. */
-function indexNotifiedEvents(records: readonly NotifiedEvent[]): (event: QuakeEvent) => string[] {
+function* indexNotifiedEvents(
+  records: readonly NotifiedEvent[],
+): Steps<(event: QuakeEvent) => string[]> {
   const ruleIdsByReportId = new Map<string, string[]>();
   for (const { eventId, ruleId } of records) {
+    yield;
     const ruleIds = ruleIdsByReportId.get(eventId) ?? [];
     ruleIds.push(ruleId);
     ruleIdsByReportId.set(eventId, ruleIds);
@@ -149,32 +172,41 @@ function indexNotifiedEvents(records: readonly NotifiedEvent[]): (event: QuakeEv
 }
 
 /** Returns the log with current events, and with a queue of exactly what has yet to be notified. */
-export function updateQueue(
+export function* updateQueue(
   previousLog: AlertLog,
   notifiedEvents: readonly NotifiedEvent[],
   query: AlertQuery,
   matchCache: MatchCache,
-): AlertLog {
+): Steps<AlertLog> {
   const { events, activeRules, nowUtc } = query;
-  const log = applyRevisions(previousLog, query);
-  const getRecordedRuleIds = indexNotifiedEvents(notifiedEvents);
+  const log = yield* applyRevisions(previousLog, query);
+  const getRecordedRuleIds = yield* indexNotifiedEvents(notifiedEvents);
   matchCache.setRules(activeRules);
-  const newMatches = events
-    .slice(0, countEventsAfter(events, nowUtc - MAX_ALERT_AGE_MS))
-    .filter(event => {
-      const ruleIds = matchCache.getMatchingRuleIds(event);
-      const recordedRuleIds = ruleIds.length > 0 ? getRecordedRuleIds(event) : [];
-      return ruleIds.some(id => !recordedRuleIds.includes(id));
-    });
+  const recentEvents = events.slice(0, countEventsAfter(events, nowUtc - MAX_ALERT_AGE_MS));
+  const newMatches = yield* filterInSteps(activeRules.length > 0 ? recentEvents : [], event => {
+    const ruleIds = matchCache.getMatchingRuleIds(event);
+    const recordedRuleIds = ruleIds.length > 0 ? getRecordedRuleIds(event) : [];
+    return ruleIds.some(id => !recordedRuleIds.includes(id));
+  });
   // A deferred event can be older than `MAX_ALERT_AGE_MS`, or not loaded at all.
-  const candidates = new Set([...log.queue.map(alert => alert.event), ...newMatches]);
+  const candidates = [...new Set([...log.queue.map(alert => alert.event), ...newMatches])];
+  if (candidates.length === 0) {
+    return log;
+  }
 
-  const queue: QueuedAlert[] = [];
-  for (const event of [...candidates].sort(compareStrongestFirst)) {
-    const alert = createAlert(event, log, getRecordedRuleIds(event), query);
-    if (alert && !queue.some(other => other.id === alert.id || isSameEarthquake(other, event))) {
-      queue.push(alert);
+  const logIndex = {
+    queue: yield* indexTrackedEvents(log.queue),
+    history: yield* indexTrackedEvents(log.history),
+  };
+  const alertsById = new Map<string, QueuedAlert>();
+  const alertIndex = new TrackedEventIndex<QueuedAlert>();
+  for (const event of yield* sortStrongestFirst(candidates)) {
+    yield;
+    const alert = createAlert(event, logIndex, getRecordedRuleIds(event), query);
+    if (alert && !alertsById.has(alert.id) && alertIndex.findEvents(event).length === 0) {
+      alertsById.set(alert.id, alert);
+      alertIndex.addEvent(alert);
     }
   }
-  return { queue, history: log.history };
+  return { queue: [...alertsById.values()], history: log.history };
 }

@@ -1,19 +1,20 @@
+import { mapInSteps, type Steps } from '@/scheduling/steps';
+
 import { isAtLeastLevel } from '../event/shaking';
 import { getDistanceKm, isInsideCircle } from '../geodesy';
 import { getEventReports, type Report } from '../quakeEvent';
-import { DAY_MS, HOUR_MS } from '../time';
-import type { Delivery, HistoryEntry, NotificationIdentity, QueuedAlert } from './alertLog';
+import { sortStrongestFirst } from '../sortStrongestFirst';
+import { HOUR_MS } from '../time';
+import type { HistoryEntry, NotificationIdentity, QueuedAlert } from './alertLog';
 import type { AlertQuery } from './alertQueue';
 import { DEFAULT_RADIUS_KM, hasCenter } from './alertRule';
+import { AssignmentIndex } from './AssignmentIndex';
 import { listWatchedSites, type AreaContext, type RuleArea } from './ruleArea';
 import { estimateSiteShaking, findMostShakenSite, isMatchingReport } from './ruleMatching';
 import { getAlertReport, getReportIds, type TrackedEvent } from './trackedEvent';
 
 const SWARM = { radiusKm: 500, windowMs: 6 * HOUR_MS, maxNotificationCount: 3 };
 const NEVER_SUMMARIZED = { minMagnitude: 6.5, minLevel: 'V' } as const;
-
-/** A summary takes new events for this long. The area then starts another. */
-const SUMMARY_DURATION_MS = DAY_MS;
 
 export interface PlannedNotification extends NotificationIdentity {
   alerts: QueuedAlert[];
@@ -23,12 +24,6 @@ export interface PlanContext extends Pick<AlertQuery, 'activeRules' | 'areaConte
   history: readonly HistoryEntry[];
   /** The notifications that the OS still shows. */
   displayedIds: readonly string[];
-}
-
-/** An earthquake that is in a notification, sent or planned. */
-interface Assignment extends Omit<Delivery, 'magnitude'> {
-  id: string;
-  report: Report;
 }
 
 /** True for a rule with a center and, whatever the rule, close to the user or felt at a site. */
@@ -79,107 +74,84 @@ function needsOwnNotification(
   return isFirstAroundCenter || isSevereAtSite;
 }
 
-/** The summary of the area of `report` that still takes events. */
-function findOpenSummaryId(
-  report: Report,
-  assignments: readonly Assignment[],
-  nowUtc: number,
-): string | undefined {
-  const members = assignments.filter(({ kind }) => kind === 'swarm');
-  const closedIds = new Set(
-    members
-      .filter(({ sentUtc }) => nowUtc - sentUtc > SUMMARY_DURATION_MS)
-      .map(({ notificationId }) => notificationId),
-  );
-  return members.find(
-    member =>
-      !closedIds.has(member.notificationId) &&
-      getDistanceKm(member.report, report) <= SWARM.radiusKm,
-  )?.notificationId;
-}
-
 function chooseNotification(
   alert: QueuedAlert,
-  assignments: readonly Assignment[],
+  assignments: AssignmentIndex,
   context: PlanContext,
 ): NotificationIdentity {
   const report = getAlertReport(alert);
-  const previous = assignments.find(({ id }) => id === alert.id);
+  const previous = assignments.findAssignment(alert);
   if (previous?.kind === 'single') {
     return previous;
   }
   const swarm = previous?.kind === 'swarm' ? previous : undefined;
+  const area = { center: report, radiusKm: SWARM.radiusKm };
   // A revised member of a swarm is compared with the notifications that it followed.
   const sinceUtc = (swarm?.sentUtc ?? context.nowUtc) - SWARM.windowMs;
-  const notifiedReports = assignments
-    .filter(({ kind, sentUtc }) => kind === 'single' && sentUtc > sinceUtc)
-    .map(assignment => assignment.report)
-    .filter(other => getDistanceKm(other, report) <= SWARM.radiusKm);
-  if (needsOwnNotification(report, notifiedReports, context)) {
+  if (needsOwnNotification(report, assignments.listNotifiedReports(area, sinceUtc), context)) {
     return { kind: 'single', notificationId: alert.id };
   }
-  const summaryId = swarm?.notificationId ?? findOpenSummaryId(report, assignments, context.nowUtc);
+  const summaryId = swarm?.notificationId ?? assignments.findOpenSummaryId(area);
   return { kind: 'swarm', notificationId: summaryId ?? `swarm:${alert.id}` };
 }
 
-/** The deferred alerts that share a notification: the nearby ones, and apart from them the rest. */
-function groupDeferredAlerts(
-  alerts: readonly QueuedAlert[],
-  context: PlanContext,
-): QueuedAlert[][] {
-  const deferredAlerts = alerts.filter(
-    ({ id, wasDeferred }) =>
-      wasDeferred && !context.history.some(entry => entry.id === id && entry.delivery),
+/** A process that was killed, or had no free storage, can have sent an alert without recording it. */
+function findUnrecordedNotificationId(
+  alert: QueuedAlert,
+  assignments: AssignmentIndex,
+  displayedIds: readonly string[],
+): string | undefined {
+  return [alert.id, ...getEventReports(alert.event).flatMap(getReportIds)].find(
+    id => displayedIds.includes(id) && !assignments.hasSingleNotification(id),
   );
-  return [true, false]
-    .map(isNearby =>
-      deferredAlerts.filter(alert => isNearbyAlert(alert, context.areaContext) === isNearby),
-    )
-    .filter(group => group.length > 1);
 }
 
 /** Assigns each of `dueAlerts` to exactly one notification, new or existing. */
-export function planNotifications(
+export function* planNotifications(
   dueAlerts: readonly QueuedAlert[],
   context: PlanContext,
-): PlannedNotification[] {
-  const plansById = new Map<string, PlannedNotification>();
-  const assignments = context.history.flatMap<Assignment>(entry =>
-    entry.delivery && !entry.isWithdrawn
-      ? { ...entry.delivery, id: entry.id, report: getAlertReport(entry) }
-      : [],
-  );
-  const unassignedAlerts = new Set(
-    [...dueAlerts].sort(
-      (first, second) => getAlertReport(second).magnitude - getAlertReport(first).magnitude,
-    ),
-  );
+): Steps<PlannedNotification[]> {
+  const assignments = new AssignmentIndex(context.nowUtc);
+  for (const entry of [...context.history].reverse()) {
+    yield;
+    if (entry.delivery && !entry.isWithdrawn) {
+      assignments.addAssignment(entry, entry.delivery);
+    }
+  }
 
+  const plansById = new Map<string, PlannedNotification>();
+  const unassignedAlerts = new Set<QueuedAlert>();
   function assignAlert(alert: QueuedAlert, { notificationId, kind }: NotificationIdentity): void {
-    const alerts = [...(plansById.get(notificationId)?.alerts ?? []), alert];
-    plansById.set(notificationId, { notificationId, kind, alerts });
-    const report = getAlertReport(alert);
-    assignments.push({ notificationId, kind, sentUtc: context.nowUtc, id: alert.id, report });
+    const plan = plansById.get(notificationId) ?? { notificationId, kind, alerts: [] };
+    plan.alerts.push(alert);
+    plansById.set(notificationId, plan);
+    assignments.addAssignment(alert, { notificationId, kind, sentUtc: context.nowUtc });
     unassignedAlerts.delete(alert);
   }
 
-  // A process that was killed, or had no free storage, can have sent an alert without recording it.
-  for (const alert of [...unassignedAlerts]) {
-    const ids = [alert.id, ...getEventReports(alert.event).flatMap(getReportIds)];
-    const notificationId = ids.find(
-      id =>
-        context.displayedIds.includes(id) &&
-        !assignments.some(other => other.notificationId === id),
-    );
+  const deferredGroups: Record<'nearby' | 'distant', QueuedAlert[]> = { nearby: [], distant: [] };
+  const rankedAlerts = yield* mapInSteps(dueAlerts, alert => ({
+    alert,
+    magnitude: getAlertReport(alert).magnitude,
+  }));
+  for (const { alert } of yield* sortStrongestFirst(rankedAlerts)) {
+    yield;
+    unassignedAlerts.add(alert);
+    const notificationId = findUnrecordedNotificationId(alert, assignments, context.displayedIds);
     if (notificationId) {
       assignAlert(alert, { kind: 'single', notificationId });
+    } else if (alert.wasDeferred && !assignments.findAssignment(alert)) {
+      deferredGroups[isNearbyAlert(alert, context.areaContext) ? 'nearby' : 'distant'].push(alert);
     }
   }
-  for (const group of groupDeferredAlerts([...unassignedAlerts], context)) {
-    const notificationId = `quietHours:${group[0].id}`;
-    group.forEach(alert => assignAlert(alert, { kind: 'quietHours', notificationId }));
+  for (const group of Object.values(deferredGroups).filter(({ length }) => length > 1)) {
+    for (const alert of group) {
+      yield;
+      assignAlert(alert, { kind: 'quietHours', notificationId: `quietHours:${group[0].id}` });
+    }
   }
-  for (const alert of [...unassignedAlerts]) {
+  for (const alert of unassignedAlerts) {
+    yield;
     assignAlert(alert, chooseNotification(alert, assignments, context));
   }
   return [...plansById.values()];

@@ -81,7 +81,10 @@ function isWidelyFelt(report: Report, center: Coordinates): boolean {
 function isAreaMatch(report: Report, area: RuleArea): boolean {
   switch (area.kind) {
     case 'circle':
-      return isInsideCircle(report, area) || isStrongAt(report, area.center);
+      return (
+        isInsideCircle(report, area) ||
+        (area.radiusKm < MAX_SHAKING_DISTANCE_KM && isStrongAt(report, area.center))
+      );
     case 'shaking':
       return (
         isAtLeastLevel(estimateSiteShaking(report, area.center), area.intensityMin) ||

@@ -13,7 +13,11 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 import type { NamedCriteria } from './alertRule';
 
 /** Two reports of one agency within these limits are one earthquake under two ids. */
-const DUPLICATE_LIMITS = { intervalMs: 5 * SECOND_MS, distanceKm: 30, magnitudeDifference: 0.5 };
+export const DUPLICATE_LIMITS = {
+  intervalMs: 5 * SECOND_MS,
+  distanceKm: 30,
+  magnitudeDifference: 0.5,
+};
 
 const MAX_TIME_REVISION_MS = 5 * MINUTE_MS;
 
@@ -63,11 +67,8 @@ function isDuplicateReport(first: Report, second: Report): boolean {
 
 /** `tracked` must be up to date, since a report is recognized as a duplicate of its own copy. */
 export function isSameEarthquake(tracked: TrackedEvent, event: QuakeEvent): boolean {
-  return (
-    Math.abs(tracked.event.timeUtc - event.timeUtc) <= MAX_TIME_REVISION_MS &&
-    getEventReports(tracked.event).some(trackedReport =>
-      getEventReports(event).some(report => isDuplicateReport(trackedReport, report)),
-    )
+  return getEventReports(tracked.event).some(trackedReport =>
+    getEventReports(event).some(report => isDuplicateReport(trackedReport, report)),
   );
 }
 

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useIsForeground } from '@/lifecycle/useIsForeground';
 
 import { useAppStore, useServices, useStores } from '../useAppContext';
+import { useForegroundEffect } from '../useForegroundEffect';
 import { useOpenEvent } from '../useOpenEvent';
 
 /** Follows the system settings and opens tapped notifications. Call once, above the navigator. */
@@ -14,6 +15,8 @@ export function useAlertLifecycle(): void {
   const { alerts } = useStores();
   const isForeground = useIsForeground();
   const language = useAppStore('locale', state => state.formatters.locale.language);
+
+  useForegroundEffect(() => alerts.getState().startTimeSlicing());
 
   // Depends on `language`, because the refresh also names the notification channels.
   useEffect(() => {

@@ -1,91 +1,91 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import {
-  addNotifiedEvents,
-  EMPTY_LOG,
   findNotificationEntries,
   needsCorrection,
   recordCorrection,
   recordSentAlerts,
   recordUnsentAlerts,
-  recordWithdrawals,
-  type AlertLog,
   type NotificationIdentity,
-  type NotifiedEvent,
   type QueuedAlert,
 } from '@/domain/alerts/alertLog';
 import { isExpired, updateQueue, type AlertQuery } from '@/domain/alerts/alertQueue';
-import { MatchCache } from '@/domain/alerts/MatchCache';
+import type { MatchCache } from '@/domain/alerts/MatchCache';
 import { planNotifications, type PlannedNotification } from '@/domain/alerts/notificationPlan';
 import { getAlertReport } from '@/domain/alerts/trackedEvent';
-import type { Report } from '@/domain/quakeEvent';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time';
+import { filterInSteps, type Steps } from '@/scheduling/steps';
+import type { StepRunner } from '@/scheduling/timeSlicing';
 import type { NotificationChannel } from '@/services/notifier';
-import { ALERT_LOG_RECORD, NOTIFIED_EVENT_RECORD } from '@/storage/records/alertRecords';
 
 import type { AlertEnvironment } from './alertEnvironment';
+import type { AlertLogRepository } from './AlertLogRepository';
 import { createAlertMessage, getAlertChannel } from './notificationMessages';
 
-/** A report within these ages is one that the previous background check cannot have seen. */
-const NEW_REPORT = { maxUpdateAgeMs: 25 * MINUTE_MS, maxOriginAgeMs: 2 * HOUR_MS };
+/** A later change to a report is taken for a revision, not for its publication. */
+const MAX_PUBLICATION_DELAY_MS = 30 * MINUTE_MS;
 
 interface DispatchOptions {
+  query: AlertQuery;
+  matchCache: MatchCache;
   allowedChannels: readonly NotificationChannel[];
-  /** True while a refresh could still reveal that a deferred event was withdrawn. */
-  holdsDeferredAlerts: boolean;
+  /** No earlier process ran a background check after this time. */
+  earlierProcessUtc: number;
+  runSteps: StepRunner;
 }
 
-function hasNewReport(alert: QueuedAlert, nowUtc: number): boolean {
+function estimatePublicationUtc(alert: QueuedAlert): number {
   const { updatedUtc, timeUtc } = getAlertReport(alert);
-  return (
-    nowUtc - updatedUtc <= NEW_REPORT.maxUpdateAgeMs &&
-    nowUtc - timeUtc <= NEW_REPORT.maxOriginAgeMs
-  );
+  return Math.min(updatedUtc, timeUtc + MAX_PUBLICATION_DELAY_MS);
 }
 
 /**
- * Owns the queue and the history. A match is stored in the queue, then sent, and only then moved
- * to the history, so a failure or a kill at any point loses nothing.
+ * Sends the notifications of one check. A match is stored in the queue, then sent, and only then
+ * moved to the history, so a failure or a kill at any point loses nothing.
  */
 export class AlertDispatcher {
-  log: AlertLog;
-  private notifiedEvents: readonly NotifiedEvent[];
-  private readonly matchCache = new MatchCache();
+  constructor(
+    private readonly environment: AlertEnvironment,
+    private readonly repository: AlertLogRepository,
+    private readonly options: DispatchOptions,
+  ) {}
 
-  constructor(private readonly environment: AlertEnvironment) {
-    this.log = environment.records.readRecord(ALERT_LOG_RECORD) ?? EMPTY_LOG;
-    this.notifiedEvents = environment.records.readList(NOTIFIED_EVENT_RECORD);
-  }
-
-  recordWithdrawals(reports: readonly Report[]): void {
-    this.saveLog(recordWithdrawals(this.log, reports));
-  }
-
-  /** Calls must not overlap. Rejects if the notifier fails; the next call sends the rest. */
-  async dispatchAlerts(query: AlertQuery, options: DispatchOptions): Promise<void> {
-    const { nowUtc, areaContext } = query;
-    const log = updateQueue(this.log, this.notifiedEvents, query, this.matchCache);
-    const dueAlerts = log.queue.filter(
-      alert => alert.isDue && !(alert.wasDeferred && options.holdsDeferredAlerts),
-    );
-    const isAllowed = (alert: QueuedAlert): boolean =>
-      options.allowedChannels.includes(getAlertChannel(alert, areaContext));
-    const expiredAlerts = dueAlerts.filter(alert => !isAllowed(alert) && isExpired(alert, nowUtc));
-    this.saveLog(recordUnsentAlerts(log, expiredAlerts, nowUtc));
-
-    await this.sendAlerts(dueAlerts.filter(isAllowed), query);
+  /** Checks must not overlap. Rejects if the notifier fails; the next check sends the rest. */
+  async dispatchAlerts(): Promise<void> {
+    this.repository.startCheck();
+    const alerts = await this.options.runSteps(this.queueMatches());
+    if (alerts.length > 0) {
+      await this.sendAlerts(alerts);
+    }
     await this.sendCorrections();
   }
 
-  private async sendAlerts(alerts: readonly QueuedAlert[], query: AlertQuery): Promise<void> {
-    if (alerts.length === 0) {
-      return;
-    }
+  /** Returns the alerts to send now. */
+  private *queueMatches(): Steps<QueuedAlert[]> {
+    const { repository } = this;
+    const { query, matchCache, allowedChannels } = this.options;
+    const log = yield* updateQueue(repository.log, repository.notifiedEvents, query, matchCache);
+    const dueAlerts = log.queue.filter(alert => alert.isDue);
+    const isAllowed = (alert: QueuedAlert): boolean =>
+      allowedChannels.includes(getAlertChannel(alert, query.areaContext));
+    const expiredAlerts = yield* filterInSteps(
+      dueAlerts,
+      alert => isExpired(alert, query.nowUtc) && !isAllowed(alert),
+    );
+    yield* repository.saveLog(yield* recordUnsentAlerts(log, expiredAlerts, query.nowUtc));
+    return yield* filterInSteps(dueAlerts, isAllowed);
+  }
+
+  private async sendAlerts(alerts: readonly QueuedAlert[]): Promise<void> {
+    const { query, runSteps } = this.options;
     await this.environment.loadGazetteer();
     const displayedIds = await this.environment.services.notifier.getDisplayedIds();
-    const { history } = this.log;
-    for (const plan of planNotifications(alerts, { ...query, history, displayedIds })) {
-      await this.sendNotification(plan, displayedIds.includes(plan.notificationId), query.nowUtc);
+    const { history } = this.repository.log;
+    const plans = await runSteps(planNotifications(alerts, { ...query, history, displayedIds }));
+    for (const plan of plans) {
+      if (this.repository.isCheckOutdated()) {
+        // The withdrawal has started another check, which sends the rest.
+        return;
+      }
+      await this.sendNotification(plan, displayedIds.includes(plan.notificationId));
       const previous = history.find(({ id }) => id === plan.alerts[0].id)?.delivery;
       if (previous && previous.notificationId !== plan.notificationId) {
         // The event has left that summary.
@@ -94,19 +94,19 @@ export class AlertDispatcher {
     }
   }
 
-  private async sendNotification(
-    plan: PlannedNotification,
-    isDisplayed: boolean,
-    nowUtc: number,
-  ): Promise<void> {
+  private async sendNotification(plan: PlannedNotification, isDisplayed: boolean): Promise<void> {
+    const { repository } = this;
     const { records, services, getInputs } = this.environment;
+    const { query, earlierProcessUtc, runSteps } = this.options;
     const { notificationId: id, kind, alerts } = plan;
-    const recordedCount = findNotificationEntries(this.log, id).length;
-    const entries = findNotificationEntries(recordSentAlerts(this.log, alerts, plan, nowUtc), id);
-    const message = createAlertMessage(kind, entries, getInputs());
+    const recordedCount = findNotificationEntries(repository.log, id).length;
+    const sentLog = await runSteps(recordSentAlerts(repository.log, alerts, plan, query.nowUtc));
+    const entries = findNotificationEntries(sentLog, id);
+    const message = await runSteps(createAlertMessage(kind, entries, getInputs()));
     // With storage full, nothing tells whether an earlier process sent a dismissed notification.
     const mayBeRepeat =
-      records.hasPendingWrites() && !alerts.some(alert => hasNewReport(alert, nowUtc));
+      records.hasPendingWrites() &&
+      alerts.every(alert => estimatePublicationUtc(alert) <= earlierProcessUtc);
     const isUnrecordedRepeat = isDisplayed && recordedCount === 0;
     const isDismissedSummary = kind === 'swarm' && !isDisplayed && entries.length === recordedCount;
 
@@ -118,15 +118,14 @@ export class AlertDispatcher {
         isSilent: kind === 'swarm' || mayBeRepeat || isUnrecordedRepeat,
       });
     }
-    this.saveLog(recordSentAlerts(this.log, alerts, plan, nowUtc));
-    this.notifiedEvents = addNotifiedEvents(this.notifiedEvents, alerts, nowUtc);
-    records.writeList(NOTIFIED_EVENT_RECORD, this.notifiedEvents);
+    await runSteps(repository.saveLog(sentLog));
+    await runSteps(repository.saveNotifiedEvents(alerts, query.nowUtc));
   }
 
   private async sendCorrections(): Promise<void> {
-    const deliveries = this.log.history
-      .filter(needsCorrection)
-      .flatMap(entry => entry.delivery ?? []);
+    const { history } = this.repository.log;
+    const entries = await this.options.runSteps(filterInSteps(history, needsCorrection));
+    const deliveries = entries.flatMap(entry => entry.delivery ?? []);
     const deliveriesById = new Map(deliveries.map(delivery => [delivery.notificationId, delivery]));
     for (const delivery of deliveriesById.values()) {
       await this.rewriteNotification(delivery);
@@ -138,26 +137,18 @@ export class AlertDispatcher {
     notificationId: id,
     kind,
   }: NotificationIdentity): Promise<void> {
-    const { notifier } = this.environment.services;
-    await this.environment.loadGazetteer();
-    if ((await notifier.getDisplayedIds()).includes(id)) {
-      const entries = findNotificationEntries(this.log, id);
-      const message = createAlertMessage(kind, entries, this.environment.getInputs());
+    const { repository } = this;
+    const { services, getInputs, loadGazetteer } = this.environment;
+    const { runSteps } = this.options;
+    await loadGazetteer();
+    if ((await services.notifier.getDisplayedIds()).includes(id)) {
+      const entries = findNotificationEntries(repository.log, id);
+      const message = await runSteps(createAlertMessage(kind, entries, getInputs()));
       await (message
-        ? notifier.scheduleNotification({ ...message, id, isSilent: true })
-        : notifier.cancelNotification(id));
+        ? services.notifier.scheduleNotification({ ...message, id, isSilent: true })
+        : services.notifier.cancelNotification(id));
     }
-    this.saveLog(recordCorrection(this.log, id));
-  }
-
-  private saveLog(log: AlertLog): void {
-    // Each check builds the queue anew, while an unchanged history entry keeps its identity.
-    const isUnchanged =
-      shallow(log.history, this.log.history) &&
-      JSON.stringify(log.queue) === JSON.stringify(this.log.queue);
-    if (!isUnchanged) {
-      this.log = log;
-      this.environment.records.writeRecord(ALERT_LOG_RECORD, log);
-    }
+    const correctedLog = await runSteps(recordCorrection(repository.log, id));
+    await runSteps(repository.saveLog(correctedLog));
   }
 }

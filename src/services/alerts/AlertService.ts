@@ -4,17 +4,21 @@ import { type AlertIssue } from '@/domain/alerts/alertIssues';
 import type { AlertLog } from '@/domain/alerts/alertLog';
 import type { AlertQuery } from '@/domain/alerts/alertQueue';
 import type { AlertRule } from '@/domain/alerts/alertRule';
+import { MatchCache } from '@/domain/alerts/MatchCache';
 import { isInQuietHours, toTimeOfDay } from '@/domain/alerts/quietHours';
 import { isActiveRule, resolveRules, type ResolvedRule } from '@/domain/alerts/ruleStatus';
 import type { Report } from '@/domain/quakeEvent';
 import { DAY_MS, getElapsedMs, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { getWallClockMs } from '@/domain/timeZone';
+import { createTimeSlicerUntil } from '@/scheduling/timeSlicing';
+import { BACKGROUND_CONTEXT } from '@/services/agencies/requestContext';
 import { BACKGROUND_CHECK_INTERVAL_MINUTES } from '@/services/backgroundScheduler';
 import type { NotificationChannel, NotificationPermission } from '@/services/notifier';
 import { ALERT_RULE_RECORD, type CheckStatus } from '@/storage/records/alertRecords';
 
 import { AlertDispatcher } from './AlertDispatcher';
 import type { AlertEnvironment } from './alertEnvironment';
+import { AlertLogRepository } from './AlertLogRepository';
 import { DeliveryMonitor } from './DeliveryMonitor';
 import { createTestMessage } from './notificationMessages';
 import { RuleRepository } from './RuleRepository';
@@ -45,9 +49,13 @@ export type TestNotificationResult = 'sent' | 'blocked' | 'failed';
 /** The alert checks of both the foreground and the background. No method rejects. */
 export class AlertService {
   readonly ruleRepository: RuleRepository;
-  private readonly dispatcher: AlertDispatcher;
+  private readonly logRepository: AlertLogRepository;
   private readonly monitor: DeliveryMonitor;
   private readonly checkMutex = new Mutex();
+  private readonly matchCache = new MatchCache();
+  /** Aborts when the app leaves the foreground. */
+  private foregroundSignal: AbortSignal | null = null;
+  private readonly deviceLaunchUtc: number;
   private hasNotifierFailed = false;
   private isRefreshingInBackground = false;
 
@@ -60,7 +68,8 @@ export class AlertService {
       this.updateBackgroundSchedule();
       this.checkAlerts();
     });
-    this.dispatcher = new AlertDispatcher(environment);
+    this.deviceLaunchUtc = environment.services.clock.getNowMs();
+    this.logRepository = new AlertLogRepository(environment.records);
     this.monitor = new DeliveryMonitor(environment, () => this.resolveRules());
   }
 
@@ -68,7 +77,7 @@ export class AlertService {
     return {
       rules: this.ruleRepository.rules,
       resolvedRules: this.resolveRules(),
-      log: this.dispatcher.log,
+      log: this.logRepository.log,
       permission: this.monitor.permission,
       blockedChannels: this.monitor.blockedChannels,
       checkStatus: this.monitor.status,
@@ -80,13 +89,20 @@ export class AlertService {
   /** Notifies the loaded events that are due. Checks run one at a time. */
   checkAlerts(withdrawnReports: readonly Report[] = []): Promise<void> {
     // Stored at once: the catalog next drops these reports, and reports no withdrawal twice.
-    this.dispatcher.recordWithdrawals(withdrawnReports);
+    this.logRepository.recordWithdrawals(withdrawnReports);
     return this.checkMutex.runExclusive(async () => {
       this.ruleRepository.correctRuleStarts();
       this.hasNotifierFailed = !(await this.runLogged('send alerts', () => this.dispatchAlerts()));
       this.monitor.recordCheckOutcome();
       this.onChange();
     });
+  }
+
+  /** Runs checks in time slices. Call the returned function as the app leaves the foreground. */
+  startTimeSlicing(): () => void {
+    const controller = new AbortController();
+    this.foregroundSignal = controller.signal;
+    return () => controller.abort();
   }
 
   /** Reads what the system settings allow, without a prompt. */
@@ -170,7 +186,7 @@ export class AlertService {
   private async refreshAndCheckAlerts(): Promise<void> {
     if (this.resolveRules().some(isActiveRule)) {
       const quietRuleIds = this.getQuietRuleIds();
-      const isDeferredAlertDue = this.dispatcher.log.queue.some(
+      const isDeferredAlertDue = this.logRepository.log.queue.some(
         alert => !alert.isDue && alert.pendingRuleIds.some(id => !quietRuleIds.includes(id)),
       );
       this.isRefreshingInBackground = true;
@@ -194,11 +210,20 @@ export class AlertService {
       areaContext: inputs,
       nowUtc: inputs.nowUtc,
       timeOfDay: this.getTimeOfDay(),
-    };
-    await this.dispatcher.dispatchAlerts(query, {
-      allowedChannels: this.monitor.getAllowedChannels(),
       holdsDeferredAlerts: inputs.isRefreshing || this.isRefreshingInBackground,
+    };
+    const { environment, foregroundSignal } = this;
+    const uptimeMs = getElapsedMs(this.deviceLaunchUtc, environment.services.clock.getNowMs());
+    const dispatcher = new AlertDispatcher(environment, this.logRepository, {
+      query,
+      matchCache: this.matchCache,
+      allowedChannels: this.monitor.getAllowedChannels(),
+      earlierProcessUtc: inputs.nowUtc - uptimeMs - MIN_CHECK_INTERVAL_MS,
+      runSteps: foregroundSignal
+        ? createTimeSlicerUntil(foregroundSignal)
+        : BACKGROUND_CONTEXT.runSteps,
     });
+    await dispatcher.dispatchAlerts();
   }
 
   private resolveRules(): ResolvedRule[] {

@@ -17,6 +17,7 @@ import { isPositionOutdated } from '@/domain/userLocation';
 import { formatIssue, formatRuleName } from '@/i18n/alertFormat';
 import { i18n } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/textFormat';
+import { mapInSteps, type Steps } from '@/scheduling/steps';
 import type { NotificationChannel, NotificationMessage } from '@/services/notifier';
 
 import type { AlertInputs } from './alertEnvironment';
@@ -92,35 +93,38 @@ function createSingleMessage(tracked: TrackedEvent, inputs: AlertInputs): Notifi
 }
 
 /** The event that shook a watched site most or, at the same level, has the highest magnitude. */
-function findStrongestEvent(events: readonly TrackedEvent[], inputs: AlertInputs): TrackedEvent {
+function* findStrongestEvent(
+  events: readonly TrackedEvent[],
+  inputs: AlertInputs,
+): Steps<TrackedEvent> {
   const sites = listWatchedSites(inputs);
-  const [strongest] = events
-    .map(tracked => {
-      const report = getAlertReport(tracked);
-      const level = findMostShakenSite(report, sites)?.shaking.level;
-      return {
-        tracked,
-        magnitude: report.magnitude,
-        intensity: level ? getLevelIntensity(level) : 0,
-      };
-    })
-    .sort(
-      (first, second) => second.intensity - first.intensity || second.magnitude - first.magnitude,
-    );
-  return strongest.tracked;
+  const rankedEvents = yield* mapInSteps(events, tracked => {
+    const report = getAlertReport(tracked);
+    const level = findMostShakenSite(report, sites)?.shaking.level;
+    return {
+      tracked,
+      magnitude: report.magnitude,
+      intensity: level ? getLevelIntensity(level) : 0,
+    };
+  });
+  return rankedEvents.reduce((strongest, other) =>
+    (other.intensity - strongest.intensity || other.magnitude - strongest.magnitude) > 0
+      ? other
+      : strongest,
+  ).tracked;
 }
 
 /** Null for a summary that has no event left. */
-export function createAlertMessage(
+export function* createAlertMessage(
   kind: NotificationIdentity['kind'],
   events: readonly TrackedEvent[],
   inputs: AlertInputs,
-): NotificationMessage | null {
+): Steps<NotificationMessage | null> {
   const members = events.filter(({ isWithdrawn }) => kind === 'single' || !isWithdrawn);
   if (members.length === 0) {
     return null;
   }
-  const message = createSingleMessage(findStrongestEvent(members, inputs), inputs);
+  const message = createSingleMessage(yield* findStrongestEvent(members, inputs), inputs);
   if (kind === 'single') {
     return message;
   }

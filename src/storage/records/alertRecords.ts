@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { NOTIFICATION_KINDS, type AlertLog, type NotifiedEvent } from '@/domain/alerts/alertLog';
 import { AREA_TYPES, RULE_INTENSITIES, type AlertRule } from '@/domain/alerts/alertRule';
 import { ANYWHERE_RULE } from '@/domain/alerts/rulePresets';
+import type { TrackedEvent } from '@/domain/alerts/trackedEvent';
 import { EVENT_KINDS, SOURCES } from '@/domain/quakeEvent';
 
 import type { RecordDefinition } from '../RecordStorage';
@@ -124,9 +125,24 @@ function migrateEntry(entry: v.InferOutput<typeof version1EntrySchema>): object 
   };
 }
 
+const textsByEvent = new WeakMap<TrackedEvent, string>();
+
+/** Cached, because a write changes few entries, and a swarm's log has thousands. */
+export function encodeTrackedEvent(tracked: TrackedEvent): string {
+  const text = textsByEvent.get(tracked) ?? JSON.stringify(tracked);
+  textsByEvent.set(tracked, text);
+  return text;
+}
+
+function encodeTrackedEvents(trackedEvents: readonly TrackedEvent[]): string {
+  return `[${trackedEvents.map(encodeTrackedEvent).join(',')}]`;
+}
+
 /** The queue and the history share one key, so that moving an alert between them is one write. */
 export const ALERT_LOG_RECORD: RecordDefinition<AlertLog> = {
   key: 'alertHistory',
+  encodeValue: ({ queue, history }) =>
+    `{"queue":${encodeTrackedEvents(queue)},"history":${encodeTrackedEvents(history)}}`,
   schema: v.object({
     queue: v.array(
       v.object({

@@ -10,6 +10,7 @@ import { MatchCache } from '@/domain/alerts/MatchCache';
 import { isActiveRule, resolveRules } from '@/domain/alerts/ruleStatus';
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time';
+import { runToCompletion } from '@/scheduling/steps';
 
 import {
   createAlertRule,
@@ -31,11 +32,13 @@ function queueReports(reports, { rules = [{}], log = EMPTY_LOG, nowUtc = NOW_UTC
     nowUtc,
     timeOfDay: '12:00',
   };
-  return updateQueue(log, [], query, new MatchCache());
+  return runToCompletion(updateQueue(log, [], query, new MatchCache()));
 }
 
 function sendQueue(log, nowUtc = NOW_UTC) {
-  return recordSentAlerts(log, log.queue, { notificationId: 'id', kind: 'single' }, nowUtc);
+  return runToCompletion(
+    recordSentAlerts(log, log.queue, { notificationId: 'id', kind: 'single' }, nowUtc),
+  );
 }
 
 describe('the queue', () => {
@@ -112,7 +115,7 @@ describe('the history', () => {
 it('prunes a NotifiedEvent that is more than three days old', () => {
   const oldRecord = { eventId: 'us:old', ruleId: 'rule', sentAt: NOW_UTC - 3 * DAY_MS - 1 };
 
-  expect(addNotifiedEvents([oldRecord], queueReports([REPORT]).queue, NOW_UTC)).toEqual([
-    { eventId: REPORT.id, ruleId: 'rule', sentAt: NOW_UTC },
-  ]);
+  const steps = addNotifiedEvents([oldRecord], queueReports([REPORT]).queue, NOW_UTC);
+
+  expect(runToCompletion(steps)).toEqual([{ eventId: REPORT.id, ruleId: 'rule', sentAt: NOW_UTC }]);
 });

@@ -1,13 +1,25 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { SOURCES } from '@/domain/quakeEvent';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createStores } from '@/store/createStores';
 
 import {
   createAlertServices,
+  disableTowns,
   getNotificationIds,
+  getTray,
+  runBackgroundCheck,
   runHeadlessCheck,
 } from '../../support/alertDriver';
-import { createRuleInput } from '../../support/alertFactories';
-import { createReport } from '../../support/factories';
+import {
+  CHILE,
+  createReportNearTokyo,
+  createRuleInput,
+  createSequence,
+  NEAR_ME,
+  TOKYO,
+} from '../../support/alertFactories';
+import { createReport, NOW_UTC } from '../../support/factories';
+import { advanceSeconds } from '../../support/timedCatalog';
 
 describe('the schedule', () => {
   it('starts when the first rule is added', async () => {
@@ -60,6 +72,89 @@ it('uses the stored position without taking a fix', async () => {
   await runHeadlessCheck(services, [createReport({ magnitude: 5 })]);
 
   expect(services.notifier.notifications).toHaveLength(1);
+});
+
+it('counts as a success when only the hourly reload of M5+ fails', async () => {
+  const services = await createAlertServices();
+  await runHeadlessCheck(services);
+  const isStrongReload = url => url.searchParams.get('minmagnitude') === '4.95';
+  SOURCES.forEach(source => services.agency.setFault(source, 'http503', isStrongReload));
+
+  services.clock.advanceBy(HOUR_MS);
+  const { alerts } = await runHeadlessCheck(services);
+
+  expect(alerts.getState().checkStatus.backgroundSuccessUtc).toBe(services.clock.nowMs);
+});
+
+it('sends the same requests whatever the rule and the position', async () => {
+  const reports = [createReportNearTokyo(6, 50)];
+  async function listRequestUrls(options) {
+    const services = await createAlertServices({ tier: 'pro', reports, ...options });
+    for (let checkCount = 0; checkCount < 5; checkCount += 1) {
+      await runHeadlessCheck(services);
+    }
+    return services.agency.requestUrls.sort();
+  }
+
+  expect(await listRequestUrls({ location: TOKYO, rules: [{ ...NEAR_ME, magMin: 3 }] })).toEqual(
+    await listRequestUrls({ location: CHILE, rules: [{ magMin: 7 }] }),
+  );
+});
+
+describe('on fake timers', () => {
+  beforeEach(() => jest.useFakeTimers({ now: NOW_UTC, doNotFake: ['nextTick'] }));
+  afterEach(() => jest.useRealTimers());
+
+  it('names the town of an EMSC event while no timer fires', async () => {
+    const services = await createAlertServices();
+
+    await runHeadlessCheck(services, [createReportNearTokyo(6, 0, { source: 'EU' })]);
+
+    expect(services.notifier.notifications[0].title).toContain('Tokyo');
+  });
+
+  it('finishes a foreground check that was waiting for a timer', async () => {
+    const services = await createAlertServices({ reports: createSequence(Array(103).fill(5)) });
+    const { alerts, catalog } = createStores(services);
+    const stopTimeSlicing = alerts.getState().startTimeSlicing();
+    await catalog.getState().refreshInBackground();
+    expect(jest.getTimerCount()).toBe(1);
+
+    stopTimeSlicing();
+    await runBackgroundCheck(services);
+
+    expect(getTray(services)[0].title).toBe('100 more earthquakes');
+  });
+
+  describe('while USGS stalls', () => {
+    async function startStalledCheck(reports = []) {
+      const services = await createAlertServices({ reports });
+      services.clock.getNowMs = () => Date.now();
+      services.agency.setFault('US', 'hang');
+      disableTowns(services);
+      createStores(services);
+      const onSettled = jest.fn();
+      services.backgroundScheduler.runScheduledCheck().then(onSettled);
+      return { services, onSettled };
+    }
+
+    it("alerts at once for EMSC's event", async () => {
+      const report = createReport({ source: 'EU', magnitude: 6 });
+      const { services } = await startStalledCheck([report]);
+
+      await advanceSeconds(1);
+
+      expect(getNotificationIds(services)).toEqual([report.id]);
+    });
+
+    it('ends within 25 s', async () => {
+      const { onSettled } = await startStalledCheck();
+
+      await advanceSeconds(25);
+
+      expect(onSettled).toHaveBeenCalled();
+    });
+  });
 });
 
 describe('a Pro rule', () => {

@@ -127,6 +127,25 @@ it('never sends a deferred EMSC M4 that only a full reload shows to be withdrawn
   expect(getTray(services)).toEqual([]);
 });
 
+it('reloads the day again when the process was killed during the reload for a deferred alert', async () => {
+  const report = createReport({ magnitude: 4.6 });
+  const services = await createAlertServices({
+    tier: 'pro',
+    rules: [{ ...QUIET_UNTIL_ONE, magMin: 4 }],
+  });
+  await runHeadlessCheck(services, [report]);
+  services.agency.withdrawReport(report.id);
+  services.clock.advanceBy(HOUR_MS);
+  const fetchText = (url, options) =>
+    url.includes('/usgs/') ? new Promise(() => {}) : services.httpClient.fetchText(url, options);
+  runHeadlessCheck({ ...services, httpClient: { fetchText } });
+  await new Promise(setImmediate);
+
+  await runHeadlessCheck(services);
+
+  expect(getTray(services)).toEqual([]);
+});
+
 it('sends a nearby deferred alert apart from the summary of distant ones', async () => {
   const services = await createAlertServices({ rules: [QUIET_UNTIL_ONE], location: TOKYO });
   const nearbyReport = createReportNearTokyo(5.4, 15);
