@@ -27,7 +27,6 @@ export function createTimedCatalog(tier: Tier, reports: Report[] = []) {
   const store = createCatalogStore({ ...dependencies, entitlement });
   return {
     agency,
-    agencyClients: dependencies.agencyClients,
     entitlement,
     store,
     startPolling: store.getState().startPolling,

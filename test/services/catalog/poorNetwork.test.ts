@@ -1,8 +1,10 @@
 import { DAY_MS, SECOND_MS, YEAR_MS } from '@/domain/time';
-import { loadRange } from '@/services/catalog/loadRange';
+import { waitForDelay } from '@/services/waitForDelay';
+import { createStores } from '@/store/createStores';
 
 import { NETWORK_PROFILES } from '../../../dev/agency/SimulatedNetwork';
 import { createReportSeries } from '../../support/catalogFixture';
+import { createTestServices } from '../../support/createTestServices';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { advanceMinutes, advanceSeconds, createTimedCatalog } from '../../support/timedCatalog';
 
@@ -38,14 +40,19 @@ describe.each([1, 2])('when 15%% of requests fail (seed %i)', seed => {
     expect(store.getState().events).toHaveLength(reports.length);
   });
 
-  it('loads the year', async () => {
-    const { agency, agencyClients } = createTimedCatalog('pro', createReports(YEAR_MS, 7500, 0));
+  it("loads the archive's year", async () => {
+    const { agency } = createTimedCatalog('pro', createReports(YEAR_MS, 7500, 0));
     agency.setNetwork(NETWORK_PROFILES.unreliable, seed);
-    const year = { fromUtc: NOW_UTC - YEAR_MS, toUtc: NOW_UTC, minMagnitude: 4.5, sources: ['US'] };
+    const { archive } = createStores({
+      ...createTestServices(),
+      clock: { getNowMs: () => Date.now() },
+      httpClient: agency.httpClient,
+      waitForDelay,
+    });
 
-    const [{ events }] = await Promise.all([loadRange(agencyClients, year), advanceMinutes(5)]);
+    await Promise.all([archive.getState().loadPart('year'), advanceMinutes(5)]);
 
-    expect(events).toHaveLength(7500);
+    expect(archive.getState().content.m4.events).toHaveLength(7500);
   });
 });
 
