@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 
 import type { HistoryEntry } from '@/domain/alerts/alertLog';
+import { EventMerger } from '@/domain/catalog/EventMerger';
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { getDistanceKm } from '@/domain/geodesy';
 import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEvent';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { runToCompletion } from '@/scheduling/steps';
 import { createStores } from '@/store/createStores';
 
 import { SeededRandom } from '../../dev/agency/sample/SeededRandom';
@@ -13,7 +15,6 @@ import { createAlertServices, getTray } from '../../test/support/alertDriver';
 const MIN_PUBLICATION_DELAY_MS = 2 * MINUTE_MS;
 const MAX_PUBLICATION_DELAY_MS = 40 * MINUTE_MS;
 const BACKGROUND_INTERVAL_MS = 15 * MINUTE_MS;
-const LOADED_DURATION_MS = DAY_MS + HOUR_MS;
 
 const SEEDS = [1, 2, 3];
 
@@ -79,11 +80,14 @@ function* generateCheckTimes(reports: readonly Report[]): Generator<number> {
  */
 async function replayAlerts(reports: readonly Report[], seed: number): Promise<ReplayResult> {
   const random = new SeededRandom(seed);
-  const delayedReports = reports.map(report => ({
-    ...report,
-    updatedUtc:
-      report.timeUtc + random.drawUniform(MIN_PUBLICATION_DELAY_MS, MAX_PUBLICATION_DELAY_MS),
-  }));
+  const unpublishedReports = reports
+    .map(report => ({
+      ...report,
+      updatedUtc:
+        report.timeUtc + random.drawUniform(MIN_PUBLICATION_DELAY_MS, MAX_PUBLICATION_DELAY_MS),
+    }))
+    .sort((first, second) => second.updatedUtc - first.updatedUtc);
+  const merger = new EventMerger();
   const mainshock = findMainshock(reports);
   const services = await createAlertServices({
     rules: [{ magMin: RULE_MAGNITUDE, activeSinceUtc: 0 }],
@@ -96,11 +100,12 @@ async function replayAlerts(reports: readonly Report[], seed: number): Promise<R
 
   for (const nowUtc of generateCheckTimes(reports)) {
     const previousSoundCount = sounds.length;
-    const loadedReports = delayedReports.filter(
-      report => report.updatedUtc <= nowUtc && report.timeUtc >= nowUtc - LOADED_DURATION_MS,
-    );
+    while ((unpublishedReports.at(-1)?.updatedUtc ?? Infinity) <= nowUtc) {
+      merger.addReport(unpublishedReports.pop()!);
+    }
+    runToCompletion(merger.mergeChanges());
     services.clock.advanceBy(nowUtc - services.clock.getNowMs());
-    catalog.setState({ events: mergeReports(loadedReports) });
+    catalog.setState({ events: merger.events });
     await alerts.getState().checkAlerts();
     alerts.getState().log.history.forEach(entry => entriesById.set(entry.id, entry));
     if (nowUtc > mainshock.timeUtc && nowUtc <= mainshock.timeUtc + DAY_MS) {
