@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 
-import { NOTIFICATION_KINDS, type AlertLog, type NotifiedEvent } from '@/domain/alerts/alertLog';
+import {
+  NOTIFICATION_KINDS,
+  type AlertLog,
+  type HistoryEntry,
+  type NotifiedEvent,
+} from '@/domain/alerts/alertLog';
 import { AREA_TYPES, RULE_INTENSITIES, type AlertRule } from '@/domain/alerts/alertRule';
 import { ANYWHERE_RULE } from '@/domain/alerts/rulePresets';
 import type { TrackedEvent } from '@/domain/alerts/trackedEvent';
@@ -96,6 +101,19 @@ const trackedEventEntries = {
   rule: v.object({ ...criteriaEntries, name: v.nullable(v.string()) }),
 };
 
+const historyEntrySchema = v.object({
+  ...trackedEventEntries,
+  notifiedRuleIds: idListSchema,
+  delivery: v.nullable(
+    v.object({
+      notificationId: v.string(),
+      kind: v.picklist(NOTIFICATION_KINDS),
+      sentUtc: v.number(),
+      magnitude: v.nullable(v.number()),
+    }),
+  ),
+});
+
 const version1EntrySchema = v.object({
   report: v.looseObject({ id: v.string(), magnitude: v.number(), timeUtc: v.number() }),
   status: v.picklist(['sent', 'deferred', 'withdrawn']),
@@ -152,20 +170,7 @@ export const ALERT_LOG_RECORD: RecordDefinition<AlertLog> = {
         wasDeferred: v.boolean(),
       }),
     ),
-    history: v.array(
-      v.object({
-        ...trackedEventEntries,
-        notifiedRuleIds: idListSchema,
-        delivery: v.nullable(
-          v.object({
-            notificationId: v.string(),
-            kind: v.picklist(NOTIFICATION_KINDS),
-            sentUtc: v.number(),
-            magnitude: v.nullable(v.number()),
-          }),
-        ),
-      }),
-    ),
+    history: v.array(historyEntrySchema),
   }),
   migrations: [
     v.pipe(
@@ -177,6 +182,17 @@ export const ALERT_LOG_RECORD: RecordDefinition<AlertLog> = {
     ),
   ],
 };
+
+/** The part of the history that `ALERT_LOG_RECORD` omits, by the UTC hour of the origin time. */
+export const HISTORY_OVERFLOW_RECORDS = Array.from(
+  { length: 24 },
+  (_, hour): RecordDefinition<readonly HistoryEntry[]> => ({
+    key: `alertHistoryOverflow${hour}`,
+    schema: v.array(historyEntrySchema),
+    migrations: [],
+    encodeValue: encodeTrackedEvents,
+  }),
+);
 
 export interface CheckStatus {
   /** The start of the last background check, on the device's clock. */

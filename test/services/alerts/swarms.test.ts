@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@/domain/time';
+import { ALERT_LOG_RECORD } from '@/storage/records/alertRecords';
 
 import {
   clearTray,
@@ -16,6 +17,7 @@ import {
   NEAR_ME,
   TOKYO,
 } from '../../support/alertFactories';
+import { createReport, NOW_UTC } from '../../support/factories';
 
 function getSummaries(services) {
   return getTray(services).filter(({ eventId }) => eventId === null);
@@ -164,5 +166,44 @@ describe('an event in a summary', () => {
     await runWithdrawalCheck(services, REPORT.id);
 
     expect(getSummaries(services)).toEqual([]);
+  });
+});
+
+describe('a swarm of 400 events', () => {
+  const REPORTS = createSequence(Array(400).fill(5));
+  const NEW_REPORT = createReport({ magnitude: 5, timeUtc: NOW_UTC });
+
+  it('is counted in full after a relaunch', async () => {
+    const services = await createAlertServices();
+    await runHeadlessCheck(services, REPORTS);
+
+    await runHeadlessCheck(services, [NEW_REPORT]);
+
+    expect(getSummaries(services)).toMatchObject([{ title: '398 more earthquakes' }]);
+  });
+
+  it('does not write its oldest event again for a new one', async () => {
+    const services = await createAlertServices();
+    await runHeadlessCheck(services, REPORTS);
+    const setString = jest.spyOn(services.userStorage, 'setString');
+
+    await runHeadlessCheck(services, [NEW_REPORT]);
+
+    const writtenText = setString.mock.calls.join();
+    expect(writtenText).toContain(`"${NEW_REPORT.url}"`);
+    expect(writtenText).not.toContain(`"${REPORTS[0].url}"`);
+  });
+
+  it('is counted once when a kill leaves its events in both the queue and the overflow', async () => {
+    const services = await createAlertServices({ notifications: 'denied' });
+    await runHeadlessCheck(services, REPORTS);
+    const queuedText = services.userStorage.getString(ALERT_LOG_RECORD.key);
+    services.notifier.permission = 'granted';
+    await runHeadlessCheck(services);
+
+    services.userStorage.setString(ALERT_LOG_RECORD.key, queuedText);
+    await runHeadlessCheck(services);
+
+    expect(getSummaries(services)).toMatchObject([{ title: '397 more earthquakes' }]);
   });
 });
