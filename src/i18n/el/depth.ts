@@ -4,7 +4,7 @@ export const depth: Strings['depth'] = {
   close: 'Κλείσιμο προβολής βάθους',
   resetView: 'Επαναφορά προβολής',
   title: 'Κάτω από την επιφάνεια',
-  townTitle: '{{town}} σε βάθος',
+  townTitle: 'Τομή: {{town}}',
   presetTitles: {
     tonga: 'Κάτω από την Τόνγκα',
     japan: 'Κάτω από την Ιαπωνία',

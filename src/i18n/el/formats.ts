@@ -7,7 +7,7 @@ export const formats: Strings['formats'] = {
   depth: 'βάθος {{distance}}',
   aboveSeaLevel: 'υψόμετρο {{distance}}',
   unknownDepth: 'Άγνωστο βάθος',
-  placeWithOffset: '{{distance}} {{direction}} από {{name}}',
+  placeWithOffset: '{{name}} ({{distance}}\u00a0{{direction}})',
   placeInArea: '{{place}}, {{area}}',
   compass: {
     N: 'Β',

@@ -41,14 +41,14 @@ export const globe: Strings['globe'] = {
   },
   status: {
     loading: 'Ενημέρωση…',
-    updated: 'Ενημ. {{age}}',
-    offline: 'Εκτός σύνδεσης – μνήμη',
+    updated: 'Ενημέρωση {{age}}',
+    offline: 'Εκτός σύνδεσης',
     error: 'Χωρίς σύνδεση',
     cacheAge: 'Ενημερώθηκε {{age}}',
     sourceDown: '{{agency}}: μη διαθέσιμο',
   },
   loading: 'Φόρτωση υδρογείου',
-  strongest: 'Μεγαλύτερος',
+  strongest: 'Ισχυρότερος',
   unsupported: {
     title: 'Η υδρόγειος δεν λειτουργεί σε αυτό το τηλέφωνο',
     message:

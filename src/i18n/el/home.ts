@@ -10,7 +10,7 @@ export const home: Strings['home'] = {
   felt: {
     offset: {
       user: '{{distance}} {{direction}} από εσάς',
-      named: '{{distance}} {{direction}} από {{name}}',
+      named: '{{distance}} {{direction}} από τη θέση {{name}}',
       unnamed: '{{distance}} προς τα {{direction}}',
     },
     shaking: {

@@ -3,7 +3,7 @@ import type { Strings } from '../strings';
 export const places: Strings['places'] = {
   title: 'Μέρη',
   within: 'Σε ακτίνα {{distance}}',
-  edit: 'Αλλαγή',
+  edit: 'Επεξεργασία',
   done: 'Τέλος',
   savedSection: 'Αποθηκευμένα',
   nearMe: 'Κοντά μου',
@@ -31,7 +31,7 @@ export const places: Strings['places'] = {
   },
   noneInMonth: 'Καμία αναφορά τις τελευταίες 30 ημέρες',
   noneInDay: 'Καμία αναφορά το τελευταίο 24ωρο',
-  nearby: 'Κοντινοί',
+  nearby: 'Στην περιοχή',
   nearestBoundary: 'Πλησιέστερο όριο πλακών',
   newestFirst: 'Πρώτα οι νεότεροι',
   seeAll_one: 'Δείτε {{count, number}} σεισμό',

@@ -17,8 +17,8 @@ export const sequence: Strings['sequence'] = {
   chartLabel_one: 'Γράφημα με {{count, number}} σεισμό ανά μέγεθος και χρόνο, έως M{{magnitude}}',
   chartLabel_other:
     'Γράφημα με {{count, number}} σεισμούς ανά μέγεθος και χρόνο, έως M{{magnitude}}',
-  limited: 'Μετρούν μόνο οι M{{magnitude, number}}+.',
-  limitedBefore: 'Πριν από {{date}} μετρούν μόνο οι M{{magnitude, number}}+.',
+  limited: 'Καταμετρώνται μόνο οι σεισμοί M{{magnitude, number}}+.',
+  limitedBefore: 'Πριν από τις {{date}} καταμετρώνται μόνο οι σεισμοί M{{magnitude, number}}+.',
   mainshockLink: 'Κύριος σεισμός M{{magnitude}}',
   replay: 'Αναπαραγωγή',
   trend: {
@@ -49,7 +49,7 @@ export const sequence: Strings['sequence'] = {
   },
   forecast: {
     title: 'Πιθανότητα για τουλάχιστον έναν ακόμη',
-    period: 'Πρόγνωση USGS από {{from}} έως {{to}}',
+    period: 'Εκτίμηση USGS για {{from}} έως {{to}}',
     minMagnitude: 'M{{magnitude}}+',
     spokenChance: 'Μέγεθος {{magnitude}} και άνω: {{chance}}',
     percent: '{{percent}}%',

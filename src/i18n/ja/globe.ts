@@ -39,7 +39,7 @@ export const globe: Strings['globe'] = {
   status: {
     loading: '更新中…',
     updated: '更新：{{age}}',
-    offline: 'オフライン・保存分',
+    offline: 'オフライン',
     error: '接続なし',
     cacheAge: '最終更新：{{age}}',
     sourceDown: '{{agency}}に接続できません',

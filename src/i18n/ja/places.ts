@@ -19,8 +19,8 @@ export const places: Strings['places'] = {
     none: '有感地震の報告なし',
     method: '過去30日間についての推定',
   },
-  alertOff: '通知する',
-  alertOn: '通知オン',
+  alertOff: 'アラートを設定',
+  alertOn: 'アラート設定済み',
   radius: '距離',
   figures: { count: '地震回数', largest: '最大', felt: '有感（推定）' },
   chart: {
@@ -32,6 +32,6 @@ export const places: Strings['places'] = {
   nearby: '周辺の地震',
   nearestBoundary: '最寄りのプレート境界',
   newestFirst: '新しい順',
-  seeAll_other: '全{{count, number}}回を見る',
-  seeOlder_other: '以前の地震{{count, number}}回を見る',
+  seeAll_other: '全{{count, number}}件を見る',
+  seeOlder_other: '以前の地震{{count, number}}件を見る',
 };
