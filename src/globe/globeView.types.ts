@@ -153,6 +153,8 @@ export interface GlobeContent {
   radiusCircle: RadiusCircle | null;
   /** Selects the glyphs, and the names of countries and seas. */
   language: string;
+  /** In the magnitude on a solid marker. */
+  decimalSeparator: '.' | ',';
   /** No town is named while it is null. */
   gazetteer: Gazetteer | null;
   /** The controls that float over the map, by id. Labels avoid them. */

@@ -7,6 +7,7 @@ import { createStores } from '@/store/createStores';
 import { createAlertServices, runHeadlessCheck } from '../support/alertDriver';
 import { createReport } from '../support/factories';
 import { pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import { renderWithGlobeProps } from '../support/renderWithGlobeProps';
 
 const TURKISH = LANGUAGES.tr.getStrings();
 
@@ -20,6 +21,12 @@ it('starts in the language of a regional variant', async () => {
   const { stores } = await renderApp({ languageTag: 'es-MX' });
 
   expect(stores.locale.getState().formatters.locale.language).toBe('es');
+});
+
+it("gives the globe's markers the phone's decimal separator", async () => {
+  const { getGlobeProps } = await renderWithGlobeProps({ languageTag: 'el-GR' });
+
+  expect(getGlobeProps().decimalSeparator).toBe(',');
 });
 
 it('shows a chosen language at once', async () => {

@@ -47,6 +47,7 @@ export function createContent(overrides: Partial<GlobeContent> = {}): GlobeConte
     pins: [],
     radiusCircle: null,
     language: 'en',
+    decimalSeparator: '.',
     gazetteer: null,
     controlRects: {},
     ...overrides,

@@ -14,6 +14,7 @@ import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
 import { packMarkers } from './buildMarkerSet';
+import { getSeparatorIndex } from './magnitudeTextShader';
 import { FLOATS_PER_MARKER, type MarkerSet } from './markerSet';
 import { MarkerTexture, readMarkerState } from './MarkerTexture';
 import { pickEvents } from './pickEvents';
@@ -43,6 +44,7 @@ export function createSolidMarkerLayer(
     permanentCount: uniform(0),
     selectionProgress: uniform(0),
     minHorizonOpacity: uniform(0),
+    separatorIndex: uniform(0),
   };
   const mesh = createSpriteMesh(
     createSolidMarkerShader(markerTexture.getMarkerNodes(), nodes, glyphAtlas, uniforms),
@@ -56,7 +58,7 @@ export function createSolidMarkerLayer(
     object: mesh,
 
     setContent(nextContent) {
-      const { scene, selectedEvent, featuredEvent } = nextContent;
+      const { scene, selectedEvent, featuredEvent, decimalSeparator } = nextContent;
       if (selectedEvent && selectedEvent.id !== content?.selectedEvent?.id && !isMotionReduced) {
         selectionStartMs = performance.now();
       }
@@ -73,6 +75,7 @@ export function createSolidMarkerLayer(
       setSpriteCount(mesh, events.length);
       nodes.permanentCount.value = permanentEvents.size;
       nodes.minHorizonOpacity.value = section ? 1 : 0;
+      nodes.separatorIndex.value = getSeparatorIndex(decimalSeparator);
     },
 
     updateFrame({ timeMs, pose }) {

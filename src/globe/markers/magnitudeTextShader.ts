@@ -1,11 +1,12 @@
 import { float, varying, vec2 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
+import type { GlobeContent } from '../globeView.types';
 import { createLookupTable, type TableCell } from '../shaders/lookupTable';
 import type { Font, Rectangle } from '../text/Font';
 import type { GlyphAtlas } from '../text/glyphAtlas';
 
-const CHARACTERS = '0123456789.';
+const CHARACTERS = '0123456789.,';
 const MAX_TENTHS = 99;
 
 /** Rectangles are (left, top, right, bottom). */
@@ -35,16 +36,22 @@ function createGlyphTable(font: Font): (characterIndex: Node<'float'>) => GlyphN
   });
 }
 
+/** The value of `separatorIndex` that draws `separator`. */
+export function getSeparatorIndex(separator: GlobeContent['decimalSeparator']): number {
+  return CHARACTERS.indexOf(separator);
+}
+
 /** Distance in ems from `positionEm` to the outline of `magnitude`, centred, to one decimal. */
 export function getMagnitudeTextDistanceEm(
   magnitude: Node<'float'>,
+  separatorIndex: Node<'float'>,
   positionEm: Node<'vec2'>,
   atlas: GlyphAtlas,
 ): Node<'float'> {
   const totalTenths = varying(magnitude).mul(10).round().min(MAX_TENTHS).toInt();
   const readGlyph = createGlyphTable(atlas.font);
   const units = readGlyph(float(totalTenths.div(10)));
-  const point = readGlyph(float(CHARACTERS.indexOf('.')));
+  const separator = readGlyph(separatorIndex);
   const tenths = readGlyph(float(totalTenths.mod(10)));
 
   function getGlyphDistanceEm({ quadEm, texels }: GlyphNodes, penX: Node<'float'>): Node<'float'> {
@@ -53,10 +60,10 @@ export function getMagnitudeTextDistanceEm(
     return atlas.getDistanceEm(texels.xy.add(texels.zw.sub(texels.xy).mul(quadRatio)));
   }
 
-  const unitsX = units.advanceEm.add(point.advanceEm).add(tenths.advanceEm).div(-2);
-  const pointX = unitsX.add(units.advanceEm);
-  const tenthsX = pointX.add(point.advanceEm);
+  const unitsX = units.advanceEm.add(separator.advanceEm).add(tenths.advanceEm).div(-2);
+  const separatorX = unitsX.add(units.advanceEm);
+  const tenthsX = separatorX.add(separator.advanceEm);
   return getGlyphDistanceEm(units, unitsX)
-    .min(getGlyphDistanceEm(point, pointX))
+    .min(getGlyphDistanceEm(separator, separatorX))
     .min(getGlyphDistanceEm(tenths, tenthsX));
 }

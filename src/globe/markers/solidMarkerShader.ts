@@ -54,6 +54,8 @@ interface SolidMarkerNodes {
   selectionProgress: Node<'float'>;
   /** 1 in the depth view, where markers show through the Earth. */
   minHorizonOpacity: Node<'float'>;
+  /** From `getSeparatorIndex`. */
+  separatorIndex: Node<'float'>;
 }
 
 /** The radius of a solid marker, with its outline or its selection ring. */
@@ -67,7 +69,7 @@ export function getSolidMarkerRadiusPoints(magnitude: number, isSelected: boolea
 /** An opaque disc with the magnitude on it, and a white ring around the selected one. */
 export function createSolidMarkerShader(
   marker: MarkerNodes,
-  { permanentCount, selectionProgress, minHorizonOpacity }: SolidMarkerNodes,
+  { permanentCount, selectionProgress, minHorizonOpacity, separatorIndex }: SolidMarkerNodes,
   atlas: GlyphAtlas,
   uniforms: GlobeUniforms,
 ): OverlayShader {
@@ -102,6 +104,7 @@ export function createSolidMarkerShader(
   const fontSize = radius.mul(FONT_SIZE_RATIO);
   const magnitudeTextDistance = getMagnitudeTextDistanceEm(
     marker.magnitude,
+    separatorIndex,
     offset.div(fontSize),
     atlas,
   )
