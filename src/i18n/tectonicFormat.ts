@@ -3,6 +3,7 @@ import type { TectonicText } from '@/globe/globeView.types';
 
 import type { tectonics } from './en/tectonics';
 import { i18n } from './i18n';
+import { LANGUAGES, type Language } from './languages';
 import type { Locale } from './locale';
 
 // The ids come from a JSON module. test/data/plateBoundaries.test.ts checks that each has a name.
@@ -10,6 +11,8 @@ type PlateId = keyof typeof tectonics.plates;
 type NamedBoundaryId = keyof typeof tectonics.boundaries;
 
 const OCTANTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const FIRST_SPACE = / /;
+const LAST_SPACE = / (?=\S+$)/;
 
 /** Selects one of a sentence's eight translations. `bearingDegrees` must not be negative. */
 export function getOctant(bearingDegrees: number): (typeof OCTANTS)[number] {
@@ -34,9 +37,10 @@ export function formatBoundaryName(boundaryId: string): string {
     : i18n.t(`tectonics.boundaries.${boundaryId as NamedBoundaryId}`);
 }
 
-/** `name` in the capitals of `language`, on at most two lines. */
-export function formatMapCapitals(name: string, language: string): string {
-  return name.toLocaleUpperCase(language).replace(/ (?=\S+$)/, '\n');
+/** `name` in the capitals of `language`, with the word for "plate" or "slab" on its own line. */
+export function formatMapCapitals(name: string, language: Language): string {
+  const lineBreak = LANGUAGES[language].isGenericTermFirst ? FIRST_SPACE : LAST_SPACE;
+  return name.toLocaleUpperCase(language).replace(lineBreak, '\n');
 }
 
 export function createTectonicText({ language }: Locale): TectonicText {

@@ -20,7 +20,7 @@ export function createDepthDiagram(
   { slice, slabs, boundary }: DepthSection,
   { maxDepthKm, depthScale, towns, units, formatters }: DiagramOptions,
 ): DepthDiagram {
-  const { formatDistance, formatDistanceValue, formatCompassPoint } = formatters;
+  const { formatDistance, formatDistanceValue, formatCompassPoint, locale } = formatters;
   const createLabel = (text: string, point: Coordinates): SurfaceLabel => ({
     text,
     ...getSliceOffset(slice, point),
@@ -35,7 +35,7 @@ export function createDepthDiagram(
     })),
     slabs: slabs.map(slab => ({
       ...slab,
-      text: formatMapCapitals(i18n.t(`depth.slabs.${slab.id}`), i18n.language),
+      text: formatMapCapitals(i18n.t(`depth.slabs.${slab.id}`), locale.language),
     })),
     boundary: boundary && createLabel(formatBoundaryName(boundary.id), boundary.point),
     towns: towns.map(town => createLabel(town.name, town)),
