@@ -24,6 +24,8 @@ export function MapScale(): ReactElement {
   const controller = useAppStore('globe', state =>
     state.status === 'ready' ? state.controller : null,
   );
+  // The depth view has a ruler of its own, and its subtitle gives the width.
+  const hasBar = useAppStore('globe', state => state.mode.kind !== 'depth');
   const [lengthKm, setLengthKm] = useState<number | null>(null);
   // A zoom changes the width in every frame, but renders only when the length changes.
   const barWidth = useSharedValue(0);
@@ -47,17 +49,19 @@ export function MapScale(): ReactElement {
   const distance = formatDistance(lengthKm);
   return (
     <LabelObstacle style={styles.scale}>
-      <Animated.View
-        testID="scale-bar"
-        accessible
-        aria-label={t('credits.mapScale', { distance })}
-        style={barStyle}
-      >
-        <AppText isCompact align="center" style={[styles.text, styles.length]}>
-          {distance}
-        </AppText>
-        <View style={styles.bracket} />
-      </Animated.View>
+      {hasBar && (
+        <Animated.View
+          testID="scale-bar"
+          accessible
+          aria-label={t('credits.mapScale', { distance })}
+          style={barStyle}
+        >
+          <AppText isCompact align="center" style={[styles.text, styles.length]}>
+            {distance}
+          </AppText>
+          <View style={styles.bracket} />
+        </Animated.View>
+      )}
       <AppText isCompact style={[styles.text, styles.credit]}>
         {t('credits.mapCredit')}
       </AppText>
