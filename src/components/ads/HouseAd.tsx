@@ -39,7 +39,7 @@ export function HouseAd({ onUpgradePress }: AdSlotProps): ReactElement {
             <Caption>{t('paywall.houseAd.badge')}</Caption>
           </View>
         </View>
-        <Caption numberOfLines={1}>{t('paywall.houseAd.message')}</Caption>
+        <Caption>{t('paywall.houseAd.message')}</Caption>
       </View>
       <View style={[styles.action, tonalFill]}>
         <AppText variant="label">{t('paywall.houseAd.action')}</AppText>

@@ -69,7 +69,12 @@ export function PanelSummary({ eventCount, detail, action }: PanelSummaryProps):
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  texts: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   legend: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingTop: spacing.sm },

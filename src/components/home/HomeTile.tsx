@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { joinDetails } from '@/i18n/textFormat';
@@ -39,6 +40,7 @@ export function HomeTile({
   ...pressableProps
 }: PropsWithChildren<HomeTileProps>): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowSheet();
   return (
     <ScalePressable
       aria-label={joinDetails(title, spokenDetail)}
@@ -47,7 +49,7 @@ export function HomeTile({
     >
       {leading}
       <View style={styles.texts}>
-        <AppText variant="row" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant={isNarrow ? 'label' : 'row'} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
         {children}

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useCatalogStatus } from '@/hooks/useCatalogStatus';
 import { spacing } from '@/theme/tokens';
 
@@ -16,6 +17,7 @@ import { Caption } from '../ui/AppText';
 export function StatusPill(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowSheet();
   const { icon, title, message } = describeCatalogStatus(useCatalogStatus(), t);
   return (
     <ScalePressable
@@ -23,11 +25,21 @@ export function StatusPill(): ReactElement {
       style={styles.shrink}
       testID="status-pill"
     >
-      <GlassCapsule style={styles.capsule}>
-        <Icon name={icon} size={16} />
+      <GlassCapsule style={[styles.capsule, isNarrow && styles.narrowCapsule]}>
+        {!isNarrow && <Icon name={icon} size={16} />}
         <View style={styles.shrink}>
-          <AppText variant="label">{title}</AppText>
-          {message !== undefined && <Caption numberOfLines={1}>{message}</Caption>}
+          <AppText
+            variant="label"
+            numberOfLines={message === undefined ? 2 : 1}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <Caption numberOfLines={1} adjustsFontSizeToFit>
+              {message}
+            </Caption>
+          )}
         </View>
       </GlassCapsule>
     </ScalePressable>
@@ -37,4 +49,5 @@ export function StatusPill(): ReactElement {
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   capsule: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  narrowCapsule: { paddingHorizontal: spacing.md },
 });
