@@ -30,3 +30,17 @@ export function findPartitionIndex(count: number, isBefore: (index: number) => b
   }
   return low;
 }
+
+/** Greedy selection: each of `candidates`, in order, that is apart from all those selected. */
+export function selectApart<Item>(
+  candidates: readonly Item[],
+  isApart: (candidate: Item, selected: Item) => boolean,
+): Item[] {
+  const selection: Item[] = [];
+  for (const candidate of candidates) {
+    if (selection.every(selected => isApart(candidate, selected))) {
+      selection.push(candidate);
+    }
+  }
+  return selection;
+}

@@ -20,11 +20,6 @@ export interface ArchiveLoad extends Pick<PartCoverage, 'range' | 'progress'> {
   cancelLoad: () => void;
 }
 
-export interface ArchiveView extends ArchiveLoad {
-  /** What has arrived so far, newest first, with the catalog's events for the last 30 days. */
-  events: readonly QuakeEvent[];
-}
-
 export interface ArchiveResult<Result> extends ArchiveLoad {
   /** From the events that have arrived so far. */
   result: Result | undefined;
@@ -37,7 +32,6 @@ interface ArchiveOptions {
   keepsPreviousResult?: boolean;
 }
 
-const NO_EVENTS: readonly QuakeEvent[] = [];
 const USGS_ONLY: readonly Source[] = ['US'];
 
 export function useKnownEvents(): KnownEvents {
@@ -124,14 +118,4 @@ export function useArchiveResult<Result>(
     status: isComplete && !run?.isComplete ? 'loading' : load.status,
     result: run?.result,
   };
-}
-
-function* selectEvents(events: readonly QuakeEvent[]): Steps<readonly QuakeEvent[]> {
-  yield;
-  return events;
-}
-
-export function useArchive(part: ArchivePart | null, options?: ArchiveOptions): ArchiveView {
-  const { result = NO_EVENTS, ...load } = useArchiveResult(part, selectEvents, options);
-  return { ...load, events: result };
 }

@@ -3,7 +3,7 @@ import { NativeModules } from 'react-native';
 
 let playedType;
 NativeModules.RNHapticFeedback = { trigger: type => (playedType = type) };
-const { haptics } = require('@/native/haptics');
+const { haptics } = require('@/native/systemServices');
 
 function readNativeSource(platform) {
   const directory = `node_modules/react-native-haptic-feedback/${platform}`;

@@ -23,7 +23,8 @@ import type { TimeRange } from '@/domain/time';
 import { useActiveFilter, useActiveRegion } from '@/hooks/filters/useActiveFilter';
 import { useFilteredEvents } from '@/hooks/filters/useFilteredEvents';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
-import { useArchive } from '@/hooks/useArchive';
+import { useArchiveResult } from '@/hooks/useArchive';
+import type { Steps } from '@/scheduling/steps';
 import type { ReplaySequence } from '@/store/globeStore';
 
 export interface WindowSelection {
@@ -50,11 +51,16 @@ interface WindowSelector {
   cancelLoad: () => void;
 }
 
+function* selectEvents(events: readonly QuakeEvent[]): Steps<readonly QuakeEvent[]> {
+  yield;
+  return events;
+}
+
 export function useWindowSelection(sequence: ReplaySequence | undefined): WindowSelector {
   const { catalog, clock } = useStores();
   const criteria = useActiveFilter();
   const [pendingWindow, setPendingWindow] = useState<LongWindow | null>(null);
-  const archive = useArchive(pendingWindow && LONG_WINDOW_PARTS[pendingWindow]);
+  const archive = useArchiveResult(pendingWindow && LONG_WINDOW_PARTS[pendingWindow], selectEvents);
 
   // The sequence or the custom date range from which Playback was opened.
   const [entrySelection] = useState<WindowSelection | null>(() => {
@@ -72,13 +78,13 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     () => entrySelection ?? createCachedSelection(criteria.period === '30d' ? 'month' : 'week'),
   );
 
-  if (pendingWindow && archive.status === 'complete') {
+  if (pendingWindow && archive.result && archive.status === 'complete') {
     const minMagnitude = LONG_WINDOW_MIN_MAGNITUDES[pendingWindow];
     const { fromUtc, toUtc } = getWindowRange(pendingWindow, archive.range.toUtc);
     setSelection({
       window: pendingWindow,
       range: { fromUtc: Math.max(fromUtc, archive.range.fromUtc), toUtc },
-      events: archive.events.filter(event => event.magnitude >= minMagnitude),
+      events: archive.result.filter(event => event.magnitude >= minMagnitude),
     });
     setPendingWindow(null);
   }

@@ -18,7 +18,7 @@ export const MIN_TARGET_DEPTH_KM = 1;
 const RULER_WIDTH_RATIO = 0.11;
 const MARGIN_RATIO = 0.07;
 /** Holds the labels on their leaders, or the north arrow. */
-const HEADROOM_RATIO = 0.26;
+const TOP_SPACE_RATIO = 0.26;
 
 /** In landscape the top bar lies over the free area, so a view fills only this part of its height. */
 export const LANDSCAPE_HEIGHT_RATIO = 0.8;
@@ -42,7 +42,7 @@ interface DepthFraming {
 /** The greatest exaggeration that fits an area whose height is `aspectRatio` times its width. */
 export function getDepthScale(slice: DepthSlice, maxDepthKm: number, aspectRatio: number): number {
   const heightRatio = aspectRatio * (1 + RULER_WIDTH_RATIO + 2 * MARGIN_RATIO);
-  const freeHeightKm = slice.widthKm * (heightRatio - HEADROOM_RATIO - MARGIN_RATIO);
+  const freeHeightKm = slice.widthKm * (heightRatio - TOP_SPACE_RATIO - MARGIN_RATIO);
   const maxScale = Math.min(freeHeightKm, MAX_DRAWN_DEPTH_KM) / maxDepthKm;
   return Math.max(1, ...DEPTH_SCALES.filter(scale => scale <= maxScale));
 }
@@ -54,7 +54,7 @@ export function getDepthFraming(
   angle: DepthAngle,
 ): DepthFraming {
   const marginKm = slice.widthKm * MARGIN_RATIO;
-  const headroomKm = slice.widthKm * HEADROOM_RATIO;
+  const topSpaceKm = slice.widthKm * TOP_SPACE_RATIO;
   const tiltDegrees = TILT_DEGREES[angle];
   if (angle === 'above') {
     return {
@@ -63,7 +63,7 @@ export function getDepthFraming(
       headingDegrees: slice.strikeDegrees,
       tiltDegrees,
       widthKm: slice.widthKm + 2 * marginKm,
-      heightKm: slice.thicknessKm + 2 * headroomKm,
+      heightKm: slice.thicknessKm + 2 * topSpaceKm,
     };
   }
   const rulerWidthKm = slice.widthKm * RULER_WIDTH_RATIO;
@@ -71,10 +71,10 @@ export function getDepthFraming(
   const bottomKm = maxDepthKm * depthScale + marginKm;
   return {
     target: center,
-    targetDepthKm: Math.max(MIN_TARGET_DEPTH_KM, (bottomKm - headroomKm) / 2),
+    targetDepthKm: Math.max(MIN_TARGET_DEPTH_KM, (bottomKm - topSpaceKm) / 2),
     headingDegrees: strikeDegrees,
     tiltDegrees,
     widthKm: slice.widthKm + rulerWidthKm + 2 * marginKm,
-    heightKm: (bottomKm + headroomKm) * Math.sin(toRadians(tiltDegrees)),
+    heightKm: (bottomKm + topSpaceKm) * Math.sin(toRadians(tiltDegrees)),
   };
 }

@@ -1,6 +1,7 @@
 import { getDistanceKm, type Coordinates } from '../geodesy';
 import type { Gazetteer } from '../geography/Gazetteer';
 import type { Town } from '../geography/TownTable';
+import { selectApart } from '../math';
 import type { DepthSection } from './depthSection';
 import { getSliceCoordinates, isInsideSlice } from './depthSlice';
 
@@ -36,14 +37,8 @@ export function findSliceTowns({ slice, target }: DepthSection, gazetteer: Gazet
   ).sort((first, second) => second.population - first.population);
 
   const targetTown = findTargetTown(target, gazetteer);
-  const towns = targetTown ? [targetTown] : [];
-  for (const candidate of candidates) {
-    const isApart = towns.every(
-      town => getDistanceKm(town, candidate) >= slice.widthKm * MIN_SPACING_RATIO,
-    );
-    if (isApart) {
-      towns.push(candidate);
-    }
-  }
-  return towns;
+  return selectApart(
+    targetTown ? [targetTown, ...candidates] : candidates,
+    (town, other) => getDistanceKm(town, other) >= slice.widthKm * MIN_SPACING_RATIO,
+  );
 }

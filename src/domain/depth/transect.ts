@@ -14,7 +14,7 @@ import {
   type SlabProfile,
 } from './slabProfile';
 
-/** A slab within the last of these distances of the target orients the slice. The nearest wins. */
+/** A slab within the last of these distances of the target orients the slice. The nearest is used. */
 const SLAB_SEARCH_RADII_KM = [20, 60, 100, 150];
 /** Each slab that comes this near to the target is shown whole. */
 const NEARBY_SLAB_DISTANCE_KM = 200;
@@ -72,7 +72,7 @@ function findTrench(
   return null;
 }
 
-/** Runs down the dip of the nearest slab. Of two beneath `target`, the larger one wins. */
+/** Runs down the dip of the nearest slab. Of two beneath `target`, the larger one is used. */
 function findSlabTransect(
   target: Coordinates,
   grids: readonly SlabGrid[],

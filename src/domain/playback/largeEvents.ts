@@ -1,3 +1,4 @@
+import { selectApart } from '../math';
 import { compareStrongestFirst, findStrongestEvent, type QuakeEvent } from '../quakeEvent';
 import { getDurationMs, type TimeRange } from '../time';
 
@@ -30,16 +31,12 @@ export function selectPinnedEvents(
   range: TimeRange,
 ): QuakeEvent[] {
   const minSeparationMs = getDurationMs(range) * MIN_PIN_SEPARATION_RATIO;
-  const pinnedEvents: QuakeEvent[] = [];
-  for (const event of largeEvents) {
-    const isSeparated = pinnedEvents.every(
-      pinnedEvent => Math.abs(pinnedEvent.timeUtc - event.timeUtc) >= minSeparationMs,
-    );
-    if (isSeparated && pinnedEvents.length < MAX_PIN_COUNT) {
-      pinnedEvents.push(event);
-    }
-  }
-  return pinnedEvents.sort((first, second) => first.timeUtc - second.timeUtc);
+  return selectApart(
+    largeEvents,
+    (event, pinned) => Math.abs(pinned.timeUtc - event.timeUtc) >= minSeparationMs,
+  )
+    .slice(0, MAX_PIN_COUNT)
+    .sort((first, second) => first.timeUtc - second.timeUtc);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from '../magnitude';
+import { selectApart } from '../math';
 import type { QuakeEvent } from '../quakeEvent';
 import { getRangeFraction, type TimeRange } from '../time';
 import { getSequenceRange, type Sequence } from './sequence';
@@ -40,16 +41,6 @@ function isBesideOrAbove(point: ChartPoint, peak: ChartPoint): boolean {
   );
 }
 
-function selectPeaks(candidates: readonly ChartPoint[]): ChartPoint[] {
-  const peaks: ChartPoint[] = [];
-  for (const candidate of candidates) {
-    if (peaks.every(peak => isBesideOrAbove(candidate, peak))) {
-      peaks.push(candidate);
-    }
-  }
-  return peaks.slice(0, MAX_PEAK_COUNT);
-}
-
 function selectDots(points: readonly ChartPoint[]): ChartPoint[][] {
   const dotsByClass = MAGNITUDE_CLASS_MINIMUMS.map((): ChartPoint[] => []);
   const occupiedCells = new Set<string>();
@@ -85,6 +76,7 @@ export function layOutSequenceChart(
 
   const points = events.map(createPoint);
   const selectedPoint = createPoint(selectedEvent);
+  const peakCandidates = [selectedPoint, ...points.slice(0, PEAK_CANDIDATE_COUNT)];
   return {
     width,
     height,
@@ -95,6 +87,6 @@ export function layOutSequenceChart(
     })),
     dotsByClass: selectDots(points),
     selectedPoint,
-    peaks: selectPeaks([selectedPoint, ...points.slice(0, PEAK_CANDIDATE_COUNT)]),
+    peaks: selectApart(peakCandidates, isBesideOrAbove).slice(0, MAX_PEAK_COUNT),
   };
 }

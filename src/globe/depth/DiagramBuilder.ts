@@ -1,12 +1,8 @@
-import {
-  BufferGeometry,
-  Color,
-  Float32BufferAttribute,
-  LinearSRGBColorSpace,
-  Vector3,
-} from 'three/webgpu';
+import { Color, LinearSRGBColorSpace, Vector3, type BufferGeometry } from 'three/webgpu';
 
-/** Leaves room for antialiasing on each side of a line. */
+import { createVertexGeometry } from './vertexGeometry';
+
+/** Leaves space for antialiasing on each side of a line. */
 const EDGE_WIDTH_POINTS = 1;
 /** A fill has no screen offset, so any direction that the shader can normalize serves. */
 const FILL_DIRECTION = new Vector3(1, 1, 1);
@@ -42,13 +38,7 @@ export function createPaint(color: string, { map = 0, section = 0, volume = 0 })
 /** Collects lines and fills, in drawing order, into one geometry for `createDiagramShader`. */
 export class DiagramBuilder {
   private readonly indices: number[] = [];
-  private readonly attributes: Record<string, number[]> = {
-    position: [],
-    direction: [],
-    stroke: [],
-    paintColor: [],
-    opacities: [],
-  };
+  private readonly vertices: Record<string, readonly number[]>[] = [];
 
   /** Fills between consecutive `rows`, which have equal lengths, blending their paints. */
   addFill(rows: readonly FillRow[]): void {
@@ -78,16 +68,12 @@ export class DiagramBuilder {
   }
 
   buildGeometry(): BufferGeometry {
-    const geometry = new BufferGeometry().setIndex(this.indices);
-    for (const [name, values] of Object.entries(this.attributes)) {
-      geometry.setAttribute(name, new Float32BufferAttribute(values, 3));
-    }
-    return geometry;
+    return createVertexGeometry(this.vertices).setIndex(this.indices);
   }
 
   /** Joins the next `rowCount` × `columnCount` vertices. */
   private addQuadIndices(rowCount: number, columnCount: number): void {
-    const firstIndex = this.attributes.position.length / 3;
+    const firstIndex = this.vertices.length;
     for (let row = 0; row < rowCount - 1; row += 1) {
       for (let column = 0; column < columnCount - 1; column += 1) {
         const upper = firstIndex + row * columnCount + column;
@@ -98,11 +84,12 @@ export class DiagramBuilder {
   }
 
   private addVertex(position: Vector3, direction: Vector3, stroke: number[], paint: Paint): void {
-    const { attributes } = this;
-    attributes.position.push(position.x, position.y, position.z);
-    attributes.direction.push(direction.x, direction.y, direction.z);
-    attributes.stroke.push(...stroke);
-    attributes.paintColor.push(paint.color.r, paint.color.g, paint.color.b);
-    attributes.opacities.push(...paint.opacities);
+    this.vertices.push({
+      position: position.toArray(),
+      direction: direction.toArray(),
+      stroke,
+      paintColor: paint.color.toArray(),
+      opacities: paint.opacities,
+    });
   }
 }

@@ -53,11 +53,8 @@ export function createDepthLayer({ uniforms }: LayerContext, glyphAtlas: GlyphAt
   function showLabels(frame: GlobeFrame, mapWeight: number): void {
     const isOnMap = mapWeight > 0.5;
     const opacity = MathUtils.smoothstep(isOnMap ? mapWeight : 1 - mapWeight, MIN_LABEL_WEIGHT, 1);
-    const textLabels = selectLabels(
-      labels.filter(label => label.isOnMap === isOnMap),
-      frame,
-      ({ text, trackingEm }) => glyphAtlas.font.measureText(text, trackingEm),
-    );
+    const shownLabels = labels.filter(label => label.isOnMap === isOnMap);
+    const textLabels = selectLabels(shownLabels, frame, glyphAtlas.font);
     textBatch.setLabels(textLabels);
     textLabels.forEach((_, labelIndex) => textBatch.setLabelOpacity(labelIndex, opacity));
   }

@@ -43,9 +43,9 @@ const TOWN_OUTLINE = [
 
 /** Points across the whole width of the slice, following the Earth's curvature. */
 function getArcPoints({ slice, diagram }: DepthScene, point: Partial<SlicePoint>): Vector3[] {
-  const locate = createSliceLocator(slice, diagram.depthScale);
+  const locatePoint = createSliceLocator(slice, diagram.depthScale);
   return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) =>
-    locate({ ...point, acrossKm: (index / ARC_SEGMENT_COUNT - 0.5) * slice.widthKm }),
+    locatePoint({ ...point, acrossKm: (index / ARC_SEGMENT_COUNT - 0.5) * slice.widthKm }),
   );
 }
 
@@ -99,12 +99,12 @@ function addMapSymbols(builder: DiagramBuilder, { slice, diagram }: DepthScene):
 /** Every line and fill of `scene`. */
 export function createDiagramGeometry(scene: DepthScene): BufferGeometry {
   const builder = new DiagramBuilder();
-  const locate = createSliceLocator(scene.slice, scene.diagram.depthScale);
+  const locatePoint = createSliceLocator(scene.slice, scene.diagram.depthScale);
   addPane(builder, scene);
   addFace(builder, scene);
   scene.diagram.slabs.forEach(slab => addSlab(builder, scene, slab));
   for (const top of getLeaders(scene)) {
-    builder.addLine([locate({ acrossKm: top.acrossKm }), locate(top)], LEADER_PAINT);
+    builder.addLine([locatePoint({ acrossKm: top.acrossKm }), locatePoint(top)], LEADER_PAINT);
   }
   addMapSymbols(builder, scene);
   return builder.buildGeometry();

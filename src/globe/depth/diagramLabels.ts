@@ -5,7 +5,7 @@ import { lerp } from '@/domain/math';
 import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
 import type { DepthScene } from '../globeView.types';
-import type { TextLabel, TextStyle } from '../text/createTextBatch';
+import type { TextLabel, TextStyle } from '../text/labelVertices';
 import type { SurfaceLabel } from './depthDiagram';
 import { getBodyProfile, getContour } from './slabGeometry';
 import { createSliceLocator } from './slicePosition';
@@ -115,8 +115,8 @@ function placeSlabNames(scene: DepthScene): Placement[][] {
 function placeLeaderNames(scene: DepthScene): Placement[][] {
   return getLeaders(scene).map((leader, index, [first]) => {
     const gapKm = leader.acrossKm - first.acrossKm;
-    const isCrowded = index > 0 && Math.abs(gapKm) < scene.slice.widthKm * MIN_LEADER_GAP_RATIO;
-    const style = isCrowded ? getSideStyle(gapKm > 0, 0, NAME_OFFSET_Y_POINTS) : {};
+    const isAdjacent = index > 0 && Math.abs(gapKm) < scene.slice.widthKm * MIN_LEADER_GAP_RATIO;
+    const style = isAdjacent ? getSideStyle(gapKm > 0, 0, NAME_OFFSET_Y_POINTS) : {};
     return [{ ...placeName(leader, scene.slice), ...style }];
   });
 }
@@ -157,10 +157,10 @@ function placeMapText({ slice, diagram }: DepthScene): Placement[][] {
 
 /** In order of priority. */
 export function createDiagramLabels(scene: DepthScene): DiagramLabel[] {
-  const locate = createSliceLocator(scene.slice, scene.diagram.depthScale);
+  const locatePoint = createSliceLocator(scene.slice, scene.diagram.depthScale);
   const createLabel = (placements: Placement[], isOnMap: boolean): DiagramLabel => ({
     isOnMap,
-    candidates: placements.map(placement => ({ ...placement, position: locate(placement) })),
+    candidates: placements.map(placement => ({ ...placement, position: locatePoint(placement) })),
   });
   return [
     ...placeSectionText(scene).map(placements => createLabel(placements, false)),

@@ -70,22 +70,24 @@ function resampleProfile(profile: SlabProfile): SlicePoint[] {
 
 /** The top surface of `slab` with its contours, and its body on the middle plane. */
 export function addSlab(builder: DiagramBuilder, scene: DepthScene, slab: SectionSlab): void {
-  const locate = createSliceLocator(scene.slice, scene.diagram.depthScale);
+  const locatePoint = createSliceLocator(scene.slice, scene.diagram.depthScale);
   const halves = [
     { profiles: slab.surface.filter(([{ alongKm }]) => alongKm >= 0), paint: SURFACE_PAINT },
     { profiles: slab.surface.filter(([{ alongKm }]) => alongKm <= 0), paint: FRONT_SURFACE_PAINT },
   ];
   for (const { profiles, paint } of halves) {
-    builder.addFill(profiles.map(row => ({ points: resampleProfile(row).map(locate), paint })));
+    builder.addFill(
+      profiles.map(row => ({ points: resampleProfile(row).map(locatePoint), paint })),
+    );
   }
   for (const { depthKm } of scene.diagram.levels) {
-    builder.addLine(getContour(slab, depthKm).map(locate), CONTOUR_PAINT);
+    builder.addLine(getContour(slab, depthKm).map(locatePoint), CONTOUR_PAINT);
   }
   builder.addFill(
     BODY_LAYERS.map(({ ratio, paint }) => ({
-      points: getBodyProfile(scene, slab.profile, ratio).map(locate),
+      points: getBodyProfile(scene, slab.profile, ratio).map(locatePoint),
       paint,
     })),
   );
-  builder.addLine(slab.profile.map(locate), TOP_PAINT, TOP_WIDTH_POINTS);
+  builder.addLine(slab.profile.map(locatePoint), TOP_PAINT, TOP_WIDTH_POINTS);
 }

@@ -64,7 +64,7 @@ export function createMarkerLayer(
     requestFrame();
   }
 
-  /** A build is never abandoned for a newer scene, so a stream of updates cannot starve the view. */
+  /** A build is never abandoned for a newer scene, so the view updates during a stream of scenes. */
   async function buildPendingScenes(): Promise<void> {
     isBuilding = true;
     while (pendingScene) {

@@ -31,7 +31,6 @@ export function createMotionLayer(
     uniforms,
     renderOrder,
     maxGlyphCount: MAX_GLYPH_COUNT,
-    isOnSurface: true,
   });
   const group = new Group().add(mesh, textBatch.mesh);
   let content: GlobeContent;

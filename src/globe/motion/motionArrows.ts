@@ -7,9 +7,9 @@ import type { GlobeFrame } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
 import { findVisibleAnchors } from '../map/labels/findVisibleAnchors';
 import { isOverlapping, type ScreenBox } from '../map/labels/screenBox';
-import type { Terrain } from '../map/terrain';
+import type { TerrainHeights } from '../markers/markerSet';
 import { projectDirection, projectToScreen } from '../projectToScreen';
-import type { TextLabel } from '../text/createTextBatch';
+import type { TextLabel } from '../text/labelVertices';
 import { getSurfaceTangent, placeOnTerrain, toWorldPosition } from '../worldSpace';
 
 const BASE_LENGTH_POINTS = 7;
@@ -34,7 +34,7 @@ export interface MotionArrow {
   lengthPoints: number;
 }
 
-export function getArrowLengthPoints(speedMmPerYear: number): number {
+function getArrowLengthPoints(speedMmPerYear: number): number {
   return BASE_LENGTH_POINTS + POINTS_PER_MM_PER_YEAR * speedMmPerYear;
 }
 
@@ -56,10 +56,7 @@ export function getArrowBox(arrow: MotionArrow, frame: GlobeFrame): ScreenBox {
 }
 
 /** The motion of each side of `boundary` relative to the other; at a trench, the sinking side's. */
-export function getSlipArrows(
-  boundary: BoundaryPoint,
-  terrain: Pick<Terrain, 'getRadius'>,
-): MotionArrow[] {
+export function getSlipArrows(boundary: BoundaryPoint, terrain: TerrainHeights): MotionArrow[] {
   const { point, strikeDegrees, slipAngleDegrees, plates } = boundary;
   const sides = plates?.subductingSide ? [plates.subductingSide] : ['right', 'left'];
   return sides.map(side => {
@@ -77,7 +74,7 @@ export function getSlipArrows(
 export function getSpeedLabels(
   { selectedBoundary, tectonicText }: GlobeContent,
   frame: GlobeFrame,
-  terrain: Pick<Terrain, 'getRadius'>,
+  terrain: TerrainHeights,
 ): TextLabel[] {
   if (!selectedBoundary?.plates) {
     return [];
@@ -101,32 +98,13 @@ export function getSpeedLabels(
   ];
 }
 
-/** Runs for hundreds of anchors at each placement, so it uses scalars and no callback. */
-function hasNeighbor(
-  positions: number[],
-  index: number,
-  otherIndices: number[],
-  maxDistance: number,
-): boolean {
-  for (let otherIndex = 0; otherIndex < otherIndices.length; otherIndex++) {
-    const otherOffset = 3 * otherIndices[otherIndex];
-    const deltaX = positions[otherOffset] - positions[3 * index];
-    const deltaY = positions[otherOffset + 1] - positions[3 * index + 1];
-    const deltaZ = positions[otherOffset + 2] - positions[3 * index + 2];
-    if (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ < maxDistance * maxDistance) {
-      return true;
-    }
-  }
-  return false;
-}
-
 /**
  * Arrows of plate motion that keep clear of `obstacles` and of each other, by anchor index. Those
  * in `currentArrows` go first, so an arrow stays while it can.
  */
 export function placePlateArrows(
   frame: GlobeFrame,
-  terrain: Pick<Terrain, 'getRadius'>,
+  terrain: TerrainHeights,
   obstacles: readonly ScreenBox[],
   currentArrows: ReadonlyMap<number, MotionArrow>,
 ): Map<number, MotionArrow> {
@@ -134,17 +112,17 @@ export function placePlateArrows(
   const visibleIndices = findVisibleAnchors(anchors, frame, MIN_FACING_COSINE, ANCHOR_SCALE_RATIO);
   const keptIndices = visibleIndices.filter(index => currentArrows.has(index));
   const arrows = new Map<number, MotionArrow>();
-  const placedIndices: number[] = [];
+  const placedPositions: Vector3[] = [];
   const minSpacing = MIN_SPACING_POINTS / frame.pointsPerUnit;
 
   for (const index of [...keptIndices, ...visibleIndices]) {
     if (arrows.size === MAX_ARROW_COUNT) {
       break;
     }
-    if (hasNeighbor(anchors.positions, index, placedIndices, minSpacing)) {
+    const position = new Vector3().fromArray(anchors.positions, 3 * index);
+    if (placedPositions.some(other => other.distanceTo(position) < minSpacing)) {
       continue;
     }
-    const position = new Vector3().fromArray(anchors.positions, 3 * index);
     const velocity = new Vector3().fromArray(anchors.velocities, 3 * index);
     const arrow = currentArrows.get(index) ?? {
       position: placeOnTerrain(position, terrain),
@@ -155,7 +133,7 @@ export function placePlateArrows(
     const box = getArrowBox(arrow, frame);
     if (!obstacles.some(obstacle => isOverlapping(box, obstacle))) {
       arrows.set(index, arrow);
-      placedIndices.push(index);
+      placedPositions.push(position);
     }
   }
   return arrows;

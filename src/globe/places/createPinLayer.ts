@@ -23,7 +23,6 @@ export function createPinLayer(
     uniforms,
     renderOrder: RENDER_ORDER.pins,
     maxGlyphCount: MAX_PIN_COUNT,
-    isOnSurface: true,
   });
   let pins: readonly MapPin[] = [];
 

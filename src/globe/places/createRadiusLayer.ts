@@ -98,7 +98,6 @@ export function createRadiusLayer(
     uniforms,
     renderOrder: RENDER_ORDER.pins + 1,
     maxGlyphCount: MAX_GLYPH_COUNT,
-    isOnSurface: true,
   });
   const meshes = [
     createOverlayMesh(

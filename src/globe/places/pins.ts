@@ -6,16 +6,16 @@ import type { MapPin } from '../globeView.types';
 import { createUprightBox, type ScreenBox } from '../map/labels/screenBox';
 import type { TerrainHeights } from '../markers/markerSet';
 import { isAboveHorizon, projectToScreen } from '../projectToScreen';
-import type { TextLabel } from '../text/createTextBatch';
 import { PIN_SYMBOL } from '../text/glyphPage';
+import type { TextLabel } from '../text/labelVertices';
 import { toWorldPosition } from '../worldSpace';
 
 const SIZE_POINTS = 10.5;
 const HIT_RADIUS_POINTS = 24;
 
-export const PIN_HALF_WIDTH_POINTS = (PIN_SYMBOL.widthEm * SIZE_POINTS) / 2;
+const PIN_HALF_WIDTH_POINTS = (PIN_SYMBOL.widthEm * SIZE_POINTS) / 2;
 /** The pin's tip is at its position, so its centre is this far above. */
-export const PIN_HALF_HEIGHT_POINTS = (PIN_SYMBOL.heightEm * SIZE_POINTS) / 2;
+const PIN_HALF_HEIGHT_POINTS = (PIN_SYMBOL.heightEm * SIZE_POINTS) / 2;
 
 export function createPinSymbol(pin: MapPin, terrain: TerrainHeights): TextLabel {
   return {
@@ -27,6 +27,11 @@ export function createPinSymbol(pin: MapPin, terrain: TerrainHeights): TextLabel
   };
 }
 
+export function createPinBox(tip: Vector2): ScreenBox {
+  const center = new Vector2(tip.x, tip.y + PIN_HALF_HEIGHT_POINTS);
+  return createUprightBox(center, PIN_HALF_WIDTH_POINTS, PIN_HALF_HEIGHT_POINTS);
+}
+
 /** Null for a pin past the horizon. */
 export function getPinBox(
   pin: MapPin,
@@ -34,11 +39,7 @@ export function getPinBox(
   terrain: TerrainHeights,
 ): ScreenBox | null {
   const { position } = createPinSymbol(pin, terrain);
-  if (!isAboveHorizon(position, frame)) {
-    return null;
-  }
-  const center = projectToScreen(position, frame).add(new Vector2(0, PIN_HALF_HEIGHT_POINTS));
-  return createUprightBox(center, PIN_HALF_WIDTH_POINTS, PIN_HALF_HEIGHT_POINTS);
+  return isAboveHorizon(position, frame) ? createPinBox(projectToScreen(position, frame)) : null;
 }
 
 /** The nearest pin within a finger's width of `point`. */

@@ -2,8 +2,8 @@ import { getDestination } from '@/domain/geodesy';
 
 import type { RadiusCircle } from '../globeView.types';
 import type { TerrainHeights } from '../markers/markerSet';
-import type { TextLabel } from '../text/createTextBatch';
 import type { Font } from '../text/Font';
+import type { TextLabel } from '../text/labelVertices';
 import { toWorldPosition } from '../worldSpace';
 
 export const TAG_HALF_HEIGHT_POINTS = 10.5;

@@ -6,7 +6,8 @@ import {
   type GlyphRow,
 } from './glyphPage';
 
-export type TextAlignment = 'left' | 'center' | 'right';
+export type TextAlignment = keyof typeof ALIGNMENT_FRACTIONS;
+export type TextMeasurer = Pick<Font, 'measureText'>;
 
 export interface Rectangle {
   left: number;
@@ -39,7 +40,7 @@ interface TextLayout extends TextSize {
 }
 
 /** The fraction of a line's width that lies to the left of its origin. */
-const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+export const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 const LINE_HEIGHT_EM = 1.25;
 
 function createGlyph(row: GlyphRow, pageTop: number): Glyph {

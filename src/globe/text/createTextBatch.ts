@@ -11,16 +11,13 @@ import type { GlyphAtlas } from './glyphAtlas';
 import { createLabelVertices, QUAD_CORNERS, VERTEX_STRIDE, type TextLabel } from './labelVertices';
 import { createTextShader, TEXT_ATTRIBUTE_SIZES, TEXT_INSTANCE_COUNT } from './textShader';
 
-export type { TextLabel };
-export type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
-
 interface TextBatchOptions {
   glyphAtlas: GlyphAtlas;
   uniforms: GlobeUniforms;
   renderOrder: number;
   maxGlyphCount: number;
-  /** Hides each label while its position is past the horizon. */
-  isOnSurface: boolean;
+  /** Hides each label while its position is past the horizon. Defaults to true. */
+  isOnSurface?: boolean;
 }
 
 export interface TextBatch {
@@ -36,7 +33,7 @@ const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 const surfaceShaders = new WeakMap<GlyphAtlas, OverlayShader>();
 
 function getTextShader({ glyphAtlas, uniforms, isOnSurface }: TextBatchOptions): OverlayShader {
-  if (!isOnSurface) {
+  if (isOnSurface === false) {
     return createTextShader(glyphAtlas, uniforms, false);
   }
   const shader = surfaceShaders.get(glyphAtlas) ?? createTextShader(glyphAtlas, uniforms, true);

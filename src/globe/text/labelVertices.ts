@@ -22,6 +22,8 @@ export interface TextLabel {
   direction?: Vector3;
 }
 
+export type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
+
 export const VERTEX_STRIDE = Object.values<number>(TEXT_ATTRIBUTE_SIZES).reduce(
   (sum, size) => sum + size,
 );

@@ -37,7 +37,6 @@ export function createUserLayer(
     uniforms,
     renderOrder: RENDER_ORDER.user,
     maxGlyphCount: MAX_LABEL_LENGTH,
-    isOnSurface: true,
   });
   const group = new Group().add(mesh, textBatch.mesh);
   let content: GlobeContent;
@@ -79,9 +78,6 @@ export function createUserLayer(
       textBatch.setLabels(arc ? getDistanceLabels(arc, frame, terrain, glyphAtlas.font) : []);
     },
 
-    dispose() {
-      disposeMesh(mesh);
-      disposeMesh(textBatch.mesh);
-    },
+    dispose: () => [mesh, textBatch.mesh].forEach(disposeMesh),
   };
 }

@@ -11,9 +11,9 @@ import { toRadians } from '@/domain/math';
 
 import { getUnobscuredSize } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
-import type { Terrain } from '../map/terrain';
-import type { TextLabel } from '../text/createTextBatch';
+import type { TerrainHeights } from '../markers/markerSet';
 import type { Font } from '../text/Font';
+import type { TextLabel } from '../text/labelVertices';
 import { toWorldPosition } from '../worldSpace';
 
 export const MAX_LABEL_LENGTH = 32;
@@ -52,7 +52,7 @@ export function createUserArc(
 export function getDistanceLabels(
   { start, bearingDegrees, lengthKm, label }: UserArc,
   { camera, viewport, pointsPerUnit }: GlobeFrame,
-  terrain: Pick<Terrain, 'getRadius'>,
+  terrain: TerrainHeights,
   font: Font,
 ): TextLabel[] {
   const kmPerPoint = EARTH_RADIUS_KM / pointsPerUnit;

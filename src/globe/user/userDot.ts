@@ -6,7 +6,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 
 import type { GlobeFrame } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
-import type { Terrain } from '../map/terrain';
+import type { TerrainHeights } from '../markers/markerSet';
 import { RING_DURATION_BASE_RADIUS } from '../markers/markerSet';
 import { getSolidMarkerRadiusPoints } from '../markers/solidMarkerShader';
 import { isAboveHorizon, projectToScreen } from '../projectToScreen';
@@ -22,7 +22,7 @@ const MAX_OVERLAP_DISTANCE_KM = 1000;
 /** The world position of the user's dot, or null when it is not drawn. */
 export function getUserDotPosition(
   { scene, userPosition }: GlobeContent,
-  terrain: Pick<Terrain, 'getRadius'>,
+  terrain: TerrainHeights,
 ): Vector3 | null {
   return userPosition && getSceneTraits(scene).hasAnnotations
     ? toWorldPosition(userPosition, terrain.getRadius(userPosition))
@@ -54,7 +54,7 @@ export function getUserDotOffset(
   dotPosition: Vector3,
   content: GlobeContent,
   frame: GlobeFrame,
-  terrain: Pick<Terrain, 'getRadius'>,
+  terrain: TerrainHeights,
 ): Vector2 {
   const { selectedEvent, featuredEvent } = content;
   const origin = projectToScreen(dotPosition, frame);

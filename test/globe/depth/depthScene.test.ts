@@ -83,10 +83,10 @@ describe('the diagram', () => {
     const labels = createDiagramLabels(SCENE).filter(
       label => label.isOnMap === (angle === 'above'),
     );
-    return selectLabels(labels, createFrame(getPose(angle)), ({ text }) => ({
-      widthEm: text.length / 2,
-      heightEm: 1,
-    })).flatMap(label => label.text || []);
+    const font = { measureText: (text: string) => ({ widthEm: text.length / 2, heightEm: 1 }) };
+    return selectLabels(labels, createFrame(getPose(angle)), font).flatMap(
+      label => label.text || [],
+    );
   }
 
   it('has north, and the towns that fit, from above', () => {

@@ -3,7 +3,7 @@ import type { Vector3 } from 'three/webgpu';
 import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
 import type { TerrainHeights } from '../../markers/markerSet';
-import type { TextStyle } from '../../text/createTextBatch';
+import type { TextStyle } from '../../text/labelVertices';
 import { toWorldPosition } from '../../worldSpace';
 import { getViewFrustum } from '../viewFrustum';
 import type { AreaKind, AreaTable } from './AreaTable';

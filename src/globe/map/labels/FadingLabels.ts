@@ -1,5 +1,6 @@
 import type { LayerContext } from '../../globeLayer';
-import type { TextBatch, TextLabel } from '../../text/createTextBatch';
+import type { TextBatch } from '../../text/createTextBatch';
+import type { TextLabel } from '../../text/labelVertices';
 import { Fade } from '../Fade';
 
 export const MAX_GLYPH_COUNT = 1600;

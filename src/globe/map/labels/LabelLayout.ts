@@ -1,8 +1,8 @@
 import KDBush from 'kdbush';
 
 import type { GlobeFrame } from '../../globeLayer';
-import type { TextLabel } from '../../text/createTextBatch';
 import type { Font } from '../../text/Font';
+import type { TextLabel } from '../../text/labelVertices';
 import { getLabelBox } from './obstacles';
 import { getHalfExtent, isOverlapping, isUnobscured, type ScreenBox } from './screenBox';
 

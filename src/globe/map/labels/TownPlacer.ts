@@ -23,7 +23,7 @@ const MAX_BLOCKED_TOWN_COUNT = 12;
 const MAIN_TOWN_COUNT = 3;
 /** A town needs this importance for each square kilometre that a square point covers. */
 const MIN_IMPORTANCE_PER_KM2 = 4000;
-/** A town that is already named gives way only to one that is this many times more important. */
+/** A town that is already named is replaced only by one that is this many times more important. */
 const KEPT_TOWN_WEIGHT = 3;
 /** No lesser town is named within a town's built-up area, which is kept within these radii. */
 const EXCLUSION_RADIUS_POINTS = { min: 38, max: 75 };
@@ -87,10 +87,10 @@ export class TownPlacer {
       const site = this.pendingSites.pop()!;
       const screenSite = this.projectSite(site, { isEssential: true, isEmphasized: false });
       // A saved place or a village must not displace the city beside it.
-      const rivals = namedSites.filter(
+      const blockingSites = namedSites.filter(
         other => !other.isEmphasized || other.site.population > site.population,
       );
-      if (screenSite && !this.isCrowded(screenSite, rivals)) {
+      if (screenSite && !this.isExcluded(screenSite, blockingSites)) {
         namedSites.push(screenSite);
       }
     }
@@ -117,7 +117,7 @@ export class TownPlacer {
       });
       if (
         !screenSite ||
-        this.isCrowded(screenSite, namedSites) ||
+        this.isExcluded(screenSite, namedSites) ||
         layout.overlapsLabel(getSymbolBox(screenSite))
       ) {
         continue;
@@ -175,7 +175,7 @@ export class TownPlacer {
     return isVisible && !isNamed ? screenSite : null;
   }
 
-  private isCrowded({ site, point }: ScreenSite, others: readonly ScreenSite[]): boolean {
+  private isExcluded({ site, point }: ScreenSite, others: readonly ScreenSite[]): boolean {
     const ratio = this.layout.previousVariants.has(site.key) ? KEPT_EXCLUSION_RATIO : 1;
     const maxRadius =
       site.population > MAX_SUBURB_POPULATION

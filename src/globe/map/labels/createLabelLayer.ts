@@ -41,7 +41,6 @@ export async function createLabelLayer(
     uniforms: context.uniforms,
     renderOrder: RENDER_ORDER.labels,
     maxGlyphCount: MAX_GLYPH_COUNT,
-    isOnSurface: true,
   });
   const fadingLabels = new FadingLabels(context, batch);
   const throttle = new ViewThrottle(PLACEMENT_INTERVAL_MS, context.requestFrame);

@@ -17,8 +17,9 @@ import { getArrowBox, getSlipArrows, getSpeedLabels } from '../../motion/motionA
 import { getPinBox } from '../../places/pins';
 import { getRadiusTag, TAG_HALF_HEIGHT_POINTS } from '../../places/radiusTag';
 import { isAboveHorizon, projectDirection, projectToScreen } from '../../projectToScreen';
-import type { TextLabel } from '../../text/createTextBatch';
 import type { Font } from '../../text/Font';
+import { ALIGNMENT_FRACTIONS, type TextMeasurer } from '../../text/Font';
+import type { TextLabel } from '../../text/labelVertices';
 import { createUserArc, getDistanceLabels } from '../../user/distanceLabel';
 import { getUserDotOffset, getUserDotPosition, USER_DOT_RADIUS_POINTS } from '../../user/userDot';
 import { toWorldPosition } from '../../worldSpace';
@@ -29,17 +30,20 @@ import type { ViewCell } from './viewCells';
 /** Labels avoid this many of the markers in view, from the strongest down. */
 const MAX_MARKER_COUNT = 200;
 
-/** The box in which the text shader draws a centred `label`. */
-export function getLabelBox(label: TextLabel, frame: GlobeFrame, font: Font): ScreenBox {
+/** The box in which the text shader draws `label`. */
+export function getLabelBox(label: TextLabel, frame: GlobeFrame, font: TextMeasurer): ScreenBox {
   const { text, position, direction, sizePoints, trackingEm, offsetPoints = [0, 0] } = label;
   const { widthEm, heightEm } = font.measureText(text, trackingEm);
   const anchor = projectToScreen(position, frame);
   const axis = direction ? projectDirection(position, direction, frame) : HORIZONTAL_AXIS;
   const normal = new Vector2(-axis.y, axis.x);
+  const width = widthEm * sizePoints;
+  const centerOffset =
+    offsetPoints[0] + width * (0.5 - ALIGNMENT_FRACTIONS[label.align ?? 'center']);
   return {
-    center: anchor.addScaledVector(axis, offsetPoints[0]).addScaledVector(normal, offsetPoints[1]),
+    center: anchor.addScaledVector(axis, centerOffset).addScaledVector(normal, offsetPoints[1]),
     axis,
-    halfWidth: (widthEm * sizePoints) / 2,
+    halfWidth: width / 2,
     halfHeight: (heightEm * sizePoints) / 2,
   };
 }

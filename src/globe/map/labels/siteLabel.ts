@@ -2,9 +2,9 @@ import { Vector2 } from 'three/webgpu';
 
 import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
-import { PIN_HALF_HEIGHT_POINTS, PIN_HALF_WIDTH_POINTS } from '../../places/pins';
-import type { TextLabel } from '../../text/createTextBatch';
+import { createPinBox } from '../../places/pins';
 import { DOT_SYMBOL } from '../../text/glyphPage';
+import type { TextLabel } from '../../text/labelVertices';
 import { wrapName, type LabelLayout } from './LabelLayout';
 import { getVariantBox, parseVariant, RING_STEP_POINTS, VARIANTS } from './nameVariants';
 import { createUprightBox, type ScreenBox } from './screenBox';
@@ -45,13 +45,7 @@ function getStyle({ site, isEmphasized, isWhite }: ScreenSite): TownStyle {
 /** The box of the site's dot or pin. */
 export function getSymbolBox(screenSite: ScreenSite): ScreenBox {
   const { site, point } = screenSite;
-  return site.isPin
-    ? createUprightBox(
-        new Vector2(point.x, point.y + PIN_HALF_HEIGHT_POINTS),
-        PIN_HALF_WIDTH_POINTS,
-        PIN_HALF_HEIGHT_POINTS,
-      )
-    : createUprightBox(point, getStyle(screenSite).dotRadius);
+  return site.isPin ? createPinBox(point) : createUprightBox(point, getStyle(screenSite).dotRadius);
 }
 
 function isCovered(layout: LabelLayout, box: ScreenBox): boolean {

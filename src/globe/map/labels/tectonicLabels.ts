@@ -7,7 +7,7 @@ import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 import { isCloseRange, type GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
 import type { TerrainHeights } from '../../markers/markerSet';
-import type { TextLabel, TextStyle } from '../../text/createTextBatch';
+import type { TextLabel, TextStyle } from '../../text/labelVertices';
 import { placeOnTerrain } from '../../worldSpace';
 import { findVisibleAnchors } from './findVisibleAnchors';
 import type { LabelLayout } from './LabelLayout';
