@@ -70,7 +70,7 @@ export const paywall: Strings['paywall'] = {
     },
     feltAlerts: {
       title: 'Todo lo que puedas sentir',
-      message: 'Recibe un aviso cuando sea probable una sacudida donde estás, aunque sea ligera.',
+      message: 'Recibe un aviso cuando se estime una sacudida donde estás, aunque sea débil.',
     },
     noAds: {
       title: 'Solo tú y el planeta',

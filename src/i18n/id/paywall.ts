@@ -73,7 +73,7 @@ export const paywall: Strings['paywall'] = {
     },
     feltAlerts: {
       title: 'Semua yang bisa terasa',
-      message: 'Terima peringatan meski guncangan di lokasi Anda diperkirakan hanya ringan.',
+      message: 'Terima peringatan meski guncangan di lokasi Anda diperkirakan hanya lemah.',
     },
     noAds: {
       title: 'Hanya Anda dan bumi',

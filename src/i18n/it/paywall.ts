@@ -70,7 +70,7 @@ export const paywall: Strings['paywall'] = {
     },
     feltAlerts: {
       title: 'Tutto ciò che potresti sentire',
-      message: 'Ricevi un avviso quando dove sei è probabile uno scuotimento anche leggero.',
+      message: 'Ricevi un avviso quando dove sei si stima uno scuotimento anche debole.',
     },
     noAds: {
       title: 'Solo tu e il pianeta',

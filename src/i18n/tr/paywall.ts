@@ -71,7 +71,7 @@ export const paywall: Strings['paywall'] = {
     },
     feltAlerts: {
       title: 'Hissedebileceğiniz her deprem',
-      message: 'Konumunuzda hafif bir sarsıntı bile muhtemelse uyarı alın.',
+      message: 'Konumunuzdaki tahmini sarsıntı zayıf olsa bile uyarı alın.',
     },
     noAds: {
       title: 'Yalnızca siz ve gezegen',
