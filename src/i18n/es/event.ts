@@ -34,7 +34,7 @@ export const event: Strings['event'] = {
   },
   feltIt: 'Lo sentí',
   flyTo: 'Centrar',
-  openAgencyPage: 'Web de la agencia',
+  openAgencyPage: 'Ver la fuente',
   share: 'Compartir',
   shareFailed: 'No se puede compartir en este momento.',
   shareHeadline: '{{kind}}: M{{magnitude}}, {{place}}',

@@ -44,7 +44,7 @@ export const globe: Strings['globe'] = {
   },
   status: {
     loading: 'Actualizando…',
-    updated: 'Datos de {{age}}',
+    updated: 'Actualizado {{age}}',
     offline: 'Sin red – datos previos',
     error: 'Sin conexión',
     cacheAge: 'Actualizado {{age}}',

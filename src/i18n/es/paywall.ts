@@ -142,5 +142,5 @@ export const paywall: Strings['paywall'] = {
     manage: 'Gestionar o cancelar',
     done: 'Listo',
   },
-  houseAd: { badge: 'Anuncio', message: 'Reproduce 30 días, sin anuncios', action: 'Ver Pro' },
+  houseAd: { badge: 'Anuncio', message: 'Mira 30 días, sin anuncios', action: 'Ver Pro' },
 };

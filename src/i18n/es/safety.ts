@@ -7,9 +7,9 @@ export const safety: Strings['safety'] = {
   topic: { during: 'Durante', after: 'Después', coast: 'En la costa' },
   footnote:
     'Las indicaciones de las autoridades locales tienen prioridad. Quakeglass no emite alertas tempranas ni alertas de tsunami.',
-  safe: 'Estoy a salvo',
-  safeMessage: 'Estoy a salvo después del sismo.',
-  safeAfterEvent: 'Estoy a salvo después del sismo de M{{magnitude}} ({{place}}).',
+  safe: 'Estoy bien',
+  safeMessage: 'Estoy bien después del sismo.',
+  safeAfterEvent: 'Estoy bien después del sismo de M{{magnitude}} ({{place}}).',
   steps: {
     drop: {
       title: 'Agáchate',

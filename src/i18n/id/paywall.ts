@@ -146,5 +146,5 @@ export const paywall: Strings['paywall'] = {
     manage: 'Kelola atau batalkan',
     done: 'Selesai',
   },
-  houseAd: { badge: 'Iklan', message: 'Putar ulang 30 hari, tanpa iklan', action: 'Lihat Pro' },
+  houseAd: { badge: 'Iklan', message: 'Putar 30 hari, tanpa iklan', action: 'Lihat Pro' },
 };

@@ -7,9 +7,9 @@ export const safety: Strings['safety'] = {
   topic: { during: 'Saat gempa', after: 'Sesudah', coast: 'Di pantai' },
   footnote:
     'Utamakan arahan pihak berwenang setempat. Quakeglass tidak memberikan peringatan dini maupun peringatan tsunami.',
-  safe: 'Saya selamat',
-  safeMessage: 'Saya selamat dari gempa.',
-  safeAfterEvent: 'Saya selamat dari gempa M{{magnitude}} ({{place}}).',
+  safe: 'Saya aman',
+  safeMessage: 'Saya aman setelah gempa.',
+  safeAfterEvent: 'Saya aman setelah gempa M{{magnitude}} ({{place}}).',
   steps: {
     drop: { title: 'Merunduk', detail: 'Bertumpulah pada tangan dan lutut sebelum Anda terjatuh.' },
     cover: {

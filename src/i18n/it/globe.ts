@@ -44,7 +44,7 @@ export const globe: Strings['globe'] = {
   },
   status: {
     loading: 'Aggiornamento…',
-    updated: 'Dati di {{age}}',
+    updated: 'Aggiornato {{age}}',
     offline: 'Offline – dati salvati',
     error: 'Rete assente',
     cacheAge: 'Aggiornato {{age}}',

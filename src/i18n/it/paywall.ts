@@ -142,5 +142,5 @@ export const paywall: Strings['paywall'] = {
     manage: 'Gestisci o disdici',
     done: 'Fine',
   },
-  houseAd: { badge: 'Promo', message: 'Rivedi 30 giorni, senza annunci', action: 'Vedi Pro' },
+  houseAd: { badge: 'Promo', message: 'Rivedi 30 gg, zero annunci', action: 'Vedi Pro' },
 };

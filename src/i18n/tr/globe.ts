@@ -41,7 +41,7 @@ export const globe: Strings['globe'] = {
   },
   status: {
     loading: 'Güncelleniyor…',
-    updated: '{{age}} güncellendi',
+    updated: 'Güncellendi: {{age}}',
     offline: 'Çevrimdışı – kayıtlı',
     error: 'Bağlantı yok',
     cacheAge: 'Son güncelleme: {{age}}',

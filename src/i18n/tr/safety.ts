@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const safety: Strings['safety'] = {
   title: 'Güvenlik adımları',
-  whatToDo: 'Ne yapmalı?',
+  whatToDo: 'Ne yapmalı',
   topicLabel: 'Durum',
   topic: { during: 'Sırasında', after: 'Sonrasında', coast: 'Kıyıda' },
   footnote:

@@ -2,8 +2,8 @@ import type { Strings } from '../strings';
 
 export const sequence: Strings['sequence'] = {
   title: 'Artçılar',
-  countWithin_one: '{{distance}} içinde {{count, number}}',
-  countWithin_other: '{{distance}} içinde {{count, number}}',
+  countWithin_one: '{{distance}} içinde {{count, number}} deprem',
+  countWithin_other: '{{distance}} içinde {{count, number}} deprem',
   role: {
     foreshock: 'Bu bir öncü depremdi',
     provisionalMainshock: 'Şimdilik ana şok bu',

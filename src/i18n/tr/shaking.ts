@@ -42,7 +42,7 @@ export const shaking: Strings['shaking'] = {
     rough: 'Kaba tahmin',
   },
   shortBasis: { modeled: 'USGS', reported: 'bildirilen', estimated: 'tahmin', rough: 'tahmin' },
-  peak: 'En güçlü sarsıntı',
+  peak: 'Maks. şiddet',
   mapAtSea: 'Harita yalnızca denizi kapsıyor',
   placesTitle: 'Yerlerinizdeki sarsıntı',
   loadingShakeMap: 'Harita yükleniyor…',
