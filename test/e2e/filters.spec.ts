@@ -93,7 +93,7 @@ for (const [timezoneId, utcOffset] of [
       await page.getByTestId('open-filters').click();
 
       await page.getByRole('button', { name: 'Dates' }).click();
-      await pressDialogButtons(page, '10', '12', 'Apply');
+      await pressDialogButtons(page, 'Friday, 10 January 2025', 'Sunday, 12 January 2025', 'Apply');
 
       await expect(page.getByTestId('marker')).toHaveText([/M5\.0/, /M4\.0/]);
     });
