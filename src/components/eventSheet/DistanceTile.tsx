@@ -10,6 +10,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useUserPosition } from '@/hooks/useUserPosition';
+import { useIsPositionOutdated, useUserTown } from '@/hooks/useUserTown';
 import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -47,6 +48,17 @@ export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactEl
   } = useFormatters();
   const userPosition = useUserPosition();
   const locationStatus = useAppStore('location', state => state.status);
+  const isOutdated = useIsPositionOutdated();
+  const town = useUserTown({ isNeeded: isOutdated });
+
+  function formatDirection(direction: string): string {
+    if (!isOutdated) {
+      return t('event.distance.fromUser', { direction });
+    }
+    return town
+      ? t('event.distance.fromTown', { direction, name: town.name })
+      : t('event.distance.fromLastPosition', { direction });
+  }
 
   if (!userPosition) {
     return locationStatus === 'notRequested' ? <EnableLocationTile /> : null;
@@ -58,12 +70,12 @@ export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactEl
       aria-label={joinDetails(
         t('event.distance.label'),
         formatDistance(distanceKm),
-        t('event.distance.fromUser', { direction: formatSpokenCompassPoint(bearingDegrees) }),
+        formatDirection(formatSpokenCompassPoint(bearingDegrees)),
       )}
       label={t('event.distance.label')}
       value={formatDistanceValue(distanceKm)}
       suffix={unitLabel}
-      caption={t('event.distance.fromUser', { direction: formatCompassPoint(bearingDegrees) })}
+      caption={formatDirection(formatCompassPoint(bearingDegrees))}
       captionIcon={
         <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
           <Icon name="arrow-up" size={14} />

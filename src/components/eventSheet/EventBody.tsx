@@ -14,6 +14,7 @@ import { useEventDetails } from '@/hooks/event/useEventDetails';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useGazetteer } from '@/hooks/useGazetteer';
 import { useUserPosition } from '@/hooks/useUserPosition';
+import { useIsPositionOutdated } from '@/hooks/useUserTown';
 
 import { CoastCard } from './CoastCard';
 import { AboutFigures } from './details/AboutFigures';
@@ -67,6 +68,7 @@ export function EventBody({
   const mainTowns = useMainTowns(event, hasOpened ? grid : null);
   const coastAdvice = useCoastAdvice(event);
   const userPosition = useUserPosition();
+  const isPositionOutdated = useIsPositionOutdated();
   const savedLocations = useAppStore('savedLocations', state => state.locations);
 
   const userShaking = userPosition && getIntensityAt(event, userPosition, grid);
@@ -77,6 +79,7 @@ export function EventBody({
   const shownShakings = [userShaking, ...[...places, ...mainTowns].map(site => site.shaking)];
   const mayConcernUser =
     !userPosition ||
+    isPositionOutdated ||
     places.length > 0 ||
     getDistanceKm(userPosition, event) <= MAX_SHAKING_DISTANCE_KM;
 

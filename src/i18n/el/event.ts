@@ -29,7 +29,9 @@ export const event: Strings['event'] = {
   distance: {
     label: 'Απόσταση',
     fromUser: '{{direction}} από εσάς',
-    fromLocation: '{{distance}} {{direction}} από {{name}}',
+    fromTown: '{{direction}} από τη θέση {{name}}',
+    fromLastPosition: '{{direction}} από την τελευταία θέση',
+    fromLocation: '{{distance}} {{direction}} από τη θέση {{name}}',
     prompt: 'Πόσο απέχει;',
     enableLocation: 'Χρήση τοποθεσίας',
   },

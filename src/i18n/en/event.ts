@@ -27,6 +27,8 @@ export const event = {
   distance: {
     label: 'Distance',
     fromUser: '{{direction}} of you',
+    fromTown: '{{direction}} of {{name}}',
+    fromLastPosition: '{{direction}} of last position',
     fromLocation: '{{distance}} {{direction}} of {{name}}',
     prompt: 'How far?',
     enableLocation: 'Use my location',

@@ -28,6 +28,8 @@ export const event: Strings['event'] = {
   distance: {
     label: 'Distancia',
     fromUser: 'al {{direction}} de ti',
+    fromTown: 'al {{direction}} de {{name}}',
+    fromLastPosition: 'al {{direction}} de tu última ubicación',
     fromLocation: '{{distance}} al {{direction}} de {{name}}',
     prompt: '¿Distancia?',
     enableLocation: 'Usar ubicación',

@@ -29,6 +29,8 @@ export const event: Strings['event'] = {
   distance: {
     label: 'Jarak',
     fromUser: '{{direction}} dari Anda',
+    fromTown: '{{direction}} dari {{name}}',
+    fromLastPosition: '{{direction}} dari posisi terakhir',
     fromLocation: '{{distance}} {{direction}} dari {{name}}',
     prompt: 'Sejauh apa?',
     enableLocation: 'Gunakan lokasi',

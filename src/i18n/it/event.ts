@@ -29,6 +29,8 @@ export const event: Strings['event'] = {
   distance: {
     label: 'Distanza',
     fromUser: 'a {{direction}} di te',
+    fromTown: 'a {{direction}} di {{name}}',
+    fromLastPosition: 'a {{direction}} dell’ultima posizione',
     fromLocation: '{{distance}} a {{direction}} di {{name}}',
     prompt: 'Quanto dista?',
     enableLocation: 'Usa posizione',

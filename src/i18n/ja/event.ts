@@ -28,6 +28,8 @@ export const event: Strings['event'] = {
   distance: {
     label: '震央距離',
     fromUser: '現在地の{{direction}}',
+    fromTown: '{{name}}の{{direction}}',
+    fromLastPosition: '前回の位置の{{direction}}',
     fromLocation: '{{name}}の{{direction}}{{distance}}',
     prompt: '距離は？',
     enableLocation: '位置情報を使う',

@@ -28,6 +28,8 @@ export const event: Strings['event'] = {
   distance: {
     label: 'Uzaklık',
     fromUser: 'Size göre {{direction}}',
+    fromTown: '{{name}} konumundan {{direction}}',
+    fromLastPosition: 'Son konumunuzdan {{direction}}',
     fromLocation: '{{name}} konumundan {{distance}} {{direction}}',
     prompt: 'Uzak mı?',
     enableLocation: 'Konumu kullan',
