@@ -13,7 +13,7 @@ import { ScalePressable } from '@/components/ui/ScalePressable';
 import { getFeltReportUrl } from '@/domain/event/agencyPage';
 import type { FeltEvent } from '@/domain/event/feltEvent';
 import type { QuakeEvent } from '@/domain/quakeEvent';
-import { useCoastAdvice } from '@/hooks/event/useCoastAdvice';
+import { useHasCoastAdviceAt } from '@/hooks/event/useCoastAdvice';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
@@ -55,12 +55,12 @@ interface FeltEventCardProps {
 }
 
 export function FeltEventCard({ feltEvent, displayedEvent }: FeltEventCardProps): ReactElement {
-  const { event, savedLocation, shaking } = feltEvent;
+  const { event, site, savedLocation, shaking } = feltEvent;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openEvent = useOpenEvent();
   const openUrl = useOpenUrl();
-  const coastAdvice = useCoastAdvice(event);
+  const hasCoastAdvice = useHasCoastAdviceAt(site);
   const texts = useFeltEventTexts(feltEvent, displayedEvent);
   const summaryView = useRef<ComponentRef<typeof View>>(null);
 
@@ -98,13 +98,15 @@ export function FeltEventCard({ feltEvent, displayedEvent }: FeltEventCardProps)
           <TextPair {...texts.shaking} />
         </View>
       </ScalePressable>
-      {coastAdvice && <CoastNote />}
+      {hasCoastAdvice && <CoastNote />}
       <View style={styles.buttons}>
         <Button
           label={t('safety.whatToDo')}
           icon="life-buoy"
           variant="filled"
-          onPress={() => navigation.navigate('Safety', { topic: coastAdvice ? 'coast' : 'after' })}
+          onPress={() =>
+            navigation.navigate('Safety', { topic: hasCoastAdvice ? 'coast' : 'after' })
+          }
           style={styles.button}
         />
         {!savedLocation && (

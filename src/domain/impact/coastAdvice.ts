@@ -32,7 +32,7 @@ export interface CoastGrid {
 export const MIN_TSUNAMI_MAGNITUDE = 6.5;
 export const MAX_SEA_DISTANCE_KM = 50;
 const MAX_TSUNAMI_DEPTH_KM = 100;
-const ADVICE_DURATION_MS = DAY_MS;
+export const ADVICE_DURATION_MS = DAY_MS;
 
 function lookUpCell({ rows, adviceByLetter }: CoastGrid, point: Coordinates): CoastAdvice | null {
   const cellDegrees = 180 / rows.length;

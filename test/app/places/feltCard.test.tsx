@@ -123,6 +123,15 @@ describe('when the coast rule applies', () => {
   });
 });
 
+it('keeps the coast advice when a nearer, smaller event shakes the user more', async () => {
+  const offshoreReport = createNearbyReport(6.6, 110, 20 * MINUTE_MS);
+
+  await renderInIstanbul([offshoreReport, createNearbyReport(5.8, 15, 5 * MINUTE_MS)]);
+
+  expect(getCard()).toHaveAccessibleName(/^Magnitude 5.8/);
+  expect(screen.getByText(/^Move to high ground or inland now/)).toBeVisible();
+});
+
 describe('when USGS has a ShakeMap', () => {
   function launchWithShakeMap() {
     const report = { ...MAINSHOCK, modeledIntensity: 7, productTypes: ['shakemap'] };
