@@ -4,8 +4,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { findEventsByIds, type EventMatch } from '@/domain/event/eventLookup';
+import { findEventsByIds, getDisplayedEvent, type EventMatch } from '@/domain/event/eventLookup';
 import type { QuakeEvent } from '@/domain/quakeEvent';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
 import { joinDetails } from '@/i18n/textFormat';
@@ -28,11 +29,15 @@ export function OverlappingEvents({
   const { t } = useTranslation();
   const { formatMagnitude, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
+  const filter = useActiveFilter();
   const tappedEvents = useMemo(
     () => findEventsByIds(loadedEvents, eventIds),
     [loadedEvents, eventIds],
   );
-  const otherEvents = tappedEvents.filter(other => other !== event).slice(0, MAX_CHIP_COUNT);
+  const otherEvents = tappedEvents
+    .filter(other => other !== event)
+    .slice(0, MAX_CHIP_COUNT)
+    .map(other => getDisplayedEvent(other, filter));
 
   if (otherEvents.length === 0) {
     return null;

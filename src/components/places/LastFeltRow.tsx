@@ -29,7 +29,7 @@ export function LastFeltRow({ center, activity }: LastFeltRowProps): ReactElemen
     const title = t('places.lastFelt.title', { age: formatTimeAgo(event.timeUtc, nowUtc) });
     const subtitle = joinDetails(
       formatShaking(shaking),
-      t(shaking.basis === 'modeled' ? 'shaking.basis.modeled' : 'shaking.basis.estimated'),
+      t(`shaking.basis.${shaking.basis}`),
       t('formats.distanceAway', { distance: formatDistance(getDistanceKm(center, event)) }),
     );
     return (

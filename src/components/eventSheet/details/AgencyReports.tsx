@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { findTrackedEvent } from '@/domain/alerts/alertLog';
+import { getAlertReport, getMagnitudeDifference } from '@/domain/alerts/trackedEvent';
 import { getAgencyPageUrl } from '@/domain/event/agencyPage';
 import { parsePlace } from '@/domain/event/placeText';
 import { getDistanceKm } from '@/domain/geodesy';
-import { roundMagnitude } from '@/domain/magnitude';
 import { getEventReports, type QuakeEvent, type Report } from '@/domain/quakeEvent';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatMagnitudeType, formatSpokenMagnitudeType } from '@/i18n/eventFormat';
@@ -99,18 +101,21 @@ interface MagnitudeDifferenceProps {
   displayedReport: Report;
 }
 
-/** Explains a heading that differs from the other agency's figure, which an alert may have given. */
+/** Explains a heading that differs widely from the other agency's figure, or at all from an alert's. */
 export function MagnitudeDifference({
   event,
   displayedReport,
 }: MagnitudeDifferenceProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMagnitude } = useFormatters();
-  const otherReport = getEventReports(event).find(
-    ({ magnitude }) =>
-      roundMagnitude(Math.abs(magnitude - displayedReport.magnitude)) >=
-      MIN_EXPLAINED_MAGNITUDE_DIFFERENCE,
-  );
+  const alerted = useAppStore('alerts', state => findTrackedEvent(state.log, event.id));
+  const alertSource = alerted && getAlertReport(alerted).source;
+  const otherReport = getEventReports(event).find(({ magnitude, source }) => {
+    const difference = getMagnitudeDifference(magnitude, displayedReport.magnitude);
+    return source === alertSource
+      ? difference > 0
+      : difference >= MIN_EXPLAINED_MAGNITUDE_DIFFERENCE;
+  });
   if (!otherReport) {
     return null;
   }
