@@ -11,6 +11,7 @@ import { createShakeMapProduct, formatGridFile } from '../../dev/agency/details/
 import { createTestServices } from '../support/createTestServices';
 import { createReport, NOW_UTC } from '../support/factories';
 
+const TIMER_STEP_MS = 10 * SECOND_MS;
 const REPORT = createReport({ productTypes: ['shakemap'], updatedUtc: NOW_UTC });
 const UPDATED_REPORT = { ...REPORT, updatedUtc: NOW_UTC + SECOND_MS };
 const BOUNDS = { west: 139, east: 141, south: 35, north: 37, columnCount: 2, rowCount: 2 };
@@ -22,8 +23,8 @@ function createServices() {
   return { ...services, stores: createStores(services) };
 }
 
-/** Returns the details after five minutes, starting with nothing in memory. */
-async function loadDetails(services, report) {
+/** Returns the details after `durationMs`, starting with nothing in memory. */
+async function loadDetails(services, report, durationMs = 5 * MINUTE_MS) {
   const { stores } = services;
   stores.queryClient.clear();
   const { result, unmount } = await renderHook(() => useEventDetails(report), {
@@ -33,8 +34,8 @@ async function loadDetails(services, report) {
       </AppContext>
     ),
   });
-  for (let minute = 0; minute < 5; minute += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIMER_STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS));
   }
   await unmount();
   return result.current;
@@ -47,6 +48,15 @@ it('requests a response that is older than the summary once more', async () => {
   const services = createServices();
 
   await loadDetails(services, UPDATED_REPORT);
+
+  expect(services.agency.requestUrls.filter(url => url.includes('eventid'))).toHaveLength(2);
+});
+
+it('requests a stored response that is older than the summary at the next opening', async () => {
+  const services = createServices();
+  await loadDetails(services, UPDATED_REPORT, 30 * SECOND_MS);
+
+  await loadDetails(services, UPDATED_REPORT, 30 * SECOND_MS);
 
   expect(services.agency.requestUrls.filter(url => url.includes('eventid'))).toHaveLength(2);
 });

@@ -49,6 +49,20 @@ export function hasProduct(report: Report, productType: string): boolean {
   return report.productTypes?.includes(productType) ?? false;
 }
 
+export function isIndexOutdated(index: ProductIndex, report: Report): boolean {
+  return index.updatedUtc < report.updatedUtc;
+}
+
+/** The level in the newer of the summary and `index`, or else in the other. */
+export function getImpactLevel(
+  report: Report,
+  index: ProductIndex | null,
+): ProductIndex['impactLevel'] {
+  return index && !isIndexOutdated(index, report)
+    ? (index.impactLevel ?? report.impactLevel)
+    : (report.impactLevel ?? index?.impactLevel ?? null);
+}
+
 export function isShakeMapExpected(report: Report, nowUtc: number): boolean {
   return (
     report.kind === 'earthquake' &&

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import {
   hasProduct,
+  isIndexOutdated,
   type DetailPartName,
   type DetailParts,
   type ProductFiles,
@@ -33,7 +34,7 @@ interface PartRequest<Data> {
   report: Report;
   url: string;
   revision: string;
-  /** Outdated data is requested once more, after `RESPONSE_CACHE_MS`. */
+  /** Outdated data is requested again at each opening, and once after `RESPONSE_CACHE_MS`. */
   isOutdated?: (data: Data) => boolean;
 }
 
@@ -68,6 +69,10 @@ function useDetailPart<Name extends DetailPartName>(
     return data;
   }
 
+  function isOutdated(data: DetailParts[Name] | null | undefined): boolean {
+    return Boolean(data && request?.isOutdated?.(data));
+  }
+
   const {
     data = storedData ?? null,
     isFetching,
@@ -77,10 +82,9 @@ function useDetailPart<Name extends DetailPartName>(
     queryKey: ['eventDetails', name, request?.url, request?.revision],
     queryFn: request ? ({ signal }) => loadPart(request, signal) : skipToken,
     initialData: stored?.revision === request?.revision ? storedData : undefined,
+    staleTime: ({ state }) => (isOutdated(state.data) ? 0 : Infinity),
     refetchInterval: ({ state }) =>
-      state.data && request?.isOutdated?.(state.data) && state.dataUpdateCount < 2
-        ? RESPONSE_CACHE_MS
-        : false,
+      isOutdated(state.data) && state.dataUpdateCount < 2 ? RESPONSE_CACHE_MS : false,
   });
   return { data, isLoading: isFetching, retry: isError && !isFetching ? refetch : null };
 }
@@ -111,8 +115,7 @@ export function useEventDetails(report: Report | null): EventDetails {
     if (!url) {
       return null;
     }
-    const isOutdated = ({ updatedUtc }: DetailParts['index']): boolean =>
-      updatedUtc < report.updatedUtc;
+    const isOutdated = (data: DetailParts['index']): boolean => isIndexOutdated(data, report);
     return { report, url, revision: String(report.updatedUtc), isOutdated };
   }, [agencyUrls, report]);
   const index = useDetailPart('index', request);

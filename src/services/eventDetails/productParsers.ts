@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { wrapLongitude } from '@/domain/geodesy';
+import { getDistanceKm, wrapLongitude } from '@/domain/geodesy';
 import type { AftershockForecast } from '@/domain/impact/aftershocks';
 import type { ProductFiles, Rupture } from '@/domain/impact/eventDetails';
 import type { Exposure } from '@/domain/impact/exposure';
@@ -19,6 +19,8 @@ import {
 const MAX_INTENSITY = 12;
 const MAX_CAVEAT_LENGTH = 4000;
 const EXPOSURE_LEVEL_COUNT = 10;
+/** The longest rupture on record, Sumatra's of 2004, has about 1,500 km. */
+const MAX_RUPTURE_LENGTH_KM = 2500;
 
 /** A product near the antimeridian continues past ±180. */
 const unwrappedLongitudeSchema = createRangeSchema(-540, 540);
@@ -89,7 +91,7 @@ const ruptureSchema = v.object({
 /** The further rings of a polygon are separate fault planes, not holes. */
 function parseRupture(json: unknown): Rupture {
   const { features } = v.parse(ruptureSchema, json);
-  return features
+  const rupture = features
     .flatMap(({ geometry }) => (geometry.type === 'Point' ? [] : geometry.coordinates.flat()))
     .map(ring =>
       ring.map(([longitude, latitude, depthKm]) => ({
@@ -98,6 +100,11 @@ function parseRupture(json: unknown): Rupture {
         depthKm,
       })),
     );
+  const corners = rupture.flat();
+  if (corners.some(corner => getDistanceKm(corners[0], corner) > MAX_RUPTURE_LENGTH_KM)) {
+    throw new RangeError(`corners must be within ${MAX_RUPTURE_LENGTH_KM} km of the first corner`);
+  }
+  return rupture;
 }
 
 const exposureSchema = v.object({

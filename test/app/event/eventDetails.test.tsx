@@ -181,6 +181,20 @@ describe('requests', () => {
   });
 });
 
+it('shows a released impact level while the stored details are still pending', async () => {
+  const { services } = await renderLoadedSheet({
+    losspager: createPagerProduct('pending', EXPOSURE),
+  });
+  services.clock.advanceBy(HOUR_MS);
+  services.agency.publishReports([{ ...REPORT, impactLevel: 'red' }]);
+  await relaunchApp(services);
+  services.agency.setFault('US', 'offline');
+
+  await pressMarker(REPORT.id);
+
+  expect(await screen.findByText('Red impact level')).toBeVisible();
+});
+
 it('keeps the stored sections of an updated event while offline', async () => {
   const { services } = await renderLoadedSheet();
   services.clock.advanceBy(HOUR_MS);

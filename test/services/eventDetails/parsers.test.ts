@@ -138,6 +138,12 @@ describe('a rupture', () => {
       [{ longitude: -179, latitude: 2, depthKm: 9 }],
     ]);
   });
+
+  it('is rejected when a corner is on another continent', () => {
+    const coordinates = [[[[142, 38, 5]], [[0, 0, 0]]]];
+
+    expect(() => parseGeometry({ type: 'MultiPolygon', coordinates })).toThrow(RangeError);
+  });
 });
 
 it('drops the withheld probabilities of a forecast', () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/Row';
 import { getReportedShaking } from '@/domain/event/shaking';
+import { getImpactLevel } from '@/domain/impact/eventDetails';
 import type { TownShaking } from '@/domain/impact/mainTowns';
 import type { Report } from '@/domain/quakeEvent';
 
@@ -39,11 +40,8 @@ export function ImpactSection({
   const { t } = useTranslation();
   const { index, exposure } = details;
   const { feltReportCount } = event;
-  const productLevel = index.data?.impactLevel ?? null;
-  const isPending = productLevel === 'pending';
-  // A stored index can be older than the summary.
-  const level = isPending ? productLevel : (event.impactLevel ?? productLevel);
-  const hasTowns = mainTowns.length > 0 && !isPending;
+  const level = getImpactLevel(event, index.data);
+  const hasTowns = mainTowns.length > 0 && level !== 'pending';
 
   if (level === null && !hasTowns && feltReportCount === null) {
     return null;
