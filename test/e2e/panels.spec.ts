@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { getMagnitudeColor } from '@/theme/dataColors';
 
 import { createReport } from '../support/factories';
 import { test, type Fixtures } from './support/fixtures';
 import { findMarker, openGlobeWithMarker } from './support/globeMarker';
 import { openApp } from './support/openApp';
-import { captureGlobePixels, filterByColor, getCentroid } from './support/pixels';
 import { dragFingers } from './support/touches';
 
 type PageFixtures = Fixtures & { page: Page };
@@ -34,6 +32,9 @@ function closePanel(page: Page) {
 }
 
 test.describe('above the Event sheet', () => {
+  // A software GPU takes up to a minute over the flight to the event.
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
   async function openSheetOverGlobe(fixtures: PageFixtures) {
     const { page } = fixtures;
     const marker = await openGlobeWithMarker(fixtures);
@@ -72,8 +73,7 @@ test.describe('above the Event sheet', () => {
       createReport({ magnitude: 6.4, latitude: 41, longitude: 144.5, timeUtc }),
     ]);
     await openSheetOverGlobe({ page, agency, agencyUrl });
-    const pixels = await captureGlobePixels(page);
-    const marker = getCentroid(filterByColor(pixels, getMagnitudeColor(6.4)));
+    const marker = await findMarker(page, 6.4);
 
     await page.touchscreen.tap(marker.x, marker.y);
 

@@ -15,10 +15,10 @@ const MAGNITUDE = 7.6;
 const EPICENTER = { latitude: 40.998, longitude: 142.184 };
 
 /** Waits until the marker is drawn, and returns its centre. */
-export async function findMarker(page: Page) {
+export async function findMarker(page: Page, magnitude = MAGNITUDE) {
   let markerPixels: Pixel[] = [];
   await expect(async () => {
-    markerPixels = filterByColor(await captureGlobePixels(page), getMagnitudeColor(MAGNITUDE));
+    markerPixels = filterByColor(await captureGlobePixels(page), getMagnitudeColor(magnitude));
     expect(markerPixels.length).toBeGreaterThan(200);
   }).toPass();
   return getCentroid(markerPixels);
