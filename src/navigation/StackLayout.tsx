@@ -1,5 +1,11 @@
 import { NavigationProvider } from '@react-navigation/native';
-import type { ComponentProps, ComponentType, PropsWithChildren, ReactElement } from 'react';
+import {
+  memo,
+  type ComponentProps,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastHost } from '@/components/app/ToastHost';
@@ -25,20 +31,22 @@ const PANELS: Record<PanelName, () => ComponentType> = {
 
 type StackEntry = Omit<ComponentProps<typeof NavigationProvider>, 'children'>;
 
+const Panel = memo(({ name }: { name: PanelName }): ReactElement => {
+  const Screen = PANELS[name]();
+  return <Screen />;
+});
+
 function PanelStack({ entries }: { entries: StackEntry[] }): ReactElement[] {
   // A closed panel stays mounted while it slides out.
   const previousEntry = useDelayedValue(entries.at(-1), TRANSITION_DURATION_MS);
   const isClosing =
     previousEntry && entries.every(({ route }) => route.key !== previousEntry.route.key);
 
-  return (isClosing ? [...entries, previousEntry] : entries).map(({ route, navigation }) => {
-    const Panel = PANELS[route.name as PanelName]();
-    return (
-      <NavigationProvider key={route.key} route={route} navigation={navigation}>
-        <Panel />
-      </NavigationProvider>
-    );
-  });
+  return (isClosing ? [...entries, previousEntry] : entries).map(({ route, navigation }) => (
+    <NavigationProvider key={route.key} route={route} navigation={navigation}>
+      <Panel name={route.name as PanelName} />
+    </NavigationProvider>
+  ));
 }
 
 function Layer({ isActive, children }: PropsWithChildren<{ isActive: boolean }>): ReactElement {

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useContext, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import { EventBody } from '@/components/eventSheet/EventBody';
 import { EventHeading } from '@/components/eventSheet/EventHeading';
@@ -13,7 +13,7 @@ import type { SheetController } from '@/components/ui/SheetFrame';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { getDisplayedEvent } from '@/domain/event/eventLookup';
 import { getDistanceKm } from '@/domain/geodesy';
-import { createShakingMap, type ShakingMap } from '@/domain/impact/shakingMap';
+import { createShakingMap } from '@/domain/impact/shakingMap';
 import { type QuakeEvent } from '@/domain/quakeEvent';
 import { getSceneTraits } from '@/globe/sceneTraits';
 import { useEventDetails } from '@/hooks/event/useEventDetails';
@@ -24,14 +24,6 @@ import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import type { ScreenProps } from '@/navigation/routes';
 
-function useShakingMap(event: QuakeEvent | null): ShakingMap | null {
-  const { grid, rupture } = useEventDetails(event);
-  return useMemo(
-    () => event && createShakingMap(event, grid.data, rupture.data),
-    [event, grid.data, rupture.data],
-  );
-}
-
 export function EventScreen(): ReactElement {
   const { eventId, nearbyEventIds } = useRoute<ScreenProps<'Event'>['route']>().params;
   const { scene } = useContext(ModeContentContext);
@@ -41,15 +33,20 @@ export function EventScreen(): ReactElement {
   const { formatDistance } = useFormatters();
   const openEvent = useOpenEvent();
   const sheet = useRef<SheetController>(null);
-  const [isSheetAtRest, setIsSheetAtRest] = useState(false);
-  const [hasExpanded, setHasExpanded] = useState(false);
 
   const event = useMemo(() => match && getDisplayedEvent(match.event, filter), [match, filter]);
   const distanceLabel = userPosition && event && formatDistance(getDistanceKm(userPosition, event));
   const isLoading = !match && !missingReason;
   // The depth view cuts away the ground that the shaking would cover.
   const isGroundCut = scene !== undefined && getSceneTraits(scene).section !== null;
-  const shakingMap = useShakingMap(match && !isGroundCut ? match.event : null);
+  const primaryEvent = match?.event ?? null;
+  const details = useEventDetails(primaryEvent);
+  const { grid, rupture } = details;
+  const shakingMap = useMemo(
+    () =>
+      primaryEvent && !isGroundCut ? createShakingMap(primaryEvent, grid.data, rupture.data) : null,
+    [primaryEvent, isGroundCut, grid.data, rupture.data],
+  );
   const flyToEvent = useEventCamera({ eventId, event, shakingMap, modeScene: scene });
   useEffect(() => sheet.current?.collapseSheet(), [eventId]);
 
@@ -70,8 +67,6 @@ export function EventScreen(): ReactElement {
           {event && <EventHeading event={event} />}
         </SheetHeader>
       }
-      onRestChange={setIsSheetAtRest}
-      onExpand={() => setHasExpanded(true)}
       testID="event-sheet"
     >
       {isLoading && <EventBodySkeleton />}
@@ -81,8 +76,7 @@ export function EventScreen(): ReactElement {
           match={match}
           displayedEvent={event}
           nearbyEventIds={nearbyEventIds}
-          isSheetAtRest={isSheetAtRest}
-          hasExpanded={hasExpanded}
+          details={details}
           onFlyToPress={() => handleFlyToPress(event)}
           onEventPress={({ id }, otherEventIds) => openEvent(id, otherEventIds)}
         />

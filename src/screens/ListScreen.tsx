@@ -1,18 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EventListSkeleton } from '@/components/events/EventList';
 import { EventRow } from '@/components/events/EventRow';
 import { ListHeader } from '@/components/list/ListHeader';
-import { useListItems } from '@/components/list/useListItems';
+import { useEventsWhileVisible, useListItems } from '@/components/list/useListItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { isDayHeader, type ListItem } from '@/domain/list/dayHeaders';
+import type { QuakeEvent } from '@/domain/quakeEvent';
 import { DAY_MS } from '@/domain/time';
 import { getStartOfDayUtc } from '@/domain/timeZone';
 import { useResultState } from '@/hooks/filters/useResultState';
@@ -20,7 +22,6 @@ import { useScreenScroll } from '@/hooks/layout/useScreenScroll';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProAccess } from '@/hooks/useProAccess';
-import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_ROW_COUNT = 8;
@@ -55,11 +56,13 @@ function getItemType(item: ListItem): string {
   return isDayHeader(item) ? 'dayHeader' : 'event';
 }
 
-export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
+/** Memoized, because its parent renders whenever the List is covered or uncovered. */
+const ListContent = memo(({ events }: { events: readonly QuakeEvent[] }): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isPro, runWithPro } = useProAccess();
   const { isTitleHidden, scrollProps } = useScreenScroll();
-  const { items, sortOrder, changeSortOrder } = useListItems();
+  const { items, sortOrder, changeSortOrder } = useListItems(events);
   const refreshCatalog = useAppStore('catalog', state => state.refreshCatalog);
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
 
@@ -124,6 +127,10 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
       />
     </Screen>
   );
+});
+
+export function ListScreen(): ReactElement {
+  return <ListContent events={useEventsWhileVisible()} />;
 }
 
 const styles = StyleSheet.create({

@@ -50,7 +50,8 @@ test('dragging the sheet up reveals the sequence chart', async ({ page, agency, 
   await openApp(page, { agencyUrl, globe: 'list' });
   await page.getByTestId('marker').first().tap();
   const chart = page.getByRole('img', { name: /magnitude against time/ });
-  await chart.waitFor();
+  // Hovering waits for the sheet to stop moving.
+  await page.getByRole('button', { name: 'Show more' }).hover();
   await expect(chart).not.toBeInViewport();
 
   await dragFingers(page, [{ from: { x: 60, y: 560 }, to: { x: 60, y: 150 } }]);

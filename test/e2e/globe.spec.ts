@@ -52,6 +52,7 @@ test('acceptance check 2: a tap on a marker gives a haptic tick and opens its sh
   const marker = await openGlobeWithMarker({ page, agency, agencyUrl });
 
   await page.touchscreen.tap(marker.x, marker.y);
+  await page.getByRole('button', { name: 'Show more' }).tap();
 
   const sheet = page.getByTestId('event-sheet');
   for (const text of ['7.6', /41\skm/, /40\.998°\sN, 142\.184°\sE/, 'UTC', 'Your time', 'USGS']) {

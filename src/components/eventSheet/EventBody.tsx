@@ -1,7 +1,5 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
-import { EventHistorySection } from '@/components/history/EventHistorySection';
-import { AftershockSection } from '@/components/sequence/AftershockSection';
 import type { EventMatch } from '@/domain/event/eventLookup';
 import { getIntensityAt, getPeakShaking, MAX_SHAKING_DISTANCE_KM } from '@/domain/event/shaking';
 import { getDistanceKm } from '@/domain/geodesy';
@@ -10,23 +8,19 @@ import { findMainTowns, type TownShaking } from '@/domain/impact/mainTowns';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { findNearbyLocations } from '@/domain/savedLocation';
 import { useCoastAdvice } from '@/hooks/event/useCoastAdvice';
-import { useEventDetails } from '@/hooks/event/useEventDetails';
+import type { EventDetails } from '@/hooks/event/useEventDetails';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useGazetteer } from '@/hooks/useGazetteer';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { useIsPositionOutdated } from '@/hooks/useUserTown';
 
 import { CoastCard } from './CoastCard';
-import { AboutFigures } from './details/AboutFigures';
 import { MagnitudeDifference } from './details/AgencyReports';
-import { DetailsSection } from './details/DetailsSection';
 import { EventActions } from './EventActions';
 import { EventTiles } from './EventTiles';
-import { ImpactSection } from './impact/ImpactSection';
-import { BoundarySection, MechanismSection } from './mechanism/MechanismSection';
+import { LowerSections } from './LowerSections';
 import { OverlappingEvents } from './OverlappingEvents';
 import { PlacesSection } from './PlacesSection';
-import { ProductStatus } from './ProductStatus';
 
 interface EventBodyProps {
   match: EventMatch;
@@ -34,9 +28,7 @@ interface EventBodyProps {
   displayedEvent: QuakeEvent;
   /** The other markers that were under the tap. */
   nearbyEventIds?: readonly string[];
-  isSheetAtRest: boolean;
-  /** "In history" downloads a century of events, so it waits until the sheet has been pulled up. */
-  hasExpanded: boolean;
+  details: EventDetails;
   onFlyToPress: () => void;
   onEventPress: (event: QuakeEvent, nearbyEventIds?: string[]) => void;
 }
@@ -55,17 +47,13 @@ export function EventBody({
   match,
   displayedEvent,
   nearbyEventIds,
-  isSheetAtRest,
-  hasExpanded,
+  details,
   onFlyToPress,
   onEventPress,
 }: EventBodyProps): ReactElement {
   const { event } = match;
-  const details = useEventDetails(event);
   const grid = details.grid.data;
-  // The opening render mounts only what the half sheet shows.
-  const hasOpened = useDeferredValue(true, false);
-  const mainTowns = useMainTowns(event, hasOpened ? grid : null);
+  const mainTowns = useMainTowns(event, useDeferredValue(grid, null));
   const coastAdvice = useCoastAdvice(event);
   const userPosition = useUserPosition();
   const isPositionOutdated = useIsPositionOutdated();
@@ -113,23 +101,13 @@ export function EventBody({
         places={places}
         isMapLoading={details.grid.isLoading}
       />
-      {hasOpened && (
-        <>
-          <ProductStatus event={event} details={details} />
-          <BoundarySection event={event} details={details} />
-          <ImpactSection event={event} details={details} mainTowns={mainTowns} />
-          <AftershockSection
-            event={event}
-            forecast={details.forecast}
-            isSheetAtRest={isSheetAtRest}
-            onMainshockPress={onEventPress}
-          />
-          {hasExpanded && <EventHistorySection event={event} onEventPress={onEventPress} />}
-          <MechanismSection event={event} details={details} />
-          <DetailsSection event={event} displayedReport={displayedEvent} />
-          <AboutFigures event={event} details={details} />
-        </>
-      )}
+      <LowerSections
+        event={event}
+        displayedReport={displayedEvent}
+        details={details}
+        mainTowns={mainTowns}
+        onEventPress={onEventPress}
+      />
     </>
   );
 }

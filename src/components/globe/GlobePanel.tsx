@@ -55,7 +55,11 @@ export function GlobePanel({
         size={size}
         isAboveGlobe
         isHidden={!isInFront}
-        onLayout={event => setMeasuredHeight(event.nativeEvent.layout.height)}
+        onLayout={
+          size === 'content'
+            ? event => setMeasuredHeight(event.nativeEvent.layout.height)
+            : undefined
+        }
       />
     </>
   );

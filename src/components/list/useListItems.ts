@@ -23,7 +23,7 @@ interface ListItems {
  * The filtered events, held while another screen or a panel covers the List. Android detaches a
  * covered screen, and a detached scroll view does not anchor its rows.
  */
-function useEventsWhileVisible(): readonly QuakeEvent[] {
+export function useEventsWhileVisible(): readonly QuakeEvent[] {
   const events = useFilteredEvents();
   const isVisible = useNavigationState(({ routes }) => getVisibleScreen(routes).name === 'List');
   const isAttached = useDelayedValue(isVisible, TRANSITION_DURATION_MS) && isVisible;
@@ -34,8 +34,7 @@ function useEventsWhileVisible(): readonly QuakeEvent[] {
   return heldEvents;
 }
 
-export function useListItems(): ListItems {
-  const events = useEventsWhileVisible();
+export function useListItems(events: readonly QuakeEvent[]): ListItems {
   const timeZone = useAppStore('time', state => state.timeZone);
   const userPosition = useUserPosition();
   const requestLocation = useLocationRequest();

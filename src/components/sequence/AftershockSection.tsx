@@ -1,8 +1,9 @@
-import { type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowSkeleton, SheetSection } from '@/components/eventSheet/SheetSection';
 import { ArchiveNotice } from '@/components/history/ArchiveNotice';
+import { SheetStateContext } from '@/components/ui/SheetFrame';
 import { selectForecastWindow } from '@/domain/impact/aftershocks';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { countEventsInRole } from '@/domain/sequences/sequence';
@@ -17,8 +18,8 @@ import { useSequence } from './useSequence';
 interface AftershockSectionProps {
   event: QuakeEvent;
   forecast: EventDetails['forecast'];
-  /** Grouping runs only while this is true. */
-  isSheetAtRest: boolean;
+  /** Renders nothing, but finds the sequence so that it is ready when shown. */
+  isHidden: boolean;
   onMainshockPress: (mainshock: QuakeEvent) => void;
 }
 
@@ -26,17 +27,18 @@ interface AftershockSectionProps {
 export function AftershockSection({
   event,
   forecast,
-  isSheetAtRest,
+  isHidden,
   onMainshockPress,
 }: AftershockSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const nowUtc = useNowMs();
-  const view = useSequence(event, { isPaused: !isSheetAtRest });
+  const { isAtRest } = useContext(SheetStateContext);
+  const view = useSequence(event, { isPaused: !isAtRest });
   const sequence = view?.sequence;
   const forecastWindow = forecast.data && selectForecastWindow(forecast.data, nowUtc);
 
-  if (!sequence && !forecastWindow && !forecast.isLoading) {
+  if (isHidden || (!sequence && !forecastWindow && !forecast.isLoading)) {
     return null;
   }
   const detail =

@@ -1,6 +1,9 @@
 import {
+  createContext,
+  useCallback,
   useEffect,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ComponentRef,
@@ -34,6 +37,20 @@ export interface SheetController {
   collapseSheet: () => void;
 }
 
+interface SheetState {
+  /** False until the sheet has opened, and from the start of a drag until it stops moving. */
+  isAtRest: boolean;
+  hasDragged: boolean;
+  /** True once the sheet has had its full height, which is at once if it has no other. */
+  hasExpanded: boolean;
+}
+
+export const SheetStateContext = createContext<SheetState>({
+  isAtRest: true,
+  hasDragged: false,
+  hasExpanded: true,
+});
+
 export interface SheetProps extends PropsWithChildren {
   ref?: Ref<SheetController>;
   /** A `SheetHeader`. */
@@ -44,10 +61,6 @@ export interface SheetProps extends PropsWithChildren {
    * its height when the children change.
    */
   size?: 'content' | 'half' | 'full';
-  /** Called with false when a drag starts, and with true each time the sheet stops moving. */
-  onRestChange?: (isAtRest: boolean) => void;
-  /** Called when the sheet takes its full height, which is at once if it has no other. */
-  onExpand?: () => void;
   testID?: string;
 }
 
@@ -68,8 +81,6 @@ export function SheetFrame({
   isAboveGlobe,
   isHidden = false,
   onLayout,
-  onRestChange,
-  onExpand,
   testID,
   children,
 }: SheetFrameProps): ReactElement {
@@ -82,6 +93,22 @@ export function SheetFrame({
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
   const collapsedOffset = size === 'half' ? fullHeight - halfHeight : 0;
   const isCollapsed = prefersCollapsed && collapsedOffset > 0;
+  const [isAtRest, setIsAtRest] = useState(false);
+  const [hasDragged, setHasDragged] = useState(false);
+  const [hasExpanded, setHasExpanded] = useState(!isCollapsed);
+  if (!isCollapsed && !hasExpanded) {
+    setHasExpanded(true);
+  }
+  const sheetState = useMemo(
+    () => ({ isAtRest, hasDragged, hasExpanded }),
+    [isAtRest, hasDragged, hasExpanded],
+  );
+  const handleRestChange = useCallback((isNowAtRest: boolean) => {
+    setIsAtRest(isNowAtRest);
+    if (!isNowAtRest) {
+      setHasDragged(true);
+    }
+  }, []);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const headerView = useRef<ComponentRef<typeof View>>(null);
 
@@ -102,12 +129,6 @@ export function SheetFrame({
     return () => clearTimeout(timeoutId);
   }, [isHidden]);
 
-  useEffect(() => {
-    if (!isCollapsed) {
-      onExpand?.();
-    }
-  }, [isCollapsed, onExpand]);
-
   const { offset, headerGesture, bodyGesture, scrollGesture } = useSheetDrag({
     hiddenOffset: fullHeight,
     collapsedOffset,
@@ -115,7 +136,7 @@ export function SheetFrame({
     isHidden,
     isScrolledToTop,
     onCollapsedChange: setPrefersCollapsed,
-    onRestChange,
+    onRestChange: handleRestChange,
     onDismiss: dismissSheet,
   });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -151,13 +172,13 @@ export function SheetFrame({
                   scrollEnabled={!isCollapsed}
                   onScroll={event => setIsScrolledToTop(event.nativeEvent.contentOffset.y <= 0)}
                   scrollEventThrottle={FRAME_INTERVAL_MS}
-                  onScrollBeginDrag={() => onRestChange?.(false)}
-                  onScrollEndDrag={() => onRestChange?.(true)}
+                  onScrollBeginDrag={() => setIsAtRest(false)}
+                  onScrollEndDrag={() => setIsAtRest(true)}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={[styles.content, !footer && bottomStyle]}
                   testID="sheet-content"
                 >
-                  {children}
+                  <SheetStateContext value={sheetState}>{children}</SheetStateContext>
                 </ScrollView>
               </GestureDetector>
             </View>

@@ -25,7 +25,8 @@ interface SheetDragOptions {
   isHidden: boolean;
   isScrolledToTop: boolean;
   onCollapsedChange: (isCollapsed: boolean) => void;
-  onRestChange?: (isAtRest: boolean) => void;
+  /** Called with false when a drag starts, and with true each time the sheet stops moving. */
+  onRestChange: (isAtRest: boolean) => void;
   onDismiss: () => void;
 }
 
@@ -58,7 +59,7 @@ export function useSheetDrag({
       'worklet';
       offset.set(
         withSpring(targetOffset, { ...springs.panel, velocity }, isFinished => {
-          if (isFinished && onRestChange) {
+          if (isFinished) {
             scheduleOnRN(onRestChange, true);
           }
         }),
@@ -71,9 +72,7 @@ export function useSheetDrag({
 
   function handleDragStart(): void {
     'worklet';
-    if (onRestChange) {
-      scheduleOnRN(onRestChange, false);
-    }
+    scheduleOnRN(onRestChange, false);
   }
 
   function handleDragUpdate({ changeY }: { changeY: number }): void {

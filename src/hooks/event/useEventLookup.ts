@@ -6,7 +6,6 @@ import { isCatalogLoading } from '@/domain/catalog/catalogStatus';
 import { findEventInLists, type EventMatch } from '@/domain/event/eventLookup';
 import { getEventReports, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
-import { useKnownEvents } from '@/hooks/useArchive';
 
 export type MissingReason = 'withdrawn' | 'notFound' | 'unreachable';
 
@@ -20,7 +19,8 @@ interface EventLookup {
 /** Finds the event by any report id, and follows it when its reports change. */
 export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEvent[]): EventLookup {
   const { catalog } = useStores();
-  const { archive, catalogEvents, catalogRanges } = useKnownEvents();
+  const catalogEvents = useAppStore('catalog', state => state.events);
+  const catalogRanges = useAppStore('catalog', state => state.getLoadedRanges());
   const rangeEvents = useAppStore('filteredEvents', state => state.inputs.loadedEvents);
   const isBackfilling = useAppStore('catalog', isCatalogLoading);
   const hasFailedSource = useAppStore('catalog', state =>
@@ -33,32 +33,30 @@ export function useEventLookup(eventId: string, sceneEvents?: readonly QuakeEven
   const alerted = useMemo(() => findTrackedEvent(alertLog, eventId), [alertLog, eventId]);
   const lastEvent = lastFound?.eventId === eventId ? lastFound.event : (alerted?.event ?? null);
 
-  const match = useMemo(() => {
-    // The report that `eventId` names can be withdrawn while its partner remains.
-    const knownIds = lastEvent ? getEventReports(lastEvent).map(report => report.id) : [];
+  // The report that `eventId` names can be withdrawn while its partner remains.
+  const reportIds = useMemo(
+    () => [eventId, ...(lastEvent ? getEventReports(lastEvent).map(report => report.id) : [])],
+    [eventId, lastEvent],
+  );
+  const currentMatch = useMemo(() => {
     const alertedEvents = alerted && !alerted.isWithdrawn ? [alerted.event] : null;
-    const reportIds = [eventId, ...knownIds];
-    const currentMatch = findEventInLists(
-      [catalogEvents, rangeEvents, sceneEvents, alertedEvents],
-      reportIds,
-    );
-    if (currentMatch || alerted?.isWithdrawn) {
-      return currentMatch;
+    return findEventInLists([catalogEvents, rangeEvents, sceneEvents, alertedEvents], reportIds);
+  }, [catalogEvents, rangeEvents, sceneEvents, alerted, reportIds]);
+
+  // An event also leaves those lists with its mode or filter, as when Pro ends. The archive is
+  // selected only then, because it changes with each downloaded page.
+  const needsArchive = !currentMatch && !alerted?.isWithdrawn;
+  const archive = useAppStore('archive', state => (needsArchive ? state.content : null));
+  const olderMatch = useMemo(() => {
+    if (!archive) {
+      return null;
     }
-    // An event also leaves those lists with its mode or filter, as when Pro ends.
     const archivedLists = Object.values(archive).map(band => band?.events);
-    const olderMatch = findEventInLists([lastEvent && [lastEvent], ...archivedLists], reportIds);
-    return olderMatch && isInLoadedRanges(olderMatch.event, catalogRanges) ? null : olderMatch;
-  }, [
-    archive,
-    catalogEvents,
-    catalogRanges,
-    rangeEvents,
-    sceneEvents,
-    alerted,
-    eventId,
-    lastEvent,
-  ]);
+    const candidate = findEventInLists([lastEvent && [lastEvent], ...archivedLists], reportIds);
+    return candidate && isInLoadedRanges(candidate.event, catalogRanges) ? null : candidate;
+  }, [archive, catalogRanges, lastEvent, reportIds]);
+
+  const match = currentMatch ?? olderMatch;
   if (match && match.event !== lastEvent) {
     setLastFound({ eventId, event: match.event });
   }

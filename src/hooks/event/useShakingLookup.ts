@@ -31,7 +31,7 @@ function createShakingLookup({ cacheStorage, logError }: Services): ShakingLooku
 
 /**
  * Returns a function that gives the shaking as the Event sheet does, from a stored ShakeMap or else
- * by estimate. It makes no request, and is replaced when a sheet stores new details.
+ * by estimate. It makes no request, and is replaced when a sheet stores a new index or grid.
  */
 export function useShakingLookup(): ShakingLookup {
   const services = useServices();
@@ -41,7 +41,8 @@ export function useShakingLookup(): ShakingLookup {
     () =>
       queryClient.getQueryCache().subscribe(change => {
         const hasLoaded = change.type === 'updated' && change.action.type === 'success';
-        if (hasLoaded && change.query.queryKey[0] === 'eventDetails') {
+        const [queryName, partName] = change.query.queryKey;
+        if (hasLoaded && queryName === 'eventDetails' && ['index', 'grid'].includes(partName)) {
           setGetShaking(() => createShakingLookup(services));
         }
       }),

@@ -28,8 +28,8 @@ export const event: Strings['event'] = {
   distance: {
     label: 'Uzaklık',
     fromUser: 'Size göre {{direction}}',
-    fromTown: '{{name}} konumundan {{direction}}',
-    fromLastPosition: 'Son konumunuzdan {{direction}}',
+    fromTown: '{{name}} konumuna göre {{direction}}',
+    fromLastPosition: 'Son konuma göre {{direction}}',
     fromLocation: '{{name}} konumundan {{distance}} {{direction}}',
     prompt: 'Uzak mı?',
     enableLocation: 'Konumu kullan',

@@ -1,0 +1,93 @@
+import {
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+
+import { EventHistorySection } from '@/components/history/EventHistorySection';
+import { AftershockSection } from '@/components/sequence/AftershockSection';
+import { SheetStateContext } from '@/components/ui/SheetFrame';
+import type { TownShaking } from '@/domain/impact/mainTowns';
+import type { QuakeEvent, Report } from '@/domain/quakeEvent';
+import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
+
+import { AboutFigures } from './details/AboutFigures';
+import { DetailsSection } from './details/DetailsSection';
+import { ImpactSection } from './impact/ImpactSection';
+import { BoundarySection, MechanismSection } from './mechanism/MechanismSection';
+import { ProductStatus } from './ProductStatus';
+import type { EventSectionProps } from './SheetSection';
+
+interface LastSectionsProps extends EventSectionProps {
+  displayedReport: Report;
+  onEventPress: (event: QuakeEvent) => void;
+}
+
+/** While they would start below the half sheet, they mount only when it is dragged or expanded. */
+function LastSections({
+  event,
+  displayedReport,
+  details,
+  onEventPress,
+}: LastSectionsProps): ReactElement {
+  const { hasDragged, hasExpanded } = useContext(SheetStateContext);
+  const { halfHeight } = useSheetLayout();
+  const placeholder = useRef<ComponentRef<typeof View>>(null);
+  const [isWithinHalfSheet, setIsWithinHalfSheet] = useState(false);
+  const isMounted = useDeferredValue(isWithinHalfSheet || hasDragged || hasExpanded);
+
+  // `event` and `details` determine the height of the sections above.
+  useEffect(() => {
+    const isBelowHalfSheet = (placeholder.current?.offsetTop ?? 0) > halfHeight;
+    if (!isMounted && !isBelowHalfSheet) {
+      setIsWithinHalfSheet(true);
+    }
+  }, [isMounted, halfHeight, event, details]);
+
+  return (
+    <>
+      <AftershockSection
+        event={event}
+        forecast={details.forecast}
+        isHidden={!isMounted}
+        onMainshockPress={onEventPress}
+      />
+      {isMounted ? (
+        <>
+          {/* It downloads a century of events. */}
+          {hasExpanded && <EventHistorySection event={event} onEventPress={onEventPress} />}
+          <MechanismSection event={event} details={details} />
+          <DetailsSection event={event} displayedReport={displayedReport} />
+          <AboutFigures event={event} details={details} />
+        </>
+      ) : (
+        <View ref={placeholder} />
+      )}
+    </>
+  );
+}
+
+/** The sections below "Shaking at your places". They mount after the opening render. */
+export function LowerSections({
+  mainTowns,
+  ...props
+}: LastSectionsProps & { mainTowns: readonly TownShaking[] }): ReactElement | null {
+  const { event, details } = props;
+  const hasOpened = useDeferredValue(true, false);
+  if (!hasOpened) {
+    return null;
+  }
+  return (
+    <>
+      <ProductStatus event={event} details={details} />
+      <BoundarySection event={event} details={details} />
+      <ImpactSection event={event} details={details} mainTowns={mainTowns} />
+      <LastSections {...props} />
+    </>
+  );
+}
