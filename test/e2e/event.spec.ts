@@ -49,7 +49,7 @@ test('dragging the sheet up reveals the sequence chart', async ({ page, agency, 
   ]);
   await openApp(page, { agencyUrl, globe: 'list' });
   await page.getByTestId('marker').first().tap();
-  const chart = page.getByRole('img', { name: /magnitude against time/ });
+  const chart = page.getByRole('img', { name: /by magnitude and time/ });
   // Hovering waits for the sheet to stop moving.
   await page.getByRole('button', { name: 'Show more' }).hover();
   await expect(chart).not.toBeInViewport();
