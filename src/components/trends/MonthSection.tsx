@@ -16,7 +16,7 @@ import { useAreaName } from './useAreaName';
 
 const PLOT_HEIGHT = 176;
 /** Only the busiest month's bar reaches into this height, beside its label. */
-const PEAK_LABEL_HEIGHT = 46;
+const PEAK_LABEL_HEIGHT = 54;
 const COUNT_LABEL_SIZE = { width: 40, height: 20 };
 const MONTHS_PER_LABEL = 6;
 const USUAL_BAR_OPACITY = 0.55;
@@ -26,17 +26,17 @@ function PeakLabel({ month, position }: { month: MonthCount; position: number })
   const { formatMagnitude, formatZonedTime } = useFormatters();
   const { strongestEvent } = month;
   const area = useAreaName(strongestEvent);
-  const style =
-    position > 0.5
-      ? [styles.beforePeak, { right: toPercentage(1 - position) }]
-      : [styles.afterPeak, { left: toPercentage(position) }];
+  const isBeforePeak = position > 0.5;
+  const style = isBeforePeak
+    ? [styles.beforePeak, { right: toPercentage(1 - position) }]
+    : [styles.afterPeak, { left: toPercentage(position) }];
   return (
     <View style={[styles.peakLabel, style]}>
       <AppText variant="caption" isCompact style={styles.peakMonth}>
         {formatZonedTime(month.fromUtc, 'longMonthYear', 'UTC')}
       </AppText>
       {strongestEvent && area && (
-        <Caption isCompact numberOfLines={1} ellipsizeMode="middle">
+        <Caption isCompact numberOfLines={2} align={isBeforePeak ? 'right' : undefined}>
           {t('trends.months.strongest', {
             area,
             magnitude: formatMagnitude(strongestEvent.magnitude),
@@ -78,12 +78,18 @@ export function MonthSection({
     PLOT_HEIGHT / peak.count,
     (PLOT_HEIGHT - PEAK_LABEL_HEIGHT) / maxOtherCount,
   );
-  const labeledCounts = [peak.count, usualHigh, usualLow].filter((count, index, counts) =>
+  const peakPosition = (months.indexOf(peak) + 0.5) / months.length;
+  // In order of priority. A peak's count that replaced usualHigh would read as the range's bound.
+  const labeledCounts = [usualHigh, usualLow, peak.count].filter((count, index, counts) =>
     counts.slice(0, index).every(other => Math.abs(other - count) * heightPerCount >= spacing.md),
   );
   const usualStyle = {
     bottom: usualLow * heightPerCount,
     height: (usualHigh - usualLow) * heightPerCount,
+  };
+  const leaderStyle = {
+    left: toPercentage(peakPosition),
+    bottom: peak.count * heightPerCount + spacing.xs,
   };
 
   function renderBar({ fromUtc, count }: MonthCount, index: number): ReactElement {
@@ -128,7 +134,8 @@ export function MonthSection({
             ]}
           />
           {months.map(renderBar)}
-          <PeakLabel month={peak} position={(months.indexOf(peak) + 0.5) / months.length} />
+          <View style={[styles.leaderLine, leaderStyle, { backgroundColor: colors.strongFill }]} />
+          <PeakLabel month={peak} position={peakPosition} />
           {labeledCounts.map(count => (
             <View key={count} style={[styles.countLabel, { bottom: count * heightPerCount }]}>
               <Caption isCompact>{formatNumber(count)}</Caption>
@@ -162,7 +169,8 @@ const styles = StyleSheet.create({
   usualRange: { position: 'absolute', left: 0, right: 0 },
   column: { flex: 1, alignItems: 'center' },
   bar: { width: '58%', borderRadius: radii.inner },
-  peakLabel: { position: 'absolute', top: -spacing.xs, paddingHorizontal: spacing.md },
+  leaderLine: { position: 'absolute', top: -spacing.xs, width: 1 },
+  peakLabel: { position: 'absolute', top: -spacing.sm, paddingHorizontal: spacing.md },
   beforePeak: { left: -spacing.md, alignItems: 'flex-end' },
   afterPeak: { right: -spacing.md },
   peakMonth: { fontWeight: '600' },

@@ -38,11 +38,11 @@ function MagnitudeRow({
   const { count, usualLow, usualHigh } = comparison;
   return (
     <SectionCard accessible style={styles.magnitudeRow}>
-      <View style={styles.column}>
+      <View style={styles.texts}>
         <AppText variant="row">{t('event.magnitude', { magnitude })}</AppText>
         <Caption>{t('trends.usualRange', { usualLow, usualHigh })}</Caption>
       </View>
-      <View style={styles.column}>
+      <View style={styles.gauge}>
         <UsualRangeGauge comparison={comparison} color={getMagnitudeColor(minMagnitude)} />
       </View>
       <AppText variant="section" align="right" isCompact style={styles.count}>
@@ -123,7 +123,8 @@ export function RecentSections({
 
 const styles = StyleSheet.create({
   magnitudeRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  column: { flex: 1 },
+  texts: { flex: 3 },
+  gauge: { flex: 2 },
   count: { minWidth: MIN_COUNT_WIDTH },
   depthCard: { gap: spacing.md },
   depthBar: { flexDirection: 'row', gap: spacing.xxs },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { toPercentage } from '@/components/ui/AxisLabels';
 import { Card } from '@/components/ui/Card';
 import { getVerdict, TRENDS_MIN_MAGNITUDE, type Trends } from '@/domain/archive/trends';
 import { useTheme } from '@/theme/ThemeContext';
@@ -28,6 +29,11 @@ export function VerdictCard({
   const area = useAreaName(verdict === 'busier' ? dominantEvent : null);
   const positions = getGaugePositions(total);
   const rangeCenter = (positions.usualLow + positions.usualHigh) / 2;
+  // Centres the caption below the usual range, unless that would put it past the nearer edge.
+  const captionStyle: TextStyle = {
+    alignSelf: rangeCenter < 0.5 ? 'flex-start' : 'flex-end',
+    minWidth: toPercentage(2 * Math.min(rangeCenter, 1 - rangeCenter)),
+  };
   return (
     <Card style={styles.card}>
       <AppText color="secondaryText">{t('trends.question')}</AppText>
@@ -46,13 +52,9 @@ export function VerdictCard({
         {area && <AppText>{t('trends.dominantArea', { area })}</AppText>}
       </View>
       <UsualRangeGauge comparison={total} color={colors.accent} />
-      <View style={styles.caption}>
-        <View style={{ flexGrow: rangeCenter }} />
-        <Caption isCompact>
-          {t('trends.usualRange', { usualLow: total.usualLow, usualHigh: total.usualHigh })}
-        </Caption>
-        <View style={{ flexGrow: 1 - rangeCenter }} />
-      </View>
+      <Caption align="center" isCompact style={captionStyle}>
+        {t('trends.usualRange', { usualLow: total.usualLow, usualHigh: total.usualHigh })}
+      </Caption>
     </Card>
   );
 }
@@ -61,5 +63,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   sentences: { marginBottom: spacing.sm },
   count: { fontWeight: '600' },
-  caption: { flexDirection: 'row' },
 });

@@ -19,7 +19,7 @@ export const trends: Strings['trends'] = {
   pastCount_other:
     '<b>{{count, number}} σεισμοί</b> M{{magnitude, number}}+ στις 30 ημέρες έως {{date}}.',
   dominantArea: 'Περιοχή με τους περισσότερους: {{area}}.',
-  usualRange: 'Συνήθως {{usualLow, number}} έως {{usualHigh, number}}',
+  usualRange: 'Συνήθως {{usualLow, number}}–{{usualHigh, number}}',
   months: {
     title: 'Ανά μήνα',
     legend: 'Συνηθισμένο εύρος',
