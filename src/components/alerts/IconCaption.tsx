@@ -19,7 +19,9 @@ export function IconCaption({
 }: IconCaptionProps): ReactElement {
   return (
     <View style={styles.caption}>
-      <Icon name={icon} size={typography.caption.fontSize} color={color} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={typography.caption.fontSize} color={color} />
+      </View>
       <AppText variant="caption" color={color} style={styles.text}>
         {text}
       </AppText>
@@ -28,6 +30,7 @@ export function IconCaption({
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+  caption: { flexDirection: 'row', gap: spacing.xs, flexShrink: 1 },
+  icon: { height: typography.caption.lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

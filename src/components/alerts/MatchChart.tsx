@@ -12,7 +12,7 @@ import { spacing } from '@/theme/tokens';
 import { Caption } from '../ui/AppText';
 
 const BAR_COUNT = 15;
-const CHART_WIDTH = 112;
+const CHART_WIDTHS = { minWidth: 112, maxWidth: 240 };
 const BAR_HEIGHTS = { empty: 2, min: 6, max: 26 };
 /** So that a single match does not draw a bar of full height. */
 const MIN_SCALE_COUNT = 4;
@@ -64,10 +64,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.xl,
   },
   texts: { flexShrink: 1, gap: spacing.xxs },
-  chart: { minWidth: CHART_WIDTH, gap: spacing.xxs },
+  chart: { ...CHART_WIDTHS, flexGrow: 1, gap: spacing.xxs },
   bars: { height: BAR_HEIGHTS.max, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
   bar: { flex: 1, borderRadius: spacing.xxs },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },

@@ -89,11 +89,11 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs },
   pendingTitle: { paddingVertical: spacing.xs },
   skeletonTexts: { flex: 1, gap: spacing.sm },
-  detailsText: { maxWidth: '100%' },
+  detailsText: { flexGrow: 1, maxWidth: '100%' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
 });

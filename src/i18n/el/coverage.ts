@@ -4,7 +4,7 @@ export const coverage: Strings['coverage'] = {
   loading: 'Φόρτωση περιόδου',
   percentage: '{{percentage, number}}%',
   failed: { title: 'Η περίοδος δεν φορτώθηκε', message: 'Ελέγξτε τη σύνδεσή σας.' },
-  partial: { title: 'Λείπει τμήμα της περιόδου', message: 'Δεν φορτώθηκε: {{dates}}.' },
+  partial: { title: 'Ελλιπή στοιχεία', message: 'Λείπει: {{dates}}' },
   sourceFailed: {
     title: 'Το {{agency}} δεν απάντησε',
     message: 'Λείπουν οι αναφορές του.',

@@ -9,7 +9,7 @@ export const list: Strings['list'] = {
   yesterday: '昨日',
   loading: '地震情報を読み込み中',
   empty: {
-    title: '条件に合う地震が見つかりません',
+    title: '条件に合う地震なし',
     longerPeriod: {
       lowerMagnitude: '期間を延ばすか、マグニチュードを下げてみてください。',
       sameMagnitude: '期間を延ばしてみてください。',
