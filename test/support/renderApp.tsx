@@ -17,6 +17,8 @@ import {
 export async function mountApp(services: TestServices, overrides: Partial<Services> = {}) {
   const appServices = { ...services, GlobeView: ListGlobeView, AdSlot: BlankAdSlot, ...overrides };
   const stores = createStores(appServices);
+  // An eviction timer would keep the whole test file in memory for minutes after it ends.
+  stores.queryClient.setQueryDefaults([], { gcTime: Infinity });
   // The catalog loads across several tasks, some of which end outside any `act` scope.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await render(<App services={appServices} stores={stores} />);
