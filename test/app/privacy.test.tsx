@@ -40,6 +40,7 @@ const FEATURES = {
     await pressButton('List');
     await pressControl('radio', 'Nearest');
     await pressButton(/Honshu/);
+    await pressButton('Show more');
     await screen.findByText('The largest on record here', {}, WAIT_OPTIONS);
   },
   'Trends and its export': async ({ services }) => {

@@ -1,22 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { usePlaceAlert } from '@/components/places/PlaceActions';
-import { Button } from '@/components/ui/Button';
+import { NearMeActions } from '@/components/places/PlaceActions';
 
 import { createAlertServices } from '../../support/alertDriver';
 import { NEAR_ME, TOKYO } from '../../support/alertFactories';
 import { launchApp, pressButton } from '../../support/renderApp';
 
-function NearMeAlertButton() {
-  const { isOn, isLocked, handlePress } = usePlaceAlert(null);
-  return (
-    <Button label={isOn ? 'Alert on' : 'Alert me'} isLocked={isLocked} onPress={handlePress} />
-  );
-}
-
 /** The free tier, with the button in the ad's slot on Home. */
 async function launchWithButton(options) {
-  return launchApp(await createAlertServices(options), { AdSlot: NearMeAlertButton });
+  return launchApp(await createAlertServices(options), { AdSlot: NearMeActions });
 }
 
 it.each([
