@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { spacing } from '@/theme/tokens';
 
 import { Caption } from '../ui/AppText';
@@ -28,6 +29,7 @@ export function ModeTopBar({
 }: PropsWithChildren<ModeTopBarProps>): ReactElement {
   const setMode = useAppStore('globe', state => state.setMode);
   const { isLandscape } = usePanelLayout();
+  const isNarrow = useIsNarrowSheet();
   const exitMode = useCallback(() => setMode({ kind: 'live' }), [setMode]);
   useAndroidBackButton(exitMode);
 
@@ -38,7 +40,7 @@ export function ModeTopBar({
       </GlassCapsule>
       <GlassCapsule style={[styles.heading, isLandscape && styles.headingAbovePanel]}>
         <View accessible role="heading" style={styles.texts}>
-          <AppText variant="section" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant={isNarrow ? 'button' : 'section'} align="center" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </AppText>
           <Caption align="center" numberOfLines={1} adjustsFontSizeToFit>
@@ -54,5 +56,5 @@ export function ModeTopBar({
 const styles = StyleSheet.create({
   heading: { flex: 1, maxWidth: MAX_HEADING_WIDTH },
   headingAbovePanel: { marginRight: 'auto' },
-  texts: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs },
+  texts: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
 });

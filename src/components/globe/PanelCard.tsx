@@ -20,7 +20,7 @@ export function PanelCard({ leading, title, detail, trailing }: PanelCardProps):
     <Card style={styles.card}>
       {leading}
       <View style={[styles.texts, !leading && styles.indented]}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row">
           {title}
         </AppText>
         <Caption>{detail}</Caption>
@@ -31,7 +31,8 @@ export function PanelCard({ leading, title, detail, trailing }: PanelCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
-  texts: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.xs, padding: spacing.sm },
+  // A wide `trailing` wraps to its own line.
+  texts: { flexBasis: '50%', flexGrow: 1 },
   indented: { paddingLeft: spacing.sm },
 });

@@ -13,7 +13,7 @@ export const depth: Strings['depth'] = {
   presets: { tonga: 'Τόνγκα', japan: 'Ιαπωνία', chile: 'Χιλή' },
   ownSlice: 'Η τομή σας',
   subtitles: {
-    trueScale: 'Πλάτος {{width}}, πραγματική κλίμακα',
+    trueScale: 'Πλάτος {{width}}, υπό κλίμακα',
     stretched: 'Πλάτος {{width}}, βάθος ×{{scale}}',
     above: 'Περιοχή {{width}} επί {{thickness}}',
   },

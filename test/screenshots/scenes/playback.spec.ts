@@ -49,7 +49,7 @@ defineScene('playback-sequence', async ({ page }) => {
   await page.getByRole('button', { name: /^Magnitude 8/ }).click();
   await expandSheet(page);
   await page.getByRole('button', { name: /^Replay/ }).click();
-  await expect(page.getByRole('button', { name: 'Time window, Series' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Time window, Sequence' })).toBeVisible();
   await seekToFraction(page, 0.75);
 });
 
