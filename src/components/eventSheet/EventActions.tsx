@@ -55,20 +55,20 @@ export function EventActions({
   return (
     <View style={styles.rows}>
       {isFelt && (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.wrappingRow]}>
           <Button
             label={t('event.feltIt')}
             icon="activity"
             variant={mainVariant}
             onPress={() => openUrl(getFeltReportUrl(event))}
-            style={styles.equalButton}
+            style={styles.feltButton}
           />
           {hasSafeMessage && (
             <Button
               label={t('safety.safe')}
               icon="message-circle"
               onPress={() => shareText(formatSafeMessage(displayedReport, formatters))}
-              style={styles.equalButton}
+              style={styles.feltButton}
             />
           )}
         </View>
@@ -104,7 +104,8 @@ export function EventActions({
 const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  equalButton: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  feltButton: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
   flyToButton: { flexGrow: 1 },
   pageButton: {
     flexGrow: 1,

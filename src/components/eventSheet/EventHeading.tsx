@@ -14,6 +14,12 @@ import { spacing } from '@/theme/tokens';
 
 /** A longer name takes a smaller type size, which keeps the actions visible at half height. */
 const MAX_HEADLINE_LENGTHS = { regular: 18, narrow: 13 };
+const FULL_WIDTH_CHARACTER = /[\u3000-\u9fff\uff00-\uff60]/g;
+
+/** The length of `text`, with each full-width Japanese character counted twice. */
+function getDisplayLength(text: string): number {
+  return text.length + (text.match(FULL_WIDTH_CHARACTER)?.length ?? 0);
+}
 
 export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const { t } = useTranslation();
@@ -43,10 +49,13 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
       <View style={styles.texts}>
         <AppText variant="label" color="secondaryText" isCompact numberOfLines={4}>
           {prefix && `${prefix.trimEnd()}\n`}
-          <AppText variant={name.length > maxHeadlineLength ? 'section' : 'headline'} isCompact>
+          <AppText
+            variant={getDisplayLength(name) > maxHeadlineLength ? 'section' : 'headline'}
+            isCompact
+          >
             {name}
           </AppText>
-          {suffix}
+          {suffix && `\n${suffix.trimStart()}`}
         </AppText>
         <AppText color={kindLabel ? 'text' : 'secondaryText'} isCompact>
           {details}

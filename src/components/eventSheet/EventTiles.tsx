@@ -6,6 +6,7 @@ import { IntensityBadge } from '@/components/intensity/IntensityBadge';
 import { getDepthClass } from '@/domain/event/depthClass';
 import { isShakeMapAtSea, type Shaking } from '@/domain/event/shaking';
 import type { Report } from '@/domain/quakeEvent';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatShaking, formatSpokenIntensity } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
@@ -62,8 +63,9 @@ interface EventTilesProps {
 
 export function EventTiles({ event, displayedReport, peakShaking }: EventTilesProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowSheet();
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, isNarrow && styles.narrowTiles]}>
       <DepthTile depthKm={displayedReport.depthKm} />
       <DistanceTile epicenter={displayedReport} />
       {peakShaking && <PeakShakingTile shaking={peakShaking} />}
@@ -76,4 +78,5 @@ export function EventTiles({ event, displayedReport, peakShaking }: EventTilesPr
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  narrowTiles: { gap: spacing.xs },
 });

@@ -15,6 +15,7 @@ interface FactTileProps {
   /** Small text after `value`, such as its unit. */
   suffix?: string;
   caption: string;
+  /** Left out on a narrow sheet, so that three tiles fit in a row. */
   captionIcon?: ReactNode;
   /** Replaces the visible texts for a screen reader. */
   'aria-label'?: string;
@@ -54,7 +55,7 @@ export function FactTile({
         </View>
       )}
       <View style={styles.caption}>
-        {captionIcon}
+        {!isNarrow && captionIcon}
         <AppText variant="caption" color="secondaryText" style={styles.captionText}>
           {caption}
         </AppText>

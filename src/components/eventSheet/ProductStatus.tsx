@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { isShakeMapExpected } from '@/domain/impact/eventDetails';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useNowMs } from '@/hooks/useNowMs';
 
 import { LeadingIcon, SheetSection, type EventSectionProps } from './SheetSection';
@@ -12,6 +13,7 @@ import { LeadingIcon, SheetSection, type EventSectionProps } from './SheetSectio
 export function ProductStatus({ event, details }: EventSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const nowUtc = useNowMs();
+  const isNarrow = useIsNarrowSheet();
   const retries = Object.values(details).flatMap(part => part.retry ?? []);
   const hasGrid = details.grid.data !== null;
 
@@ -19,7 +21,7 @@ export function ProductStatus({ event, details }: EventSectionProps): ReactEleme
     return (
       <SheetSection>
         <Row
-          leading={<LeadingIcon name="wifi-off" />}
+          leading={!isNarrow && <LeadingIcon name="wifi-off" />}
           title={t('impact.status.failed')}
           subtitle={t(hasGrid ? 'impact.status.incomplete' : 'impact.status.estimatedForNow')}
           trailing={

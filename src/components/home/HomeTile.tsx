@@ -4,6 +4,8 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { BADGE_SIZE, MagnitudeBadge } from '@/components/events/MagnitudeBadge';
 import { AppText } from '@/components/ui/AppText';
+import type { IconName } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import type { QuakeEvent } from '@/domain/quakeEvent';
@@ -26,7 +28,9 @@ interface TileProps extends Pick<AccessibilityProps, 'role' | 'aria-label'> {
 }
 
 interface HomeTileProps extends TileProps {
-  leading: ReactNode;
+  leading?: ReactNode;
+  /** In place of `leading`. Left out on a narrow screen, where the text needs the width. */
+  icon?: IconName;
   /** What a screen reader says after `title`, in place of `leading` and `children`. */
   spokenDetail: string;
 }
@@ -34,6 +38,7 @@ interface HomeTileProps extends TileProps {
 /** One of the two tiles of Home's panel. `children` are below `title`. */
 export function HomeTile({
   leading,
+  icon,
   title,
   spokenDetail,
   children,
@@ -44,11 +49,12 @@ export function HomeTile({
   return (
     <ScalePressable
       aria-label={joinDetails(title, spokenDetail)}
-      style={[styles.tile, { backgroundColor: colors.group }]}
+      style={[styles.tile, isNarrow && styles.narrowTile, { backgroundColor: colors.group }]}
       {...pressableProps}
     >
       {leading}
-      <View style={styles.texts}>
+      {icon && !isNarrow && <IconDisc icon={icon} />}
+      <View style={[styles.texts, icon && isNarrow && styles.indented]}>
         <AppText variant={isNarrow ? 'label' : 'row'} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
@@ -111,7 +117,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     borderRadius: radii.card,
   },
+  narrowTile: { gap: spacing.xs + spacing.xxs, paddingRight: 0 },
   texts: { flex: 1 },
+  indented: { paddingHorizontal: spacing.xs },
   skeleton: { paddingVertical: spacing.xxs },
   line: { overflow: 'hidden' },
   details: { position: 'absolute', width: '100%', flexDirection: 'row', flexWrap: 'wrap' },

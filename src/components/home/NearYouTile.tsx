@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { IconDisc } from '@/components/ui/IconDisc';
 import { getDisplayedEvent } from '@/domain/event/eventLookup';
 import { getDistanceKm, isInsideCircle, type Coordinates } from '@/domain/geodesy';
 import { getRadiusKm, PLACE_PERIOD_MS } from '@/domain/places/placeActivity';
@@ -84,11 +83,7 @@ function PositionTile({ position }: { position: Coordinates }): ReactElement {
     ? t('home.nearby.noneReported', { count: emptyDayCount })
     : t('places.reportsMissing');
   return (
-    <HomeTile
-      leading={<IconDisc icon={isComplete ? 'moon' : 'cloud-off'} />}
-      spokenDetail={message}
-      {...tileProps}
-    >
+    <HomeTile icon={isComplete ? 'moon' : 'cloud-off'} spokenDetail={message} {...tileProps}>
       <Caption style={styles.message}>{message}</Caption>
     </HomeTile>
   );
@@ -112,7 +107,7 @@ function LocationPromptTile(): ReactElement {
   }
   return (
     <HomeTile
-      leading={<IconDisc icon="navigation" />}
+      icon="navigation"
       title={t('home.nearby.user')}
       spokenDetail={t('event.distance.enableLocation')}
       onPress={locateUser}

@@ -48,15 +48,15 @@ function SafetyStep({ stepId }: { stepId: (typeof STEP_IDS)[SafetyTopic][number]
   );
 }
 
-/** `children` follow the text. */
+/** `children` follow the text, or wrap below it when they are wide. */
 function SafetyNote({
   title,
   detail,
   children,
 }: PropsWithChildren<{ title: string; detail: string }>): ReactElement {
   return (
-    <Card style={styles.row}>
-      <View accessible style={styles.texts}>
+    <Card style={[styles.row, styles.note]}>
+      <View accessible style={styles.noteTexts}>
         <AppText variant="row">{title}</AppText>
         <AppText color="secondaryText">{detail}</AppText>
       </View>
@@ -103,7 +103,6 @@ export function SafetyAdvice({ topic, onCoastPress }: SafetyAdviceProps): ReactE
                 icon="message-circle"
                 variant="filled"
                 onPress={() => shareText(t('safety.safeMessage'))}
-                style={styles.button}
               />
             </SafetyNote>
           )}
@@ -123,5 +122,6 @@ const styles = StyleSheet.create({
   step: { gap: spacing.md, paddingLeft: spacing.md },
   stackedStep: { flexDirection: 'column', alignItems: 'stretch' },
   texts: { flex: 1, gap: spacing.xxs },
-  button: { maxWidth: '55%' },
+  note: { flexWrap: 'wrap' },
+  noteTexts: { flexBasis: '45%', flexGrow: 1, gap: spacing.xxs },
 });

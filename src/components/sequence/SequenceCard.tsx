@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SectionCard } from '@/components/eventSheet/SheetSection';
+import { LeadingIcon, SectionCard } from '@/components/eventSheet/SheetSection';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { getAftershockTrend, MAX_TREND_DURATION_MS } from '@/domain/impact/aftershocks';
@@ -138,7 +138,7 @@ export function SequenceActions({
     <>
       {event.id !== mainshock.id && !pendingLoad && (
         <Row
-          icon="target"
+          leading={<LeadingIcon name="target" />}
           title={t('sequence.mainshockLink', { magnitude: formatMagnitude(mainshock.magnitude) })}
           value={formatTimeAgo(mainshock.timeUtc, nowMs)}
           onPress={() => onMainshockPress(mainshock)}
@@ -146,7 +146,7 @@ export function SequenceActions({
       )}
       {hasGlobe && (
         <Row
-          icon="play-circle"
+          leading={<LeadingIcon name="play-circle" />}
           title={t('sequence.replay')}
           isLocked={!isPro}
           onPress={() => runWithPro('sequenceReplay', startReplay)}

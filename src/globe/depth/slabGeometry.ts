@@ -55,7 +55,8 @@ export function getContour(slab: SectionSlab, depthKm: number): SlicePoint[] {
   return slab.surface.flatMap(profile => findPointAtDepth(profile, depthKm) ?? []);
 }
 
-function resampleProfile(profile: SlabProfile): SlicePoint[] {
+/** A profile beside the middle plane can be deeper than the section, so depths stop at `maxDepthKm`. */
+function resampleProfile(profile: SlabProfile, maxDepthKm: number): SlicePoint[] {
   return Array.from({ length: SURFACE_POINT_COUNT }, (_, index) => {
     const sampleIndex = (index / (SURFACE_POINT_COUNT - 1)) * (profile.length - 1);
     const left = profile[Math.floor(sampleIndex)];
@@ -63,7 +64,7 @@ function resampleProfile(profile: SlabProfile): SlicePoint[] {
     return {
       acrossKm: lerp(left.acrossKm, right.acrossKm, sampleIndex % 1),
       alongKm: left.alongKm,
-      depthKm: lerp(left.depthKm, right.depthKm, sampleIndex % 1),
+      depthKm: Math.min(lerp(left.depthKm, right.depthKm, sampleIndex % 1), maxDepthKm),
     };
   });
 }
@@ -77,7 +78,10 @@ export function addSlab(builder: DiagramBuilder, scene: DepthScene, slab: Sectio
   ];
   for (const { profiles, paint } of halves) {
     builder.addFill(
-      profiles.map(row => ({ points: resampleProfile(row).map(locatePoint), paint })),
+      profiles.map(row => ({
+        points: resampleProfile(row, scene.diagram.maxDepthKm).map(locatePoint),
+        paint,
+      })),
     );
   }
   for (const { depthKm } of scene.diagram.levels) {

@@ -47,7 +47,7 @@ export const formats: Strings['formats'] = {
   },
   unknownPlace: 'Τοποθεσία χωρίς όνομα',
   listSeparator: ', ',
-  justNow: 'μόλις τώρα',
+  justNow: 'μόλις\u00a0τώρα',
   minutesAgo_one: 'πριν {{count, number}} λεπτό',
   minutesAgo_other: 'πριν {{count, number}} λεπτά',
   hoursAgo_one: 'πριν {{count, number}} ώρα',

@@ -1,7 +1,7 @@
 import type { Strings } from '../strings';
 
 export const safety: Strings['safety'] = {
-  title: 'Οδηγίες προστασίας',
+  title: 'Αυτοπροστασία',
   whatToDo: 'Τι να κάνω',
   topicLabel: 'Περίσταση',
   topic: { during: 'Στον σεισμό', after: 'Μετά', coast: 'Στην ακτή' },

@@ -46,5 +46,5 @@ export const shaking: Strings['shaking'] = {
   mapAtSea: 'Ο χάρτης καλύπτει μόνο θάλασσα',
   placesTitle: 'Δόνηση στα μέρη σας',
   loadingShakeMap: 'Φόρτωση χάρτη…',
-  userPosition: 'Εκεί που είστε',
+  userPosition: 'Στη θέση σας',
 };

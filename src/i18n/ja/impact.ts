@@ -4,7 +4,7 @@ export const impact: Strings['impact'] = {
   title: '影響',
   source: 'USGSの推定（揺れのみ）',
   level: {
-    green: { title: '影響レベル：緑', meaning: '死傷者や被害が出る可能性は低いと推定されます。' },
+    green: { title: '影響レベル：緑', meaning: '死傷者や被害の可能性は低い見込みです。' },
     yellow: { title: '影響レベル：黄', meaning: '死傷者や被害が出る可能性があります。' },
     orange: {
       title: '影響レベル：オレンジ',
@@ -15,14 +15,14 @@ export const impact: Strings['impact'] = {
   },
   exposure: {
     about: {
-      VI: '強い揺れ以上の範囲に約{{people}}人（改正メルカリ震度）',
-      V: '中程度の揺れの範囲に約{{people}}人（改正メルカリ震度）',
-      IV: 'やや弱い揺れの範囲に約{{people}}人（改正メルカリ震度）',
+      VI: '強い揺れ以上の範囲に約{{people}}人\n（改正メルカリ震度）',
+      V: '中程度の揺れの範囲に約{{people}}人\n（改正メルカリ震度）',
+      IV: 'やや弱い揺れの範囲に約{{people}}人\n（改正メルカリ震度）',
     },
     atLeast: {
-      VI: '強い揺れ以上の範囲に少なくとも{{people}}人（改正メルカリ震度）',
-      V: '中程度の揺れの範囲に少なくとも{{people}}人（改正メルカリ震度）',
-      IV: 'やや弱い揺れの範囲に少なくとも{{people}}人（改正メルカリ震度）',
+      VI: '強い揺れ以上の範囲に少なくとも{{people}}人\n（改正メルカリ震度）',
+      V: '中程度の揺れの範囲に少なくとも{{people}}人\n（改正メルカリ震度）',
+      IV: 'やや弱い揺れの範囲に少なくとも{{people}}人\n（改正メルカリ震度）',
     },
     lowerBound: '少なくとも{{people}}',
   },
@@ -59,8 +59,8 @@ export const impact: Strings['impact'] = {
     normal: { name: '正断層型', description: '岩盤が引っ張られて片側がずり落ちました' },
   },
   coast: {
-    title: '海の近くで、長い揺れや強い揺れを感じましたか？',
-    advice: '今すぐ高台か内陸へ避難してください。公式の発表を待たないでください。',
+    title: '海の近くで、長い揺れや強い揺れを感じたら',
+    advice: '公式の発表を待たず、今すぐ高台か内陸へ避難してください。',
     bulletins: '公式の津波情報',
     disclaimer: 'Quakeglassでは津波の有無はわかりません。',
     noCenter: '現地の防災機関の指示に従ってください。',

@@ -43,14 +43,15 @@ defineScene('depth-empty', async ({ page, agencyUrl }) => {
   await waitForYear(page);
 });
 
-for (const [name, fault] of [
-  ['loading', 'hang'],
-  ['offline', 'offline'],
+for (const [name, fault, buttonName] of [
+  ['loading', 'hang', 'Cancel'],
+  ['offline', 'offline', 'Retry'],
 ] as const) {
   defineScene(`depth-${name}`, async ({ page, agency, agencyUrl }) => {
     agency.publishReports(createSampleReports(getWindowRange('month', Date.now())));
     await openApp(page, { tier: 'pro', agencyUrl });
     agency.setFault('US', fault);
     await openDepthView(page, SEATTLE);
+    await expect(page.getByRole('button', { name: buttonName })).toBeVisible();
   });
 }
