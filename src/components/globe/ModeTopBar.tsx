@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { spacing } from '@/theme/tokens';
 
 import { Caption } from '../ui/AppText';
@@ -40,7 +40,12 @@ export function ModeTopBar({
       </GlassCapsule>
       <GlassCapsule style={[styles.heading, isLandscape && styles.headingAbovePanel]}>
         <View accessible role="heading" style={styles.texts}>
-          <AppText variant={isNarrow ? 'button' : 'section'} align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant={isNarrow ? 'button' : 'section'}
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {title}
           </AppText>
           <Caption align="center" numberOfLines={1} adjustsFontSizeToFit>

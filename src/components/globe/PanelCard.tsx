@@ -20,9 +20,7 @@ export function PanelCard({ leading, title, detail, trailing }: PanelCardProps):
     <Card style={styles.card}>
       {leading}
       <View style={[styles.texts, !leading && styles.indented]}>
-        <AppText variant="row">
-          {title}
-        </AppText>
+        <AppText variant="row">{title}</AppText>
         <Caption>{detail}</Caption>
       </View>
       {trailing}
@@ -31,7 +29,15 @@ export function PanelCard({ leading, title, detail, trailing }: PanelCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.xs, padding: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    padding: spacing.sm,
+  },
   // A wide `trailing` wraps to its own line.
   texts: { flexBasis: '50%', flexGrow: 1 },
   indented: { paddingLeft: spacing.sm },

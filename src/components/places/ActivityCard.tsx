@@ -106,7 +106,7 @@ export function ActivityCard({ activity }: { activity: SiteActivity | null }): R
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, minWidth: '30%', gap: spacing.xxs },
+  figure: { flexGrow: 1, minWidth: '22%', gap: spacing.xxs },
   chart: { paddingTop: CALLOUT_AREA.height, paddingRight: COUNT_AXIS_WIDTH },
   gridRow: {
     position: 'absolute',
