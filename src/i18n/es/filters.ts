@@ -18,7 +18,7 @@ export const filters: Strings['filters'] = {
     histogramLabel_one: 'Gráfico de {{count, number}} sismo, de magnitud {{magnitude}}',
     histogramLabel_many: 'Gráfico de {{count, number}} sismos por magnitud, hasta {{magnitude}}',
     histogramLabel_other: 'Gráfico de {{count, number}} sismos por magnitud, hasta {{magnitude}}',
-    emptyHistogram: 'Sin sismos para el gráfico',
+    emptyHistogram: 'Sin datos para el gráfico',
     minimumField: 'Mínima',
     maximumField: 'Máxima',
   },

@@ -14,7 +14,7 @@ export const places: Strings['places'] = {
   locate: 'Ubicar',
   reportsMissing: 'Faltan algunos reportes',
   lastFelt: {
-    summary: 'Último percibido: <strong>M{{magnitude}}, {{age}}</strong>',
+    summary: 'Último percibido: <strong>M{{magnitude}} · {{age}}</strong>',
     title: 'Último percibido: {{age}}',
     none: 'Sin reportes de sismos percibidos',
     method: 'Estimación de los últimos 30 días',

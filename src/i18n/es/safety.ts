@@ -18,7 +18,7 @@ export const safety: Strings['safety'] = {
     cover: {
       title: 'Cúbrete',
       detail:
-        'Protege tu cabeza y cuello bajo una mesa resistente, o junto a una pared interior lejos de vidrios.',
+        'Protégete la cabeza y el cuello bajo una mesa resistente, o junto a una pared interior lejos de vidrios.',
     },
     holdOn: {
       title: 'Sujétate',

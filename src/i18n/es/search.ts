@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const search: Strings['search'] = {
   field: 'Buscar lugares y regiones',
-  placeholder: 'Lugar, año o coordenadas',
+  placeholder: 'Lugar, año, coordenadas',
   correction: 'Resultados para “{{correction}}”',
   mostActive: 'Más actividad',
   regions: 'Regiones',

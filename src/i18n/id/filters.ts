@@ -14,7 +14,7 @@ export const filters: Strings['filters'] = {
     maximum: 'Magnitudo maksimum',
     edit: '{{from}} sampai {{to}}, ketik magnitudo yang tepat',
     histogramLabel_other: 'Grafik {{count, number}} gempa menurut magnitudo, hingga {{magnitude}}',
-    emptyHistogram: 'Tak ada gempa untuk digrafikkan',
+    emptyHistogram: 'Tak ada data untuk grafik',
     minimumField: 'Minimum',
     maximumField: 'Maksimum',
   },
@@ -24,7 +24,7 @@ export const filters: Strings['filters'] = {
     '24h': '24 jam',
     '7d': '7 hari',
     '30d': '30 hari',
-    custom: 'Khusus',
+    custom: 'Pilih',
   },
   dates: {
     title: 'Tanggal',

@@ -4,7 +4,7 @@ export const home: Strings['home'] = {
   nearby: {
     user: 'Dekat Anda',
     town: 'Dekat {{name}}',
-    noneReported_other: 'Tak ada laporan selama\u00a0{{count, number}}\u00a0hari',
+    noneReported_other: '{{count, number}}\u00a0hari tanpa laporan',
   },
   felt: {
     offset: {

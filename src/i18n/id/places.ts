@@ -14,7 +14,7 @@ export const places: Strings['places'] = {
   locate: 'Cari lokasi',
   reportsMissing: 'Sebagian laporan belum termuat',
   lastFelt: {
-    summary: 'Terakhir terasa: <strong>M{{magnitude}}, {{age}}</strong>',
+    summary: 'Terakhir terasa: <strong>M{{magnitude}} · {{age}}</strong>',
     title: 'Terakhir terasa {{age}}',
     none: 'Tak ada laporan gempa dirasakan',
     method: 'Perkiraan untuk 30 hari terakhir',

@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const search: Strings['search'] = {
   field: 'Cari tempat dan wilayah',
-  placeholder: 'Tempat, tahun, koordinat',
+  placeholder: 'Lokasi, tahun, koordinat',
   correction: 'Menampilkan hasil untuk “{{correction}}”',
   mostActive: 'Paling aktif',
   regions: 'Wilayah',

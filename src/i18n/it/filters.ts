@@ -20,7 +20,7 @@ export const filters: Strings['filters'] = {
       'Grafico di {{count, number}} terremoti per magnitudo, fino a {{magnitude}}',
     histogramLabel_other:
       'Grafico di {{count, number}} terremoti per magnitudo, fino a {{magnitude}}',
-    emptyHistogram: 'Nessun terremoto da mostrare',
+    emptyHistogram: 'Nessun dato da mostrare',
     minimumField: 'Minima',
     maximumField: 'Massima',
   },

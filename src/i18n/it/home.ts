@@ -5,8 +5,8 @@ export const home: Strings['home'] = {
     user: 'Vicino a te',
     town: 'Zona {{name}}',
     noneReported_one: 'Nessuno segnalato da\u00a0{{count, number}}\u00a0giorno',
-    noneReported_many: 'Nessuno segnalato da\u00a0{{count, number}}\u00a0gg',
-    noneReported_other: 'Nessuno segnalato da\u00a0{{count, number}}\u00a0gg',
+    noneReported_many: 'Nessuno segnalato da\u00a0{{count, number}}\u00a0giorni',
+    noneReported_other: 'Nessuno segnalato da\u00a0{{count, number}}\u00a0giorni',
   },
   felt: {
     offset: {

@@ -14,7 +14,7 @@ export const places: Strings['places'] = {
   locate: 'Trovami',
   reportsMissing: 'Mancano alcune segnalazioni',
   lastFelt: {
-    summary: 'Ultimo avvertito: <strong>M{{magnitude}}, {{age}}</strong>',
+    summary: 'Ultimo avvertito: <strong>M{{magnitude}} · {{age}}</strong>',
     title: 'Ultimo avvertito: {{age}}',
     none: 'Nessuna segnalazione di terremoti avvertiti',
     method: 'Stima per gli ultimi 30 giorni',

@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const search: Strings['search'] = {
   field: 'Cerca luoghi e regioni',
-  placeholder: 'Luogo, anno o coordinate',
+  placeholder: 'Luogo, anno, coordinate',
   correction: 'Risultati per “{{correction}}”',
   mostActive: 'Zone più attive',
   regions: 'Regioni',

@@ -17,7 +17,7 @@ export const filters: Strings['filters'] = {
     histogramLabel_one: '{{magnitude}} büyüklüğünde {{count, number}} depremin grafiği',
     histogramLabel_other:
       '{{count, number}} depremin büyüklüğe göre grafiği, en büyüğü {{magnitude}}',
-    emptyHistogram: 'Grafikte gösterilecek deprem yok',
+    emptyHistogram: 'Grafikte gösterilecek veri yok',
     minimumField: 'En az',
     maximumField: 'En çok',
   },

@@ -14,7 +14,7 @@ export const places: Strings['places'] = {
   locate: 'Konum bul',
   reportsMissing: 'Bazı raporlar eksik',
   lastFelt: {
-    summary: 'Son hissedilen: <strong>M{{magnitude}}, {{age}}</strong>',
+    summary: 'Son hissedilen: <strong>M{{magnitude}} · {{age}}</strong>',
     title: 'Son hissedilen: {{age}}',
     none: 'Hissedilen deprem raporu yok',
     method: 'Son 30 gün için tahmin',
