@@ -13,7 +13,7 @@ import { createBaseMap } from '../map/createBaseMap';
 import { Cutaway } from '../map/Cutaway';
 import { Fade } from '../map/Fade';
 import { loadTerrain } from '../map/terrain';
-import { createGlobeUniforms } from '../shaders/globeUniforms';
+import { GlobeUniforms } from '../shaders/globeUniforms';
 import { createFrame } from './createFrame';
 import { FrameScheduler } from './FrameScheduler';
 import { createLayerDefinitions } from './layerDefinitions';
@@ -54,7 +54,7 @@ export async function createGlobeRenderer({
   const renderer = await createThreeRenderer(surface, onDeviceLost);
   const scheduler = new FrameScheduler(drawFrame);
   const { requestFrame } = scheduler;
-  const uniforms = createGlobeUniforms();
+  const uniforms = new GlobeUniforms();
   uniforms.pixelRatio.value = pixelRatio;
   const { isMotionReduced } = cameraState;
   const context = { renderer, uniforms, assetReader, logError, isMotionReduced, requestFrame };

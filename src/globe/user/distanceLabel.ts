@@ -12,6 +12,7 @@ import { toRadians } from '@/domain/math';
 import { getUnobscuredSize } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import type { TerrainHeights } from '../markers/markerSet';
+import { projectDirection } from '../projectToScreen';
 import type { Font } from '../text/Font';
 import type { TextLabel } from '../text/labelVertices';
 import { toWorldPosition } from '../worldSpace';
@@ -51,39 +52,30 @@ export function createUserArc(
 /** The label beside the middle of `arc`, or none. */
 export function getDistanceLabels(
   { start, bearingDegrees, lengthKm, label }: UserArc,
-  { camera, viewport, pointsPerUnit }: GlobeFrame,
+  frame: GlobeFrame,
   terrain: TerrainHeights,
   font: Font,
 ): TextLabel[] {
-  const kmPerPoint = EARTH_RADIUS_KM / pointsPerUnit;
+  const kmPerPoint = EARTH_RADIUS_KM / frame.pointsPerUnit;
   if (label === null || lengthKm < MIN_ARC_POINTS * kmPerPoint) {
     return [];
   }
-  const { width, height } = getUnobscuredSize(viewport);
+  const { width, height } = getUnobscuredSize(frame.viewport);
   const anchorKm = Math.min(lengthKm / 2, MAX_VIEW_RATIO * Math.min(width, height) * kmPerPoint);
   const anchor = getDestination(start, bearingDegrees, anchorKm);
   const position = toWorldPosition(anchor, terrain.getRadius(anchor));
 
   const nextPoint = getDestination(start, bearingDegrees, anchorKm + kmPerPoint);
-  const tangent = toWorldPosition(nextPoint, position.length())
-    .project(camera)
-    .sub(position.clone().project(camera));
+  const direction = toWorldPosition(nextPoint, position.length()).sub(position).normalize();
+  const tangent = projectDirection(position, direction, frame);
   // The side follows the bearing, not the screen, so the label does not jump as the globe turns.
   const eastSideSign = Math.cos(toRadians(bearingDegrees)) > 0 ? 1 : -1;
-  const normal = new Vector2(tangent.y * viewport.height, -tangent.x * viewport.width).setLength(
-    eastSideSign,
-  );
+  const normal = new Vector2(tangent.y, -tangent.x).setLength(eastSideSign);
 
   const { widthEm, heightEm } = font.measureText(label);
   const halfExtentEm = (Math.abs(normal.x) * widthEm + Math.abs(normal.y) * heightEm) / 2;
-  const offset = normal.multiplyScalar(GAP_POINTS + halfExtentEm * FONT_SIZE_POINTS);
-  return [
-    {
-      text: label,
-      position,
-      sizePoints: FONT_SIZE_POINTS,
-      color: 'white',
-      offsetPoints: [offset.x, offset.y],
-    },
-  ];
+  const offsetPoints = normal
+    .multiplyScalar(GAP_POINTS + halfExtentEm * FONT_SIZE_POINTS)
+    .toArray();
+  return [{ text: label, position, sizePoints: FONT_SIZE_POINTS, color: 'white', offsetPoints }];
 }

@@ -25,7 +25,7 @@ export const COARSE_VECTOR_LEVEL = 1;
 export const FINE_VECTOR_LEVEL = COARSE_VECTOR_LEVEL + CELL_LEVEL_OFFSET;
 
 /** Six 16-bit values: layer index, level, column, row, point count and triangle count. */
-export const BATCH_HEADER_WORD_COUNT = 3;
+const BATCH_HEADER_WORD_COUNT = 3;
 
 // A point is x and y, eastward and southward, then one bit each for whether the segments that end
 // and start at it are stroked. The tile spans the middle half of the coordinates' range.
