@@ -1,4 +1,5 @@
 import type { Coordinates } from './geodesy';
+import type { TimeRange } from './time';
 
 export const SOURCES = ['US', 'EU'] as const;
 export type Source = (typeof SOURCES)[number];
@@ -157,4 +158,12 @@ export function hasSameEvents(
     }
   }
   return true;
+}
+
+/** `events` are sorted newest first. */
+export function sliceEvents(events: readonly QuakeEvent[], range: TimeRange): QuakeEvent[] {
+  return events.slice(
+    countEventsAfter(events, range.toUtc),
+    countEventsAfter(events, range.fromUtc - 1),
+  );
 }

@@ -29,26 +29,26 @@ export function getUtcOffsetMinutes(timeUtc: number, timeZone: string): number {
   const wallClockText = getWallClockFormatter(timeZone).format(timeUtc);
   const [month, day, year, hour, minute] = wallClockText.split(/\D+/).map(Number);
   // `hour12: false` prints midnight as 24 on some engines.
-  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return wallClockMs / MINUTE_MS - Math.floor(timeUtc / MINUTE_MS);
+  const wallClockUtc = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockUtc / MINUTE_MS - Math.floor(timeUtc / MINUTE_MS);
 }
 
 /** A timestamp whose UTC fields are the wall clock of `timeZone` at `timeUtc`. */
-export function getWallClockMs(timeUtc: number, timeZone: string): number {
+export function getWallClockUtc(timeUtc: number, timeZone: string): number {
   return timeUtc + getUtcOffsetMinutes(timeUtc, timeZone) * MINUTE_MS;
 }
 
-/** The inverse of `getWallClockMs`. A time that the clocks skip maps to after the change. */
-export function getUtcFromWallClock(wallClockMs: number, timeZone: string): number {
-  const estimateUtc = wallClockMs - getUtcOffsetMinutes(wallClockMs, timeZone) * MINUTE_MS;
-  const refinedUtc = wallClockMs - getUtcOffsetMinutes(estimateUtc, timeZone) * MINUTE_MS;
-  const isSkipped = getWallClockMs(refinedUtc, timeZone) !== wallClockMs;
+/** The inverse of `getWallClockUtc`. A time that the clocks skip maps to after the change. */
+export function getUtcFromWallClock(wallClockUtc: number, timeZone: string): number {
+  const estimateUtc = wallClockUtc - getUtcOffsetMinutes(wallClockUtc, timeZone) * MINUTE_MS;
+  const refinedUtc = wallClockUtc - getUtcOffsetMinutes(estimateUtc, timeZone) * MINUTE_MS;
+  const isSkipped = getWallClockUtc(refinedUtc, timeZone) !== wallClockUtc;
   return isSkipped ? Math.max(estimateUtc, refinedUtc) : refinedUtc;
 }
 
 /** The date in `timeZone` at `timeUtc`, as the timestamp of that date's midnight in UTC. */
 export function getCalendarDay(timeUtc: number, timeZone: string): number {
-  return floorTime(getWallClockMs(timeUtc, timeZone), DAY_MS);
+  return floorTime(getWallClockUtc(timeUtc, timeZone), DAY_MS);
 }
 
 /** The local midnight at or before `timeUtc`. */

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { getUtcOffsetMinutes, getWallClockMs } from '@/domain/timeZone';
+import { getUtcOffsetMinutes, getWallClockUtc } from '@/domain/timeZone';
 
 import { i18n } from './i18n';
 import type { Locale } from './locale';
@@ -81,7 +81,7 @@ export function createTimeFormatters(locale: Locale): TimeFormatters {
 
   function formatZonedTime(timeUtc: number, pattern: TimePattern, timeZone: string): string {
     formatsByPattern[pattern] ??= createDateTimeFormat(pattern, locale);
-    return formatsByPattern[pattern].format(getWallClockMs(timeUtc, timeZone));
+    return formatsByPattern[pattern].format(getWallClockUtc(timeUtc, timeZone));
   }
 
   return {

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
 import type { BandContent, MagnitudeBand } from '@/domain/archive/archiveParts';
-import { sliceEvents } from '@/domain/archive/combineEvents';
 import { getUsgsPageUrl } from '@/domain/event/agencyPage';
-import { createQuakeEvent, type QuakeEvent } from '@/domain/quakeEvent';
+import { createQuakeEvent, sliceEvents, type QuakeEvent } from '@/domain/quakeEvent';
 import { DAY_MS, YEAR_MS, type TimeRange } from '@/domain/time';
 import type { Steps } from '@/scheduling/steps';
 import type { StepRunner } from '@/scheduling/timeSlicing';

@@ -6,7 +6,7 @@ import type { TestServicesOptions } from './createTestServices';
 import { createReport } from './factories';
 import { renderApp } from './renderApp';
 
-export function withinSheet() {
+export function getEventSheet() {
   return within(screen.getByTestId('event-sheet'));
 }
 

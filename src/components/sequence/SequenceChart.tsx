@@ -8,7 +8,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { Sequence } from '@/domain/sequences/sequence';
 import type { SequenceChartLayout } from '@/domain/sequences/sequenceChart';
 import { layOutSequenceChart } from '@/domain/sequences/sequenceChart';
-import { getWallClockMs } from '@/domain/timeZone';
+import { getWallClockUtc } from '@/domain/timeZone';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getMagnitudeColor, MAGNITUDE_COLORS, ON_MAGNITUDE_COLOR } from '@/theme/dataColors';
@@ -81,8 +81,8 @@ function SequencePlot({
   const timeZone = useAppStore('time', state => state.timeZone);
   const layout = layOutSequenceChart(sequence, selectedEvent, { width, height: PLOT_HEIGHT });
   const wallClockRange = {
-    fromUtc: getWallClockMs(layout.timeRange.fromUtc, timeZone),
-    toUtc: getWallClockMs(layout.timeRange.toUtc, timeZone),
+    fromUtc: getWallClockUtc(layout.timeRange.fromUtc, timeZone),
+    toUtc: getWallClockUtc(layout.timeRange.toUtc, timeZone),
   };
   return (
     <>

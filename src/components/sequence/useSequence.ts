@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { ARCHIVE_PARTS, getPartStartUtc } from '@/domain/archive/archiveParts';
-import { combineEvents, sliceEvents, type KnownEvents } from '@/domain/archive/combineEvents';
+import { combineEvents, type KnownEvents } from '@/domain/archive/combineEvents';
 import { findMagnitudeLimit, type MagnitudeLimit } from '@/domain/archive/partCoverage';
-import { SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
+import { sliceEvents, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { findSequence, groupNearbySequences, type Sequence } from '@/domain/sequences/sequence';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useArchiveLoad, useKnownEvents, type ArchiveLoad } from '@/hooks/useArchive';

@@ -10,7 +10,7 @@ function getRuleKey({ rule, area }: ActiveRule): string {
 }
 
 /**
- * Remembers which rules each event matches. An event keeps its identity until it changes, so a
+ * Caches which rules each event matches. An event keeps its identity until it changes, so a
  * check measures distances only for the new and revised ones.
  */
 export class MatchCache {

@@ -3,13 +3,12 @@ import { forEachInSteps, type Steps } from '@/scheduling/steps';
 import type { LoadedRange } from '../catalog/coverage';
 import { getPairCost, MAX_PAIR_INTERVAL_MS } from '../catalog/pairCost';
 import {
-  countEventsAfter,
   findEventById,
+  sliceEvents,
   type QuakeEvent,
   type Report,
   type Source,
 } from '../quakeEvent';
-import type { TimeRange } from '../time';
 import { MAGNITUDE_BANDS } from './archiveParts';
 import type { KnownRanges } from './partCoverage';
 
@@ -22,14 +21,6 @@ export interface EventScope {
   fromUtc: number;
   minMagnitude: number;
   sources: readonly Source[];
-}
-
-/** `events` are sorted newest first. */
-export function sliceEvents(events: readonly QuakeEvent[], range: TimeRange): QuakeEvent[] {
-  return events.slice(
-    countEventsAfter(events, range.toUtc),
-    countEventsAfter(events, range.fromUtc - 1),
-  );
 }
 
 /** Both lists and the result are sorted newest first. */

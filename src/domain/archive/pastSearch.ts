@@ -1,13 +1,12 @@
 import type { Steps } from '@/scheduling/steps';
 
-import { compareStrongestFirst, type QuakeEvent } from '../quakeEvent';
+import { compareStrongestFirst, sliceEvents, type QuakeEvent } from '../quakeEvent';
 import { buildEventIndex, findEvents } from '../search/eventIndex';
 import { parseCoordinates } from '../search/parseCoordinates';
 import { createPlaceLookup } from '../search/placeIndex';
 import { STOP_WORDS } from '../search/searchAsTyped';
 import { searchCatalog, type SearchSources } from '../search/searchCatalog';
 import { normalizeSearchText } from '../search/searchText';
-import { sliceEvents } from './combineEvents';
 
 export interface PastQuery {
   year: number;

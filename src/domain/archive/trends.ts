@@ -5,13 +5,12 @@ import { isInsideCircle } from '../geodesy';
 import type { Region } from '../geography/region';
 import { getMagnitudeClassIndex, MAGNITUDE_CLASS_MINIMUMS } from '../magnitude';
 import { getDepthClassIndex } from '../markerColoring';
-import { countEventsAfter, findStrongestEvent, type QuakeEvent } from '../quakeEvent';
+import { countEventsAfter, findStrongestEvent, sliceEvents, type QuakeEvent } from '../quakeEvent';
 import { findMostActiveRegions, type RegionActivity } from '../search/regionActivity';
 import { getSequenceRadiusKm } from '../sequences/sequence';
 import { sortStrongestFirst } from '../sortStrongestFirst';
 import { DAY_MS, type TimeRange } from '../time';
 import { ARCHIVE_PARTS } from './archiveParts';
-import { sliceEvents } from './combineEvents';
 
 export const TRENDS_MIN_MAGNITUDE = ARCHIVE_PARTS.twoYears.minMagnitude;
 

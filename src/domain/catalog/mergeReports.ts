@@ -1,6 +1,6 @@
 import { runToCompletion } from '@/scheduling/steps';
 
-import { countEventsAfter, findEventById, type QuakeEvent, type Report } from '../quakeEvent';
+import { findEventById, sliceEvents, type QuakeEvent, type Report } from '../quakeEvent';
 import { EventMerger } from './EventMerger';
 import { MAX_PAIR_INTERVAL_MS } from './pairCost';
 
@@ -17,9 +17,6 @@ export function findEventOfReport(
   events: readonly QuakeEvent[],
   { id, timeUtc }: Pick<Report, 'id' | 'timeUtc'>,
 ): QuakeEvent | undefined {
-  const candidates = events.slice(
-    countEventsAfter(events, timeUtc + MAX_PAIR_INTERVAL_MS),
-    countEventsAfter(events, timeUtc - MAX_PAIR_INTERVAL_MS - 1),
-  );
-  return findEventById(candidates, id);
+  const range = { fromUtc: timeUtc - MAX_PAIR_INTERVAL_MS, toUtc: timeUtc + MAX_PAIR_INTERVAL_MS };
+  return findEventById(sliceEvents(events, range), id);
 }

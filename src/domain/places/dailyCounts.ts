@@ -1,8 +1,7 @@
 import type { Steps } from '@/scheduling/steps';
 
-import { sliceEvents } from '../archive/combineEvents';
 import type { Coverage } from '../catalog/coverage';
-import { findStrongestEvent, type QuakeEvent } from '../quakeEvent';
+import { findStrongestEvent, sliceEvents, type QuakeEvent } from '../quakeEvent';
 import type { TimeRange } from '../time';
 import { getStartOfDayUtc } from '../timeZone';
 

@@ -14,7 +14,7 @@ export class ViewThrottle {
   ) {}
 
   /** Makes the next frame due, whether or not the view has changed. */
-  invalidate(): void {
+  resetInterval(): void {
     this.acceptedFrame = null;
   }
 

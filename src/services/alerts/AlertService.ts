@@ -9,7 +9,7 @@ import { isInQuietHours, toTimeOfDay } from '@/domain/alerts/quietHours';
 import { isActiveRule, resolveRules, type ResolvedRule } from '@/domain/alerts/ruleStatus';
 import type { Report } from '@/domain/quakeEvent';
 import { DAY_MS, getElapsedMs, MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { getWallClockMs } from '@/domain/timeZone';
+import { getWallClockUtc } from '@/domain/timeZone';
 import { createTimeSlicerUntil } from '@/scheduling/timeSlicing';
 import { BACKGROUND_CONTEXT } from '@/services/agencies/requestContext';
 import { BACKGROUND_CHECK_INTERVAL_MINUTES } from '@/services/backgroundScheduler';
@@ -234,7 +234,7 @@ export class AlertService {
   /** Quiet hours follow the time that the device shows, even when it is wrong. */
   private getTimeOfDay(): string {
     const { clock, deviceLocale } = this.environment.services;
-    return toTimeOfDay(getWallClockMs(clock.getNowMs(), deviceLocale.getTimeZone()));
+    return toTimeOfDay(getWallClockUtc(clock.getNowMs(), deviceLocale.getTimeZone()));
   }
 
   private getQuietRuleIds(): string[] {

@@ -73,7 +73,7 @@ export class DeliveryMonitor {
     }
   }
 
-  /** Notes whether the agencies respond, and forgets resolved issues so that they can recur. */
+  /** Records whether the agencies respond, and clears resolved issues so that they can recur. */
   recordCheckOutcome(): void {
     const { nowUtc, lastSuccessUtc, hasEveryAgencyFailed } = this.environment.getInputs();
     const firstFailureUtc = this.status.firstFailureUtc ?? nowUtc;

@@ -6,8 +6,8 @@ import {
   type BandContent,
   type MagnitudeBand,
 } from '@/domain/archive/archiveParts';
-import { sliceEvents } from '@/domain/archive/combineEvents';
 import { clipRanges, splitRange, uniteRanges } from '@/domain/catalog/timeRanges';
+import { sliceEvents } from '@/domain/quakeEvent';
 import { DAY_MS, getElapsedMs, type TimeRange } from '@/domain/time';
 import { createTimeSlicer } from '@/scheduling/timeSlicing';
 import type { AgencyClient } from '@/services/agencies/AgencyClient';

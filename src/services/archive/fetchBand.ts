@@ -1,7 +1,11 @@
 import type { BandContent, MagnitudeBand } from '@/domain/archive/archiveParts';
-import { sliceEvents } from '@/domain/archive/combineEvents';
 import { splitRange } from '@/domain/catalog/timeRanges';
-import { compareNewestFirst, createQuakeEvent, type QuakeEvent } from '@/domain/quakeEvent';
+import {
+  compareNewestFirst,
+  createQuakeEvent,
+  sliceEvents,
+  type QuakeEvent,
+} from '@/domain/quakeEvent';
 import { YEAR_MS, type TimeRange } from '@/domain/time';
 import type { Steps } from '@/scheduling/steps';
 import type { AgencyClient, ReportPage } from '@/services/agencies/AgencyClient';

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { YEAR_MS } from '@/domain/time';
 
-import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, renderEventSheet } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { pressButton, renderApp } from '../../support/renderApp';
 import { createNearbyReport, saveIstanbul } from '../places/placeFixtures';
@@ -103,7 +103,7 @@ describe('a search with a year', () => {
 
     await fireEvent.press(await findText('2011 Great Tohoku Earthquake, Japan'));
 
-    expect(withinSheet().getByRole('heading', { name: /^Magnitude 9.1/ })).toBeVisible();
+    expect(getEventSheet().getByRole('heading', { name: /^Magnitude 9.1/ })).toBeVisible();
   });
 
   it('resumes a cancelled download', async () => {

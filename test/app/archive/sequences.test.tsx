@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
-import { pressMarker, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { pressButton, renderApp } from '../../support/renderApp';
 
@@ -74,7 +74,7 @@ it('keeps the sheet of an archived event when Pro ends, and says so', async () =
   await act(() => stores.entitlement.getState().verifyEntitlement());
 
   expect(await findText('Your Pro subscription has ended.')).toBeVisible();
-  expect(withinSheet().getByRole('heading', { name: /^Magnitude 8.8/ })).toBeVisible();
+  expect(getEventSheet().getByRole('heading', { name: /^Magnitude 8.8/ })).toBeVisible();
 });
 
 it('reports the withdrawal of an event that the archive still has', async () => {

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/domain/time';
 import { i18n } from '@/i18n/i18n';
 
 import { createTestServices } from '../../support/createTestServices';
-import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker, renderEventSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { launchApp, pressButton } from '../../support/renderApp';
 import { renderWithGlobeProps } from '../../support/renderWithGlobeProps';
@@ -100,7 +100,7 @@ describe('Open agency page', () => {
   it('is absent for a URL on another host', async () => {
     await renderEventSheet({ url: 'https://example.com/event' });
 
-    expect(withinSheet().queryByRole('button', { name: /Open agency page|^USGS/ })).toBeNull();
+    expect(getEventSheet().queryByRole('button', { name: /Open agency page|^USGS/ })).toBeNull();
   });
 
   it('reports a browser that fails to open', async () => {
@@ -152,6 +152,6 @@ it('switches between the markers under one tap', async () => {
 
   await pressButton('M3.2 · 3 h ago');
 
-  expect(withinSheet().getByRole('heading', { name: /^Magnitude 3.2/ })).toBeVisible();
-  expect(withinSheet().getByRole('button', { name: 'M5.1 · 1 h ago' })).toBeVisible();
+  expect(getEventSheet().getByRole('heading', { name: /^Magnitude 3.2/ })).toBeVisible();
+  expect(getEventSheet().getByRole('button', { name: 'M5.1 · 1 h ago' })).toBeVisible();
 });

@@ -11,7 +11,7 @@ import {
   formatGridFile,
 } from '../../../dev/agency/details/productFiles';
 import { createTestServices } from '../../support/createTestServices';
-import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker, renderEventSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { launchApp, pressButton, relaunchApp } from '../../support/renderApp';
 
@@ -48,7 +48,7 @@ async function launchInAntakya(productOverrides = {}) {
 async function openSheet({ stores }) {
   await pressMarker(REPORT.id);
   await waitFor(() => {
-    expect(withinSheet().queryAllByRole('progressbar')).toHaveLength(0);
+    expect(getEventSheet().queryAllByRole('progressbar')).toHaveLength(0);
     expect(stores.queryClient.isFetching()).toBe(0);
   });
 }
@@ -119,7 +119,7 @@ it('shows the estimate and skeletons while USGS does not answer', async () => {
   await pressMarker(REPORT.id);
 
   expect(screen.getByText('Strong in Antakya')).toBeVisible();
-  expect(withinSheet().getAllByRole('progressbar')).not.toHaveLength(0);
+  expect(getEventSheet().getAllByRole('progressbar')).not.toHaveLength(0);
 });
 
 it('loads the details on Retry', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, renderEventSheet } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { pressButton } from '../../support/renderApp';
 
@@ -24,7 +24,7 @@ describe('acceptance check 2: tapping a marker', () => {
       { timeZone: 'Asia/Kolkata' },
     );
 
-    const sheet = withinSheet();
+    const sheet = getEventSheet();
     expect(
       sheet.getByRole('heading', { name: /^Magnitude 5.6 · moment magnitude · .* · USGS$/ }),
     ).toBeVisible();
@@ -43,8 +43,8 @@ describe('distance', () => {
       { location: { latitude: 35, longitude: 139 } },
     );
 
-    expect(withinSheet().getByText('143 km')).toBeVisible();
-    expect(withinSheet().getByText('NE of you')).toBeVisible();
+    expect(getEventSheet().getByText('143 km')).toBeVisible();
+    expect(getEventSheet().getByText('NE of you')).toBeVisible();
   });
 
   it('takes the short way across 180°', async () => {
@@ -53,14 +53,14 @@ describe('distance', () => {
       { location: { latitude: -18.14, longitude: 178.44 } },
     );
 
-    expect(withinSheet().getByText('218 km')).toBeVisible();
-    expect(withinSheet().getByText('E of you')).toBeVisible();
+    expect(getEventSheet().getByText('218 km')).toBeVisible();
+    expect(getEventSheet().getByText('E of you')).toBeVisible();
   });
 
   it('acceptance check 4: with location denied, no distance is shown', async () => {
     await renderEventSheet({}, { location: 'denied' });
 
-    expect(withinSheet().queryByText(/^Distance$|of you$|Use my location/)).toBeNull();
+    expect(getEventSheet().queryByText(/^Distance$|of you$|Use my location/)).toBeNull();
   });
 
   it('offers location when it was never requested', async () => {
@@ -68,7 +68,7 @@ describe('distance', () => {
 
     await pressButton(/Use my location/);
 
-    expect(await withinSheet().findByText('NE of you')).toBeVisible();
+    expect(await getEventSheet().findByText('NE of you')).toBeVisible();
   });
 });
 
@@ -82,19 +82,19 @@ describe('time', () => {
       { timeZone: 'Europe/Rome', nowMs: Date.parse('2026-10-25T03:00:00Z') },
     );
 
-    expect(withinSheet().getByLabelText(`Your time, 25 Oct 2026, ${expected}`)).toBeVisible();
+    expect(getEventSheet().getByLabelText(`Your time, 25 Oct 2026, ${expected}`)).toBeVisible();
   });
 
   it('omits the time of the user when it equals the local time', async () => {
     await renderEventSheet({}, { timeZone: 'Asia/Tokyo' });
 
-    expect(withinSheet().queryByText('Your time')).toBeNull();
+    expect(getEventSheet().queryByText('Your time')).toBeNull();
   });
 
   it('gives the offset of the nautical zone in the open ocean', async () => {
     await renderEventSheet({ latitude: 23, longitude: -45 });
 
-    expect(withinSheet().getByLabelText(/^Local time, .* UTC−3$/)).toBeVisible();
+    expect(getEventSheet().getByLabelText(/^Local time, .* UTC−3$/)).toBeVisible();
   });
 });
 
@@ -106,7 +106,7 @@ describe('other fields', () => {
 
       await act(() => stores.settings.getState().updateSettings({ units: 'mi' }));
 
-      expect(withinSheet().getByText('28 mi SE of Honshu, Japan')).toBeVisible();
+      expect(getEventSheet().getByText('28 mi SE of Honshu, Japan')).toBeVisible();
     },
   );
 
@@ -126,7 +126,7 @@ describe('other fields', () => {
   ])('shows %j as %s', async (overrides, expected) => {
     await renderEventSheet(overrides);
 
-    expect(withinSheet().getByText(expected)).toBeVisible();
+    expect(getEventSheet().getByText(expected)).toBeVisible();
   });
 });
 
@@ -151,7 +151,7 @@ it.each([
 ])('tells a screen reader "%s"', async label => {
   await renderEventSheet({ modeledIntensity: 8.2 }, { location: { latitude: 35, longitude: 139 } });
 
-  expect(withinSheet().getByLabelText(label)).toBeVisible();
+  expect(getEventSheet().getByLabelText(label)).toBeVisible();
 });
 
 describe('a merged event', () => {
@@ -167,10 +167,10 @@ describe('a merged event', () => {
     await renderEventSheet({}, { reports: [emscReport] });
 
     expect(
-      withinSheet().getByLabelText(/^USGS · M4.6 · body-wave magnitude · 35.2 km deep · Primary/),
+      getEventSheet().getByLabelText(/^USGS · M4.6 · body-wave magnitude · 35.2 km deep · Primary/),
     ).toBeVisible();
     expect(
-      withinSheet().getByLabelText(
+      getEventSheet().getByLabelText(
         /^EMSC · M4.8 · .* · 41 km deep · Epicentre differs by 6 km · Eastern Honshu$/,
       ),
     ).toBeVisible();
@@ -179,7 +179,7 @@ describe('a merged event', () => {
   it('explains a heading that differs from the magnitude of the other agency', async () => {
     await renderEventSheet({ magnitude: 3.8 }, { reports: [{ ...emscReport, magnitude: 4.4 }] });
 
-    expect(withinSheet().getByText(/^EMSC gives M4.4 and USGS M3.8/)).toBeVisible();
+    expect(getEventSheet().getByText(/^EMSC gives M4.4 and USGS M3.8/)).toBeVisible();
   });
 
   it('leads with the values of EMSC under the European source filter', async () => {
@@ -187,6 +187,6 @@ describe('a merged event', () => {
 
     await act(() => stores.filter.getState().updateFilter({ sources: ['EU'] }));
 
-    expect(withinSheet().getByRole('heading', { name: /^Magnitude 4.8 .* EMSC$/ })).toBeVisible();
+    expect(getEventSheet().getByRole('heading', { name: /^Magnitude 4.8 .* EMSC$/ })).toBeVisible();
   });
 });

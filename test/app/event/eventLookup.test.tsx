@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
 import { createTestServices } from '../../support/createTestServices';
-import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker, renderEventSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { launchApp, mountApp, pressButton, renderApp } from '../../support/renderApp';
 
@@ -44,7 +44,7 @@ describe('an open sheet', () => {
     await refreshCatalog();
 
     await expectHeading(/USGS$/);
-    expect(withinSheet().queryByText('EMSC')).toBeNull();
+    expect(getEventSheet().queryByText('EMSC')).toBeNull();
   });
 
   it('says when its only report is withdrawn', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time';
 
-import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, renderEventSheet } from '../../support/eventSheet';
 import { NOW_UTC } from '../../support/factories';
 import { pressButton, pressControl } from '../../support/renderApp';
 
@@ -20,7 +20,7 @@ describe('the Event sheet', () => {
     await renderEventSheet(MARMARA_MAINSHOCK, { location: ISTANBUL });
 
     expect(
-      withinSheet().getByLabelText(
+      getEventSheet().getByLabelText(
         /^Moderate in .stanbul · Intensity 5 of 10 · Where you are · Estimated/,
       ),
     ).toBeVisible();
@@ -29,7 +29,7 @@ describe('the Event sheet', () => {
   it('gives no estimate for an unknown depth', async () => {
     await renderEventSheet({ ...MARMARA_MAINSHOCK, depthKm: null }, { location: ISTANBUL });
 
-    expect(withinSheet().queryByText(/Peak shaking|Where you are/)).toBeNull();
+    expect(getEventSheet().queryByText(/Peak shaking|Where you are/)).toBeNull();
   });
 
   it.each([
@@ -68,7 +68,7 @@ describe('the Event sheet', () => {
   ])('does not offer "%s" after an M%d', async (name, magnitude) => {
     await renderEventSheet({ ...MARMARA_MAINSHOCK, magnitude }, { location: ISTANBUL });
 
-    expect(withinSheet().queryByRole('button', { name })).toBeNull();
+    expect(getEventSheet().queryByRole('button', { name })).toBeNull();
   });
 });
 

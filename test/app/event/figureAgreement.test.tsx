@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { createAlertServices, getTray, runHeadlessCheck } from '../../support/alertDriver';
 import { createTestServices } from '../../support/createTestServices';
-import { withinSheet } from '../../support/eventSheet';
+import { getEventSheet } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { launchApp, pressButton, renderApp } from '../../support/renderApp';
 import { createNearbyReport, ISTANBUL } from '../places/placeFixtures';
@@ -65,5 +65,5 @@ it('gives the magnitude of EMSC for another marker under the tap when the source
 
   await pressButton('Markers');
 
-  expect(withinSheet().getByRole('button', { name: /3 h ago$/ })).toHaveAccessibleName(/^M4.4/);
+  expect(getEventSheet().getByRole('button', { name: /3 h ago$/ })).toHaveAccessibleName(/^M4.4/);
 });

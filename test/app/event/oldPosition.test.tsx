@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/time';
 
-import { pressMarker, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { relaunchApp, renderApp } from '../../support/renderApp';
 
@@ -27,7 +27,7 @@ it.each([
 ])('gives the direction from an old position at %j as %s', async (location, expected) => {
   await openSheetTwoDaysAfterFix(location);
 
-  expect(await withinSheet().findByText(expected)).toBeVisible();
+  expect(await getEventSheet().findByText(expected)).toBeVisible();
 });
 
 it('leads with the coast card when an old position is far away', async () => {

@@ -5,7 +5,7 @@ import { createStores } from '@/store/createStores';
 
 import { createRuleInput } from '../../support/alertFactories';
 import { createTestServices } from '../../support/createTestServices';
-import { renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, renderEventSheet } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { pressButton, relaunchApp, renderApp } from '../../support/renderApp';
 
@@ -177,7 +177,7 @@ describe('events', () => {
 
     await saveLocations(stores, [TOKYO]);
 
-    expect(withinSheet().getByText(/^376 km NE of Tokyo/)).toBeVisible();
+    expect(getEventSheet().getByText(/^376 km NE of Tokyo/)).toBeVisible();
   });
 
   it('leaves a distant location out of the sheet', async () => {
@@ -185,7 +185,7 @@ describe('events', () => {
 
     await saveLocations(stores, [TOKYO]);
 
-    expect(withinSheet().queryByText(/Tokyo/)).toBeNull();
+    expect(getEventSheet().queryByText(/Tokyo/)).toBeNull();
   });
 
   it('leads the Globe with shaking at a saved location', async () => {

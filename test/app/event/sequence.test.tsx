@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/time';
 
-import { pressMarker, renderEventSheet, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker, renderEventSheet } from '../../support/eventSheet';
 import { createReport, NOW_UTC } from '../../support/factories';
 import { pressButton, renderApp } from '../../support/renderApp';
 
@@ -28,13 +28,13 @@ it.each([
 ])('says "%s"', async (name, report) => {
   await openSequence(report);
 
-  expect(withinSheet().getByRole('heading', { name })).toBeVisible();
+  expect(getEventSheet().getByRole('heading', { name })).toBeVisible();
 });
 
 it('counts the foreshocks and names the largest aftershock', async () => {
   await openSequence(mainshock);
 
-  expect(withinSheet().getByText('1 foreshock · Largest aftershock M6.9')).toBeVisible();
+  expect(getEventSheet().getByText('1 foreshock · Largest aftershock M6.9')).toBeVisible();
 });
 
 it('leads with the trend once two periods have passed', async () => {
@@ -53,7 +53,7 @@ it('links to the mainshock', async () => {
 
   await pressButton(/^M8.8 mainshock/);
 
-  expect(withinSheet().getByRole('heading', { name: /^Magnitude 8.8/ })).toBeVisible();
+  expect(getEventSheet().getByRole('heading', { name: /^Magnitude 8.8/ })).toBeVisible();
 });
 
 it('opens the Paywall for a replay on the free tier', async () => {

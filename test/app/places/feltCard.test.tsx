@@ -9,7 +9,7 @@ import { createShakeMapProduct, formatGridFile } from '../../../dev/agency/detai
 import { FakeGlobeController } from '../../../dev/fakes/FakeGlobeController';
 import { leaveAndReturnToApp } from '../../support/appState';
 import { createTestServices } from '../../support/createTestServices';
-import { pressMarker, withinSheet } from '../../support/eventSheet';
+import { getEventSheet, pressMarker } from '../../support/eventSheet';
 import { createReport } from '../../support/factories';
 import { launchApp, pressButton, relaunchApp, renderApp } from '../../support/renderApp';
 import { renderWithGlobeProps } from '../../support/renderWithGlobeProps';
@@ -70,7 +70,7 @@ it('gives the same magnitude as its sheet when the source is EMSC', async () => 
 
   expect(getCard()).toHaveAccessibleName(/^Magnitude 5.7/);
   await fireEvent.press(getCard());
-  expect(withinSheet().getByLabelText(/^Magnitude 5.7/)).toBeVisible();
+  expect(getEventSheet().getByLabelText(/^Magnitude 5.7/)).toBeVisible();
 });
 
 it('shows while the globe is loading', async () => {
@@ -151,7 +151,7 @@ describe('when USGS has a ShakeMap', () => {
   it('uses the map once the sheet has stored it', async () => {
     await launchWithShakeMap();
     await fireEvent.press(getCard());
-    await withinSheet().findByLabelText(/Intensity 7 of 10 · Where you are/);
+    await getEventSheet().findByLabelText(/Intensity 7 of 10 · Where you are/);
 
     await pressButton('Close');
 

@@ -5,9 +5,9 @@ import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { pressButton, relaunchApp, renderApp } from '../../support/renderApp';
 import {
   createNearbyReport,
+  getPlaceSheet,
   ISTANBUL,
   launchInIstanbulWithFault,
-  withinPlaceSheet,
 } from './placeFixtures';
 
 const getTile = () => screen.getByTestId('near-you');
@@ -29,7 +29,7 @@ it('opens a page that lists its earthquake first', async () => {
 
   await fireEvent.press(getTile());
 
-  expect(await withinPlaceSheet().findByTestId('event-row')).toHaveTextContent(/280 km/);
+  expect(await getPlaceSheet().findByTestId('event-row')).toHaveTextContent(/280 km/);
 });
 
 it.each([

@@ -39,6 +39,6 @@ export function launchInIstanbulWithFault(fault, sources = SOURCES) {
   return launchApp(services);
 }
 
-export function withinPlaceSheet() {
+export function getPlaceSheet() {
   return within(screen.getByTestId('place-sheet'));
 }

@@ -7,16 +7,16 @@ import { FakeGlobeController } from '../../../dev/fakes/FakeGlobeController';
 import { MemoryStorage } from '../../fakes/MemoryStorage';
 import storedFormat1 from '../../fixtures/storedFormat1.json';
 import { createTestServices } from '../../support/createTestServices';
-import { withinSheet } from '../../support/eventSheet';
+import { getEventSheet } from '../../support/eventSheet';
 import { launchApp, pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { renderWithGlobeProps } from '../../support/renderWithGlobeProps';
 import {
   createNearbyReport,
+  getPlaceSheet,
   ISTANBUL,
   launchInIstanbulWithFault,
   SAVED_ISTANBUL,
   saveIstanbul,
-  withinPlaceSheet,
 } from './placeFixtures';
 
 const REPORTS = [
@@ -38,7 +38,7 @@ async function openPlaces(options = {}) {
 async function openIstanbulPage(options = {}) {
   const app = await openPlaces(options);
   await fireEvent.press(screen.getByText('Istanbul'));
-  await withinPlaceSheet().findByText(/^Last felt/);
+  await getPlaceSheet().findByText(/^Last felt/);
   return app;
 }
 
@@ -89,10 +89,10 @@ describe('when only the last day has loaded', () => {
 
   it('the page states no absence', async () => {
     await fireEvent.press(screen.getByTestId('place-card'));
-    await withinPlaceSheet().findAllByText('Some reports are missing');
+    await getPlaceSheet().findAllByText('Some reports are missing');
 
-    expect(withinPlaceSheet().queryByText(/^None reported|^No felt/)).toBeNull();
-    expect(withinPlaceSheet().getByLabelText('Earthquakes · –')).toBeVisible();
+    expect(getPlaceSheet().queryByText(/^None reported|^No felt/)).toBeNull();
+    expect(getPlaceSheet().getByLabelText('Earthquakes · –')).toBeVisible();
   });
 });
 
@@ -111,7 +111,7 @@ describe('the page of a saved place', () => {
     await openIstanbulPage();
 
     expect(
-      withinPlaceSheet().getByLabelText(/^5 earthquakes in the past 30 days, .* 7 October.$/),
+      getPlaceSheet().getByLabelText(/^5 earthquakes in the past 30 days, .* 7 October.$/),
     ).toBeVisible();
   });
 
@@ -120,7 +120,7 @@ describe('the page of a saved place', () => {
 
     await pressControl('radio', '300 km');
 
-    expect(await withinPlaceSheet().findByLabelText('Earthquakes · 6')).toBeVisible();
+    expect(await getPlaceSheet().findByLabelText('Earthquakes · 6')).toBeVisible();
   });
 
   it('reframes the map for a new radius', async () => {
@@ -147,7 +147,7 @@ describe('the page of a saved place', () => {
       'Last felt 2 days ago · Magnitude 5.0 · Light shaking · Estimated · 46 km away',
     );
 
-    expect(withinSheet().getByLabelText(/^Light in Istanbul.* 46 km /)).toBeVisible();
+    expect(getEventSheet().getByLabelText(/^Light in Istanbul.* 46 km /)).toBeVisible();
   });
 
   it.each([
@@ -162,7 +162,7 @@ describe('the page of a saved place', () => {
   it('lists only the past day on the free tier', async () => {
     await openIstanbulPage();
 
-    expect(withinPlaceSheet().getAllByTestId('event-row')).toHaveLength(1);
+    expect(getPlaceSheet().getAllByTestId('event-row')).toHaveLength(1);
   });
 
   it('lists the whole past day from See all on the free tier', async () => {
@@ -204,7 +204,7 @@ describe('the page of a saved place', () => {
 
     await act(() => getGlobeProps().onPinPress(SAVED_ISTANBUL));
 
-    expect(withinPlaceSheet().getByRole('heading', { name: 'Istanbul' })).toBeVisible();
+    expect(getPlaceSheet().getByRole('heading', { name: 'Istanbul' })).toBeVisible();
   });
 });
 
@@ -212,7 +212,7 @@ describe('the page of a search result', () => {
   it.each(['Santorini', 'Kyoto'])('is that of %s itself', async name => {
     await openSearchedPage(name);
 
-    expect(withinPlaceSheet().getByRole('heading', { name })).toBeVisible();
+    expect(getPlaceSheet().getByRole('heading', { name })).toBeVisible();
   });
 
   it('draws a pin', async () => {
@@ -246,6 +246,6 @@ describe('the page of a search result', () => {
     await fireEvent.changeText(screen.getByLabelText('Name'), 'Farm');
     await fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
-    expect(withinPlaceSheet().getByRole('heading', { name: 'Farm' })).toBeVisible();
+    expect(getPlaceSheet().getByRole('heading', { name: 'Farm' })).toBeVisible();
   });
 });

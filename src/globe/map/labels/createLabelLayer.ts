@@ -53,7 +53,7 @@ export async function createLabelLayer(
 
   glyphAtlas.fontListeners.add(() => {
     fadingLabels.restoreOpacities();
-    throttle.invalidate();
+    throttle.resetInterval();
   });
 
   function updatePlacement(frame: GlobeFrame): void {
@@ -93,13 +93,13 @@ export async function createLabelLayer(
         glyphAtlas.loadLanguage(language);
       }
       content = nextContent;
-      throttle.invalidate();
+      throttle.resetInterval();
     },
 
     updateFrame(frame) {
       if (markers !== placement.markers) {
         markers = placement.markers;
-        throttle.invalidate();
+        throttle.resetInterval();
       }
       if (throttle.acceptFrame(frame) || isPlacementDue) {
         updatePlacement(frame);

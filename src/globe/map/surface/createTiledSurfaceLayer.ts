@@ -99,7 +99,7 @@ export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceIn
 
   function cancelLoads(): void {
     tileCache.setNeededTiles([]);
-    throttle.invalidate();
+    throttle.resetInterval();
   }
 
   return {
