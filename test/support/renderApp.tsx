@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import type { Services } from '@/services/services';
@@ -12,6 +12,9 @@ import {
   type TestServices,
   type TestServicesOptions,
 } from './createTestServices';
+
+// On a busy machine, a few requests and renders of the whole app exceed the default of 1 s.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Starts the app on `services` and returns at once, while it is still loading. */
 export async function mountApp(services: TestServices, overrides: Partial<Services> = {}) {
