@@ -12,6 +12,7 @@ import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { SectionCard, SheetSection } from './SheetSection';
 
 const PICTOGRAM_WIDTH = 84;
@@ -47,9 +48,7 @@ export function CoastCard({ centerId }: CoastAdvice): ReactElement {
           <AppText variant="caption" align="center">
             {t(centerId ? `impact.coast.center.${centerId}` : 'impact.coast.noCenter')}
           </AppText>
-          <AppText variant="caption" color="secondaryText" align="center">
-            {t('impact.coast.disclaimer')}
-          </AppText>
+          <Caption align="center">{t('impact.coast.disclaimer')}</Caption>
         </View>
       </SectionCard>
       <Row

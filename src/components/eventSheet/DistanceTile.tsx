@@ -15,6 +15,7 @@ import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
+import { Caption } from '../ui/AppText';
 import { FactTile } from './FactTile';
 
 function EnableLocationTile(): ReactElement {
@@ -27,9 +28,7 @@ function EnableLocationTile(): ReactElement {
       onPress={requestLocation}
       style={[styles.prompt, { borderColor: colors.strongFill }]}
     >
-      <AppText variant="caption" color="secondaryText">
-        {t('event.distance.prompt')}
-      </AppText>
+      <Caption>{t('event.distance.prompt')}</Caption>
       <Icon name="navigation" size={18} />
       <AppText variant="caption">{t('event.distance.enableLocation')}</AppText>
     </ScalePressable>

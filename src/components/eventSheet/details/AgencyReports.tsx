@@ -18,6 +18,8 @@ import { formatMagnitudeType, formatSpokenMagnitudeType } from '@/i18n/eventForm
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../../ui/AppText';
+
 const MIN_EPICENTER_OFFSET_KM = 1;
 const MIN_EXPLAINED_MAGNITUDE_DIFFERENCE = 0.3;
 
@@ -54,13 +56,9 @@ function ReportRow({ report, note }: { report: Report; note: string }): ReactEle
           <View style={styles.values}>
             <AppText variant="row" align="right">
               {magnitude}
-              {magnitudeType && (
-                <AppText variant="caption" color="secondaryText">{` ${magnitudeType}`}</AppText>
-              )}
+              {magnitudeType && <Caption>{` ${magnitudeType}`}</Caption>}
             </AppText>
-            <AppText variant="caption" color="secondaryText" align="right">
-              {depth}
-            </AppText>
+            <Caption align="right">{depth}</Caption>
           </View>
           {pageUrl && <Icon name="external-link" size={16} color="secondaryText" />}
         </>
@@ -120,14 +118,14 @@ export function MagnitudeDifference({
     return null;
   }
   return (
-    <AppText variant="caption" color="secondaryText">
+    <Caption>
       {t('event.report.magnitudeDifference', {
         agency: t(`common.agency.${displayedReport.source}`),
         magnitude: formatMagnitude(displayedReport.magnitude),
         otherAgency: t(`common.agency.${otherReport.source}`),
         otherMagnitude: formatMagnitude(otherReport.magnitude),
       })}
-    </AppText>
+    </Caption>
   );
 }
 

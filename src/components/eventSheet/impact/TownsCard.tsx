@@ -11,6 +11,7 @@ import { formatPopulation, formatShaking } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../../ui/AppText';
 import { SectionCard } from '../SheetSection';
 
 const PEOPLE_COLUMN_WIDTH = 72;
@@ -62,18 +63,10 @@ export function TownsCard({ towns, epicenter }: TownsCardProps): ReactElement {
           {t('impact.towns.title')}
         </AppText>
         <View aria-hidden style={styles.values}>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {t('impact.towns.distance')}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            align="right"
-            isCompact
-            style={styles.people}
-          >
+          <Caption isCompact>{t('impact.towns.distance')}</Caption>
+          <Caption align="right" isCompact style={styles.people}>
             {t('impact.towns.people')}
-          </AppText>
+          </Caption>
         </View>
       </View>
       {towns.map(row => (

@@ -8,6 +8,7 @@ import { hasProduct, MECHANISM_PRODUCT_TYPES } from '@/domain/impact/eventDetail
 import { getFaultingStyle, type Mechanism } from '@/domain/impact/mechanism';
 import { spacing } from '@/theme/tokens';
 
+import { Caption } from '../../ui/AppText';
 import { RowSkeleton, SectionCard, SheetSection, type EventSectionProps } from '../SheetSection';
 import { Beachball } from './Beachball';
 import { BlockDiagram } from './BlockDiagram';
@@ -27,15 +28,15 @@ function MechanismCard({ mechanism }: { mechanism: Mechanism }): ReactElement {
       <View style={styles.figures}>
         <View style={styles.figure}>
           <Beachball mechanism={mechanism} />
-          <AppText variant="caption" color="secondaryText" align="center" isCompact>
+          <Caption align="center" isCompact>
             {t('impact.mechanism.beachball')}
-          </AppText>
+          </Caption>
         </View>
         <View style={[styles.figure, styles.wideFigure]}>
           <BlockDiagram faultingStyle={faultingStyle} />
-          <AppText variant="caption" color="secondaryText" align="center" isCompact>
+          <Caption align="center" isCompact>
             {t('impact.mechanism.motion')}
-          </AppText>
+          </Caption>
         </View>
       </View>
     </SectionCard>
