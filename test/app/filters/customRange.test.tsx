@@ -177,9 +177,17 @@ it('keeps the first day when an earlier last day corrects an overlong range', as
 it('reaches a past month through its year', async () => {
   await renderProFilters();
 
-  await chooseDates('October 2026', 'Earlier years', '2011', 'Mar', '11');
+  await chooseDates('October 2026', 'Earlier years', '1999', 'Aug', '17');
 
-  expect(screen.getByRole('button', { name: 'Dates, 11 Mar 2011' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Dates, 17 Aug 1999' })).toBeOnTheScreen();
+});
+
+it('ends the page of years with the current year', async () => {
+  await renderProFilters();
+
+  await pressInCalendar('October 2026');
+
+  expect(screen.getByRole('button', { name: '2007–2026' })).toBeOnTheScreen();
 });
 
 it('offers no future month when the current year is chosen', async () => {

@@ -45,8 +45,13 @@ export function RangeCalendar(dayGridProps: DayGridProps): ReactElement {
   const [monthIndex, setMonthIndex] = useState(getMonthIndex(days?.firstDay ?? maxDay));
   const maxMonthIndex = getMonthIndex(maxDay);
   const monthsPerPage = MONTHS_PER_PAGE[view];
-  const getPageStartIndex = (index: number): number => index - (index % monthsPerPage);
   const pageStartIndex = getPageStartIndex(monthIndex);
+
+  /** The last page ends with the current year, so the first page can start at a negative index. */
+  function getPageStartIndex(index: number): number {
+    const endIndex = maxMonthIndex - (maxMonthIndex % MONTHS_PER_YEAR) + MONTHS_PER_YEAR;
+    return endIndex - Math.ceil((endIndex - index) / monthsPerPage) * monthsPerPage;
+  }
 
   function formatMonth(index: number, pattern: TimePattern): string {
     return formatZonedTime(getFirstDayOfMonth(index), pattern, 'UTC');
@@ -85,7 +90,7 @@ export function RangeCalendar(dayGridProps: DayGridProps): ReactElement {
             <CalendarCell
               text={formatMonth(startIndex, pattern)}
               isFilled={startIndex + monthOffset === monthIndex}
-              isDisabled={startIndex > maxMonthIndex}
+              isDisabled={startIndex < 0 || startIndex > maxMonthIndex}
               onPress={() => {
                 setMonthIndex(Math.min(startIndex + monthOffset, maxMonthIndex));
                 setView(nextView);
@@ -112,7 +117,7 @@ export function RangeCalendar(dayGridProps: DayGridProps): ReactElement {
           icon="chevron-left"
           variant="plain"
           label={t(`filters.dates.previous.${view}`)}
-          isDisabled={pageStartIndex === 0}
+          isDisabled={pageStartIndex <= 0}
           onPress={() => changePage(-1)}
         />
         <IconButton
