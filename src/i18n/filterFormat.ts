@@ -19,7 +19,7 @@ export function formatScaleMagnitude(magnitude: number, { formatMagnitude }: For
   return magnitude === MAX_SCALE_MAGNITUDE ? i18n.t('filters.openEnded', { value }) : value;
 }
 
-/** "3–9 Oct 2026", "28 Sep – 9 Oct 2026": the first date omits what it shares with the second. */
+/** "3–9 Oct 2026", "28 Sep – 9 Oct 2026": one date omits what it shares with the other. */
 export function formatDateRange(
   { fromUtc, toUtc }: TimeRange,
   { formatDeviceTime }: Formatters,
@@ -39,6 +39,12 @@ export function formatDateRange(
   }
   if (isShared('monthYear') && isLeading('day')) {
     return i18n.t('filters.summary.dayRange', { from: formatDeviceTime(fromUtc, 'day'), to });
+  }
+  if (isShared('year') && isLeading('year')) {
+    return i18n.t('filters.summary.dateRange', {
+      from: formatDeviceTime(fromUtc, 'date'),
+      to: formatDeviceTime(toUtc, 'dayMonth'),
+    });
   }
   const fromPattern = isShared('year') && isLeading('dayMonth') ? 'dayMonth' : 'date';
   return i18n.t('filters.summary.dateRange', { from: formatDeviceTime(fromUtc, fromPattern), to });

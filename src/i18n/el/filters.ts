@@ -22,7 +22,7 @@ export const filters: Strings['filters'] = {
   },
   period: {
     title: 'Περίοδος',
-    '1h': '1 ώρα',
+    '1h': '1 ώρ.',
     '24h': '24 ώρ.',
     '7d': '7 ημ.',
     '30d': '30 ημ.',
@@ -38,7 +38,7 @@ export const filters: Strings['filters'] = {
     previous: { days: 'Προηγούμενος μήνας', months: 'Προηγούμενο έτος', years: 'Προηγούμενα έτη' },
     next: { days: 'Επόμενος μήνας', months: 'Επόμενο έτος', years: 'Επόμενα έτη' },
   },
-  source: { title: 'Πηγή', both: 'Και οι δύο' },
+  source: { title: 'Πηγή', both: 'Όλες' },
   depth: {
     title: 'Βάθος',
     any: 'Οποιοδήποτε',

@@ -15,7 +15,8 @@ export const filters = {
     histogramLabel_one: 'Chart of {{count, number}} earthquake, of magnitude {{magnitude}}',
     histogramLabel_other:
       'Chart of {{count, number}} earthquakes by magnitude, up to {{magnitude}}',
-    emptyHistogram: 'No earthquakes to chart',
+    // Also shown while a period loads, and when it fails to.
+    emptyHistogram: 'No data to chart',
     minimumField: 'Minimum',
     maximumField: 'Maximum',
   },
