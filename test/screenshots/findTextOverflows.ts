@@ -66,7 +66,7 @@ export function findTextOverflows(): string[] {
     const context = new OffscreenCanvas(1, 1).getContext('2d')!;
     context.font = `${fontSize} ${fontFamily}`;
     const contentWidth = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-    return context.measureText(input.placeholder).width > contentWidth;
+    return input.value === '' && context.measureText(input.placeholder).width > contentWidth;
   }
 
   // A covered screen is hidden from screen readers, and fills the window.
