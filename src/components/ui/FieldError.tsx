@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,7 +11,9 @@ export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle" size={14} color="errorText" />
+      <View style={styles.icon}>
+        <Icon name="alert-circle" size={14} color="errorText" />
+      </View>
       <AppText role="alert" variant="label" color="errorText" style={styles.message}>
         {message}
       </AppText>
@@ -20,6 +22,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  error: { flexDirection: 'row', gap: spacing.sm },
+  icon: { height: typography.label.lineHeight, justifyContent: 'center' },
   message: { flex: 1 },
 });

@@ -61,6 +61,7 @@ export function SegmentedControl<Value extends string>({
             color={isLocked ? 'secondaryText' : 'text'}
             isCompact
             numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.label}
           >
             {option.label}
