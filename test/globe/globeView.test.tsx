@@ -80,7 +80,7 @@ async function renderGlobe(Surface = WorkingSurface) {
 }
 
 function getGlobe() {
-  return screen.getByRole('img', { name: 'Globe with earthquakes' });
+  return screen.getByRole('img', { name: 'Globe' });
 }
 
 async function advanceOneSecond() {
