@@ -24,14 +24,19 @@ export interface ProvinceProperties extends NameColumns {
 /** CLDR's long names for these read "Hong Kong SAR China" or "Myanmar (Burma)". */
 const SHORT_NAME_COUNTRY_CODES = ['HK', 'MM', 'MO', 'PS'];
 
+function capitalizeName(name: string, language: string): string {
+  // Greek's locale rule is for text in capitals, and drops the accent that an initial keeps.
+  const initial = language === 'el' ? name[0].toUpperCase() : name[0].toLocaleUpperCase(language);
+  return initial + name.slice(1);
+}
+
 export function createTranslatedName(
   name: string,
   getTranslation: (language: string) => string | null | undefined,
 ): TranslatedName {
   const entries = NAME_LANGUAGES.map(language => {
     // The sources write a name as in a sentence: "océano Atlántico".
-    const text = getTranslation(language) || name;
-    return [language, text[0].toLocaleUpperCase(language) + text.slice(1)];
+    return [language, capitalizeName(getTranslation(language) || name, language)];
   });
   return { name, translations: Object.fromEntries(entries.filter(([, text]) => text !== name)) };
 }
