@@ -9,6 +9,8 @@ import { radii, spacing } from '@/theme/tokens';
 
 /** The controls of all rows have this width, unless their labels need more. */
 const CONTROL_WIDTH = { windowFraction: 0.53, max: 260 };
+/** In a narrower window, every control takes a line of its own. */
+const MIN_INLINE_WINDOW_WIDTH = 360;
 
 type SegmentedRowProps<Value extends string> = ComponentProps<typeof SegmentedControl<Value>> & {
   icon: IconName;
@@ -21,7 +23,10 @@ export function SegmentedRow<Value extends string>({
 }: SegmentedRowProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const minWidth = Math.min(CONTROL_WIDTH.windowFraction * width, CONTROL_WIDTH.max);
+  const minWidth =
+    width < MIN_INLINE_WINDOW_WIDTH
+      ? '100%'
+      : Math.min(CONTROL_WIDTH.windowFraction * width, CONTROL_WIDTH.max);
 
   return (
     <View style={[styles.row, { backgroundColor: colors.group }]}>

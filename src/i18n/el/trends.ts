@@ -42,7 +42,7 @@ export const trends: Strings['trends'] = {
   mostActive: 'Πιο ενεργές περιοχές',
   largest: 'Οι μεγαλύτεροι του {{year}}',
   export: {
-    action: 'Εξαγωγή CSV',
+    action: 'Εξαγωγή',
     failed: 'Η εξαγωγή του αρχείου απέτυχε. Ελέγξτε τον χώρο στο τηλέφωνο.',
   },
 };
