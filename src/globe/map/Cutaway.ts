@@ -5,6 +5,7 @@ import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 
 import type { GlobeFrame, LayerContext } from '../globeLayer';
 import type { GlobeScene } from '../globeView.types';
+import { getSceneTraits } from '../sceneTraits';
 import { getSurfaceTangent } from '../worldSpace';
 import { Fade } from './Fade';
 
@@ -42,9 +43,10 @@ export class Cutaway {
   }
 
   setScene(scene: GlobeScene): void {
-    this.fade.target = scene.kind === 'depth' ? 1 : 0;
-    if (scene.kind === 'depth') {
-      this.planeNormal = getSurfaceTangent(scene.slice.center, scene.slice.strikeDegrees);
+    const slice = getSceneTraits(scene).section?.slice;
+    this.fade.target = slice ? 1 : 0;
+    if (slice) {
+      this.planeNormal = getSurfaceTangent(slice.center, slice.strikeDegrees);
     }
   }
 
