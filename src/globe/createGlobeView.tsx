@@ -1,8 +1,10 @@
 import {
+  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
+  useRef,
   useState,
   type ComponentType,
   type ReactElement,
@@ -18,16 +20,33 @@ import { CameraState } from './camera/CameraState';
 import { createGlobeController } from './camera/createGlobeController';
 import { revealPoint } from './camera/revealPoint';
 import type { ScreenPoint } from './camera/viewport';
-import { useGlobeGesture } from './gestures/useGlobeGesture';
-import type { GlobePlatform } from './globePlatform';
+import { useGlobeGesture, type GlobeGestureOptions } from './gestures/useGlobeGesture';
+import type { GlobePlatform, SurfaceProps } from './globePlatform';
 import type { GlobeViewProps } from './globeView.types';
 import { useGlobeContent } from './useGlobeContent';
 import { useGlobeRenderer } from './useGlobeRenderer';
 
 const FADE_IN_DURATION_MS = 600;
 
+interface GestureSurfaceProps extends GlobeGestureOptions, Pick<GlobePlatform, 'Surface'> {
+  surfaceProps: SurfaceProps | null;
+}
+
+/** Memoized because each render copies every gesture's worklets to the UI thread. */
+const GestureSurface = memo(
+  ({ Surface, surfaceProps, ...gestureOptions }: GestureSurfaceProps): ReactElement => {
+    const gesture = useGlobeGesture(gestureOptions);
+    return (
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.space}>
+          {surfaceProps && <Surface {...surfaceProps} />}
+        </View>
+      </GestureDetector>
+    );
+  },
+);
+
 export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeViewProps> {
-  const { Surface } = platform;
   return function GlobeView({
     ref,
     accessibility,
@@ -78,47 +97,54 @@ export function createGlobeView(platform: GlobePlatform): ComponentType<GlobeVie
       }
     }
 
-    const handleTap = useCallback(
-      (point: ScreenPoint) => {
-        const events = renderer?.pickEvents(point) ?? [];
-        if (events.length > 0) {
-          onEventsPress(events);
-          return;
-        }
-        const pin = renderer?.pickPin(point);
-        if (pin) {
-          onPinPress(pin);
-          return;
-        }
-        const boundary = renderer?.pickBoundary(point);
-        if (boundary) {
-          onBoundaryPress(boundary);
-        }
-      },
-      [renderer, onEventsPress, onPinPress, onBoundaryPress],
-    );
-    const gesture = useGlobeGesture({ camera, isTiltEnabled, onTap: handleTap });
+    function pressTarget(point: ScreenPoint): void {
+      const events = renderer?.pickEvents(point) ?? [];
+      if (events.length > 0) {
+        onEventsPress(events);
+        return;
+      }
+      const pin = renderer?.pickPin(point);
+      if (pin) {
+        onPinPress(pin);
+        return;
+      }
+      const boundary = renderer?.pickBoundary(point);
+      if (boundary) {
+        onBoundaryPress(boundary);
+      }
+    }
+
+    const pressTargetRef = useRef(pressTarget);
+    useEffect(() => {
+      pressTargetRef.current = pressTarget;
+    });
+    const handleTap = useCallback((point: ScreenPoint) => pressTargetRef.current(point), []);
 
     const coverStyle = useAnimatedStyle(() => ({
       opacity: status === 'ready' ? withTiming(0, { duration: FADE_IN_DURATION_MS }) : 1,
     }));
 
     return (
-      <GestureDetector gesture={gesture}>
-        <View
-          testID="globe"
-          style={styles.space}
-          onLayout={handleLayout}
-          {...getAccessibilityProps(accessibility, controller)}
-        >
-          {hasLayout && surfaceProps && <Surface {...surfaceProps} />}
-          <Animated.View style={[styles.space, coverStyle]} />
-        </View>
-      </GestureDetector>
+      <View
+        testID="globe"
+        style={styles.space}
+        onLayout={handleLayout}
+        {...getAccessibilityProps(accessibility, controller)}
+      >
+        <GestureSurface
+          Surface={platform.Surface}
+          surfaceProps={hasLayout ? surfaceProps : null}
+          camera={camera}
+          isTiltEnabled={isTiltEnabled}
+          onTap={handleTap}
+        />
+        <Animated.View style={[styles.space, styles.cover, coverStyle]} />
+      </View>
     );
   };
 }
 
 const styles = StyleSheet.create({
   space: { position: 'absolute', inset: 0, backgroundColor: SPACE_COLOR },
+  cover: { pointerEvents: 'none' },
 });

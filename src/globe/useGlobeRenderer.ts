@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useIsForeground } from '@/lifecycle/useIsForeground';
@@ -29,7 +29,10 @@ export function useGlobeRenderer(
   const [renderer, setRenderer] = useState<GlobeRenderer | null>(null);
   const [failure, setFailure] = useState<'deviceLost' | 'unsupported' | null>(null);
   const isVisible = useIsForeground() && !isCovered;
-  const handleUnsupported = useCallback(() => setFailure('unsupported'), []);
+  const surfaceProps = useMemo(
+    () => ({ onReady: setSurface, onUnsupported: () => setFailure('unsupported') }),
+    [],
+  );
 
   useEffect(() => {
     if (!surface) {
@@ -100,6 +103,6 @@ export function useGlobeRenderer(
   return {
     renderer,
     status: failure === 'unsupported' ? failure : runningStatus,
-    surfaceProps: failure ? null : { onReady: setSurface, onUnsupported: handleUnsupported },
+    surfaceProps: failure ? null : surfaceProps,
   };
 }

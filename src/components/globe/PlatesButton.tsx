@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useSetting } from '@/hooks/useSetting';
 
-export function PlatesButton(): ReactElement {
+export const PlatesButton = memo((): ReactElement => {
   const { t } = useTranslation();
   const platesVisible = useSetting('platesVisible');
   const updateSettings = useAppStore('settings', state => state.updateSettings);
@@ -18,4 +18,4 @@ export function PlatesButton(): ReactElement {
       onPress={() => updateSettings({ platesVisible: !platesVisible })}
     />
   );
-}
+});

@@ -28,7 +28,7 @@ export function useGlobeAccessibility(events: readonly QuakeEvent[]): GlobeAcces
   const { formatMagnitude } = useFormatters();
   const name = useViewCenterName();
   const strongestEvent = useMemo(() => findStrongestEvent(events), [events]);
-  const texts = t('globe.accessibility', { returnObjects: true });
+  const texts = useMemo(() => t('globe.accessibility', { returnObjects: true }), [t]);
   if (!strongestEvent) {
     return name ? { ...texts, label: t('globe.namedView.empty', { name }) } : texts;
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,7 +41,7 @@ function ActionButton({ name, icon, isLocked = false, onPress }: ActionButtonPro
   );
 }
 
-export function HomeActions(): ReactElement {
+export const HomeActions = memo((): ReactElement => {
   const navigation = useNavigation();
   const { isPro, runWithPro } = useProAccess();
   const setMode = useAppStore('globe', state => state.setMode);
@@ -67,7 +67,7 @@ export function HomeActions(): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },

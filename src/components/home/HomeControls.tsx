@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,29 +11,31 @@ import { useUserPosition } from '@/hooks/useUserPosition';
 const ZOOM_FACTOR = 1.8;
 const USER_VIEW_SPAN_KM = 2000;
 
-export function ZoomButtons({ isVertical = false }: { isVertical?: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const controller = useAppStore('globe', state => state.controller);
-  return (
-    <GlassCapsule style={isVertical && styles.vertical}>
-      <IconButton
-        icon="plus"
-        variant="plain"
-        label={t('globe.controls.zoomIn')}
-        onPress={() => controller?.zoomBy(ZOOM_FACTOR)}
-      />
-      <IconButton
-        icon="minus"
-        variant="plain"
-        label={t('globe.controls.zoomOut')}
-        onPress={() => controller?.zoomBy(1 / ZOOM_FACTOR)}
-      />
-    </GlassCapsule>
-  );
-}
+export const ZoomButtons = memo(
+  ({ isVertical = false }: { isVertical?: boolean }): ReactElement => {
+    const { t } = useTranslation();
+    const controller = useAppStore('globe', state => state.controller);
+    return (
+      <GlassCapsule style={isVertical && styles.vertical}>
+        <IconButton
+          icon="plus"
+          variant="plain"
+          label={t('globe.controls.zoomIn')}
+          onPress={() => controller?.zoomBy(ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon="minus"
+          variant="plain"
+          label={t('globe.controls.zoomOut')}
+          onPress={() => controller?.zoomBy(1 / ZOOM_FACTOR)}
+        />
+      </GlassCapsule>
+    );
+  },
+);
 
 /** Centres the globe on the user. It zooms in, but never out. */
-export function LocationButton(): ReactElement {
+export const LocationButton = memo((): ReactElement => {
   const { t } = useTranslation();
   const userPosition = useUserPosition();
   const requestLocation = useLocationRequest();
@@ -60,7 +62,7 @@ export function LocationButton(): ReactElement {
       />
     </GlassCapsule>
   );
-}
+});
 
 const styles = StyleSheet.create({
   vertical: { flexDirection: 'column' },

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -55,9 +55,14 @@ function useFeltContent(feltEvent: FeltEvent | null, event: QuakeEvent | null): 
     : {};
 }
 
-export function HomeOverlay(): ReactElement {
+const HomeAd = memo((): ReactElement | null => {
   const { AdSlot } = useServices();
   const { isPro, openPaywall } = useProAccess();
+  return isPro ? null : <AdSlot onUpgradePress={() => openPaywall('noAds')} />;
+});
+
+/** Renders again for each loaded page of events and each new inset, so its parts are memoized. */
+export function HomeOverlay(): ReactElement {
   const isMapShort = useIsMapShort();
   const hasGlobe = useHasGlobe();
   const filter = useActiveFilter();
@@ -103,7 +108,7 @@ export function HomeOverlay(): ReactElement {
         <FilterLoadStatus />
         <HomeActions />
       </GlassPanel>
-      {!isPro && <AdSlot onUpgradePress={() => openPaywall('noAds')} />}
+      <HomeAd />
     </GlobeOverlay>
   );
 }

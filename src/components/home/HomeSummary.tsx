@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,23 +37,39 @@ function StrongestTile({ isLoading = false }: { isLoading?: boolean }): ReactEle
   );
 }
 
-/** The count, why it is zero or unknown, and the two tiles. */
-export function HomeSummary(): ReactElement {
+const HomeTiles = memo(({ isLoading }: { isLoading?: boolean }): ReactElement => (
+  <View style={styles.tiles}>
+    <NearYouTile />
+    <StrongestTile isLoading={isLoading} />
+  </View>
+));
+
+const EventCount = memo(({ isKnown }: { isKnown: boolean }): ReactElement => {
   const { t } = useTranslation();
   const { isPro } = useProAccess();
   const openTrends = useOpenTrends();
   const eventCount = useFilteredEvents().length;
   const filterSummary = useFilterSummary();
+  return (
+    <View style={styles.summary}>
+      <PanelSummary
+        eventCount={isKnown ? eventCount : null}
+        detail={filterSummary}
+        action={{ label: t('trends.title'), isLocked: !isPro, onPress: openTrends }}
+      />
+    </View>
+  );
+});
+
+/**
+ * The count, why it is zero or unknown, and the two tiles. It renders again for each older day that
+ * loads, so its parts are memoized.
+ */
+export const HomeSummary = memo((): ReactElement => {
   const { isCountKnown, isLoading, notice } = useResultState();
   return (
     <View>
-      <View style={styles.summary}>
-        <PanelSummary
-          eventCount={isCountKnown ? eventCount : null}
-          detail={filterSummary}
-          action={{ label: t('trends.title'), isLocked: !isPro, onPress: openTrends }}
-        />
-      </View>
+      <EventCount isKnown={isCountKnown} />
       <View style={styles.cards}>
         {notice && (
           <PanelCard
@@ -62,14 +78,11 @@ export function HomeSummary(): ReactElement {
             trailing={<Button variant="filled" {...notice.action} />}
           />
         )}
-        <View style={styles.tiles}>
-          <NearYouTile />
-          <StrongestTile isLoading={isLoading} />
-        </View>
+        <HomeTiles isLoading={isLoading} />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { marginTop: -spacing.xxs, paddingHorizontal: spacing.sm + spacing.xxs },

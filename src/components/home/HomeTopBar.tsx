@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
@@ -9,7 +9,7 @@ import { useOpenPanel } from '@/hooks/useOpenEvent';
 
 import { StatusPill } from './StatusPill';
 
-export function HomeTopBar(): ReactElement {
+export const HomeTopBar = memo((): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openPanel = useOpenPanel();
@@ -44,4 +44,4 @@ export function HomeTopBar(): ReactElement {
       </GlassCapsule>
     </>
   );
-}
+});

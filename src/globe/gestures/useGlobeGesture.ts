@@ -25,7 +25,7 @@ const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 /** A pinch always turns a little; north stays up until the turn is deliberate. */
 const ROTATION_THRESHOLD_RADIANS = 0.2;
 
-interface GlobeGestureOptions {
+export interface GlobeGestureOptions {
   camera: CameraState;
   isTiltEnabled: boolean;
   onTap: (point: ScreenPoint) => void;
