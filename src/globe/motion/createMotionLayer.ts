@@ -61,7 +61,7 @@ export function createMotionLayer(
         return;
       }
       avoidedBoxes = labelPlacement.occupiedBoxes;
-      const arrows = placeArrows(frame);
+      const arrows = placeArrows(labelPlacement.frame ?? frame);
       mesh.visible = arrows.length > 0;
       if (mesh.visible && !shallow(arrows, drawnArrows)) {
         drawnArrows = arrows;

@@ -10,10 +10,11 @@ import {
   getMarkerBoxes,
   getSolidBoxes,
 } from '@/globe/map/labels/obstacles';
-import { placeLabels } from '@/globe/map/labels/placeLabels';
+import { placeLabels, type PlacementRequest } from '@/globe/map/labels/placeLabels';
 import { isOverlapping } from '@/globe/map/labels/screenBox';
 import { findViewCells } from '@/globe/map/labels/viewCells';
 import { DOT_SYMBOL } from '@/globe/text/glyphPage';
+import { runToCompletion } from '@/scheduling/steps';
 
 import { loadGazetteer } from '../../../dev/gazetteerFiles';
 import { createEvent } from '../../support/factories';
@@ -30,6 +31,10 @@ const BURSA = { latitude: 40.196, longitude: 29.06 };
 const MARMARA = { latitude: 40.83, longitude: 28.2 };
 const BAY_AREA = { latitude: 37.75, longitude: -122.27 };
 
+function createLayout(request: PlacementRequest) {
+  return runToCompletion(placeLabels(request));
+}
+
 function createRequest(frame: GlobeFrame, overrides: Partial<GlobeContent> = {}) {
   return createPlacementRequest(
     frame,
@@ -38,7 +43,7 @@ function createRequest(frame: GlobeFrame, overrides: Partial<GlobeContent> = {})
 }
 
 function layOutView(target: Coordinates, viewWidthKm: number, content: Partial<GlobeContent> = {}) {
-  return placeLabels(createRequest(createHomeFrame(target, viewWidthKm), content));
+  return createLayout(createRequest(createHomeFrame(target, viewWidthKm), content));
 }
 
 function getNameLabels({ labels }: LabelLayout) {
@@ -197,7 +202,7 @@ describe('countries and seas', () => {
 
 describe('plates and boundaries', () => {
   function getFrameNames(frame: GlobeFrame, content: Partial<GlobeContent> = {}) {
-    return getNames(placeLabels(createRequest(frame, content)));
+    return getNames(createLayout(createRequest(frame, content)));
   }
 
   it.each([
@@ -233,7 +238,7 @@ describe('plates and boundaries', () => {
   });
 
   it('names only major plates on the whole Earth', () => {
-    const layout = placeLabels(createRequest(createFrame({ ...JAPAN_POSE, distanceKm: 42_000 })));
+    const layout = createLayout(createRequest(createFrame({ ...JAPAN_POSE, distanceKm: 42_000 })));
 
     expect(new Set([...layout.variantsByKey.keys()].map(key => key.split(' ')[0]))).toEqual(
       new Set(['majorPlate']),
@@ -265,7 +270,7 @@ describe('any view', () => {
       fc.integer({ min: 0, max: 70 }),
     )
     .map(view => createHomeFrame(...view))
-    .map(frame => placeLabels({ ...request, frame, cells: findViewCells(frame) }));
+    .map(frame => createLayout({ ...request, frame, cells: findViewCells(frame) }));
 
   it('has no name that overlaps another, a marker, a pin, the user’s dot or a control', () => {
     fc.assert(
@@ -298,13 +303,13 @@ describe('any view', () => {
 describe('during a drag', () => {
   it('moves no town’s name to another side', () => {
     const request = createRequest(createHomeFrame(MARMARA, 250));
-    const previousVariants = placeLabels(request).variantsByKey;
+    const previousVariants = createLayout(request).variantsByKey;
     const frame = {
       ...createHomeFrame({ latitude: 40.9, longitude: 28.4 }, 250),
       isCameraMoving: true,
     };
 
-    const { variantsByKey } = placeLabels({
+    const { variantsByKey } = createLayout({
       ...request,
       frame,
       cells: findViewCells(frame),

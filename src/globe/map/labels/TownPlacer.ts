@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_KM, type Coordinates } from '@/domain/geodesy';
 import { lerp } from '@/domain/math';
+import type { Steps } from '@/scheduling/steps';
 
 import { getUnobscuredSize } from '../../camera/viewport';
 import { isCloseRange } from '../../globeLayer';
@@ -69,7 +70,8 @@ export class TownPlacer {
   }
 
   /** The pins, the towns of the events and of the user, and the main towns in view. */
-  placeEssentialSites(): void {
+  *placeEssentialSites(): Steps {
+    yield;
     const { layout, namedSites, content } = this;
     const pinSites = content.pins.map(pin => this.towns.createPinSite(pin, layout.font));
     const personalSites = isWholeEarthView(layout.frame)
@@ -95,11 +97,14 @@ export class TownPlacer {
       }
     }
     namedSites.forEach(screenSite => layout.reserveBox(getSymbolBox(screenSite)));
-    namedSites.forEach(screenSite => addSite(layout, screenSite));
+    for (const screenSite of namedSites) {
+      yield;
+      addSite(layout, screenSite);
+    }
   }
 
   /** Names further towns, until `countRatio` of the view's number of towns is reached. */
-  placeOtherTowns(countRatio: number): void {
+  *placeOtherTowns(countRatio: number): Steps {
     const { layout, namedSites, pendingSites } = this;
     const { width, height } = getUnobscuredSize(layout.frame.viewport);
     const maxCount =
@@ -111,6 +116,7 @@ export class TownPlacer {
       pendingSites.length > 0 &&
       this.blockedCount < MAX_BLOCKED_TOWN_COUNT
     ) {
+      yield;
       const screenSite = this.projectSite(pendingSites.pop()!, {
         isEssential: false,
         isEmphasized: false,

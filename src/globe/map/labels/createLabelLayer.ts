@@ -1,3 +1,6 @@
+import type { Steps } from '@/scheduling/steps';
+import { runInTimeSlices, yieldToEventLoop } from '@/scheduling/timeSlicing';
+
 import {
   RENDER_ORDER,
   type GlobeFrame,
@@ -26,6 +29,8 @@ export interface LabelPlacement {
   markers: MarkerSet | null;
   /** Replaced at each placement of the labels. Later layers avoid them. */
   occupiedBoxes: readonly ScreenBox[];
+  /** The view of `occupiedBoxes`, which lags a moving camera. Unset until the first placement. */
+  frame?: GlobeFrame;
 }
 
 /** Names of pins, towns, countries, seas, plates and their boundaries. The GPU moves them with the globe. */
@@ -49,22 +54,19 @@ export async function createLabelLayer(
   let areas: AreaLabels;
   let markers = placement.markers;
   let previousVariants = new Map<string, number>();
-  let isPlacementDue = false;
+  let isPlacing = false;
 
   glyphAtlas.fontListeners.add(() => {
     fadingLabels.restoreOpacities();
     throttle.resetInterval();
   });
 
-  function updatePlacement(frame: GlobeFrame): void {
+  function* replaceLabels(frame: GlobeFrame): Steps {
     const cells = findViewCells(frame);
-    isPlacementDue = [towns, areas].map(source => source.cells.loadCells(cells)).includes(false);
-    if (isPlacementDue) {
-      context.requestFrame();
-      return;
-    }
+    yield* towns.cells.loadCells(cells);
+    yield* areas.cells.loadCells(cells);
     const { font } = glyphAtlas;
-    const layout = placeLabels({
+    const layout = yield* placeLabels({
       frame,
       cells,
       content,
@@ -75,9 +77,22 @@ export async function createLabelLayer(
       areas,
       previousVariants,
     });
+    yield;
     previousVariants = layout.variantsByKey;
     placement.occupiedBoxes = layout.getOccupiedBoxes();
+    placement.frame = frame;
     fadingLabels.setLabels(layout.labels);
+  }
+
+  /** A dense view takes longer than a frame can spare, so this runs between frames. */
+  async function updatePlacement(frame: GlobeFrame): Promise<void> {
+    // Later frames move the same camera object.
+    const steps = replaceLabels({ ...frame, camera: frame.camera.clone() });
+    isPlacing = true;
+    await yieldToEventLoop();
+    await runInTimeSlices(steps).catch(error => context.logError('Label placement failed', error));
+    isPlacing = false;
+    context.requestFrame();
   }
 
   return {
@@ -101,7 +116,7 @@ export async function createLabelLayer(
         markers = placement.markers;
         throttle.resetInterval();
       }
-      if (throttle.acceptFrame(frame) || isPlacementDue) {
+      if (!isPlacing && throttle.acceptFrame(frame)) {
         updatePlacement(frame);
       }
       fadingLabels.advanceTo(frame.timeMs);

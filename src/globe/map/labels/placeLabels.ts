@@ -1,3 +1,5 @@
+import type { Steps } from '@/scheduling/steps';
+
 import { isCloseRange, type GlobeFrame } from '../../globeLayer';
 import type { GlobeContent } from '../../globeView.types';
 import type { MarkerSet, TerrainHeights } from '../../markers/markerSet';
@@ -28,28 +30,36 @@ export interface PlacementRequest {
 }
 
 /** Chooses labels that fit the view without overlap, in order of priority. */
-export function placeLabels(request: PlacementRequest): LabelLayout {
+export function* placeLabels(request: PlacementRequest): Steps<LabelLayout> {
   const { frame, cells, content, markers, terrain, font, towns, areas, previousVariants } = request;
+  yield;
   const obstacles = {
     solidBoxes: getSolidBoxes(content, frame, terrain, font),
     controlBoxes: getControlBoxes(content, frame),
     markerBoxes: markers && cells.length > 0 ? getMarkerBoxes(markers, frame, cells) : [],
   };
+  yield;
   const layout = new LabelLayout(frame, font, obstacles, previousVariants);
   if (!getSceneTraits(content.scene).hasAnnotations) {
     return layout;
   }
   const townPlacer = new TownPlacer(layout, towns, cells, content);
-  townPlacer.placeEssentialSites();
+  yield* townPlacer.placeEssentialSites();
   if (isCloseRange(frame)) {
     // A line's name must lie along it, but a band's can go anywhere within the band.
-    townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
+    yield* townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
   }
-  placeTectonicLabels(layout, 'boundary', content, terrain);
-  placeTectonicLabels(layout, 'fault', content, terrain);
-  townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
+  yield* placeTectonicLabels(layout, 'boundary', content, terrain);
+  yield* placeTectonicLabels(layout, 'fault', content, terrain);
+  yield* townPlacer.placeOtherTowns(LEADING_TOWN_RATIO);
+  yield;
   areas.placeLabels(layout, cells);
-  placeTectonicLabels(layout, isWholeEarthView(frame) ? 'majorPlate' : 'plate', content, terrain);
-  townPlacer.placeOtherTowns(1);
+  yield* placeTectonicLabels(
+    layout,
+    isWholeEarthView(frame) ? 'majorPlate' : 'plate',
+    content,
+    terrain,
+  );
+  yield* townPlacer.placeOtherTowns(1);
   return layout;
 }

@@ -2,6 +2,7 @@ import { Vector3 } from 'three/webgpu';
 
 import { loadLabelAnchors, type LabelKind } from '@/data/mapLabels';
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
+import type { Steps } from '@/scheduling/steps';
 import { MAP_LABEL_COLORS } from '@/theme/dataColors';
 
 import { isCloseRange, type GlobeFrame } from '../../globeLayer';
@@ -89,18 +90,19 @@ function getPose(
 }
 
 /** Names each plate, boundary or fault of `kind` once, where it was before if that is still free. */
-export function placeTectonicLabels(
+export function* placeTectonicLabels(
   layout: LabelLayout,
   kind: LabelKind,
   content: GlobeContent,
   terrain: TerrainHeights,
-): void {
+): Steps {
   const { frame, previousVariants, variantsByKey } = layout;
   const { textStyle, minScale, minFacingCosine } = STYLES[kind];
   const isEnabled = content.platesVisible || (content.plateMotionVisible && !isLine(kind));
   if (!isEnabled || frame.pointsPerUnit < minScale) {
     return;
   }
+  yield;
   const anchors = loadLabelAnchors(kind);
   const shiftCount = isLine(kind) && isCloseRange(frame) ? BAND_SHIFTS_KM.length : 1;
   const variantListsByKey = new Map<string, number[]>();
@@ -114,7 +116,8 @@ export function placeTectonicLabels(
   }
 
   const maxLabelCount = variantsByKey.size + MAX_COUNT_PER_KIND;
-  variantListsByKey.forEach((variants, key) => {
+  for (const [key, variants] of variantListsByKey) {
+    yield;
     const keptVariants = variants.filter(variant => variant === previousVariants.get(key));
     const stride = Math.ceil(variants.length / MAX_ATTEMPT_COUNT);
     let text: string | undefined;
@@ -131,5 +134,5 @@ export function placeTectonicLabels(
         break;
       }
     }
-  });
+  }
 }

@@ -3,6 +3,7 @@ import type { Vector3 } from 'three/webgpu';
 import type { BoundingBox } from '@/domain/boundingBox';
 import { EARTH_RADIUS_KM, KM_PER_DEGREE, type Coordinates } from '@/domain/geodesy';
 import { toRadians } from '@/domain/math';
+import type { Steps } from '@/scheduling/steps';
 
 import { unprojectPoint } from '../../camera/projection';
 import { getFocalLength, getUnobscuredSize } from '../../camera/viewport';
@@ -19,8 +20,6 @@ const MAX_WHOLE_EARTH_SCALE = 430;
 
 const SAMPLE_SPACING_POINTS = 100;
 const MAX_CACHED_CELL_COUNT = 200;
-/** A zoom replaces all the cells at once, so they are read over several frames. */
-const MAX_NEW_CELLS_PER_FRAME = 3;
 
 /** A roughly square part of the Earth, whose label candidates are read together and cached. */
 export interface ViewCell {
@@ -93,11 +92,12 @@ export class CellCache<Item> {
 
   constructor(private readonly readItems: (cell: ViewCell) => Item[]) {}
 
-  /** Reads a frame's share of the missing cells, and returns whether all are now cached. */
-  loadCells(cells: readonly ViewCell[]): boolean {
-    const missingCells = cells.filter(cell => !this.itemsByKey.has(cell.key));
-    this.getItems(missingCells.slice(0, MAX_NEW_CELLS_PER_FRAME));
-    return missingCells.length <= MAX_NEW_CELLS_PER_FRAME;
+  /** Reads one missing cell in each step, since a zoom replaces all the cells at once. */
+  *loadCells(cells: readonly ViewCell[]): Steps {
+    for (const cell of cells.filter(({ key }) => !this.itemsByKey.has(key))) {
+      yield;
+      this.getItems([cell]);
+    }
   }
 
   getItems(cells: readonly ViewCell[]): Item[] {
