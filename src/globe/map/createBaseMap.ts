@@ -8,7 +8,7 @@ import {
   type LayerDefinition,
 } from '../globeLayer';
 import { getSceneTraits } from '../sceneTraits';
-import { createOverlayMesh, disposeMesh } from '../shaders/overlayMesh';
+import { createOverlayMesh, disposeMesh, type OverlayMesh } from '../shaders/overlayMesh';
 import { projectToClip } from '../shaders/screenSpace';
 import { ASSET_PATHS, COAST_FIELD } from './assetFormats';
 import type { Cutaway } from './Cutaway';
@@ -25,7 +25,7 @@ import { FillMask } from './vector/FillMask';
 
 export interface BaseMap {
   /** All that the first frame needs: the Earth from one image, and the sky. It drives the cutaway. */
-  surfaceLayer: GlobeLayer;
+  surfaceLayer: GlobeLayer & { object: OverlayMesh };
   closeRangeDefinitions: LayerDefinition[];
   /** For the fragment shader of an overlay: 1 where the map shows land, and 0 on water. */
   getLandRatio(direction: Node<'vec3'>): Node<'float'>;
@@ -54,7 +54,7 @@ export async function createBaseMap(
   const mesh = createOverlayMesh(new PlaneGeometry(2, 2), shader, RENDER_ORDER.surface);
   mesh.material.transparent = false;
   const fillMask = new FillMask();
-  const inputs = { baseTexture, fillMask, terrain, cutaway, getLandRatio };
+  const inputs = { baseMesh: mesh, baseTexture, fillMask, terrain, cutaway, getLandRatio };
 
   function getLandRatio(direction: Node<'vec3'>): Node<'float'> {
     const mapUv = getMapUv(direction);
@@ -80,23 +80,19 @@ export async function createBaseMap(
       },
     },
 
+    // Building a shader blocks the JS thread for several frames, so these wait for a zoom to end.
     closeRangeDefinitions: [
       {
         name: 'tiled surface',
-        isNeeded: ({ scene }, { viewWidthKm }) =>
-          viewWidthKm < MAX_TILED_VIEW_WIDTH_KM || getSceneTraits(scene).section !== null,
-        createLayer() {
-          const layer = createTiledSurfaceLayer(context, inputs);
-          // Its shader may wait a frame to be built. Once drawn, it covers the whole screen.
-          layer.object.onAfterRender = () => {
-            mesh.visible = false;
-          };
-          return layer;
-        },
+        isNeeded: ({ scene }, { viewWidthKm, isCameraMoving }) =>
+          (viewWidthKm < MAX_TILED_VIEW_WIDTH_KM && !isCameraMoving) ||
+          getSceneTraits(scene).section !== null,
+        createLayer: () => createTiledSurfaceLayer(context, inputs),
       },
       {
         name: 'vector map',
-        isNeeded: (_content, { viewWidthKm }) => viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM,
+        isNeeded: (_content, { viewWidthKm, isCameraMoving }) =>
+          viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM && !isCameraMoving,
         createLayer: () => createVectorLayer(context, inputs),
       },
     ],

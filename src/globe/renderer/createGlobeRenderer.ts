@@ -18,7 +18,7 @@ import { createFrame } from './createFrame';
 import { FrameScheduler } from './FrameScheduler';
 import { createLayerDefinitions } from './layerDefinitions';
 import { LayerStack } from './LayerStack';
-import { createFrameRenderer, createThreeRenderer } from './threeRenderer';
+import { createThreeRenderer, FrameRenderer } from './threeRenderer';
 
 /** Under the depth and age palettes and a selected boundary, which are paler than the land. */
 const DIMMED_IMAGERY_BRIGHTNESS = 0.7;
@@ -66,9 +66,10 @@ export async function createGlobeRenderer({
     ...createLayerDefinitions(context, terrain, cutaway, baseMap),
   ]);
   const imageryDimming = new Fade(context);
-  const renderFrame = createFrameRenderer(renderer, requestFrame);
   const camera = new PerspectiveCamera();
   camera.coordinateSystem = renderer.coordinateSystem;
+  const frameRenderer = new FrameRenderer(context, camera);
+  await frameRenderer.compileShader(baseMap.surfaceLayer.object, layerStack.scene);
   const getFrame = (): GlobeFrame => createFrame(camera, cameraState, performance.now());
 
   function drawFrame(): void {
@@ -94,7 +95,7 @@ export async function createGlobeRenderer({
       imageryDimming.advanceTo(frame.timeMs),
     );
     layerStack.updateFrame(frame);
-    renderFrame(layerStack.scene, camera);
+    frameRenderer.renderFrame(layerStack.scene);
     surface.presentFrame();
   }
 
@@ -129,7 +130,7 @@ export async function createGlobeRenderer({
     dispose: () => {
       scheduler.pause();
       layerStack.dispose();
-      renderer.dispose();
+      frameRenderer.dispose();
     },
   };
 }

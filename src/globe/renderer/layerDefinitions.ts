@@ -89,7 +89,11 @@ export function createLayerDefinitions(
       isNeeded: ({ shakingMap }) => Boolean(shakingMap?.rupture.length),
       createLayer: () => createRuptureLayer(context, terrain),
     },
-    { name: 'band', isNeeded: hasBands, createLayer: () => createBandLayer(context) },
+    {
+      name: 'band',
+      isNeeded: (content, frame) => hasBands(content, frame) && !frame.isCameraMoving,
+      createLayer: () => createBandLayer(context),
+    },
     {
       name: 'depth',
       isNeeded: ({ scene }) => getSceneTraits(scene).section !== null,

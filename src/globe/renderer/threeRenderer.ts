@@ -7,7 +7,11 @@ import {
   type Scene,
 } from 'three/webgpu';
 
+import { yieldToEventLoop } from '@/scheduling/timeSlicing';
+
+import type { LayerContext } from '../globeLayer';
 import type { DrawingSurface } from '../globePlatform';
+import type { OverlayMesh } from '../shaders/overlayMesh';
 
 interface AnimationLoopOwner {
   _animation: { stop(): void };
@@ -31,31 +35,61 @@ export async function createThreeRenderer(
 }
 
 /**
- * Returns a function that renders one frame. three builds a shader when it first draws with it,
- * which takes tens of milliseconds without a JIT, so a second new shader waits for the next frame.
+ * Keeps shader compilation out of the frames: a mesh is drawn once its shader is ready. three
+ * generates a shader's code in one call, which takes tens of milliseconds without a JIT, so each
+ * shader gets a task of its own. The GPU driver then compiles the code on another thread.
  */
-export function createFrameRenderer(
-  renderer: WebGPURenderer,
-  requestFrame: () => void,
-): (scene: Scene, camera: Camera) => void {
-  const builtShaders = new Set<NodeMaterial['fragmentNode']>();
-  let maxShaderCount = 0;
+export class FrameRenderer {
+  private readonly shaderStates = new Map<NodeMaterial['fragmentNode'], 'compiling' | 'ready'>();
+  private isDisposed = false;
 
-  renderer.setRenderObjectFunction((object, scene, camera, geometry, material, ...rest) => {
-    const shader = (material as NodeMaterial).fragmentNode;
-    if (builtShaders.size < maxShaderCount || builtShaders.has(shader)) {
-      builtShaders.add(shader);
-      renderer.renderObject(object, scene, camera, geometry, material, ...rest);
-    } else {
-      requestFrame();
-    }
-  });
+  constructor(
+    private readonly context: Pick<LayerContext, 'renderer' | 'requestFrame' | 'logError'>,
+    private readonly camera: Camera,
+  ) {
+    const { renderer, requestFrame, logError } = context;
+    renderer.setRenderObjectFunction((object, scene, ...rest) => {
+      const mesh = object as OverlayMesh;
+      const state = this.shaderStates.get(mesh.material.fragmentNode);
+      if (state === 'ready') {
+        renderer.renderObject(mesh, scene, ...rest);
+      } else if (state === undefined) {
+        this.compileAfterFrame(mesh, scene).then(requestFrame, error =>
+          logError('A shader of the globe failed to compile', error),
+        );
+      }
+    });
+  }
 
-  return (scene, camera) => {
-    maxShaderCount = builtShaders.size + 1;
-    renderer.render(scene, camera);
+  async compileShader(mesh: OverlayMesh, scene: Scene): Promise<void> {
+    await this.context.renderer.compileAsync(mesh, this.camera, scene);
+    this.shaderStates.set(mesh.material.fragmentNode, 'ready');
+  }
+
+  renderFrame(scene: Scene): void {
+    const { renderer } = this.context;
+    renderer.render(scene, this.camera);
     // render() starts a permanent requestAnimationFrame loop, which would drain the battery of an
     // idle phone. In three r188 the only public method that stops it is dispose().
     (renderer as unknown as AnimationLoopOwner)._animation.stop();
-  };
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    this.context.renderer.dispose();
+  }
+
+  private async compileAfterFrame(mesh: OverlayMesh, scene: Scene): Promise<void> {
+    const { renderer } = this.context;
+    // A pipeline is specific to the format of its render target.
+    const renderTarget = renderer.getRenderTarget();
+    this.shaderStates.set(mesh.material.fragmentNode, 'compiling');
+    await yieldToEventLoop();
+    if (!this.isDisposed) {
+      renderer.setRenderTarget(renderTarget);
+      const compilation = this.compileShader(mesh, scene);
+      renderer.setRenderTarget(null);
+      await compilation;
+    }
+  }
 }

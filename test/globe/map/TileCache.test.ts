@@ -48,6 +48,17 @@ describe('TileCache', () => {
     expect(readImage).toHaveBeenCalledTimes(1);
   });
 
+  it('shows no tile after evictAllTiles, not even one that was loading', async () => {
+    const { cache, loadTiles, slotsByVisibleTile } = createCache();
+    await loadTiles([TILES[0]]);
+
+    const load = loadTiles(TILES.slice(0, 2));
+    cache.evictAllTiles();
+    await load;
+
+    expect(slotsByVisibleTile.size).toBe(0);
+  });
+
   it('frees each decoded image', async () => {
     const { loadTiles, image } = createCache();
 

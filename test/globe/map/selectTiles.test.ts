@@ -1,5 +1,8 @@
+import { getEarthFitDistanceKm } from '@/globe/camera/fitDistance';
+import { getViewWidthKm, NO_INSETS } from '@/globe/camera/viewport';
 import { selectTiles } from '@/globe/map/tiles/selectTiles';
 import { getAtlasTilePath, SLOT_COUNT } from '@/globe/map/tiles/TileAtlas';
+import { isTiledView } from '@/globe/map/tiles/tileGrid';
 
 import { createFrame, JAPAN_POSE } from './mapFixtures';
 
@@ -38,5 +41,22 @@ describe('selectTiles', () => {
     const frame = createFrame({ target: { latitude: 0, longitude: 0 }, distanceKm: 3000 });
 
     expect(selectTiles(frame, 2).filter(({ tile }) => tile.column === 0)).toEqual([]);
+  });
+});
+
+describe('isTiledView', () => {
+  it.each([true, false])('stays %s between 9,000 and 10,000 km', wasTiled => {
+    expect(isTiledView(9500, wasTiled)).toBe(wasTiled);
+  });
+
+  it.each([
+    [390, 844],
+    [1180, 820],
+    [800, 800],
+  ])('turns false for the whole Earth at %d × %d points', (width, height) => {
+    const viewport = { width, height, insets: NO_INSETS };
+    const viewWidthKm = getViewWidthKm(getEarthFitDistanceKm(viewport), viewport);
+
+    expect(isTiledView(viewWidthKm, true)).toBe(false);
   });
 });

@@ -59,6 +59,16 @@ describe('VectorTileCache', () => {
     expect(readBytes.mock.calls.flat()).toEqual(['vectors/1/14-2.bin', 'vectors/3/56-9.bin']);
   });
 
+  it('loads the same cells again after evictAllTiles', async () => {
+    const { cache, loadView, readBytes } = createCache();
+    const { cells } = await loadView(HONSHU_POSE);
+
+    cache.evictAllTiles();
+
+    expect((await loadView(HONSHU_POSE)).cells).toEqual(cells);
+    expect(readBytes).toHaveBeenCalledTimes(4);
+  });
+
   it('reads no fine tile in the open ocean', async () => {
     const { loadView, readBytes } = createCache();
 
@@ -110,6 +120,16 @@ describe('ChunkGeometry', () => {
     geometry.setCells((await createCache().loadView(pose)).cells, VECTOR_LAYERS);
 
     expect(geometry.instanceCount).toBeLessThan(MAX_CHUNK_COUNT / 2);
+  });
+
+  it('drops the chunks of layers that are no longer listed', async () => {
+    const geometry = new ChunkGeometry(createStrokeTemplate(2));
+    const { cells } = await createCache().loadView(HONSHU_POSE);
+    geometry.setCells(cells, VECTOR_LAYERS);
+
+    geometry.setCells(cells, []);
+
+    expect(geometry.instanceCount).toBe(0);
   });
 });
 

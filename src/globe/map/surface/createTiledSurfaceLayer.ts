@@ -1,5 +1,5 @@
 import { color, Fn, If, mix, select, vec3, vec4 } from 'three/tsl';
-import { PlaneGeometry, type Node, type Texture } from 'three/webgpu';
+import { PlaneGeometry, type Node, type Object3D, type Texture } from 'three/webgpu';
 
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../../globeLayer';
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
@@ -11,6 +11,7 @@ import type { Terrain } from '../terrain';
 import { selectTiles } from '../tiles/selectTiles';
 import { TileAtlas } from '../tiles/TileAtlas';
 import { TileCache } from '../tiles/TileCache';
+import { isTiledView } from '../tiles/tileGrid';
 import type { FillMask } from '../vector/FillMask';
 import { ViewThrottle } from '../ViewThrottle';
 import { applyHaze, lightImagery } from './atmosphereShader';
@@ -20,6 +21,8 @@ import { shadeVectorGround } from './vectorGroundShader';
 import { castViewRay, type ViewRay } from './viewRay';
 
 interface SurfaceInputs {
+  /** The Earth from `baseTexture` alone, which is visible whenever this layer is not drawn. */
+  baseMesh: Object3D;
   baseTexture: Texture;
   fillMask: FillMask;
   terrain: Terrain;
@@ -87,6 +90,7 @@ function createFragmentNode(
 /** The Earth up close: terrain, imagery tiles, the vector map's ground and the cutaway. */
 export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceInputs): GlobeLayer {
   const { renderer, uniforms, requestFrame } = context;
+  const { baseMesh, cutaway } = inputs;
   const tileAtlas = new TileAtlas(renderer);
   const tileCache = new TileCache(tileAtlas, context);
   const throttle = new ViewThrottle(TILE_SELECTION_INTERVAL_MS, requestFrame);
@@ -96,9 +100,19 @@ export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceIn
   };
   const mesh = createOverlayMesh(createScreenGrid(), shader, RENDER_ORDER.surface + 1);
   mesh.material.transparent = false;
+  // The renderer skips the mesh while its shader is compiling. Once drawn, it covers the screen.
+  mesh.onAfterRender = () => {
+    baseMesh.visible = false;
+  };
 
   function cancelLoads(): void {
     tileCache.setNeededTiles([]);
+    throttle.resetInterval();
+  }
+
+  function releaseTiles(): void {
+    tileCache.evictAllTiles();
+    tileAtlas.dispose();
     throttle.resetInterval();
   }
 
@@ -107,15 +121,20 @@ export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceIn
     pause: cancelLoads,
 
     updateFrame(frame) {
-      if (throttle.acceptFrame(frame)) {
+      const isTiled = isTiledView(frame.viewWidthKm, mesh.visible) || cutaway.ratio.value > 0;
+      if (mesh.visible && !isTiled) {
+        releaseTiles();
+        baseMesh.visible = true;
+      }
+      mesh.visible = isTiled;
+      if (isTiled && throttle.acceptFrame(frame)) {
         tileCache.setNeededTiles(selectTiles(frame, uniforms.pixelRatio.value));
       }
       tileCache.advanceFades(frame.timeMs);
     },
 
     dispose() {
-      cancelLoads();
-      tileAtlas.dispose();
+      releaseTiles();
       disposeMesh(mesh);
     },
   };

@@ -71,6 +71,7 @@ export class TileAtlas {
     this.pageTable.needsUpdate = true;
   }
 
+  /** Frees the GPU memory. The next upload or draw allocates an empty atlas. */
   dispose(): void {
     this.texture.dispose();
     this.pageTable.dispose();

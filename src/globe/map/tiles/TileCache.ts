@@ -44,6 +44,14 @@ export class TileCache {
     this.loader.setQueue(missingPaths);
   }
 
+  /** Empties the atlas's slots, and discards the loads in progress. */
+  evictAllTiles(): void {
+    this.setNeededTiles([]);
+    while (this.entries.size > 0) {
+      this.evictOldestTile();
+    }
+  }
+
   advanceFades(timeMs: number): void {
     this.fadingEntries.forEach(entry => {
       this.atlas.setPageEntry(entry.tile, entry.slot, entry.fade.advanceTo(timeMs));

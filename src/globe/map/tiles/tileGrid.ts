@@ -23,10 +23,17 @@ export const LEVEL_FADE_TEXELS_PER_PIXEL = [1.5, 1.9] as const;
 /** Denser screens use the tiles of this pixel ratio: finer ones would not look sharper. */
 export const MAX_IMAGERY_PIXEL_RATIO = 2;
 
-/** Wider views, which include the whole Earth on any screen, load no tile. */
+/** Tiles start loading below this width. */
 export const MAX_TILED_VIEW_WIDTH_KM = 9000;
+/** Wider views, which include the whole Earth on any screen, free the tiles' GPU memory. */
+export const TILE_RELEASE_VIEW_WIDTH_KM = 10_000;
 /** The vector map and its relief start loading at this width, before they show. */
 export const MAX_VECTOR_VIEW_WIDTH_KM = 1200;
+
+/** Keeps `wasTiled` between the two widths, so that a zoom back and forth reloads nothing. */
+export function isTiledView(viewWidthKm: number, wasTiled: boolean): boolean {
+  return viewWidthKm < (wasTiled ? TILE_RELEASE_VIEW_WIDTH_KM : MAX_TILED_VIEW_WIDTH_KM);
+}
 
 export function getLevelWidth(level: number): number {
   return BASE_IMAGE_WIDTH * 2 ** level;

@@ -4,6 +4,7 @@ import {
   InstancedInterleavedBuffer,
   InterleavedBufferAttribute,
 } from 'three/webgpu';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { toRadians } from '@/domain/math';
 
@@ -25,13 +26,31 @@ const FLOATS_PER_CHUNK = 9;
 /** Over twice the count of the densest view, which a test checks. */
 export const MAX_CHUNK_COUNT = 16_384;
 
+/** The `tileCenter` and `batch` attributes, which all chunks of a batch share. */
+function getBatchValues({ layer, tile, firstWord }: VectorBatch): number[] {
+  const center = getTileCenter(tile);
+  const latitude = toRadians(center.latitude);
+  const longitude = toRadians(center.longitude);
+  return [
+    Math.sin(longitude),
+    Math.sin(latitude),
+    Math.cos(longitude),
+    Math.cos(latitude),
+    toRadians(getTileSpanDegrees(tile.level)),
+    VECTOR_LAYERS.indexOf(layer),
+    firstWord,
+  ];
+}
+
 /** Draws any set of cells in one call, as instances that read the `GeometryTexture`. */
 export class ChunkGeometry extends InstancedBufferGeometry {
   private readonly chunkBuffer = new InstancedInterleavedBuffer(
     new Float32Array(MAX_CHUNK_COUNT * FLOATS_PER_CHUNK),
     FLOATS_PER_CHUNK,
   );
-  private readonly chunksByBatch = new WeakMap<VectorBatch, Float32Array>();
+  private layers: readonly VectorLayer[] = [];
+  /** The chunks of each cell's batches of `layers`. */
+  private chunksByCell = new WeakMap<VectorCell, Float32Array>();
 
   constructor(private readonly template: ChunkTemplate) {
     super();
@@ -44,15 +63,17 @@ export class ChunkGeometry extends InstancedBufferGeometry {
   }
 
   setCells(cells: readonly VectorCell[], layers: readonly VectorLayer[]): void {
+    if (!shallow(layers, this.layers)) {
+      this.layers = layers;
+      this.chunksByCell = new WeakMap();
+    }
     const { array } = this.chunkBuffer;
     let floatCount = 0;
     for (const cell of cells) {
-      for (const batch of cell) {
-        const chunks = layers.includes(batch.layer) ? this.getChunks(batch) : null;
-        if (chunks && floatCount + chunks.length <= array.length) {
-          array.set(chunks, floatCount);
-          floatCount += chunks.length;
-        }
+      const chunks = this.getChunks(cell);
+      if (floatCount + chunks.length <= array.length) {
+        array.set(chunks, floatCount);
+        floatCount += chunks.length;
       }
     }
     this.instanceCount = floatCount / FLOATS_PER_CHUNK;
@@ -61,34 +82,38 @@ export class ChunkGeometry extends InstancedBufferGeometry {
     this.chunkBuffer.needsUpdate = true;
   }
 
-  private getChunks(batch: VectorBatch): Float32Array {
-    let chunks = this.chunksByBatch.get(batch);
+  private getChunks(cell: VectorCell): Float32Array {
+    let chunks = this.chunksByCell.get(cell);
     if (!chunks) {
-      chunks = this.createChunks(batch);
-      this.chunksByBatch.set(batch, chunks);
+      chunks = this.createChunks(cell.filter(batch => this.layers.includes(batch.layer)));
+      this.chunksByCell.set(cell, chunks);
     }
     return chunks;
   }
 
-  private createChunks(batch: VectorBatch): Float32Array {
-    const { layer, tile, firstWord, pointCount, triangleCount } = batch;
-    const { latitude, longitude } = getTileCenter(tile);
-    const batchValues = [
-      Math.sin(toRadians(longitude)),
-      Math.sin(toRadians(latitude)),
-      Math.cos(toRadians(longitude)),
-      Math.cos(toRadians(latitude)),
-      toRadians(getTileSpanDegrees(tile.level)),
-      VECTOR_LAYERS.indexOf(layer),
-      firstWord,
-    ];
-    const isPoints = this.template.itemKind === 'point';
-    const firstItemWord = isPoints ? firstWord : firstWord + pointCount;
-    const lastItemWord = firstItemWord + (isPoints ? pointCount : triangleCount) - 1;
-    const values: number[] = [];
-    for (let word = firstItemWord; word <= lastItemWord; word += this.template.itemCount) {
-      values.push(...batchValues, word, lastItemWord);
+  private getItemCount({ pointCount, triangleCount }: VectorBatch): number {
+    return this.template.itemKind === 'point' ? pointCount : triangleCount;
+  }
+
+  private createChunks(batches: readonly VectorBatch[]): Float32Array {
+    const { itemKind, itemCount } = this.template;
+    const chunkCount = batches.reduce(
+      (sum, batch) => sum + Math.ceil(this.getItemCount(batch) / itemCount),
+      0,
+    );
+    const chunks = new Float32Array(chunkCount * FLOATS_PER_CHUNK);
+    let offset = 0;
+    for (const batch of batches) {
+      const firstItemWord = batch.firstWord + (itemKind === 'point' ? 0 : batch.pointCount);
+      const lastItemWord = firstItemWord + this.getItemCount(batch) - 1;
+      const batchValues = getBatchValues(batch);
+      for (let word = firstItemWord; word <= lastItemWord; word += itemCount) {
+        chunks.set(batchValues, offset);
+        offset += batchValues.length;
+        chunks[offset++] = word;
+        chunks[offset++] = lastItemWord;
+      }
     }
-    return new Float32Array(values);
+    return chunks;
   }
 }

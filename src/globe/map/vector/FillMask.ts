@@ -62,6 +62,12 @@ export class FillMask {
     renderer.setRenderTarget(null);
   }
 
+  /** Frees the image's GPU memory until the next `renderFills`. */
+  releaseImage(): void {
+    this.setLoadedTiles([]);
+    this.target.setSize(1, 1);
+  }
+
   /** The vector map's share of the ground color at `mapUv`. */
   getVectorRatio(mapUv: Node<'vec2'>): Node<'float'> {
     const tilePosition = ivec2(mapUv.min(MAX_MAP_UV).mul(vec2(COLUMN_COUNT, ROW_COUNT)));

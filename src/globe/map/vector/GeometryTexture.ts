@@ -68,7 +68,9 @@ export class GeometryTexture {
     return uint(textureLoad(this.texture, texel).r);
   }
 
+  /** Frees the GPU memory. The next `appendWords` allocates an empty texture. */
   dispose(): void {
+    this.clearWords();
     this.texture.dispose();
   }
 }

@@ -68,6 +68,13 @@ export class VectorTileCache {
     return { coarseTiles, cells: cells.filter(cell => cell !== undefined) };
   }
 
+  /** Frees the geometry texture, and discards the loads in progress. */
+  evictAllTiles(): void {
+    this.requestTiles([]);
+    this.loadedTiles.clear();
+    this.geometry.dispose();
+  }
+
   private requestCells(tile: Tile): LoadedTile['cells'] | undefined {
     const path = getVectorTilePath(tile);
     this.neededTiles.set(path, tile);

@@ -15,7 +15,7 @@ import {
 import type { Cutaway } from '../Cutaway';
 import { Fade } from '../Fade';
 import type { Terrain } from '../terrain';
-import { MAX_VECTOR_VIEW_WIDTH_KM } from '../tiles/tileGrid';
+import { MAX_VECTOR_VIEW_WIDTH_KM, TILE_RELEASE_VIEW_WIDTH_KM } from '../tiles/tileGrid';
 import { ChunkGeometry, type ChunkTemplate } from './ChunkGeometry';
 import { FILL_LAYERS, type FillMask } from './FillMask';
 import { createFillShader, createFillTemplate } from './fillShader';
@@ -82,6 +82,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
   const fade = new Fade(context);
 
   let selection: VectorSelection | null = null;
+  let hasRequestedTiles = false;
   let hasNewTiles = false;
   let isMaskCurrent = false;
   let previousFrame: GlobeFrame | null = null;
@@ -91,7 +92,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     requestFrame();
   });
   fills.mesh.material.blending = AdditiveBlending;
-  // The renderer skips a mesh whose shader is waiting to be built.
+  // The renderer skips a mesh whose shader is compiling.
   fills.mesh.onAfterRender = () => {
     isMaskCurrent = true;
   };
@@ -111,6 +112,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     if (coarseTiles.length > 0) {
       fade.target = 1;
     }
+    hasRequestedTiles = true;
     hasNewTiles = false;
     isMaskCurrent = false;
   }
@@ -128,6 +130,15 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     selection = null;
   }
 
+  function releaseTiles(): void {
+    tileCache.evictAllTiles();
+    fillMask.releaseImage();
+    fade.value = 0;
+    fade.target = 0;
+    selection = null;
+    hasRequestedTiles = false;
+  }
+
   return {
     object: strokeGroup,
     pause: cancelLoads,
@@ -135,6 +146,8 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     updateFrame(frame) {
       if (frame.viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM) {
         updateCells(frame);
+      } else if (hasRequestedTiles && frame.viewWidthKm >= TILE_RELEASE_VIEW_WIDTH_KM) {
+        releaseTiles();
       }
       // Squared because even a trace of the bright satellite picture tints the dark map.
       const opacity = (1 - frame.terrainScale ** 2) * fade.advanceTo(frame.timeMs);
@@ -147,8 +160,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     },
 
     dispose() {
-      cancelLoads();
-      geometry.dispose();
+      tileCache.evictAllTiles();
       [fills, lines, shores].forEach(({ mesh }) => disposeMesh(mesh));
     },
   };
