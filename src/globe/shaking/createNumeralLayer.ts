@@ -25,12 +25,13 @@ export function createNumeralLayer(
   return {
     object: mesh,
 
-    updateFrame(frame) {
+    updateFrame(currentFrame) {
       if (field === drawnShaking.field && obstacles === labelPlacement.occupiedBoxes) {
         return;
       }
       field = drawnShaking.field;
       obstacles = labelPlacement.occupiedBoxes;
+      const frame = labelPlacement.frame ?? currentFrame;
       const numerals = field
         ? placeNumerals({ field, frame, terrain, obstacles, currentNumerals })
         : [];
