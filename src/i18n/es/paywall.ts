@@ -38,7 +38,7 @@ export const paywall: Strings['paywall'] = {
     tilt: { title: 'Inclina el globo', message: 'Baja la cámara y recorre montañas y fosas.' },
     depthView: {
       title: 'Mira bajo la superficie',
-      message: 'Observa cómo los sismos, a su profundidad real, dibujan una placa que se hunde.',
+      message: 'A su profundidad real, los sismos dibujan una placa que se hunde.',
     },
     history: {
       title: 'Su lugar en la historia',
@@ -80,7 +80,7 @@ export const paywall: Strings['paywall'] = {
   benefit: {
     playback: 'Reproduce un día, un mes o un siglo',
     depth: 'Inclina el globo y mira su interior',
-    history: 'Cualquier localidad, desde 1900',
+    history: 'Toda localidad, con datos desde 1900',
     trends: 'Tendencias y exportación de datos',
     filters: 'Todos los filtros y la búsqueda',
     alerts: '10 avisos, para lo que puedas sentir',

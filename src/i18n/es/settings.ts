@@ -18,7 +18,7 @@ export const settings: Strings['settings'] = {
   },
   display: 'Pantalla',
   language: { title: 'Idioma', system: 'El del teléfono' },
-  units: { title: 'Unidades', km: 'Kilómetros', mi: 'Millas' },
+  units: { title: 'Unidad', km: 'Kilómetros', mi: 'Millas' },
   theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
   plates: 'Placas y fallas',
   haptics: 'Vibración al tocar',

@@ -81,9 +81,9 @@ export const paywall: Strings['paywall'] = {
     },
   },
   benefit: {
-    playback: 'Putar ulang sehari, sebulan, atau seabad',
+    playback: 'Putar sehari, sebulan, atau seabad',
     depth: 'Miringkan globe, lihat ke bawahnya',
-    history: 'Semua kota, dengan riwayat sejak 1900',
+    history: 'Riwayat semua kota sejak 1900',
     trends: 'Tren dan ekspor ke spreadsheet',
     filters: 'Semua filter, plus pencarian',
     alerts: '10 peringatan, untuk yang bisa terasa',
@@ -98,18 +98,18 @@ export const paywall: Strings['paywall'] = {
     yearly: {
       name: 'Tahunan',
       subscribe: 'Langganan {{price}}/tahun',
-      renewal: 'Diperpanjang tiap tahun sampai Anda batalkan di toko.',
+      renewal: 'Diperpanjang tiap tahun sampai dibatalkan di toko.',
     },
     monthly: {
       name: 'Bulanan',
       subscribe: 'Langganan {{price}}/bulan',
-      renewal: 'Diperpanjang tiap bulan sampai Anda batalkan di toko.',
+      renewal: 'Diperpanjang tiap bulan sampai dibatalkan di toko.',
     },
   },
   purchasing: 'Menunggu toko',
   restore: 'Pulihkan pembelian',
   restoring: 'Memulihkan…',
-  terms: 'Ketentuan',
+  terms: 'Syarat',
   privacy: 'Privasi',
   notice: {
     unreachable: {

@@ -81,7 +81,7 @@ export const paywall: Strings['paywall'] = {
   benefit: {
     playback: 'Bir günü, ayı ya da yüzyılı oynatın',
     depth: 'Küreyi eğin ve altına bakın',
-    history: 'Her yerleşim, 1900’den beri geçmişiyle',
+    history: 'Her yerin 1900’den beri geçmişi',
     trends: 'Eğilimler ve tabloya aktarma',
     filters: 'Tüm filtreler ve arama',
     alerts: 'Hissedebilecekleriniz için 10 uyarı',

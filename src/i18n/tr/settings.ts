@@ -20,7 +20,7 @@ export const settings: Strings['settings'] = {
   units: { title: 'Birim', km: 'Kilometre', mi: 'Mil' },
   theme: { title: 'Tema', system: 'Sistem', light: 'Açık', dark: 'Koyu' },
   plates: 'Levhalar ve faylar',
-  haptics: 'Titreşim',
+  haptics: 'Dokunma titreşimi',
   locationSection: 'Konum ve yerler',
   useLocation: 'Konumumu kullan',
   locationStatus: {
