@@ -31,6 +31,8 @@ test('Fly to from the List centers the marker above the sheet', async ({
   await openGlobeWithMarker({ page, agency, agencyUrl });
   await page.getByTestId('open-list').tap();
   await page.getByTestId('event-row').tap();
+  // The coast card fills the half sheet.
+  await page.getByRole('button', { name: 'Show more' }).tap();
 
   await page.getByRole('button', { name: 'Fly to' }).tap();
 
