@@ -68,7 +68,7 @@ export function Button({
       <AppText variant="button" color={content} align="center" isCompact style={styles.label}>
         {label}
       </AppText>
-      {isLocked && <LockIcon />}
+      {isLocked && <LockIcon color={variant === 'filled' ? content : 'secondaryText'} />}
     </ScalePressable>
   );
 }
