@@ -86,6 +86,7 @@ describe('the phone’s locale', () => {
 it.each([
   ['en-GB', '3–9 Oct 2026'],
   ['en-US', 'Oct 3 – Oct 9, 2026'],
+  ['ja-JP', '2026年10月3日〜10月9日'],
 ])('shortens a date range in %s to %j', (languageTag, expected) => {
   const range = { fromUtc: Date.parse('2026-10-03'), toUtc: Date.parse('2026-10-09') };
 

@@ -151,6 +151,7 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     flexGrow: 1,
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },

@@ -41,10 +41,10 @@ export const globe: Strings['globe'] = {
   },
   status: {
     loading: 'Ενημέρωση…',
-    updated: 'Ενημέρωση {{age}}',
+    updated: 'Λήψη {{age}}',
     offline: 'Εκτός σύνδεσης',
     error: 'Χωρίς σύνδεση',
-    cacheAge: 'Ενημερώθηκε {{age}}',
+    cacheAge: 'Λήψη {{age}}',
     sourceDown: '{{agency}}: μη διαθέσιμο',
   },
   loading: 'Φόρτωση υδρογείου',

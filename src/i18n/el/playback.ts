@@ -47,10 +47,10 @@ export const playback: Strings['playback'] = {
   },
   perSecond: 'ανά δευτ.',
   playTime: {
-    seconds_one: 'σύνολο {{count, number}} δευτ.',
-    seconds_other: 'σύνολο {{count, number}} δευτ.',
-    minutes_one: 'σύνολο {{count, number}} λεπτό',
-    minutes_other: 'σύνολο {{count, number}} λεπτά',
+    seconds_one: 'συνολικά {{count, number}}\u00a0δευτ.',
+    seconds_other: 'συνολικά {{count, number}}\u00a0δευτ.',
+    minutes_one: 'συνολικά {{count, number}}\u00a0λεπτό',
+    minutes_other: 'συνολικά {{count, number}}\u00a0λεπτά',
   },
   speedNames: {
     minute_one: '{{count, number}} λεπτό',

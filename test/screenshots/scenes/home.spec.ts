@@ -10,7 +10,7 @@ import { defineScene, type SceneFixtures } from '../defineScene';
 const SAN_FRANCISCO = '37.77,-122.42';
 
 function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
+  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function openWithLaterFailure(
