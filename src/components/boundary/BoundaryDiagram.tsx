@@ -10,6 +10,7 @@ import {
   getDiagramLayout,
   type BoundaryPoint,
 } from '@/domain/tectonics/boundaryPoint';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { formatPlateName, getOctant } from '@/i18n/tectonicFormat';
 import { OCEAN_COLOR, PLATE_DIAGRAM_COLORS } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
@@ -41,6 +42,7 @@ function DiagramText({
   isMirrored,
   nameColor,
 }: DiagramTextProps): ReactElement {
+  const isNarrow = useIsNarrowSheet();
   const position = {
     [isMirrored ? 'right' : 'left']: `${(100 * x) / DRAWING_WIDTH}%`,
     top: `${(100 * y) / DRAWING_HEIGHT}%`,
@@ -54,6 +56,7 @@ function DiagramText({
         maxFontSizeMultiplier={1}
         style={[
           styles.text,
+          isNarrow && styles.narrowText,
           { textAlign },
           nameColor !== undefined && [styles.name, { color: nameColor }],
         ]}
@@ -146,6 +149,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { lineHeight: 13 },
+  // The drawing shrinks with the sheet, and a plate must still hold a name of two lines.
+  narrowText: { fontSize: 10, lineHeight: 10.5 },
   name: { fontWeight: '600' },
   description: {
     paddingHorizontal: spacing.lg,
