@@ -9,8 +9,8 @@ export const depth: Strings['depth'] = {
   presets: { tonga: 'Tonga', japan: 'Japón', chile: 'Chile' },
   ownSlice: 'Tu corte',
   subtitles: {
-    trueScale: '{{width}} de ancho, a escala real',
-    stretched: '{{width}} de ancho, profundidad ×{{scale}}',
+    trueScale: 'Ancho {{width}}, escala real',
+    stretched: 'Ancho {{width}}, profundidad ×{{scale}}',
     above: 'Un área de {{width}} por {{thickness}}',
   },
   periods: { complete: 'Último año', partial: 'Parte del año' },

@@ -9,8 +9,8 @@ export const depth: Strings['depth'] = {
   presets: { tonga: 'Tonga', japan: 'Giappone', chile: 'Cile' },
   ownSlice: 'Tua sezione',
   subtitles: {
-    trueScale: 'Larghezza {{width}}, in scala reale',
-    stretched: 'Larghezza {{width}}, profondità ×{{scale}}',
+    trueScale: 'Larga {{width}}, in scala reale',
+    stretched: 'Larga {{width}}, profondità ×{{scale}}',
     above: 'Un’area di {{width}} per {{thickness}}',
   },
   periods: { complete: 'Ultimo anno', partial: 'Parte dell’anno' },
