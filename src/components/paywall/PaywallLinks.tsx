@@ -44,5 +44,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: -spacing.md,
   },
-  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  link: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm + spacing.xxs,
+  },
 });

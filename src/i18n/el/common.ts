@@ -11,7 +11,7 @@ export const common: Strings['common'] = {
   expand: 'Περισσότερα',
   loading: 'Φόρτωση',
   lockedLabel: '{{label}}, απαιτεί Pro',
-  openSettings: 'Ρυθμίσεις',
+  openSettings: 'Άνοιγμα ρυθμίσεων',
   reset: 'Επαναφορά',
   retry: 'Επανάληψη',
   save: 'Αποθήκευση',

@@ -143,7 +143,7 @@ export const paywall: Strings['paywall'] = {
   status: {
     plan: 'Πρόγραμμα',
     paidUntil: 'Πληρωμένο έως',
-    lastVerified: 'Επιβεβαίωση καταστήματος',
+    lastVerified: 'Επιβεβαιώθηκε',
     manage: 'Διαχείριση ή ακύρωση',
     done: 'Τέλος',
   },

@@ -33,5 +33,5 @@ export const search: Strings['search'] = {
   },
   townsFailed: 'Η λίστα πόλεων δεν φορτώθηκε',
   regionPicker: { title: 'Περιοχή', field: 'Αναζήτηση περιοχών', worldwide: 'Παγκοσμίως' },
-  includesTown: 'Περιλαμβάνει: {{townName}}',
+  includesTown: 'Περιέχει: {{townName}}',
 };
