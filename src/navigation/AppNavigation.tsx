@@ -32,12 +32,27 @@ function useProEndNotice(): void {
   );
 }
 
+/** A launch reads only the last 24 hours from storage, unless the filter shows more. */
+function useCachedDaysForFilter(): void {
+  const loadCachedDays = useAppStore('catalog', state => state.loadCachedDays);
+  const showsOlderDays = useAppStore(
+    'filter',
+    state => !['1h', '24h'].includes(state.criteria.period),
+  );
+  useEffect(() => {
+    if (showsOlderDays) {
+      loadCachedDays();
+    }
+  }, [loadCachedDays, showsOlderDays]);
+}
+
 /** The work that runs only while the app is in the foreground. */
 function useAppLifecycle(): void {
   const { agencyClients, catalog, entitlement, location, queryClient, storage, time } = useStores();
   const rangeRequest = useAppStore('filteredEvents', state => state.rangeRequest);
   // Keeps the filter's custom range loaded, whichever screens are mounted.
   useQuery({ ...getRangeQueryOptions(agencyClients, rangeRequest), notifyOnChangeProps: [] });
+  useCachedDaysForFilter();
   useForegroundEffect(() => catalog.getState().startPolling());
   useForegroundEffect(() =>
     catalog.subscribe((state, previousState) => {

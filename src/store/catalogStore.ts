@@ -14,6 +14,8 @@ import {
 
 /** On return to the app, older data is refreshed at once on either tier. */
 const MAX_AGE_ON_RETURN_MS = MINUTE_MS;
+/** Keeps the older stored days out of the launch. A successful refresh reads them sooner. */
+const CACHED_DAYS_DELAY_MS = 500;
 
 type SyncListener = (withdrawnReports: readonly Report[]) => void;
 
@@ -96,11 +98,16 @@ export function createCatalogStore(dependencies: CatalogStoreDependencies): Cata
         }
       });
       schedulePoll(MAX_AGE_ON_RETURN_MS);
-      loadCachedDays();
+      const cachedDaysTimer = setTimeout(() => {
+        if (get().hasUnreadDays) {
+          loadCachedDays();
+        }
+      }, CACHED_DAYS_DELAY_MS);
 
       return () => {
         unsubscribe();
         clearTimeout(timer);
+        clearTimeout(cachedDaysTimer);
         if (hasUnfinishedLoad(get())) {
           // Makes a poll due when polling starts again.
           lastPollUtc = -Infinity;

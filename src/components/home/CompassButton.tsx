@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { ScalePressable } from '@/components/ui/ScalePressable';

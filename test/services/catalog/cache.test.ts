@@ -60,6 +60,20 @@ describe('a relaunch', () => {
     expect(catalog.state.events).toEqual(events);
   });
 
+  it('reads the older days within a second of polling while offline', async () => {
+    const catalog = await createLoadedCatalog(MONTH_REPORTS);
+    SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
+    catalog.relaunchApp();
+    jest.useFakeTimers();
+
+    const stopPolling = catalog.state.startPolling();
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+    stopPolling();
+    jest.useRealTimers();
+
+    expect(catalog.eventIds).toEqual(getIds(MONTH_REPORTS));
+  });
+
   it('downloads only the last 24 hours and the changes', async () => {
     const catalog = await createLoadedCatalog(MONTH_REPORTS);
     catalog.takeRequests();
