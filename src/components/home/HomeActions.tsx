@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LockIcon } from '@/components/ui/LockIcon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useProAccess } from '@/hooks/useProAccess';
@@ -22,6 +23,7 @@ interface ActionButtonProps {
 
 function ActionButton({ name, icon, isLocked = false, onPress }: ActionButtonProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowSheet();
   const label = t(`globe.controls.${name}`);
   return (
     <ScalePressable
@@ -34,7 +36,12 @@ function ActionButton({ name, icon, isLocked = false, onPress }: ActionButtonPro
         <Icon name={icon} />
         <View style={styles.lock}>{isLocked && <LockIcon />}</View>
       </View>
-      <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+      <AppText
+        variant="caption"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.label, isNarrow && styles.narrowLabel]}
+      >
         {label}
       </AppText>
     </ScalePressable>
@@ -82,4 +89,5 @@ const styles = StyleSheet.create({
   },
   lock: { position: 'absolute', right: -spacing.lg + 1, bottom: 0 },
   label: { minWidth: sizes.touchTarget, fontWeight: '500', textAlign: 'center' },
+  narrowLabel: { fontSize: 11 },
 });
