@@ -11,7 +11,7 @@ import {
   type BoundaryPoint,
 } from '@/domain/tectonics/boundaryPoint';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
-import { formatPlateName, getOctant } from '@/i18n/tectonicFormat';
+import { formatPlateName, formatShortPlateName, getOctant } from '@/i18n/tectonicFormat';
 import { OCEAN_COLOR, PLATE_DIAGRAM_COLORS } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -75,6 +75,9 @@ export function BoundaryDiagram({ boundary }: { boundary: BoundaryPoint }): Reac
   const { plates, trench } = BOUNDARY_DRAWINGS[kind];
   const { sides, isMirrored } = getDiagramLayout(boundary);
   const plateNames = sides.map(({ plateId }) => (plateId ? formatPlateName(plateId) : ''));
+  const shortPlateNames = sides.map(({ plateId }) =>
+    plateId ? formatShortPlateName(plateId) : '',
+  );
   const fillStyle = { backgroundColor: colors.group };
 
   return (
@@ -109,7 +112,7 @@ export function BoundaryDiagram({ boundary }: { boundary: BoundaryPoint }): Reac
         {plates.map(({ path, nameFrame, directionFrame }, index) => (
           <Fragment key={path}>
             <DiagramText
-              text={plateNames[index]}
+              text={shortPlateNames[index]}
               frame={nameFrame}
               isMirrored={isMirrored}
               nameColor={PLATE_DIAGRAM_COLORS[index].content}

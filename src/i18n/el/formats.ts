@@ -2,7 +2,7 @@ import type { Strings } from '../strings';
 
 export const formats: Strings['formats'] = {
   unit: { km: 'km', mi: 'mi' },
-  distance: '{{value}} {{unit}}',
+  distance: '{{value}}\u00a0{{unit}}',
   distanceAway: 'απέχει {{distance}}',
   depth: 'βάθος {{distance}}',
   aboveSeaLevel: 'υψόμετρο {{distance}}',

@@ -55,14 +55,15 @@ defineScene('playback-sequence', async ({ page }) => {
 
 defineScene('playback-empty', ({ page, agencyUrl }) => openPlayback(page, { agencyUrl }));
 
-for (const [name, fault] of [
-  ['loading', 'hang'],
-  ['failed', 'http500'],
+for (const [name, fault, notice] of [
+  ['loading', 'hang', 'Loading the past year'],
+  ['failed', 'http500', 'Couldn’t load the past year'],
 ] as const) {
   defineScene(`playback-year-${name}`, async ({ page, agency, agencyUrl }) => {
     agency.publishReports(createSampleReports(getWindowRange('week', Date.now())));
     await openPlayback(page, { agencyUrl });
     agency.setFault('US', fault);
     await selectWindow(page, 'Year');
+    await expect(page.getByText(notice)).toBeVisible();
   });
 }
