@@ -2,7 +2,13 @@ import type { Vector3 } from 'three/webgpu';
 
 import { getCircleBox, getLongitudeSpan } from '@/domain/boundingBox';
 import { getLevelIntensity, type IntensityLevel } from '@/domain/event/shaking';
-import { EARTH_RADIUS_KM, getDestination, wrapLongitude, type Coordinates } from '@/domain/geodesy';
+import {
+  EARTH_RADIUS_KM,
+  getDestination,
+  wrapLongitude,
+  type Circle,
+  type Coordinates,
+} from '@/domain/geodesy';
 import { lerp } from '@/domain/math';
 
 import { getUnobscuredSize } from '../camera/viewport';
@@ -22,6 +28,8 @@ export const HEXAGON_HALF_SIZE_POINTS = { halfWidth: 13, halfHeight: 10.5 };
 
 /** Along each side of the lattice of candidate positions. */
 const LATTICE_SIZE = 45;
+/** The radius of the second lattice for the strongest level, as a share of the first's. */
+const FINE_LATTICE_RATIO = 0.25;
 /** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
 const CONTOUR_CLEARANCE_POINTS = 2;
 const CLEARANCE_BEARINGS = [0, 90, 180, 270];
@@ -50,11 +58,9 @@ interface Candidate {
   cost: number;
 }
 
-/** The points of a lattice around the camera's target that are inside the field, best first. */
-function listCandidates({ field, frame, terrain }: PlacementRequest): Candidate[] {
-  const { width, height } = getUnobscuredSize(frame.viewport);
-  const radiusKm = (Math.max(width, height) / 2 / frame.pointsPerUnit) * EARTH_RADIUS_KM;
-  const box = getCircleBox({ center: frame.pose.target, radiusKm });
+/** The points of a lattice over `area` that are inside the field, best first. */
+function listCandidates({ field, terrain }: PlacementRequest, area: Circle): Candidate[] {
+  const box = getCircleBox(area);
   const [west, south, , north] = box;
   const east = west + getLongitudeSpan(box);
   const candidates: Candidate[] = [];
@@ -82,6 +88,8 @@ function listCandidates({ field, frame, terrain }: PlacementRequest): Candidate[
 export function placeNumerals(request: PlacementRequest): Numeral[] {
   const { field, frame, terrain, currentNumerals } = request;
   const clearanceKm = (CONTOUR_CLEARANCE_POINTS / frame.pointsPerUnit) * EARTH_RADIUS_KM;
+  const { width, height } = getUnobscuredSize(frame.viewport);
+  const viewRadiusKm = (Math.max(width, height) / 2 / frame.pointsPerUnit) * EARTH_RADIUS_KM;
   const occupiedBoxes = [...request.obstacles];
   let candidates: Candidate[] | undefined;
 
@@ -107,18 +115,32 @@ export function placeNumerals(request: PlacementRequest): Numeral[] {
     );
   }
 
-  function findNewNumeral(level: IntensityLevel): Numeral | undefined {
+  function findPlaceable(
+    level: IntensityLevel,
+    lattice: readonly Candidate[],
+  ): Numeral | undefined {
     const intensity = getLevelIntensity(level);
-    candidates ??= frame.isCameraMoving ? [] : listCandidates(request);
-    for (const { point } of candidates.filter(
-      ({ levelIntensity }) => levelIntensity === intensity,
-    )) {
+    for (const { point } of lattice.filter(({ levelIntensity }) => levelIntensity === intensity)) {
       const numeral = { level, point, position: toWorldPosition(point, terrain.getRadius(point)) };
       if (isPlaceable(numeral)) {
         return numeral;
       }
     }
     return undefined;
+  }
+
+  function findNewNumeral(level: IntensityLevel): Numeral | undefined {
+    const view = { center: frame.pose.target, radiusKm: viewRadiusKm };
+    candidates ??= frame.isCameraMoving ? [] : listCandidates(request, view);
+    const numeral = findPlaceable(level, candidates);
+    if (numeral || level !== field.map.levels.at(-1)) {
+      return numeral;
+    }
+    // Labels crowd the strongest band, and its gaps can be narrower than the lattice's cells.
+    const intensity = getLevelIntensity(level);
+    const center = candidates.find(({ levelIntensity }) => levelIntensity === intensity)?.point;
+    const radiusKm = FINE_LATTICE_RATIO * viewRadiusKm;
+    return center && findPlaceable(level, listCandidates(request, { center, radiusKm }));
   }
 
   // The strongest level has the least room, so it goes first.

@@ -63,6 +63,19 @@ describe.each([
     expect(centerXs.filter(x => x >= 195 + 13)).toHaveLength(4);
   });
 
+  it.each([0, 5, 10])('fits the strongest numeral into a tight gap %d points up', offsetY => {
+    const { top, bottom } = VIEWPORT.insets;
+    const gapY = (VIEWPORT.height - top + bottom) / 2 + offsetY;
+    const obstacles = [-1, 1].map(side => ({
+      axis: HORIZONTAL_AXIS,
+      center: HORIZONTAL_AXIS.clone().set(195, gapY + side * (500 + 13)),
+      halfWidth: 195,
+      halfHeight: 500,
+    }));
+
+    expect(placeNumerals({ ...request, obstacles })[0]?.level).toBe('VII');
+  });
+
   it('keeps its numerals in place after a small drag', () => {
     const currentNumerals = placeNumerals(request);
     const movedFrame = createFrame({ ...frame.pose, target: { ...FIJI, latitude: -17.05 } });
