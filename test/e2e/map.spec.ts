@@ -57,26 +57,30 @@ test('acceptance check 11: plate lines cross 180° at Fiji without a streak', as
   await openApp(page, { agencyUrl });
   const { pose, viewport } = await moveCamera(page, FIJI, WHOLE_EARTH_DISTANCE_KM);
   const platesButton = page.getByLabel('Plate boundaries');
-  await platesButton.click();
-  const plainPixels = await captureGlobePixels(page);
 
-  await platesButton.click();
+  // Tiles and shaders can still arrive between the two captures.
+  await expect(async () => {
+    await platesButton.click();
+    const plainPixels = await captureGlobePixels(page);
 
-  const overlayPixels = (await captureGlobePixels(page)).filter(
-    (pixel, index) => getColorDifference(pixel, plainPixels[index]) > 6,
-  );
-  const boundaryPoints = BOUNDARY_POSITIONS.flatMap(
-    ([longitude, latitude]) => projectCoordinates(pose, viewport, { latitude, longitude }) ?? [],
-  );
-  const strayPixels = overlayPixels.filter(
-    pixel =>
-      unprojectPoint(pose, viewport, pixel) &&
-      !isNearAny(pixel, boundaryPoints, MAX_LINE_OFFSET_POINTS),
-  );
-  expect(
-    boundaryPoints.filter(point => !isNearAny(point, overlayPixels, MAX_LINE_OFFSET_POINTS)),
-  ).toEqual([]);
-  expect(getLargestClusterSpan(strayPixels)).toBeLessThan(MAX_LABEL_WIDTH_POINTS);
+    await platesButton.click();
+
+    const overlayPixels = (await captureGlobePixels(page)).filter(
+      (pixel, index) => getColorDifference(pixel, plainPixels[index]) > 6,
+    );
+    const boundaryPoints = BOUNDARY_POSITIONS.flatMap(
+      ([longitude, latitude]) => projectCoordinates(pose, viewport, { latitude, longitude }) ?? [],
+    );
+    const strayPixels = overlayPixels.filter(
+      pixel =>
+        unprojectPoint(pose, viewport, pixel) &&
+        !isNearAny(pixel, boundaryPoints, MAX_LINE_OFFSET_POINTS),
+    );
+    expect(
+      boundaryPoints.filter(point => !isNearAny(point, overlayPixels, MAX_LINE_OFFSET_POINTS)),
+    ).toEqual([]);
+    expect(getLargestClusterSpan(strayPixels)).toBeLessThan(MAX_LABEL_WIDTH_POINTS);
+  }).toPass();
 });
 
 test('the imagery has no seam along 180°', async ({ page, agencyUrl }) => {

@@ -32,7 +32,7 @@ function closePanel(page: Page) {
 }
 
 test.describe('above the Event sheet', () => {
-  // A software GPU takes up to a minute over the flight to the event.
+  // These tests start from the end of the flight to the event.
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
   async function openSheetOverGlobe(fixtures: PageFixtures) {
@@ -73,7 +73,7 @@ test.describe('above the Event sheet', () => {
       createReport({ magnitude: 6.4, latitude: 41, longitude: 144.5, timeUtc }),
     ]);
     await openSheetOverGlobe({ page, agency, agencyUrl });
-    const marker = await findMarker(page, 6.4);
+    const marker = await findMarker(page, { magnitude: 6.4, minPixelCount: 10 });
 
     await page.touchscreen.tap(marker.x, marker.y);
 
