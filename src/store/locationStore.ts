@@ -26,7 +26,8 @@ interface LocationState {
 export type LocationStore = StoreApi<LocationState>;
 
 export function createLocationStore({
-  services: { locationProvider, clock, deviceLocale, logError },
+  services: { locationProvider, deviceLocale, logError },
+  clock,
   records,
   settings,
 }: StoreDependencies & { settings: SettingsStore }): LocationStore {
