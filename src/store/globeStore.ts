@@ -20,7 +20,12 @@ export interface ReplaySequence {
 }
 
 /** `MODES` in GlobeScreen.tsx has the component of each kind. */
-export type ModeKind = 'live' | 'playback' | 'depth';
+export const MODE_TRAITS = {
+  live: { isHome: true, hasScaleBar: true },
+  playback: { isHome: false, hasScaleBar: true },
+  depth: { isHome: false, hasScaleBar: false },
+};
+export type ModeKind = keyof typeof MODE_TRAITS;
 
 interface GlobeMode {
   kind: ModeKind;

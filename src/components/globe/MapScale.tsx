@@ -9,6 +9,7 @@ import { getScaleBar } from '@/globe/scaleBar';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSetting } from '@/hooks/useSetting';
+import { MODE_TRAITS } from '@/store/globeStore';
 import { MAP_SHADOW_COLOR } from '@/theme/dataColors';
 import { GLOBE_THEME } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
@@ -25,7 +26,7 @@ export function MapScale(): ReactElement {
     state.status === 'ready' ? state.controller : null,
   );
   // The depth view has a ruler of its own, and its subtitle gives the width.
-  const hasBar = useAppStore('globe', state => state.mode.kind !== 'depth');
+  const hasBar = useAppStore('globe', state => MODE_TRAITS[state.mode.kind].hasScaleBar);
   const [lengthKm, setLengthKm] = useState<number | null>(null);
   // A zoom changes the width in every frame, but renders only when the length changes.
   const barWidth = useSharedValue(0);

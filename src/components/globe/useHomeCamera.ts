@@ -12,6 +12,7 @@ import { useStrongestEvent } from '@/hooks/globe/useStrongestEvent';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { isPanelRoute } from '@/navigation/routes';
+import { MODE_TRAITS } from '@/store/globeStore';
 
 /** Keeps the view of an event near the equator, where the continents are easy to recognise. */
 const MAX_EVENT_LATITUDE = 30;
@@ -69,7 +70,7 @@ function useLaunchCamera(isCancelled: boolean): void {
 /** Home's automatic camera moves. An open panel or another mode keeps the camera. */
 export function useHomeCamera(feltEvent: FeltEvent | null): void {
   const hasPanel = useNavigationState(({ routes }) => routes.some(isPanelRoute));
-  const isHome = useAppStore('globe', state => state.mode.kind === 'live') && !hasPanel;
+  const isHome = useAppStore('globe', state => MODE_TRAITS[state.mode.kind].isHome) && !hasPanel;
   useFeltEventCamera(isHome ? feltEvent : null);
   useLaunchCamera(!isHome || feltEvent !== null);
 }
