@@ -86,6 +86,8 @@ export function DistanceTile({ epicenter }: { epicenter: Coordinates }): ReactEl
 
 const styles = StyleSheet.create({
   prompt: {
+    // Wraps the caption instead of moving a tile to a new line.
+    flexBasis: '30%',
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.xxs,

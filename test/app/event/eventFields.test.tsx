@@ -145,7 +145,7 @@ describe('About these figures', () => {
 });
 
 it.each([
-  /45 km southeast of Honshu/,
+  /^Magnitude .* 45 km southeast of Honshu/,
   'Distance · 143 km · northeast of you',
   'Peak shaking · Severe shaking · Intensity 8 of 10 · USGS ShakeMap',
 ])('tells a screen reader "%s"', async label => {
