@@ -144,7 +144,7 @@ export const paywall: Strings['paywall'] = {
     plan: 'Πρόγραμμα',
     paidUntil: 'Πληρωμένο έως',
     lastVerified: 'Επιβεβαιώθηκε',
-    manage: 'Διαχείριση ή ακύρωση',
+    manage: 'Διαχείριση/ακύρωση',
     done: 'Τέλος',
   },
   houseAd: { badge: 'Διαφ.', message: '30 ημέρες, χωρίς διαφημίσεις', action: 'Δείτε' },
