@@ -10,7 +10,7 @@ export const depth: Strings['depth'] = {
   ownSlice: 'Tu corte',
   subtitles: {
     trueScale: 'Ancho {{width}}, escala real',
-    stretched: 'Ancho {{width}}, profundidad ×{{scale}}',
+    stretched: 'Ancho {{width}}, prof. ×{{scale}}',
     above: 'Un área de {{width}} por {{thickness}}',
   },
   periods: { complete: 'Último año', partial: 'Parte del año' },

@@ -10,7 +10,7 @@ export const depth: Strings['depth'] = {
   ownSlice: 'Tua sezione',
   subtitles: {
     trueScale: 'Larga {{width}}, in scala reale',
-    stretched: 'Larga {{width}}, profondità ×{{scale}}',
+    stretched: 'Larga {{width}}, prof. ×{{scale}}',
     above: 'Un’area di {{width}} per {{thickness}}',
   },
   periods: { complete: 'Ultimo anno', partial: 'Parte dell’anno' },
