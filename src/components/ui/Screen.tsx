@@ -60,7 +60,7 @@ export function Screen({
         style={styles.fill}
       >
         <View style={styles.column}>
-          <View style={[styles.bar, { borderColor: barTitle ? colors.hairline : 'transparent' }]}>
+          <View style={[styles.bar, Boolean(barTitle) && { borderColor: colors.hairline }]}>
             <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
             <View style={styles.fill}>
               {barContent ?? (
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
+    borderColor: 'transparent',
   },
   footer: {
     gap: spacing.sm,

@@ -65,7 +65,9 @@ it('shows a skeleton during the position fix', async () => {
   const { services } = await renderApp();
   services.locationProvider.getCurrentPosition = () => new Promise(() => {});
 
-  await act(async () => void fireEvent.press(getTile()));
+  await act(async () => {
+    fireEvent.press(getTile());
+  });
 
   expect(getTile()).toHaveAccessibleName('Near you · Loading');
 });

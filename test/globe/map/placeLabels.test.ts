@@ -284,7 +284,9 @@ describe('any view', () => {
           ...getMarkerBoxes(request.markers!, frame, findViewCells(frame)),
         ];
 
-        return !boxes.some(box => others.some(other => other !== box && isOverlapping(box, other)));
+        expect(
+          boxes.filter(box => others.some(other => other !== box && isOverlapping(box, other))),
+        ).toEqual([]);
       }),
       { seed: 1, endOnFailure: true },
     );
@@ -292,9 +294,9 @@ describe('any view', () => {
 
   it('has no label past the horizon', () => {
     fc.assert(
-      fc.property(arbitraryLayout, ({ labels, frame }) =>
-        labels.every(label => label.position.dot(frame.camera.position) >= 1),
-      ),
+      fc.property(arbitraryLayout, ({ labels, frame }) => {
+        expect(labels.every(label => label.position.dot(frame.camera.position) >= 1)).toBe(true);
+      }),
       { seed: 2, endOnFailure: true },
     );
   });

@@ -2,7 +2,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import { HOUR_MS } from '@/domain/time';
 import { unprojectPoint } from '@/globe/camera/projection';
 import { getViewCenter } from '@/globe/camera/viewport';
-import type { DepthScene, GlobeScene } from '@/globe/globeView.types';
+import type { GlobeScene } from '@/globe/globeView.types';
 import { buildMarkerSet } from '@/globe/markers/buildMarkerSet';
 import { MAX_PICKED_EVENT_COUNT, pickEvents } from '@/globe/markers/pickEvents';
 import { runToCompletion } from '@/scheduling/steps';

@@ -1,12 +1,4 @@
-import {
-  cameraPosition,
-  cameraWorldMatrix,
-  color,
-  mix,
-  smoothstep,
-  varying,
-  vec4,
-} from 'three/tsl';
+import { cameraPosition, color, mix, smoothstep } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../../shaders/globeUniforms';

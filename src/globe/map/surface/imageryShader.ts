@@ -1,4 +1,4 @@
-import { float, If, smoothstep, texture, vec3 } from 'three/tsl';
+import { float, If, smoothstep, vec3 } from 'three/tsl';
 import type { Node, Texture } from 'three/webgpu';
 
 import type { TileAtlas } from '../tiles/TileAtlas';

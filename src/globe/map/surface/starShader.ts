@@ -1,4 +1,4 @@
-import { cameraProjectionMatrix, hash, mix, varying, vec3, vec4 } from 'three/tsl';
+import { mix, vec3, vec4 } from 'three/tsl';
 import type { Node } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../../shaders/globeUniforms';
