@@ -32,8 +32,6 @@ import { HomeTopBar } from './HomeTopBar';
 
 /** The vertical zoom buttons and the row of controls, below a notice. */
 const MIN_REGULAR_MAP_HEIGHT = 190;
-/** On a shorter screen, the felt card and the ad together would cover the map. */
-const MIN_SCREEN_HEIGHT_FOR_CARD_AND_AD = 640;
 
 function useIsMapShort(): boolean {
   const { height } = useSafeAreaFrame();
@@ -71,8 +69,6 @@ export function HomeOverlay(): ReactElement {
   const feltEvent = useFeltEvent();
   const displayedEvent = feltEvent && getDisplayedEvent(feltEvent.event, filter);
   const feltContent = useFeltContent(feltEvent, displayedEvent);
-  const { height } = useSafeAreaFrame();
-  const hasSpaceForAd = !displayedEvent || height >= MIN_SCREEN_HEIGHT_FOR_CARD_AND_AD;
 
   return (
     <GlobeOverlay
@@ -112,7 +108,7 @@ export function HomeOverlay(): ReactElement {
         <FilterLoadStatus />
         <HomeActions />
       </GlassPanel>
-      {hasSpaceForAd && <HomeAd />}
+      <HomeAd />
     </GlobeOverlay>
   );
 }
