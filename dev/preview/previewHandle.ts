@@ -7,7 +7,7 @@ export interface PreviewHandle {
   services: PreviewServices;
   stores: Stores;
   /** Erases the app's storage and reloads the page. The store account keeps its purchase. */
-  reinstallApp: () => void;
+  reinstallApp: () => Promise<void>;
 }
 
 declare global {
@@ -17,7 +17,8 @@ declare global {
 }
 
 export function createPreviewHandle(services: PreviewServices, stores: Stores): PreviewHandle {
-  function reinstallApp(): void {
+  async function reinstallApp(): Promise<void> {
+    await services.archiveStorage.removeAllKeys();
     for (const storage of [services.userStorage, services.cacheStorage]) {
       storage.getAllKeys().forEach(key => storage.removeKey(key));
     }
