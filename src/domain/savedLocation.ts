@@ -1,4 +1,5 @@
 import { getDistanceKm, type Coordinates } from './geodesy';
+import type { Gazetteer } from './geography/Gazetteer';
 import type { Town } from './geography/TownTable';
 
 export const MAX_SAVED_LOCATION_COUNT = 20;
@@ -6,6 +7,7 @@ export const MAX_LOCATION_NAME_LENGTH = 40;
 
 const NEARBY_RADIUS_KM = 1000;
 const SAME_TOWN_RADIUS_KM = 5;
+const SAME_TOWN_CANDIDATE_COUNT = 50;
 /** About 100 m. */
 const ID_DECIMAL_COUNT = 3;
 
@@ -25,6 +27,23 @@ export type LocationNameError = 'emptyName' | 'longName' | 'duplicateName';
 export function createSavedLocation(town: Town): SavedLocation {
   const { id, name, provinceName, countryName, latitude, longitude } = town;
   return { id: `city:${id}`, name, townName: name, provinceName, countryName, latitude, longitude };
+}
+
+/** `location` in the language of `gazetteer`. A name that the user typed stays. */
+export function localizeLocation(location: SavedLocation, gazetteer: Gazetteer): SavedLocation {
+  const townId = location.id.replace('city:', '');
+  const town = gazetteer
+    .findLargestTownsInCircle(
+      { center: location, radiusKm: SAME_TOWN_RADIUS_KM },
+      SAME_TOWN_CANDIDATE_COUNT,
+    )
+    .find(({ id }) => id === townId);
+  if (!town) {
+    return location;
+  }
+  const { name: townName, provinceName, countryName } = town;
+  const name = location.name === location.townName ? townName : location.name;
+  return { ...location, name, townName, provinceName, countryName };
 }
 
 export function createLocationAt(

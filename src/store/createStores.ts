@@ -54,11 +54,11 @@ export function createStores(services: Services): Stores {
 
   const settings = createSettingsStore(dependencies);
   const entitlement = createEntitlementStore(dependencies);
-  const savedLocations = createSavedLocationsStore(dependencies);
   const location = createLocationStore({ ...dependencies, settings });
   const catalog = createCatalogStore({ ...dependencies, agencyClients, entitlement });
   const time = createTimeStore({ ...dependencies, catalog });
   const locale = createLocaleStore({ ...dependencies, settings, time });
+  const savedLocations = createSavedLocationsStore({ ...dependencies, locale });
   const filter = createFilterStore({ ...dependencies, entitlement });
   const baseStores = {
     catalog,

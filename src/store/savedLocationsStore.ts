@@ -5,11 +5,13 @@ import {
   findNameError,
   findSavedLocation,
   isAtLocationLimit,
+  localizeLocation,
   type LocationNameError,
   type SavedLocation,
 } from '@/domain/savedLocation';
 import { SAVED_LOCATION_RECORD } from '@/storage/records/savedLocationRecord';
 
+import type { LocaleStore } from './localeStore';
 import type { StoreDependencies } from './storeDependencies';
 
 export type SavedLocationError = LocationNameError | 'duplicate' | 'limitReached' | 'readOnly';
@@ -25,7 +27,10 @@ interface SavedLocationsState {
 
 export type SavedLocationsStore = StoreApi<SavedLocationsState>;
 
-export function createSavedLocationsStore({ records }: StoreDependencies): SavedLocationsStore {
+export function createSavedLocationsStore({
+  records,
+  locale,
+}: StoreDependencies & { locale: LocaleStore }): SavedLocationsStore {
   return createStore<SavedLocationsState>((set, get) => {
     let storedLocations: readonly SavedLocation[] = records.readList(SAVED_LOCATION_RECORD);
 
@@ -65,6 +70,13 @@ export function createSavedLocationsStore({ records }: StoreDependencies): Saved
       writeLocations(storedLocations.filter(({ id }) => id !== locationId));
       return () => deletedLocations.forEach(addLocation);
     }
+
+    locale.subscribe(({ gazetteer }) => {
+      if (gazetteer && storedLocations.length > 0) {
+        storedLocations = storedLocations.map(location => localizeLocation(location, gazetteer));
+        set({ locations: distinguishNamesakes(storedLocations) });
+      }
+    });
 
     const locations = distinguishNamesakes(storedLocations);
     return { locations, addLocation, renameLocation, deleteLocation };
