@@ -116,7 +116,7 @@ export class FakeAgencyServer {
 
   /** Adds or revises `reports`, updated now. A report replaces those under its `aliasIds`. */
   publishReports(reports: readonly Report[]): void {
-    const updatedUtc = this.options.clock.getNowMs();
+    const updatedUtc = this.options.clock.getNowUtc();
     for (const report of reports) {
       report.aliasIds.forEach(aliasId => this.recordsById.delete(aliasId));
       this.recordsById.set(report.id, { ...report, updatedUtc });
@@ -158,7 +158,7 @@ export class FakeAgencyServer {
   private findReport(id: string): Report | undefined {
     const hasId = (report: Report): boolean => report.id === id || report.aliasIds.includes(id);
     const monthUrl = new URL('?format=geojson', IN_PROCESS_ORIGIN);
-    const monthQuery = parseFdsnQuery('US', monthUrl, this.options.clock.getNowMs());
+    const monthQuery = parseFdsnQuery('US', monthUrl, this.options.clock.getNowUtc());
     const report =
       Array.from(this.recordsById.values()).find(hasId) ??
       this.options.baseCatalog?.(monthQuery).find(hasId);
@@ -167,7 +167,7 @@ export class FakeAgencyServer {
 
   private isRecentSearch({ searchParams }: URL): boolean {
     const fromUtc = Date.parse(`${searchParams.get('starttime')}Z`);
-    return this.options.clock.getNowMs() - fromUtc <= RECENT_SEARCH_DURATION_MS;
+    return this.options.clock.getNowUtc() - fromUtc <= RECENT_SEARCH_DURATION_MS;
   }
 
   private async transmitOutcome(
@@ -209,7 +209,7 @@ export class FakeAgencyServer {
     if (url.pathname !== getAgencyUrls('')[source]) {
       return createTextResponse(404, `Error 404: no endpoint at ${url.pathname}`);
     }
-    const nowUtc = this.options.clock.getNowMs();
+    const nowUtc = this.options.clock.getNowUtc();
     const cache = source === 'US' ? this.usgsCache : null;
     const cached = cache?.get(url.href);
     if (cached && cached.expiryUtc > nowUtc) {
@@ -226,7 +226,7 @@ export class FakeAgencyServer {
   private searchCatalog(source: Source, url: URL): AgencyResponse {
     let query: FdsnQuery;
     try {
-      query = parseFdsnQuery(source, url, this.options.clock.getNowMs());
+      query = parseFdsnQuery(source, url, this.options.clock.getNowUtc());
     } catch (error) {
       return createTextResponse(400, `Error 400: Bad Request\n\n${String(error)}`);
     }
@@ -253,7 +253,7 @@ export class FakeAgencyServer {
       'access-control-expose-headers': 'date, retry-after',
       'cache-control': 'no-store',
       'content-type': `${contentType}; charset=utf-8`,
-      date: new Date(this.options.clock.getNowMs()).toUTCString(),
+      date: new Date(this.options.clock.getNowUtc()).toUTCString(),
       ...headers,
     };
   }

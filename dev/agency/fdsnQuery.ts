@@ -59,12 +59,12 @@ const PARAMETER_SCHEMAS = {
 };
 
 /** Throws on the parameters for which the agency responds with status 400. */
-export function parseFdsnQuery(source: Source, url: URL, nowMs: number): FdsnQuery {
+export function parseFdsnQuery(source: Source, url: URL, nowUtc: number): FdsnQuery {
   const parameters = v.parse(PARAMETER_SCHEMAS[source], Object.fromEntries(url.searchParams));
   const query: FdsnQuery = {
     source,
-    fromUtc: parameters.starttime ?? (source === 'US' ? nowMs - 30 * DAY_MS : CATALOG_START_UTC),
-    toUtc: parameters.endtime ?? nowMs,
+    fromUtc: parameters.starttime ?? (source === 'US' ? nowUtc - 30 * DAY_MS : CATALOG_START_UTC),
+    toUtc: parameters.endtime ?? nowUtc,
     minMagnitude: parameters.minmagnitude ?? -Infinity,
     maxMagnitude: parameters.maxmagnitude ?? Infinity,
     updatedAfterUtc: parameters.updatedafter ?? -Infinity,

@@ -49,13 +49,13 @@ function createSampleCatalog(): BaseCatalog {
   const featuredReports = createFeaturedReports(Date.now());
   const recentFromUtc = Date.now() - DAY_MS;
   return ({ fromUtc, toUtc, minMagnitude }) => {
-    const nowMs = Date.now();
-    return createSampleReports({ fromUtc, toUtc: Math.min(toUtc, nowMs), minMagnitude })
+    const nowUtc = Date.now();
+    return createSampleReports({ fromUtc, toUtc: Math.min(toUtc, nowUtc), minMagnitude })
       .filter(
         report => report.timeUtc < recentFromUtc || report.magnitude <= MAX_RECENT_SAMPLE_MAGNITUDE,
       )
       .concat(featuredReports)
-      .filter(report => report.updatedUtc <= nowMs);
+      .filter(report => report.updatedUtc <= nowUtc);
   };
 }
 
@@ -65,9 +65,9 @@ function createRecordedCatalog(directory: string): BaseCatalog {
 }
 
 function createInjectedReports(request: v.InferOutput<typeof eventRequestSchema>): Report[] {
-  const nowMs = Date.now();
-  const origin = { ...request, serialNumber: nowMs, timeUtc: nowMs, regionName: 'remote region' };
-  return createOriginReports(new SeededRandom(nowMs), origin);
+  const nowUtc = Date.now();
+  const origin = { ...request, serialNumber: nowUtc, timeUtc: nowUtc, regionName: 'remote region' };
+  return createOriginReports(new SeededRandom(nowUtc), origin);
 }
 
 /** `injectedReports` is read on each request. A recorded catalog gets no invented products. */
@@ -75,7 +75,7 @@ function createServer(
   injectedReports: readonly Report[],
   recordingDirectory?: string,
 ): FakeAgencyServer {
-  const clock = { getNowMs: Date.now };
+  const clock = { getNowUtc: Date.now };
   if (recordingDirectory && listRecordedEventIds(recordingDirectory).length > 0) {
     const server = new FakeAgencyServer({ clock, baseCatalog: () => injectedReports });
     replayRecordedDetails(server, recordingDirectory, Date.now());

@@ -145,7 +145,7 @@ export class FakeBilling implements Billing {
   }
 
   private createSubscription(planId: PlanId): StoreEntitlement {
-    return { isPro: true, plan: planId, expiresAt: this.clock.getNowMs() + PERIOD_MS[planId] };
+    return { isPro: true, plan: planId, expiresAt: this.clock.getNowUtc() + PERIOD_MS[planId] };
   }
 
   private updateAccount(change: Partial<StoreAccount>): void {

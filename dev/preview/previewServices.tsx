@@ -47,7 +47,7 @@ function showDeviceCall(description: string): void {
 export function createPreviewServices(options: PreviewOptions): PreviewServices {
   const { agencyUrl = `${window.location.origin}/agency`, tier } = options;
   const isLive = agencyUrl === 'live';
-  const clock = { getNowMs: () => Date.now() };
+  const clock = { getNowUtc: () => Date.now() };
   const device = new PreviewDevice(showDeviceCall);
   return {
     agencyUrls: isLive ? AGENCY_URLS : getAgencyUrls(agencyUrl),

@@ -129,7 +129,7 @@ async function checkRequest(
       return response;
     },
   };
-  const clock = { getNowMs: Date.now };
+  const clock = { getNowUtc: Date.now };
   const clients = createAgencyClients(
     { agencyUrls, httpClient, clock, waitForDelay },
     new CorrectedClock(clock),

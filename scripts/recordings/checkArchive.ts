@@ -27,9 +27,7 @@ async function loadKnownEvents(
   nowUtc: number,
 ): Promise<KnownEvents> {
   const pastReports = reports.filter(report => report.timeUtc <= nowUtc);
-  const { archive, catalog } = createStores(
-    createTestServices({ reports: pastReports, nowMs: nowUtc }),
-  );
+  const { archive, catalog } = createStores(createTestServices({ reports: pastReports, nowUtc }));
   await catalog.getState().refreshCatalog();
   await archive.getState().loadPart(part);
   while (!isCatalogIdle(catalog)) {

@@ -56,7 +56,7 @@ async function checkLiveChanges(catalog: CatalogFixture, source: Source): Promis
   const findReport = (id: string): Report | undefined =>
     getReports().find(report => report.id === id);
   const [revised, deleted] = getReports().filter(report => report.source === source);
-  const added = createReport({ source, timeUtc: catalog.clock.getNowMs() });
+  const added = createReport({ source, timeUtc: catalog.clock.getNowUtc() });
   catalog.agency.publishReports([added, { ...revised, magnitude: 9.5 }]);
   catalog.agency.withdrawReport(deleted.id);
 

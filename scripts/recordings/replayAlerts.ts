@@ -104,7 +104,7 @@ async function replayAlerts(reports: readonly Report[], seed: number): Promise<R
       merger.addReport(unpublishedReports.pop()!);
     }
     runToCompletion(merger.mergeChanges());
-    services.clock.advanceBy(nowUtc - services.clock.getNowMs());
+    services.clock.advanceBy(nowUtc - services.clock.getNowUtc());
     catalog.setState({ events: merger.events });
     await alerts.getState().checkAlerts();
     alerts.getState().log.history.forEach(entry => entriesById.set(entry.id, entry));

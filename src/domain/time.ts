@@ -11,8 +11,8 @@ export interface TimeRange {
 }
 
 /** Absolute, so that setting the clock back postpones no deadline. */
-export function getElapsedMs(sinceUtc: number, nowMs: number): number {
-  return Math.abs(nowMs - sinceUtc);
+export function getElapsedMs(sinceUtc: number, nowUtc: number): number {
+  return Math.abs(nowUtc - sinceUtc);
 }
 
 /** Rounds `timeUtc` down to a multiple of `stepMs`. */

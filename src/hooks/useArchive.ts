@@ -10,7 +10,7 @@ import type { Steps } from '@/scheduling/steps';
 import { ARCHIVE_QUERY_NAME } from '@/store/archiveStore';
 
 import { useAppStore, useStores } from './useAppContext';
-import { useNowMs } from './useNowMs';
+import { useNowUtc } from './useNowUtc';
 import { useTimeSlicedResult } from './useTimeSlicedResult';
 
 export interface ArchiveLoad extends Pick<PartCoverage, 'range' | 'progress'> {
@@ -48,7 +48,7 @@ export function useKnownEvents(): KnownEvents {
 export function useArchiveLoad(part: ArchivePart | null): ArchiveLoad {
   const { archive, queryClient } = useStores();
   const known = useKnownEvents();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const queryKey = [ARCHIVE_QUERY_NAME, part];
   const { isFetching, isError, refetch } = useQuery({
     queryKey,

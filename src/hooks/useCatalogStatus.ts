@@ -1,9 +1,9 @@
 import { getCatalogStatus, type CatalogStatus } from '@/domain/catalog/catalogStatus';
 
 import { useAppStore } from './useAppContext';
-import { useNowMs } from './useNowMs';
+import { useNowUtc } from './useNowUtc';
 
 export function useCatalogStatus(): CatalogStatus {
   const fetchStates = useAppStore('catalog', state => state.fetchStates);
-  return getCatalogStatus(fetchStates, useNowMs());
+  return getCatalogStatus(fetchStates, useNowUtc());
 }

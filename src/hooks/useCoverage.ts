@@ -24,7 +24,7 @@ function createCoverageState(
 
 /** How much of `scope` the 30-day catalog holds. The future part of `scope` does not count. */
 export function useCoverage(scope: ReportScope): CoverageState {
-  const toUtc = useAppStore('time', state => Math.min(scope.toUtc, state.nowMs));
+  const toUtc = useAppStore('time', state => Math.min(scope.toUtc, state.nowUtc));
   const loadedRanges = useAppStore('catalog', state => state.getLoadedRanges());
   const refreshCatalog = useAppStore('catalog', state => state.refreshCatalog);
   const coverage = getCoverage(loadedRanges, { ...scope, toUtc });

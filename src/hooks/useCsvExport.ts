@@ -27,7 +27,7 @@ export function useCsvExport(fileLabel: 'earthquakes' | 'trends'): CsvExport {
       await locale.getState().loadGazetteer();
       const { formatPlace } = locale.getState().formatters;
       const text = await runInTimeSlices(formatEventCsv(events, formatPlace));
-      const [date] = new Date(clock.getNowMs()).toISOString().split('T');
+      const [date] = new Date(clock.getNowUtc()).toISOString().split('T');
       await sharing.shareFile({
         fileName: `quakeglass-${fileLabel}-${date}.csv`,
         mimeType: 'text/csv',

@@ -31,6 +31,6 @@ export function useIsPositionOutdated(): boolean {
   const position = useUserPosition();
   return useAppStore(
     'time',
-    state => position !== null && isPositionOutdated(position, state.nowMs),
+    state => position !== null && isPositionOutdated(position, state.nowUtc),
   );
 }

@@ -9,7 +9,7 @@ const FEEDBACK_TYPES: Record<HapticEffect, keyof typeof HapticFeedbackTypes> = {
   success: 'notificationSuccess',
 };
 
-export const clock: Clock = { getNowMs: () => Date.now() };
+export const clock: Clock = { getNowUtc: () => Date.now() };
 
 // A release build forwards the console to logcat and os_log.
 export const logError: LogError = (message, error) => console.error(message, error);

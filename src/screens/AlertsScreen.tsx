@@ -16,10 +16,10 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { listHistoryItems } from '@/domain/alerts/historyItems';
 import { isActiveRule } from '@/domain/alerts/ruleStatus';
-import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { getLastSuccessUtc } from '@/domain/catalog/catalogStatus';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useDelayedValue } from '@/hooks/useDelayedValue';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { formatAge } from '@/i18n/timeFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
@@ -28,13 +28,13 @@ const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const rules = useAppStore('alerts', state => state.rules);
   const resolvedRules = useAppStore('alerts', state => state.resolvedRules);
   const log = useAppStore('alerts', state => state.log);
   const history = useMemo(() => listHistoryItems(log), [log]);
   // A check follows each successful agency response.
-  const checkedUtc = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
+  const checkedUtc = useAppStore('catalog', state => getLastSuccessUtc(state.fetchStates));
   const hasRules = rules.length > 0;
   // Saving a rule puts another control under the finger, which a double tap would also press.
   const isJustChanged = useDelayedValue(rules, DOUBLE_TAP_TIMEOUT_MS) !== rules;
@@ -46,7 +46,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
     }
     return checkedUtc === null
       ? t('alerts.notChecked')
-      : t('alerts.lastChecked', { age: formatAge(nowMs - checkedUtc) });
+      : t('alerts.lastChecked', { age: formatAge(nowUtc - checkedUtc) });
   }
 
   return (

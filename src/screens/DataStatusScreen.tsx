@@ -13,19 +13,19 @@ import { SOURCES } from '@/domain/quakeEvent';
 import { TIER_LIMITS } from '@/domain/tiers';
 import { MINUTE_MS } from '@/domain/time';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { joinDetails } from '@/i18n/textFormat';
 import { formatAge } from '@/i18n/timeFormat';
 
 function AgencyStatusRow({ fetchState }: { fetchState: FetchState }): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const { source, lastSuccessAt, lastError } = fetchState;
   const hasFailed = lastError !== null;
   const lastUpdate =
     lastSuccessAt === null
       ? t('globe.dataStatus.neverUpdated')
-      : t('globe.status.cacheAge', { age: formatAge(nowMs - lastSuccessAt) });
+      : t('globe.status.cacheAge', { age: formatAge(nowUtc - lastSuccessAt) });
   return (
     <Row
       leading={<IconDisc icon={hasFailed ? 'cloud-off' : 'radio'} />}

@@ -29,7 +29,9 @@ const SKELETON_ROW_COUNT = 8;
 function DayHeader({ dayStartUtc }: { dayStartUtc: number }): ReactElement {
   const { t } = useTranslation();
   const { formatDeviceTime } = useFormatters();
-  const todayStartUtc = useAppStore('time', state => getStartOfDayUtc(state.nowMs, state.timeZone));
+  const todayStartUtc = useAppStore('time', state =>
+    getStartOfDayUtc(state.nowUtc, state.timeZone),
+  );
   // Rounded, because a day has 23 or 25 hours when the clocks change.
   const daysAgo = Math.round((todayStartUtc - dayStartUtc) / DAY_MS);
   const relativeName: string | undefined = [t('list.today'), t('list.yesterday')][daysAgo];

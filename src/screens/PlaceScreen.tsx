@@ -14,7 +14,7 @@ import { findSavedLocation, type SavedLocation } from '@/domain/savedLocation';
 import { useUserSite } from '@/hooks/places/usePlaceActivities';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { useIsPositionOutdated, useUserTown } from '@/hooks/useUserTown';
 import { joinDetails } from '@/i18n/textFormat';
@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/routes';
 function NearMePanel({ radiusChoice }: { radiusChoice?: RadiusChoice }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const position = useUserPosition();
   const site = useUserSite();
   const town = useUserTown();

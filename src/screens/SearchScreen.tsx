@@ -27,7 +27,7 @@ import { EMPTY_RESULTS, hasResults, type SearchResults } from '@/domain/search/s
 import { useFilterCoverage } from '@/hooks/filters/useFilterCoverage';
 import { useFilterSummary } from '@/hooks/filters/useFilterSummary';
 import { useSearchListProps } from '@/hooks/search/useSearchListProps';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_ROW_COUNT = 4;
@@ -84,7 +84,7 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   // The field shows each keystroke before the results for it are computed.
   const query = useDeferredValue(text.trim());
-  const pastQuery = parsePastQuery(query, useNowMs());
+  const pastQuery = parsePastQuery(query, useNowUtc());
   const { results, retryTownLoad } = useSearch(pastQuery ? '' : query);
   const coverage = useFilterCoverage();
   const listProps = useSearchListProps<QuakeEvent>(query);

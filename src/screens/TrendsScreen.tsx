@@ -21,7 +21,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useArchiveResult } from '@/hooks/useArchive';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import type { Steps } from '@/scheduling/steps';
 import { radii } from '@/theme/tokens';
 
@@ -35,7 +35,7 @@ function selectTrends(events: readonly QuakeEvent[], range: TimeRange): Steps<Tr
 function TrendsContent({ trends, onRetry }: { trends: Trends; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatDeviceTime, formatZonedTime } = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const isUpdating = useAppStore('catalog', state => isCatalogLoading(state, ['US']));
   const { isExporting, exportEvents } = useCsvExport('trends');
   const endDate =

@@ -12,8 +12,8 @@ export class CorrectedClock implements Clock {
     public offsetMs = 0,
   ) {}
 
-  getNowMs(): number {
-    return this.deviceClock.getNowMs() + this.offsetMs;
+  getNowUtc(): number {
+    return this.deviceClock.getNowUtc() + this.offsetMs;
   }
 
   updateOffset(measuredOffsetMs: number): void {

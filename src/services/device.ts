@@ -4,7 +4,7 @@ import type { DistanceUnit } from '@/domain/units';
 export type LogError = (message: string, error: unknown) => void;
 
 export interface Clock {
-  getNowMs(): number;
+  getNowUtc(): number;
 }
 
 /** The phone's language and region settings. */

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findRegion } from '@/data/regions';
 import type { AlertIssue } from '@/domain/alerts/alertIssues';
 import type { RuleChanges, RuleInput } from '@/domain/alerts/alertRule';
-import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { getLastSuccessUtc } from '@/domain/catalog/catalogStatus';
 import { SOURCES } from '@/domain/quakeEvent';
 import type { AlertEnvironment, AlertInputs } from '@/services/alerts/alertEnvironment';
 import {
@@ -52,14 +52,14 @@ function readInputs(dependencies: AlertsDependencies): AlertInputs {
   const { tier, entitlement } = dependencies.entitlement.getState();
   const { formatters, gazetteer } = dependencies.locale.getState();
   const { position, positionTimeZone } = dependencies.location.getState();
-  const lastSuccessUtc = getLastSuccessAt(fetchStates);
+  const lastSuccessUtc = getLastSuccessUtc(fetchStates);
   return {
     events,
     isRefreshing,
     lastSuccessUtc,
     hasEveryAgencyFailed: SOURCES.every(source => fetchStates[source].lastError !== null),
     // Never before the last response, so that a clock set back offline makes no event recent.
-    nowUtc: Math.max(dependencies.clock.getNowMs(), lastSuccessUtc ?? -Infinity),
+    nowUtc: Math.max(dependencies.clock.getNowUtc(), lastSuccessUtc ?? -Infinity),
     tier,
     entitlementVerifiedUtc: entitlement.lastVerifiedAt,
     formatters,

@@ -60,7 +60,7 @@ export function createArchiveStore({
       readArchive: () => readBands(loaders),
       loadPart: async (part, signal) => {
         const partLoaders = loaders.filter(({ band }) => listPartBands(part).includes(band));
-        const fromUtc = getPartStartUtc(part, clock.getNowMs());
+        const fromUtc = getPartStartUtc(part, clock.getNowUtc());
         await readBands(partLoaders);
         for (const loader of partLoaders) {
           await loader.downloadFrom(fromUtc, signal);

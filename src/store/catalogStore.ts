@@ -76,7 +76,7 @@ export function createCatalogStore(dependencies: CatalogStoreDependencies): Cata
       let timer: ReturnType<typeof setTimeout> | undefined;
 
       function pollAgencies(): void {
-        lastPollUtc = services.clock.getNowMs();
+        lastPollUtc = services.clock.getNowUtc();
         catalogSync.pollAgencies(getPollIntervalMs());
         timer = setTimeout(pollAgencies, getPollIntervalMs());
       }
@@ -84,7 +84,7 @@ export function createCatalogStore(dependencies: CatalogStoreDependencies): Cata
       /** Polls at once when the last poll is `maxAgeMs` old. */
       function schedulePoll(maxAgeMs: number): void {
         clearTimeout(timer);
-        const ageMs = getElapsedMs(lastPollUtc, services.clock.getNowMs());
+        const ageMs = getElapsedMs(lastPollUtc, services.clock.getNowUtc());
         if (ageMs >= maxAgeMs) {
           pollAgencies();
         } else {

@@ -59,11 +59,11 @@ export function createEntitlementStore({
   }
 
   function createSnapshot(entitlement: Entitlement): EntitlementSnapshot {
-    const nowMs = clock.getNowMs();
+    const nowUtc = clock.getNowUtc();
     return {
       entitlement,
-      status: getSubscriptionStatus(entitlement, nowMs),
-      tier: getTier(entitlement, nowMs),
+      status: getSubscriptionStatus(entitlement, nowUtc),
+      tier: getTier(entitlement, nowUtc),
     };
   }
 
@@ -88,7 +88,7 @@ export function createEntitlementStore({
         return;
       }
       appliedRevision = responseRevision;
-      const entitlement = applyStoreEntitlement(get().entitlement, response, clock.getNowMs());
+      const entitlement = applyStoreEntitlement(get().entitlement, response, clock.getNowUtc());
       records.writeRecord(ENTITLEMENT_RECORD, entitlement);
       set(createSnapshot(entitlement));
       if (response.isPro) {
@@ -102,7 +102,7 @@ export function createEntitlementStore({
 
       verifyEntitlement: async () => {
         const requestRevision = ++revision;
-        lastAttemptUtc = clock.getNowMs();
+        lastAttemptUtc = clock.getNowUtc();
         const response = await catchStoreError(billing.getCurrentEntitlement());
         if (response) {
           applyResponse(response, requestRevision);
@@ -117,9 +117,9 @@ export function createEntitlementStore({
         get().verifyEntitlement();
         const intervalId = setInterval(() => {
           const { entitlement, status, verifyEntitlement } = get();
-          const nowMs = clock.getNowMs();
-          const hasGraceEnded = getSubscriptionStatus(entitlement, nowMs) !== status;
-          if (hasGraceEnded || getElapsedMs(lastAttemptUtc, nowMs) >= VERIFICATION_INTERVAL_MS) {
+          const nowUtc = clock.getNowUtc();
+          const hasGraceEnded = getSubscriptionStatus(entitlement, nowUtc) !== status;
+          if (hasGraceEnded || getElapsedMs(lastAttemptUtc, nowUtc) >= VERIFICATION_INTERVAL_MS) {
             verifyEntitlement();
           }
         }, MINUTE_MS);
@@ -135,7 +135,7 @@ export function createEntitlementStore({
         }
         const result = await catchStoreError(billing.purchasePlan(planId));
         if (result === 'pending') {
-          savePendingPurchase({ planId, requestedUtc: clock.getNowMs() });
+          savePendingPurchase({ planId, requestedUtc: clock.getNowUtc() });
         } else if (result === 'refused') {
           savePendingPurchase(null);
         } else if (result === 'purchased') {

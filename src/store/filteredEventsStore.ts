@@ -72,7 +72,7 @@ export function createFilteredEventsStore({
     const { criteria } = filter.getState();
     // In whole minutes, so that the responses of one refresh share a result.
     const referenceTimeUtc = floorTime(
-      getReferenceTimeUtc(fetchStates, clock.getNowMs()),
+      getReferenceTimeUtc(fetchStates, clock.getNowUtc()),
       MINUTE_MS,
     );
     const rangeRequest = getRangeRequest(criteria, referenceTimeUtc);

@@ -78,7 +78,7 @@ export function createLocationStore({
       // Location can be switched off while the fix is pending.
       if (isPositionAllowed()) {
         const position = fix
-          ? { ...fix, capturedAt: clock.getNowMs(), coarse: true }
+          ? { ...fix, capturedAt: clock.getNowUtc(), coarse: true }
           : get().position;
         setLocation(position ? 'active' : 'unavailable', position);
       }

@@ -7,7 +7,7 @@ import type { StoreDependencies } from './storeDependencies';
 
 interface TimeState {
   /** The time that screens display. It advances each minute and with each refresh. */
-  nowMs: number;
+  nowUtc: number;
   timeZone: string;
   /** Returns the function that stops it. */
   startTicking: () => () => void;
@@ -20,8 +20,8 @@ export function createTimeStore({
   catalog,
   clock,
 }: StoreDependencies & { catalog: CatalogStore }): TimeStore {
-  function readTime(): Pick<TimeState, 'nowMs' | 'timeZone'> {
-    return { nowMs: clock.getNowMs(), timeZone: deviceLocale.getTimeZone() };
+  function readTime(): Pick<TimeState, 'nowUtc' | 'timeZone'> {
+    return { nowUtc: clock.getNowUtc(), timeZone: deviceLocale.getTimeZone() };
   }
 
   const store = createStore<TimeState>(set => ({

@@ -7,14 +7,14 @@ export class FakeClock implements Clock, DeviceLocale {
   timeZone = 'UTC';
   languageTag = 'en-GB';
 
-  constructor(public nowMs = NOW_UTC) {}
+  constructor(public nowUtc = NOW_UTC) {}
 
   advanceBy(durationMs: number) {
-    this.nowMs += durationMs;
+    this.nowUtc += durationMs;
   }
 
-  getNowMs() {
-    return this.nowMs;
+  getNowUtc() {
+    return this.nowUtc;
   }
 
   getLocaleSettings() {

@@ -94,14 +94,14 @@ export function createCameraDriver(pose: Partial<CameraPose> = {}) {
   camera.setInsets(VIEWPORT.insets);
   controller.flyTo(pose);
   camera.requestFrame = () => {};
-  let nowMs = 0;
+  let nowUtc = 0;
 
   /** Returns the pose of each frame. */
   function runFrames(maxFrameCount = Infinity) {
     const poses: CameraPose[] = [];
     do {
-      nowMs += FRAME_MS;
-      camera.advanceTo(nowMs);
+      nowUtc += FRAME_MS;
+      camera.advanceTo(nowUtc);
       poses.push(camera.pose);
     } while (camera.isAnimating && poses.length < maxFrameCount);
     return poses;

@@ -53,7 +53,7 @@ function launchOnPlatform(platform) {
   resetListenerState();
   // The library keeps its first native object for the life of the module.
   Object.assign(mockStore, new FakeIapModule([platform === 'ios' ? APPLE_PRODUCT : PLAY_PRODUCT]));
-  billing = createIapBilling({ clock: { getNowMs: () => NOW_UTC }, logError: jest.fn() });
+  billing = createIapBilling({ clock: { getNowUtc: () => NOW_UTC }, logError: jest.fn() });
 }
 
 afterEach(() => {

@@ -9,7 +9,7 @@ import { serveAgency } from '../support/serveAgency';
 const results = [];
 
 beforeAll(async () => {
-  const agency = new FakeAgencyServer({ clock: { getNowMs: Date.now } });
+  const agency = new FakeAgencyServer({ clock: { getNowUtc: Date.now } });
   agency.publishReports([createReport({ timeUtc: Date.now() - HOUR_MS })]);
   agency.setFault('EU', 'overLimit', url => url.searchParams.get('minmagnitude') === '4.95');
   const server = await serveAgency(agency);

@@ -11,5 +11,5 @@ it('treats a new position as current when the device clock is two days behind', 
 
   await location.getState().refreshPosition();
 
-  expect(isPositionOutdated(location.getState().position, clock.getNowMs())).toBe(false);
+  expect(isPositionOutdated(location.getState().position, clock.getNowUtc())).toBe(false);
 });

@@ -28,7 +28,7 @@ export class CatalogFixture {
     agencyUrls: this.agency.agencyUrls,
     httpClient: this.agency.httpClient,
     cacheStorage: this.cacheStorage,
-    clock: { getNowMs: () => this.clock.getNowMs() + this.deviceClockErrorMs },
+    clock: { getNowUtc: () => this.clock.getNowUtc() + this.deviceClockErrorMs },
     waitForDelay: async () => {},
     logError: () => {},
   };

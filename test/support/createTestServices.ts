@@ -22,7 +22,7 @@ export interface TestServicesOptions {
   tier?: Tier;
   location?: LocationSetup;
   notifications?: NotificationPermission;
-  nowMs?: number;
+  nowUtc?: number;
   timeZone?: string;
   languageTag?: string;
 }
@@ -35,11 +35,11 @@ export function createTestServices({
   tier = 'free',
   location,
   notifications = 'granted',
-  nowMs,
+  nowUtc,
   timeZone = 'UTC',
   languageTag = 'en-GB',
 }: TestServicesOptions = {}) {
-  const clock = new FakeClock(nowMs);
+  const clock = new FakeClock(nowUtc);
   clock.timeZone = timeZone;
   clock.languageTag = languageTag;
   const agency = new FakeAgencyServer({ clock });

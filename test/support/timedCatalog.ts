@@ -13,7 +13,7 @@ import { createCatalogDependencies } from './catalogDriver';
 
 /** A catalog whose clock, retry delays and network all follow Jest's fake timers. */
 export function createTimedCatalog(tier: Tier, reports: Report[] = []) {
-  const clock = { getNowMs: () => Date.now() };
+  const clock = { getNowUtc: () => Date.now() };
   const agency = new FakeAgencyServer({ clock, baseCatalog: () => reports });
   const dependencies = createCatalogDependencies({
     agencyUrls: agency.agencyUrls,

@@ -64,9 +64,9 @@ function drawAftershockDelayMs(random: SeededRandom): number {
   return 2 * MINUTE_MS + OMORI_OFFSET_MS * (growth - 1);
 }
 
-function createSequenceReports(sequence: FeaturedSequence, nowMs: number): Report[] {
+function createSequenceReports(sequence: FeaturedSequence, nowUtc: number): Report[] {
   const { strikeDegrees, ruptureLengthKm, foreshockCount, aftershockCount } = sequence;
-  const mainshock = { ...sequence.mainshock, timeUtc: nowMs - sequence.ageMs };
+  const mainshock = { ...sequence.mainshock, timeUtc: nowUtc - sequence.ageMs };
   const random = new SeededRandom(mainshock.serialNumber);
   const shocks = Array.from({ length: foreshockCount + aftershockCount }, (_, index): Origin => {
     const alongStrikeKm = random.drawUniform(-0.5, 0.5) * ruptureLengthKm;
@@ -91,7 +91,7 @@ function createSequenceReports(sequence: FeaturedSequence, nowMs: number): Repor
   return [mainshock, ...shocks].flatMap(origin => createOriginReports(random, origin));
 }
 
-/** A great earthquake some days before `nowMs` and a strong one today. Aftershocks pass `nowMs`. */
-export function createFeaturedReports(nowMs: number): Report[] {
-  return FEATURED_SEQUENCES.flatMap(sequence => createSequenceReports(sequence, nowMs));
+/** A great earthquake some days before `nowUtc` and a strong one today. Aftershocks pass `nowUtc`. */
+export function createFeaturedReports(nowUtc: number): Report[] {
+  return FEATURED_SEQUENCES.flatMap(sequence => createSequenceReports(sequence, nowUtc));
 }

@@ -20,7 +20,7 @@ import { DAY_MS } from '@/domain/time';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useCoverage } from '@/hooks/useCoverage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
 import { spacing } from '@/theme/tokens';
 
@@ -82,7 +82,7 @@ export function BoundaryFacts({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const events = useAppStore('catalog', state => state.events);
-  const toUtc = useNowMs();
+  const toUtc = useNowUtc();
   const fromUtc = toUtc - PERIOD_MS;
   const coverage = useCoverage({ fromUtc, toUtc, sources: SOURCES, minMagnitude: MIN_MAGNITUDE });
   const activity = useTimeSlicedResult(

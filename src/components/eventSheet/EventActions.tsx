@@ -12,7 +12,7 @@ import { DAY_MS } from '@/domain/time';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useShareText } from '@/hooks/useShareText';
 import { formatSafeMessage, formatShareText } from '@/i18n/eventFormat';
@@ -39,7 +39,7 @@ export function EventActions({
 }: EventActionsProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const openUrl = useOpenUrl();
   const shareText = useShareText();
   const hasGlobe = useHasGlobe();

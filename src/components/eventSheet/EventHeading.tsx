@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { formatMagnitudeType, formatSpokenMagnitudeType } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
@@ -25,7 +25,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatMagnitudeLabel, formatPlaceParts, formatSpokenPlace, formatTimeAgo } =
     useFormatters();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const maxHeadlineLength = MAX_HEADLINE_LENGTHS[useIsNarrowSheet() ? 'narrow' : 'regular'];
 
   const { prefix, name, suffix } = formatPlaceParts(event);
@@ -33,7 +33,7 @@ export function EventHeading({ event }: { event: QuakeEvent }): ReactElement {
   const kindLabel = event.kind !== 'earthquake' && t(`common.eventKind.${event.kind}`);
   const details = joinDetails(
     kindLabel,
-    formatTimeAgo(event.timeUtc, nowMs),
+    formatTimeAgo(event.timeUtc, nowUtc),
     t(`common.agency.${event.source}`),
   );
   const label = joinDetails(

@@ -8,7 +8,7 @@ import { findEventsByIds, getDisplayedEvent, type EventMatch } from '@/domain/ev
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -28,7 +28,7 @@ export function OverlappingEvents({
 }: OverlappingEventsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMagnitude, formatTimeAgo } = useFormatters();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const filter = useActiveFilter();
   const tappedEvents = useMemo(
     () => findEventsByIds(loadedEvents, eventIds),
@@ -55,7 +55,7 @@ export function OverlappingEvents({
           key={other.id}
           label={joinDetails(
             t('event.magnitude', { magnitude: formatMagnitude(other.magnitude) }),
-            formatTimeAgo(other.timeUtc, nowMs),
+            formatTimeAgo(other.timeUtc, nowUtc),
           )}
           isOutlined
           onPress={() => onEventPress(other)}

@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { isShakeMapExpected } from '@/domain/impact/eventDetails';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 
 import { LeadingIcon, SheetSection, type EventSectionProps } from './SheetSection';
 
 /** One row for every part that failed to load, or for a ShakeMap that is not yet published. */
 export function ProductStatus({ event, details }: EventSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const isNarrow = useIsNarrowSheet();
   const retries = Object.values(details).flatMap(part => part.retry ?? []);
   const hasGrid = details.grid.data !== null;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { joinDetails } from '@/i18n/textFormat';
@@ -33,13 +33,13 @@ export const EventRow = memo(({ event, origin }: EventRowProps): ReactElement =>
   const { t } = useTranslation();
   const { formatDepth, formatDistance, formatPlaceParts, formatSpokenPlace, formatTimeAgo } =
     useFormatters();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const userPosition = useUserPosition();
   const openEvent = useOpenEvent();
 
   const { prefix, name, suffix, isPending } = formatPlaceParts(event);
   const details = joinDetails(
-    formatTimeAgo(event.timeUtc, nowMs),
+    formatTimeAgo(event.timeUtc, nowUtc),
     event.kind === 'earthquake' ? formatDepth(event.depthKm) : t(`common.eventKind.${event.kind}`),
   );
   const distanceOrigin = origin ?? userPosition;

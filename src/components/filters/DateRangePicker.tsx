@@ -44,7 +44,7 @@ export function DateRangePicker({ range, onConfirm, onClose }: DateRangePickerPr
   const hasTwoColumns = useIsShortSheet();
   const { bottomPadding } = useSheetLayout();
   const timeZone = useAppStore('time', state => state.timeZone);
-  const today = useAppStore('time', state => getCalendarDay(state.nowMs, state.timeZone));
+  const today = useAppStore('time', state => getCalendarDay(state.nowUtc, state.timeZone));
   const [days, setDays] = useState<DayRange | null>(range && toDayRange(range, timeZone));
   const [hasSubmitted, setHasSubmitted] = useState(false);
 

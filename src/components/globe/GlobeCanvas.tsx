@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallow } from 'zustand/shallow';
 
 import { useLayerContent } from '@/components/layers/useLayerContent';
-import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { getLastSuccessUtc } from '@/domain/catalog/catalogStatus';
 import { findEventById, type QuakeEvent } from '@/domain/quakeEvent';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
 import { HOUR_MS } from '@/domain/time';
@@ -32,7 +32,7 @@ import { useLabelContent } from './useLabelContent';
 /** The filtered events. Those of the last hour pulse when they first appear. */
 function useLiveScene(): LiveScene {
   const events = useFilteredEvents();
-  const refreshedUtc = useAppStore('catalog', state => getLastSuccessAt(state.fetchStates));
+  const refreshedUtc = useAppStore('catalog', state => getLastSuccessUtc(state.fetchStates));
   const pulseSinceUtc = refreshedUtc === null ? null : refreshedUtc - HOUR_MS;
   return useMemo(() => ({ kind: 'live', events, pulseSinceUtc }), [events, pulseSinceUtc]);
 }

@@ -8,7 +8,7 @@ import { ARCHIVE_START_UTC } from '@/domain/archive/archiveParts';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { getRangeFraction } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { getMagnitudeColor, MAGNITUDE_COLORS } from '@/theme/dataColors';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -29,7 +29,7 @@ const TIMELINE_DOT_SIZES = { other: 12, selected: 18 };
 
 /** Returns a function that maps a time to [0, 1], from 1900 to now. */
 function useCenturyScale(): (timeUtc: number) => number {
-  const range = { fromUtc: ARCHIVE_START_UTC, toUtc: useNowMs() };
+  const range = { fromUtc: ARCHIVE_START_UTC, toUtc: useNowUtc() };
   return timeUtc => getRangeFraction(range, timeUtc);
 }
 

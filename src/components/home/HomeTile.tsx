@@ -11,7 +11,7 @@ import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useIsNarrowSheet } from '@/hooks/event/useIsNarrowSheet';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { joinDetails } from '@/i18n/textFormat';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -87,7 +87,7 @@ export function EventTile({
   ...props
 }: TileProps & { event: QuakeEvent; detail: string }): ReactElement {
   const { formatMagnitudeLabel, formatTimeAgo } = useFormatters();
-  const age = formatTimeAgo(event.timeUtc, useNowMs());
+  const age = formatTimeAgo(event.timeUtc, useNowUtc());
   return (
     <HomeTile
       leading={<MagnitudeBadge magnitude={event.magnitude} />}

@@ -14,7 +14,7 @@ import { useCoverageSince } from '@/hooks/places/usePlaceActivities';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useOpenPanel } from '@/hooks/useOpenEvent';
 import { useSetting } from '@/hooks/useSetting';
 import { useUserPosition } from '@/hooks/useUserPosition';
@@ -50,7 +50,7 @@ function useLatestEvent(center: Coordinates): QuakeEvent | undefined {
 
 /** The whole days up to now that are fully loaded and follow `latestEvent`. At least 1. */
 function useEmptyDayCount(latestEvent: QuakeEvent | undefined): number {
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const sinceUtc = Math.max(latestEvent?.timeUtc ?? 0, nowUtc - PLACE_PERIOD_MS);
   const { gaps, completeFromMagnitude } = useCoverageSince(sinceUtc);
   const loadedMs = completeFromMagnitude === null ? nowUtc - (gaps.at(0)?.toUtc ?? sinceUtc) : 0;
@@ -61,7 +61,7 @@ function PositionTile({ position }: { position: Coordinates }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const openPanel = useOpenPanel();
-  const dayAgoUtc = useNowMs() - DAY_MS;
+  const dayAgoUtc = useNowUtc() - DAY_MS;
   const dayStatus = useCoverageSince(dayAgoUtc).status;
   const event = useLatestEvent(position);
   const emptyDayCount = useEmptyDayCount(event);

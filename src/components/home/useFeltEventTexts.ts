@@ -4,7 +4,7 @@ import type { FeltEvent } from '@/domain/event/feltEvent';
 import { getBearingDegrees, getDistanceKm } from '@/domain/geodesy';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useIsPositionOutdated, useUserTown } from '@/hooks/useUserTown';
 import { formatShaking, formatSpokenIntensity } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
@@ -23,7 +23,7 @@ export function useFeltEventTexts(
 ): FeltEventTexts {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const isOutdated = useIsPositionOutdated() && !savedLocation;
   const town = useUserTown({ isNeeded: !savedLocation });
 

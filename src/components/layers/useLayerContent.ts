@@ -14,7 +14,7 @@ type LayerContent = Pick<
 
 function useMarkerColoring(): MarkerColoring {
   const mode = useSetting('markerColorMode');
-  const nowUtc = useAppStore('time', state => (mode === 'age' ? state.nowMs : 0));
+  const nowUtc = useAppStore('time', state => (mode === 'age' ? state.nowUtc : 0));
   return useMemo(() => (mode === 'age' ? { mode, nowUtc } : { mode }), [mode, nowUtc]);
 }
 

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import type { PlanId } from '@/domain/entitlement';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
 
@@ -17,7 +17,7 @@ export function SubscriptionPanel({ planId }: { planId: PlanId }): ReactElement 
   const navigation = useNavigation();
   const { billing, logError } = useServices();
   const { formatDeviceTime, formatTimeAgo } = useFormatters();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const { expiresAt, lastVerifiedAt } = useAppStore('entitlement', state => state.entitlement);
   const showToast = useAppStore('toast', state => state.showToast);
 
@@ -37,7 +37,7 @@ export function SubscriptionPanel({ planId }: { planId: PlanId }): ReactElement 
         )}
         <Row
           title={t('paywall.status.lastVerified')}
-          value={formatTimeAgo(lastVerifiedAt, nowMs)}
+          value={formatTimeAgo(lastVerifiedAt, nowUtc)}
         />
       </RowGroup>
       <Button variant="filled" label={t('paywall.status.done')} onPress={navigation.goBack} />

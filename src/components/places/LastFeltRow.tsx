@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
 import type { SiteActivity } from '@/hooks/places/usePlaceActivities';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useOpenEvent } from '@/hooks/useOpenEvent';
 import { formatShaking } from '@/i18n/eventFormat';
 import { joinDetails } from '@/i18n/textFormat';
@@ -21,7 +21,7 @@ interface LastFeltRowProps {
 export function LastFeltRow({ center, activity }: LastFeltRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatMagnitudeLabel, formatTimeAgo } = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const openEvent = useOpenEvent();
 
   if (activity?.lastFelt) {

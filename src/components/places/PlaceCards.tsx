@@ -13,7 +13,7 @@ import type { SiteActivity } from '@/hooks/places/usePlaceActivities';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useOpenPanel } from '@/hooks/useOpenEvent';
 import { useIsPositionOutdated, useUserTown } from '@/hooks/useUserTown';
 import { radii, spacing } from '@/theme/tokens';
@@ -31,7 +31,7 @@ interface ActivityProps {
 function LastFeltText({ activity }: ActivityProps): ReactElement {
   const { t } = useTranslation();
   const { formatMagnitude, formatTimeAgo } = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   if (activity?.lastFelt) {
     const { magnitude, timeUtc } = activity.lastFelt.event;
     return (

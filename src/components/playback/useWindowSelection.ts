@@ -67,7 +67,7 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
     if (sequence) {
       return {
         window: 'sequence',
-        range: getSequenceRange(sequence.events, clock.getNowMs()),
+        range: getSequenceRange(sequence.events, clock.getNowUtc()),
         events: sequence.events,
       };
     }
@@ -90,7 +90,7 @@ export function useWindowSelection(sequence: ReplaySequence | undefined): Window
   }
 
   function createCachedSelection(window: CachedWindow): WindowSelection {
-    const toUtc = getReferenceTimeUtc(catalog.getState().fetchStates, clock.getNowMs());
+    const toUtc = getReferenceTimeUtc(catalog.getState().fetchStates, clock.getNowUtc());
     return { window, range: getWindowRange(window, toUtc) };
   }
 

@@ -9,7 +9,7 @@ import type { QuakeEvent } from '@/domain/quakeEvent';
 import { countEventsInRole } from '@/domain/sequences/sequence';
 import type { EventDetails } from '@/hooks/event/useEventDetails';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 
 import { ForecastCard } from './ForecastCard';
 import { SequenceActions, SequenceCard } from './SequenceCard';
@@ -32,7 +32,7 @@ export function AftershockSection({
 }: AftershockSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const { isAtRest } = useContext(SheetStateContext);
   const view = useSequence(event, { isPaused: !isAtRest });
   const sequence = view?.sequence;

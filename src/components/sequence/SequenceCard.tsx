@@ -17,7 +17,7 @@ import { useHasGlobe } from '@/hooks/globe/useHasGlobe';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useCoverage } from '@/hooks/useCoverage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useProAccess } from '@/hooks/useProAccess';
 import { joinDetails } from '@/i18n/textFormat';
 import { spacing } from '@/theme/tokens';
@@ -39,7 +39,7 @@ export function SequenceCard({
 }: SequenceCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDeviceTime, formatMagnitude } = useFormatters();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const coverage = useCoverage({
     fromUtc: Math.max(sequence.mainshock.timeUtc, nowUtc - MAX_TREND_DURATION_MS),
     toUtc: nowUtc,
@@ -123,7 +123,7 @@ export function SequenceActions({
   const navigation = useNavigation();
   const { formatMagnitude, formatTimeAgo } = useFormatters();
   const { isPro, runWithPro } = useProAccess();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const setMode = useAppStore('globe', state => state.setMode);
   const hasGlobe = useHasGlobe();
 
@@ -140,7 +140,7 @@ export function SequenceActions({
         <Row
           leading={<LeadingIcon name="target" />}
           title={t('sequence.mainshockLink', { magnitude: formatMagnitude(mainshock.magnitude) })}
-          value={formatTimeAgo(mainshock.timeUtc, nowMs)}
+          value={formatTimeAgo(mainshock.timeUtc, nowUtc)}
           onPress={() => onMainshockPress(mainshock)}
         />
       )}

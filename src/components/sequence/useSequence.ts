@@ -8,7 +8,7 @@ import { sliceEvents, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { findSequence, groupNearbySequences, type Sequence } from '@/domain/sequences/sequence';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useArchiveLoad, useKnownEvents, type ArchiveLoad } from '@/hooks/useArchive';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowUtc } from '@/hooks/useNowUtc';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
 import { CACHE_DURATION_MS } from '@/services/catalog/cacheLimits';
@@ -52,7 +52,7 @@ export function useSequence(
 ): SequenceView | null {
   const { archive } = useStores();
   const { isPro } = useProAccess();
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const known = useKnownEventsWithRange();
   const catalogStartUtc = nowUtc - CACHE_DURATION_MS;
   const load = useArchiveLoad(isPro && event.timeUtc < catalogStartUtc ? 'century' : 'mainshocks');

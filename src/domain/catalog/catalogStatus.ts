@@ -38,21 +38,21 @@ export type CatalogStatus =
   | { kind: 'offline'; ageMs: number }
   | { kind: 'error' };
 
-export function getLastSuccessAt(
+export function getLastSuccessUtc(
   states: Record<Source, Pick<FetchState, 'lastSuccessAt'>>,
 ): number | null {
   const successTimes = SOURCES.flatMap(source => states[source].lastSuccessAt ?? []);
   return successTimes.length > 0 ? Math.max(...successTimes) : null;
 }
 
-export function getCatalogStatus(fetchStates: FetchStates, nowMs: number): CatalogStatus {
+export function getCatalogStatus(fetchStates: FetchStates, nowUtc: number): CatalogStatus {
   const failedSources = SOURCES.filter(source => fetchStates[source].lastError !== null);
   const hasEverySourceFailed = failedSources.length === SOURCES.length;
-  const lastSuccessAt = getLastSuccessAt(fetchStates);
+  const lastSuccessAt = getLastSuccessUtc(fetchStates);
   if (lastSuccessAt === null) {
     return { kind: hasEverySourceFailed ? 'error' : 'loading' };
   }
-  const ageMs = Math.max(0, nowMs - lastSuccessAt);
+  const ageMs = Math.max(0, nowUtc - lastSuccessAt);
   if (hasEverySourceFailed) {
     return { kind: 'offline', ageMs };
   }
@@ -65,6 +65,6 @@ export function getCatalogStatus(fetchStates: FetchStates, nowMs: number): Catal
  * Periods count back from the last successful refresh, so that a day-old cache still shows and
  * nothing is redrawn between refreshes.
  */
-export function getReferenceTimeUtc(fetchStates: FetchStates, nowMs: number): number {
-  return getLastSuccessAt(fetchStates) ?? nowMs;
+export function getReferenceTimeUtc(fetchStates: FetchStates, nowUtc: number): number {
+  return getLastSuccessUtc(fetchStates) ?? nowUtc;
 }

@@ -16,9 +16,9 @@ interface Timing {
   startMs?: number;
 }
 
-function advanceTiming(timing: Timing, nowMs: number): number {
-  timing.startMs ??= nowMs - FRAME_DURATION_MS;
-  return Math.min(1, (nowMs - timing.startMs) / timing.durationMs);
+function advanceTiming(timing: Timing, timeMs: number): number {
+  timing.startMs ??= timeMs - FRAME_DURATION_MS;
+  return Math.min(1, (timeMs - timing.startMs) / timing.durationMs);
 }
 
 /** The camera's pose and viewport over time. It outlives the renderer, which advances it. */
@@ -104,8 +104,8 @@ export class CameraState {
     return fittedPose.distanceKm === pose.distanceKm ? pose : fittedPose;
   }
 
-  advanceTo(nowMs: number): void {
-    this.advanceAnimations(timing => advanceTiming(timing, nowMs));
+  advanceTo(timeMs: number): void {
+    this.advanceAnimations(timing => advanceTiming(timing, timeMs));
   }
 
   private advanceAnimations(getProgress: (timing: Timing) => number): void {

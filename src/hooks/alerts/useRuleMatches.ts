@@ -7,7 +7,7 @@ import { uniteRanges } from '@/domain/catalog/timeRanges';
 import { DAY_MS, getDurationMs } from '@/domain/time';
 
 import { useAppStore } from '../useAppContext';
-import { useNowMs } from '../useNowMs';
+import { useNowUtc } from '../useNowUtc';
 import { useAreaContext } from './useAreaContext';
 
 /** The period is named in whole days that end now, so it can be off by at most this much. */
@@ -15,7 +15,7 @@ const PERIOD_TOLERANCE_MS = DAY_MS / 2;
 
 /** The matches in the latest loaded period. Null without an area, or without recent data. */
 export function useRuleMatches(criteria: RuleCriteria): RuleMatches | null {
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const areaContext = useAreaContext();
   const events = useAppStore('catalog', state => state.events);
   const loadedRanges = useAppStore('catalog', state => state.getLoadedRanges());
@@ -31,7 +31,7 @@ export function useRuleMatches(criteria: RuleCriteria): RuleMatches | null {
 
   const range = uniteRanges(loadedRanges.filter(({ minMagnitude }) => minMagnitude <= magMin)).find(
     candidate =>
-      nowMs - candidate.toUtc <= PERIOD_TOLERANCE_MS &&
+      nowUtc - candidate.toUtc <= PERIOD_TOLERANCE_MS &&
       getDurationMs(candidate) >= PERIOD_TOLERANCE_MS,
   );
   return matchingEvents && range

@@ -11,7 +11,7 @@ import {
 import { countEventsAfter, type QuakeEvent } from '@/domain/quakeEvent';
 
 import { useAppStore } from '../useAppContext';
-import { useNowMs } from '../useNowMs';
+import { useNowUtc } from '../useNowUtc';
 import { useShakingLookup } from './useShakingLookup';
 
 function findCoastAdvice(event: QuakeEvent, nowUtc: number): CoastAdvice | null {
@@ -21,13 +21,13 @@ function findCoastAdvice(event: QuakeEvent, nowUtc: number): CoastAdvice | null 
 
 /** Non-null while people on the coast near `event` should be advised to move inland. */
 export function useCoastAdvice(event: QuakeEvent): CoastAdvice | null {
-  return findCoastAdvice(event, useNowMs());
+  return findCoastAdvice(event, useNowUtc());
 }
 
 /** True while the advice applies to any event that was probably felt at `site`. */
 export function useHasCoastAdviceAt(site: Coordinates): boolean {
   const events = useAppStore('catalog', state => state.events);
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const getShaking = useShakingLookup();
   return events
     .slice(0, countEventsAfter(events, nowUtc - ADVICE_DURATION_MS))

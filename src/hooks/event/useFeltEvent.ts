@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { findFeltEvent, type FeltEvent } from '@/domain/event/feltEvent';
 
 import { useAppStore } from '../useAppContext';
-import { useNowMs } from '../useNowMs';
+import { useNowUtc } from '../useNowUtc';
 import { useUserPosition } from '../useUserPosition';
 import { useShakingLookup } from './useShakingLookup';
 
@@ -12,10 +12,10 @@ export function useFeltEvent(): FeltEvent | null {
   const events = useAppStore('catalog', state => state.events);
   const savedLocations = useAppStore('savedLocations', state => state.locations);
   const userPosition = useUserPosition();
-  const nowMs = useNowMs();
+  const nowUtc = useNowUtc();
   const getShaking = useShakingLookup();
   return useMemo(
-    () => findFeltEvent(events, { userPosition, savedLocations }, nowMs, getShaking),
-    [events, userPosition, savedLocations, nowMs, getShaking],
+    () => findFeltEvent(events, { userPosition, savedLocations }, nowUtc, getShaking),
+    [events, userPosition, savedLocations, nowUtc, getShaking],
   );
 }

@@ -10,7 +10,7 @@ export function useFilterSummary(): string {
   const referenceTimeUtc = useAppStore('filteredEvents', state => state.inputs.referenceTimeUtc);
   const isCurrent = useAppStore(
     'time',
-    state => state.nowMs - referenceTimeUtc <= MAX_CURRENT_AGE_MS,
+    state => state.nowUtc - referenceTimeUtc <= MAX_CURRENT_AGE_MS,
   );
   return formatFilterSummary(
     useActiveFilter(),

@@ -17,7 +17,7 @@ import { useShakingLookup } from '../event/useShakingLookup';
 import { useActiveFilter } from '../filters/useActiveFilter';
 import { useAppStore } from '../useAppContext';
 import { useCoverage, type CoverageState } from '../useCoverage';
-import { useNowMs } from '../useNowMs';
+import { useNowUtc } from '../useNowUtc';
 import { useProAccess } from '../useProAccess';
 import { useTimeSlicedResult } from '../useTimeSlicedResult';
 import { useUserPosition } from '../useUserPosition';
@@ -56,7 +56,7 @@ export function useCoverageSince(fromUtc: number): CoverageState {
 export function usePlaceActivities(sites: readonly Site[], radiusKm: number): PlaceActivities {
   const catalogEvents = useAppStore('catalog', state => state.events);
   const timeZone = useAppStore('time', state => state.timeZone);
-  const nowUtc = useNowMs();
+  const nowUtc = useNowUtc();
   const filter = useActiveFilter();
   const getShaking = useShakingLookup();
   const coverage = useCoverageSince(nowUtc - PLACE_PERIOD_MS);
@@ -109,7 +109,7 @@ export function usePlaceActivities(sites: readonly Site[], radiusKm: number): Pl
 export function useUnlockedEvents(events = NO_EVENTS): readonly QuakeEvent[] {
   const { isPro } = useProAccess();
   const eventCount = useAppStore('time', state =>
-    isPro ? events.length : countEventsAfter(events, state.nowMs - DAY_MS),
+    isPro ? events.length : countEventsAfter(events, state.nowUtc - DAY_MS),
   );
   return useMemo(() => events.slice(0, eventCount), [events, eventCount]);
 }

@@ -62,8 +62,8 @@ function subscribeToPurchases(listener: (purchase: Purchase) => void): () => voi
 }
 
 /** `isActive` is false in the App Store's billing grace period, when Apple still grants access. */
-function isEntitled({ isActive, renewalInfoIOS }: ActiveSubscription, nowMs: number): boolean {
-  return isActive || (renewalInfoIOS?.gracePeriodExpirationDate ?? 0) > nowMs;
+function isEntitled({ isActive, renewalInfoIOS }: ActiveSubscription, nowUtc: number): boolean {
+  return isActive || (renewalInfoIOS?.gracePeriodExpirationDate ?? 0) > nowUtc;
 }
 
 export function createIapBilling({
@@ -102,7 +102,7 @@ export function createIapBilling({
     await acknowledgePurchases();
     for (const subscription of await getActiveSubscriptions(Object.values(PRODUCT_IDS))) {
       const plan = PLAN_IDS.find(planId => PRODUCT_IDS[planId] === subscription.productId);
-      if (plan && isEntitled(subscription, clock.getNowMs())) {
+      if (plan && isEntitled(subscription, clock.getNowUtc())) {
         return { isPro: true, plan, expiresAt: subscription.expirationDateIOS ?? null };
       }
     }
@@ -139,7 +139,7 @@ export function createIapBilling({
     isPurchasePending: async ({ requestedUtc }) =>
       Platform.OS === 'android'
         ? queryStore(isPendingPurchaseListed)
-        : getElapsedMs(requestedUtc, clock.getNowMs()) < ASK_TO_BUY_TIMEOUT_MS,
+        : getElapsedMs(requestedUtc, clock.getNowUtc()) < ASK_TO_BUY_TIMEOUT_MS,
 
     subscribeToPurchases,
 

@@ -79,7 +79,7 @@ export class AgencyClient {
       this.validatePage(response, pageIndex);
       const oldestUtc = response.recordCount === limit ? response.reports.at(-1)!.timeUtc : null;
       const page = {
-        ...skipReportsAfter(response, this.clock.getNowMs() + MAX_FUTURE_OFFSET_MS),
+        ...skipReportsAfter(response, this.clock.getNowUtc() + MAX_FUTURE_OFFSET_MS),
         completeFromUtc: oldestUtc === null ? fromUtc : oldestUtc + 1,
       };
       reports = reports.concat(page.reports);
@@ -114,10 +114,10 @@ export class AgencyClient {
     context: RequestContext,
   ): Promise<{ response: AgencyResponse; limit: number }> {
     const limit = Math.max(this.pageSize, minLimit);
-    const startUtc = this.services.clock.getNowMs();
+    const startUtc = this.services.clock.getNowUtc();
     try {
       const response = await this.fetchResponse(query, limit, context);
-      const durationMs = this.services.clock.getNowMs() - startUtc;
+      const durationMs = this.services.clock.getNowUtc() - startUtc;
       if (response.recordCount === limit && durationMs <= FAST_PAGE_DURATION_MS) {
         this.pageSize = Math.min(PAGE_SIZE.maximum, this.pageSize * 2);
       }
@@ -138,7 +138,7 @@ export class AgencyClient {
     const { source, latestServedUtc } = this;
     const url = `${this.services.agencyUrls[source]}?${formatQueryString(source, query, limit)}`;
     const httpResponse = await this.transport.sendRequest(url, context);
-    const receivedUtc = this.services.clock.getNowMs();
+    const receivedUtc = this.services.clock.getNowUtc();
     const response =
       httpResponse.status === HTTP_NO_CONTENT
         ? createEmptyResponse()

@@ -110,7 +110,7 @@ export class AgencyTransport {
       const detail = `Retry-After ends in ${this.getRetryAfterMs()} ms`;
       throw new AgencyError(source, 'rateLimited', detail);
     }
-    const timeoutMs = Math.min(REQUEST_TIMEOUT_MS, deadlineUtc - clock.getNowMs());
+    const timeoutMs = Math.min(REQUEST_TIMEOUT_MS, deadlineUtc - clock.getNowUtc());
     if (timeoutMs <= 0) {
       throw new AgencyError(source, 'timeout', `deadlineUtc passed ${-timeoutMs} ms ago`);
     }
@@ -131,7 +131,7 @@ export class AgencyTransport {
   }
 
   private recordRetryAfter(response: HttpResponse): void {
-    const nowUtc = this.services.clock.getNowMs();
+    const nowUtc = this.services.clock.getNowUtc();
     const retryAfterMs = readRetryAfterMs(response, nowUtc);
     if (retryAfterMs > 0) {
       this.retryAfterUtc = nowUtc + Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
@@ -146,7 +146,7 @@ export class AgencyTransport {
   }
 
   private getRetryAfterMs(): number {
-    const remainingMs = this.retryAfterUtc - this.services.clock.getNowMs();
+    const remainingMs = this.retryAfterUtc - this.services.clock.getNowUtc();
     // More than the maximum means that the device's clock was set back.
     return remainingMs > 0 && remainingMs <= MAX_RETRY_AFTER_MS ? remainingMs : 0;
   }

@@ -68,7 +68,7 @@ export class AlertService {
       this.updateBackgroundSchedule();
       this.checkAlerts();
     });
-    this.deviceLaunchUtc = environment.services.clock.getNowMs();
+    this.deviceLaunchUtc = environment.services.clock.getNowUtc();
     this.logRepository = new AlertLogRepository(environment.records);
     this.monitor = new DeliveryMonitor(environment, () => this.resolveRules());
   }
@@ -163,7 +163,7 @@ export class AlertService {
 
   private async runBackgroundCheck(): Promise<void> {
     const { services, getInputs, refreshLocationPermission, verifyEntitlement } = this.environment;
-    const deviceNowUtc = services.clock.getNowMs();
+    const deviceNowUtc = services.clock.getNowUtc();
     if (
       getElapsedMs(this.monitor.status.backgroundStartUtc ?? 0, deviceNowUtc) <
       MIN_CHECK_INTERVAL_MS
@@ -213,7 +213,7 @@ export class AlertService {
       holdsDeferredAlerts: inputs.isRefreshing || this.isRefreshingInBackground,
     };
     const { environment, foregroundSignal } = this;
-    const uptimeMs = getElapsedMs(this.deviceLaunchUtc, environment.services.clock.getNowMs());
+    const uptimeMs = getElapsedMs(this.deviceLaunchUtc, environment.services.clock.getNowUtc());
     const dispatcher = new AlertDispatcher(environment, this.logRepository, {
       query,
       matchCache: this.matchCache,
@@ -234,7 +234,7 @@ export class AlertService {
   /** Quiet hours follow the time that the device shows, even when it is wrong. */
   private getTimeOfDay(): string {
     const { clock, deviceLocale } = this.environment.services;
-    return toTimeOfDay(getWallClockUtc(clock.getNowMs(), deviceLocale.getTimeZone()));
+    return toTimeOfDay(getWallClockUtc(clock.getNowUtc(), deviceLocale.getTimeZone()));
   }
 
   private getQuietRuleIds(): string[] {

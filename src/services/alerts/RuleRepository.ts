@@ -57,7 +57,7 @@ export class RuleRepository {
   /** Corrects each rule that was saved on a wrong clock, once an agency has responded. */
   correctRuleStarts(): void {
     const { nowUtc, lastSuccessUtc } = this.environment.getInputs();
-    const deviceNowUtc = this.environment.services.clock.getNowMs();
+    const deviceNowUtc = this.environment.services.clock.getNowUtc();
     const rules = this.rules.map(rule => correctRuleStart(rule, nowUtc, deviceNowUtc));
     if (lastSuccessUtc !== null && rules.some((rule, index) => rule !== this.rules[index])) {
       this.saveRules(rules);
@@ -74,7 +74,7 @@ export class RuleRepository {
   private getRuleStart(): RuleStart {
     const { nowUtc, lastSuccessUtc } = this.environment.getInputs();
     return lastSuccessUtc === null
-      ? { activeSinceUtc: this.environment.services.clock.getNowMs(), isStartUnverified: true }
+      ? { activeSinceUtc: this.environment.services.clock.getNowUtc(), isStartUnverified: true }
       : { activeSinceUtc: nowUtc, isStartUnverified: false };
   }
 

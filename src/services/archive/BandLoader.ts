@@ -102,14 +102,14 @@ export class BandLoader {
   }
 
   private isTopUpDue(): boolean {
-    const nowUtc = this.dependencies.clock.getNowMs();
+    const nowUtc = this.dependencies.clock.getNowUtc();
     return getElapsedMs(this.content?.loadedRange.toUtc ?? nowUtc, nowUtc) > TOP_UP_INTERVAL_MS;
   }
 
   private findOlderGap(fromUtc: number): TimeRange | null {
     const toUtc = this.content
       ? this.content.loadedRange.fromUtc - 1
-      : this.dependencies.clock.getNowMs();
+      : this.dependencies.clock.getNowUtc();
     return fromUtc <= toUtc ? { fromUtc, toUtc } : null;
   }
 
@@ -117,7 +117,7 @@ export class BandLoader {
     if (!this.content || !this.isTopUpDue()) {
       return;
     }
-    const nowUtc = this.dependencies.clock.getNowMs();
+    const nowUtc = this.dependencies.clock.getNowUtc();
     const startUtc = getPartStartUtc(this.band.longestPart, nowUtc);
     const { events, loadedRange: storedRange } = this.content;
     const loadedRange = clipRanges([storedRange], { fromUtc: startUtc, toUtc: nowUtc }).at(0);

@@ -82,7 +82,7 @@ export class AgencySync {
 
   /** Needs every stored day read. Loads the changes, then the missing and expired ranges. */
   async updateOlderDays(context: RequestContext): Promise<void> {
-    const nowUtc = this.clock.getNowMs();
+    const nowUtc = this.clock.getNowUtc();
     const range = {
       fromUtc: nowUtc - CACHE_DURATION_MS,
       toUtc: getRecentRange(nowUtc).fromUtc - 1,
@@ -106,7 +106,7 @@ export class AgencySync {
       return;
     }
     const { cache, client } = this.options;
-    const startUtc = this.clock.getNowMs();
+    const startUtc = this.clock.getNowUtc();
     const range = getRecentRange(startUtc);
     const reports = await this.loader.loadStrongReports(range, minMagnitude, context);
     const listedIds = new Set(reports.map(report => report.id));
@@ -121,19 +121,19 @@ export class AgencySync {
   }
 
   private async reloadRecent(context: RequestContext): Promise<void> {
-    const startUtc = this.clock.getNowMs();
+    const startUtc = this.clock.getNowUtc();
     const range = getRecentRange(startUtc);
     await context.runSteps(this.options.cache.readStoredDays(getDayIndex(range.fromUtc)));
     const reports = await this.loader.reloadRange(range, context);
     // A response can set the clock back to before `startUtc`.
-    const maxUtc = Math.min(startUtc, this.clock.getNowMs());
+    const maxUtc = Math.min(startUtc, this.clock.getNowUtc());
     const cursorUtc = reports.length > 0 ? getLatestUpdateUtc(reports, maxUtc) : maxUtc;
     this.tracker.recordRecentReload(startUtc, cursorUtc);
     this.olderChangesLoadedUtc = null;
   }
 
   private async loadRecentChanges(cursorUtc: number, context: RequestContext): Promise<void> {
-    const startUtc = this.clock.getNowMs();
+    const startUtc = this.clock.getNowUtc();
     const reports = await this.loader.loadChanges(getRecentRange(startUtc), cursorUtc, context);
     this.tracker.recordRecentChanges(Math.max(cursorUtc, getLatestUpdateUtc(reports, startUtc)));
   }
@@ -157,7 +157,7 @@ export class AgencySync {
   /** Null when there is no cursor within the last 24 hours. */
   private getUsableCursorUtc(): number | null {
     const { recentCursorUtc } = this.tracker.getState();
-    const ageMs = this.clock.getNowMs() - (recentCursorUtc ?? -Infinity);
+    const ageMs = this.clock.getNowUtc() - (recentCursorUtc ?? -Infinity);
     return ageMs >= -CURSOR_OVERLAP_MS && ageMs <= DAY_MS ? recentCursorUtc : null;
   }
 
@@ -166,6 +166,6 @@ export class AgencySync {
   }
 
   private getAgeMs(timeUtc: number | null): number {
-    return getElapsedMs(timeUtc ?? -Infinity, this.clock.getNowMs());
+    return getElapsedMs(timeUtc ?? -Infinity, this.clock.getNowUtc());
   }
 }

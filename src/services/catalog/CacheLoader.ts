@@ -123,7 +123,7 @@ export class CacheLoader {
 
     // No real day is empty, so such a response is checked again on the next day.
     const isDoubtful = isEmpty && getDurationMs(range) >= DAY_MS;
-    const expiryUtc = clock.getNowMs() + (isDoubtful ? DAY_MS : VERIFICATION_DURATION_MS);
+    const expiryUtc = clock.getNowUtc() + (isDoubtful ? DAY_MS : VERIFICATION_DURATION_MS);
     const verifiedRange = this.recordLoadedPart(range, verifiedFromUtc);
     if (verifiedRange) {
       cache.syncTrackers[this.source].addVerifiedRange(verifiedRange, expiryUtc);
@@ -134,7 +134,7 @@ export class CacheLoader {
   /** Records and returns the part of `range` between `fromUtc` and the present, if it has one. */
   private recordLoadedPart(range: TimeRange, fromUtc: number): TimeRange | undefined {
     const tracker = this.options.cache.syncTrackers[this.source];
-    const nowUtc = this.options.clock.getNowMs();
+    const nowUtc = this.options.clock.getNowUtc();
     const loadedPart = clipRanges([range], { fromUtc, toUtc: nowUtc }).at(0);
     if (loadedPart) {
       tracker.addLoadedRange(loadedPart);

@@ -114,7 +114,7 @@ export class CatalogSync {
 
   /** Never joins a foreground refresh, which can be waiting on a suspended timer. */
   async refreshInBackground(isFullReload: boolean): Promise<void> {
-    const deadlineUtc = this.services.clock.getNowMs() + BACKGROUND_REQUEST_DURATION_MS;
+    const deadlineUtc = this.services.clock.getNowUtc() + BACKGROUND_REQUEST_DURATION_MS;
     const context = { ...BACKGROUND_CONTEXT, deadlineUtc };
     await Promise.all(
       SOURCES.map(source =>

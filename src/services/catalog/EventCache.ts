@@ -1,4 +1,4 @@
-import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { getLastSuccessUtc } from '@/domain/catalog/catalogStatus';
 import type { LoadedRange } from '@/domain/catalog/coverage';
 import { EventMerger } from '@/domain/catalog/EventMerger';
 import { clipRanges, subtractRanges } from '@/domain/catalog/timeRanges';
@@ -52,7 +52,7 @@ export class EventCache {
     this.syncTrackers = mapSources(source => new SyncTracker(source, syncStates[source]));
     this.reportCaches = mapSources(source => this.createReportCache(source));
 
-    this.readFromUtc = getRecentRange(getLastSuccessAt(syncStates) ?? clock.getNowMs()).fromUtc;
+    this.readFromUtc = getRecentRange(getLastSuccessUtc(syncStates) ?? clock.getNowUtc()).fromUtc;
     runToCompletion(this.readStoredDays(getDayIndex(this.readFromUtc)));
     runToCompletion(this.merger.mergeChanges(this.readFromUtc));
   }
@@ -135,7 +135,7 @@ export class EventCache {
 
   /** Call only after a successful response, which has verified the clock. */
   *evictEvents(): Steps {
-    const nowUtc = this.clock.getNowMs();
+    const nowUtc = this.clock.getNowUtc();
     yield* this.evictEventsBefore(nowUtc - CACHE_DURATION_MS);
     yield* this.mergeChanges();
     if (this.getEvents().length > MAX_CACHED_EVENT_COUNT) {

@@ -79,7 +79,7 @@ describe('time', () => {
   ])('shows %s in Rome as %s', async (isoTime, expected) => {
     await renderEventSheet(
       { timeUtc: Date.parse(isoTime) },
-      { timeZone: 'Europe/Rome', nowMs: Date.parse('2026-10-25T03:00:00Z') },
+      { timeZone: 'Europe/Rome', nowUtc: Date.parse('2026-10-25T03:00:00Z') },
     );
 
     expect(getEventSheet().getByLabelText(`Your time, 25 Oct 2026, ${expected}`)).toBeVisible();

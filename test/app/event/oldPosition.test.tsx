@@ -14,7 +14,7 @@ async function openSheetTwoDaysAfterFix(location) {
   const { services } = await renderApp({ location });
   services.locationProvider.position = null;
   services.clock.advanceBy(2 * DAY_MS);
-  const timeUtc = services.clock.getNowMs();
+  const timeUtc = services.clock.getNowUtc();
   const report = createReport({ ...MARMARA_SOURCE, timeUtc, updatedUtc: timeUtc });
   services.agency.publishReports([report]);
   await relaunchApp(services);

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n/i18n';
 
 import { createReport } from '../../support/factories';
 import { pressButton, pressControl, relaunchApp } from '../../support/renderApp';
-import { getMarkerIds, renderFilters, withinFilters } from './filterActions';
+import { getMarkerIds, renderFilters, getFiltersSheet } from './filterActions';
 
 // The clock starts on 10 October 2026.
 const reports = [
@@ -118,7 +118,7 @@ it('shows progress until another period cancels the load', async () => {
   const { services } = await renderProFilters();
   services.agency.setFault('EU', 'hang');
   await chooseAugustDates();
-  await withinFilters().findByRole('progressbar', { value: { now: 50 } });
+  await getFiltersSheet().findByRole('progressbar', { value: { now: 50 } });
 
   await pressControl('radio', '24 h');
 
@@ -130,7 +130,7 @@ it('loads the range on Retry after a failure', async () => {
   const { services } = await renderProFilters();
   services.agency.setFault('US', 'http500');
   await chooseAugustDates();
-  const retryButton = await withinFilters().findByRole('button', { name: 'Retry' });
+  const retryButton = await getFiltersSheet().findByRole('button', { name: 'Retry' });
 
   services.agency.setFault('US', null);
   await fireEvent.press(retryButton);
@@ -154,7 +154,9 @@ it('names the agency whose reports are missing from a range', async () => {
 
   await chooseAugustDates();
 
-  expect(await withinFilters().findByRole('alert', { name: /^EMSC didn’t answer/ })).toBeVisible();
+  expect(
+    await getFiltersSheet().findByRole('alert', { name: /^EMSC didn’t answer/ }),
+  ).toBeVisible();
 });
 
 it('loads the range again after a relaunch', async () => {
@@ -231,7 +233,7 @@ it('loads a failed range at the next refresh', async () => {
   const { services, refreshCatalog } = await renderProFilters();
   services.agency.setFault('US', 'offline');
   await chooseAugustDates();
-  await withinFilters().findByRole('button', { name: 'Retry' });
+  await getFiltersSheet().findByRole('button', { name: 'Retry' });
   services.agency.setFault('US', null);
 
   await refreshCatalog();

@@ -21,7 +21,7 @@ export async function renderFilters(options?: TestServicesOptions) {
   return app;
 }
 
-export function withinFilters() {
+export function getFiltersSheet() {
   return within(screen.getByTestId('filters-sheet'));
 }
 

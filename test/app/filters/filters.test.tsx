@@ -18,7 +18,7 @@ import {
   getMarkerIds,
   openFilters,
   renderFilters,
-  withinFilters,
+  getFiltersSheet,
 } from './filterActions';
 
 const reports = [
@@ -157,7 +157,7 @@ it('shows no count before the first response', async () => {
 
   await openFilters();
 
-  expect(withinFilters().queryByRole('button', { name: 'No earthquakes match' })).toBeNull();
+  expect(getFiltersSheet().queryByRole('button', { name: 'No earthquakes match' })).toBeNull();
 });
 
 it('shows the depth range in miles', async () => {
@@ -173,7 +173,7 @@ it('returns to the default on Reset', async () => {
   await renderFilters({ reports, tier: 'pro' });
   await pressControl('radio', '30 d');
 
-  await fireEvent.press(withinFilters().getByRole('button', { name: 'Reset' }));
+  await fireEvent.press(getFiltersSheet().getByRole('button', { name: 'Reset' }));
 
   expect(getMarkerIds()).toEqual(['us:weak', 'us:moderate']);
 });

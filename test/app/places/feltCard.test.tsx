@@ -28,7 +28,7 @@ function renderInIstanbul(reports = [MAINSHOCK]) {
 function publishMainshockAfter({ agency, clock }, elapsedMs) {
   clock.advanceBy(elapsedMs);
   agency.publishReports([
-    { ...MAINSHOCK, timeUtc: clock.getNowMs(), updatedUtc: clock.getNowMs() },
+    { ...MAINSHOCK, timeUtc: clock.getNowUtc(), updatedUtc: clock.getNowUtc() },
   ]);
 }
 

@@ -18,7 +18,7 @@ export const test = baseTest.extend<Fixtures>({
     expect(pageErrors).toEqual([]);
   },
   agency: ({}, provideFixture) =>
-    provideFixture(new FakeAgencyServer({ clock: { getNowMs: Date.now } })),
+    provideFixture(new FakeAgencyServer({ clock: { getNowUtc: Date.now } })),
   agencyUrl: async ({ agency }, provideFixture) => {
     const server = await serveAgency(agency);
     await provideFixture(server.url);

@@ -83,7 +83,7 @@ it('counts as a success when only the hourly reload of M5+ fails', async () => {
   services.clock.advanceBy(HOUR_MS);
   const { alerts } = await runHeadlessCheck(services);
 
-  expect(alerts.getState().checkStatus.backgroundSuccessUtc).toBe(services.clock.nowMs);
+  expect(alerts.getState().checkStatus.backgroundSuccessUtc).toBe(services.clock.nowUtc);
 });
 
 it('sends the same requests whatever the rule and the position', async () => {
@@ -129,7 +129,7 @@ describe('on fake timers', () => {
   describe('while USGS stalls', () => {
     async function startStalledCheck(reports = []) {
       const services = await createAlertServices({ reports });
-      services.clock.getNowMs = () => Date.now();
+      services.clock.getNowUtc = () => Date.now();
       services.agency.setFault('US', 'hang');
       disableTowns(services);
       createStores(services);
@@ -166,7 +166,7 @@ describe('a Pro rule', () => {
       services.clock.advanceBy(DAY_MS);
       await runHeadlessCheck(services);
     }
-    const report = createReport({ timeUtc: services.clock.nowMs });
+    const report = createReport({ timeUtc: services.clock.nowUtc });
 
     await runHeadlessCheck(services, [report]);
 
@@ -190,7 +190,7 @@ describe('a Pro rule', () => {
     services.billing.setTier('free');
     services.clock.advanceBy(DAY_MS);
     await runHeadlessCheck(services);
-    await runHeadlessCheck(services, [createReport({ timeUtc: services.clock.nowMs })]);
+    await runHeadlessCheck(services, [createReport({ timeUtc: services.clock.nowUtc })]);
 
     expect(services.notifier.notifications).toMatchObject([
       { title: 'An alert has stopped', body: expect.stringContaining('needs Pro') },

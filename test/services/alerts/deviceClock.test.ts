@@ -17,7 +17,7 @@ const LATER_REPORT = createReport({ magnitude: 6, timeUtc: NOW_UTC + MINUTE_MS }
 describe.each([-30, -5, 5, 30])('a device clock that is wrong by %d hours', errorHours => {
   async function launchWithWrongClock() {
     const services = await createAlertServices({ rules: [], reports: [REPORT] });
-    const clock = { getNowMs: () => services.clock.nowMs + errorHours * HOUR_MS };
+    const clock = { getNowUtc: () => services.clock.nowUtc + errorHours * HOUR_MS };
     return { services, clock, ...createStores({ ...services, clock }) };
   }
 
@@ -55,7 +55,7 @@ describe.each([-30, -5, 5, 30])('a device clock that is wrong by %d hours', erro
 it('alerts for an M4.6 although the reload after a clock correction fails', async () => {
   const report = createReport({ magnitude: 4.6 });
   const services = await createAlertServices({ tier: 'pro', rules: [{ magMin: 4 }] });
-  const clock = { getNowMs: () => services.clock.nowMs + 30 * HOUR_MS };
+  const clock = { getNowUtc: () => services.clock.nowUtc + 30 * HOUR_MS };
   createStores({ ...services, clock });
   let requestCount = 0;
   services.agency.setFault('US', 'offline', () => ++requestCount > 1);

@@ -117,7 +117,7 @@ it('names the town in place of "you" when the position is over a day old', async
   services.clock.advanceBy(DAY_MS);
 
   await runHeadlessCheck(services, [
-    createReportNearTokyo(6, 100, { timeUtc: services.clock.nowMs }),
+    createReportNearTokyo(6, 100, { timeUtc: services.clock.nowUtc }),
   ]);
 
   expect(getTray(services)[0].body).toMatch(

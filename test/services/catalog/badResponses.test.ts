@@ -19,7 +19,7 @@ const MONTH = {
 };
 
 function getStatus({ state, clock }) {
-  return getCatalogStatus(state.fetchStates, clock.getNowMs());
+  return getCatalogStatus(state.fetchStates, clock.getNowUtc());
 }
 
 function isLaterPage(url) {

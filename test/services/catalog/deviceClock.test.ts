@@ -1,4 +1,4 @@
-import { getLastSuccessAt } from '@/domain/catalog/catalogStatus';
+import { getLastSuccessUtc } from '@/domain/catalog/catalogStatus';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { CatalogFixture, createLoadedCatalog, getIds } from '../../support/catalogFixture';
@@ -40,7 +40,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
     await catalog.refreshManually();
 
-    expect(getLastSuccessAt(catalog.state.fetchStates)).toBe(NOW_UTC);
+    expect(getLastSuccessUtc(catalog.state.fetchStates)).toBe(NOW_UTC);
   });
 
   it('stays corrected after a relaunch', async () => {
@@ -49,7 +49,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
     catalog.relaunchApp();
 
-    expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC);
+    expect(catalog.dependencies.clock.getNowUtc()).toBe(NOW_UTC);
   });
 
   it('loses and withdraws nothing when it goes wrong between polls', async () => {
@@ -71,7 +71,7 @@ describe.each([-9000, -30, -5, 5, 30, 9000])('a device clock that is %i hours wr
 
     await catalog.refreshManually();
 
-    expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC);
+    expect(catalog.dependencies.clock.getNowUtc()).toBe(NOW_UTC);
   });
 });
 
@@ -81,7 +81,7 @@ it('ignores a difference that a cached response could explain', async () => {
 
   await catalog.refreshManually();
 
-  expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC + MINUTE_MS);
+  expect(catalog.dependencies.clock.getNowUtc()).toBe(NOW_UTC + MINUTE_MS);
 });
 
 it('ignores the Date header of a captive portal', async () => {
@@ -92,5 +92,5 @@ it('ignores the Date header of a captive portal', async () => {
 
   await catalog.refreshManually();
 
-  expect(catalog.dependencies.clock.getNowMs()).toBe(NOW_UTC + HOUR_MS);
+  expect(catalog.dependencies.clock.getNowUtc()).toBe(NOW_UTC + HOUR_MS);
 });

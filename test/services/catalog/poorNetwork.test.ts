@@ -45,7 +45,7 @@ describe.each([1, 2])('when 15%% of requests fail (seed %i)', seed => {
     agency.setNetwork(NETWORK_PROFILES.unreliable, seed);
     const { archive } = createStores({
       ...createTestServices(),
-      clock: { getNowMs: () => Date.now() },
+      clock: { getNowUtc: () => Date.now() },
       httpClient: agency.httpClient,
       waitForDelay,
     });

@@ -31,7 +31,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 function getStatus() {
-  return getCatalogStatus(catalog.state.fetchStates, catalog.clock.getNowMs());
+  return getCatalogStatus(catalog.state.fetchStates, catalog.clock.getNowUtc());
 }
 
 it('loads a month of the sample catalog', async () => {

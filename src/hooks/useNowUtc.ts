@@ -1,6 +1,6 @@
 import { useAppStore } from './useAppContext';
 
 /** The current time, updated about once a minute. */
-export function useNowMs(): number {
-  return useAppStore('time', state => state.nowMs);
+export function useNowUtc(): number {
+  return useAppStore('time', state => state.nowUtc);
 }
