@@ -23,4 +23,6 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  // A worker retains each test file's modules. At 2 GB it needs longer to exit than Jest allows.
+  workerIdleMemoryLimit: '600MB',
 };

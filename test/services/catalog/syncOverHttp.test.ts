@@ -1,5 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { getCatalogStatus } from '@/domain/catalog/catalogStatus';
 import { mergeReports } from '@/domain/catalog/mergeReports';
 import { SOURCES } from '@/domain/quakeEvent';
@@ -84,15 +82,29 @@ it('is in the error state when both agencies fail with no cache', async () => {
   expect(getStatus()).toEqual({ kind: 'error' });
 });
 
-it('is offline, with the age of the cache, when both agencies fail after a relaunch', async () => {
-  await catalog.refreshManually();
-  SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
+describe('when both agencies fail after a relaunch', () => {
+  beforeEach(async () => {
+    await catalog.refreshManually();
+    SOURCES.forEach(source => catalog.agency.setFault(source, 'offline'));
+    catalog.relaunchApp();
+  });
 
-  catalog.relaunchApp();
-  await catalog.pollAfter(DAY_MS);
+  it('is offline, with the age of the cache', async () => {
+    await catalog.pollAfter(DAY_MS);
 
-  expect(getStatus()).toEqual({ kind: 'offline', ageMs: DAY_MS });
-  await waitFor(() => expect(catalog.eventIds).toEqual(getIds(REPORTS)));
+    expect(getStatus()).toEqual({ kind: 'offline', ageMs: DAY_MS });
+  });
+
+  it('shows every cached day', async () => {
+    const stopPolling = catalog.state.startPolling();
+
+    await new Promise(resolve =>
+      catalog.store.subscribe(({ events }) => events.length === REPORTS.length && resolve()),
+    );
+    stopPolling();
+
+    expect(catalog.eventIds).toEqual(getIds(REPORTS));
+  });
 });
 
 describe('an agency that hangs', () => {
