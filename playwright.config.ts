@@ -12,7 +12,7 @@ export default defineConfig({
   // The globe renders in software, on every core.
   workers: 1,
   timeout: 180_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: 30_000, toPass: { timeout: 90_000 } },
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {

@@ -106,7 +106,7 @@ test('land and sea show while their tiles are still loading', async ({ page, age
   const land = { latitude: 39.5, longitude: 141.6 };
   const sea = { latitude: 39.5, longitude: 143 };
 
-  const { pose, viewport } = await moveCamera(page, land, 2000);
+  const { pose, viewport } = await showView(page, land, 1200);
 
   await expect(async () => {
     const pixels = await captureGlobePixels(page);

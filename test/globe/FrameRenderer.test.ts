@@ -98,3 +98,14 @@ it('compiles nothing after it was disposed', async () => {
 
   expect(renderer.compileAsync).not.toHaveBeenCalled();
 });
+
+it('reports a mesh as drawn only in a frame that follows its compilation', async () => {
+  const mesh = Object.assign(createMesh(), { onDrawn: jest.fn() });
+  const { renderFrame } = createFrameRenderer([mesh]);
+  renderFrame();
+  await jest.runAllTimersAsync();
+
+  renderFrame();
+
+  expect(mesh.onDrawn).toHaveBeenCalledTimes(1);
+});

@@ -53,6 +53,7 @@ export class FrameRenderer {
       const state = this.shaderStates.get(mesh.material.fragmentNode);
       if (state === 'ready') {
         renderer.renderObject(mesh, scene, ...rest);
+        mesh.onDrawn?.();
       } else if (state === undefined) {
         this.compileAfterFrame(mesh, scene).then(requestFrame, error =>
           logError('A shader of the globe failed to compile', error),

@@ -1,6 +1,9 @@
 import { DoubleSide, Mesh, NodeMaterial, type BufferGeometry, type Node } from 'three/webgpu';
 
-export type OverlayMesh = Mesh<BufferGeometry, NodeMaterial>;
+export type OverlayMesh = Mesh<BufferGeometry, NodeMaterial> & {
+  /** Unlike three's `onAfterRender`, it is not called when the shader is only compiled. */
+  onDrawn?: () => void;
+};
 
 export interface OverlayShader {
   /** Clip-space position. */

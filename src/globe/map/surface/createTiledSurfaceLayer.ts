@@ -101,7 +101,7 @@ export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceIn
   const mesh = createOverlayMesh(createScreenGrid(), shader, RENDER_ORDER.surface + 1);
   mesh.material.transparent = false;
   // The renderer skips the mesh while its shader is compiling. Once drawn, it covers the screen.
-  mesh.onAfterRender = () => {
+  mesh.onDrawn = () => {
     baseMesh.visible = false;
   };
 

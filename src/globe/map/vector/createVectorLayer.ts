@@ -93,7 +93,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
   });
   fills.mesh.material.blending = AdditiveBlending;
   // The renderer skips a mesh whose shader is compiling.
-  fills.mesh.onAfterRender = () => {
+  fills.mesh.onDrawn = () => {
     isMaskCurrent = true;
   };
 
