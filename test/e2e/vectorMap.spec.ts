@@ -37,6 +37,22 @@ test('an idle vector map draws no frame', async ({ page, agencyUrl }) => {
   await expect.poll(() => countFramesInOneSecond(page)).toBe(0);
 });
 
+test('the land is filled when its shader compiles after the last tile has loaded', async ({
+  page,
+  agencyUrl,
+}) => {
+  await openApp(page, { agencyUrl });
+  await page.evaluate(() => {
+    const { createRenderPipelineAsync } = GPUDevice.prototype;
+    GPUDevice.prototype.createRenderPipelineAsync = async function (descriptor) {
+      await new Promise(resolve => setTimeout(resolve, 2000));
+      return createRenderPipelineAsync.call(this, descriptor);
+    };
+  });
+
+  await expectVectorCoast(page);
+});
+
 test('a fine vector tile that fails leaves the coarse one', async ({ page, agencyUrl }) => {
   await page.route('**/map/vectors/3/*', route => route.abort());
   await openApp(page, { agencyUrl });
