@@ -143,7 +143,7 @@ export function placeNumerals(request: PlacementRequest): Numeral[] {
     return center && findPlaceable(level, listCandidates(request, { center, radiusKm }));
   }
 
-  // The strongest level has the least room, so it goes first.
+  // The strongest level has the smallest area, so it goes first.
   return [...field.map.levels].reverse().flatMap(level => {
     const numeral =
       currentNumerals.find(current => current.level === level && isPlaceable(current)) ??
