@@ -53,9 +53,11 @@ export class AssignmentIndex {
 
   /** The summary of the latest member in `area`, among those that still take events. */
   findOpenSummaryId(area: Circle): string | undefined {
-    return this.swarmMembers.findLast(
-      ({ notificationId, report }) =>
-        !this.closedSummaryIds.has(notificationId) && isInsideCircle(report, area),
-    )?.notificationId;
+    return [...this.swarmMembers]
+      .reverse()
+      .find(
+        ({ notificationId, report }) =>
+          !this.closedSummaryIds.has(notificationId) && isInsideCircle(report, area),
+      )?.notificationId;
   }
 }

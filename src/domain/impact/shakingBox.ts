@@ -35,7 +35,8 @@ function getGridOutline(grid: IntensityGrid, minIntensity: number): Coordinates[
   return Array.from({ length: rowCount }).flatMap((_, row) => {
     const rowValues = values.subarray(row * columnCount, (row + 1) * columnCount);
     const firstColumn = rowValues.findIndex(isInside);
-    const columns = firstColumn < 0 ? [] : [firstColumn, rowValues.findLastIndex(isInside)];
+    const lastColumn = columnCount - 1 - rowValues.slice().reverse().findIndex(isInside);
+    const columns = firstColumn < 0 ? [] : [firstColumn, lastColumn];
     return columns.map(column => ({
       latitude: lerp(south, north, row / (rowCount - 1)),
       longitude: lerp(west, east, column / (columnCount - 1)),
