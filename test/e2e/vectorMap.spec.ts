@@ -45,8 +45,9 @@ test('the land is filled when its shader compiles after the last tile has loaded
   await page.evaluate(() => {
     const { createRenderPipelineAsync } = GPUDevice.prototype;
     GPUDevice.prototype.createRenderPipelineAsync = async function (descriptor) {
+      const pipeline = await createRenderPipelineAsync.call(this, descriptor);
       await new Promise(resolve => setTimeout(resolve, 2000));
-      return createRenderPipelineAsync.call(this, descriptor);
+      return pipeline;
     };
   });
 
