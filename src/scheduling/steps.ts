@@ -9,7 +9,7 @@ export function runToCompletion<Result>(steps: Steps<Result>): Result {
   return step.value;
 }
 
-const ITEMS_PER_STEP = 250;
+const ITEMS_PER_STEP = 100;
 
 export function* forEachInSteps<Item>(items: readonly Item[], visit: (item: Item) => void): Steps {
   for (let index = 0; index < items.length; index += ITEMS_PER_STEP) {

@@ -6,7 +6,7 @@ const DRAWING_SLICE_MS = 4;
  * On a phone a zero timer fires at the next display frame, so the rest of each frame is idle.
  * The margin to 16 ms is for the slice's last step.
  */
-const IDLE_SLICE_MS = 10;
+const IDLE_SLICE_MS = 7;
 /** The globe counts as drawing for this long after a frame. */
 const DRAWING_TIMEOUT_MS = 100;
 
