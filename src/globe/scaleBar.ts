@@ -1,6 +1,6 @@
 import { convertFromKm, convertToKm, type DistanceUnit } from '@/domain/units';
 
-import { getFocalLength, type ViewSize } from './camera/viewport';
+import { getFocalLength, getViewWidthKm, type ViewSize } from './camera/viewport';
 import { TERRAIN_FADE_WIDTHS_KM } from './globeLayer';
 
 const MAX_WIDTH_POINTS = 100;
@@ -18,10 +18,10 @@ export function getScaleBar(
   size: ViewSize,
   unit: DistanceUnit,
 ): ScaleBar | null {
-  const kmPerPoint = cameraDistanceKm / getFocalLength(size);
-  if (kmPerPoint * Math.min(size.width, size.height) >= TERRAIN_FADE_WIDTHS_KM[1]) {
+  if (getViewWidthKm(cameraDistanceKm) >= TERRAIN_FADE_WIDTHS_KM[1]) {
     return null;
   }
+  const kmPerPoint = cameraDistanceKm / getFocalLength(size);
   const maxLength = convertFromKm(MAX_WIDTH_POINTS * kmPerPoint, unit);
   const powerOfTen = 10 ** Math.floor(Math.log10(maxLength));
   const leadingDigit = LEADING_DIGITS.find(digit => digit * powerOfTen <= maxLength) ?? 1;

@@ -1,14 +1,10 @@
 import { getDistanceKm } from '@/domain/geodesy';
 import { convertFromKm } from '@/domain/units';
 import { unprojectPoint } from '@/globe/camera/projection';
-import { getViewCenter, getViewWidthKm } from '@/globe/camera/viewport';
+import { getViewCenter, getViewDistanceKm } from '@/globe/camera/viewport';
 import { getScaleBar } from '@/globe/scaleBar';
 
 import { createCameraDriver, createPose, VIEWPORT } from './globeFixtures';
-
-function toDistanceKm(viewWidthKm: number) {
-  return viewWidthKm / getViewWidthKm(1, VIEWPORT);
-}
 
 it.each([
   [600, 100, 'km'],
@@ -17,13 +13,13 @@ it.each([
   [60, 10, 'km'],
   [60, 5, 'mi'],
 ] as const)('gives a view %d km wide a bar of %d %s', (viewWidthKm, expected, unit) => {
-  const { lengthKm } = getScaleBar(toDistanceKm(viewWidthKm), VIEWPORT, unit)!;
+  const { lengthKm } = getScaleBar(getViewDistanceKm(viewWidthKm), VIEWPORT, unit)!;
 
   expect(convertFromKm(lengthKm, unit)).toBeCloseTo(expected);
 });
 
 it('is as wide as its length on the ground', () => {
-  const pose = createPose({ distanceKm: toDistanceKm(250) });
+  const pose = createPose({ distanceKm: getViewDistanceKm(250) });
   const { lengthKm, widthPoints } = getScaleBar(pose.distanceKm, VIEWPORT, 'mi')!;
   const center = getViewCenter(VIEWPORT);
 
@@ -33,7 +29,7 @@ it('is as wide as its length on the ground', () => {
 });
 
 it('is absent before the vector map shows', () => {
-  expect(getScaleBar(toDistanceKm(901), VIEWPORT, 'km')).toBeNull();
+  expect(getScaleBar(getViewDistanceKm(901), VIEWPORT, 'km')).toBeNull();
 });
 
 it('receives the camera’s distance in each frame of a zoom', () => {

@@ -2,9 +2,11 @@ import { wrapLongitude } from '@/domain/geodesy';
 import { clamp } from '@/domain/math';
 
 import type { CameraPose } from '../globeView.types';
+import { getViewDistanceKm } from './viewport';
 
-/** Gives a view 60 km wide on a 19.5:9 phone. The bundled map has no finer detail. */
-export const MIN_DISTANCE_KM = 208;
+/** The bundled map has no detail for a narrower view. */
+const MIN_VIEW_WIDTH_KM = 60;
+export const MIN_DISTANCE_KM = getViewDistanceKm(MIN_VIEW_WIDTH_KM);
 export const MAX_DISTANCE_KM = 90_000;
 
 const MAX_SURFACE_TILT_DEGREES = 70;

@@ -3,8 +3,11 @@ import { lerp } from '@/domain/math';
 
 import type { GlobeInsets } from '../globeView.types';
 
-/** Gives a field of view of 35° along the longer side. */
-const FOCAL_LENGTH_RATIO = 1.6;
+/**
+ * In lengths of the shorter side, so that a distance gives one view width on every screen. The field
+ * of view is 35° along the longer side of a 19.5:9 phone.
+ */
+const FOCAL_LENGTH_RATIO = 1.6 * (19.5 / 9);
 
 const MIN_UNOBSCURED_POINTS = 120;
 
@@ -28,7 +31,7 @@ export interface Viewport extends ViewSize {
 
 /** In points: a length L at distance D from the camera spans `focalLength * L / D` points. */
 export function getFocalLength({ width, height }: ViewSize): number {
-  return FOCAL_LENGTH_RATIO * Math.max(width, height);
+  return FOCAL_LENGTH_RATIO * Math.min(width, height);
 }
 
 /** Screen points that one Earth radius spans at `distanceKm` from the camera. */
@@ -37,8 +40,12 @@ export function getPointsPerUnit(distanceKm: number, size: ViewSize): number {
 }
 
 /** The ground length across the view's shorter side, at `distanceKm` from the camera. */
-export function getViewWidthKm(distanceKm: number, size: ViewSize): number {
-  return (Math.min(size.width, size.height) * distanceKm) / getFocalLength(size);
+export function getViewWidthKm(distanceKm: number): number {
+  return distanceKm / FOCAL_LENGTH_RATIO;
+}
+
+export function getViewDistanceKm(viewWidthKm: number): number {
+  return viewWidthKm * FOCAL_LENGTH_RATIO;
 }
 
 /** The centre of the area that the insets leave, where the camera's target is drawn. */

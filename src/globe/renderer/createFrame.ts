@@ -13,7 +13,7 @@ export function createFrame(
 ): GlobeFrame {
   applyCameraPose(camera, pose, viewport);
   const pointsPerUnit = getPointsPerUnit(pose.distanceKm, viewport);
-  const viewWidthKm = getViewWidthKm(pose.distanceKm, viewport);
+  const viewWidthKm = getViewWidthKm(pose.distanceKm);
   return {
     camera,
     pose,

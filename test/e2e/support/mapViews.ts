@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Coordinates } from '@/domain/geodesy';
 import { projectCoordinates } from '@/globe/camera/projection';
-import { getViewWidthKm } from '@/globe/camera/viewport';
+import { getViewDistanceKm } from '@/globe/camera/viewport';
 
 import { captureGlobePixels } from './pixels';
 
@@ -26,7 +26,7 @@ export async function moveCamera(
 }
 
 export function showView(page: Page, target: Coordinates, viewWidthKm: number, tiltDegrees = 0) {
-  const distanceKm = viewWidthKm / getViewWidthKm(1, page.viewportSize()!);
+  const distanceKm = getViewDistanceKm(viewWidthKm);
   return moveCamera(page, target, distanceKm, tiltDegrees);
 }
 

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/domain/geodesy';
-import { getViewWidthKm } from '@/globe/camera/viewport';
+import { getViewDistanceKm } from '@/globe/camera/viewport';
 import type { GlobeFrame } from '@/globe/globeLayer';
 import type { GlobeContent } from '@/globe/globeView.types';
 import { AreaLabels } from '@/globe/map/labels/AreaLabels';
@@ -18,7 +18,7 @@ const FLAT_TERRAIN = { getRadius: () => 1 };
 const areaTable = new AreaTable(readMapAsset(AREA_TABLE_PATH));
 
 export function createHomeFrame(target: Coordinates, viewWidthKm: number, tiltDegrees = 0) {
-  const distanceKm = viewWidthKm / getViewWidthKm(1, createFrame({}).viewport);
+  const distanceKm = getViewDistanceKm(viewWidthKm);
   return createFrame({ target, distanceKm, tiltDegrees }, HOME_INSETS);
 }
 

@@ -55,7 +55,7 @@ describe('isTiledView', () => {
     [800, 800],
   ])('turns false for the whole Earth at %d × %d points', (width, height) => {
     const viewport = { width, height, insets: NO_INSETS };
-    const viewWidthKm = getViewWidthKm(getEarthFitDistanceKm(viewport), viewport);
+    const viewWidthKm = getViewWidthKm(getEarthFitDistanceKm(viewport));
 
     expect(isTiledView(viewWidthKm, true)).toBe(false);
   });
