@@ -9,7 +9,6 @@ import {
 } from '../globeLayer';
 import { getSceneTraits } from '../sceneTraits';
 import { createOverlayMesh, disposeMesh, type OverlayMesh } from '../shaders/overlayMesh';
-import { projectToClip } from '../shaders/screenSpace';
 import { ASSET_PATHS, COAST_FIELD } from './assetFormats';
 import type { Cutaway } from './Cutaway';
 import { getMapUv } from './equirectangular';
@@ -59,8 +58,7 @@ export async function createBaseMap(
   function getLandRatio(direction: Node<'vec3'>): Node<'float'> {
     const mapUv = getMapUv(direction);
     const coastAlpha = texture(baseTexture, mapUv, float(0)).a.mul(255);
-    const clipPosition = projectToClip(direction);
-    const { land, lake } = fillMask.sampleFills(clipPosition.xy.div(clipPosition.w));
+    const { land, lake } = fillMask.sampleFills(direction);
     return mix(
       smoothstep(...COAST_ALPHAS, coastAlpha),
       land.mul(lake.oneMinus()),
@@ -87,12 +85,14 @@ export async function createBaseMap(
         isNeeded: ({ scene }, { viewWidthKm, isCameraMoving }) =>
           (viewWidthKm < MAX_TILED_VIEW_WIDTH_KM && !isCameraMoving) ||
           getSceneTraits(scene).section !== null,
+        isPreloaded: true,
         createLayer: () => createTiledSurfaceLayer(context, inputs),
       },
       {
         name: 'vector map',
         isNeeded: (_content, { viewWidthKm, isCameraMoving }) =>
           viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM && !isCameraMoving,
+        isPreloaded: true,
         createLayer: () => createVectorLayer(context, inputs),
       },
     ],

@@ -1,5 +1,5 @@
 import { int, ivec2, step, texture, uniform, vec3, vec4 } from 'three/tsl';
-import { type Node } from 'three/webgpu';
+import type { DataTexture, Node } from 'three/webgpu';
 
 import { MAGNITUDE_CLASS_MINIMUMS } from '@/domain/magnitude';
 import {
@@ -89,12 +89,16 @@ export class MarkerTexture {
   constructor(private readonly uniforms: GlobeUniforms) {}
 
   setMarkers(markers: MarkerSet): void {
-    if (markers !== this.markers) {
-      this.markers = markers;
+    if (markers.data.length !== this.markers.data.length) {
       this.textureNode.value.dispose();
       this.textureNode.value = createFloatTexture(markers.data, TEXTURE_WIDTH);
-      this.lastIndex.value = markers.events.length - 1;
+    } else if (markers !== this.markers) {
+      const dataTexture = this.textureNode.value as DataTexture;
+      dataTexture.image.data = markers.data;
+      dataTexture.needsUpdate = true;
     }
+    this.markers = markers;
+    this.lastIndex.value = markers.events.length - 1;
   }
 
   setState({ colorMode, referenceUtc, ringDurationMs }: MarkerState): void {

@@ -80,7 +80,7 @@ export function createMarkerLayer(
 
     setContent({ scene, markerColoring }) {
       coloring = markerColoring;
-      pendingScene = scene;
+      pendingScene = isBuilding || scene !== displayed?.scene ? scene : null;
       if (!isBuilding) {
         buildPendingScenes();
       }

@@ -54,6 +54,18 @@ export function createSolidMarkerLayer(
   let markers: MarkerSet | undefined;
   let selectionStartMs = -Infinity;
 
+  function showMarkers({ scene, selectedEvent, featuredEvent }: GlobeContent): void {
+    const permanentEvents = new Set([selectedEvent, featuredEvent].filter(event => event !== null));
+    const { timeline, section } = getSceneTraits(scene);
+    const transientEvents = [...(timeline?.largeEvents ?? [])].sort(compareStrongestFirst);
+    const events = [...new Set([...permanentEvents, ...transientEvents])];
+    markers = runToCompletion(packMarkers(events, scene, terrain));
+    markerTexture.setMarkers(markers);
+    setSpriteCount(mesh, events.length);
+    nodes.permanentCount.value = permanentEvents.size;
+    nodes.minHorizonOpacity.value = section ? 1 : 0;
+  }
+
   return {
     object: mesh,
 
@@ -62,20 +74,15 @@ export function createSolidMarkerLayer(
       if (selectedEvent && selectedEvent.id !== content?.selectedEvent?.id && !isMotionReduced) {
         selectionStartMs = performance.now();
       }
+      const hasSameEvents =
+        scene === content?.scene &&
+        selectedEvent === content.selectedEvent &&
+        featuredEvent === content.featuredEvent;
       content = nextContent;
-
-      const permanentEvents = new Set(
-        [selectedEvent, featuredEvent].filter(event => event !== null),
-      );
-      const { timeline, section } = getSceneTraits(scene);
-      const transientEvents = [...(timeline?.largeEvents ?? [])].sort(compareStrongestFirst);
-      const events = [...new Set([...permanentEvents, ...transientEvents])];
-      markers = runToCompletion(packMarkers(events, scene, terrain));
-      markerTexture.setMarkers(markers);
-      setSpriteCount(mesh, events.length);
-      nodes.permanentCount.value = permanentEvents.size;
-      nodes.minHorizonOpacity.value = section ? 1 : 0;
       nodes.separatorIndex.value = getSeparatorIndex(decimalSeparator);
+      if (!hasSameEvents) {
+        showMarkers(nextContent);
+      }
     },
 
     updateFrame({ timeMs, pose }) {

@@ -4,39 +4,48 @@ import { yieldToEventLoop } from '@/scheduling/timeSlicing';
 
 import type { GlobeFrame, GlobeLayer, LayerContext, LayerDefinition } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
+import type { FrameRenderer } from './threeRenderer';
 
-/** The layers of the scene. Each is created when it is first needed, in a task of its own. */
+/**
+ * The layers of the scene. Each is created in a task of its own: when it is first needed, or, if it
+ * is preloaded, once the camera rests and no other is needed.
+ */
 export class LayerStack {
   readonly scene = new Scene();
+  /** In the order of their definitions, after the surface. */
+  layers: readonly GlobeLayer[];
   /** Parallel to `definitions`, with a hole for each layer that has not been created. */
   private readonly createdLayers: GlobeLayer[] = [];
-  private readonly pendingDefinitions: Set<LayerDefinition>;
+  private pendingDefinitions: readonly LayerDefinition[];
   private content: GlobeContent | null = null;
   private state: 'idle' | 'creating' | 'disposed' = 'idle';
 
   constructor(
     private readonly context: Pick<LayerContext, 'requestFrame' | 'logError'>,
+    private readonly frameRenderer: Pick<FrameRenderer, 'preloadShaders'>,
     private readonly surfaceLayer: GlobeLayer,
     private readonly definitions: readonly LayerDefinition[],
   ) {
     this.scene.add(surfaceLayer.object);
-    this.pendingDefinitions = new Set(definitions);
-  }
-
-  /** In the order of their definitions, after the surface. */
-  getLayers(): GlobeLayer[] {
-    return [this.surfaceLayer, ...Object.values(this.createdLayers)];
+    // Shaders position every vertex, so no object has a transform.
+    this.scene.matrixWorldAutoUpdate = false;
+    this.layers = [surfaceLayer];
+    this.pendingDefinitions = definitions;
   }
 
   setContent(content: GlobeContent): void {
     this.content = content;
-    this.getLayers().forEach(layer => layer.setContent?.(content));
+    this.layers.forEach(layer => layer.setContent?.(content));
   }
 
   updateFrame(frame: GlobeFrame): void {
-    this.getLayers().forEach(layer => layer.updateFrame?.(frame));
-    for (const definition of this.pendingDefinitions) {
-      if (this.state === 'idle' && this.content && definition.isNeeded(this.content, frame)) {
+    this.layers.forEach(layer => layer.updateFrame?.(frame));
+    const { content, pendingDefinitions } = this;
+    if (this.state === 'idle' && content) {
+      const definition =
+        pendingDefinitions.find(({ isNeeded }) => isNeeded(content, frame)) ??
+        pendingDefinitions.find(({ isPreloaded }) => isPreloaded && !frame.isCameraMoving);
+      if (definition) {
         this.addLayer(definition);
       }
     }
@@ -44,15 +53,15 @@ export class LayerStack {
 
   dispose(): void {
     this.state = 'disposed';
-    this.getLayers().forEach(layer => layer.dispose());
+    this.layers.forEach(layer => layer.dispose());
   }
 
   private async addLayer(definition: LayerDefinition): Promise<void> {
     this.state = 'creating';
-    this.pendingDefinitions.delete(definition);
+    this.pendingDefinitions = this.pendingDefinitions.filter(other => other !== definition);
     await yieldToEventLoop();
     try {
-      this.insertLayer(await definition.createLayer(), this.definitions.indexOf(definition));
+      this.insertLayer(await definition.createLayer(), definition);
     } catch (error) {
       this.context.logError(`The globe's ${definition.name} layer failed to load`, error);
     }
@@ -62,13 +71,17 @@ export class LayerStack {
     }
   }
 
-  private insertLayer(layer: GlobeLayer, index: number): void {
+  private insertLayer(layer: GlobeLayer, definition: LayerDefinition): void {
     if (this.state === 'disposed' || !this.content) {
       layer.dispose();
       return;
     }
     layer.setContent?.(this.content);
-    this.createdLayers[index] = layer;
+    this.createdLayers[this.definitions.indexOf(definition)] = layer;
+    this.layers = [this.surfaceLayer, ...Object.values(this.createdLayers)];
     this.scene.add(layer.object);
+    if (definition.isPreloaded) {
+      this.frameRenderer.preloadShaders(layer, this.scene);
+    }
   }
 }

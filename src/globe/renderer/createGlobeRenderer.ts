@@ -61,15 +61,20 @@ export async function createGlobeRenderer({
   const terrain = await loadTerrain(context);
   const cutaway = new Cutaway(context);
   const baseMap = await createBaseMap(context, terrain, cutaway);
-  const layerStack = new LayerStack(context, baseMap.surfaceLayer, [
+  const camera = new PerspectiveCamera();
+  camera.coordinateSystem = renderer.coordinateSystem;
+  const frameRenderer = new FrameRenderer(context, camera);
+  const layerStack = new LayerStack(context, frameRenderer, baseMap.surfaceLayer, [
     ...baseMap.closeRangeDefinitions,
     ...createLayerDefinitions(context, terrain, cutaway, baseMap),
   ]);
   const imageryDimming = new Fade(context);
-  const camera = new PerspectiveCamera();
-  camera.coordinateSystem = renderer.coordinateSystem;
-  const frameRenderer = new FrameRenderer(context, camera);
-  await frameRenderer.compileShader(baseMap.surfaceLayer.object, layerStack.scene);
+  const { scene } = layerStack;
+  await frameRenderer.compileShader({
+    mesh: baseMap.surfaceLayer.object,
+    scene,
+    renderTarget: null,
+  });
   const getFrame = (): GlobeFrame => createFrame(camera, cameraState, performance.now());
 
   function drawFrame(): void {
@@ -95,7 +100,7 @@ export async function createGlobeRenderer({
       imageryDimming.advanceTo(frame.timeMs),
     );
     layerStack.updateFrame(frame);
-    frameRenderer.renderFrame(layerStack.scene);
+    frameRenderer.renderFrame(scene, frame);
     surface.presentFrame();
   }
 
@@ -103,7 +108,7 @@ export async function createGlobeRenderer({
     requestFrame,
     pause: () => {
       scheduler.pause();
-      layerStack.getLayers().forEach(layer => layer.pause?.());
+      layerStack.layers.forEach(layer => layer.pause?.());
     },
     resume: () => scheduler.resume(),
     setContent: content => {
@@ -114,19 +119,13 @@ export async function createGlobeRenderer({
     },
     pickEvents: point => {
       const frame = getFrame();
-      const layers = layerStack.getLayers().reverse();
+      const layers = [...layerStack.layers].reverse();
       return [...new Set(layers.flatMap(layer => layer.pickEvents?.(point, frame) ?? []))];
     },
     pickPin: point =>
-      layerStack
-        .getLayers()
-        .map(layer => layer.pickPin?.(point, getFrame()))
-        .find(Boolean) ?? null,
+      layerStack.layers.map(layer => layer.pickPin?.(point, getFrame())).find(Boolean) ?? null,
     pickBoundary: point =>
-      layerStack
-        .getLayers()
-        .map(layer => layer.pickBoundary?.(point, getFrame()))
-        .find(Boolean) ?? null,
+      layerStack.layers.map(layer => layer.pickBoundary?.(point, getFrame())).find(Boolean) ?? null,
     dispose: () => {
       scheduler.pause();
       layerStack.dispose();

@@ -4,17 +4,26 @@ import {
   WebGPURenderer,
   type Camera,
   type NodeMaterial,
+  type Object3D,
+  type RenderTarget,
   type Scene,
 } from 'three/webgpu';
 
 import { yieldToEventLoop } from '@/scheduling/timeSlicing';
 
-import type { LayerContext } from '../globeLayer';
+import type { GlobeFrame, GlobeLayer, LayerContext } from '../globeLayer';
 import type { DrawingSurface } from '../globePlatform';
 import type { OverlayMesh } from '../shaders/overlayMesh';
 
 interface AnimationLoopOwner {
   _animation: { stop(): void };
+}
+
+/** A pipeline is specific to the format of its render target, which is null for the screen. */
+interface ShaderUse {
+  mesh: OverlayMesh;
+  scene: Scene;
+  renderTarget: RenderTarget | null;
 }
 
 export async function createThreeRenderer(
@@ -29,9 +38,14 @@ export async function createThreeRenderer(
     depth: false,
   });
   renderer.outputColorSpace = LinearSRGBColorSpace;
+  renderer.lighting.enabled = false;
   renderer.onDeviceLost = onDeviceLost;
   await renderer.init();
   return renderer;
+}
+
+function listMeshes(root: Object3D): OverlayMesh[] {
+  return root.getObjectsByProperty('isMesh', true) as OverlayMesh[];
 }
 
 /**
@@ -41,13 +55,14 @@ export async function createThreeRenderer(
  */
 export class FrameRenderer {
   private readonly shaderStates = new Map<NodeMaterial['fragmentNode'], 'compiling' | 'ready'>();
+  private readonly preloadQueue: ShaderUse[] = [];
   private isDisposed = false;
 
   constructor(
     private readonly context: Pick<LayerContext, 'renderer' | 'requestFrame' | 'logError'>,
     private readonly camera: Camera,
   ) {
-    const { renderer, requestFrame, logError } = context;
+    const { renderer } = context;
     renderer.setRenderObjectFunction((object, scene, ...rest) => {
       const mesh = object as OverlayMesh;
       const state = this.shaderStates.get(mesh.material.fragmentNode);
@@ -55,24 +70,47 @@ export class FrameRenderer {
         renderer.renderObject(mesh, scene, ...rest);
         mesh.onDrawn?.();
       } else if (state === undefined) {
-        this.compileAfterFrame(mesh, scene).then(requestFrame, error =>
-          logError('A shader of the globe failed to compile', error),
-        );
+        this.compileAfterFrame({ mesh, scene, renderTarget: renderer.getRenderTarget() });
       }
     });
   }
 
-  async compileShader(mesh: OverlayMesh, scene: Scene): Promise<void> {
-    await this.context.renderer.compileAsync(mesh, this.camera, scene);
+  async compileShader({ mesh, scene, renderTarget }: ShaderUse): Promise<void> {
+    const { renderer } = this.context;
+    const wasVisible = mesh.visible;
+    // three skips a hidden mesh. It reads the mesh and the render target before its first await.
+    mesh.visible = true;
+    renderer.setRenderTarget(renderTarget);
+    const compilation = renderer.compileAsync(mesh, this.camera, scene);
+    renderer.setRenderTarget(null);
+    mesh.visible = wasVisible;
+    await compilation;
     this.shaderStates.set(mesh.material.fragmentNode, 'ready');
   }
 
-  renderFrame(scene: Scene): void {
+  /** Queues the shaders of `layer`. One compiles after each frame in which the camera rests. */
+  preloadShaders({ object, offscreenPass }: GlobeLayer, scene: Scene): void {
+    for (const mesh of listMeshes(object)) {
+      this.preloadQueue.push({ mesh, scene, renderTarget: null });
+    }
+    if (offscreenPass) {
+      const { scene: offscreenScene, renderTarget } = offscreenPass;
+      for (const mesh of listMeshes(offscreenScene)) {
+        this.preloadQueue.push({ mesh, scene: offscreenScene, renderTarget });
+      }
+    }
+  }
+
+  renderFrame(scene: Scene, { isCameraMoving }: Pick<GlobeFrame, 'isCameraMoving'>): void {
     const { renderer } = this.context;
     renderer.render(scene, this.camera);
     // render() starts a permanent requestAnimationFrame loop, which would drain the battery of an
     // idle phone. In three r188 the only public method that stops it is dispose().
     (renderer as unknown as AnimationLoopOwner)._animation.stop();
+    const queuedUse = isCameraMoving ? undefined : this.preloadQueue.shift();
+    if (queuedUse) {
+      this.compileAfterFrame(queuedUse);
+    }
   }
 
   dispose(): void {
@@ -80,17 +118,14 @@ export class FrameRenderer {
     this.context.renderer.dispose();
   }
 
-  private async compileAfterFrame(mesh: OverlayMesh, scene: Scene): Promise<void> {
-    const { renderer } = this.context;
-    // A pipeline is specific to the format of its render target.
-    const renderTarget = renderer.getRenderTarget();
-    this.shaderStates.set(mesh.material.fragmentNode, 'compiling');
+  private async compileAfterFrame(use: ShaderUse): Promise<void> {
+    const { fragmentNode } = use.mesh.material;
+    this.shaderStates.set(fragmentNode, this.shaderStates.get(fragmentNode) ?? 'compiling');
     await yieldToEventLoop();
     if (!this.isDisposed) {
-      renderer.setRenderTarget(renderTarget);
-      const compilation = this.compileShader(mesh, scene);
-      renderer.setRenderTarget(null);
-      await compilation;
+      await this.compileShader(use).then(this.context.requestFrame, error =>
+        this.context.logError('A shader of the globe failed to compile', error),
+      );
     }
   }
 }

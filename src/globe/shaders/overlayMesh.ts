@@ -1,4 +1,11 @@
-import { DoubleSide, Mesh, NodeMaterial, type BufferGeometry, type Node } from 'three/webgpu';
+import {
+  DoubleSide,
+  Mesh,
+  NodeMaterial,
+  Sphere,
+  type BufferGeometry,
+  type Node,
+} from 'three/webgpu';
 
 export type OverlayMesh = Mesh<BufferGeometry, NodeMaterial> & {
   /** Unlike three's `onAfterRender`, it is not called when the shader is only compiled. */
@@ -11,6 +18,9 @@ export interface OverlayShader {
   /** sRGB colour with straight alpha. */
   fragmentNode: Node<'vec4'>;
 }
+
+/** `renderOrder` sorts the meshes. Without bounds, three would read every vertex to compute them. */
+const UNUSED_BOUNDS = new Sphere();
 
 /** A blended mesh that ignores the depth buffer, so its shader hides what is past the horizon. */
 export function createOverlayMesh(
@@ -27,6 +37,7 @@ export function createOverlayMesh(
   material.side = DoubleSide;
   material.forceSinglePass = true;
 
+  geometry.boundingSphere = UNUSED_BOUNDS;
   const mesh = new Mesh(geometry, material);
   mesh.renderOrder = renderOrder;
   mesh.frustumCulled = false;
@@ -37,6 +48,7 @@ export function createOverlayMesh(
 export function replaceGeometry(mesh: OverlayMesh, geometry: BufferGeometry): void {
   mesh.geometry.dispose();
   mesh.geometry = geometry;
+  geometry.boundingSphere = UNUSED_BOUNDS;
 }
 
 export function disposeMesh(mesh: OverlayMesh): void {

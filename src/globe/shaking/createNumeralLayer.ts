@@ -1,45 +1,68 @@
-import { BufferGeometry } from 'three/webgpu';
+import { Vector3 } from 'three/webgpu';
 import { shallow } from 'zustand/shallow';
 
-import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
+import type { Steps } from '@/scheduling/steps';
+
+import { BackgroundJob } from '../BackgroundJob';
+import { RENDER_ORDER, type GlobeFrame, type GlobeLayer, type LayerContext } from '../globeLayer';
+import type { GlobeContent } from '../globeView.types';
 import type { LabelPlacement } from '../map/labels/createLabelLayer';
 import type { Terrain } from '../map/terrain';
 import { createOverlayMesh, disposeMesh, replaceGeometry } from '../shaders/overlayMesh';
+import { getArcBoxes } from '../user/arcBoxes';
 import type { DrawnShaking } from './createShakingLayer';
 import { createNumeralGeometry, createNumeralShader } from './numeralShader';
 import { placeNumerals, type Numeral } from './placeNumerals';
+import type { ShakingField } from './shakingField';
 
 /** A hexagon for each level of the shaking, placed after the labels in the space that they leave. */
 export function createNumeralLayer(
-  { uniforms }: LayerContext,
+  context: LayerContext,
   terrain: Terrain,
   drawnShaking: DrawnShaking,
   labelPlacement: LabelPlacement,
 ): GlobeLayer {
-  const shader = createNumeralShader(uniforms);
-  const mesh = createOverlayMesh(new BufferGeometry(), shader, RENDER_ORDER.intensityNumerals);
-  let field: DrawnShaking['field'] = null;
-  let obstacles: LabelPlacement['occupiedBoxes'] = [];
+  const mesh = createOverlayMesh(
+    // Never drawn. Preloading the shader needs its attributes.
+    createNumeralGeometry([{ level: 'X', position: new Vector3() }]),
+    createNumeralShader(context.uniforms),
+    RENDER_ORDER.intensityNumerals,
+  );
+  const job = new BackgroundJob('numeral placement', context);
+  let content: GlobeContent;
+  let placedField: ShakingField | null = null;
+  let avoidedBoxes: LabelPlacement['occupiedBoxes'] = [];
   let currentNumerals: Numeral[] = [];
+
+  function* replaceNumerals(field: ShakingField, frame: GlobeFrame): Steps {
+    const obstacles = [...avoidedBoxes, ...getArcBoxes(content, frame, terrain)];
+    const numerals = yield* placeNumerals({ field, frame, terrain, obstacles, currentNumerals });
+    if (numerals.length > 0 && !shallow(numerals, currentNumerals)) {
+      replaceGeometry(mesh, createNumeralGeometry(numerals));
+    }
+    currentNumerals = numerals;
+  }
 
   return {
     object: mesh,
 
-    updateFrame(currentFrame) {
-      if (field === drawnShaking.field && obstacles === labelPlacement.occupiedBoxes) {
-        return;
+    setContent(nextContent) {
+      content = nextContent;
+    },
+
+    updateFrame() {
+      const { field } = drawnShaking;
+      const { occupiedBoxes, frame } = labelPlacement;
+      if (!field) {
+        currentNumerals = [];
       }
-      field = drawnShaking.field;
-      obstacles = labelPlacement.occupiedBoxes;
-      const frame = labelPlacement.frame ?? currentFrame;
-      const numerals = field
-        ? placeNumerals({ field, frame, terrain, obstacles, currentNumerals })
-        : [];
-      mesh.visible = numerals.length > 0;
-      if (mesh.visible && !shallow(numerals, currentNumerals)) {
-        replaceGeometry(mesh, createNumeralGeometry(numerals));
+      mesh.visible = currentNumerals.length > 0;
+      const isCurrent = field === placedField && occupiedBoxes === avoidedBoxes;
+      if (field && frame && !isCurrent && !job.isRunning) {
+        placedField = field;
+        avoidedBoxes = occupiedBoxes;
+        job.runSteps(replaceNumerals(field, frame));
       }
-      currentNumerals = numerals;
     },
 
     dispose: () => disposeMesh(mesh),

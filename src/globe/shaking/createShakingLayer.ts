@@ -3,8 +3,9 @@ import { BufferAttribute, MathUtils, PlaneGeometry, Vector2, Vector3 } from 'thr
 
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import { getContourIntensity, type ShakingMap } from '@/domain/impact/shakingMap';
-import { runInTimeSlices, yieldToEventLoop } from '@/scheduling/timeSlicing';
+import type { Steps } from '@/scheduling/steps';
 
+import { BackgroundJob } from '../BackgroundJob';
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { BaseMap } from '../map/createBaseMap';
 import { Fade } from '../map/Fade';
@@ -33,7 +34,7 @@ export function createShakingLayer(
   { getLandRatio }: BaseMap,
   drawnShaking: DrawnShaking,
 ): GlobeLayer {
-  const { uniforms, requestFrame } = context;
+  const { uniforms } = context;
   const nodes = {
     field: texture(createFloatTexture(new Float32Array(4), 1)),
     lastTexel: uniform(new Vector2()),
@@ -51,6 +52,7 @@ export function createShakingLayer(
     RENDER_ORDER.shaking,
   );
   const fade = new Fade(context);
+  const job = new BackgroundJob('shaking field', context);
   let shakingMap: ShakingMap | null = null;
 
   function showField(field: ShakingField): void {
@@ -65,13 +67,11 @@ export function createShakingLayer(
     nodes.outerContourIntensity.value = getContourIntensity(levels[0]);
     directions.copyArray(field.directions).needsUpdate = true;
     drawnShaking.field = field;
-    requestFrame();
   }
 
   /** The previous field stays until this one is ready. */
-  async function loadField(map: ShakingMap): Promise<void> {
-    await yieldToEventLoop();
-    const field = await runInTimeSlices(computeShakingField(map));
+  function* replaceField(map: ShakingMap): Steps {
+    const field = yield* computeShakingField(map);
     if (map === shakingMap) {
       showField(field);
     }
@@ -84,7 +84,7 @@ export function createShakingLayer(
       if (content.shakingMap === null) {
         drawnShaking.field = null;
       } else if (content.shakingMap !== shakingMap) {
-        loadField(content.shakingMap);
+        job.runSteps(replaceField(content.shakingMap));
       }
       shakingMap = content.shakingMap;
     },

@@ -1,15 +1,14 @@
 import type { Vector3 } from 'three/webgpu';
 
-import { getCircleBox, getLongitudeSpan } from '@/domain/boundingBox';
 import { getLevelIntensity, type IntensityLevel } from '@/domain/event/shaking';
 import {
   EARTH_RADIUS_KM,
   getDestination,
-  wrapLongitude,
+  getDistanceKm,
   type Circle,
   type Coordinates,
 } from '@/domain/geodesy';
-import { lerp } from '@/domain/math';
+import type { Steps } from '@/scheduling/steps';
 
 import { getUnobscuredSize } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
@@ -26,15 +25,16 @@ import type { ShakingField } from './shakingField';
 
 export const HEXAGON_HALF_SIZE_POINTS = { halfWidth: 13, halfHeight: 10.5 };
 
-/** Along each side of the lattice of candidate positions. */
-const LATTICE_SIZE = 45;
-/** The radius of the second lattice for the strongest level, as a share of the first's. */
-const FINE_LATTICE_RATIO = 0.25;
+const SPIRAL_POINT_COUNT = 400;
+/** The golden angle, which spreads a spiral's points evenly over all bearings. */
+const SPIRAL_STEP_DEGREES = 137.508;
+/** The radius of the second spiral for the strongest level, as a share of the first's. */
+const PEAK_SPIRAL_RATIO = 0.25;
 /** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
 const CONTOUR_CLEARANCE_POINTS = 2;
 const CLEARANCE_BEARINGS = [0, 90, 180, 270];
 /** Added to a candidate's cost, which is otherwise its distance in levels from its band's middle. */
-const COSTS = { sea: 0.5, latticeEdge: 0.6 };
+const COSTS = { sea: 0.5, spiralEdge: 0.6 };
 
 export interface Numeral {
   level: IntensityLevel;
@@ -58,38 +58,52 @@ interface Candidate {
   cost: number;
 }
 
-/** The points of a lattice over `area` that are inside the field, best first. */
+/** Covers the view. Bands widen away from the epicentre, so that is the centre while it is in view. */
+function getSearchArea({ field, frame }: PlacementRequest): Circle {
+  const { width, height } = getUnobscuredSize(frame.viewport);
+  const viewRadiusKm = (Math.max(width, height) / 2 / frame.pointsPerUnit) * EARTH_RADIUS_KM;
+  const epicenter = field.map.report;
+  const offsetKm = getDistanceKm(frame.pose.target, epicenter);
+  return offsetKm < viewRadiusKm
+    ? { center: epicenter, radiusKm: viewRadiusKm + offsetKm }
+    : { center: frame.pose.target, radiusKm: viewRadiusKm };
+}
+
+/** The points inside the field of a spiral that is densest at its centre, best first. */
 function listCandidates({ field, terrain }: PlacementRequest, area: Circle): Candidate[] {
-  const box = getCircleBox(area);
-  const [west, south, , north] = box;
-  const east = west + getLongitudeSpan(box);
   const candidates: Candidate[] = [];
-  for (let index = 0; index < LATTICE_SIZE ** 2; index++) {
-    const x = ((index % LATTICE_SIZE) + 0.5) / LATTICE_SIZE;
-    const y = (Math.floor(index / LATTICE_SIZE) + 0.5) / LATTICE_SIZE;
-    const point = {
-      latitude: lerp(north, south, y),
-      longitude: wrapLongitude(lerp(west, east, x)),
-    };
+  for (let index = 0; index < SPIRAL_POINT_COUNT; index++) {
+    const radiusRatio = index / SPIRAL_POINT_COUNT;
+    const point = getDestination(
+      area.center,
+      index * SPIRAL_STEP_DEGREES,
+      radiusRatio * area.radiusKm,
+    );
     const intensity = field.sampleIntensity(point);
     if (intensity !== null) {
       const levelIntensity = Math.round(intensity);
       const cost =
         Math.abs(intensity - levelIntensity) +
         (terrain.getRadius(point) > 1 ? 0 : COSTS.sea) +
-        2 * Math.hypot(x - 0.5, y - 0.5) * COSTS.latticeEdge;
+        radiusRatio * COSTS.spiralEdge;
       candidates.push({ point, levelIntensity, cost });
     }
   }
   return candidates.sort((first, second) => first.cost - second.cost);
 }
 
+function getBandPoints(candidates: readonly Candidate[], level: IntensityLevel): Coordinates[] {
+  const intensity = getLevelIntensity(level);
+  return candidates
+    .filter(({ levelIntensity }) => levelIntensity === intensity)
+    .map(({ point }) => point);
+}
+
 /** At most one numeral for each level. While the camera moves, no new position is sought. */
-export function placeNumerals(request: PlacementRequest): Numeral[] {
+export function* placeNumerals(request: PlacementRequest): Steps<Numeral[]> {
   const { field, frame, terrain, currentNumerals } = request;
   const clearanceKm = (CONTOUR_CLEARANCE_POINTS / frame.pointsPerUnit) * EARTH_RADIUS_KM;
-  const { width, height } = getUnobscuredSize(frame.viewport);
-  const viewRadiusKm = (Math.max(width, height) / 2 / frame.pointsPerUnit) * EARTH_RADIUS_KM;
+  const searchArea = getSearchArea(request);
   const occupiedBoxes = [...request.obstacles];
   let candidates: Candidate[] | undefined;
 
@@ -117,10 +131,9 @@ export function placeNumerals(request: PlacementRequest): Numeral[] {
 
   function findPlaceable(
     level: IntensityLevel,
-    lattice: readonly Candidate[],
+    points: readonly Coordinates[],
   ): Numeral | undefined {
-    const intensity = getLevelIntensity(level);
-    for (const { point } of lattice.filter(({ levelIntensity }) => levelIntensity === intensity)) {
+    for (const point of points) {
       const numeral = { level, point, position: toWorldPosition(point, terrain.getRadius(point)) };
       if (isPlaceable(numeral)) {
         return numeral;
@@ -129,29 +142,32 @@ export function placeNumerals(request: PlacementRequest): Numeral[] {
     return undefined;
   }
 
-  function findNewNumeral(level: IntensityLevel): Numeral | undefined {
-    const view = { center: frame.pose.target, radiusKm: viewRadiusKm };
-    candidates ??= frame.isCameraMoving ? [] : listCandidates(request, view);
-    const numeral = findPlaceable(level, candidates);
-    if (numeral || level !== field.map.levels.at(-1)) {
+  function* findNewNumeral(level: IntensityLevel): Steps<Numeral | undefined> {
+    candidates ??= listCandidates(request, searchArea);
+    yield;
+    const points = getBandPoints(candidates, level);
+    const numeral = findPlaceable(level, points);
+    if (numeral || points.length === 0 || level !== field.map.levels.at(-1)) {
       return numeral;
     }
-    // Labels crowd the strongest band, and its gaps can be narrower than the lattice's cells.
-    const intensity = getLevelIntensity(level);
-    const center = candidates.find(({ levelIntensity }) => levelIntensity === intensity)?.point;
-    const radiusKm = FINE_LATTICE_RATIO * viewRadiusKm;
-    return center && findPlaceable(level, listCandidates(request, { center, radiusKm }));
+    yield;
+    // Labels crowd the strongest band, and its gaps can be narrower than the spiral's spacing.
+    const peakArea = { center: points[0], radiusKm: PEAK_SPIRAL_RATIO * searchArea.radiusKm };
+    const peakPoints = getBandPoints(listCandidates(request, peakArea), level);
+    yield;
+    return findPlaceable(level, peakPoints);
   }
 
+  const numerals: Numeral[] = [];
   // The strongest level has the smallest area, so it goes first.
-  return [...field.map.levels].reverse().flatMap(level => {
+  for (const level of [...field.map.levels].reverse()) {
     const numeral =
       currentNumerals.find(current => current.level === level && isPlaceable(current)) ??
-      findNewNumeral(level);
-    if (!numeral) {
-      return [];
+      (frame.isCameraMoving ? undefined : yield* findNewNumeral(level));
+    if (numeral) {
+      numerals.push(numeral);
+      occupiedBoxes.push(getBox(numeral));
     }
-    occupiedBoxes.push(getBox(numeral));
-    return numeral;
-  });
+  }
+  return numerals;
 }

@@ -24,7 +24,7 @@ export interface Glyph {
   texels: Rectangle;
 }
 
-interface PositionedGlyph {
+export interface PositionedGlyph {
   glyph: Glyph;
   penXEm: number;
   baselineYEm: number;

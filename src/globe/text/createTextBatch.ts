@@ -1,14 +1,20 @@
 import {
   BufferAttribute,
-  BufferGeometry,
+  InstancedBufferGeometry,
   InterleavedBuffer,
   InterleavedBufferAttribute,
+  type BufferGeometry,
 } from 'three/webgpu';
 
 import type { GlobeUniforms } from '../shaders/globeUniforms';
 import { createOverlayMesh, type OverlayMesh, type OverlayShader } from '../shaders/overlayMesh';
 import type { GlyphAtlas } from './glyphAtlas';
-import { createLabelVertices, QUAD_CORNERS, VERTEX_STRIDE, type TextLabel } from './labelVertices';
+import {
+  createLabelVertices,
+  VERTEX_STRIDE,
+  VERTICES_PER_GLYPH,
+  type TextLabel,
+} from './labelVertices';
 import { createTextShader, TEXT_ATTRIBUTE_SIZES, TEXT_INSTANCE_COUNT } from './textShader';
 
 interface TextBatchOptions {
@@ -42,7 +48,9 @@ function getTextShader({ glyphAtlas, uniforms, isOnSurface }: TextBatchOptions):
 }
 
 function createTextGeometry(vertices: InterleavedBuffer, maxGlyphCount: number): BufferGeometry {
-  const geometry = new BufferGeometry();
+  // With `mesh.count` instead, three would build the shader again for each mesh.
+  const geometry = new InstancedBufferGeometry();
+  geometry.instanceCount = TEXT_INSTANCE_COUNT;
   let offset = 0;
   for (const [name, itemSize] of Object.entries(TEXT_ATTRIBUTE_SIZES)) {
     geometry.setAttribute(name, new InterleavedBufferAttribute(vertices, itemSize, offset));
@@ -50,7 +58,7 @@ function createTextGeometry(vertices: InterleavedBuffer, maxGlyphCount: number):
   }
   const indices = new Uint32Array(maxGlyphCount * QUAD_INDICES.length).map(
     (_, index) =>
-      Math.floor(index / QUAD_INDICES.length) * QUAD_CORNERS.length +
+      Math.floor(index / QUAD_INDICES.length) * VERTICES_PER_GLYPH +
       QUAD_INDICES[index % QUAD_INDICES.length],
   );
   return geometry.setIndex(new BufferAttribute(indices, 1));
@@ -59,7 +67,7 @@ function createTextGeometry(vertices: InterleavedBuffer, maxGlyphCount: number):
 /** Draws labels of a constant screen size, each anchored to a world position, in one draw call. */
 export function createTextBatch(options: TextBatchOptions): TextBatch {
   const { glyphAtlas, renderOrder, maxGlyphCount } = options;
-  const maxVertexCount = maxGlyphCount * QUAD_CORNERS.length;
+  const maxVertexCount = maxGlyphCount * VERTICES_PER_GLYPH;
   const vertices = new InterleavedBuffer(
     new Float32Array(maxVertexCount * VERTEX_STRIDE),
     VERTEX_STRIDE,
@@ -68,7 +76,6 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
   const geometry = createTextGeometry(vertices, maxGlyphCount);
   geometry.setAttribute('labelOpacity', opacities);
   const mesh = createOverlayMesh(geometry, getTextShader(options), renderOrder);
-  mesh.count = TEXT_INSTANCE_COUNT;
   mesh.visible = false;
 
   let verticesByLabel = new WeakMap<TextLabel, Float32Array>();
@@ -96,7 +103,7 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
     vertices.needsUpdate = true;
     opacities.array.fill(1);
     opacities.needsUpdate = true;
-    geometry.setDrawRange(0, (vertexCount / QUAD_CORNERS.length) * QUAD_INDICES.length);
+    geometry.setDrawRange(0, (vertexCount / VERTICES_PER_GLYPH) * QUAD_INDICES.length);
     mesh.visible = vertexCount > 0;
   }
 

@@ -1,6 +1,6 @@
 import { Color, Vector2, type Vector3 } from 'three/webgpu';
 
-import type { Font, Glyph, TextAlignment } from './Font';
+import type { Font, Glyph, PositionedGlyph, TextAlignment } from './Font';
 import { TEXT_ATTRIBUTE_SIZES } from './textShader';
 
 export interface TextLabel {
@@ -27,62 +27,76 @@ export type TextStyle = Omit<TextLabel, 'text' | 'position' | 'direction'>;
 export const VERTEX_STRIDE = Object.values<number>(TEXT_ATTRIBUTE_SIZES).reduce(
   (sum, size) => sum + size,
 );
-export const QUAD_CORNERS = [
-  { xEdge: 'left', yEdge: 'bottom' },
-  { xEdge: 'right', yEdge: 'bottom' },
-  { xEdge: 'right', yEdge: 'top' },
-  { xEdge: 'left', yEdge: 'top' },
-] as const;
+/** Counterclockwise from the bottom left corner. */
+export const VERTICES_PER_GLYPH = 4;
 
-/** The `cornerOffset` and `atlasTexel` attributes of a vertex. */
-type CornerValues = [x: number, y: number, texelX: number, texelY: number];
+/** `cornerOffset` and `atlasTexel` follow the attributes that all of a label's vertices share. */
+const CORNER_VALUE_COUNT = 4;
 
 /** Stretches the middle column of `glyph` from the origin to `end`. */
-function getLineCorners(
+function getLineCornerValues(
   { quadEm, texels }: Glyph,
   sizePoints: number,
   end: Vector2,
-): CornerValues[] {
+): number[] {
   const halfWidth = ((quadEm.top - quadEm.bottom) * sizePoints) / 2;
-  const normal = new Vector2(-end.y, end.x).setLength(halfWidth);
-  return QUAD_CORNERS.map(({ xEdge, yEdge }) => {
-    const { x, y } = new Vector2()
-      .addScaledVector(end, xEdge === 'left' ? 0 : 1)
-      .addScaledVector(normal, yEdge === 'top' ? 1 : -1);
-    return [x, y, (texels.left + texels.right) / 2, texels[yEdge]];
-  });
+  const { x, y } = new Vector2(-end.y, end.x).setLength(halfWidth);
+  const column = (texels.left + texels.right) / 2;
+  // prettier-ignore
+  return [
+    -x, -y, column, texels.bottom,
+    end.x - x, end.y - y, column, texels.bottom,
+    end.x + x, end.y + y, column, texels.top,
+    x, y, column, texels.top,
+  ];
 }
 
-function getCorners(label: TextLabel, font: Font): CornerValues[] {
-  const { text, align = 'center', trackingEm = 0, slant = 0, sizePoints, linePoints } = label;
-  return font
-    .layoutText(text, align, trackingEm)
-    .glyphs.flatMap(({ glyph, penXEm, baselineYEm }) =>
-      linePoints
-        ? getLineCorners(glyph, sizePoints, linePoints)
-        : QUAD_CORNERS.map(({ xEdge, yEdge }): CornerValues => [
-            (penXEm + glyph.quadEm[xEdge] + slant * glyph.quadEm[yEdge]) * sizePoints,
-            (baselineYEm + glyph.quadEm[yEdge]) * sizePoints,
-            glyph.texels[xEdge],
-            glyph.texels[yEdge],
-          ]),
-    );
+function getGlyphCornerValues(
+  { glyph: { quadEm, texels }, penXEm, baselineYEm }: PositionedGlyph,
+  { sizePoints, slant = 0 }: TextLabel,
+): number[] {
+  const left = (penXEm + quadEm.left) * sizePoints;
+  const right = (penXEm + quadEm.right) * sizePoints;
+  const bottom = (baselineYEm + quadEm.bottom) * sizePoints;
+  const top = (baselineYEm + quadEm.top) * sizePoints;
+  const bottomShift = slant * quadEm.bottom * sizePoints;
+  const topShift = slant * quadEm.top * sizePoints;
+  // prettier-ignore
+  return [
+    left + bottomShift, bottom, texels.left, texels.bottom,
+    right + bottomShift, bottom, texels.right, texels.bottom,
+    right + topShift, top, texels.right, texels.top,
+    left + topShift, top, texels.left, texels.top,
+  ];
 }
 
 /** The label's vertices, interleaved in the order of `TEXT_ATTRIBUTE_SIZES`. */
 export function createLabelVertices(label: TextLabel, font: Font): Float32Array {
-  const labelValues = new Float32Array([
-    ...label.position.toArray(),
-    ...(label.direction?.toArray() ?? [0, 0, 0]),
-    ...(label.offsetPoints ?? [0, 0]),
-    ...new Color(label.color).toArray(),
-    label.sizePoints,
-  ]);
-  const corners = getCorners(label, font);
-  const vertices = new Float32Array(corners.length * VERTEX_STRIDE);
-  corners.forEach((cornerValues, index) => {
-    vertices.set(labelValues, index * VERTEX_STRIDE);
-    vertices.set(cornerValues, index * VERTEX_STRIDE + labelValues.length);
-  });
+  const { text, align = 'center', trackingEm = 0, sizePoints, linePoints } = label;
+  const labelValues = new Float32Array(
+    label.position
+      .toArray()
+      .concat(
+        label.direction?.toArray() ?? [0, 0, 0],
+        label.offsetPoints ?? [0, 0],
+        new Color(label.color).toArray(),
+        sizePoints,
+      ),
+  );
+  const { glyphs } = font.layoutText(text, align, trackingEm);
+  const vertices = new Float32Array(glyphs.length * VERTICES_PER_GLYPH * VERTEX_STRIDE);
+  let offset = 0;
+  for (const positionedGlyph of glyphs) {
+    const cornerValues = linePoints
+      ? getLineCornerValues(positionedGlyph.glyph, sizePoints, linePoints)
+      : getGlyphCornerValues(positionedGlyph, label);
+    for (let index = 0; index < cornerValues.length; index++) {
+      if (index % CORNER_VALUE_COUNT === 0) {
+        vertices.set(labelValues, offset);
+        offset += labelValues.length;
+      }
+      vertices[offset++] = cornerValues[index];
+    }
+  }
   return vertices;
 }

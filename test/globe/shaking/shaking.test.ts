@@ -21,6 +21,10 @@ function computeField(grid) {
   return runToCompletion(computeShakingField(createShakingMap(REPORT, grid, null)));
 }
 
+function getNumerals(request) {
+  return runToCompletion(placeNumerals(request));
+}
+
 describe('computeShakingField', () => {
   it('smooths away the contour around a single node', () => {
     const field = computeField(createGrid(FIJI, site => (getDistanceKm(FIJI, site) < 1 ? 7 : 5)));
@@ -46,7 +50,7 @@ describe.each([
   const request = { field, frame, terrain: FLAT_TERRAIN, obstacles: [], currentNumerals: [] };
 
   it('puts each numeral where a place would have that level', () => {
-    const numerals = placeNumerals(request);
+    const numerals = getNumerals(request);
 
     expect(
       numerals.map(({ level, point }) => [level, getIntensityAt(REPORT, point, grid).level]),
@@ -57,7 +61,7 @@ describe.each([
     const leftHalf = { axis: HORIZONTAL_AXIS, halfWidth: 195, halfHeight: 844 };
     const obstacles = [{ ...leftHalf, center: HORIZONTAL_AXIS.clone().set(0, 0) }];
 
-    const numerals = placeNumerals({ ...request, obstacles });
+    const numerals = getNumerals({ ...request, obstacles });
 
     const centerXs = numerals.map(({ position }) => projectToScreen(position, frame).x);
     expect(centerXs.filter(x => x >= 195 + 13)).toHaveLength(4);
@@ -73,27 +77,27 @@ describe.each([
       halfHeight: 500,
     }));
 
-    expect(placeNumerals({ ...request, obstacles })[0]?.level).toBe('VII');
+    expect(getNumerals({ ...request, obstacles })[0]?.level).toBe('VII');
   });
 
   it('keeps its numerals in place after a small drag', () => {
-    const currentNumerals = placeNumerals(request);
+    const currentNumerals = getNumerals(request);
     const movedFrame = createFrame({ ...frame.pose, target: { ...FIJI, latitude: -17.05 } });
 
-    expect(placeNumerals({ ...request, frame: movedFrame, currentNumerals })).toEqual(
+    expect(getNumerals({ ...request, frame: movedFrame, currentNumerals })).toEqual(
       currentNumerals,
     );
   });
 
   it('seeks no position while the camera moves', () => {
-    expect(placeNumerals({ ...request, frame: { ...frame, isCameraMoving: true } })).toEqual([]);
+    expect(getNumerals({ ...request, frame: { ...frame, isCameraMoving: true } })).toEqual([]);
   });
 
   it('drops the numerals of bands that are too narrow to read', () => {
-    const currentNumerals = placeNumerals(request);
+    const currentNumerals = getNumerals(request);
     const farFrame = createFrame({ target: FIJI, distanceKm: 80_000 });
 
-    expect(placeNumerals({ ...request, frame: farFrame, currentNumerals })).toEqual([]);
+    expect(getNumerals({ ...request, frame: farFrame, currentNumerals })).toEqual([]);
   });
 });
 

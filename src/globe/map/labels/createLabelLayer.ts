@@ -1,6 +1,6 @@
 import type { Steps } from '@/scheduling/steps';
-import { runInTimeSlices, yieldToEventLoop } from '@/scheduling/timeSlicing';
 
+import { BackgroundJob } from '../../BackgroundJob';
 import {
   RENDER_ORDER,
   type GlobeFrame,
@@ -49,12 +49,12 @@ export async function createLabelLayer(
   });
   const fadingLabels = new FadingLabels(context, batch);
   const throttle = new ViewThrottle(PLACEMENT_INTERVAL_MS, context.requestFrame);
+  const job = new BackgroundJob('label placement', context);
   let content: GlobeContent;
   let towns: TownSites;
   let areas: AreaLabels;
   let markers = placement.markers;
   let previousVariants = new Map<string, number>();
-  let isPlacing = false;
 
   glyphAtlas.fontListeners.add(() => {
     fadingLabels.restoreOpacities();
@@ -84,17 +84,6 @@ export async function createLabelLayer(
     fadingLabels.setLabels(layout.labels);
   }
 
-  /** A dense view takes longer than a frame can spare, so this runs between frames. */
-  async function updatePlacement(frame: GlobeFrame): Promise<void> {
-    // Later frames move the same camera object.
-    const steps = replaceLabels({ ...frame, camera: frame.camera.clone() });
-    isPlacing = true;
-    await yieldToEventLoop();
-    await runInTimeSlices(steps).catch(error => context.logError('Label placement failed', error));
-    isPlacing = false;
-    context.requestFrame();
-  }
-
   return {
     object: batch.mesh,
 
@@ -116,8 +105,9 @@ export async function createLabelLayer(
         markers = placement.markers;
         throttle.resetInterval();
       }
-      if (!isPlacing && throttle.acceptFrame(frame)) {
-        updatePlacement(frame);
+      if (!job.isRunning && throttle.acceptFrame(frame)) {
+        // Later frames move the same camera object.
+        job.runSteps(replaceLabels({ ...frame, camera: frame.camera.clone() }));
       }
       fadingLabels.advanceTo(frame.timeMs);
     },

@@ -1,6 +1,7 @@
 import { Matrix3, Matrix4, type Vector3 } from 'three/webgpu';
 
-import { EARTH_RADIUS_KM, isInsideCircle, type Coordinates } from '@/domain/geodesy';
+import { EARTH_RADIUS_KM, isInsideCircle, KM_PER_DEGREE, type Coordinates } from '@/domain/geodesy';
+import type { Position } from '@/domain/mapFeatures';
 import { clamp } from '@/domain/math';
 import { BOUNDARY_TYPES, toCoordinates, type BoundaryLine } from '@/domain/tectonics/boundaryLines';
 import type { Steps } from '@/scheduling/steps';
@@ -44,8 +45,9 @@ function drawSegment(field: Uint8Array, channel: number, start: Vector3, end: Ve
       const x = column - start.x;
       const y = row - start.y;
       const ratio = clamp((x * deltaX + y * deltaY) / squaredLength, 0, 1);
-      const distance = ((x - ratio * deltaX) ** 2 + (y - ratio * deltaY) ** 2) ** 0.5;
-      const value = 255 * (1 - distance / RANGE_CELLS);
+      const offsetX = x - ratio * deltaX;
+      const offsetY = y - ratio * deltaY;
+      const value = 255 * (1 - Math.sqrt(offsetX * offsetX + offsetY * offsetY) / RANGE_CELLS);
       const offset = (row * FIELD_SIZE + column) * CHANNEL_COUNT + channel;
       if (value > field[offset]) {
         field[offset] = value;
@@ -65,25 +67,32 @@ export function* computeBandField(
 ): Steps<Uint8Array> {
   const field = new Uint8Array(FIELD_SIZE * FIELD_SIZE * CHANNEL_COUNT);
   const fieldCircle = { center, radiusKm: FIELD_RADIUS_KM };
+  const south = center.latitude - FIELD_RADIUS_KM / KM_PER_DEGREE;
+  const north = center.latitude + FIELD_RADIUS_KM / KM_PER_DEGREE;
   const worldToField = getFieldBasis(center).transpose();
-  const projectToCell = (point: Coordinates): Vector3 =>
-    toWorldPosition(point, EARTH_RADIUS_KM / CELL_KM)
+  const projectToCell = (position: Position): Vector3 =>
+    toWorldPosition(toCoordinates(position), EARTH_RADIUS_KM / CELL_KM)
       .applyMatrix3(worldToField)
       .addScalar((FIELD_SIZE - 1) / 2);
 
   for (const { id, type, coordinates } of lines) {
-    const channels = [
-      BOUNDARY_TYPES.indexOf(type),
-      ...(id === selectedId ? [SELECTION_CHANNEL] : []),
-    ];
-    const points = coordinates.map(toCoordinates);
-    for (let index = 1; index < points.length; index++) {
-      if (isInsideCircle(points[index], fieldCircle)) {
-        const [start, end] = [projectToCell(points[index - 1]), projectToCell(points[index])];
-        channels.forEach(channel => drawSegment(field, channel, start, end));
+    for (let index = 1; index < coordinates.length; index++) {
+      const endPosition = coordinates[index];
+      // Most of the thousands of points are at another latitude, and that test needs no call.
+      const isInField =
+        endPosition[1] > south &&
+        endPosition[1] < north &&
+        isInsideCircle(toCoordinates(endPosition), fieldCircle);
+      if (isInField) {
+        const start = projectToCell(coordinates[index - 1]);
+        const end = projectToCell(endPosition);
+        drawSegment(field, BOUNDARY_TYPES.indexOf(type), start, end);
+        if (id === selectedId) {
+          drawSegment(field, SELECTION_CHANNEL, start, end);
+        }
+        yield;
       }
     }
-    yield;
   }
   return field;
 }

@@ -3,8 +3,9 @@ import { DataTexture, LinearFilter, Matrix3, PlaneGeometry } from 'three/webgpu'
 
 import { loadBoundaryLines } from '@/data/plateBoundaries';
 import { getDistanceKm, type Coordinates } from '@/domain/geodesy';
-import { runInTimeSlices, yieldToEventLoop } from '@/scheduling/timeSlicing';
+import type { Steps } from '@/scheduling/steps';
 
+import { BackgroundJob } from '../../BackgroundJob';
 import {
   CLOSE_RANGE_WIDTHS_KM,
   RENDER_ORDER,
@@ -32,31 +33,25 @@ export function hasBands(
 }
 
 /** Plate boundaries and faults at close range, as hatched bands with no centre line. */
-export function createBandLayer({ uniforms, requestFrame }: LayerContext): GlobeLayer {
+export function createBandLayer(context: LayerContext): GlobeLayer {
   const fieldTexture = new DataTexture(null, FIELD_SIZE, FIELD_SIZE);
   fieldTexture.setValues({ minFilter: LinearFilter, magFilter: LinearFilter });
   const basis = uniform(new Matrix3());
   const mesh = createOverlayMesh(
     new PlaneGeometry(2, 2, GRID_CELL_COUNT, GRID_CELL_COUNT),
-    createBandShader(fieldTexture, basis, uniforms),
+    createBandShader(fieldTexture, basis, context.uniforms),
     RENDER_ORDER.lines,
   );
+  const job = new BackgroundJob('band field', context);
   let content: GlobeContent;
   let drawnField: { center: Coordinates; selectedId: string | undefined } | null = null;
-  let isComputing = false;
 
-  async function updateField(center: Coordinates): Promise<void> {
+  function* replaceField(center: Coordinates): Steps {
     const selectedId = content.selectedBoundary?.id;
-    isComputing = true;
-    await yieldToEventLoop();
-    fieldTexture.image.data = await runInTimeSlices(
-      computeBandField(loadBoundaryLines(), center, selectedId),
-    );
+    fieldTexture.image.data = yield* computeBandField(loadBoundaryLines(), center, selectedId);
     fieldTexture.needsUpdate = true;
     basis.value = getFieldBasis(center);
     drawnField = { center, selectedId };
-    isComputing = false;
-    requestFrame();
   }
 
   function isFieldCurrent(target: Coordinates): boolean {
@@ -77,8 +72,8 @@ export function createBandLayer({ uniforms, requestFrame }: LayerContext): Globe
     updateFrame(frame) {
       const isNeeded = hasBands(content, frame);
       mesh.visible = isNeeded && drawnField !== null;
-      if (isNeeded && !isComputing && !isFieldCurrent(frame.pose.target)) {
-        updateField(frame.pose.target);
+      if (isNeeded && !job.isRunning && !isFieldCurrent(frame.pose.target)) {
+        job.runSteps(replaceField(frame.pose.target));
       }
     },
 

@@ -75,7 +75,7 @@ function createFragmentNode(
       groundColor.assign(lightImagery(albedo, ray, uniforms));
     });
     If(vectorRatio.greaterThan(0), () => {
-      const fills = fillMask.sampleFills(getGridPosition());
+      const fills = fillMask.sampleFills(ray.surfaceNormal);
       const vectorColor = shadeVectorGround(fills, tileAtlas, footprint, uniforms.viewWidthKm);
       groundColor.assign(mix(groundColor, vectorColor, vectorRatio));
     });
@@ -100,6 +100,7 @@ export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceIn
   };
   const mesh = createOverlayMesh(createScreenGrid(), shader, RENDER_ORDER.surface + 1);
   mesh.material.transparent = false;
+  mesh.visible = false;
   // The renderer skips the mesh while its shader is compiling. Once drawn, it covers the screen.
   mesh.onDrawn = () => {
     baseMesh.visible = false;

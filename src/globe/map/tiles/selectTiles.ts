@@ -15,6 +15,8 @@ import {
 import { getChildNodes, getRootNodes, getTileView, type TileNode } from './tileTree';
 
 const MAX_TEXELS_PER_PIXEL = LEVEL_FADE_TEXELS_PER_PIXEL[1];
+/** The vector map hides the imagery from 500 km down. A zoom out loads it shortly before that. */
+const MIN_IMAGERY_VIEW_WIDTH_KM = 400;
 
 /** The geometric mean of both axes, at the edge nearest the equator, where it is lowest. */
 function getTexelsPerUnit({ level, widestLatitude }: TileNode): number {
@@ -50,8 +52,9 @@ export function selectTiles(
     .map(({ node }) => node);
   const reliefTiles =
     viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM ? tiles.filter(tile => tile.level === FINEST_LEVEL) : [];
+  const imageryTiles = viewWidthKm > MIN_IMAGERY_VIEW_WIDTH_KM ? tiles : [];
   return [
     ...reliefTiles.map((tile): AtlasTile => ({ kind: 'relief', tile })),
-    ...tiles.map((tile): AtlasTile => ({ kind: 'imagery', tile })),
+    ...imageryTiles.map((tile): AtlasTile => ({ kind: 'imagery', tile })),
   ];
 }

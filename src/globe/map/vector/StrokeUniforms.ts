@@ -37,8 +37,13 @@ export class StrokeUniforms {
     ];
   });
   private readonly table = uniformArray<'vec4'>(this.values, 'vec4').setGroup(renderGroup);
+  private viewWidthKm = 0;
 
   setViewWidth(viewWidthKm: number): void {
+    if (viewWidthKm === this.viewWidthKm) {
+      return;
+    }
+    this.viewWidthKm = viewWidthKm;
     VECTOR_LAYERS.forEach((layer, index) => {
       const style = STROKE_STYLES[layer];
       if (style) {

@@ -1,4 +1,4 @@
-import { AdditiveBlending, Group, Scene } from 'three/webgpu';
+import { AdditiveBlending, Group } from 'three/webgpu';
 
 import {
   RENDER_ORDER,
@@ -20,7 +20,8 @@ import { ChunkGeometry, type ChunkTemplate } from './ChunkGeometry';
 import { FILL_LAYERS, type FillMask } from './FillMask';
 import { createFillShader, createFillTemplate } from './fillShader';
 import { GeometryTexture } from './GeometryTexture';
-import { isViewCovered, selectVectorTiles, type VectorSelection } from './selectVectorTiles';
+import { isViewCovered } from './paddedView';
+import { selectVectorTiles, type VectorSelection } from './selectVectorTiles';
 import { createStrokeShader, createStrokeTemplate } from './strokeShader';
 import { SHORE_LAYERS, StrokeUniforms } from './StrokeUniforms';
 import { getStrokeOpacity } from './vectorStyles';
@@ -66,7 +67,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
   const geometry = new GeometryTexture(renderer);
   const styles = new StrokeUniforms();
   const strokeShader = createStrokeShader({ ...inputs, geometry, styles, uniforms });
-  const fills = createChunkMesh(createFillTemplate(), createFillShader(geometry));
+  const fills = createChunkMesh(createFillTemplate(), createFillShader(geometry, fillMask));
   const lines = createChunkMesh(
     createStrokeTemplate(ROUND_CORNER_SAMPLE_COUNT),
     strokeShader,
@@ -78,19 +79,18 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     RENDER_ORDER.surface + 3,
   );
   const strokeGroup = new Group().add(lines.mesh, shores.mesh);
-  const fillScene = new Scene().add(fills.mesh);
   const fade = new Fade(context);
 
   let selection: VectorSelection | null = null;
   let hasRequestedTiles = false;
   let hasNewTiles = false;
   let isMaskCurrent = false;
-  let previousFrame: GlobeFrame | null = null;
 
   const tileCache = new VectorTileCache(geometry, context, () => {
     hasNewTiles = true;
     requestFrame();
   });
+  fillMask.scene.add(fills.mesh);
   fills.mesh.material.blending = AdditiveBlending;
   // The renderer skips a mesh whose shader is compiling.
   fills.mesh.onDrawn = () => {
@@ -118,10 +118,9 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
   }
 
   function updateMask(frame: GlobeFrame): void {
-    if (!isMaskCurrent || frame.pose !== previousFrame?.pose) {
+    if (!isMaskCurrent || !fillMask.coversView(frame)) {
       isMaskCurrent = !fills.mesh.visible;
-      previousFrame = frame;
-      fillMask.renderFills(renderer, fillScene, frame);
+      fillMask.renderFills(renderer, frame);
     }
   }
 
@@ -141,6 +140,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
 
   return {
     object: strokeGroup,
+    offscreenPass: fillMask,
     pause: cancelLoads,
 
     updateFrame(frame) {

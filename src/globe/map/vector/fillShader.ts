@@ -1,10 +1,10 @@
 import { float, step, uint, varying, vec3, vec4 } from 'three/tsl';
 
 import type { OverlayShader } from '../../shaders/overlayMesh';
-import { getFacingCosine, projectToClip } from '../../shaders/screenSpace';
+import { getFacingCosine } from '../../shaders/screenSpace';
 import type { ChunkTemplate } from './ChunkGeometry';
 import { decodePoint, extractBits, getChunkNodes, getSurfaceFrame } from './chunkShader';
-import { FILL_LAYERS } from './FillMask';
+import { FILL_LAYERS, type FillMask } from './FillMask';
 import type { GeometryTexture } from './GeometryTexture';
 import { INDEX_BIT_COUNT, VECTOR_LAYERS } from './vectorTileFormat';
 
@@ -20,8 +20,8 @@ export function createFillTemplate(): ChunkTemplate {
   return { itemKind: 'triangle', itemCount: TRIANGLES_PER_CHUNK, vertices: vertices.flat() };
 }
 
-/** Writes each polygon layer to its own channel of the `FillMask`. It needs additive blending. */
-export function createFillShader(geometry: GeometryTexture): OverlayShader {
+/** Writes each polygon layer to its own channel of `fillMask`. It needs additive blending. */
+export function createFillShader(geometry: GeometryTexture, fillMask: FillMask): OverlayShader {
   const chunk = getChunkNodes();
   // A surplus triangle takes its first corner three times, so it has no area.
   const corner = chunk.vertex.y.mul(float(chunk.isPastLastItem).oneMinus());
@@ -36,7 +36,7 @@ export function createFillShader(geometry: GeometryTexture): OverlayShader {
   );
   const isBeforeHorizon = step(0, getFacingCosine(varying(direction).normalize()));
   return {
-    vertexNode: projectToClip(direction),
+    vertexNode: fillMask.projectToImage(direction),
     fragmentNode: vec4(varying(vec3(red, green, blue)), isBeforeHorizon),
   };
 }

@@ -1,12 +1,13 @@
-import { Sphere, type Quaternion, type Vector3 } from 'three/webgpu';
+import { Sphere } from 'three/webgpu';
 
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 
-import { getViewWidthKm, NO_INSETS, type Viewport } from '../../camera/viewport';
+import { getViewWidthKm, NO_INSETS } from '../../camera/viewport';
 import type { GlobeFrame } from '../../globeLayer';
 import type { Tile } from '../tiles/tileGrid';
 import { getChildNodes, getRootNodes, getTileView, type TileNode } from '../tiles/tileTree';
 import { getViewFrustum } from '../viewFrustum';
+import { createPaddedView, MAX_TURN_RADIANS, type PaddedView } from './paddedView';
 
 interface VisibleFineTile {
   tile: Tile;
@@ -19,32 +20,24 @@ export interface VisibleCoarseTile {
   fineTiles: VisibleFineTile[];
 }
 
-export interface VectorSelection {
+export interface VectorSelection extends PaddedView {
   tiles: VisibleCoarseTile[];
-  viewport: Viewport;
-  cameraPosition: Vector3;
-  cameraRotation: Quaternion;
-  /** In Earth radii. */
-  maxTravel: number;
 }
 
 /** In a narrower view, the coarse level's simplification would exceed a point. */
 const FINE_VIEW_WIDTH_KM = 640;
-// A selection has a margin that covers the view until the camera has moved by this share of its
-// distance, or turned by this angle.
-const MAX_TRAVEL_RATIO = 0.05;
-const MAX_TURN_RADIANS = 0.025;
 
-export function selectVectorTiles({ camera, pose, viewport }: GlobeFrame): VectorSelection {
+export function selectVectorTiles(frame: GlobeFrame): VectorSelection {
+  const { camera, pose, viewport } = frame;
   const frustum = getViewFrustum(camera, { ...viewport, insets: NO_INSETS });
-  const maxTravel = (MAX_TRAVEL_RATIO * pose.distanceKm) / EARTH_RADIUS_KM;
+  const view = createPaddedView(frame, pose.distanceKm / EARTH_RADIUS_KM);
   const paddedBounds = new Sphere();
 
   function isVisible(node: TileNode): boolean {
     const { center, radius } = node.bounds;
     paddedBounds.center = center;
     paddedBounds.radius =
-      radius + maxTravel + MAX_TURN_RADIANS * center.distanceTo(camera.position);
+      radius + view.maxTravel + MAX_TURN_RADIANS * center.distanceTo(camera.position);
     return (
       frustum.intersectsSphere(paddedBounds) && getTileView(node, camera.position).facingCosine > 0
     );
@@ -56,7 +49,7 @@ export function selectVectorTiles({ camera, pose, viewport }: GlobeFrame): Vecto
 
   function describeFineTile(tile: TileNode): VisibleFineTile {
     const distanceKm = getTileView(tile, camera.position).distance * EARTH_RADIUS_KM;
-    const isClose = getViewWidthKm(distanceKm, viewport) < FINE_VIEW_WIDTH_KM;
+    const isClose = getViewWidthKm(distanceKm) < FINE_VIEW_WIDTH_KM;
     return { tile, cells: isClose ? findVisibleCells(tile) : null };
   }
 
@@ -69,22 +62,5 @@ export function selectVectorTiles({ camera, pose, viewport }: GlobeFrame): Vecto
         .filter(({ cells }) => cells?.length !== 0),
     }))
     .filter(({ fineTiles }) => fineTiles.length > 0);
-  return {
-    tiles,
-    viewport,
-    cameraPosition: camera.position.clone(),
-    cameraRotation: camera.quaternion.clone(),
-    maxTravel,
-  };
-}
-
-export function isViewCovered(
-  selection: VectorSelection,
-  { camera, viewport }: GlobeFrame,
-): boolean {
-  return (
-    selection.viewport === viewport &&
-    selection.cameraPosition.distanceTo(camera.position) < selection.maxTravel &&
-    selection.cameraRotation.angleTo(camera.quaternion) < MAX_TURN_RADIANS
-  );
+  return { ...view, tiles };
 }

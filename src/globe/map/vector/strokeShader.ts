@@ -136,8 +136,7 @@ export function createStrokeShader(inputs: StrokeInputs): OverlayShader {
     .sub(varying(widthPoints.div(2)));
   const groundScale = vec2(chunk.tileCenter.w, 1).mul(chunk.tileSpanRadians);
   const dashCoverage = getDashCoverage(point.mul(groundScale), tangent.mul(groundScale), uniforms);
-  const seaLevelPosition = varying(projectToClip(direction));
-  const { land } = fillMask.sampleFills(seaLevelPosition.xy.div(seaLevelPosition.w));
+  const { land } = fillMask.sampleFills(varying(direction));
   const centerDistances = varying(point).abs();
   const coverage = getCoverage(edgeDistancePoints, uniforms)
     .mul(mix(1, dashCoverage, varying(style.dashRatio)))
