@@ -1,4 +1,10 @@
-import { getBearingDegrees, getDestination, getDistanceKm, type Coordinates } from '../geodesy';
+import {
+  getBearingDegrees,
+  getDestination,
+  getDistanceKm,
+  KM_PER_DEGREE,
+  type Coordinates,
+} from '../geodesy';
 import { clamp, toRadians } from '../math';
 import {
   isPlateBoundary,
@@ -67,21 +73,28 @@ export function findNearestPoint(
   lines: readonly BoundaryLine[],
   target: Coordinates,
 ): NearestBoundary {
-  let nearest = projectOntoSegment(lines[0], 0, target);
+  // The nearest segment starts at most one segment's length beyond the nearest start.
+  let maxStartKm = Infinity;
+  const candidates: { line: BoundaryLine; index: number; startKm: number }[] = [];
   for (const line of lines) {
     let index = 0;
     while (index < line.coordinates.length - 1) {
-      const excessKm =
-        getDistanceKm(target, toCoordinates(line.coordinates[index])) - nearest.distanceKm;
-      if (excessKm < MAX_SEGMENT_KM) {
-        const candidate = projectOntoSegment(line, index, target);
-        nearest = candidate.distanceKm < nearest.distanceKm ? candidate : nearest;
+      const start = line.coordinates[index];
+      // The northward distance is a lower bound, and rejects most points without trigonometry.
+      let startKm = Math.abs(start[1] - target.latitude) * KM_PER_DEGREE;
+      if (startKm < maxStartKm) {
+        startKm = getDistanceKm(target, toCoordinates(start));
+        maxStartKm = Math.min(maxStartKm, startKm + MAX_SEGMENT_KM);
+        candidates.push({ line, index, startKm });
       }
-      // Skips the segments that are too few to cover `excessKm`.
-      index += Math.max(1, Math.floor(excessKm / MAX_SEGMENT_KM));
+      // Skips the segments that are too few to come within `maxStartKm`.
+      index += Math.max(1, Math.floor((startKm - maxStartKm) / MAX_SEGMENT_KM));
     }
   }
-  return nearest;
+  return candidates
+    .filter(({ startKm }) => startKm < maxStartKm)
+    .map(({ line, index }) => projectOntoSegment(line, index, target))
+    .reduce((nearest, other) => (other.distanceKm < nearest.distanceKm ? other : nearest));
 }
 
 /** A boundary's type, with subduction apart from collision. */
