@@ -48,7 +48,14 @@ export function EventScreen(): ReactElement {
     [primaryEvent, isGroundCut, grid.data, rupture.data],
   );
   const flyToEvent = useEventCamera({ eventId, event, shakingMap, modeScene: scene });
-  useEffect(() => sheet.current?.collapseSheet(), [eventId]);
+
+  const shownEventId = useRef(eventId);
+  useEffect(() => {
+    if (shownEventId.current !== eventId) {
+      shownEventId.current = eventId;
+      sheet.current?.collapseSheet();
+    }
+  }, [eventId]);
 
   function handleFlyToPress(target: QuakeEvent): void {
     sheet.current?.collapseSheet();

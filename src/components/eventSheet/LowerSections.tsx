@@ -1,5 +1,4 @@
 import {
-  useContext,
   useDeferredValue,
   useEffect,
   useRef,
@@ -11,7 +10,7 @@ import { View } from 'react-native';
 
 import { EventHistorySection } from '@/components/history/EventHistorySection';
 import { AftershockSection } from '@/components/sequence/AftershockSection';
-import { SheetStateContext } from '@/components/ui/SheetFrame';
+import { useSheetState } from '@/components/ui/sheetState';
 import type { TownShaking } from '@/domain/impact/mainTowns';
 import type { QuakeEvent, Report } from '@/domain/quakeEvent';
 import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
@@ -28,14 +27,18 @@ interface LastSectionsProps extends EventSectionProps {
   onEventPress: (event: QuakeEvent) => void;
 }
 
-/** While they would start below the half sheet, they mount only when it is dragged or expanded. */
+/**
+ * While they would start below the half sheet, they mount only when it is dragged or expanded. Their
+ * archive downloads therefore do not compete with the ShakeMap's on a slow connection.
+ */
 function LastSections({
   event,
   displayedReport,
   details,
   onEventPress,
 }: LastSectionsProps): ReactElement {
-  const { hasDragged, hasExpanded } = useContext(SheetStateContext);
+  const hasDragged = useSheetState(state => state.hasDragged);
+  const hasExpanded = useSheetState(state => state.hasExpanded);
   const { halfHeight } = useSheetLayout();
   const placeholder = useRef<ComponentRef<typeof View>>(null);
   const [isWithinHalfSheet, setIsWithinHalfSheet] = useState(false);
@@ -49,25 +52,21 @@ function LastSections({
     }
   }, [isMounted, halfHeight, event, details]);
 
+  if (!isMounted) {
+    return <View ref={placeholder} />;
+  }
   return (
     <>
       <AftershockSection
         event={event}
         forecast={details.forecast}
-        isHidden={!isMounted}
         onMainshockPress={onEventPress}
       />
-      {isMounted ? (
-        <>
-          {/* It downloads a century of events. */}
-          {hasExpanded && <EventHistorySection event={event} onEventPress={onEventPress} />}
-          <MechanismSection event={event} details={details} />
-          <DetailsSection event={event} displayedReport={displayedReport} />
-          <AboutFigures event={event} details={details} />
-        </>
-      ) : (
-        <View ref={placeholder} />
-      )}
+      {/* It downloads a century of events. */}
+      {hasExpanded && <EventHistorySection event={event} onEventPress={onEventPress} />}
+      <MechanismSection event={event} details={details} />
+      <DetailsSection event={event} displayedReport={displayedReport} />
+      <AboutFigures event={event} details={details} />
     </>
   );
 }

@@ -24,7 +24,6 @@ import { STATUS_BAR_GRADIENT } from '@/theme/themes';
 
 import { CanvasPortalContext, type CanvasProps } from './globeContexts';
 import { GlobeStatusView } from './GlobeStatusView';
-import { GlobeInsetsContext } from './LabelObstacle';
 import { useGlobeAccessibility } from './useGlobeAccessibility';
 import { useHomeCamera } from './useHomeCamera';
 import { useLabelContent } from './useLabelContent';
@@ -109,9 +108,7 @@ export function GlobeCanvas({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <View style={styles.controls}>
-        <CanvasPortalContext value={setCanvasProps}>
-          <GlobeInsetsContext value={canvasProps.insets}>{children}</GlobeInsetsContext>
-        </CanvasPortalContext>
+        <CanvasPortalContext value={setCanvasProps}>{children}</CanvasPortalContext>
       </View>
       <BlurTarget>
         <GlobeView

@@ -14,6 +14,7 @@ import { usePanelLayout } from '@/hooks/layout/usePanelLayout';
 import { sizes, spacing } from '@/theme/tokens';
 
 import {
+  GlobeInsetsContext,
   ModeContentContext,
   PanelsContext,
   useCanvasPortal,
@@ -121,9 +122,7 @@ export function GlobeOverlay({
         {children}
       </ScrollView>
       <View style={[styles.row, styles.bottomRow, !isStacked && styles.wideControls]}>
-        <View style={styles.scale}>
-          <MapScale />
-        </View>
+        <View style={styles.scale}>{isInFront && <MapScale />}</View>
         <LabelObstacle style={styles.row}>{controls}</LabelObstacle>
       </View>
     </View>
@@ -132,7 +131,9 @@ export function GlobeOverlay({
   return (
     <>
       <View style={[styles.overlay, { top, right, bottom, left }, !isInFront && styles.hidden]}>
-        {isPanelReadFirst ? [footer, header] : [header, footer]}
+        <GlobeInsetsContext value={isInFront ? insets : null}>
+          {isPanelReadFirst ? [footer, header] : [header, footer]}
+        </GlobeInsetsContext>
       </View>
       <ModeContentContext value={modeContent}>{panels}</ModeContentContext>
     </>

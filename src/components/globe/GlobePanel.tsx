@@ -9,7 +9,12 @@ import { ThemeContext } from '@/theme/ThemeContext';
 import { GLOBE_THEME } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
 
-import { ModeContentContext, useCanvasPortal, type ContentOverrides } from './globeContexts';
+import {
+  GlobeInsetsContext,
+  ModeContentContext,
+  useCanvasPortal,
+  type ContentOverrides,
+} from './globeContexts';
 import { LabelObstacle } from './LabelObstacle';
 import { MapScale } from './MapScale';
 
@@ -45,8 +50,10 @@ export function GlobePanel({
       {isInFront && (
         <View style={[styles.accessory, insets, !isLandscape && { left, width }]}>
           <ThemeContext value={GLOBE_THEME}>
-            {accessory && <LabelObstacle style={styles.shrink}>{accessory}</LabelObstacle>}
-            <MapScale />
+            <GlobeInsetsContext value={insets}>
+              {accessory && <LabelObstacle style={styles.shrink}>{accessory}</LabelObstacle>}
+              <MapScale />
+            </GlobeInsetsContext>
           </ThemeContext>
         </View>
       )}

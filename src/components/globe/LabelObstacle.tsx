@@ -1,5 +1,4 @@
 import {
-  createContext,
   useCallback,
   useContext,
   useEffect,
@@ -10,10 +9,9 @@ import {
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import type { GlobeInsets } from '@/globe/globeView.types';
 import { useStores } from '@/hooks/useAppContext';
 
-export const GlobeInsetsContext = createContext<GlobeInsets | null>(null);
+import { GlobeInsetsContext } from './globeContexts';
 
 /** A view that floats over the map, and that the map's labels avoid. */
 export function LabelObstacle({ style, ...viewProps }: Omit<ViewProps, 'onLayout'>): ReactElement {
@@ -23,13 +21,17 @@ export function LabelObstacle({ style, ...viewProps }: Omit<ViewProps, 'onLayout
   const id = useId();
 
   const measureView = useCallback(() => {
+    if (!insets) {
+      setControlRect(id, null);
+      return;
+    }
     viewRef.current?.measureInWindow((x, y, width, height) => {
       setControlRect(id, width > 0 && height > 0 ? { x, y, width, height } : null);
     });
-  }, [id, setControlRect]);
+  }, [id, insets, setControlRect]);
 
   // `onLayout` is not called when only an ancestor moves, which happens when the insets change.
-  useEffect(measureView, [measureView, insets]);
+  useEffect(measureView, [measureView]);
   useEffect(() => () => setControlRect(id, null), [id, setControlRect]);
 
   return <View {...viewProps} ref={viewRef} style={[styles.view, style]} onLayout={measureView} />;

@@ -16,6 +16,9 @@ export const PanelsContext = createContext<ReactNode>(null);
 
 export const ModeContentContext = createContext<ContentOverrides>({});
 
+/** The insets of the enclosing overlay or panel. Null while another panel is in front of it. */
+export const GlobeInsetsContext = createContext<GlobeInsets | null>(null);
+
 export const CanvasPortalContext = createContext<(props: CanvasProps) => void>(() => {});
 
 /** True while no panel is open above the caller's route. */

@@ -5,9 +5,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AlertsStoppedNotice } from '@/components/alerts/AlertsStoppedNotice';
 import { FilterLoadStatus } from '@/components/filters/FilterLoadStatus';
 import { RegionFilterChip } from '@/components/filters/RegionFilterChip';
-import type { ContentOverrides } from '@/components/globe/globeContexts';
+import { GlobeInsetsContext, type ContentOverrides } from '@/components/globe/globeContexts';
 import { GlobeOverlay } from '@/components/globe/GlobeOverlay';
-import { GlobeInsetsContext, LabelObstacle } from '@/components/globe/LabelObstacle';
+import { LabelObstacle } from '@/components/globe/LabelObstacle';
 import { PlatesButton } from '@/components/globe/PlatesButton';
 import { GlassCapsule } from '@/components/ui/GlassCapsule';
 import { GlassPanel } from '@/components/ui/GlassPanel';
@@ -33,10 +33,13 @@ import { HomeTopBar } from './HomeTopBar';
 /** The vertical zoom buttons and the row of controls, below a notice. */
 const MIN_REGULAR_MAP_HEIGHT = 190;
 
-function useIsMapShort(): boolean {
+/** The buttons are vertical at the top of the map or, where it is short, in the row of controls. */
+function ZoomSlot({ isVertical = false }: { isVertical?: boolean }): ReactElement | null {
   const { height } = useSafeAreaFrame();
   const insets = useContext(GlobeInsetsContext);
-  return insets !== null && height - insets.top - insets.bottom < MIN_REGULAR_MAP_HEIGHT;
+  const isMapShort =
+    insets !== null && height - insets.top - insets.bottom < MIN_REGULAR_MAP_HEIGHT;
+  return isVertical === isMapShort ? null : <ZoomButtons isVertical={isVertical} />;
 }
 
 /**
@@ -61,9 +64,8 @@ const HomeAd = memo((): ReactElement | null => {
   return isPro ? null : <AdSlot onUpgradePress={() => openPaywall('noAds')} />;
 });
 
-/** Renders again for each loaded page of events and each new inset, so its parts are memoized. */
+/** Renders again for each loaded page of events, so its parts are memoized. */
 export function HomeOverlay(): ReactElement {
-  const isMapShort = useIsMapShort();
   const hasGlobe = useHasGlobe();
   const filter = useActiveFilter();
   const feltEvent = useFeltEvent();
@@ -82,7 +84,7 @@ export function HomeOverlay(): ReactElement {
             <RegionFilterChip isOverGlobe />
             <LabelObstacle style={[styles.row, styles.trailing]}>
               <CompassButton />
-              {hasGlobe && !isMapShort && <ZoomButtons isVertical />}
+              {hasGlobe && <ZoomSlot isVertical />}
             </LabelObstacle>
           </View>
         </>
@@ -90,7 +92,7 @@ export function HomeOverlay(): ReactElement {
       controls={
         hasGlobe && (
           <>
-            {isMapShort && <ZoomButtons />}
+            <ZoomSlot />
             <GlassCapsule>
               <PlatesButton />
             </GlassCapsule>

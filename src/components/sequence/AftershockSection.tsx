@@ -1,9 +1,9 @@
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowSkeleton, SheetSection } from '@/components/eventSheet/SheetSection';
 import { ArchiveNotice } from '@/components/history/ArchiveNotice';
-import { SheetStateContext } from '@/components/ui/SheetFrame';
+import { useSheetState } from '@/components/ui/sheetState';
 import { selectForecastWindow } from '@/domain/impact/aftershocks';
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import { countEventsInRole } from '@/domain/sequences/sequence';
@@ -18,8 +18,6 @@ import { useSequence } from './useSequence';
 interface AftershockSectionProps {
   event: QuakeEvent;
   forecast: EventDetails['forecast'];
-  /** Renders nothing, but finds the sequence so that it is ready when shown. */
-  isHidden: boolean;
   onMainshockPress: (mainshock: QuakeEvent) => void;
 }
 
@@ -27,18 +25,17 @@ interface AftershockSectionProps {
 export function AftershockSection({
   event,
   forecast,
-  isHidden,
   onMainshockPress,
 }: AftershockSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const nowUtc = useNowUtc();
-  const { isAtRest } = useContext(SheetStateContext);
-  const view = useSequence(event, { isPaused: !isAtRest });
+  const isIdle = useSheetState(state => state.isIdle);
+  const view = useSequence(event, { isPaused: !isIdle });
   const sequence = view?.sequence;
   const forecastWindow = forecast.data && selectForecastWindow(forecast.data, nowUtc);
 
-  if (isHidden || (!sequence && !forecastWindow && !forecast.isLoading)) {
+  if (!sequence && !forecastWindow && !forecast.isLoading) {
     return null;
   }
   const detail =

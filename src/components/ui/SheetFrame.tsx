@@ -1,9 +1,6 @@
 import {
-  createContext,
-  useCallback,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ComponentRef,
@@ -26,6 +23,7 @@ import { radii, spacing, TRANSITION_DURATION_MS } from '@/theme/tokens';
 
 import { SheetHandle } from './SheetHandle';
 import { useDismissSheet } from './SheetHeader';
+import { createSheetStore, SheetStoreContext } from './sheetState';
 import { SurfaceFill } from './SurfaceFill';
 import { useSheetDrag } from './useSheetDrag';
 
@@ -36,20 +34,6 @@ export interface SheetController {
   /** Returns to half height and scrolls to the top. */
   collapseSheet: () => void;
 }
-
-interface SheetState {
-  /** False until the sheet has opened, and from the start of a drag until it stops moving. */
-  isAtRest: boolean;
-  hasDragged: boolean;
-  /** True once the sheet has had its full height, which is at once if it has no other. */
-  hasExpanded: boolean;
-}
-
-export const SheetStateContext = createContext<SheetState>({
-  isAtRest: true,
-  hasDragged: false,
-  hasExpanded: true,
-});
 
 export interface SheetProps extends PropsWithChildren {
   ref?: Ref<SheetController>;
@@ -93,22 +77,8 @@ export function SheetFrame({
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
   const collapsedOffset = size === 'half' ? fullHeight - halfHeight : 0;
   const isCollapsed = prefersCollapsed && collapsedOffset > 0;
-  const [isAtRest, setIsAtRest] = useState(false);
-  const [hasDragged, setHasDragged] = useState(false);
-  const [hasExpanded, setHasExpanded] = useState(!isCollapsed);
-  if (!isCollapsed && !hasExpanded) {
-    setHasExpanded(true);
-  }
-  const sheetState = useMemo(
-    () => ({ isAtRest, hasDragged, hasExpanded }),
-    [isAtRest, hasDragged, hasExpanded],
-  );
-  const handleRestChange = useCallback((isNowAtRest: boolean) => {
-    setIsAtRest(isNowAtRest);
-    if (!isNowAtRest) {
-      setHasDragged(true);
-    }
-  }, []);
+  const [sheetStore] = useState(createSheetStore);
+  const { setIsIdle } = sheetStore.getState();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const headerView = useRef<ComponentRef<typeof View>>(null);
 
@@ -118,6 +88,12 @@ export function SheetFrame({
       scrollView.current?.scrollTo({ y: 0 });
     },
   }));
+
+  useEffect(() => {
+    if (!isCollapsed) {
+      sheetStore.setState({ hasExpanded: true });
+    }
+  }, [isCollapsed, sheetStore]);
 
   useEffect(() => {
     // A screen reader ignores a view that is still outside the window.
@@ -136,7 +112,7 @@ export function SheetFrame({
     isHidden,
     isScrolledToTop,
     onCollapsedChange: setPrefersCollapsed,
-    onRestChange: handleRestChange,
+    onIdleChange: setIsIdle,
     onDismiss: dismissSheet,
   });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -172,13 +148,13 @@ export function SheetFrame({
                   scrollEnabled={!isCollapsed}
                   onScroll={event => setIsScrolledToTop(event.nativeEvent.contentOffset.y <= 0)}
                   scrollEventThrottle={FRAME_INTERVAL_MS}
-                  onScrollBeginDrag={() => setIsAtRest(false)}
-                  onScrollEndDrag={() => setIsAtRest(true)}
+                  onScrollBeginDrag={() => setIsIdle(false)}
+                  onScrollEndDrag={() => setIsIdle(true)}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={[styles.content, !footer && bottomStyle]}
                   testID="sheet-content"
                 >
-                  <SheetStateContext value={sheetState}>{children}</SheetStateContext>
+                  <SheetStoreContext value={sheetStore}>{children}</SheetStoreContext>
                 </ScrollView>
               </GestureDetector>
             </View>

@@ -25,8 +25,8 @@ interface SheetDragOptions {
   isHidden: boolean;
   isScrolledToTop: boolean;
   onCollapsedChange: (isCollapsed: boolean) => void;
-  /** Called with false when a drag starts, and with true each time the sheet stops moving. */
-  onRestChange: (isAtRest: boolean) => void;
+  /** Called with false when a drag starts, and with true when it ends or the sheet stops moving. */
+  onIdleChange: (isIdle: boolean) => void;
   onDismiss: () => void;
 }
 
@@ -47,7 +47,7 @@ export function useSheetDrag({
   isHidden,
   isScrolledToTop,
   onCollapsedChange,
-  onRestChange,
+  onIdleChange,
   onDismiss,
 }: SheetDragOptions): SheetDrag {
   const offset = useSharedValue(hiddenOffset);
@@ -60,19 +60,19 @@ export function useSheetDrag({
       offset.set(
         withSpring(targetOffset, { ...springs.panel, velocity }, isFinished => {
           if (isFinished) {
-            scheduleOnRN(onRestChange, true);
+            scheduleOnRN(onIdleChange, true);
           }
         }),
       );
     },
-    [offset, onRestChange],
+    [offset, onIdleChange],
   );
 
   useEffect(() => animateOffset(restOffset, 0), [animateOffset, restOffset]);
 
   function handleDragStart(): void {
     'worklet';
-    scheduleOnRN(onRestChange, false);
+    scheduleOnRN(onIdleChange, false);
   }
 
   function handleDragUpdate({ changeY }: { changeY: number }): void {
@@ -93,6 +93,7 @@ export function useSheetDrag({
     // At offset 0 the sheet has stopped, whatever the velocity of the finger.
     animateOffset(shouldCollapse ? collapsedOffset : 0, offset.get() > 0 ? velocityY : 0);
     scheduleOnRN(onCollapsedChange, shouldCollapse);
+    scheduleOnRN(onIdleChange, true);
   }
 
   const headerGesture = usePanGesture({
