@@ -1,4 +1,4 @@
-import { mix, renderGroup, smoothstep, uniform } from 'three/tsl';
+import { mix, smoothstep, uniform } from 'three/tsl';
 import { Vector3, type Node } from 'three/webgpu';
 
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
@@ -19,9 +19,9 @@ const LINE_OPACITY = 0.55;
 /** Opens the Earth for the depth view, on the camera's side of the slice. */
 export class Cutaway {
   /** 1 in the depth view and 0 otherwise. */
-  readonly ratio = uniform(0).setGroup(renderGroup);
+  readonly ratio = uniform(0);
   /** Points to the camera's side of the plane, and shrinks to zero as the camera crosses it. */
-  private readonly frontNormal = uniform(new Vector3()).setGroup(renderGroup);
+  private readonly frontNormal = uniform(new Vector3());
   private readonly fade: Fade;
   private planeNormal = new Vector3();
 

@@ -1,4 +1,4 @@
-import { float, renderGroup, texture, uniform } from 'three/tsl';
+import { float, texture, uniform } from 'three/tsl';
 import { DataTexture, LinearFilter, RedFormat, Vector2, type Node } from 'three/webgpu';
 
 import type { LayerContext } from '../globeLayer';
@@ -46,9 +46,7 @@ export async function loadGlyphAtlas(context: AtlasContext): Promise<GlyphAtlas>
 
   const commonPage = await readPage(COMMON_PAGE_NAME);
   const textureNode = texture(createAtlasTexture([commonPage]));
-  const size = uniform(new Vector2(GLYPH_PAGE_WIDTH, textureNode.value.height)).setGroup(
-    renderGroup,
-  );
+  const size = uniform(new Vector2(GLYPH_PAGE_WIDTH, textureNode.value.height));
   let requestedLanguage: string | null = null;
 
   function setPages(pages: readonly GlyphPage[]): void {

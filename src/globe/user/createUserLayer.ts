@@ -51,6 +51,7 @@ export function createUserLayer(
       const userDotPosition = getUserDotPosition(content, terrain);
       group.visible = userDotPosition !== null;
       arc = null;
+      textBatch.setLabels([]);
       if (userDotPosition) {
         nodes.userDotPosition.value = userDotPosition;
       }
@@ -75,7 +76,9 @@ export function createUserLayer(
         terrain,
       );
       setSpriteCount(mesh, 1 + Math.floor(dottedPoints / ARC_DOT_SPACING_POINTS));
-      textBatch.setLabels(arc ? getDistanceLabels(arc, frame, terrain, glyphAtlas.font) : []);
+      if (arc) {
+        textBatch.setLabels(getDistanceLabels(arc, frame, terrain, glyphAtlas.font));
+      }
     },
 
     dispose: () => [mesh, textBatch.mesh].forEach(disposeMesh),

@@ -29,6 +29,12 @@ describe('selectTiles', () => {
     expect(getAtlasTilePath(firstTile)).toBe('relief/28-4.webp');
   });
 
+  it('takes no imagery where the vector map hides it', () => {
+    const tiles = selectTiles(createFrame({ ...JAPAN_POSE, distanceKm: 1000 }), 3);
+
+    expect(tiles.filter(({ kind }) => kind === 'imagery')).toEqual([]);
+  });
+
   it('takes tiles from both sides of the 180° meridian', () => {
     const frame = createFrame({ target: { latitude: -17, longitude: 179 }, distanceKm: 3000 });
 

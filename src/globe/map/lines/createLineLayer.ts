@@ -13,6 +13,7 @@ import type { BoundingBox } from '@/domain/boundingBox';
 import {
   CLOSE_RANGE_WIDTHS_KM,
   RENDER_ORDER,
+  type GlobeFrame,
   type GlobeLayer,
   type LayerContext,
 } from '../../globeLayer';
@@ -29,6 +30,7 @@ import type { Cutaway } from '../Cutaway';
 import type { Terrain } from '../terrain';
 import { getBoxOutline } from './boxOutline';
 import { createLineShader } from './lineShader';
+import { LINE_STYLES } from './lineStyles';
 import {
   createLineIndices,
   encodeLineVertices,
@@ -94,8 +96,12 @@ export async function createLineLayer(
     }
   }
 
-  function showMeshes([borders, tectonicLines]: LineMeshes, isVisible: boolean): void {
-    borders.visible = isVisible;
+  function showMeshes(
+    [borders, tectonicLines]: LineMeshes,
+    isVisible: boolean,
+    { viewWidthKm }: GlobeFrame,
+  ): void {
+    borders.visible = isVisible && viewWidthKm > LINE_STYLES.border.fadeWidthsKm[0];
     tectonicLines.visible = isVisible && content.platesVisible;
   }
 
@@ -118,12 +124,12 @@ export async function createLineLayer(
     updateFrame(frame) {
       const hasLines = frame.viewWidthKm > CLOSE_RANGE_WIDTHS_KM[0];
       const isFine = hasFineLines(frame);
-      if (isFine) {
+      if (hasLines && isFine) {
         fineLoad ??= loadFineMeshes();
       }
-      showMeshes(coarseMeshes, hasLines && !(isFine && fineMeshes));
+      showMeshes(coarseMeshes, hasLines && !(isFine && fineMeshes), frame);
       if (fineMeshes) {
-        showMeshes(fineMeshes, hasLines && isFine);
+        showMeshes(fineMeshes, hasLines && isFine, frame);
       }
     },
 

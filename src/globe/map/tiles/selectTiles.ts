@@ -15,8 +15,6 @@ import {
 import { getChildNodes, getRootNodes, getTileView, type TileNode } from './tileTree';
 
 const MAX_TEXELS_PER_PIXEL = LEVEL_FADE_TEXELS_PER_PIXEL[1];
-/** The vector map hides the imagery from 500 km down. A zoom out loads it shortly before that. */
-const MIN_IMAGERY_VIEW_WIDTH_KM = 400;
 
 /** The geometric mean of both axes, at the edge nearest the equator, where it is lowest. */
 function getTexelsPerUnit({ level, widestLatitude }: TileNode): number {
@@ -25,7 +23,7 @@ function getTexelsPerUnit({ level, widestLatitude }: TileNode): number {
 
 /** The image tiles that add detail to the view: relief, then imagery, each most central first. */
 export function selectTiles(
-  { camera, pose, viewport, viewWidthKm }: GlobeFrame,
+  { camera, pose, viewport, viewWidthKm, terrainScale }: GlobeFrame,
   pixelRatio: number,
 ): AtlasTile[] {
   const frustum = getViewFrustum(camera, { ...viewport, insets: NO_INSETS });
@@ -52,7 +50,8 @@ export function selectTiles(
     .map(({ node }) => node);
   const reliefTiles =
     viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM ? tiles.filter(tile => tile.level === FINEST_LEVEL) : [];
-  const imageryTiles = viewWidthKm > MIN_IMAGERY_VIEW_WIDTH_KM ? tiles : [];
+  // The flat vector map hides the imagery.
+  const imageryTiles = terrainScale > 0 ? tiles : [];
   return [
     ...reliefTiles.map((tile): AtlasTile => ({ kind: 'relief', tile })),
     ...imageryTiles.map((tile): AtlasTile => ({ kind: 'imagery', tile })),

@@ -1,4 +1,4 @@
-import { float, ivec2, renderGroup, texture, textureLoad, uniform, vec2, vec4 } from 'three/tsl';
+import { float, ivec2, texture, textureLoad, uniform, vec2, vec4 } from 'three/tsl';
 import {
   DataTexture,
   Matrix4,
@@ -41,10 +41,10 @@ const ROW_COUNT = COLUMN_COUNT / 2;
  */
 export class FillMask implements OffscreenPass {
   /** 0 where only the satellite picture shows, and 1 where only the vector map does. */
-  readonly opacity = uniform(0).setGroup(renderGroup);
+  readonly opacity = uniform(0);
   readonly scene = new Scene();
   readonly renderTarget = new RenderTarget(1, 1, { depthBuffer: false });
-  private readonly worldToClip = uniform(new Matrix4()).setGroup(renderGroup);
+  private readonly worldToClip = uniform(new Matrix4());
   private renderedView: PaddedView | null = null;
   private loadedTiles: readonly Tile[] | null = null;
   private readonly loadedTileFlags = new Uint8Array(COLUMN_COUNT * ROW_COUNT);

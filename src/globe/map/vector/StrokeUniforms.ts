@@ -1,4 +1,4 @@
-import { int, renderGroup, uniformArray } from 'three/tsl';
+import { int, sharedUniformGroup, uniformArray } from 'three/tsl';
 import { Color, Vector4, type Node } from 'three/webgpu';
 
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
@@ -36,7 +36,9 @@ export class StrokeUniforms {
       new Vector4(0, cornerKm / EARTH_RADIUS_KM, Number(isDashed), Number(layer === 'land')),
     ];
   });
-  private readonly table = uniformArray<'vec4'>(this.values, 'vec4').setGroup(renderGroup);
+  /** It is uploaded only after `needsUpdate`. */
+  private readonly group = sharedUniformGroup('strokes');
+  private readonly table = uniformArray<'vec4'>(this.values, 'vec4').setGroup(this.group);
   private viewWidthKm = 0;
 
   setViewWidth(viewWidthKm: number): void {
@@ -44,6 +46,7 @@ export class StrokeUniforms {
       return;
     }
     this.viewWidthKm = viewWidthKm;
+    this.group.needsUpdate = true;
     VECTOR_LAYERS.forEach((layer, index) => {
       const style = STROKE_STYLES[layer];
       if (style) {
