@@ -48,7 +48,7 @@ export interface LayerContext extends Pick<GlobePlatform, 'assetReader' | 'logEr
 }
 
 export interface GlobeFrame {
-  /** Its matrices are already updated for this frame. */
+  /** Its position and matrices are those of this frame. Its `quaternion` is not set. */
   camera: PerspectiveCamera;
   /** The same object until the camera moves. */
   pose: CameraPose;

@@ -41,8 +41,7 @@ test('the land is filled when its shader compiles after the last tile has loaded
   page,
   agencyUrl,
 }) => {
-  await openApp(page, { agencyUrl });
-  await page.evaluate(() => {
+  await page.addInitScript(() => {
     const { createRenderPipelineAsync } = GPUDevice.prototype;
     GPUDevice.prototype.createRenderPipelineAsync = async function (descriptor) {
       const pipeline = await createRenderPipelineAsync.call(this, descriptor);
@@ -50,8 +49,30 @@ test('the land is filled when its shader compiles after the last tile has loaded
       return pipeline;
     };
   });
+  await openApp(page, { agencyUrl });
 
   await expectVectorCoast(page);
+});
+
+test('the land follows a pan that is too short to render its mask again', async ({
+  page,
+  agencyUrl,
+}) => {
+  await openApp(page, { agencyUrl });
+  await expectVectorCoast(page);
+  const transect = Array.from({ length: 20 }, (_, index) => ({
+    ...COAST,
+    latitude: LAND.latitude - 0.02 * index,
+  }));
+  const findCoastIndex = async (target: typeof COAST) =>
+    (await captureColors(page, await showView(page, target, 80), transect)).indexOf(
+      GROUND_COLORS.flatSea,
+    );
+  const expectedIndex = await findCoastIndex(COAST);
+
+  await expect
+    .poll(() => findCoastIndex({ ...COAST, latitude: COAST.latitude + 0.1 }))
+    .toBe(expectedIndex);
 });
 
 test('a fine vector tile that fails leaves the coarse one', async ({ page, agencyUrl }) => {

@@ -9,10 +9,12 @@ import { getDotProjection, projectDot, type DotProjection } from '../depth/dotPr
 import { RENDER_ORDER, type GlobeLayer, type LayerContext } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
 import type { Terrain } from '../map/terrain';
+import { isAboveHorizon } from '../projectToScreen';
 import { getSceneTraits } from '../sceneTraits';
 import { disposeMesh } from '../shaders/overlayMesh';
 import { createSpriteMesh, setSpriteCount } from '../shaders/sprites';
 import type { GlyphAtlas } from '../text/glyphAtlas';
+import { toWorldPosition } from '../worldSpace';
 import { packMarkers } from './buildMarkerSet';
 import { getSeparatorIndex } from './magnitudeTextShader';
 import { FLOATS_PER_MARKER, type MarkerSet } from './markerSet';
@@ -52,6 +54,7 @@ export function createSolidMarkerLayer(
   );
   let content: GlobeContent | null = null;
   let markers: MarkerSet | undefined;
+  let positions: Vector3[] = [];
   let selectionStartMs = -Infinity;
 
   function showMarkers({ scene, selectedEvent, featuredEvent }: GlobeContent): void {
@@ -60,6 +63,7 @@ export function createSolidMarkerLayer(
     const transientEvents = [...(timeline?.largeEvents ?? [])].sort(compareStrongestFirst);
     const events = [...new Set([...permanentEvents, ...transientEvents])];
     markers = runToCompletion(packMarkers(events, scene, terrain));
+    positions = events.map(event => toWorldPosition(event));
     markerTexture.setMarkers(markers);
     setSpriteCount(mesh, events.length);
     nodes.permanentCount.value = permanentEvents.size;
@@ -85,11 +89,13 @@ export function createSolidMarkerLayer(
       }
     },
 
-    updateFrame({ timeMs, pose }) {
+    updateFrame(frame) {
+      const { timeMs, pose } = frame;
       if (!content) {
         return;
       }
       const { section } = getSceneTraits(content.scene);
+      mesh.visible = positions.some(position => section || isAboveHorizon(position, frame));
       if (section && markers && content.selectedEvent) {
         markerTexture.setMarkers(projectMarkers(markers, getDotProjection(section, pose)));
       }

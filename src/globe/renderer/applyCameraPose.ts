@@ -18,16 +18,19 @@ export function applyCameraPose(
 ): void {
   const normal = toWorldPosition(pose.target);
   const forward = getSurfaceTangent(pose.target, pose.headingDegrees);
-  const target = normal.clone().multiplyScalar(1 - pose.targetDepthKm / EARTH_RADIUS_KM);
   const distance = pose.distanceKm / EARTH_RADIUS_KM;
   const tilt = toRadians(pose.tiltDegrees);
+  const up = forward.clone().multiplyScalar(Math.cos(tilt)).addScaledVector(normal, Math.sin(tilt));
+  const right = forward.cross(normal);
+  const backward = right.clone().cross(up);
   camera.position
-    .copy(target)
-    .addScaledVector(normal, distance * Math.cos(tilt))
-    .addScaledVector(forward, -distance * Math.sin(tilt));
-  camera.up.copy(forward).multiplyScalar(Math.cos(tilt)).addScaledVector(normal, Math.sin(tilt));
-  camera.lookAt(target);
-  camera.updateMatrixWorld();
+    .copy(normal)
+    .multiplyScalar(1 - pose.targetDepthKm / EARTH_RADIUS_KM)
+    .addScaledVector(backward, distance);
+  // three would otherwise derive these matrices from a quaternion, again in each render pass.
+  camera.matrixWorldAutoUpdate = false;
+  camera.matrixWorld.makeBasis(right, up, backward).setPosition(camera.position);
+  camera.matrixWorldInverse.copy(camera.matrixWorld).invert();
 
   const { width, height } = viewport;
   const center = getViewCenter(viewport);

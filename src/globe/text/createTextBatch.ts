@@ -101,7 +101,7 @@ export function createTextBatch(options: TextBatchOptions): TextBatch {
     vertices.clearUpdateRanges();
     vertices.addUpdateRange(0, vertexCount * VERTEX_STRIDE);
     vertices.needsUpdate = true;
-    opacities.array.fill(1);
+    opacities.array.fill(1, 0, vertexCount);
     opacities.needsUpdate = true;
     geometry.setDrawRange(0, (vertexCount / VERTICES_PER_GLYPH) * QUAD_INDICES.length);
     mesh.visible = vertexCount > 0;

@@ -1,16 +1,22 @@
 import { getIntensityAt } from '@/domain/event/shaking';
-import { EARTH_RADIUS_KM, getDistanceKm } from '@/domain/geodesy';
+import {
+  EARTH_RADIUS_KM,
+  getBearingDegrees,
+  getDestination,
+  getDistanceKm,
+} from '@/domain/geodesy';
 import { createShakingMap } from '@/domain/impact/shakingMap';
 import { HORIZONTAL_AXIS } from '@/globe/map/labels/screenBox';
 import { projectToScreen } from '@/globe/projectToScreen';
 import { getRuptureSegments } from '@/globe/shaking/createRuptureLayer';
 import { placeNumerals } from '@/globe/shaking/placeNumerals';
 import { computeShakingField } from '@/globe/shaking/shakingField';
+import { getArcBoxes } from '@/globe/user/arcBoxes';
 import { runToCompletion } from '@/scheduling/steps';
 
-import { createReport } from '../../support/factories';
+import { createEvent, createReport } from '../../support/factories';
 import { createGrid } from '../../support/intensityGrids';
-import { FLAT_TERRAIN, VIEWPORT } from '../globeFixtures';
+import { createContent, FLAT_TERRAIN, VIEWPORT } from '../globeFixtures';
 import { createFrame } from '../map/mapFixtures';
 
 const FIJI = { latitude: -17, longitude: 179.8 };
@@ -78,6 +84,20 @@ describe.each([
     }));
 
     expect(getNumerals({ ...request, obstacles })[0]?.level).toBe('VII');
+  });
+
+  it('moves a numeral off the arc to the user', () => {
+    const currentNumerals = getNumerals(request);
+    const [, , crossedNumeral] = currentNumerals;
+    const userPosition = getDestination(FIJI, getBearingDegrees(FIJI, crossedNumeral.point), 3000);
+    const content = createContent({ selectedEvent: createEvent(REPORT), userPosition });
+    const obstacles = getArcBoxes(content, frame, FLAT_TERRAIN);
+
+    const numerals = getNumerals({ ...request, obstacles, currentNumerals });
+
+    expect(numerals.filter(({ level }) => level === crossedNumeral.level)).toEqual([
+      expect.not.objectContaining({ point: crossedNumeral.point }),
+    ]);
   });
 
   it('keeps its numerals in place after a small drag', () => {

@@ -14,8 +14,10 @@ interface ShownLabel {
 function getLabelId(label: TextLabel): string {
   const { text, sizePoints, color, position, offsetPoints, linePoints } = label;
   // An offset is a difference of screen positions, so its last digits vary as the camera moves.
-  const offset = offsetPoints?.map(value => Math.round(value * 1e6));
-  return `${text} ${sizePoints} ${color} ${position.x} ${position.y} ${offset} ${linePoints?.length()}`;
+  const values = [position.x, position.y, sizePoints, linePoints?.length() ?? 0].concat(
+    offsetPoints ?? [],
+  );
+  return `${text} ${color} ${values.map(value => Math.round(value * 1e6))}`;
 }
 
 /** Draws each placement's labels, fading in the new ones and fading out those that are gone. */

@@ -38,7 +38,7 @@ export interface ScreenSite {
 
 function getStyle({ site, isEmphasized, isWhite }: ScreenSite): TownStyle {
   const population = Math.max(site.population, isEmphasized ? MEDIUM_TOWN_POPULATION : 0);
-  const [style] = TOWN_STYLES.filter(({ minPopulation }) => population >= minPopulation);
+  const style = TOWN_STYLES.find(({ minPopulation }) => population >= minPopulation)!;
   return isWhite ? { ...style, color: MAP_LABEL_COLORS.largeTown } : style;
 }
 
@@ -134,7 +134,7 @@ export function addSite(layout: LabelLayout, screenSite: ScreenSite): boolean {
   const text = wrapName(site.name);
   const { widthEm, heightEm } = layout.font.measureText(text);
   const halfSize = new Vector2(widthEm, heightEm).multiplyScalar(sizePoints / 2);
-  const variant = layout.font.canDrawText(text) ? findVariant(layout, screenSite, halfSize) : null;
+  const variant = heightEm > 0 ? findVariant(layout, screenSite, halfSize) : null;
   if (variant === null) {
     return false;
   }

@@ -1,11 +1,11 @@
-import type { Quaternion, Vector3 } from 'three/webgpu';
+import { Quaternion, type PerspectiveCamera, type Vector3 } from 'three/webgpu';
 
 import type { Viewport } from '../../camera/viewport';
 import type { GlobeFrame } from '../../globeLayer';
 
 // The padding covers the view until the camera has moved by this share of its distance from the
 // ground, or turned by this angle.
-export const MAX_TRAVEL_RATIO = 0.05;
+export const MAX_TRAVEL_RATIO = 0.07;
 export const MAX_TURN_RADIANS = 0.025;
 
 /** The view for which something was prepared with a margin, so that it serves several frames. */
@@ -17,6 +17,10 @@ export interface PaddedView {
   maxTravel: number;
 }
 
+function getRotation(camera: PerspectiveCamera): Quaternion {
+  return new Quaternion().setFromRotationMatrix(camera.matrixWorld);
+}
+
 /** `groundDistance` is in Earth radii. */
 export function createPaddedView(
   { camera, viewport }: GlobeFrame,
@@ -25,7 +29,7 @@ export function createPaddedView(
   return {
     viewport,
     cameraPosition: camera.position.clone(),
-    cameraRotation: camera.quaternion.clone(),
+    cameraRotation: getRotation(camera),
     maxTravel: MAX_TRAVEL_RATIO * groundDistance,
   };
 }
@@ -34,6 +38,6 @@ export function isViewCovered(view: PaddedView, { camera, viewport }: GlobeFrame
   return (
     view.viewport === viewport &&
     view.cameraPosition.distanceTo(camera.position) < view.maxTravel &&
-    view.cameraRotation.angleTo(camera.quaternion) < MAX_TURN_RADIANS
+    view.cameraRotation.angleTo(getRotation(camera)) < MAX_TURN_RADIANS
   );
 }
