@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { HOUR_MS } from '@/domain/time';
 import { GROUND_COLORS } from '@/globe/map/vector/vectorStyles';
 
+import { createReport } from '../support/factories';
 import { test } from './support/fixtures';
 import { installGpuProbe } from './support/gpuProbe';
 import { captureColors, showView } from './support/mapViews';
@@ -52,6 +54,32 @@ test('the land is filled when its shader compiles after the last tile has loaded
   await openApp(page, { agencyUrl });
 
   await expectVectorCoast(page);
+});
+
+test('the land is filled when the launch opens on a felt earthquake', async ({
+  page,
+  agency,
+  agencyUrl,
+}) => {
+  const timeUtc = Date.now() - HOUR_MS;
+  agency.publishReports([createReport({ ...COAST, longitude: 130.6, magnitude: 6, timeUtc })]);
+
+  await openApp(page, { agencyUrl, location: `${COAST.latitude},130.8` });
+
+  await expect
+    .poll(async () => filterByColor(await captureGlobePixels(page), GROUND_COLORS.land, 3).length)
+    .toBeGreaterThan(50_000);
+});
+
+test('a first zoom compiles no shader', async ({ page, agencyUrl }) => {
+  await page.addInitScript(installGpuProbe);
+  await openApp(page, { agencyUrl });
+  await expect.poll(() => countFramesInOneSecond(page)).toBe(0);
+  const expectedCount = await page.evaluate(() => window.gpuProbe.shaderCount);
+
+  await expectVectorCoast(page);
+
+  expect(await page.evaluate(() => window.gpuProbe.shaderCount)).toBe(expectedCount);
 });
 
 test('the land follows a pan that is too short to render its mask again', async ({

@@ -128,6 +128,17 @@ describe('preloadShaders', () => {
     expect(renderer.compileAsync).toHaveBeenCalledTimes(1);
   });
 
+  it('skips a shader that a frame has started to compile', async () => {
+    const mesh = createMesh();
+    const { frameRenderer, renderFrame, renderer } = createFrameRenderer([mesh]);
+    frameRenderer.preloadShaders({ object: mesh, dispose: () => {} }, new Scene());
+
+    renderFrame();
+    await jest.runAllTimersAsync();
+
+    expect(renderer.compileAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('compiles nothing while the camera moves', async () => {
     const { renderFrame, renderer } = preloadMeshes([createMesh()]);
 

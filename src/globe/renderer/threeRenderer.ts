@@ -55,7 +55,7 @@ function listMeshes(root: Object3D): OverlayMesh[] {
  */
 export class FrameRenderer {
   private readonly shaderStates = new Map<NodeMaterial['fragmentNode'], 'compiling' | 'ready'>();
-  private readonly preloadQueue: ShaderUse[] = [];
+  private preloadQueue: ShaderUse[] = [];
   private isDisposed = false;
 
   constructor(
@@ -107,9 +107,12 @@ export class FrameRenderer {
     // render() starts a permanent requestAnimationFrame loop, which would drain the battery of an
     // idle phone. In three r188 the only public method that stops it is dispose().
     (renderer as unknown as AnimationLoopOwner)._animation.stop();
-    const queuedUse = isCameraMoving ? undefined : this.preloadQueue.shift();
-    if (queuedUse) {
-      this.compileAfterFrame(queuedUse);
+    // A second compileAsync() of a shader resolves before the first has its pipeline.
+    this.preloadQueue = this.preloadQueue.filter(
+      ({ mesh }) => !this.shaderStates.has(mesh.material.fragmentNode),
+    );
+    if (this.preloadQueue.length > 0 && !isCameraMoving) {
+      this.compileAfterFrame(this.preloadQueue[0]);
     }
   }
 
@@ -119,8 +122,7 @@ export class FrameRenderer {
   }
 
   private async compileAfterFrame(use: ShaderUse): Promise<void> {
-    const { fragmentNode } = use.mesh.material;
-    this.shaderStates.set(fragmentNode, this.shaderStates.get(fragmentNode) ?? 'compiling');
+    this.shaderStates.set(use.mesh.material.fragmentNode, 'compiling');
     await yieldToEventLoop();
     if (!this.isDisposed) {
       await this.compileShader(use).then(this.context.requestFrame, error =>
