@@ -28,8 +28,8 @@ export const HEXAGON_HALF_SIZE_POINTS = { halfWidth: 13, halfHeight: 10.5 };
 const SPIRAL_POINT_COUNT = 400;
 /** The golden angle, which spreads a spiral's points evenly over all bearings. */
 const SPIRAL_STEP_DEGREES = 137.508;
-/** The radius of the second spiral for the strongest level, as a share of the first's. */
-const PEAK_SPIRAL_RATIO = 0.25;
+/** The radius of a band's second search, as a share of the first's. A wider band gets none. */
+const BAND_RADIUS_RATIOS = { min: 0.15, max: 0.6 };
 /** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
 const CONTOUR_CLEARANCE_POINTS = 2;
 const CLEARANCE_BEARINGS = [0, 90, 180, 270];
@@ -69,11 +69,18 @@ function getSearchArea({ field, frame }: PlacementRequest): Circle {
     : { center: frame.pose.target, radiusKm: viewRadiusKm };
 }
 
-/** The points inside the field of a spiral that is densest at its centre, best first. */
-function listCandidates({ field, terrain }: PlacementRequest, area: Circle): Candidate[] {
+/**
+ * The points of a spiral over `area` that are inside the field, best first. With an `exponent` of 0.5
+ * they are evenly spaced, and with 1 they are densest at the centre.
+ */
+function listCandidates(
+  { field, terrain }: PlacementRequest,
+  area: Circle,
+  exponent: number,
+): Candidate[] {
   const candidates: Candidate[] = [];
   for (let index = 0; index < SPIRAL_POINT_COUNT; index++) {
-    const radiusRatio = index / SPIRAL_POINT_COUNT;
+    const radiusRatio = (index / SPIRAL_POINT_COUNT) ** exponent;
     const point = getDestination(
       area.center,
       index * SPIRAL_STEP_DEGREES,
@@ -143,19 +150,20 @@ export function* placeNumerals(request: PlacementRequest): Steps<Numeral[]> {
   }
 
   function* findNewNumeral(level: IntensityLevel): Steps<Numeral | undefined> {
-    candidates ??= listCandidates(request, searchArea);
+    candidates ??= listCandidates(request, searchArea, 1);
     yield;
     const points = getBandPoints(candidates, level);
     const numeral = findPlaceable(level, points);
-    if (numeral || points.length === 0 || level !== field.map.levels.at(-1)) {
+    const extentKm = Math.max(...points.map(point => getDistanceKm(points[0], point)));
+    if (numeral || points.length === 0 || extentKm > BAND_RADIUS_RATIOS.max * searchArea.radiusKm) {
       return numeral;
     }
     yield;
-    // Labels crowd the strongest band, and its gaps can be narrower than the spiral's spacing.
-    const peakArea = { center: points[0], radiusKm: PEAK_SPIRAL_RATIO * searchArea.radiusKm };
-    const peakPoints = getBandPoints(listCandidates(request, peakArea), level);
+    // Labels crowd the inner bands, and their gaps can be narrower than the spiral's spacing.
+    const radiusKm = Math.max(extentKm, BAND_RADIUS_RATIOS.min * searchArea.radiusKm);
+    const bandCandidates = listCandidates(request, { center: points[0], radiusKm }, 0.5);
     yield;
-    return findPlaceable(level, peakPoints);
+    return findPlaceable(level, getBandPoints(bandCandidates, level));
   }
 
   const numerals: Numeral[] = [];

@@ -29,6 +29,9 @@ import type { ViewCell } from './viewCells';
 
 /** Labels avoid this many of the markers in view, from the strongest down. */
 const MAX_MARKER_COUNT = 200;
+/** A name that touched a distance or a speed would read as part of it. */
+const ANNOTATION_GAP_POINTS = 6;
+const CONTROL_GAP_POINTS = 3;
 
 /** The box in which the text shader draws `label`. */
 export function getLabelBox(label: TextLabel, frame: GlobeFrame, font: TextMeasurer): ScreenBox {
@@ -84,13 +87,21 @@ export function getSolidBoxes(
     const center = projectToScreen(label.position, frame);
     boxes.push(createUprightBox(center, halfWidthPoints, TAG_HALF_HEIGHT_POINTS));
   }
-  return [...boxes, ...labels.map(label => getLabelBox(label, frame, font))];
+  for (const label of labels) {
+    const box = getLabelBox(label, frame, font);
+    boxes.push({ ...box, halfWidth: box.halfWidth + ANNOTATION_GAP_POINTS });
+  }
+  return boxes;
 }
 
 export function getControlBoxes({ controlRects }: GlobeContent, frame: GlobeFrame): ScreenBox[] {
   return Object.values(controlRects).map(({ x, y, width, height }) => {
     const center = new Vector2(x + width / 2, frame.viewport.height - y - height / 2);
-    return createUprightBox(center, width / 2, height / 2);
+    return createUprightBox(
+      center,
+      width / 2 + CONTROL_GAP_POINTS,
+      height / 2 + CONTROL_GAP_POINTS,
+    );
   });
 }
 
