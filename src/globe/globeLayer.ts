@@ -1,10 +1,4 @@
-import type {
-  Object3D,
-  PerspectiveCamera,
-  RenderTarget,
-  Scene,
-  WebGPURenderer,
-} from 'three/webgpu';
+import type { Object3D, PerspectiveCamera, WebGPURenderer } from 'three/webgpu';
 
 import type { QuakeEvent } from '@/domain/quakeEvent';
 import type { BoundaryPoint } from '@/domain/tectonics/boundaryPoint';
@@ -70,16 +64,9 @@ export function isCloseRange({ viewWidthKm }: GlobeFrame): boolean {
   return viewWidthKm < (CLOSE_RANGE_WIDTHS_KM[0] + CLOSE_RANGE_WIDTHS_KM[1]) / 2;
 }
 
-export interface OffscreenPass {
-  scene: Scene;
-  renderTarget: RenderTarget;
-}
-
 /** One part of the scene. Layers are created again, with a new renderer, after a device loss. */
 export interface GlobeLayer {
   object: Object3D;
-  /** The layer renders it by itself, in `updateFrame`. */
-  offscreenPass?: OffscreenPass;
   /** Called before the first frame and whenever a field changes; a frame follows. */
   setContent?(content: GlobeContent): void;
   /** Called before each frame is drawn. */
@@ -98,10 +85,5 @@ export interface LayerDefinition {
   name: string;
   /** Called in each frame until it first returns true. The layer is then created, and kept. */
   isNeeded(content: GlobeContent, frame: GlobeFrame): boolean;
-  /**
-   * Creates the layer and its shaders before it is needed, since that would stall a zoom or a
-   * flight. It must load no asset and allocate no large texture until then.
-   */
-  isPreloaded?: boolean;
   createLayer(): GlobeLayer | Promise<GlobeLayer>;
 }

@@ -85,14 +85,12 @@ export async function createBaseMap(
         isNeeded: ({ scene }, { viewWidthKm, isCameraMoving }) =>
           (viewWidthKm < MAX_TILED_VIEW_WIDTH_KM && !isCameraMoving) ||
           getSceneTraits(scene).section !== null,
-        isPreloaded: true,
         createLayer: () => createTiledSurfaceLayer(context, inputs),
       },
       {
         name: 'vector map',
         isNeeded: (_content, { viewWidthKm, isCameraMoving }) =>
           viewWidthKm < MAX_VECTOR_VIEW_WIDTH_KM && !isCameraMoving,
-        isPreloaded: true,
         createLayer: () => createVectorLayer(context, inputs),
       },
     ],

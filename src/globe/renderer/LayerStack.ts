@@ -4,12 +4,8 @@ import { yieldToEventLoop } from '@/scheduling/timeSlicing';
 
 import type { GlobeFrame, GlobeLayer, LayerContext, LayerDefinition } from '../globeLayer';
 import type { GlobeContent } from '../globeView.types';
-import type { FrameRenderer } from './threeRenderer';
 
-/**
- * The layers of the scene. Each is created in a task of its own: when it is first needed, or, if it
- * is preloaded, once the camera rests and no other is needed.
- */
+/** The layers of the scene. Each is created when it is first needed, in a task of its own. */
 export class LayerStack {
   readonly scene = new Scene();
   /** In the order of their definitions, after the surface. */
@@ -22,7 +18,6 @@ export class LayerStack {
 
   constructor(
     private readonly context: Pick<LayerContext, 'requestFrame' | 'logError'>,
-    private readonly frameRenderer: Pick<FrameRenderer, 'preloadShaders'>,
     private readonly surfaceLayer: GlobeLayer,
     private readonly definitions: readonly LayerDefinition[],
   ) {
@@ -42,9 +37,7 @@ export class LayerStack {
     this.layers.forEach(layer => layer.updateFrame?.(frame));
     const { content, pendingDefinitions } = this;
     if (this.state === 'idle' && content) {
-      const definition =
-        pendingDefinitions.find(({ isNeeded }) => isNeeded(content, frame)) ??
-        pendingDefinitions.find(({ isPreloaded }) => isPreloaded && !frame.isCameraMoving);
+      const definition = pendingDefinitions.find(({ isNeeded }) => isNeeded(content, frame));
       if (definition) {
         this.addLayer(definition);
       }
@@ -61,7 +54,7 @@ export class LayerStack {
     this.pendingDefinitions = this.pendingDefinitions.filter(other => other !== definition);
     await yieldToEventLoop();
     try {
-      this.insertLayer(await definition.createLayer(), definition);
+      this.insertLayer(await definition.createLayer(), this.definitions.indexOf(definition));
     } catch (error) {
       this.context.logError(`The globe's ${definition.name} layer failed to load`, error);
     }
@@ -71,17 +64,14 @@ export class LayerStack {
     }
   }
 
-  private insertLayer(layer: GlobeLayer, definition: LayerDefinition): void {
+  private insertLayer(layer: GlobeLayer, index: number): void {
     if (this.state === 'disposed' || !this.content) {
       layer.dispose();
       return;
     }
     layer.setContent?.(this.content);
-    this.createdLayers[this.definitions.indexOf(definition)] = layer;
+    this.createdLayers[index] = layer;
     this.layers = [this.surfaceLayer, ...Object.values(this.createdLayers)];
     this.scene.add(layer.object);
-    if (definition.isPreloaded) {
-      this.frameRenderer.preloadShaders(layer, this.scene);
-    }
   }
 }

@@ -61,20 +61,15 @@ export async function createGlobeRenderer({
   const terrain = await loadTerrain(context);
   const cutaway = new Cutaway(context);
   const baseMap = await createBaseMap(context, terrain, cutaway);
-  const camera = new PerspectiveCamera();
-  camera.coordinateSystem = renderer.coordinateSystem;
-  const frameRenderer = new FrameRenderer(context, camera);
-  const layerStack = new LayerStack(context, frameRenderer, baseMap.surfaceLayer, [
+  const layerStack = new LayerStack(context, baseMap.surfaceLayer, [
     ...baseMap.closeRangeDefinitions,
     ...createLayerDefinitions(context, terrain, cutaway, baseMap),
   ]);
   const imageryDimming = new Fade(context);
-  const { scene } = layerStack;
-  await frameRenderer.compileShader({
-    mesh: baseMap.surfaceLayer.object,
-    scene,
-    renderTarget: null,
-  });
+  const camera = new PerspectiveCamera();
+  camera.coordinateSystem = renderer.coordinateSystem;
+  const frameRenderer = new FrameRenderer(context, camera);
+  await frameRenderer.compileShader(baseMap.surfaceLayer.object, layerStack.scene);
   const getFrame = (): GlobeFrame => createFrame(camera, cameraState, performance.now());
 
   function drawFrame(): void {
@@ -100,7 +95,7 @@ export async function createGlobeRenderer({
       imageryDimming.advanceTo(frame.timeMs),
     );
     layerStack.updateFrame(frame);
-    frameRenderer.renderFrame(scene, frame);
+    frameRenderer.renderFrame(layerStack.scene);
     surface.presentFrame();
   }
 

@@ -77,25 +77,21 @@ export function createLayerDefinitions(
     {
       name: 'shaking',
       isNeeded: ({ shakingMap }) => shakingMap !== null,
-      isPreloaded: true,
       createLayer: () => createShakingLayer(context, terrain, baseMap, drawnShaking),
     },
     {
       name: 'intensity numeral',
       isNeeded: ({ shakingMap }) => shakingMap !== null,
-      isPreloaded: true,
       createLayer: () => createNumeralLayer(context, terrain, drawnShaking, labelPlacement),
     },
     {
       name: 'rupture',
       isNeeded: ({ shakingMap }) => Boolean(shakingMap?.rupture.length),
-      isPreloaded: true,
       createLayer: () => createRuptureLayer(context, terrain),
     },
     {
       name: 'band',
       isNeeded: (content, frame) => hasBands(content, frame) && !frame.isCameraMoving,
-      isPreloaded: true,
       createLayer: () => createBandLayer(context),
     },
     {

@@ -1,4 +1,4 @@
-import { Vector3 } from 'three/webgpu';
+import { BufferGeometry } from 'three/webgpu';
 import { shallow } from 'zustand/shallow';
 
 import type { Steps } from '@/scheduling/steps';
@@ -23,8 +23,7 @@ export function createNumeralLayer(
   labelPlacement: LabelPlacement,
 ): GlobeLayer {
   const mesh = createOverlayMesh(
-    // Never drawn. Preloading the shader needs its attributes.
-    createNumeralGeometry([{ level: 'X', position: new Vector3() }]),
+    new BufferGeometry(),
     createNumeralShader(context.uniforms),
     RENDER_ORDER.intensityNumerals,
   );

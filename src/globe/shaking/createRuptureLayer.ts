@@ -1,5 +1,5 @@
 import { attribute, color, unpremultiplyAlpha, varying, vec3, vec4 } from 'three/tsl';
-import { Vector3, type BufferGeometry } from 'three/webgpu';
+import { BufferGeometry, type Vector3 } from 'three/webgpu';
 
 import { EARTH_RADIUS_KM } from '@/domain/geodesy';
 import type { Rupture } from '@/domain/impact/eventDetails';
@@ -91,9 +91,7 @@ function createRuptureShader(terrain: Terrain, uniforms: GlobeUniforms): Overlay
 /** The outline of the fault planes that slipped. */
 export function createRuptureLayer({ uniforms }: LayerContext, terrain: Terrain): GlobeLayer {
   const shader = createRuptureShader(terrain, uniforms);
-  // Never drawn. Preloading the shader needs its attributes.
-  const geometry = createRuptureGeometry([[new Vector3(), new Vector3()]]);
-  const mesh = createOverlayMesh(geometry, shader, RENDER_ORDER.rupture);
+  const mesh = createOverlayMesh(new BufferGeometry(), shader, RENDER_ORDER.rupture);
   mesh.visible = false;
   let rupture: Rupture | undefined;
 

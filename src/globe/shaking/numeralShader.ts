@@ -54,7 +54,7 @@ function getStrokeCells(level: IntensityLevel): TableCell[] {
 }
 
 /** `numerals` must not be empty. */
-export function createNumeralGeometry(numerals: readonly Omit<Numeral, 'point'>[]): BufferGeometry {
+export function createNumeralGeometry(numerals: readonly Numeral[]): BufferGeometry {
   return createVertexGeometry(
     numerals.flatMap(({ position, level }) =>
       QUAD_CORNERS.map(([x, y]) => ({

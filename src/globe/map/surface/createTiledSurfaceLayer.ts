@@ -100,7 +100,6 @@ export function createTiledSurfaceLayer(context: LayerContext, inputs: SurfaceIn
   };
   const mesh = createOverlayMesh(createScreenGrid(), shader, RENDER_ORDER.surface + 1);
   mesh.material.transparent = false;
-  mesh.visible = false;
   // The renderer skips the mesh while its shader is compiling. Once drawn, it covers the screen.
   mesh.onDrawn = () => {
     baseMesh.visible = false;

@@ -49,7 +49,9 @@ export class TileAtlas {
 
   constructor(private readonly renderer: WebGPURenderer) {
     this.texture.setValues({ magFilter: LinearFilter, minFilter: LinearFilter });
+    // Allocates the texture on the GPU without uploading anything.
     this.texture.source.dataReady = false;
+    this.texture.needsUpdate = true;
     this.pageTable = new DataTexture(this.pageEntries, PAGE_TABLE_WIDTH, PAGE_TABLE_HEIGHT);
     this.pageTable.needsUpdate = true;
   }
@@ -57,8 +59,6 @@ export class TileAtlas {
   uploadImage(slot: number, image: DecodedImage): void {
     const stagingTexture = createImageTexture(image);
     const origin = getSlotPosition(slot).multiplyScalar(PADDED_TILE_SIZE);
-    // Until its first update, three binds a 1×1 texture in place of the atlas.
-    this.texture.needsUpdate = true;
     this.renderer.copyTextureToTexture(stagingTexture, this.texture, null, origin);
     stagingTexture.dispose();
   }

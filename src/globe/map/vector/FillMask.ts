@@ -11,7 +11,7 @@ import {
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { getFocalLength } from '../../camera/viewport';
-import type { GlobeFrame, OffscreenPass } from '../../globeLayer';
+import type { GlobeFrame } from '../../globeLayer';
 import { MAX_MAP_UV } from '../equirectangular';
 import { getColumnCount, getTileIndex, type Tile } from '../tiles/tileGrid';
 import {
@@ -39,7 +39,7 @@ const ROW_COUNT = COLUMN_COUNT / 2;
  * ground from this image, which also clips Natural Earth's layers to OpenStreetMap's land. It
  * extends beyond the view, so most frames of a drag need no second render pass.
  */
-export class FillMask implements OffscreenPass {
+export class FillMask {
   /** 0 where only the satellite picture shows, and 1 where only the vector map does. */
   readonly opacity = uniform(0);
   readonly scene = new Scene();

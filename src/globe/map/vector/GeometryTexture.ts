@@ -20,6 +20,7 @@ function createWordTexture(words: Uint32Array | null, rowCount: number): DataTex
     UnsignedIntType,
   );
   wordTexture.source.dataReady = words !== null;
+  wordTexture.needsUpdate = true;
   return wordTexture;
 }
 
@@ -46,9 +47,6 @@ export class GeometryTexture {
     const paddedWords = new Uint32Array(rowCount * ROW_LENGTH);
     paddedWords.set(words);
     const stagingTexture = createWordTexture(paddedWords, rowCount);
-    stagingTexture.needsUpdate = true;
-    // Until its first update, three allocates no GPU memory for the texture.
-    this.texture.needsUpdate = true;
     this.renderer.copyTextureToTexture(
       stagingTexture,
       this.texture,

@@ -140,7 +140,6 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
 
   return {
     object: strokeGroup,
-    offscreenPass: fillMask,
     pause: cancelLoads,
 
     updateFrame(frame) {
