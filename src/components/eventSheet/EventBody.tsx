@@ -103,7 +103,7 @@ export function EventBody({
       />
       <LowerSections
         event={event}
-        displayedReport={displayedEvent}
+        displayedEvent={displayedEvent}
         details={details}
         mainTowns={mainTowns}
         onEventPress={onEventPress}

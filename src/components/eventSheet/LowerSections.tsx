@@ -12,7 +12,7 @@ import { EventHistorySection } from '@/components/history/EventHistorySection';
 import { AftershockSection } from '@/components/sequence/AftershockSection';
 import { useSheetState } from '@/components/ui/sheetState';
 import type { TownShaking } from '@/domain/impact/mainTowns';
-import type { QuakeEvent, Report } from '@/domain/quakeEvent';
+import type { QuakeEvent } from '@/domain/quakeEvent';
 import { useSheetLayout } from '@/hooks/layout/useSheetLayout';
 
 import { AboutFigures } from './details/AboutFigures';
@@ -23,7 +23,7 @@ import { ProductStatus } from './ProductStatus';
 import type { EventSectionProps } from './SheetSection';
 
 interface LastSectionsProps extends EventSectionProps {
-  displayedReport: Report;
+  displayedEvent: QuakeEvent;
   onEventPress: (event: QuakeEvent) => void;
 }
 
@@ -33,7 +33,7 @@ interface LastSectionsProps extends EventSectionProps {
  */
 function LastSections({
   event,
-  displayedReport,
+  displayedEvent,
   details,
   onEventPress,
 }: LastSectionsProps): ReactElement {
@@ -58,14 +58,14 @@ function LastSections({
   return (
     <>
       <AftershockSection
-        event={event}
+        event={displayedEvent}
         forecast={details.forecast}
         onMainshockPress={onEventPress}
       />
       {/* It downloads a century of events. */}
       {hasExpanded && <EventHistorySection event={event} onEventPress={onEventPress} />}
       <MechanismSection event={event} details={details} />
-      <DetailsSection event={event} displayedReport={displayedReport} />
+      <DetailsSection event={event} displayedReport={displayedEvent} />
       <AboutFigures event={event} details={details} />
     </>
   );

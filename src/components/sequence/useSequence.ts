@@ -4,13 +4,17 @@ import { useCallback, useMemo } from 'react';
 import { ARCHIVE_PARTS, getPartStartUtc } from '@/domain/archive/archiveParts';
 import { combineEvents, type KnownEvents } from '@/domain/archive/combineEvents';
 import { findMagnitudeLimit, type MagnitudeLimit } from '@/domain/archive/partCoverage';
+import { getSingleSource } from '@/domain/filters/filter';
+import { getEventForSource } from '@/domain/filters/filterEvents';
 import { sliceEvents, SOURCES, type QuakeEvent } from '@/domain/quakeEvent';
 import { findSequence, groupNearbySequences, type Sequence } from '@/domain/sequences/sequence';
+import { useActiveFilter } from '@/hooks/filters/useActiveFilter';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useArchiveLoad, useKnownEvents, type ArchiveLoad } from '@/hooks/useArchive';
 import { useNowUtc } from '@/hooks/useNowUtc';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useTimeSlicedResult } from '@/hooks/useTimeSlicedResult';
+import { mapInSteps } from '@/scheduling/steps';
 import { CACHE_DURATION_MS } from '@/services/catalog/cacheLimits';
 import { getRangeResult } from '@/store/rangeQuery';
 
@@ -45,7 +49,10 @@ function useKnownEventsWithRange(): KnownEvents {
   }, [known, rangeResult]);
 }
 
-/** The sequence of `event` among all known events. Null when it has none, or until that is known. */
+/**
+ * The sequence of `event` among all known events, with the values of the agency that the filter
+ * selects. Null when it has none, or until that is known.
+ */
 export function useSequence(
   event: QuakeEvent,
   { isPaused }: { isPaused: boolean },
@@ -54,6 +61,7 @@ export function useSequence(
   const { isPro } = useProAccess();
   const nowUtc = useNowUtc();
   const known = useKnownEventsWithRange();
+  const source = getSingleSource(useActiveFilter());
   const catalogStartUtc = nowUtc - CACHE_DURATION_MS;
   const load = useArchiveLoad(isPro && event.timeUtc < catalogStartUtc ? 'century' : 'mainshocks');
   const { isSuccess: isArchiveRead } = useQuery({
@@ -72,10 +80,13 @@ export function useSequence(
   const result = useTimeSlicedResult(
     useCallback(
       function* () {
-        const events = yield* combineEvents(known, ALL_EVENTS);
+        let events = yield* combineEvents(known, ALL_EVENTS);
+        if (source) {
+          events = yield* mapInSteps(events, other => getEventForSource(other, source) ?? other);
+        }
         return { sequences: yield* groupNearbySequences(events, event), known, hasMainshocks };
       },
-      [known, event, hasMainshocks],
+      [known, event, source, hasMainshocks],
     ),
     { isPaused: isPaused || !isArchiveRead },
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/time';
 
@@ -35,6 +35,16 @@ it('counts the foreshocks and names the largest aftershock', async () => {
   await openSequence(mainshock);
 
   expect(getEventSheet().getByText('1 foreshock · Largest aftershock M6.9')).toBeVisible();
+});
+
+it('gives the magnitudes of the agency that the filter selects', async () => {
+  const emscReport = createReport({ source: 'EU', magnitude: 8.6, timeUtc: mainshock.timeUtc });
+  const { stores } = await renderApp({ reports: [...reports, emscReport] });
+  await pressMarker(aftershock.id);
+
+  await act(() => stores.filter.getState().updateFilter({ sources: ['EU'] }));
+
+  expect(await screen.findByRole('button', { name: /^M8.6 mainshock/ })).toBeVisible();
 });
 
 it('leads with the trend once two periods have passed', async () => {

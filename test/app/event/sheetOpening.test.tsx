@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { ARCHIVE_QUERY_NAME } from '@/store/archiveStore';
+
 import { renderEventSheet } from '../../support/eventSheet';
 import { pressButton } from '../../support/renderApp';
 
@@ -14,9 +16,10 @@ it('mounts "In history" only once the sheet is expanded', async () => {
 });
 
 describe('when Details would start below the half sheet', () => {
-  beforeEach(() => {
+  let app;
+  beforeEach(async () => {
     View.prototype.offsetTop = 2000;
-    return renderEventSheet();
+    app = await renderEventSheet();
   });
   afterEach(() => {
     delete View.prototype.offsetTop;
@@ -24,6 +27,10 @@ describe('when Details would start below the half sheet', () => {
 
   it('opens without it', () => {
     expect(screen.queryByText('Details')).toBeNull();
+  });
+
+  it('opens without loading the archive', () => {
+    expect(app.stores.queryClient.getQueriesData({ queryKey: [ARCHIVE_QUERY_NAME] })).toEqual([]);
   });
 
   it('mounts it when the sheet is expanded', async () => {
