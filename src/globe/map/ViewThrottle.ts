@@ -21,7 +21,8 @@ export class ViewThrottle {
   /** True when the work is due in `frame`. The view at which the camera stops is always due. */
   acceptFrame(frame: GlobeFrame): boolean {
     const previous = this.acceptedFrame;
-    if (previous?.pose === frame.pose && previous.viewport === frame.viewport) {
+    const hasStopped = previous?.isCameraMoving && !frame.isCameraMoving;
+    if (previous?.pose === frame.pose && previous.viewport === frame.viewport && !hasStopped) {
       return false;
     }
     if (previous && frame.isCameraMoving && this.isThrottled(frame.timeMs - previous.timeMs)) {

@@ -30,6 +30,13 @@ describe('ViewThrottle', () => {
     expect(getAcceptedTimes([{ ...MOVED_FRAME, timeMs: 10 }])).toEqual([0, 10]);
   });
 
+  it('accepts the same view again when a resting finger lifts', () => {
+    const frames = createDragFrames(300).slice(0, 10);
+    const releaseFrame = { ...frames[9], isCameraMoving: false, timeMs: 4000 };
+
+    expect(getAcceptedTimes([...frames, releaseFrame])).toEqual([0, 3000, 4000]);
+  });
+
   it('accepts fast frames once per interval', () => {
     expect(getAcceptedTimes(createDragFrames(10))).toEqual([0, 200]);
   });
