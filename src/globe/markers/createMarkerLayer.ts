@@ -80,8 +80,8 @@ export function createMarkerLayer(
 
     setContent({ scene, markerColoring }) {
       coloring = markerColoring;
-      pendingScene = isBuilding || scene !== displayed?.scene ? scene : null;
-      if (!isBuilding) {
+      pendingScene = scene;
+      if (!isBuilding && scene !== displayed?.scene) {
         buildPendingScenes();
       }
     },

@@ -21,7 +21,7 @@ export function applyCameraPose(
   const distance = pose.distanceKm / EARTH_RADIUS_KM;
   const tilt = toRadians(pose.tiltDegrees);
   const up = forward.clone().multiplyScalar(Math.cos(tilt)).addScaledVector(normal, Math.sin(tilt));
-  const right = forward.cross(normal);
+  const right = forward.clone().cross(normal);
   const backward = right.clone().cross(up);
   camera.position
     .copy(normal)

@@ -1,19 +1,12 @@
 import type { Vector3 } from 'three/webgpu';
 
 import { getLevelIntensity, type IntensityLevel } from '@/domain/event/shaking';
-import {
-  EARTH_RADIUS_KM,
-  getDestination,
-  getDistanceKm,
-  type Circle,
-  type Coordinates,
-} from '@/domain/geodesy';
+import { EARTH_RADIUS_KM, getDestination, type Coordinates } from '@/domain/geodesy';
 import type { Steps } from '@/scheduling/steps';
 
-import { getUnobscuredSize } from '../camera/viewport';
 import type { GlobeFrame } from '../globeLayer';
 import {
-  HORIZONTAL_AXIS,
+  createUprightBox,
   isOverlapping,
   isUnobscured,
   type ScreenBox,
@@ -21,20 +14,21 @@ import {
 import type { Terrain } from '../map/terrain';
 import { isAboveHorizon, projectToScreen } from '../projectToScreen';
 import { toWorldPosition } from '../worldSpace';
+import {
+  getBandPoints,
+  getBandSpiral,
+  getViewSpiral,
+  listCandidates,
+  type Candidate,
+} from './numeralCandidates';
 import type { ShakingField } from './shakingField';
 
 export const HEXAGON_HALF_SIZE_POINTS = { halfWidth: 13, halfHeight: 10.5 };
 
-const SPIRAL_POINT_COUNT = 400;
-/** The golden angle, which spreads a spiral's points evenly over all bearings. */
-const SPIRAL_STEP_DEGREES = 137.508;
-/** The radius of a band's second search, as a share of the first's. A wider band gets none. */
-const BAND_RADIUS_RATIOS = { min: 0.15, max: 0.6 };
+const NUMERAL_GAP_POINTS = 3;
 /** A numeral's centre is at least this far from a contour, so that its band is unambiguous. */
 const CONTOUR_CLEARANCE_POINTS = 2;
 const CLEARANCE_BEARINGS = [0, 90, 180, 270];
-/** Added to a candidate's cost, which is otherwise its distance in levels from its band's middle. */
-const COSTS = { sea: 0.5, spiralEdge: 0.6 };
 
 export interface Numeral {
   level: IntensityLevel;
@@ -52,71 +46,18 @@ interface PlacementRequest {
   currentNumerals: readonly Numeral[];
 }
 
-interface Candidate {
-  point: Coordinates;
-  levelIntensity: number;
-  cost: number;
-}
-
-/** Covers the view. Bands widen away from the epicentre, so that is the centre while it is in view. */
-function getSearchArea({ field, frame }: PlacementRequest): Circle {
-  const { width, height } = getUnobscuredSize(frame.viewport);
-  const viewRadiusKm = (Math.max(width, height) / 2 / frame.pointsPerUnit) * EARTH_RADIUS_KM;
-  const epicenter = field.map.report;
-  const offsetKm = getDistanceKm(frame.pose.target, epicenter);
-  return offsetKm < viewRadiusKm
-    ? { center: epicenter, radiusKm: viewRadiusKm + offsetKm }
-    : { center: frame.pose.target, radiusKm: viewRadiusKm };
-}
-
-/**
- * The points of a spiral over `area` that are inside the field, best first. With an `exponent` of 0.5
- * they are evenly spaced, and with 1 they are densest at the centre.
- */
-function listCandidates(
-  { field, terrain }: PlacementRequest,
-  area: Circle,
-  exponent: number,
-): Candidate[] {
-  const candidates: Candidate[] = [];
-  for (let index = 0; index < SPIRAL_POINT_COUNT; index++) {
-    const radiusRatio = (index / SPIRAL_POINT_COUNT) ** exponent;
-    const point = getDestination(
-      area.center,
-      index * SPIRAL_STEP_DEGREES,
-      radiusRatio * area.radiusKm,
-    );
-    const intensity = field.sampleIntensity(point);
-    if (intensity !== null) {
-      const levelIntensity = Math.round(intensity);
-      const cost =
-        Math.abs(intensity - levelIntensity) +
-        (terrain.getRadius(point) > 1 ? 0 : COSTS.sea) +
-        radiusRatio * COSTS.spiralEdge;
-      candidates.push({ point, levelIntensity, cost });
-    }
-  }
-  return candidates.sort((first, second) => first.cost - second.cost);
-}
-
-function getBandPoints(candidates: readonly Candidate[], level: IntensityLevel): Coordinates[] {
-  const intensity = getLevelIntensity(level);
-  return candidates
-    .filter(({ levelIntensity }) => levelIntensity === intensity)
-    .map(({ point }) => point);
-}
-
 /** At most one numeral for each level. While the camera moves, no new position is sought. */
 export function* placeNumerals(request: PlacementRequest): Steps<Numeral[]> {
   const { field, frame, terrain, currentNumerals } = request;
   const clearanceKm = (CONTOUR_CLEARANCE_POINTS / frame.pointsPerUnit) * EARTH_RADIUS_KM;
-  const searchArea = getSearchArea(request);
+  const viewSpiral = getViewSpiral(field, frame);
   const occupiedBoxes = [...request.obstacles];
   let candidates: Candidate[] | undefined;
 
-  function getBox({ position }: Numeral): ScreenBox {
+  function getBox({ position }: Numeral, gapPoints = 0): ScreenBox {
     const center = projectToScreen(position, frame);
-    return { center, axis: HORIZONTAL_AXIS, ...HEXAGON_HALF_SIZE_POINTS };
+    const { halfWidth, halfHeight } = HEXAGON_HALF_SIZE_POINTS;
+    return createUprightBox(center, halfWidth + gapPoints, halfHeight + gapPoints);
   }
 
   function isInsideBand({ point, level }: Numeral): boolean {
@@ -150,18 +91,17 @@ export function* placeNumerals(request: PlacementRequest): Steps<Numeral[]> {
   }
 
   function* findNewNumeral(level: IntensityLevel): Steps<Numeral | undefined> {
-    candidates ??= listCandidates(request, searchArea, 1);
+    candidates ??= listCandidates(field, terrain, viewSpiral);
     yield;
     const points = getBandPoints(candidates, level);
     const numeral = findPlaceable(level, points);
-    const extentKm = Math.max(...points.map(point => getDistanceKm(points[0], point)));
-    if (numeral || points.length === 0 || extentKm > BAND_RADIUS_RATIOS.max * searchArea.radiusKm) {
+    // Labels crowd the inner bands, and their gaps can be narrower than the spiral's spacing.
+    const bandSpiral = numeral ? null : getBandSpiral(points, viewSpiral);
+    if (!bandSpiral) {
       return numeral;
     }
     yield;
-    // Labels crowd the inner bands, and their gaps can be narrower than the spiral's spacing.
-    const radiusKm = Math.max(extentKm, BAND_RADIUS_RATIOS.min * searchArea.radiusKm);
-    const bandCandidates = listCandidates(request, { center: points[0], radiusKm }, 0.5);
+    const bandCandidates = listCandidates(field, terrain, bandSpiral);
     yield;
     return findPlaceable(level, getBandPoints(bandCandidates, level));
   }
@@ -174,7 +114,7 @@ export function* placeNumerals(request: PlacementRequest): Steps<Numeral[]> {
       (frame.isCameraMoving ? undefined : yield* findNewNumeral(level));
     if (numeral) {
       numerals.push(numeral);
-      occupiedBoxes.push(getBox(numeral));
+      occupiedBoxes.push(getBox(numeral, NUMERAL_GAP_POINTS));
     }
   }
   return numerals;

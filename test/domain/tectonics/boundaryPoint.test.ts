@@ -1,4 +1,4 @@
-import { findNearestBoundary } from '@/data/plateBoundaries';
+import { findNearestBoundary, loadBoundaryLines } from '@/data/plateBoundaries';
 import { summarizeActivity } from '@/domain/tectonics/boundaryActivity';
 import {
   findNearestPoint,
@@ -41,6 +41,21 @@ describe('findNearestPoint', () => {
     });
 
     expect([distanceKm, bearingDegrees].map(Math.round)).toEqual([11, 180]);
+  });
+
+  it.each([
+    [52, 160],
+    [50, 10],
+    [0, -150],
+    [-89, 40],
+    [-17, 179.9],
+  ])('skips no nearer line at %d, %d', (latitude, longitude) => {
+    const target = { latitude, longitude };
+    const lines = loadBoundaryLines();
+
+    expect(findNearestPoint(lines, target).distanceKm).toBe(
+      Math.min(...lines.map(line => findNearestPoint([line], target).distanceKm)),
+    );
   });
 
   it('measures across 180°', () => {

@@ -12,11 +12,9 @@ interface ShownLabel {
 
 /** Equal for labels that are drawn alike. */
 function getLabelId(label: TextLabel): string {
-  const { text, sizePoints, color, position, offsetPoints, linePoints } = label;
+  const { text, sizePoints, color, position, offsetPoints = [], linePoints } = label;
+  const values = [position.x, position.y, sizePoints, linePoints?.length() ?? 0, ...offsetPoints];
   // An offset is a difference of screen positions, so its last digits vary as the camera moves.
-  const values = [position.x, position.y, sizePoints, linePoints?.length() ?? 0].concat(
-    offsetPoints ?? [],
-  );
   return `${text} ${color} ${values.map(value => Math.round(value * 1e6))}`;
 }
 

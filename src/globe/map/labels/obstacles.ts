@@ -31,7 +31,8 @@ import type { ViewCell } from './viewCells';
 const MAX_MARKER_COUNT = 200;
 /** A name that touched a distance or a speed would read as part of it. */
 const ANNOTATION_GAP_POINTS = 6;
-const CONTROL_GAP_POINTS = 3;
+/** Around a control and the user's dot. */
+const SYMBOL_GAP_POINTS = 3;
 
 /** The box in which the text shader draws `label`. */
 export function getLabelBox(label: TextLabel, frame: GlobeFrame, font: TextMeasurer): ScreenBox {
@@ -73,7 +74,9 @@ export function getSolidBoxes(
   if (dotPosition && isAboveHorizon(dotPosition, frame)) {
     const offset = getUserDotOffset(dotPosition, content, frame, terrain);
     const center = projectToScreen(dotPosition, frame).add(offset);
-    boxes.push(createUprightBox(center, USER_DOT_RADIUS_POINTS));
+    boxes.push(
+      createUprightBox(center, USER_DOT_RADIUS_POINTS + SYMBOL_GAP_POINTS, USER_DOT_RADIUS_POINTS),
+    );
   }
   if (selectedEvent && userPosition) {
     const arc = createUserArc(selectedEvent, userPosition, content.distanceLabel);
@@ -97,11 +100,7 @@ export function getSolidBoxes(
 export function getControlBoxes({ controlRects }: GlobeContent, frame: GlobeFrame): ScreenBox[] {
   return Object.values(controlRects).map(({ x, y, width, height }) => {
     const center = new Vector2(x + width / 2, frame.viewport.height - y - height / 2);
-    return createUprightBox(
-      center,
-      width / 2 + CONTROL_GAP_POINTS,
-      height / 2 + CONTROL_GAP_POINTS,
-    );
+    return createUprightBox(center, width / 2 + SYMBOL_GAP_POINTS, height / 2 + SYMBOL_GAP_POINTS);
   });
 }
 
