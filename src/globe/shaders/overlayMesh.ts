@@ -31,6 +31,8 @@ export function createOverlayMesh(
   const material = new NodeMaterial();
   material.vertexNode = vertexNode;
   material.fragmentNode = fragmentNode;
+  // By default three hashes every node of the shader, again for each mesh that shares it.
+  material.customProgramCacheKey = () => `${vertexNode.id}/${fragmentNode.id}`;
   material.transparent = true;
   material.depthTest = false;
   material.depthWrite = false;
