@@ -1,4 +1,4 @@
-import type { WebGPURenderer } from 'three/webgpu';
+import { Scene, type WebGPURenderer } from 'three/webgpu';
 
 import { getDestination } from '@/domain/geodesy';
 import { projectCoordinates, unprojectPoint } from '@/globe/camera/projection';
@@ -14,7 +14,7 @@ const RENDERER = { getPixelRatio: () => 1, setRenderTarget: () => {}, render: ()
 function renderMask(pose: Partial<CameraPose>) {
   const mask = new FillMask();
   const frame = createFrame(pose);
-  mask.renderFills(RENDERER as unknown as WebGPURenderer, frame);
+  mask.renderFills(RENDERER as unknown as WebGPURenderer, new Scene(), frame);
   return { mask, frame };
 }
 

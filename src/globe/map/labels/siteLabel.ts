@@ -134,7 +134,7 @@ export function addSite(layout: LabelLayout, screenSite: ScreenSite): boolean {
   const text = wrapName(site.name);
   const { widthEm, heightEm } = layout.font.measureText(text);
   const halfSize = new Vector2(widthEm, heightEm).multiplyScalar(sizePoints / 2);
-  const variant = heightEm > 0 ? findVariant(layout, screenSite, halfSize) : null;
+  const variant = layout.font.canDrawText(text) ? findVariant(layout, screenSite, halfSize) : null;
   if (variant === null) {
     return false;
   }

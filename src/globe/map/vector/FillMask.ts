@@ -4,8 +4,8 @@ import {
   Matrix4,
   RedFormat,
   RenderTarget,
-  Scene,
   type Node,
+  type Scene,
   type WebGPURenderer,
 } from 'three/webgpu';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -42,7 +42,6 @@ const ROW_COUNT = COLUMN_COUNT / 2;
 export class FillMask {
   /** 0 where only the satellite picture shows, and 1 where only the vector map does. */
   readonly opacity = uniform(0);
-  readonly scene = new Scene();
   readonly renderTarget = new RenderTarget(1, 1, { depthBuffer: false });
   private readonly worldToClip = uniform(new Matrix4());
   private renderedView: PaddedView | null = null;
@@ -76,7 +75,7 @@ export class FillMask {
     return this.renderedView !== null && isViewCovered(this.renderedView, frame);
   }
 
-  renderFills(renderer: WebGPURenderer, frame: GlobeFrame): void {
+  renderFills(renderer: WebGPURenderer, scene: Scene, frame: GlobeFrame): void {
     const { camera, viewport } = frame;
     const marginPoints = getFocalLength(viewport) * (MAX_TRAVEL_RATIO + MAX_TURN_RADIANS);
     const width = viewport.width + 2 * marginPoints;
@@ -90,7 +89,7 @@ export class FillMask {
       .multiply(camera.matrixWorldInverse);
     this.renderTarget.setSize(Math.floor(width * scale), Math.floor(height * scale));
     renderer.setRenderTarget(this.renderTarget);
-    renderer.render(this.scene, camera);
+    renderer.render(scene, camera);
     renderer.setRenderTarget(null);
   }
 

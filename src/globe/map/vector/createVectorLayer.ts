@@ -1,4 +1,4 @@
-import { AdditiveBlending, Group } from 'three/webgpu';
+import { AdditiveBlending, Group, Scene } from 'three/webgpu';
 
 import {
   RENDER_ORDER,
@@ -79,6 +79,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     RENDER_ORDER.surface + 3,
   );
   const strokeGroup = new Group().add(lines.mesh, shores.mesh);
+  const fillScene = new Scene().add(fills.mesh);
   const fade = new Fade(context);
 
   let selection: VectorSelection | null = null;
@@ -90,7 +91,6 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
     hasNewTiles = true;
     requestFrame();
   });
-  fillMask.scene.add(fills.mesh);
   fills.mesh.material.blending = AdditiveBlending;
   // The renderer skips a mesh whose shader is compiling.
   fills.mesh.onDrawn = () => {
@@ -120,7 +120,7 @@ export function createVectorLayer(context: LayerContext, inputs: VectorLayerInpu
   function updateMask(frame: GlobeFrame): void {
     if (!isMaskCurrent || !fillMask.coversView(frame)) {
       isMaskCurrent = !fills.mesh.visible;
-      fillMask.renderFills(renderer, frame);
+      fillMask.renderFills(renderer, fillScene, frame);
     }
   }
 

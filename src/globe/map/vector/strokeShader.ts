@@ -102,9 +102,9 @@ function getDashCoverage(
   groundTangent: Node<'vec2'>,
   uniforms: GlobeUniforms,
 ): Node<'float'> {
-  // The scale changes in half octaves, so dashes stay on their ground while zooming.
-  const pointsPerUnit = uniforms.pointsPerUnit.log2().mul(2).round().div(2).exp2();
-  const periods = varying(groundPosition.mul(pointsPerUnit).div(DASH_PERIOD_POINTS));
+  const periods = varying(
+    groundPosition.mul(uniforms.patternPointsPerUnit).div(DASH_PERIOD_POINTS),
+  );
   const axisLengths = varying(groundTangent.abs());
   const phase = mix(periods.x, periods.y, step(axisLengths.x, axisLengths.y)).fract();
   const distancePoints = phase.sub(0.5).abs().mul(DASH_PERIOD_POINTS);
