@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { createStores, type Stores } from '@/store/createStores';
 
-import { MemoryStorage } from '../fakes/MemoryStorage';
 // Written by release 1.0. Never regenerate it: every later release must open it whole.
 import storedFormat1 from '../fixtures/storedFormat1.json';
 import { createTestServices } from '../support/createTestServices';
+import { launchOffline } from '../support/launchOffline';
 import { launchApp, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
 const USER_ENTRIES: Record<string, string> = storedFormat1.userStorage;
@@ -38,34 +38,25 @@ function getContent({ alerts, filter, savedLocations, settings }: Stores) {
   };
 }
 
-/** Launches with the agencies and the store unreachable, so that all state comes from storage. */
-function launchOffline(userEntries: Record<string, string>) {
-  const services = {
-    ...createTestServices({ location: { latitude: 41.01, longitude: 28.98 } }),
-    userStorage: new MemoryStorage(userEntries),
-    cacheStorage: new MemoryStorage(storedFormat1.cacheStorage),
-  };
-  services.agency.setFault('US', 'offline');
-  services.agency.setFault('EU', 'offline');
-  services.billing.setConnection('unreachable');
-  return launchApp(services);
+function launchFormat1(userStorage: Record<string, string>) {
+  return launchOffline({ ...storedFormat1, userStorage }, { latitude: 41.01, longitude: 28.98 });
 }
 
 describe('stored format 1', () => {
   it('opens with everything that the user made', async () => {
-    const { stores } = await launchOffline(USER_ENTRIES);
+    const { stores } = await launchFormat1(USER_ENTRIES);
 
     expect(getContent(stores)).toMatchObject(EXPECTED_CONTENT);
   });
 
   it('has no record that fails validation', async () => {
-    const { stores } = await launchOffline(USER_ENTRIES);
+    const { stores } = await launchFormat1(USER_ENTRIES);
 
     expect(stores.storage.getState().issues).toEqual([]);
   });
 
   it('shows the cached events under the stored Pro filter', async () => {
-    await launchOffline(USER_ENTRIES);
+    await launchFormat1(USER_ENTRIES);
 
     expect(screen.getAllByTestId('marker')).toHaveLength(2);
   });
@@ -78,13 +69,13 @@ describe.each(Object.keys(USER_ENTRIES))('with %s truncated', key => {
   it('loads every other record', async () => {
     const otherContent = Object.entries(EXPECTED_CONTENT).filter(([name]) => name !== key);
 
-    const { stores } = await launchOffline(entries);
+    const { stores } = await launchFormat1(entries);
 
     expect(getContent(stores)).toMatchObject(Object.fromEntries(otherContent));
   });
 
   it('keeps a backup and says so', async () => {
-    const { services } = await launchOffline(entries);
+    const { services } = await launchFormat1(entries);
 
     expect(services.userStorage.getString(`backup:${key}:0`)).toBe(truncatedText);
     expect(screen.getByText(/Some saved items couldn’t be read/)).toBeVisible();
@@ -124,13 +115,13 @@ describe('with records of a newer format', () => {
   );
 
   it('asks for an update', async () => {
-    await launchOffline(newerEntries);
+    await launchFormat1(newerEntries);
 
     expect(screen.getByText(/saved by a newer Quakeglass/)).toBeVisible();
   });
 
   it('changes none of them', async () => {
-    const { services } = await launchOffline(newerEntries);
+    const { services } = await launchFormat1(newerEntries);
 
     await pressControl('switch', 'Plate boundaries');
 

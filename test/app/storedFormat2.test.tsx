@@ -1,36 +1,20 @@
 import { act } from '@testing-library/react-native';
 
-import { MemoryStorage } from '../fakes/MemoryStorage';
 // Written by release 1.1. Never regenerate it: every later release must open it whole.
 import storedFormat2 from '../fixtures/storedFormat2.json';
-import { createTestServices } from '../support/createTestServices';
 import { getEventSheet, pressMarker } from '../support/eventSheet';
-import { launchApp } from '../support/renderApp';
+import { launchOffline } from '../support/launchOffline';
 
-/** Launches with the agencies and the store unreachable, so that all state comes from storage. */
-function launchOffline() {
-  const services = {
-    ...createTestServices({ location: { latitude: 36.21, longitude: 36.16 } }),
-    userStorage: new MemoryStorage(storedFormat2.userStorage),
-    cacheStorage: new MemoryStorage(storedFormat2.cacheStorage),
-  };
-  for (const [key, text] of Object.entries(storedFormat2.archiveStorage)) {
-    services.archiveStorage.values.setString(key, text);
-  }
-  services.agency.setFault('US', 'offline');
-  services.agency.setFault('EU', 'offline');
-  services.billing.setConnection('unreachable');
-  return launchApp(services);
-}
+const ANTAKYA = { latitude: 36.21, longitude: 36.16 };
 
 it('has no record that fails validation', async () => {
-  const { stores } = await launchOffline();
+  const { stores } = await launchOffline(storedFormat2, ANTAKYA);
 
   expect(stores.storage.getState().issues).toEqual([]);
 });
 
 it('keeps a rule by shaking', async () => {
-  const { stores } = await launchOffline();
+  const { stores } = await launchOffline(storedFormat2, ANTAKYA);
 
   expect(stores.alerts.getState().rules[3]).toMatchObject({
     intensityMin: 'VI',
@@ -39,7 +23,7 @@ it('keeps a rule by shaking', async () => {
 });
 
 it('keeps the names of saved places', async () => {
-  const { stores } = await launchOffline();
+  const { stores } = await launchOffline(storedFormat2, ANTAKYA);
 
   expect(stores.savedLocations.getState().locations.map(({ name }) => name)).toEqual([
     'Tokyo',
@@ -48,7 +32,7 @@ it('keeps the names of saved places', async () => {
 });
 
 it('keeps the layer settings', async () => {
-  const { stores } = await launchOffline();
+  const { stores } = await launchOffline(storedFormat2, ANTAKYA);
 
   expect(stores.settings.getState().settings).toMatchObject({
     markerColorMode: 'depth',
@@ -57,7 +41,7 @@ it('keeps the layer settings', async () => {
 });
 
 it('keeps the alert history', async () => {
-  const { stores } = await launchOffline();
+  const { stores } = await launchOffline(storedFormat2, ANTAKYA);
 
   expect(stores.alerts.getState().log.history.map(({ event }) => event.magnitude)).toEqual([
     7.8, 5.1,
@@ -65,7 +49,7 @@ it('keeps the alert history', async () => {
 });
 
 it('shows the stored ShakeMap', async () => {
-  await launchOffline();
+  await launchOffline(storedFormat2, ANTAKYA);
 
   await pressMarker('us:test1');
 
@@ -73,7 +57,7 @@ it('shows the stored ShakeMap', async () => {
 });
 
 it('reads the stored archive', async () => {
-  const { stores } = await launchOffline();
+  const { stores } = await launchOffline(storedFormat2, ANTAKYA);
 
   await act(() => stores.archive.getState().readArchive());
 
