@@ -44,6 +44,11 @@ test.beforeEach(async ({ page, agency, agencyUrl }) => {
     target => window.preview.stores.globe.getState().controller!.fitEarth(target),
     PACIFIC_CENTER,
   );
+  await page.waitForFunction(
+    ({ longitude }) =>
+      window.preview.stores.globe.getState().idlePose?.target.longitude === longitude,
+    PACIFIC_CENTER,
+  );
 });
 
 test('acceptance check 10: markers appear in time order, and dragging to the start clears them', async ({
@@ -70,6 +75,8 @@ test('acceptance check 10: rings expand from a marker as the playhead passes it'
   page,
 }) => {
   await seekToFraction(page, 0.09);
+  // In a frame from before the seek, the distance between both markers would count as a ring.
+  await expect.poll(() => getMarkedSides(page)).toEqual({ west: true, east: false });
   await expect.poll(() => getRingWidth(page)).toBeGreaterThan(3 * getMarkerRadius(MAGNITUDE));
   const earlierWidth = await getRingWidth(page);
 

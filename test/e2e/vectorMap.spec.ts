@@ -86,6 +86,7 @@ test('the land follows a pan that is too short to render its mask again', async 
       GROUND_COLORS.flatSea,
     );
   const expectedIndex = await findCoastIndex(COAST);
+  expect(expectedIndex).toBeGreaterThan(0);
 
   await expect
     .poll(() => findCoastIndex({ ...COAST, latitude: COAST.latitude + 0.1 }))
